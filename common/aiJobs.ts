@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { categorySchema } from './category';
+import { errorCodeSchema } from './errors';
+import {
+  avatarTraitsSchema,
+  bodyShapeSchema,
+  figureSchema,
+  garmentAppearanceSchema,
+  MAX_WORN_GARMENT_COUNT,
+  spriteConfigSchema,
+  wornGarmentSchema,
+} from './sprite/schemas';
+
+export const AI_PROVIDER_TIMEOUT_MS = 90_000;
+export const AI_FUNCTION_TIMEOUT_MS = 120_000;
+export const AI_CLIENT_TIMEOUT_MS = 130_000;
+export const SELECTION_TIMEOUT_MS = 24 * 60 * 60 * 1000;
+export const MAX_RUNNING_JOB_COUNT = 3;
+export const MAX_CANDIDATE_COUNT = 12;
+export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 16_000_000;
+/** Longest side of a photo that the app uploads. */
+export const UPLOAD_PHOTO_SIZE_PX = 1536;
+/** Renders are enlarged by this factor, nearest-neighbour, so that displays only scale them down. */
+export const RENDER_SCALE = 12;
+
+export const jobIdSchema = z.uuid();
+
+/** Base64 of an encoded image. */
+const imageSchema = z.string().min(1);
+
+/** A closet item to wear. An item whose appearance was never read sends its image instead. */
+const itemInputSchema = z.union([
+  wornGarmentSchema,
+  z.object({ category: categorySchema, image: imageSchema }),
+]);
+export type ItemInput = z.infer<typeof itemInputSchema>;
+
+const itemInputsSchema = z.array(itemInputSchema).max(MAX_WORN_GARMENT_COUNT);
+
+export const aiJobInputSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('cutout'), photo: imageSchema }),
+  z.object({
+    kind: z.literal('avatar'),
+    photo: imageSchema,
+    bodyShape: bodyShapeSchema,
+    /** The results that the user declined with Retry. The new picture differs from each. */
+    rejectedTraits: z.array(avatarTraitsSchema).max(200),
+  }),
+  z.object({
+    kind: z.literal('dressUp'),
+    figure: figureSchema,
+    source: z.union([z.object({ items: itemInputsSchema }), z.object({ photo: imageSchema })]),
+  }),
+  z.object({
+    kind: z.literal('film'),
+    photo: imageSchema,
+    figure: figureSchema,
+    items: itemInputsSchema,
+  }),
+]);
+export type AiJobInput = z.infer<typeof aiJobInputSchema>;
+export type AiJobKind = AiJobInput['kind'];
+export type AiJobInputOf<Kind extends AiJobKind> = Extract<AiJobInput, { kind: Kind }>;
+
+/** Fractions of the upright photo. */
+export const boxSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+export type Box = z.infer<typeof boxSchema>;
+
+export const candidateSchema = z.object({
+  name: z.string(),
+  category: categorySchema,
+  colour: z.string(),
+  box: boxSchema,
+  /** Small opaque JPEG: the cut-out on white. */
+  preview: imageSchema,
+});
+export type Candidate = z.infer<typeof candidateSchema>;
+
+export const cutoutSchema = z.object({
+  /** Position of the cut-out's selection in the `selections` of `settleCutoutJob`. */
+  selectionIndex: z.number().int(),
+  /** Full-size PNG with transparency. */
+  image: imageSchema,
+  /** PNG with transparency for grids. */
+  thumbnail: imageSchema,
+  appearance: garmentAppearanceSchema,
+});
+export type Cutout = z.infer<typeof cutoutSchema>;
+
+/** `render` is a PNG. From items, `spriteConfig.garments` has the order of the request's `items`. */
+const renderFields = { render: imageSchema, spriteConfig: spriteConfigSchema };
+
+export const aiJobResultSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('candidates'), candidates: z.array(candidateSchema) }),
+  z.object({ kind: z.literal('cutout'), cutouts: z.array(cutoutSchema) }),
+  z.object({ kind: z.literal('avatar'), ...renderFields }),
+  z.object({ kind: z.literal('dressUp'), ...renderFields }),
+  z.object({ kind: z.literal('film'), ...renderFields }),
+]);
+export type AiJobResult = z.infer<typeof aiJobResultSchema>;
+export type AiJobResultOf<Kind extends AiJobResult['kind']> = Extract<AiJobResult, { kind: Kind }>;
+
+export const aiJobStatusSchema = z.enum([
+  'queued',
+  'running',
+  'awaitingSelection',
+  'done',
+  'failed',
+]);
+export type AiJobStatus = z.infer<typeof aiJobStatusSchema>;
+
+/** What every job callable returns. */
+export const aiJobSnapshotSchema = z.object({
+  status: aiJobStatusSchema,
+  /** Set when `status` is 'failed'. */
+  errorCode: errorCodeSchema.nullable(),
+  refundedTokens: z.number().int(),
+  /** 'candidates' while 'awaitingSelection'; the paid result while 'done' and unconfirmed. */
+  result: aiJobResultSchema.nullable(),
+});
+export type AiJobSnapshot = z.infer<typeof aiJobSnapshotSchema>;
+
+export function isPlanRequired(kind: AiJobKind): boolean {
+  return kind === 'avatar';
+}

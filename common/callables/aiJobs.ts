@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { aiJobInputSchema, aiJobSnapshotSchema, jobIdSchema, MAX_CANDIDATE_COUNT } from '../aiJobs';
+import { defineCallable, emptyObjectSchema } from './defineCallable';
+
+/**
+ * Holds the tokens, runs the job and returns its outcome. A repeated `jobId` returns the existing
+ * job's snapshot at once. A refusal (consent, plan, balance, photo) throws and holds nothing.
+ */
+export const startAiJobCallable = defineCallable(
+  'startAiJob',
+  z.object({ jobId: jobIdSchema, input: aiJobInputSchema }),
+  aiJobSnapshotSchema,
+);
+
+/**
+ * Returns the snapshot of a job whose `startAiJob` response was lost, refunding it if it is overdue.
+ * An unknown `jobId` is recorded as failed with 'jobNotReceived', so a late request cannot charge.
+ */
+export const resumeAiJobCallable = defineCallable(
+  'resumeAiJob',
+  z.object({ jobId: jobIdSchema }),
+  aiJobSnapshotSchema,
+);
+
+/** One item to keep: a candidate, or several candidates merged into one cut-out. */
+const selectionSchema = z.object({
+  candidateIndexes: z.array(z.number().int().min(0)).min(1).max(MAX_CANDIDATE_COUNT),
+});
+
+/**
+ * Charges 10 tokens per selection, the hold included, and returns the cut-outs. No selection
+ * refunds the hold. Once the job is settled, a repeated call returns the first call's outcome.
+ */
+export const settleCutoutJobCallable = defineCallable(
+  'settleCutoutJob',
+  z.object({ jobId: jobIdSchema, selections: z.array(selectionSchema).max(MAX_CANDIDATE_COUNT) }),
+  aiJobSnapshotSchema,
+);
+
+/** Confirms that the app stored the result of a 'done' job, which deletes the server's copy. */
+export const confirmAiJobCallable = defineCallable(
+  'confirmAiJob',
+  z.object({ jobId: jobIdSchema }),
+  emptyObjectSchema,
+);

@@ -1,0 +1,154 @@
+import { z } from 'zod';
+import { categorySchema, type Category } from '../category';
+
+export const SPRITE_WIDTH = 64;
+export const SPRITE_HEIGHT = 96;
+
+export const hexColorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/);
+
+export const poseSchema = z.enum(['stand', 'peace', 'heart', 'wave', 'hips', 'cheer']);
+export type Pose = z.infer<typeof poseSchema>;
+
+export const expressionSchema = z.enum(['smile', 'laugh', 'wink', 'cool', 'surprised', 'sleepy']);
+export type Expression = z.infer<typeof expressionSchema>;
+
+export const HEIGHT_RANGE_CM = { min: 100, max: 220 } as const;
+export const WEIGHT_RANGE_KG = { min: 25, max: 200 } as const;
+
+export const bodyTypeSchema = z.enum(['slim', 'standard', 'curvy', 'athletic']);
+export type BodyType = z.infer<typeof bodyTypeSchema>;
+
+export const bodyShapeSchema = z.object({
+  heightCm: z.number().int().min(HEIGHT_RANGE_CM.min).max(HEIGHT_RANGE_CM.max),
+  weightKg: z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max),
+  bodyType: bodyTypeSchema,
+});
+export type BodyShape = z.infer<typeof bodyShapeSchema>;
+
+export const hairStyleSchema = z.enum([
+  'bob',
+  'long',
+  'longFringe',
+  'short',
+  'parted',
+  'bun',
+  'ponytail',
+  'curls',
+  'afro',
+  'braids',
+  'locs',
+  'buzz',
+  'bald',
+  'headscarf',
+]);
+export type HairStyle = z.infer<typeof hairStyleSchema>;
+
+export const avatarTraitsSchema = z.object({
+  skinColor: hexColorSchema,
+  faceShape: z.enum(['round', 'angular']),
+  hairStyle: hairStyleSchema,
+  hairColor: hexColorSchema,
+  /** Colour of the headscarf, or of the hair tie of a bun or ponytail. */
+  hairAccessoryColor: hexColorSchema,
+  eyeShape: z.enum(['round', 'almond', 'soft']),
+  eyeColor: hexColorSchema,
+  facialHair: z.enum(['none', 'stubble', 'moustache', 'beard']),
+  glasses: z.enum(['none', 'round', 'sun']),
+  glassesColor: hexColorSchema,
+  hasEarrings: z.boolean(),
+});
+export type AvatarTraits = z.infer<typeof avatarTraitsSchema>;
+
+/** The first silhouette of a category is its default. */
+export const SILHOUETTES_BY_CATEGORY = {
+  top: ['tee', 'looseTee', 'cropTop', 'sleevelessTop', 'shirt', 'sweater', 'knit', 'hoodie'],
+  bottom: ['slimTrousers', 'jeans', 'wideTrousers', 'leggings', 'shorts', 'skirt', 'straightSkirt'],
+  outer: ['jacket', 'bomber', 'zipJacket', 'cardigan', 'blazer', 'puffer', 'coat'],
+  dress: ['dress', 'straightDress'],
+  shoes: ['sneaker', 'boot', 'loafer', 'maryJane', 'sandal', 'heel'],
+  bag: ['handbag', 'tote', 'crossbody'],
+  accessory: ['cap', 'beret', 'beanie', 'scarf', 'roundGlasses', 'sunglasses'],
+} as const satisfies Record<Category, readonly string[]>;
+
+export const silhouetteSchema = z.enum(Object.values(SILHOUETTES_BY_CATEGORY).flat());
+export type Silhouette = z.infer<typeof silhouetteSchema>;
+
+export const sleeveLengthSchema = z.enum(['none', 'short', 'elbow', 'long']);
+export type SleeveLength = z.infer<typeof sleeveLengthSchema>;
+
+export const hemLengthSchema = z.enum([
+  'crop',
+  'waist',
+  'hip',
+  'thigh',
+  'mini',
+  'knee',
+  'midi',
+  'ankle',
+]);
+export type HemLength = z.infer<typeof hemLengthSchema>;
+
+export const textureSchema = z.enum([
+  'stripes',
+  'wideStripes',
+  'gingham',
+  'plaid',
+  'dots',
+  'floral',
+  'printFineSparse',
+  'printFineDense',
+  'printCoarseSparse',
+  'printCoarseDense',
+]);
+export type Texture = z.infer<typeof textureSchema>;
+
+/** In `rows` and in a texture, digit 0 selects `baseColor` and digit n selects `colors[n - 1]`. */
+export const patternSchema = z.object({
+  kind: z.enum(['stripes', 'checks', 'print', 'blocks', 'graphic']),
+  colors: z.array(hexColorSchema).min(1).max(9),
+  rows: z
+    .array(z.string().regex(/^\d{1,16}$/))
+    .min(1)
+    .max(32)
+    .optional(),
+  texture: textureSchema.optional(),
+  /** Horizontal offset of a graphic from the centre of the chest, in pixels. */
+  offsetX: z.number().int().min(-8).max(8).optional(),
+});
+export type Pattern = z.infer<typeof patternSchema>;
+
+/** How one garment is drawn. An absent length is the silhouette's own; no pattern means solid. */
+export const garmentAppearanceSchema = z.object({
+  silhouette: silhouetteSchema,
+  sleeveLength: sleeveLengthSchema.optional(),
+  hemLength: hemLengthSchema.optional(),
+  baseColor: hexColorSchema,
+  accentColor: hexColorSchema.optional(),
+  sleeveColor: hexColorSchema.optional(),
+  pattern: patternSchema.optional(),
+});
+export type GarmentAppearance = z.infer<typeof garmentAppearanceSchema>;
+
+/** `category` decides the layer; a silhouette of another category is drawn as that category's default. */
+export const wornGarmentSchema = z.object({
+  category: categorySchema,
+  appearance: garmentAppearanceSchema,
+});
+export type WornGarment = z.infer<typeof wornGarmentSchema>;
+
+export const MAX_WORN_GARMENT_COUNT = 8;
+
+/** The avatar without its clothes. */
+export const figureSchema = z.object({
+  avatarTraits: avatarTraitsSchema,
+  bodyShape: bodyShapeSchema,
+  pose: poseSchema,
+  expression: expressionSchema,
+});
+export type Figure = z.infer<typeof figureSchema>;
+
+/** The input of `renderSprite`. An absent top, bottom or pair of shoes is drawn as base clothes. */
+export const spriteConfigSchema = figureSchema.extend({
+  garments: z.array(wornGarmentSchema).max(MAX_WORN_GARMENT_COUNT),
+});
+export type SpriteConfig = z.infer<typeof spriteConfigSchema>;

@@ -1,0 +1,26 @@
+export const DEV_PROJECT_ID = 'demo-pixdrobe';
+
+export interface EmulatorPorts {
+  auth: number;
+  firestore: number;
+  functions: number;
+  firestoreWebsocket: number;
+  hub: number;
+  logging: number;
+  eventarc: number;
+  tasks: number;
+}
+
+/** Emulator ports follow the port that serves the app, so a bundle finds them without a setting. */
+export function getEmulatorPorts(appPort: number): EmulatorPorts {
+  return {
+    auth: appPort + 10,
+    firestore: appPort + 11,
+    functions: appPort + 12,
+    firestoreWebsocket: appPort + 13,
+    hub: appPort + 14,
+    logging: appPort + 15,
+    eventarc: appPort + 16,
+    tasks: appPort + 17,
+  };
+}

@@ -1,0 +1,62 @@
+import type { Box } from '../../../common/aiJobs';
+import type { Category } from '../../../common/category';
+import type { ItemColorName } from '../../../common/itemColors';
+import type {
+  AvatarTraits,
+  BodyShape,
+  Figure,
+  GarmentAppearance,
+  SpriteConfig,
+  WornGarment,
+} from '../../../common/sprite/schemas';
+
+export interface ExtractedGarment {
+  name: string;
+  category: Category;
+  colour: ItemColorName;
+  box: Box;
+  appearance: GarmentAppearance;
+  /** PNG with transparency that covers exactly `box`. */
+  image: Buffer;
+}
+
+export interface GarmentImage {
+  category: Category;
+  image: Buffer;
+}
+
+export type ProviderItem = WornGarment | GarmentImage;
+
+export interface RenderOutput {
+  /** PNG, enlarged nearest-neighbour. */
+  render: Buffer;
+  spriteConfig: SpriteConfig;
+}
+
+export interface AvatarRequest {
+  photo: Buffer;
+  bodyShape: BodyShape;
+  rejectedTraits: AvatarTraits[];
+}
+
+export interface DressUpRequest {
+  figure: Figure;
+  source: { items: ProviderItem[] } | { photo: Buffer };
+}
+
+export interface FilmRequest {
+  photo: Buffer;
+  figure: Figure;
+  items: ProviderItem[];
+}
+
+/**
+ * Produces the paid images. Every input image has passed `validatePhoto`. `signal` aborts at the
+ * job's deadline. Expected failures are `AppError`s, such as 'noClothingFound' and 'noFaceFound'.
+ */
+export interface AiProvider {
+  cutout(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]>;
+  avatar(request: AvatarRequest, signal: AbortSignal): Promise<RenderOutput>;
+  dressUp(request: DressUpRequest, signal: AbortSignal): Promise<RenderOutput>;
+  film(request: FilmRequest, signal: AbortSignal): Promise<RenderOutput>;
+}

@@ -1,0 +1,25 @@
+import type { RgbaImage } from '../../../common/rgbaImage';
+import type { AvatarTraits, GarmentAppearance } from '../../../common/sprite/schemas';
+import type { ExtractedGarment, GarmentImage } from './AiProvider';
+
+export const SCENE_WIDTH = 120;
+export const SCENE_HEIGHT = 160;
+
+export interface PixelScene {
+  /** Opaque, `SCENE_WIDTH` by `SCENE_HEIGHT`, with every person removed. */
+  image: RgbaImage;
+  /** The scene pixel between the avatar's soles. */
+  standingPoint: { x: number; y: number };
+}
+
+/** Reads photos. `createAiProvider` turns what a backend reads into pictures. */
+export interface InferenceBackend {
+  /** Resolves to an empty list when the photo shows no clothing. */
+  extractGarments(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]>;
+  /** Resolves to one appearance per entry of `garments`, in order. Images may have a background. */
+  describeGarments(garments: GarmentImage[], signal: AbortSignal): Promise<GarmentAppearance[]>;
+  /** Resolves to null when the photo shows no face. */
+  describeFace(photo: Buffer, signal: AbortSignal): Promise<AvatarTraits | null>;
+  /** Resolves to null when the people cannot be removed; the provider then uses a drawn scene. */
+  stylizeScene(photo: Buffer, signal: AbortSignal): Promise<PixelScene | null>;
+}

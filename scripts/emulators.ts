@@ -1,0 +1,89 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { DEV_PROJECT_ID, getEmulatorPorts } from '../dev/ports';
+import { buildFunctions } from './buildFunctions';
+
+const CONFIG_FILE = 'firebase.dev.json';
+const CLI_CONFIG_DIRECTORY = path.resolve('dev/.firebase-cli');
+
+interface EmulatorRunOptions {
+  /** Shell command to run while the emulators are up. */
+  command: string;
+  appPort: number;
+  host: string;
+  /** Comma-separated emulator names. */
+  emulatorNames: string;
+  /** Directory that keeps the emulators' data between runs. */
+  dataDirectory?: string;
+}
+
+function createFirebaseConfig(appPort: number, host: string): object {
+  const ports = getEmulatorPorts(appPort);
+  const loopbackHost = '127.0.0.1';
+  return {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: 'dev/functions', runtime: 'nodejs22' },
+    emulators: {
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+      functions: { host, port: ports.functions },
+      hub: { host: loopbackHost, port: ports.hub },
+      logging: { host: loopbackHost, port: ports.logging },
+      eventarc: { host: loopbackHost, port: ports.eventarc },
+      tasks: { host: loopbackHost, port: ports.tasks },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+}
+
+/** Returns the variables that stop the Firebase CLI and Expo from contacting their own services. */
+async function createOfflineEnvironment(): Promise<Record<string, string>> {
+  // The CLI skips its message-of-the-day request while this timestamp is under 24 hours old.
+  const configStoreDirectory = path.join(CLI_CONFIG_DIRECTORY, 'configstore');
+  await mkdir(configStoreDirectory, { recursive: true });
+  await writeFile(
+    path.join(configStoreDirectory, 'firebase-tools.json'),
+    JSON.stringify({ motd: { fetched: Date.now() } }),
+  );
+  return {
+    XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY,
+    METADATA_SERVER_DETECTION: 'none',
+    NO_UPDATE_NOTIFIER: '1',
+    npm_config_offline: 'true',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_LOCAL: '1',
+  };
+}
+
+/** Runs `options.command` against the dev Functions entry and resolves to its exit code. */
+export async function runWithEmulators(options: EmulatorRunOptions): Promise<number> {
+  const { command, appPort, host, emulatorNames, dataDirectory } = options;
+  if (emulatorNames.includes('functions')) {
+    await buildFunctions('dev/functions/index.ts', 'dev/functions/lib/index.js');
+  }
+  await writeFile(CONFIG_FILE, JSON.stringify(createFirebaseConfig(appPort, host), null, 2));
+
+  const cliArguments = ['emulators:exec', '--config', CONFIG_FILE, '--project', DEV_PROJECT_ID];
+  cliArguments.push('--only', emulatorNames, '--log-verbosity', 'QUIET');
+  if (dataDirectory) {
+    await mkdir(dataDirectory, { recursive: true });
+    cliArguments.push('--import', dataDirectory, '--export-on-exit');
+  }
+  const firebaseProcess = spawn('firebase', [...cliArguments, command], {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      ...(await createOfflineEnvironment()),
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      PIXDROBE_PORT: String(appPort),
+    },
+  });
+  // Ctrl-C reaches the whole process group. This process waits until the CLI has shut down.
+  process.on('SIGINT', () => undefined);
+  const [exitCode] = (await once(firebaseProcess, 'exit')) as [number | null];
+  return exitCode ?? 1;
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+// Vitest runs the tests of code that runs in Node. Jest runs the app's tests: see jest.config.js.
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{common,functions/src,dev/functions,scripts,benchmarks}/**/*.test.ts'],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'server', include: ['tests/{rules,functions}/**/*.test.ts'] },
+      },
+    ],
+  },
+});
