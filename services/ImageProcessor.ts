@@ -1,0 +1,27 @@
+import type React from 'react';
+import type { View } from 'react-native';
+import type { Photo } from '../types/media';
+
+export type ImageFormat = 'jpeg' | 'png';
+
+export interface ResizeOptions {
+  /** Longest side of the result. A smaller image keeps its size. */
+  maxSizePx: number;
+  format: ImageFormat;
+}
+
+export interface CaptureOptions {
+  widthPx: number;
+  heightPx: number;
+  format: ImageFormat;
+}
+
+export interface ImageProcessor {
+  /**
+   * Re-encodes any image that the phone can decode into a temporary file: upright and without
+   * metadata. 'png' keeps transparency. Rejects with 'unsupportedImage'.
+   */
+  resizeImage(uri: string, options: ResizeOptions): Promise<Photo>;
+  /** Renders a mounted view into a temporary file of exactly the given pixel size. */
+  captureView(viewRef: React.RefObject<View | null>, options: CaptureOptions): Promise<Photo>;
+}

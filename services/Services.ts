@@ -1,0 +1,38 @@
+import type { AuthService } from './AuthService';
+import type { Camera } from './Camera';
+import type { Connectivity } from './Connectivity';
+import type { Database } from './Database';
+import type { FileStore } from './FileStore';
+import type { FunctionCaller } from './FunctionCaller';
+import type { Gallery } from './Gallery';
+import type { ImageProcessor } from './ImageProcessor';
+import type { KeyValueStore } from './KeyValueStore';
+import type { Permissions } from './Permissions';
+import type { Sharing } from './Sharing';
+import type { Video } from './Video';
+
+export interface DeviceServices {
+  camera: Camera;
+  connectivity: Connectivity;
+  fileStore: FileStore;
+  gallery: Gallery;
+  imageProcessor: ImageProcessor;
+  keyValueStore: KeyValueStore;
+  permissions: Permissions;
+  sharing: Sharing;
+  video: Video;
+  /** Returns a random UUID. */
+  createId: () => string;
+}
+
+export interface ServerServices {
+  auth: AuthService;
+  database: Database;
+  functions: FunctionCaller;
+}
+
+/** Everything that an entry point hands to `App`. */
+export interface Services extends DeviceServices, ServerServices {
+  /** Records an unexpected error for the developers. */
+  reportError: (error: unknown) => void;
+}

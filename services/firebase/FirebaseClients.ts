@@ -1,0 +1,12 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+
+/** The SDK instances of one Firebase app. The entry point creates and configures them. */
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+  /** The URL that the HTTP functions' names are appended to, without a trailing slash. */
+  functionsBaseUrl: string;
+}

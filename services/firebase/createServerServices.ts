@@ -1,0 +1,13 @@
+import type { ServerServices } from '../Services';
+import { createFirebaseAuthService } from './createFirebaseAuthService';
+import { createFirebaseFunctionCaller } from './createFirebaseFunctionCaller';
+import { createFirestoreDatabase } from './createFirestoreDatabase';
+import type { FirebaseClients } from './FirebaseClients';
+
+export function createServerServices(clients: FirebaseClients): ServerServices {
+  return {
+    auth: createFirebaseAuthService(clients.auth),
+    database: createFirestoreDatabase(clients.firestore),
+    functions: createFirebaseFunctionCaller(clients.functions),
+  };
+}
