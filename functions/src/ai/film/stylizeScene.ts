@@ -1,0 +1,38 @@
+import type { RgbaImage } from '../../../../common/rgbaImage';
+import type { PixelScene } from '../InferenceBackend';
+import { SUPERSAMPLING_FACTOR, type SceneSegmentation } from './cropScene';
+import { downsampleImage } from './downsampleImage';
+import { boostLocalContrast, flattenRegions, type FlattenOptions } from './flattenRegions';
+import { gradeColors } from './gradeColors';
+import { quantizeImage, resolvePalette } from './indexedImage';
+import { blendWithPastels } from './pastelPalette';
+import { ditherBands, drawOutlines, removeIsolatedPixels } from './refinePixels';
+import { removePeople } from './removePeople';
+import { convertToYiqImage } from './yiqImage';
+
+const COLOR_COUNT = 24;
+const TEXTURE_FLATTENING: FlattenOptions = { radius: 3, tolerance: 28 };
+const SHADING_FLATTENING: FlattenOptions = { radius: 4, tolerance: 15 };
+
+function convertToPixelArt(background: RgbaImage): RgbaImage {
+  let image = gradeColors(convertToYiqImage(background));
+  image = flattenRegions(boostLocalContrast(image), TEXTURE_FLATTENING);
+  image = downsampleImage(image, SUPERSAMPLING_FACTOR);
+  image = flattenRegions(flattenRegions(image, SHADING_FLATTENING), SHADING_FLATTENING);
+
+  let indexedImage = blendWithPastels(quantizeImage(image, COLOR_COUNT));
+  indexedImage = removeIsolatedPixels(removeIsolatedPixels(indexedImage));
+  return resolvePalette(ditherBands(drawOutlines(indexedImage)));
+}
+
+/**
+ * Turns `photo` into pixel art without its people. Pixels under the masks do not influence the
+ * result. Resolves to null when people fill the frame or a recognisable face could remain.
+ */
+export async function stylizeScene(
+  photo: Buffer,
+  peopleSegmentation: SceneSegmentation,
+): Promise<PixelScene | null> {
+  const background = await removePeople(photo, peopleSegmentation);
+  return background && { ...background, image: convertToPixelArt(background.image) };
+}
