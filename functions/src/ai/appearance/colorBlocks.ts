@@ -1,0 +1,46 @@
+import { findMajorityIndex, getLitColor, type ColorCluster } from './colorClusters';
+import type { Fabric } from './fabric';
+import type { SamplePixel } from './garmentSample';
+import { splitIntoCells, type Bounds } from './geometry';
+import { formatFabricColor, getShadingDistance } from './oklab';
+
+const GRID_SIZE = 16;
+const MIN_BLOCK_CELL_COUNT = 32;
+
+/** Returns the base dye and at most two others that are large and distinct enough to be panels. */
+export function selectPanelDyes(
+  [base, ...others]: ColorCluster[],
+  isWorn: boolean,
+): ColorCluster[] {
+  // A worn cut-out has deeper shadows and may include parts of adjacent garments.
+  const [minFraction, minDistance] = isWorn ? [0.15, 2.2] : [0.06, 1.6];
+  const panels = others.filter(
+    ({ fraction, center }) =>
+      fraction > minFraction && getShadingDistance(base.center, center) > minDistance,
+  );
+  return [base, ...panels.slice(0, 2)];
+}
+
+/** Maps panels of `dyes` over `torso`. Pixels beside `torso` are sleeves. */
+export function describeColorBlocks(
+  pixels: SamplePixel[],
+  dyes: ColorCluster[],
+  torso: Bounds,
+): Fabric {
+  const centers = dyes.map(({ center }) => center);
+  const palette = dyes.map((dye) => formatFabricColor(getLitColor(dye)));
+  const digits = splitIntoCells(pixels, torso, GRID_SIZE, GRID_SIZE).map((row) =>
+    row.map((cell) => findMajorityIndex(centers, cell)),
+  );
+  const fabric: Fabric = { baseColor: palette[0] };
+  if (digits.flat().filter(Boolean).length >= MIN_BLOCK_CELL_COUNT) {
+    const rows = digits.map((row) => row.join(''));
+    fabric.pattern = { kind: 'blocks', colors: palette.slice(1), rows };
+  }
+  const sleevePixels = pixels.filter(({ x }) => x < torso.left || x > torso.left + torso.width);
+  const sleeveIndex = findMajorityIndex(centers, sleevePixels);
+  if (sleeveIndex > 0 && sleevePixels.length > pixels.length * 0.08) {
+    fabric.sleeveColor = palette[sleeveIndex];
+  }
+  return fabric;
+}

@@ -1,0 +1,10 @@
+import type { GarmentAppearance } from '../../../../common/sprite/schemas';
+
+/** The colours and the pattern of a garment, without its shape. */
+export type Fabric = Pick<
+  GarmentAppearance,
+  'baseColor' | 'accentColor' | 'sleeveColor' | 'pattern'
+>;
+
+/** Width of the standard avatar's chest, in sprite pixels. */
+export const SPRITE_TORSO_WIDTH = 16;

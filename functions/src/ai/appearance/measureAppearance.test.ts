@@ -1,0 +1,118 @@
+import { describe, expect, it } from 'vitest';
+import { CATEGORIES } from '../../../../common/category';
+import {
+  garmentAppearanceSchema,
+  SILHOUETTES_BY_CATEGORY,
+} from '../../../../common/sprite/schemas';
+import { measureAppearance } from './measureAppearance';
+import { nameColor } from './nameColor';
+
+const WHITE = [240, 240, 240];
+const NAVY = [35, 45, 90];
+const RED = [190, 35, 50];
+
+/** `getColor` returns RGB, or null for a transparent pixel. */
+function createImage(
+  width: number,
+  height: number,
+  getColor: (x: number, y: number) => number[] | null,
+) {
+  const data = new Uint8Array(width * height * 4);
+  for (let index = 0; index < width * height; index++) {
+    const color = getColor(index % width, Math.floor(index / width));
+    if (color) data.set([...color, 255], index * 4);
+  }
+  return { width, height, data };
+}
+
+/** The body panel spans columns 30 to 129. */
+function measureTee(getColor: (x: number, y: number) => number[]) {
+  const image = createImage(160, 160, (x, y) =>
+    y < 55 || (x >= 30 && x < 130) ? getColor(x, y) : null,
+  );
+  return measureAppearance({ image, category: 'top', typeLabel: 't-shirt' });
+}
+
+describe('fabric', () => {
+  it('reads one colour as solid', async () => {
+    const { baseColor, pattern } = await measureTee(() => RED);
+    expect(nameColor(baseColor)).toBe('Red');
+    expect(pattern).toBeUndefined();
+  });
+
+  it('reads shaded folds as solid', async () => {
+    const getShade = (x: number, y: number) => 0.85 + 0.15 * Math.sin(x / 4 + 3 * Math.sin(y / 17));
+    const { pattern } = await measureTee((x, y) => RED.map((value) => value * getShade(x, y)));
+    expect(pattern).toBeUndefined();
+  });
+
+  it.each([
+    ['underexposed white', [200, 200, 202], 'White'],
+    ['mid grey', [150, 150, 152], 'Grey'],
+  ])('names %s correctly', async (_, color, expectedName) => {
+    expect(nameColor((await measureTee(() => color)).baseColor)).toBe(expectedName);
+  });
+
+  it('reads horizontal stripes as one digit per row', async () => {
+    const { baseColor, pattern } = await measureTee((_, y) => (y % 12 < 4 ? NAVY : WHITE));
+    expect(pattern).toMatchObject({ kind: 'stripes', rows: ['0', '0', '1'] });
+    expect([baseColor, ...pattern!.colors].map(nameColor)).toEqual(['White', 'Navy']);
+  });
+
+  it('reads vertical stripes as one row', async () => {
+    const { pattern } = await measureTee((x) => (x % 12 < 4 ? NAVY : WHITE));
+    expect(pattern).toMatchObject({ kind: 'stripes', rows: ['001'] });
+  });
+
+  it('reads crossing bands as checks', async () => {
+    const levels = [WHITE, [215, 135, 145], RED];
+    const { pattern } = await measureTee((x, y) => levels[Number(x % 12 < 6) + Number(y % 12 < 6)]);
+    expect(pattern?.kind).toBe('checks');
+  });
+
+  it('reads a patch on the chest as a graphic', async () => {
+    const { pattern } = await measureTee((x, y) => (Math.hypot(x - 80, y - 65) < 20 ? RED : WHITE));
+    expect(pattern).toMatchObject({ kind: 'graphic', offsetX: 0 });
+    expect(pattern?.colors.map(nameColor)).toEqual(['Red']);
+  });
+
+  it('reads large panels as blocks', async () => {
+    const { pattern } = await measureTee((_, y) => (y < 100 ? NAVY : WHITE));
+    expect(pattern?.kind).toBe('blocks');
+    expect([pattern?.rows?.[0], pattern?.rows?.[15]]).toEqual(['0'.repeat(16), '1'.repeat(16)]);
+  });
+});
+
+describe('unusual input', () => {
+  const getNoise = (x: number, y: number) => [
+    (x * x * 37 + y * 91) % 256,
+    (x * y * 53) % 256,
+    (y * y * 29) % 256,
+  ];
+
+  it.each([
+    ['one pixel', createImage(1, 1, () => RED)],
+    ['one row', createImage(900, 1, getNoise)],
+    ['one column', createImage(1, 900, getNoise)],
+    ['opaque noise', createImage(70, 70, getNoise)],
+    ['pure black', createImage(40, 40, () => [0, 0, 0])],
+    ['no opaque pixel', createImage(20, 20, () => null)],
+    ['a thin diagonal', createImage(500, 500, (x, y) => (x === y ? RED : null))],
+  ])('gives a valid appearance in every category for %s', async (_, image) => {
+    for (const category of CATEGORIES) {
+      const appearance = await measureAppearance({ image, category });
+      expect(garmentAppearanceSchema.parse(appearance)).toEqual(appearance);
+      expect(SILHOUETTES_BY_CATEGORY[category]).toContain(appearance.silhouette);
+    }
+  });
+
+  it.each(CATEGORIES)('keeps category %s when typeLabel contradicts it', async (category) => {
+    const typeLabel = category === 'bottom' ? 'shirt' : 'pants';
+    const { silhouette } = await measureAppearance({
+      image: createImage(40, 60, () => RED),
+      category,
+      typeLabel,
+    });
+    expect(SILHOUETTES_BY_CATEGORY[category]).toContain(silhouette);
+  });
+});

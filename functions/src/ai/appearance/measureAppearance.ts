@@ -1,0 +1,38 @@
+import type { Category } from '../../../../common/category';
+import { ITEM_COLORS } from '../../../../common/itemColors';
+import type { RgbaImage } from '../../../../common/rgbaImage';
+import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
+import { SILHOUETTES_BY_CATEGORY, type GarmentAppearance } from '../../../../common/sprite/schemas';
+import { measureFlatShape } from './flatShape';
+import { createGarmentSample } from './garmentSample';
+import { measureFabric } from './measureFabric';
+import type { WornMeasurements } from './wornMeasurements';
+import { selectWornShape } from './wornShape';
+
+export interface AppearanceRequest {
+  /** The upright cut-out; its alpha channel is the garment's mask. */
+  image: RgbaImage;
+  category: Category;
+  /** The classifier's or the person parser's label. It refines `category` and never overrides it. */
+  typeLabel?: string;
+  /** Present when the garment was cut out of a photo of its wearer. */
+  worn?: WornMeasurements;
+}
+
+/** Reads how a garment is drawn on the avatar. The silhouette always belongs to `category`. */
+export async function measureAppearance({
+  image,
+  category,
+  typeLabel,
+  worn,
+}: AppearanceRequest): Promise<GarmentAppearance> {
+  const sample = await createGarmentSample(image);
+  if (!sample) {
+    return { silhouette: SILHOUETTES_BY_CATEGORY[category][0], baseColor: ITEM_COLORS.Grey };
+  }
+  const shape = worn
+    ? selectWornShape(worn, category, typeLabel)
+    : measureFlatShape(sample.pixels, category, typeLabel);
+  const fabric = measureFabric(sample, category, worn !== undefined);
+  return adaptAppearance({ ...shape, ...fabric }, category);
+}

@@ -1,0 +1,100 @@
+import type { Category } from '../../../../common/category';
+import type { ItemColorName } from '../../../../common/itemColors';
+import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
+import type {
+  GarmentAppearance,
+  HemLength,
+  Pattern,
+  Silhouette,
+} from '../../../../common/sprite/schemas';
+import { nameColor } from './nameColor';
+
+export interface GarmentName {
+  name: string;
+  colour: ItemColorName;
+}
+
+const NOUNS: Record<Silhouette, string> = {
+  tee: 'tee',
+  looseTee: 'loose tee',
+  cropTop: 'crop top',
+  sleevelessTop: 'sleeveless top',
+  shirt: 'shirt',
+  sweater: 'long-sleeve top',
+  knit: 'jumper',
+  hoodie: 'hoodie',
+  slimTrousers: 'trousers',
+  jeans: 'jeans',
+  wideTrousers: 'wide-leg trousers',
+  leggings: 'leggings',
+  shorts: 'shorts',
+  skirt: 'skirt',
+  straightSkirt: 'skirt',
+  jacket: 'jacket',
+  bomber: 'bomber jacket',
+  zipJacket: 'jacket',
+  cardigan: 'cardigan',
+  blazer: 'blazer',
+  puffer: 'puffer jacket',
+  coat: 'coat',
+  dress: 'dress',
+  straightDress: 'dress',
+  sneaker: 'trainers',
+  boot: 'boots',
+  loafer: 'shoes',
+  maryJane: 'Mary Janes',
+  sandal: 'sandals',
+  heel: 'heels',
+  handbag: 'handbag',
+  tote: 'tote bag',
+  crossbody: 'crossbody bag',
+  cap: 'cap',
+  beret: 'beret',
+  beanie: 'hat',
+  scarf: 'scarf',
+  roundGlasses: 'glasses',
+  sunglasses: 'sunglasses',
+};
+
+const PATTERN_ADJECTIVES: Record<Pattern['kind'], string | undefined> = {
+  stripes: 'striped',
+  checks: 'checked',
+  print: 'printed',
+  graphic: 'graphic',
+  blocks: 'two-tone',
+};
+
+const HEM_ADJECTIVES: Partial<Record<HemLength, string>> = {
+  mini: 'mini',
+  midi: 'midi',
+  ankle: 'maxi',
+};
+
+const GROUND_COLORS: ItemColorName[] = ['White', 'Cream'];
+
+/** Stripes and checks on a white ground go by their other colour, as in "navy striped". */
+function nameMainColor({ baseColor, pattern }: GarmentAppearance): ItemColorName {
+  const baseName = nameColor(baseColor);
+  const isWoven = pattern?.kind === 'stripes' || pattern?.kind === 'checks';
+  return isWoven && GROUND_COLORS.includes(baseName) ? nameColor(pattern.colors[0]) : baseName;
+}
+
+function namePattern({ pattern }: GarmentAppearance): string | undefined {
+  if (pattern?.texture === 'dots') return 'polka-dot';
+  if (pattern?.texture === 'floral') return 'floral';
+  return pattern && PATTERN_ADJECTIVES[pattern.kind];
+}
+
+function nameCut({ silhouette, sleeveLength, hemLength }: GarmentAppearance): string {
+  const noun = NOUNS[silhouette];
+  if (noun === 'tee' && sleeveLength === 'long') return NOUNS.sweater;
+  const hemAdjective = hemLength && HEM_ADJECTIVES[hemLength];
+  return hemAdjective && (noun === 'skirt' || noun === 'dress') ? `${hemAdjective} ${noun}` : noun;
+}
+
+/** Suggests an item's name and colour, such as "Navy striped tee". */
+export function nameGarment(category: Category, appearance: GarmentAppearance): GarmentName {
+  const colour = nameMainColor(appearance);
+  const words = [colour, namePattern(appearance), nameCut(adaptAppearance(appearance, category))];
+  return { name: words.filter(Boolean).join(' '), colour };
+}

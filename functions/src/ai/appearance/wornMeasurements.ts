@@ -1,0 +1,125 @@
+import type { SleeveLength } from '../../../../common/sprite/schemas';
+import { getBounds, type Point } from './geometry';
+import { classifyValue, getQuantile } from './statistics';
+
+export interface PersonParsing {
+  width: number;
+  height: number;
+  /** Row-major index into the person parser's classes, one per pixel. */
+  labels: Uint8Array;
+}
+
+/** Lengths are fractions of the wearer's full height, and positions count down from the crown. */
+export interface WornMeasurements {
+  topPosition: number;
+  /** Null when the photo ends above the hem. */
+  hemPosition: number | null;
+  /** Fabric across the garment just above its hem; both legs together for trousers. */
+  hemWidth: number;
+  /** Fraction of the square of the wearer's height. */
+  area: number;
+  sleeveLength: SleeveLength;
+  /** Skin at the height of the garment, relative to the garment's area. */
+  skinRatio: number;
+  /** Whether the hem is tucked into boots or ends on the shoes. */
+  reachesShoes: boolean;
+}
+
+const PARSER_CLASSES = [
+  'background',
+  'skin',
+  'face',
+  'hair',
+  'top',
+  'outer',
+  'pants',
+  'skirt',
+  'dress',
+  'shoes',
+  'bag',
+  'hat',
+  'glasses',
+  'accessory',
+  'legwear',
+];
+const MAX_GRID_SIZE = 256;
+/** Median body height of standing adults, in multiples of the distance from crown to chin. */
+const BODY_HEIGHT_IN_HEADS = 7;
+const CHIN_POSITION = 1 / BODY_HEIGHT_IN_HEADS;
+
+/** Returns the points of each class on a grid of at most `MAX_GRID_SIZE`, in row-major order. */
+function collectClassPoints({ width, height, labels }: PersonParsing): Point[][] {
+  const stride = Math.ceil(Math.max(width, height) / MAX_GRID_SIZE);
+  const pointsByClass = PARSER_CLASSES.map((): Point[] => []);
+  for (let y = 0; y * stride < height; y++) {
+    for (let x = 0; x * stride < width; x++) {
+      const classIndex = labels[(y * width + x) * stride];
+      if (classIndex > 0) pointsByClass[classIndex].push({ x, y });
+    }
+  }
+  return pointsByClass;
+}
+
+const getRowQuantile = (points: Point[], fraction: number): number =>
+  getQuantile(
+    points.map(({ y }) => y),
+    fraction,
+  );
+
+/** Extrapolates the rows of the whole body when the head or the feet are outside the photo. */
+function estimateBodyRows(
+  person: Point[],
+  face: Point[],
+  shoes: Point[],
+): { crownY: number; bodyHeight: number } {
+  const { top, height } = getBounds(person, 0.001);
+  const hasFace = face.length > person.length * 0.003;
+  const hasFeet = shoes.length > person.length * 0.005;
+  if (hasFace) {
+    const headHeight = getRowQuantile(face, 0.97) - top;
+    const bodyHeight = hasFeet ? height : Math.max(height, headHeight * BODY_HEIGHT_IN_HEADS);
+    return { crownY: top, bodyHeight };
+  }
+  // Without a head, the photo is taken to start at the chin and, without feet, to end at the thigh.
+  const bodyHeight = height / ((hasFeet ? 1 : 0.65) - CHIN_POSITION);
+  return { crownY: top - bodyHeight * CHIN_POSITION, bodyHeight };
+}
+
+/** Measures the garment of parser class `label` against the body that wears it. */
+export function measureWornGarment(parsing: PersonParsing, label: string): WornMeasurements {
+  const pointsByClass = collectClassPoints(parsing);
+  const getPoints = (name: string): Point[] => pointsByClass[PARSER_CLASSES.indexOf(name)] ?? [];
+  const person = pointsByClass.flat();
+  const garment = getPoints(label);
+  const shoes = getPoints('shoes');
+  const skin = getPoints('skin');
+  const { crownY, bodyHeight } = estimateBodyRows(person, getPoints('face'), shoes);
+
+  const getPosition = (points: Point[], fraction: number): number =>
+    (getRowQuantile(points, fraction) - crownY) / bodyHeight;
+  const getArea = (points: Point[], start = -Infinity, end = Infinity): number =>
+    points.filter(({ y }) => y >= crownY + start * bodyHeight && y < crownY + end * bodyHeight)
+      .length /
+    bodyHeight ** 2;
+
+  const hemPosition = getPosition(garment, 0.985);
+  const isCropped = hemPosition < 0.85 && getPosition(person, 1) - hemPosition < 0.02;
+  const area = getArea(garment);
+  return {
+    topPosition: getPosition(garment, 0.05),
+    hemPosition: isCropped ? null : hemPosition,
+    hemWidth: getArea(garment, hemPosition - 0.1, hemPosition - 0.03) / 0.07,
+    area,
+    sleeveLength: classifyValue(
+      getArea(skin, 0.25, 0.43),
+      [
+        ['long', 0.0028],
+        ['elbow', 0.0068],
+        ['short', 0.0098],
+      ],
+      'none',
+    ),
+    skinRatio: area > 0 ? getArea(skin, getPosition(garment, 0.2), hemPosition) / area : 0,
+    reachesShoes: shoes.length > 0 && getPosition(shoes, 0.05) - hemPosition < 0.03,
+  };
+}
