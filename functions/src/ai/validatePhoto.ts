@@ -1,0 +1,29 @@
+import sharp from 'sharp';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../../../common/aiJobs';
+import { AppError } from '../../../common/errors';
+
+/** The leading bytes of JPEG, PNG and WebP files, in hexadecimal. */
+const SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+const SIGNATURE_LENGTH = 12;
+
+function throwUndecodable(cause: unknown): never {
+  throw new AppError('unsupportedImage', 'bytes cannot be decoded', { cause });
+}
+
+/** Rejects unless `bytes` is a complete JPEG, PNG or WebP image within the size limits. */
+export async function validatePhoto(bytes: Buffer): Promise<void> {
+  if (bytes.length > MAX_PHOTO_BYTES) {
+    throw new AppError('imageTooLarge', `byte count ${bytes.length} exceeds ${MAX_PHOTO_BYTES}`);
+  }
+  // sharp also parses SVG, TIFF and other formats, so the signature is checked before it runs.
+  if (!SIGNATURE_PATTERN.test(bytes.toString('hex', 0, SIGNATURE_LENGTH))) {
+    throw new AppError('unsupportedImage', 'bytes has no JPEG, PNG or WebP signature');
+  }
+  const image = sharp(bytes, { limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(throwUndecodable);
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw new AppError('imageTooLarge', `size ${width}x${height} exceeds ${MAX_PHOTO_PIXELS} px`);
+  }
+  // A truncated file has a valid header; only decoding every row detects it.
+  await image.extractChannel(0).raw().toBuffer().catch(throwUndecodable);
+}
