@@ -1,0 +1,106 @@
+rules_version = '2';
+
+// Clients create and delete nothing, and update three fields. Cloud Functions write the rest.
+// A path without a rule (handles, inviteCodes, purchases, reports, media) is closed to clients.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isOwner(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    function getFriendshipPath(uid) {
+      let callerId = request.auth.uid;
+      let friendshipId = uid < callerId ? uid + '_' + callerId : callerId + '_' + uid;
+      return /databases/$(database)/documents/friendships/$(friendshipId);
+    }
+
+    function hasFriendshipStatus(uid, status) {
+      return request.auth != null
+        && exists(getFriendshipPath(uid))
+        && get(getFriendshipPath(uid)).data.status == status;
+    }
+
+    function isOwnerOrFriend(uid) {
+      return isOwner(uid) || hasFriendshipStatus(uid, 'accepted');
+    }
+
+    function hasPendingRequestFrom(uid) {
+      return hasFriendshipStatus(uid, 'pending')
+        && get(getFriendshipPath(uid)).data.requesterId == uid;
+    }
+
+    function changesOnly(fieldNames) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
+    }
+
+    function isConsentVersion(value) {
+      return value == null || value is int;
+    }
+
+    function isDisplayName(value) {
+      return value is string && value.trim().size() >= 1 && value.size() <= 30;
+    }
+
+    function isHexColor(value) {
+      return value is string && value.matches('#[0-9a-fA-F]{6}');
+    }
+
+    // Mirrors avatarTraitsSchema in common/sprite/schemas.ts.
+    function isAvatarTraits(value) {
+      return value is map
+        && value.size() == 11
+        && isHexColor(value.skinColor)
+        && value.faceShape in ['round', 'angular']
+        && value.hairStyle in ['bob', 'long', 'longFringe', 'short', 'parted', 'bun', 'ponytail',
+          'curls', 'afro', 'braids', 'locs', 'buzz', 'bald', 'headscarf']
+        && isHexColor(value.hairColor)
+        && isHexColor(value.hairAccessoryColor)
+        && value.eyeShape in ['round', 'almond', 'soft']
+        && isHexColor(value.eyeColor)
+        && value.facialHair in ['none', 'stubble', 'moustache', 'beard']
+        && value.glasses in ['none', 'round', 'sun']
+        && isHexColor(value.glassesColor)
+        && value.hasEarrings is bool;
+    }
+
+    match /users/{uid} {
+      allow read: if isOwner(uid);
+      allow update: if isOwner(uid)
+        && changesOnly(['aiConsentVersion'])
+        && isConsentVersion(request.resource.data.aiConsentVersion);
+
+      match /ledger/{entryId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /aiJobs/{jobId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /blockedUsers/{blockedUid} {
+        allow read: if isOwner(uid);
+      }
+
+      match /snaps/{snapId} {
+        allow read: if isOwnerOrFriend(uid);
+
+        match /likes/{likerUid} {
+          allow read: if isOwnerOrFriend(uid);
+        }
+      }
+    }
+
+    match /profiles/{uid} {
+      allow get: if isOwnerOrFriend(uid) || hasPendingRequestFrom(uid);
+      allow update: if isOwner(uid)
+        && changesOnly(['displayName', 'portrait'])
+        && isDisplayName(request.resource.data.displayName)
+        && (request.resource.data.portrait == null
+          || isAvatarTraits(request.resource.data.portrait));
+    }
+
+    match /friendships/{friendshipId} {
+      allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
+    }
+  }
+}

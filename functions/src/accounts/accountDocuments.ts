@@ -1,0 +1,43 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { Account } from '../../../common/account';
+import type { Profile } from '../../../common/profile';
+
+/** The document `users/{uid}`, with the fields that only the server reads. */
+export interface AccountRecord extends Account {
+  /** The time at which the scheduled plan job must next examine the account. */
+  planCheckAt: number | null;
+  /** Numbers the ledger's documents, so that their IDs sort in the order of appending. */
+  ledgerEntryCount: number;
+}
+
+/** The documents `handles/{handle}` and `inviteCodes/{inviteCode}`. */
+export interface OwnerRecord {
+  uid: string;
+}
+
+export function getAccountReference(
+  firestore: Firestore,
+  uid: string,
+): DocumentReference<AccountRecord> {
+  return firestore.collection('users').doc(uid) as DocumentReference<AccountRecord>;
+}
+
+export function getProfileReference(firestore: Firestore, uid: string): DocumentReference<Profile> {
+  return firestore.collection('profiles').doc(uid) as DocumentReference<Profile>;
+}
+
+export function getHandleReference(
+  firestore: Firestore,
+  handle: string,
+): DocumentReference<OwnerRecord> {
+  // Firestore reserves document IDs such as "__mia__", which are valid handles.
+  const documentId = /^__.*__$/.test(handle) ? `@${handle}` : handle;
+  return firestore.collection('handles').doc(documentId) as DocumentReference<OwnerRecord>;
+}
+
+export function getInviteCodeReference(
+  firestore: Firestore,
+  inviteCode: string,
+): DocumentReference<OwnerRecord> {
+  return firestore.collection('inviteCodes').doc(inviteCode) as DocumentReference<OwnerRecord>;
+}

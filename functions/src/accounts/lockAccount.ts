@@ -1,0 +1,52 @@
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { AppError } from '../../../common/errors';
+import type { ServerContext } from '../ServerContext';
+import { getAccountReference, type AccountRecord } from './accountDocuments';
+
+/** An account that was read in a transaction. `data` includes the transaction's own updates. */
+export interface LockedAccount {
+  readonly transaction: Transaction;
+  readonly reference: DocumentReference<AccountRecord>;
+  /** The time at which the account was read. */
+  readonly nowMs: number;
+  data: Readonly<AccountRecord>;
+}
+
+function requireAccountData(snapshot: DocumentSnapshot<AccountRecord>): AccountRecord {
+  const data = snapshot.data();
+  if (!data) throw new AppError('accountNotFound', `uid ${snapshot.id} has no account`);
+  return data;
+}
+
+/** Reads the account of `uid` outside a transaction. Rejects with 'accountNotFound'. */
+export async function readAccount(context: ServerContext, uid: string): Promise<AccountRecord> {
+  return requireAccountData(await getAccountReference(context.firestore, uid).get());
+}
+
+/** Reads the account of `uid` in `transaction`. Rejects with 'accountNotFound'. */
+export async function lockAccount(
+  context: ServerContext,
+  transaction: Transaction,
+  uid: string,
+): Promise<LockedAccount> {
+  const reference = getAccountReference(context.firestore, uid);
+  const data = requireAccountData(await transaction.get(reference));
+  return { transaction, reference, nowMs: context.clock.getNowMs(), data };
+}
+
+/** Runs `update` in a transaction on the account of `uid`. Firestore may run it several times. */
+export function runAccountTransaction<Result>(
+  context: ServerContext,
+  uid: string,
+  update: (account: LockedAccount) => Result | Promise<Result>,
+): Promise<Result> {
+  return context.firestore.runTransaction(async (transaction) =>
+    update(await lockAccount(context, transaction, uid)),
+  );
+}
+
+/** Writes `fields`. Only `appendLedgerEntries` may pass the balances. */
+export function updateAccount(account: LockedAccount, fields: Partial<AccountRecord>): void {
+  account.transaction.update(account.reference, fields);
+  account.data = { ...account.data, ...fields };
+}

@@ -1,0 +1,107 @@
+import { randomBytes } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { createTestContext, createUniqueId } from '../support/server/testContext';
+
+const { blobStore, firestore } = createTestContext();
+const KIBIBYTE = 1024;
+
+async function putBlob(bytes: Buffer, attributes: { ownerId?: string; expiresAt?: number } = {}) {
+  const key = createUniqueId();
+  await blobStore.put(key, bytes, {
+    ownerId: 'mia',
+    contentType: 'video/mp4',
+    expiresAt: null,
+    ...attributes,
+  });
+  return key;
+}
+
+it.each([0, 1, 512 * KIBIBYTE, 512 * KIBIBYTE + 1, 12 * KIBIBYTE * KIBIBYTE])(
+  'returns a blob of %i bytes unchanged',
+  async (size) => {
+    const bytes = randomBytes(size);
+
+    const key = await putBlob(bytes);
+
+    expect((await blobStore.read(key))?.equals(bytes)).toBe(true);
+  },
+);
+
+it('reports the size, content type, owner and expiry', async () => {
+  const key = await putBlob(Buffer.from('video'), { expiresAt: 9000 });
+
+  expect(await blobStore.getMetadata(key)).toEqual({
+    size: 5,
+    contentType: 'video/mp4',
+    ownerId: 'mia',
+    expiresAt: 9000,
+  });
+});
+
+it('reads a range that spans two chunks', async () => {
+  const bytes = Buffer.alloc(1200 * KIBIBYTE);
+  const start = 1024 * KIBIBYTE - 3;
+  bytes.write('abcdef', start);
+  const key = await putBlob(bytes);
+
+  expect((await blobStore.read(key, { start, end: start + 5 }))?.toString()).toBe('abcdef');
+});
+
+it('clips a range to the size', async () => {
+  const key = await putBlob(Buffer.from('abcdef'));
+
+  expect((await blobStore.read(key, { start: 4, end: 9_000_000 }))?.toString()).toBe('ef');
+});
+
+it.each(['unknown', 'a/chunks/0', '', '__name__'])('has no blob with the key "%s"', async (key) => {
+  expect(await blobStore.read(key)).toBeNull();
+});
+
+it('refuses to overwrite a blob', async () => {
+  const key = await putBlob(Buffer.from('first'));
+  const attributes = { ownerId: 'noor', contentType: 'text/plain', expiresAt: null };
+
+  await expect(blobStore.put(key, Buffer.from('second'), attributes)).rejects.toThrow();
+  expect((await blobStore.read(key))?.toString()).toBe('first');
+});
+
+it('deletes every chunk of a blob', async () => {
+  const key = await putBlob(Buffer.alloc(1200 * KIBIBYTE));
+
+  await blobStore.delete(key);
+
+  expect(await blobStore.getMetadata(key)).toBeNull();
+  expect(await firestore.collection(`media/${key}/chunks`).listDocuments()).toEqual([]);
+});
+
+it("deletes one owner's blobs only", async () => {
+  const deletedKey = await putBlob(Buffer.from('a'), { ownerId: 'kai' });
+  const retainedKey = await putBlob(Buffer.from('b'), { ownerId: 'lee' });
+
+  await blobStore.deleteByOwner('kai');
+
+  expect(await blobStore.read(deletedKey)).toBeNull();
+  expect(await blobStore.read(retainedKey)).toEqual(Buffer.from('b'));
+});
+
+it('deletes expired blobs only', async () => {
+  const keys = [
+    await putBlob(Buffer.from('expired'), { expiresAt: 1000 }),
+    await putBlob(Buffer.from('unexpired'), { expiresAt: 1001 }),
+    await putBlob(Buffer.from('permanent')),
+  ];
+
+  await blobStore.deleteExpired(1000);
+
+  const blobs = await Promise.all(keys.map((key) => blobStore.read(key)));
+  expect(blobs.map((bytes) => bytes?.toString())).toEqual([undefined, 'unexpired', 'permanent']);
+});
+
+it('retains a blob whose expiry was cleared', async () => {
+  const key = await putBlob(Buffer.from('published'), { expiresAt: 1000 });
+
+  await blobStore.setExpiry(key, null);
+  await blobStore.deleteExpired(1000);
+
+  expect(await blobStore.read(key)).toEqual(Buffer.from('published'));
+});
