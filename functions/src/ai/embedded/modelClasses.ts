@@ -1,0 +1,60 @@
+import type { Category } from '../../../../common/category';
+
+/** The classifier's outputs, in order. */
+export const CLASSIFIER_LABELS = [
+  'dress',
+  'hat',
+  'longsleeve',
+  'outwear',
+  'pants',
+  'shirt',
+  'shoes',
+  'shorts',
+  'skirt',
+  't-shirt',
+  'bag',
+  'person',
+  'other',
+] as const;
+export type ClassifierLabel = (typeof CLASSIFIER_LABELS)[number];
+
+/** The parser's output planes, in order. 'pants' includes shorts. */
+export const PARSER_LABELS = [
+  'background',
+  'skin',
+  'face',
+  'hair',
+  'top',
+  'outer',
+  'pants',
+  'skirt',
+  'dress',
+  'shoes',
+  'bag',
+  'hat',
+  'glasses',
+  'accessory',
+  'legwear',
+] as const;
+export type ParserLabel = (typeof PARSER_LABELS)[number];
+
+export const CATEGORY_BY_LABEL = {
+  't-shirt': 'top',
+  shirt: 'top',
+  longsleeve: 'top',
+  top: 'top',
+  outwear: 'outer',
+  outer: 'outer',
+  pants: 'bottom',
+  shorts: 'bottom',
+  skirt: 'bottom',
+  dress: 'dress',
+  shoes: 'shoes',
+  bag: 'bag',
+  hat: 'accessory',
+} as const satisfies Partial<Record<ClassifierLabel | ParserLabel, Category>>;
+export type GarmentLabel = keyof typeof CATEGORY_BY_LABEL;
+
+export function isGarmentLabel(label: string): label is GarmentLabel {
+  return label in CATEGORY_BY_LABEL;
+}

@@ -1,0 +1,27 @@
+import { isPerson, type Subject } from './findSubjects';
+import type { Region } from './masks';
+import { CLASSIFIER_LABELS, isGarmentLabel, type GarmentLabel } from './modelClasses';
+
+const OTHER_THRESHOLD = 0.2;
+
+export interface GarmentRegion {
+  label: GarmentLabel;
+  region: Region;
+}
+
+export function selectFlatLayGarments(subjects: Subject[]): GarmentRegion[] {
+  const garments = subjects
+    .filter((subject) => !isPerson(subject) && subject.probabilities.other <= OTHER_THRESHOLD)
+    .map(({ region, probabilities }) => ({
+      region,
+      label: CLASSIFIER_LABELS.filter((label) => isGarmentLabel(label)).reduce((best, label) =>
+        probabilities[label] > probabilities[best] ? label : best,
+      ),
+    }));
+  const shoes = garments.filter(({ label }) => label === 'shoes');
+  if (shoes.length < 2) return garments;
+  return [
+    ...garments.filter(({ label }) => label !== 'shoes'),
+    { label: 'shoes', region: shoes.flatMap(({ region }) => region) },
+  ];
+}
