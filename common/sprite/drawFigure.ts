@@ -1,0 +1,86 @@
+import poseGrids from './art/poseGrids.json';
+import { drawCrossbodyBag, drawHeldBag, drawScarf } from './drawAccessories';
+import { drawBareArm, drawCuff, drawHand, drawSleeve } from './drawArms';
+import { drawBody, drawShoes } from './drawBody';
+import { drawSkirt, drawTrousers } from './drawBottoms';
+import type { DrawContext } from './drawContext';
+import { drawGrid } from './drawGrid';
+import { drawBackHair, drawHead } from './drawHead';
+import { drawCollar, drawLining, drawTorso } from './drawTorso';
+import type { UpperGarment } from './fittedGarments';
+import { SLEEVE_ARC_LENGTHS } from './garmentPresets';
+import { EXPRESSION_PRESETS } from './headPresets';
+import { SIDES } from './poses';
+
+/** Returns the garments whose sleeves show, innermost first. */
+function listSleevedGarments({ top, outer }: DrawContext): UpperGarment[] {
+  const outerLength = SLEEVE_ARC_LENGTHS[outer?.sleeveLength ?? 'none'];
+  const garments = SLEEVE_ARC_LENGTHS[top.sleeveLength] > outerLength ? [top] : [];
+  return outer && outerLength > 0 ? [...garments, outer] : garments;
+}
+
+function drawLowerBody(context: DrawContext): void {
+  const { top, bottom, outfit } = context;
+  drawBody(context);
+  drawShoes(context);
+  if (top.skirt) drawSkirt(context, top, top.skirt);
+  if (bottom?.skirt) drawSkirt(context, bottom, bottom.skirt);
+  if (bottom?.fit) {
+    drawTrousers(context, bottom, bottom.fit);
+    // Narrow trousers are tucked into boots.
+    if (outfit.shoes.silhouette === 'boot' && bottom.fit !== 'wide') drawShoes(context);
+  }
+}
+
+function drawUpperBody(context: DrawContext, sleevedGarments: UpperGarment[]): void {
+  const { top, outer, pose } = context;
+  if (sleevedGarments[0]?.sleeveLength !== 'long') {
+    for (const side of SIDES) drawBareArm(context, side);
+  }
+  drawTorso(context, top);
+  if (outer) {
+    drawCollar(context, top);
+    drawTorso(context, outer);
+  }
+  drawHeldBag(context);
+  for (const side of SIDES) {
+    if (!pose.arms[side].isFront) drawHand(context, side);
+    for (const garment of sleevedGarments) drawSleeve(context, side, garment);
+  }
+  drawCollar(context, outer ?? top);
+  if (outer && top.collar === 'hood') drawCollar(context, top);
+  drawCrossbodyBag(context);
+  drawScarf(context);
+}
+
+function drawFrontHands(context: DrawContext, longestSleeved?: UpperGarment): void {
+  const { pose, skin } = context;
+  if (pose.joinedHands) {
+    drawGrid(context, poseGrids.hands[pose.joinedHands], skin, { hasShadow: true });
+    return;
+  }
+  for (const side of SIDES) {
+    if (!pose.arms[side].isFront) continue;
+    drawHand(context, side);
+    if (longestSleeved?.sleeveLength === 'long') drawCuff(context, side, longestSleeved);
+  }
+}
+
+function drawEffects(context: DrawContext): void {
+  const effects = context.pose.effects ?? EXPRESSION_PRESETS[context.expression].effects ?? [];
+  for (const { name, x, y } of effects) {
+    drawGrid(context, poseGrids.effects[name], context.skin, { offsetX: x, offsetY: y });
+  }
+}
+
+/** Draws all layers onto `context.surface`, from back to front. */
+export function drawFigure(context: DrawContext): void {
+  const sleevedGarments = listSleevedGarments(context);
+  drawBackHair(context);
+  if (context.outer?.flare) drawLining(context, context.outer);
+  drawLowerBody(context);
+  drawUpperBody(context, sleevedGarments);
+  drawHead(context);
+  drawFrontHands(context, sleevedGarments[0]);
+  drawEffects(context);
+}
