@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+import type { DeviceServices } from '../Services';
+import { createDeviceConnectivity } from './createDeviceConnectivity';
+import { DeviceCameraPreview } from './DeviceCameraPreview';
+import { deviceFileStore } from './deviceFileStore';
+import { deviceGallery } from './deviceGallery';
+import { deviceImageProcessor } from './deviceImageProcessor';
+import { deviceKeyValueStore } from './deviceKeyValueStore';
+import { devicePermissions } from './devicePermissions';
+import { deviceSharing } from './deviceSharing';
+import { DeviceVideoPlayer } from './DeviceVideoPlayer';
+import { createVideoThumbnail } from './createVideoThumbnail';
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    camera: { Preview: DeviceCameraPreview },
+    connectivity: createDeviceConnectivity(),
+    fileStore: deviceFileStore,
+    gallery: deviceGallery,
+    imageProcessor: deviceImageProcessor,
+    keyValueStore: deviceKeyValueStore,
+    permissions: devicePermissions,
+    sharing: deviceSharing,
+    video: { Player: DeviceVideoPlayer, createThumbnail: createVideoThumbnail },
+    createId: randomUUID,
+  };
+}

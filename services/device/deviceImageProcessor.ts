@@ -1,0 +1,38 @@
+import { PixelRatio, Platform } from 'react-native';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { fitImageSize } from '../../utils/fitImageSize';
+import type { ImageProcessor } from '../ImageProcessor';
+import { encodeImage } from './encodeImage';
+import { runStorageOperation } from './runStorageOperation';
+
+let previousResize: Promise<unknown> = Promise.resolve();
+
+export const deviceImageProcessor: ImageProcessor = {
+  resizeImage(uri, { maxSizePx, format }) {
+    // Resizes run one at a time, because a decoded 48 MP photo occupies about 200 MB.
+    const resize = previousResize.then(() =>
+      encodeImage(uri, format, (sourceSize) => fitImageSize(sourceSize, maxSizePx)),
+    );
+    previousResize = resize.catch(() => undefined);
+    return resize;
+  },
+
+  async captureView(viewRef, { widthPx, heightPx, format }) {
+    // view-shot takes points on iOS and pixels on Android.
+    const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+    const capturePath = await runStorageOperation('captureView', () =>
+      captureRef(viewRef, {
+        width: widthPx / pixelsPerUnit,
+        height: heightPx / pixelsPerUnit,
+        format: 'png',
+      }),
+    );
+    try {
+      // iOS returns a path instead of a URI, and can round a fractional size up by one pixel.
+      const captureUri = Platform.OS === 'ios' ? `file://${capturePath}` : capturePath;
+      return await encodeImage(captureUri, format, () => ({ width: widthPx, height: heightPx }));
+    } finally {
+      releaseCapture(capturePath);
+    }
+  },
+};

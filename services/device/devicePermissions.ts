@@ -1,0 +1,32 @@
+import type { PermissionResponse } from 'expo';
+import { Camera } from 'expo-camera';
+import * as MediaLibrary from 'expo-media-library';
+import { Linking } from 'react-native';
+import type { PermissionName, Permissions } from '../Permissions';
+
+interface PermissionApi {
+  get: () => Promise<PermissionResponse>;
+  request: () => Promise<PermissionResponse>;
+}
+
+const IS_WRITE_ONLY = true;
+/** Write-only access reads nothing, and Expo Go on Android rejects the default list. */
+const READ_PERMISSIONS: MediaLibrary.GranularPermission[] = [];
+
+const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
+  camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+  microphone: {
+    get: Camera.getMicrophonePermissionsAsync,
+    request: Camera.requestMicrophonePermissionsAsync,
+  },
+  galleryWrite: {
+    get: () => MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
+    request: () => MediaLibrary.requestPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
+  },
+};
+
+export const devicePermissions: Permissions = {
+  getStatus: async (name) => (await PERMISSION_APIS[name].get()).status,
+  requestPermission: async (name) => (await PERMISSION_APIS[name].request()).status,
+  openSettings: () => Linking.openSettings(),
+};
