@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import type { DeviceServices } from '../../services/Services';
+import { browserGallery } from './browserGallery';
+import { browserImageProcessor } from './browserImageProcessor';
+import { browserKeyValueStore } from './browserKeyValueStore';
+import { browserSharing } from './browserSharing';
+import { browserVideo } from './browserVideo';
+import { createBrowserFileStore } from './createBrowserFileStore';
+import { FakeCameraPreview } from './FakeCameraPreview';
+import { preloadSamplePhotos } from './samplePhotos';
+
+export type BrowserServices = Omit<DeviceServices, 'connectivity' | 'permissions'>;
+
+export async function createBrowserServices(): Promise<BrowserServices> {
+  const [fileStore] = await Promise.all([createBrowserFileStore(), preloadSamplePhotos()]);
+  return {
+    camera: { Preview: FakeCameraPreview },
+    fileStore,
+    gallery: browserGallery,
+    imageProcessor: browserImageProcessor,
+    keyValueStore: browserKeyValueStore,
+    sharing: browserSharing,
+    video: browserVideo,
+    createId: randomUUID,
+  };
+}
