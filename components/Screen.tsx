@@ -1,0 +1,113 @@
+import React from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ColorToken, Theme } from '../constants/theme';
+import { useTheme, useThemedStyles } from '../utils/theme';
+
+interface ScreenProps {
+  header?: React.ReactNode;
+  /** Fixed under the header, inside the screen margin. */
+  banner?: React.ReactNode;
+  /** Fixed at the bottom, above the keyboard. Its children form a column. */
+  footer?: React.ReactNode;
+  /** Draws the footer as a bar with a surface color and a top border. */
+  hasFooterBar?: boolean;
+  isScrollable?: boolean;
+  /** The tab bar covers the bottom inset, and its centre button overlaps the screen. */
+  isTabScreen?: boolean;
+  /** False removes the content's margin and gap, for lists and full-width content. */
+  isPadded?: boolean;
+  /** False lets the content extend under the status bar. */
+  hasTopInset?: boolean;
+  background?: ColorToken;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: React.ReactNode;
+}
+
+export const Screen: React.FC<ScreenProps> = ({
+  header,
+  banner,
+  footer,
+  hasFooterBar = false,
+  isScrollable = false,
+  isTabScreen = false,
+  isPadded = true,
+  hasTopInset = true,
+  background = 'background',
+  contentStyle,
+  children,
+}) => {
+  const { colors, spacing } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTabScreen ? 0 : insets.bottom;
+  const endPadding = bottomInset + (isTabScreen ? spacing.xl : spacing.md);
+  const contentEndPadding = isScrollable ? endPadding : bottomInset;
+  const contentStyles = [
+    isPadded && styles.padded,
+    { paddingBottom: footer ? spacing.xs : contentEndPadding },
+    contentStyle,
+  ];
+
+  return (
+    // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
+    // The negative offset lets the keyboard cover the bottom inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors[background],
+          paddingTop: hasTopInset ? insets.top : 0,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {header}
+      {banner ? <View style={styles.banner}>{banner}</View> : null}
+      {isScrollable ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[styles.scrollContent, contentStyles]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyles]}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          style={[styles.footer, hasFooterBar && styles.footerBar, { paddingBottom: endPadding }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+};
+
+const createStyles = ({ colors, spacing }: Theme) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    scrollContent: { flexGrow: 1 },
+    padded: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+    banner: { paddingHorizontal: spacing.lg },
+    footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.xs },
+    footerBar: {
+      paddingTop: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+  });
