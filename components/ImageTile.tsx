@@ -5,6 +5,7 @@ import type { IllustrationName } from '../constants/illustrations';
 import type { TileColor } from '../constants/theme';
 import { useTheme } from '../utils/theme';
 import { Illustration } from './Illustration';
+import { getImageAccessibilityProps } from './imageAccessibility';
 
 export interface TileProps {
   imageUri: string | null | undefined;

@@ -1,6 +1,6 @@
 import React from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
+import { MIN_TOUCH_TARGET, TONE_COLORS, type Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
