@@ -57,7 +57,14 @@ module.exports = defineConfig([
     },
   },
   { files: TEST_FILES, extends: [typescriptEslint.configs.disableTypeChecked] },
-  { files: TEST_FILES, rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
+  {
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
   restrictImports(['index.tsx'], ['functions']),
   restrictImports(

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import type { Services } from '../services/Services';
+import { resumeAiJobs } from '../stores/aiJobs/resumeAiJobs';
+import { createUserSession, type UserSession } from '../stores/UserSession';
+
+interface AuthSessionState {
+  isRestored: boolean;
+  session: UserSession | null;
+}
+
+/** Starts a session for each signed-in user, and ends it when the user changes. */
+export function useAuthSession(services: Services): AuthSessionState {
+  const [state, setState] = useState<AuthSessionState>({ isRestored: false, session: null });
+
+  useEffect(() => {
+    let session: UserSession | null = null;
+    const unsubscribe = services.auth.watchUser((user) => {
+      session?.end();
+      session = user && createUserSession(services, user);
+      if (session) resumeAiJobs(session).catch(services.reportError);
+      setState({ isRestored: true, session });
+    });
+    return () => {
+      unsubscribe();
+      session?.end();
+    };
+  }, [services]);
+
+  return state;
+}

@@ -1,0 +1,61 @@
+import { AppError } from '../common/errors';
+import type { AuthUser } from '../services/AuthService';
+import type { FunctionCaller } from '../services/FunctionCaller';
+import type { Services } from '../services/Services';
+import { createUserFiles, type UserFiles } from '../services/storage/UserFiles';
+
+export type StoreFactory<Store> = (session: UserSession) => Store;
+
+/** The lifetime of one sign-in. All user data in memory hangs off it, so none outlives it. */
+export interface UserSession {
+  user: AuthUser;
+  services: Services;
+  files: UserFiles;
+  /** Returns this session's only instance of the store, creating it on first use. */
+  getStore<Store>(createStore: StoreFactory<Store>): Store;
+  hasEnded(): boolean;
+  /** Registers `cleanUp`, such as an unsubscribe function, to run when the session ends. */
+  onEnd(cleanUp: () => void): void;
+  end(): void;
+}
+
+/** Stops background work of an ended session from calling the server as the next user. */
+function guardFunctions(functions: FunctionCaller, hasEnded: () => boolean): FunctionCaller {
+  const assertActive = (functionName: string): void => {
+    if (hasEnded()) throw new AppError('unauthenticated', `Session ended during ${functionName}`);
+  };
+  return {
+    async callFunction(definition, request, options) {
+      assertActive(definition.name);
+      const response = await functions.callFunction(definition, request, options);
+      assertActive(definition.name);
+      return response;
+    },
+  };
+}
+
+export function createUserSession(services: Services, user: AuthUser): UserSession {
+  const storesByFactory = new Map<StoreFactory<unknown>, unknown>();
+  const cleanUps: (() => void)[] = [];
+  let isEnded = false;
+
+  const session: UserSession = {
+    user,
+    services: { ...services, functions: guardFunctions(services.functions, () => isEnded) },
+    files: createUserFiles(services.fileStore, user.uid),
+    getStore<Store>(createStore: StoreFactory<Store>): Store {
+      if (!storesByFactory.has(createStore)) storesByFactory.set(createStore, createStore(session));
+      return storesByFactory.get(createStore) as Store;
+    },
+    hasEnded: () => isEnded,
+    onEnd(cleanUp) {
+      if (isEnded) cleanUp();
+      else cleanUps.push(cleanUp);
+    },
+    end() {
+      isEnded = true;
+      for (const cleanUp of cleanUps.splice(0)) cleanUp();
+    },
+  };
+  return session;
+}

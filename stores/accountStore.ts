@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { accountSchema, type Account } from '../common/account';
+import { profileSchema, type Profile } from '../common/profile';
+import { getUserKeyPrefix } from '../services/storage/RecordRepository';
+import type { Unsubscribe } from '../types/subscription';
+import { assertOnline } from './connection';
+import type { UserSession } from './UserSession';
+
+export interface AccountState {
+  /** 'missing' means that the user has signed up but not yet claimed a handle. */
+  status: 'loading' | 'missing' | 'ready' | 'failed';
+  /** The last known values. They stay set after a deletion, while the screens unmount. */
+  account: Account | null;
+  profile: Profile | null;
+}
+
+export interface AccountStore extends StoreApi<AccountState> {
+  /** Restarts the listeners, which end on an error. */
+  reconnect(): void;
+}
+
+const accountCacheSchema = z.object({ account: accountSchema, profile: profileSchema });
+
+/** Follows the user's two server documents and caches them, so that an offline launch works. */
+export function createAccountStore(session: UserSession): AccountStore {
+  const { database, keyValueStore, reportError } = session.services;
+  const { uid } = session.user;
+  const cacheKey = `${getUserKeyPrefix(uid)}cache/account`;
+  const store = createStore<AccountState>(() => ({
+    status: 'loading',
+    account: null,
+    profile: null,
+  }));
+  let subscriptions: Unsubscribe[] = [];
+
+  function applyDocuments(documents: Partial<AccountState>): void {
+    const { account, profile } = { ...store.getState(), ...documents };
+    store.setState({ account, profile });
+    if (!account || !profile) return;
+    store.setState({ status: 'ready' });
+    keyValueStore.writeValue(cacheKey, JSON.stringify({ account, profile })).catch(reportError);
+  }
+
+  function handleError(error: unknown): void {
+    if (store.getState().status !== 'ready') store.setState({ status: 'failed' });
+    reportError(error);
+  }
+
+  function disconnect(): void {
+    for (const unsubscribe of subscriptions) unsubscribe();
+  }
+
+  function reconnect(): void {
+    disconnect();
+    if (session.hasEnded()) return;
+    if (store.getState().status === 'failed') store.setState({ status: 'loading' });
+    subscriptions = [
+      database.watchDocument(`users/${uid}`, accountSchema, {
+        onValue: (account) =>
+          account ? applyDocuments({ account }) : store.setState({ status: 'missing' }),
+        onError: handleError,
+      }),
+      database.watchDocument(`profiles/${uid}`, profileSchema, {
+        onValue: (profile) => {
+          if (profile) applyDocuments({ profile });
+        },
+        onError: handleError,
+      }),
+    ];
+  }
+
+  async function loadCache(): Promise<void> {
+    const [json] = await keyValueStore.readValues([cacheKey]);
+    if (json) store.setState({ status: 'ready', ...accountCacheSchema.parse(JSON.parse(json)) });
+  }
+
+  void loadCache().catch(reportError).then(reconnect);
+  session.onEnd(disconnect);
+  return { ...store, reconnect };
+}
+
+/** Stores the consent version that the user agreed to; null withdraws the consent. */
+export async function setAiConsent(
+  session: UserSession,
+  aiConsentVersion: number | null,
+): Promise<void> {
+  assertOnline(session.services);
+  await session.services.database.updateDocument(`users/${session.user.uid}`, { aiConsentVersion });
+}

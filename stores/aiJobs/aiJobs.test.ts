@@ -1,0 +1,214 @@
+import { waitFor } from '@testing-library/react-native';
+import {
+  confirmAiJobCallable,
+  resumeAiJobCallable,
+  settleCutoutJobCallable,
+  startAiJobCallable,
+} from '../../common/callables/aiJobs';
+import { AppError } from '../../common/errors';
+import {
+  buildItem,
+  buildResultSnapshot,
+  encodeBase64,
+  FIGURE,
+  SPRITE_CONFIG,
+} from '../../tests/support/app/builders';
+import { createTestPhone, type TestPhone } from '../../tests/support/app/createTestPhone';
+import { addFakePhoto } from '../../tests/support/app/fakeDevice';
+import { createAiJobProgressStore } from './aiJobStores';
+import { resumeAiJobs } from './resumeAiJobs';
+import { settleCutoutJob } from './settleCutoutJob';
+import { findStartedJobId, startAiJob, type AiJobRequest } from './startAiJob';
+
+const render = encodeBase64('render');
+const appearance = { silhouette: 'tee', baseColor: '#112233' } as const;
+const dressUpSnapshot = buildResultSnapshot({
+  kind: 'dressUp',
+  render,
+  spriteConfig: SPRITE_CONFIG,
+});
+const dressUpRequest: AiJobRequest = {
+  context: { kind: 'dressUp', figure: FIGURE, itemIds: [] },
+  photoUri: null,
+};
+const neverReply = () => new Promise<never>(() => undefined);
+
+function waitForPhase(phone: TestPhone, phase: string) {
+  return waitFor(() => expect(phone.listRecords('aiJobs')).toMatchObject([{ phase }]));
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('an AI job', () => {
+  it('confirms the result to the server once it is stored', async () => {
+    const phone = createTestPhone();
+    const { functions } = phone.services;
+    functions.handle(startAiJobCallable, () => dressUpSnapshot);
+
+    const jobId = await startAiJob(phone.startSession(), dressUpRequest);
+
+    await waitFor(() => expect(functions.listRequests(confirmAiJobCallable)).toEqual([{ jobId }]));
+    expect(phone.listRecords('aiJobs')).toMatchObject([{ phase: 'done' }]);
+  });
+
+  it('is found again by a repeated request', async () => {
+    const phone = createTestPhone();
+    phone.services.functions.handle(startAiJobCallable, neverReply);
+    const session = phone.startSession();
+
+    const jobId = await startAiJob(session, dressUpRequest);
+
+    expect(findStartedJobId(session, dressUpRequest)).toBe(jobId);
+  });
+
+  it('fails without a refund when the server refuses it', async () => {
+    const phone = createTestPhone();
+    phone.services.functions.handle(startAiJobCallable, () => {
+      throw new AppError('tooManyRunningJobs', 'runningJobCount 3');
+    });
+
+    await startAiJob(phone.startSession(), dressUpRequest);
+
+    await waitForPhase(phone, 'failed');
+    expect(phone.listRecords('aiJobs')).toMatchObject([
+      { errorCode: 'tooManyRunningJobs', refundedTokens: 0 },
+    ]);
+  });
+
+  it('gets its result after the reply was lost', async () => {
+    const phone = createTestPhone();
+    phone.services.functions.handle(startAiJobCallable, () => {
+      throw new AppError('serverUnreachable', 'Connection reset');
+    });
+    phone.services.functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
+
+    await startAiJob(phone.startSession(), dressUpRequest);
+
+    await waitForPhase(phone, 'done');
+  });
+
+  it('gets its result after the app was killed, without a second start', async () => {
+    const phone = createTestPhone();
+    const { functions } = phone.services;
+    functions.handle(startAiJobCallable, neverReply);
+    functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
+    const killedSession = phone.startSession();
+    await startAiJob(killedSession, dressUpRequest);
+    killedSession.end();
+
+    await resumeAiJobs(phone.startSession());
+
+    await waitForPhase(phone, 'done');
+    expect(functions.listRequests(startAiJobCallable)).toHaveLength(1);
+  });
+
+  it('makes no call after its user has signed out', async () => {
+    const phone = createTestPhone();
+    const { functions } = phone.services;
+    const session = phone.startSession();
+    functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
+    functions.handle(startAiJobCallable, () => {
+      session.end();
+      throw new AppError('serverUnreachable', 'Connection reset');
+    });
+
+    await startAiJob(session, dressUpRequest);
+    await jest.runAllTimersAsync();
+
+    expect(functions.listRequests(resumeAiJobCallable)).toEqual([]);
+  });
+
+  it('leaves the result on the server until a full disk has space', async () => {
+    const phone = createTestPhone();
+    const { functions } = phone.services;
+    functions.handle(startAiJobCallable, () => {
+      phone.disk.isFull = true;
+      return dressUpSnapshot;
+    });
+    const session = phone.startSession();
+    const jobId = await startAiJob(session, dressUpRequest);
+    const getProgress = () => session.getStore(createAiJobProgressStore).getState()[jobId];
+    await waitFor(() => expect(getProgress()?.interruptionCode).toBe('diskFull'));
+    expect(functions.listRequests(confirmAiJobCallable)).toEqual([]);
+
+    phone.disk.isFull = false;
+
+    await waitForPhase(phone, 'done');
+  });
+
+  it('stores the appearance that the server read from an item’s image', async () => {
+    const phone = createTestPhone({ items: [buildItem({ id: 'tee', appearance: null })] });
+    const spriteConfig = { ...FIGURE, garments: [{ category: 'top' as const, appearance }] };
+    phone.services.functions.handle(startAiJobCallable, () =>
+      buildResultSnapshot({ kind: 'dressUp', render, spriteConfig }),
+    );
+
+    await startAiJob(phone.startSession(), {
+      context: { kind: 'dressUp', figure: FIGURE, itemIds: ['tee'] },
+      photoUri: null,
+    });
+
+    await waitForPhase(phone, 'done');
+    expect(phone.listRecords('items')).toMatchObject([{ appearance }]);
+  });
+});
+
+describe('settling a cut-out job', () => {
+  const selection = {
+    candidateIndexes: [0],
+    name: 'Navy tee',
+    category: 'top' as const,
+    colour: 'Navy',
+  };
+  const cutoutSnapshot = buildResultSnapshot({
+    kind: 'cutout',
+    cutouts: [{ selectionIndex: 0, image: render, thumbnail: render, appearance }],
+  });
+
+  async function startCutoutJob() {
+    const phone = createTestPhone();
+    phone.services.functions.handle(startAiJobCallable, () =>
+      buildResultSnapshot({ kind: 'candidates', candidates: [] }),
+    );
+    const session = phone.startSession();
+    const photoUri = addFakePhoto(phone.disk).uri;
+    const jobId = await startAiJob(session, { context: { kind: 'cutout' }, photoUri });
+    await waitForPhase(phone, 'awaitingSelection');
+    return { phone, session, jobId };
+  }
+
+  it('replaces the job with the kept items', async () => {
+    const { phone, session, jobId } = await startCutoutJob();
+    phone.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
+
+    await settleCutoutJob(session, jobId, [selection]);
+
+    expect(phone.listRecords('items')).toMatchObject([{ name: 'Navy tee', appearance }]);
+    expect(phone.listRecords('aiJobs')).toEqual([]);
+  });
+
+  it('keeps the candidates when the tokens do not suffice', async () => {
+    const { phone, session, jobId } = await startCutoutJob();
+    phone.services.functions.handle(settleCutoutJobCallable, () => {
+      throw new AppError('insufficientTokens', 'tokenCost 10 exceeds totalTokens 0');
+    });
+
+    const settling = settleCutoutJob(session, jobId, [selection]);
+
+    await expect(settling).rejects.toMatchObject({ code: 'insufficientTokens' });
+    expect(phone.listRecords('aiJobs')).toMatchObject([{ phase: 'awaitingSelection' }]);
+  });
+
+  it('saves the paid items at the launch after a kill', async () => {
+    const { phone, session, jobId } = await startCutoutJob();
+    phone.services.functions.handle(settleCutoutJobCallable, neverReply);
+    void settleCutoutJob(session, jobId, [selection]);
+    await waitForPhase(phone, 'settling');
+    session.end();
+    phone.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
+
+    await resumeAiJobs(phone.startSession());
+
+    await waitFor(() => expect(phone.listRecords('items')).toMatchObject([{ name: 'Navy tee' }]));
+  });
+});

@@ -1,0 +1,32 @@
+import { getErrorCode } from '../../common/errors';
+import { waitBeforeRetry } from '../connection';
+import type { UserSession } from '../UserSession';
+import { setJobProgress } from './aiJobStores';
+
+export const JOB_RETRY_DELAY_MS = 3000;
+
+/**
+ * Repeats `step` until it succeeds, publishing the cause of each failure as the job's
+ * `interruptionCode`. Rejects when `isRetryable` refuses the error or the session has ended.
+ */
+export async function retryJobStep<Result>(
+  session: UserSession,
+  jobId: string,
+  step: () => Promise<Result>,
+  isRetryable: (error: unknown) => boolean = () => true,
+): Promise<Result> {
+  try {
+    for (;;) {
+      try {
+        return await step();
+      } catch (error) {
+        if (!isRetryable(error)) throw error;
+        setJobProgress(session, jobId, { interruptionCode: getErrorCode(error) });
+        await waitBeforeRetry(session, JOB_RETRY_DELAY_MS);
+        if (session.hasEnded()) throw error;
+      }
+    }
+  } finally {
+    setJobProgress(session, jobId, { interruptionCode: undefined });
+  }
+}

@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { AppError } from '../common/errors';
+import {
+  createRecordRepository,
+  type CollectionDefinition,
+  type StoredRecord,
+} from '../services/storage/RecordRepository';
+import { createTaskQueue } from '../utils/createTaskQueue';
+import type { UserSession } from './UserSession';
+
+export type LoadStatus = 'loading' | 'ready' | 'failed';
+
+export interface RecordState<Value> {
+  status: LoadStatus;
+  /** In no particular order. */
+  records: Value[];
+  unreadableCount: number;
+}
+
+/** Writes run in call order, after the first load. The state changes only once storage has. */
+export interface RecordStore<Value> extends StoreApi<RecordState<Value>> {
+  reload(): Promise<void>;
+  /** Resolves to the records once earlier loads and writes are done. Rejects if loading failed. */
+  readRecords(): Promise<Value[]>;
+  findRecord(id: string): Value | undefined;
+  /** Runs `writeFiles`, then writes `record`. If either fails, the new files are deleted. */
+  saveRecord(record: Value, writeFiles?: () => Promise<void>): Promise<void>;
+  /** Merges changes into the latest version of the record. An absent `id` is ignored. */
+  updateRecord(
+    id: string,
+    changes: Partial<Value> | ((record: Value) => Partial<Value>),
+    writeFiles?: () => Promise<void>,
+  ): Promise<void>;
+  /** Deletes the record, then those of its files that no other record of the collection uses. */
+  deleteRecord(id: string): Promise<void>;
+}
+
+export function createRecordStore<Value extends StoredRecord>(
+  session: UserSession,
+  collection: CollectionDefinition<Value>,
+): RecordStore<Value> {
+  const { keyValueStore, reportError } = session.services;
+  const repository = createRecordRepository(keyValueStore, session.user.uid, collection);
+  const enqueue = createTaskQueue();
+  const store = createStore<RecordState<Value>>(() => ({
+    status: 'loading',
+    records: [],
+    unreadableCount: 0,
+  }));
+
+  const findRecord = (id: string): Value | undefined =>
+    store.getState().records.find((record) => record.id === id);
+  const listOtherRecords = (id: string): Value[] =>
+    store.getState().records.filter((record) => record.id !== id);
+
+  async function loadRecords(): Promise<void> {
+    try {
+      const { records, unreadableKeys } = await repository.readAll();
+      store.setState({ status: 'ready', records, unreadableCount: unreadableKeys.length });
+      if (unreadableKeys.length > 0) {
+        reportError(new Error(`${unreadableKeys.length} ${collection.name} records do not parse`));
+      }
+    } catch (error) {
+      store.setState({ status: 'failed' });
+      reportError(error);
+    }
+  }
+
+  /** Runs `task` in turn, with the records loaded. A load that failed earlier is retried first. */
+  function enqueueLoaded<Result>(task: () => Promise<Result>): Promise<Result> {
+    return enqueue(async () => {
+      if (store.getState().status === 'failed') await loadRecords();
+      if (store.getState().status === 'failed') {
+        throw new AppError('storageFailed', `Collection ${collection.name} cannot be read`);
+      }
+      return task();
+    });
+  }
+
+  async function deleteUnusedFiles(record: Value): Promise<void> {
+    const { records } = store.getState();
+    for (const path of collection.getFilePaths(record)) {
+      if (path && !records.some((other) => collection.getFilePaths(other).includes(path))) {
+        await session.files.deleteFile(path).catch(reportError);
+      }
+    }
+  }
+
+  async function writeRecord(record: Value, writeFiles?: () => Promise<void>): Promise<void> {
+    const previousRecord = findRecord(record.id);
+    try {
+      await writeFiles?.();
+      await repository.writeRecord(record);
+    } catch (error) {
+      await deleteUnusedFiles(record);
+      throw error;
+    }
+    store.setState({ records: [...listOtherRecords(record.id), record] });
+    if (previousRecord) await deleteUnusedFiles(previousRecord);
+  }
+
+  void enqueue(loadRecords);
+
+  return {
+    ...store,
+    findRecord,
+    reload: () => enqueue(loadRecords),
+    readRecords: () => enqueueLoaded(() => Promise.resolve(store.getState().records)),
+    saveRecord: (record, writeFiles) => enqueueLoaded(() => writeRecord(record, writeFiles)),
+    updateRecord: (id, changes, writeFiles) =>
+      enqueueLoaded(async () => {
+        const record = findRecord(id);
+        if (!record) return;
+        const changedFields = typeof changes === 'function' ? changes(record) : changes;
+        await writeRecord({ ...record, ...changedFields }, writeFiles);
+      }),
+    deleteRecord: (id) =>
+      enqueueLoaded(async () => {
+        const record = findRecord(id);
+        if (!record) return;
+        await repository.deleteRecord(id);
+        store.setState({ records: listOtherRecords(id) });
+        await deleteUnusedFiles(record);
+      }),
+  };
+}

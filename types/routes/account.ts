@@ -1,0 +1,3 @@
+export type AccountRouteParams = {
+  Settings: undefined;
+};

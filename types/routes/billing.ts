@@ -1,0 +1,3 @@
+export type BillingRouteParams = {
+  Plan: { reason: 'avatar' | 'tokens' } | undefined;
+};

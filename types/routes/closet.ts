@@ -1,0 +1,6 @@
+export type ClosetRouteParams = {
+  AddItem: undefined;
+  CutoutJob: { jobId: string };
+  ItemDetail: { itemId: string };
+  OutfitDetail: { outfitId: string };
+};

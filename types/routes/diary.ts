@@ -1,0 +1,5 @@
+export type DiaryRouteParams = {
+  SnapCamera: undefined;
+  FilmJob: { jobId: string };
+  SnapDetail: { snapId: string };
+};

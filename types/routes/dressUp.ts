@@ -1,0 +1,7 @@
+export type DressUpRouteParams = {
+  DressUpJob: { jobId: string };
+  AvatarBuilder: undefined;
+  AvatarJob: { jobId: string };
+  Avatar: undefined;
+  PixelLook: { itemId: string };
+};

@@ -1,0 +1,4 @@
+export type SocialRouteParams = {
+  Friends: undefined;
+  BlockedPeople: undefined;
+};
