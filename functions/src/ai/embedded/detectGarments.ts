@@ -1,8 +1,10 @@
 import { MAX_CANDIDATE_COUNT, UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
 import type { Category } from '../../../../common/category';
+import { measureWornGarment, type WornMeasurements } from '../appearance/wornMeasurements';
 import { createCutout, type Cutout } from './cutouts';
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
-import { CATEGORY_BY_LABEL, type GarmentLabel } from './modelClasses';
+import type { Size } from './geometry';
+import { CATEGORY_BY_LABEL, PARSER_LABELS, type GarmentLabel } from './modelClasses';
 import { parsePerson, type PersonParts } from './parsePerson';
 import { decodePhoto, limitSize, openRgbImage, readRgbImage } from './rgbImage';
 import { predictForeground } from './runModels';
@@ -24,13 +26,25 @@ const WORN_GARMENTS = [
 export interface DetectedGarment extends Cutout {
   label: GarmentLabel;
   category: Category;
+  /** Present when the photo shows the garment on a person. */
+  worn?: WornMeasurements;
 }
 
-function selectWornGarments(parts: PersonParts): GarmentRegion[] {
+type WornGarmentRegion = GarmentRegion & { worn: WornMeasurements };
+
+function selectWornGarments({ width, height }: Size, parts: PersonParts): WornGarmentRegion[] {
+  const labels = new Uint8Array(width * height);
+  PARSER_LABELS.forEach((label, labelIndex) => {
+    for (const index of parts[label]) labels[index] = labelIndex;
+  });
   const personArea = Object.values(parts).reduce((sum, region) => sum + region.length, 0);
   return WORN_GARMENTS.filter(
     ({ label, minFraction }) => parts[label].length > minFraction * personArea,
-  ).map(({ label }) => ({ label, region: parts[label] }));
+  ).map(({ label }) => ({
+    label,
+    region: parts[label],
+    worn: measureWornGarment({ width, height, labels }, label),
+  }));
 }
 
 /** Cuts out the garments that lie, hang or are worn in `photo`. Empty when it shows none. */
@@ -44,12 +58,12 @@ export async function detectGarments(
   const [mainSubject] = subjects;
   const garments =
     mainSubject && isPerson(mainSubject)
-      ? selectWornGarments(await parsePerson(models, image, mainSubject.region))
+      ? selectWornGarments(image, await parsePerson(models, image, mainSubject.region))
       : selectFlatLayGarments(subjects);
   return Promise.all(
-    garments.slice(0, MAX_CANDIDATE_COUNT).map(async ({ label, region }) => ({
-      label,
-      category: CATEGORY_BY_LABEL[label],
+    garments.slice(0, MAX_CANDIDATE_COUNT).map(async ({ region, ...garment }) => ({
+      ...garment,
+      category: CATEGORY_BY_LABEL[garment.label],
       ...(await createCutout(fullImage, image, region)),
     })),
   );

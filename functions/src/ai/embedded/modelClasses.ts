@@ -55,6 +55,20 @@ export const CATEGORY_BY_LABEL = {
 } as const satisfies Partial<Record<ClassifierLabel | ParserLabel, Category>>;
 export type GarmentLabel = keyof typeof CATEGORY_BY_LABEL;
 
-export function isGarmentLabel(label: string): label is GarmentLabel {
-  return label in CATEGORY_BY_LABEL;
+export type FlatLayLabel = GarmentLabel & ClassifierLabel;
+
+export const FLAT_LAY_LABELS = CLASSIFIER_LABELS.filter(
+  (label): label is FlatLayLabel => label in CATEGORY_BY_LABEL,
+);
+
+export function listClassifierLabels(category: Category): FlatLayLabel[] {
+  return FLAT_LAY_LABELS.filter((label) => CATEGORY_BY_LABEL[label] === category);
+}
+
+/** Returns the one of `labels` with the highest score. */
+export function selectBestLabel<Label extends string>(
+  scores: Record<NoInfer<Label>, number>,
+  labels: readonly Label[],
+): Label {
+  return labels.reduce((best, label) => (scores[label] > scores[best] ? label : best));
 }

@@ -1,6 +1,6 @@
 import { isPerson, type Subject } from './findSubjects';
 import type { Region } from './masks';
-import { CLASSIFIER_LABELS, isGarmentLabel, type GarmentLabel } from './modelClasses';
+import { FLAT_LAY_LABELS, selectBestLabel, type GarmentLabel } from './modelClasses';
 
 const OTHER_THRESHOLD = 0.2;
 
@@ -14,9 +14,7 @@ export function selectFlatLayGarments(subjects: Subject[]): GarmentRegion[] {
     .filter((subject) => !isPerson(subject) && subject.probabilities.other <= OTHER_THRESHOLD)
     .map(({ region, probabilities }) => ({
       region,
-      label: CLASSIFIER_LABELS.filter((label) => isGarmentLabel(label)).reduce((best, label) =>
-        probabilities[label] > probabilities[best] ? label : best,
-      ),
+      label: selectBestLabel(probabilities, FLAT_LAY_LABELS),
     }));
   const shoes = garments.filter(({ label }) => label === 'shoes');
   if (shoes.length < 2) return garments;

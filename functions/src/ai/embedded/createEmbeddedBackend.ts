@@ -1,0 +1,52 @@
+import type { ExtractedGarment } from '../AiProvider';
+import { measureAppearance } from '../appearance/measureAppearance';
+import { nameGarment } from '../appearance/nameGarment';
+import { stylizeScene } from '../film/stylizeScene';
+import type { InferenceBackend } from '../InferenceBackend';
+import { encodePng } from './cutouts';
+import { describeFace } from './describeFace';
+import { describeGarment } from './describeGarment';
+import { detectGarments, type DetectedGarment } from './detectGarments';
+import { segmentPeople } from './segmentPeople';
+import { bindAbortSignal, type VisionModels } from './visionModels';
+
+async function convertToExtractedGarment({
+  image,
+  category,
+  label,
+  worn,
+  box,
+}: DetectedGarment): Promise<ExtractedGarment> {
+  const [png, appearance] = await Promise.all([
+    encodePng(image),
+    measureAppearance({ image, category, typeLabel: label, worn }),
+  ]);
+  return { ...nameGarment(category, appearance), category, box, appearance, image: png };
+}
+
+/** The backend that runs `models` in this process. No image leaves it. */
+export function createEmbeddedBackend(models: VisionModels): InferenceBackend {
+  return {
+    async extractGarments(photo, signal) {
+      const garments = await detectGarments(bindAbortSignal(models, signal), photo);
+      return Promise.all(garments.map(convertToExtractedGarment));
+    },
+
+    async describeGarments(garments, signal) {
+      const appearances = [];
+      // In sequence, because each concurrent model run holds its own working memory.
+      for (const garment of garments) {
+        appearances.push(await describeGarment(bindAbortSignal(models, signal), garment));
+      }
+      return appearances;
+    },
+
+    describeFace(photo, signal) {
+      return describeFace(bindAbortSignal(models, signal), photo);
+    },
+
+    async stylizeScene(photo, signal) {
+      return stylizeScene(photo, await segmentPeople(bindAbortSignal(models, signal), photo));
+    },
+  };
+}
