@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { Box } from '../../../../common/aiJobs';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '../InferenceBackend';
-import { clampValue } from './clampValue';
+import { clampValue } from '../../../../common/sprite/interpolation';
 import { clampStandingPoint, DEFAULT_STANDING_POINT, type Point } from './standingPoint';
 
 /** The filter works on an image this many times the scene's size. */

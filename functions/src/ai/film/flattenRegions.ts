@@ -1,4 +1,4 @@
-import { clampValue } from './clampValue';
+import { clampValue } from '../../../../common/sprite/interpolation';
 import type { YiqImage } from './yiqImage';
 
 export interface FlattenOptions {

@@ -1,4 +1,4 @@
-import { clampValue } from './clampValue';
+import { clampValue, interpolateLinear } from '../../../../common/sprite/interpolation';
 import type { YiqImage } from './yiqImage';
 
 const OUTPUT_LUMA = { min: 80, max: 246 };
@@ -27,10 +27,6 @@ function measureWarmCast({ data }: YiqImage, medianLuma: number): { i: number; q
   return { i: sum.i * weight, q: sum.q * weight };
 }
 
-function interpolateValue(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
-}
-
 /** Stretches luma, lifts midtones, boosts chroma, and tints shadows violet and highlights cream. */
 export function gradeColors(image: YiqImage): YiqImage {
   const sortedLumas = image.data.filter((_, offset) => offset % 21 === 0).sort();
@@ -49,9 +45,9 @@ export function gradeColors(image: YiqImage): YiqImage {
     const q = image.data[offset + 2] - cast.q * luma;
     const level = clampValue((luma - blackLuma) / lumaRange, 0, 1) ** gamma;
     const chromaGain = MAX_CHROMA_GAIN / (1 + Math.sqrt(i * i + q * q) / CHROMA_KNEE);
-    data[offset] = interpolateValue(OUTPUT_LUMA.min, OUTPUT_LUMA.max, level);
-    data[offset + 1] = i * chromaGain + interpolateValue(SHADOW_TINT.i, HIGHLIGHT_TINT.i, level);
-    data[offset + 2] = q * chromaGain + interpolateValue(SHADOW_TINT.q, HIGHLIGHT_TINT.q, level);
+    data[offset] = interpolateLinear(OUTPUT_LUMA.min, OUTPUT_LUMA.max, level);
+    data[offset + 1] = i * chromaGain + interpolateLinear(SHADOW_TINT.i, HIGHLIGHT_TINT.i, level);
+    data[offset + 2] = q * chromaGain + interpolateLinear(SHADOW_TINT.q, HIGHLIGHT_TINT.q, level);
   }
   return { ...image, data };
 }

@@ -1,6 +1,6 @@
 import { SPRITE_HEIGHT, SPRITE_WIDTH } from '../../../../common/sprite/schemas';
 import { SCENE_HEIGHT, SCENE_WIDTH, type PixelScene } from '../InferenceBackend';
-import { clampValue } from './clampValue';
+import { clampValue } from '../../../../common/sprite/interpolation';
 
 export type Point = PixelScene['standingPoint'];
 

@@ -1,0 +1,221 @@
+import path from 'node:path';
+import sharp from 'sharp';
+import { describe, expect, it, vi } from 'vitest';
+import type { Category } from '../../../common/category';
+import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../../common/sprite/defaultAvatar';
+import { renderSprite } from '../../../common/sprite/renderSprite';
+import type { AvatarTraits, Figure, GarmentAppearance } from '../../../common/sprite/schemas';
+import type { ExtractedGarment } from './AiProvider';
+import { createAiProvider } from './createAiProvider';
+import type { InferenceBackend } from './InferenceBackend';
+
+const ASSETS_DIRECTORY = path.resolve(__dirname, '../../assets');
+const SIGNAL = new AbortController().signal;
+const PHOTO = Buffer.from('photo');
+const FIGURE: Figure = {
+  avatarTraits: DEFAULT_AVATAR_TRAITS,
+  bodyShape: DEFAULT_BODY_SHAPE,
+  pose: 'stand',
+  expression: 'wink',
+};
+const TEE: GarmentAppearance = { silhouette: 'tee', baseColor: '#c4283c' };
+const JEANS: GarmentAppearance = { silhouette: 'jeans', baseColor: '#4a7dc4' };
+const BOOTS: GarmentAppearance = { silhouette: 'boot', baseColor: '#6b4430' };
+const DRESS: GarmentAppearance = { silhouette: 'dress', baseColor: '#6b7038' };
+const WHITE_SCENE = {
+  image: { width: 120, height: 160, data: new Uint8Array(120 * 160 * 4).fill(255) },
+  standingPoint: { x: 40, y: 120 },
+};
+
+/** A backend method that is not in `methods` rejects. */
+function createProvider(methods: Partial<InferenceBackend> = {}) {
+  const rejectCall = () => Promise.reject(new Error('unexpected backend call'));
+  const backend = {
+    extractGarments: rejectCall,
+    describeGarments: rejectCall,
+    describeFace: rejectCall,
+    stylizeScene: rejectCall,
+    ...methods,
+  };
+  return createAiProvider({ backend, assetsDirectory: ASSETS_DIRECTORY });
+}
+
+function createGarment(category: Category, appearance: GarmentAppearance, height = 0.3) {
+  const box = { x: 0, y: 0, width: 0.5, height };
+  const garment = { name: 'Garment', colour: 'Red', category, appearance, box, image: PHOTO };
+  return garment as ExtractedGarment;
+}
+
+/** Returns the pixels of `render` at its original size. */
+function shrinkRender(render: Buffer, width: number) {
+  return sharp(render).resize({ width, kernel: 'nearest' }).ensureAlpha().raw().toBuffer();
+}
+
+function listVisiblePixels(data: Uint8Array) {
+  return [...data].map((value, offset) => (data[offset | 3] === 0 ? 0 : value));
+}
+
+describe('cutout', () => {
+  it("returns the backend's garments", async () => {
+    const garments = [createGarment('top', TEE)];
+    const provider = createProvider({ extractGarments: async () => garments });
+
+    expect(await provider.cutout(PHOTO, SIGNAL)).toEqual(garments);
+  });
+
+  it('rejects with noClothingFound when the backend finds no garment', async () => {
+    const provider = createProvider({ extractGarments: async () => [] });
+
+    await expect(provider.cutout(PHOTO, SIGNAL)).rejects.toMatchObject({ code: 'noClothingFound' });
+  });
+});
+
+describe('avatar', () => {
+  const request = { photo: PHOTO, bodyShape: DEFAULT_BODY_SHAPE, rejectedTraits: [] };
+
+  it("draws the face's traits waving in base clothes", async () => {
+    const provider = createProvider({ describeFace: async () => DEFAULT_AVATAR_TRAITS });
+
+    const { spriteConfig } = await provider.avatar(request, SIGNAL);
+
+    expect(spriteConfig).toEqual({ ...FIGURE, pose: 'wave', expression: 'smile', garments: [] });
+  });
+
+  it('never repeats a rejected picture', async () => {
+    const provider = createProvider({ describeFace: async () => DEFAULT_AVATAR_TRAITS });
+    const rejectedTraits: AvatarTraits[] = [];
+    const renders = new Set();
+
+    for (let attempt = 0; attempt < 4; attempt++) {
+      const output = await provider.avatar({ ...request, rejectedTraits }, SIGNAL);
+      rejectedTraits.push(output.spriteConfig.avatarTraits);
+      renders.add(output.render.toString('base64'));
+    }
+
+    expect(renders.size).toBe(4);
+  });
+
+  it('rejects with noFaceFound when the backend finds no face', async () => {
+    const provider = createProvider({ describeFace: async () => null });
+
+    await expect(provider.avatar(request, SIGNAL)).rejects.toMatchObject({ code: 'noFaceFound' });
+  });
+});
+
+describe('dressUp', () => {
+  const knownItems = {
+    figure: FIGURE,
+    source: { items: [{ category: 'top' as const, appearance: TEE }] },
+  };
+  const fromPhoto = { figure: FIGURE, source: { photo: PHOTO } };
+
+  it('renders known items as a 768x1152 palette PNG without a backend call', async () => {
+    const { render } = await createProvider().dressUp(knownItems, SIGNAL);
+
+    const metadata = await sharp(render).metadata();
+    expect(metadata).toMatchObject({ format: 'png', width: 768, height: 1152, isPalette: true });
+  });
+
+  it("keeps the sprite's exact colors", async () => {
+    const { render, spriteConfig } = await createProvider().dressUp(knownItems, SIGNAL);
+
+    expect(listVisiblePixels(await shrinkRender(render, 64))).toEqual(
+      listVisiblePixels(renderSprite(spriteConfig).data),
+    );
+  });
+
+  it('describes only the items with an image and keeps the order of all', async () => {
+    const describeGarments = vi.fn(async () => [BOOTS, JEANS]);
+    const shoes = { category: 'shoes' as const, image: Buffer.from('shoes') };
+    const bottom = { category: 'bottom' as const, image: Buffer.from('bottom') };
+    const items = [shoes, { category: 'top' as const, appearance: TEE }, bottom];
+
+    const { spriteConfig } = await createProvider({ describeGarments }).dressUp(
+      { figure: FIGURE, source: { items } },
+      SIGNAL,
+    );
+
+    expect(describeGarments).toHaveBeenCalledWith([shoes, bottom], SIGNAL);
+    expect(spriteConfig.garments).toEqual([
+      { category: 'shoes', appearance: BOOTS },
+      { category: 'top', appearance: TEE },
+      { category: 'bottom', appearance: JEANS },
+    ]);
+  });
+
+  it("wears the largest of a photo's garments on each layer", async () => {
+    const smallTop = createGarment('top', { silhouette: 'shirt', baseColor: '#ffffff' }, 0.1);
+    const garments = [smallTop, createGarment('top', TEE), createGarment('bottom', JEANS)];
+    const provider = createProvider({ extractGarments: async () => garments });
+
+    const { spriteConfig } = await provider.dressUp(fromPhoto, SIGNAL);
+
+    expect(spriteConfig.garments.map(({ appearance }) => appearance)).toEqual([TEE, JEANS]);
+  });
+
+  it("wears a photo's dress instead of a smaller top", async () => {
+    const garments = [createGarment('top', TEE), createGarment('dress', DRESS, 0.7)];
+    const provider = createProvider({ extractGarments: async () => garments });
+
+    const { spriteConfig } = await provider.dressUp(fromPhoto, SIGNAL);
+
+    expect(spriteConfig.garments).toEqual([{ category: 'dress', appearance: DRESS }]);
+  });
+
+  it('rejects with noClothingFound when the photo shows no garment', async () => {
+    const provider = createProvider({ extractGarments: async () => [] });
+
+    await expect(provider.dressUp(fromPhoto, SIGNAL)).rejects.toMatchObject({
+      code: 'noClothingFound',
+    });
+  });
+});
+
+describe('film', () => {
+  const request = { photo: PHOTO, figure: FIGURE, items: [] };
+
+  it('is an opaque 960x1280 PNG', async () => {
+    const provider = createProvider({ stylizeScene: async () => WHITE_SCENE });
+
+    const { render } = await provider.film(request, SIGNAL);
+
+    expect(await sharp(render).metadata()).toMatchObject({ width: 960, height: 1280 });
+    expect((await sharp(render).stats()).isOpaque).toBe(true);
+  });
+
+  it("draws the whole sprite with its soles on the scene's standing point", async () => {
+    const provider = createProvider({ stylizeScene: async () => WHITE_SCENE });
+
+    const { render, spriteConfig } = await provider.film(request, SIGNAL);
+
+    const sprite = renderSprite(spriteConfig).data;
+    const spriteArea = await sharp(render)
+      .extract({ left: 8 * 8, top: 25 * 8, width: 64 * 8, height: 96 * 8 })
+      .toBuffer();
+    const isOpaque = (_: number, offset: number) => sprite[offset | 3] === 255;
+    expect([...(await shrinkRender(spriteArea, 64))].filter(isOpaque)).toEqual(
+      [...sprite].filter(isOpaque),
+    );
+  });
+
+  it('draws a contact shadow below the soles', async () => {
+    const provider = createProvider({ stylizeScene: async () => WHITE_SCENE });
+
+    const { render } = await provider.film(request, SIGNAL);
+
+    const offset = (123 * 120 + 40) * 4;
+    const pixels = await shrinkRender(render, 120);
+    expect([...pixels.subarray(offset, offset + 3)]).toEqual([216, 211, 220]);
+  });
+
+  it('selects among three drawn scenes by photo when the backend returns no scene', async () => {
+    const provider = createProvider({ stylizeScene: async () => null });
+    const photos = [...'abcdefgh'].map((content) => Buffer.from(content));
+
+    const films = await Promise.all(
+      photos.map((photo) => provider.film({ ...request, photo }, SIGNAL)),
+    );
+
+    expect(new Set(films.map(({ render }) => render.toString('base64'))).size).toBe(3);
+  });
+});

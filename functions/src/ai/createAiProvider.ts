@@ -1,0 +1,98 @@
+import { AppError } from '../../../common/errors';
+import type { SpriteConfig, WornGarment } from '../../../common/sprite/schemas';
+import { varyTraits } from '../../../common/sprite/varyTraits';
+import type {
+  AiProvider,
+  AvatarRequest,
+  DressUpRequest,
+  ExtractedGarment,
+  FilmRequest,
+  GarmentImage,
+  ProviderItem,
+  RenderOutput,
+} from './AiProvider';
+import { loadDrawnScene } from './film/loadDrawnScene';
+import type { InferenceBackend } from './InferenceBackend';
+import { renderFilmPng } from './render/renderFilmPng';
+import { renderSpritePng } from './render/renderSpritePng';
+import { selectOutfit } from './render/selectOutfit';
+
+export interface AiProviderOptions {
+  backend: InferenceBackend;
+  /** The path of `functions/assets`, which holds the drawn film scenes. */
+  assetsDirectory: string;
+}
+
+function isGarmentImage(item: ProviderItem): item is GarmentImage {
+  return 'image' in item;
+}
+
+async function renderAvatar(spriteConfig: SpriteConfig): Promise<RenderOutput> {
+  return { render: await renderSpritePng(spriteConfig), spriteConfig };
+}
+
+/** `backend` reads the photos, and the sprite renderer draws every avatar. */
+export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions): AiProvider {
+  /** Resolves to one garment per entry of `items`, in order. Only images reach `backend`. */
+  async function resolveItems(items: ProviderItem[], signal: AbortSignal): Promise<WornGarment[]> {
+    const images = items.filter(isGarmentImage);
+    const appearances = images.length > 0 ? await backend.describeGarments(images, signal) : [];
+    return items.map((item) =>
+      isGarmentImage(item)
+        ? { category: item.category, appearance: appearances[images.indexOf(item)] }
+        : item,
+    );
+  }
+
+  async function extractGarments(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]> {
+    const garments = await backend.extractGarments(photo, signal);
+    if (garments.length === 0) throw new AppError('noClothingFound', 'photo contains 0 garments');
+    return garments;
+  }
+
+  async function generateAvatar(
+    { photo, bodyShape, rejectedTraits }: AvatarRequest,
+    signal: AbortSignal,
+  ): Promise<RenderOutput> {
+    const traits = await backend.describeFace(photo, signal);
+    if (!traits) throw new AppError('noFaceFound', 'photo contains no face');
+    return renderAvatar({
+      avatarTraits: varyTraits(traits, bodyShape, rejectedTraits),
+      bodyShape,
+      pose: 'wave',
+      expression: 'smile',
+      garments: [],
+    });
+  }
+
+  async function generateDressUp(
+    { figure, source }: DressUpRequest,
+    signal: AbortSignal,
+  ): Promise<RenderOutput> {
+    const garments =
+      'items' in source
+        ? await resolveItems(source.items, signal)
+        : selectOutfit(await extractGarments(source.photo, signal));
+    return renderAvatar({ ...figure, garments });
+  }
+
+  async function generateFilm(
+    { photo, figure, items }: FilmRequest,
+    signal: AbortSignal,
+  ): Promise<RenderOutput> {
+    const [photoScene, garments] = await Promise.all([
+      backend.stylizeScene(photo, signal),
+      resolveItems(items, signal),
+    ]);
+    const scene = photoScene ?? (await loadDrawnScene(assetsDirectory, photo));
+    const spriteConfig = { ...figure, garments };
+    return { render: await renderFilmPng(scene, spriteConfig), spriteConfig };
+  }
+
+  return {
+    cutout: extractGarments,
+    avatar: generateAvatar,
+    dressUp: generateDressUp,
+    film: generateFilm,
+  };
+}
