@@ -1,0 +1,127 @@
+import sharp from 'sharp';
+import { assert, describe, expect, it } from 'vitest';
+import { DEFAULT_BODY_SHAPE } from '../../../../common/sprite/defaultAvatar';
+import { FACE_TRAITS } from '../../../../tests/support/aiService/defaultReplies';
+import {
+  createCompletionReply,
+  createImageReply,
+} from '../../../../tests/support/aiService/replies';
+import {
+  MODELS_DIRECTORY,
+  readDemoPhoto,
+  startRemoteProvider,
+} from '../../../../tests/support/aiService/startRemoteProvider';
+import { segmentPeople } from '../embedded/segmentPeople';
+import { createVisionModels } from '../embedded/visionModels';
+
+const SIGNAL = new AbortController().signal;
+
+describe('describeGarments', () => {
+  async function createGarments() {
+    const image = await readDemoPhoto('one-garment.jpg');
+    return [
+      { category: 'top' as const, image },
+      { category: 'shoes' as const, image },
+    ];
+  }
+
+  it("returns one appearance per image, with a silhouette of the image's category", async () => {
+    const { backend } = await startRemoteProvider();
+
+    const appearances = await backend.describeGarments(await createGarments(), SIGNAL);
+
+    expect(appearances.map(({ silhouette }) => silhouette)).toEqual(['tee', 'sneaker']);
+  });
+
+  it('rejects a reply with fewer appearances than images', async () => {
+    const { backend, server } = await startRemoteProvider();
+    server.enqueueReplies('chat/completions', createCompletionReply({ appearances: [] }));
+
+    await expect(backend.describeGarments(await createGarments(), SIGNAL)).rejects.toMatchObject({
+      code: 'aiFailed',
+      message: 'appearances has 0 entries, expected 2',
+    });
+  });
+});
+
+describe('describeFace', () => {
+  it("returns the service's traits", async () => {
+    const { backend } = await startRemoteProvider();
+
+    const traits = await backend.describeFace(await readDemoPhoto('face.jpg'), SIGNAL);
+
+    expect(traits).toEqual(FACE_TRAITS);
+  });
+
+  it('returns null when the service finds no face', async () => {
+    const { backend, server } = await startRemoteProvider();
+    server.enqueueReplies('chat/completions', createCompletionReply({ traits: null }));
+
+    expect(await backend.describeFace(await readDemoPhoto('no-garment.jpg'), SIGNAL)).toBeNull();
+  });
+
+  it('names an invalid trait without quoting its value', async () => {
+    const { backend, server } = await startRemoteProvider();
+    const traits = { ...FACE_TRAITS, skinColor: 'olive' };
+    server.enqueueReplies('chat/completions', createCompletionReply({ traits }));
+
+    await expect(backend.describeFace(await readDemoPhoto('face.jpg'), SIGNAL)).rejects.toThrow(
+      'reply face_traits has the error invalid_format at "traits.skinColor"',
+    );
+  });
+
+  it('sends the same request for any body shape', async () => {
+    const { aiProvider, server } = await startRemoteProvider();
+    const request = { photo: await readDemoPhoto('face.jpg'), rejectedTraits: [] };
+    const otherBodyShape = { heightCm: 201, weightKg: 133, bodyType: 'curvy' as const };
+
+    await aiProvider.avatar({ ...request, bodyShape: DEFAULT_BODY_SHAPE }, SIGNAL);
+    await aiProvider.avatar({ ...request, bodyShape: otherBodyShape }, SIGNAL);
+
+    expect(server.requests).toHaveLength(2);
+    expect(JSON.stringify(server.requests[0])).toBe(JSON.stringify(server.requests[1]));
+  });
+});
+
+describe('stylizeScene', () => {
+  const models = createVisionModels({ modelsDirectory: MODELS_DIRECTORY });
+
+  async function containsFace(image: Buffer) {
+    return (await segmentPeople(models, image)).faceMask.includes(255);
+  }
+
+  it("snaps the service's picture to 120x160 pixels of at most 48 colors", async () => {
+    const { backend } = await startRemoteProvider();
+
+    const scene = await backend.stylizeScene(await readDemoPhoto('no-garment.jpg'), SIGNAL);
+
+    assert(scene);
+    expect([scene.image.width, scene.image.height]).toEqual([120, 160]);
+    expect(new Set(new Uint32Array(scene.image.data.buffer)).size).toBeLessThanOrEqual(48);
+  });
+
+  it('removes the person before it sends the scene', async () => {
+    const { backend, server } = await startRemoteProvider();
+    const photo = await readDemoPhoto('full-body.jpg');
+
+    await backend.stylizeScene(photo, SIGNAL);
+
+    const [sentImage] = server.requests[0].images;
+    expect(await containsFace(await sharp(photo).resize(240, 320).toBuffer())).toBe(true);
+    expect(await containsFace(sentImage)).toBe(false);
+  });
+
+  it('sends nothing and returns null for a close-up', async () => {
+    const { backend, server } = await startRemoteProvider();
+
+    expect(await backend.stylizeScene(await readDemoPhoto('face.jpg'), SIGNAL)).toBeNull();
+    expect(server.requests).toEqual([]);
+  });
+
+  it('returns null when the service answers with a face', async () => {
+    const { backend, server } = await startRemoteProvider();
+    server.enqueueReplies('images/edits', createImageReply(await readDemoPhoto('face.jpg')));
+
+    expect(await backend.stylizeScene(await readDemoPhoto('no-garment.jpg'), SIGNAL)).toBeNull();
+  });
+});

@@ -1,0 +1,166 @@
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import {
+  drawGarment,
+  STRIPED_TEE_DETECTION,
+} from '../../../../tests/support/aiService/defaultReplies';
+import { AI_SERVICE_FAILURES } from '../../../../tests/support/aiService/failures';
+import {
+  createCompletionReply,
+  createErrorReply,
+  createImageReply,
+} from '../../../../tests/support/aiService/replies';
+import { startRemoteProvider } from '../../../../tests/support/aiService/startRemoteProvider';
+
+const SIGNAL = new AbortController().signal;
+const POLL_OPTIONS = { timeout: 60_000 };
+const TWO_GARMENTS = { garments: [STRIPED_TEE_DETECTION, STRIPED_TEE_DETECTION] };
+
+/** Stored 400x300 with EXIF data; 300x400 when upright. */
+function createPhoto() {
+  return sharp({ create: { width: 400, height: 300, channels: 3, background: 'tan' } })
+    .withMetadata({ orientation: 6, exif: { IFD0: { Artist: 'Mia' } } })
+    .jpeg()
+    .toBuffer();
+}
+
+async function readSize(image: Buffer) {
+  const { width, height } = await sharp(image).metadata();
+  return [width, height];
+}
+
+async function readCornerAndCenterAlpha(image: Buffer) {
+  const { data, info } = await sharp(image)
+    .extractChannel(3)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return [data[data.length - 1], data[(info.height >> 1) * info.width + (info.width >> 1)]];
+}
+
+describe('extractGarments', () => {
+  it('returns each detected garment with its name, box and appearance', async () => {
+    const { backend } = await startRemoteProvider();
+
+    const garments = await backend.extractGarments(await createPhoto(), SIGNAL);
+
+    expect(garments).toEqual([
+      {
+        name: 'Navy striped tee',
+        colour: 'Navy',
+        category: 'top',
+        box: { x: 0.125, y: 0.25, width: 0.75, height: 0.5 },
+        appearance: {
+          silhouette: 'tee',
+          sleeveLength: 'short',
+          hemLength: 'hip',
+          baseColor: '#f7f7f5',
+          pattern: { kind: 'stripes', colors: ['#26325c'], texture: 'stripes' },
+        },
+        image: expect.any(Buffer),
+      },
+    ]);
+  });
+
+  it("returns a transparent cut-out with the box's aspect ratio", async () => {
+    const { backend } = await startRemoteProvider();
+
+    const [{ image }] = await backend.extractGarments(await createPhoto(), SIGNAL);
+
+    expect(await readSize(image)).toEqual([1024, 910]);
+    expect(await readCornerAndCenterAlpha(image)).toEqual([0, 255]);
+  });
+
+  it("sends the upright photo to the chat model and only the garment's crop to the image model", async () => {
+    const { backend, server } = await startRemoteProvider();
+
+    await backend.extractGarments(await createPhoto(), SIGNAL);
+
+    const sentImages = server.requests.flatMap(({ images }) => images);
+    expect(await Promise.all(sentImages.map(readSize))).toEqual([
+      [300, 400],
+      [247, 222],
+    ]);
+  });
+
+  it('clips a box that exceeds the photo by a rounding error', async () => {
+    const { backend, server } = await startRemoteProvider();
+    const box = { x: -0.01, y: 0.5, width: 1.02, height: 0.51 };
+    const garments = [{ ...STRIPED_TEE_DETECTION, box }];
+    server.enqueueReplies('chat/completions', createCompletionReply({ garments }));
+
+    const [garment] = await backend.extractGarments(await createPhoto(), SIGNAL);
+
+    expect(garment.box).toEqual({ x: 0, y: 0.5, width: 1, height: 0.5 });
+  });
+
+  it.each([
+    ['ignores', async () => createImageReply(await drawGarment(false))],
+    ['rejects', async () => createErrorReply(400, { param: 'background' })],
+  ])('removes the background itself when the service %s transparency', async (_, createReply) => {
+    const { backend, server } = await startRemoteProvider();
+    server.enqueueReplies('images/edits', await createReply());
+
+    const [{ image }] = await backend.extractGarments(await createPhoto(), SIGNAL);
+
+    expect(await readCornerAndCenterAlpha(image)).toEqual([0, 255]);
+  });
+
+  it('repeats a request after 408, 429 and 5xx', async () => {
+    const { backend, server } = await startRemoteProvider();
+    server.enqueueReplies('chat/completions', createErrorReply(408));
+    server.enqueueReplies('images/edits', createErrorReply(429), createErrorReply(502));
+
+    const garments = await backend.extractGarments(await createPhoto(), SIGNAL);
+
+    expect(garments).toHaveLength(1);
+    expect(server.requests).toHaveLength(5);
+  });
+
+  it('aborts its parallel edits at the deadline', async () => {
+    const { backend, server } = await startRemoteProvider();
+    server.enqueueReplies('chat/completions', createCompletionReply(TWO_GARMENTS));
+    server.enqueueReplies('images/edits', 'stall', 'stall');
+    const deadline = new AbortController();
+
+    const extraction = backend.extractGarments(await createPhoto(), deadline.signal);
+    await expect.poll(server.countStalledRequests, POLL_OPTIONS).toBe(2);
+    deadline.abort();
+
+    await expect(extraction).rejects.toMatchObject({ code: 'aiTimeout' });
+    await expect.poll(server.countStalledRequests, POLL_OPTIONS).toBe(0);
+  });
+
+  it('stops waiting for Retry-After at the deadline', async () => {
+    const { backend, server } = await startRemoteProvider();
+    const rateLimitReply = { ...createErrorReply(429), headers: { 'retry-after': '80' } };
+    server.enqueueReplies('chat/completions', rateLimitReply);
+    const deadline = new AbortController();
+
+    const extraction = backend.extractGarments(await createPhoto(), deadline.signal);
+    await expect.poll(() => server.requests.length, POLL_OPTIONS).toBe(1);
+    deadline.abort();
+
+    await expect(extraction).rejects.toMatchObject({ code: 'aiTimeout' });
+    expect(server.requests).toHaveLength(1);
+  });
+
+  it('aborts the other edits when one fails', async () => {
+    const { backend, server } = await startRemoteProvider();
+    server.enqueueReplies('chat/completions', createCompletionReply(TWO_GARMENTS));
+    server.enqueueReplies('images/edits', 'stall', createErrorReply(403));
+
+    const extraction = backend.extractGarments(await createPhoto(), SIGNAL);
+
+    await expect(extraction).rejects.toMatchObject({ code: 'aiFailed' });
+    await expect.poll(server.countStalledRequests, POLL_OPTIONS).toBe(0);
+  });
+
+  it.each(AI_SERVICE_FAILURES)('rejects $name with $expectedCode', async (failure) => {
+    const { aiProvider, server } = await startRemoteProvider();
+    await failure.applyTo(server);
+
+    await expect(aiProvider.cutout(await createPhoto(), SIGNAL)).rejects.toMatchObject({
+      code: failure.expectedCode,
+    });
+  });
+});
