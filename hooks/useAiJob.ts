@@ -9,14 +9,11 @@ import type { AiJobRecord } from '../types/aiJobRecords';
 import { useLastDefined } from './useLastDefined';
 import { useRecords } from './useRecords';
 import { useSession, useSessionState } from './useSession';
-import { useStartAiJob } from './useStartAiJob';
 
 export interface AiJobView extends AiJobProgress {
   /** Undefined only for an ID that was never stored. */
   job: AiJobRecord | undefined;
   photoUri: string | null;
-  /** Sends the same request as a new job, through the AI gate. Resolves to its ID, or null. */
-  repeatJob: () => Promise<string | null>;
   deleteJob: () => Promise<void>;
 }
 
@@ -31,7 +28,6 @@ export function useAiJobs(): AiJobRecord[] {
  */
 export function useAiJob(jobId: string): AiJobView {
   const session = useSession();
-  const startJob = useStartAiJob();
   const job = useLastDefined(useAiJobs().find(({ id }) => id === jobId));
   const progress = useLastDefined(useSessionState(createAiJobProgressStore)[jobId]);
   const photoUri = job?.photoPath ? session.files.getUri(job.photoPath) : null;
@@ -48,7 +44,6 @@ export function useAiJob(jobId: string): AiJobView {
     ...progress,
     job,
     photoUri,
-    repeatJob: async () => (job ? startJob({ context: job.context, photoUri }) : null),
     deleteJob: () => deleteAiJob(session, jobId),
   };
 }

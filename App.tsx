@@ -1,0 +1,51 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import React, { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { APP_FONTS } from './components/appFonts';
+import { SheetHost } from './components/SheetHost';
+import { useAuthSession } from './hooks/useAuthSession';
+import { ServicesContext } from './hooks/useServices';
+import { SessionContext } from './hooks/useSession';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ToastHost } from './screens/components/shared/ToastHost';
+import type { Services } from './services/Services';
+import { ThemeProvider } from './utils/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  services: Services;
+}
+
+export const App: React.FC<AppProps> = ({ services }) => {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
+  const { isRestored, session } = useAuthSession(services);
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider colorScheme={colorScheme}>
+        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        <ServicesContext value={services}>
+          {/* The key discards every screen, sheet and toast of the previous user. */}
+          <SessionContext key={session?.user.uid} value={session}>
+            <ToastHost>
+              <SheetHost>
+                <RootNavigator isSignedIn={session !== null} />
+              </SheetHost>
+            </ToastHost>
+          </SessionContext>
+        </ServicesContext>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+};

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import React from 'react';
+import { TabBar, type TabItem } from '../components/TabBar';
+import { useFriendRequestCount } from '../hooks/useFriendRequestCount';
+import { ClosetScreen } from '../screens/ClosetScreen';
+import { DressUpScreen } from '../screens/DressUpScreen';
+import { MyPageScreen } from '../screens/MyPageScreen';
+import type { TabParams } from '../types/navigation';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const MainTabBar: React.FC<BottomTabBarProps> = ({ state, navigation }) => {
+  const friendRequestCount = useFriendRequestCount();
+
+  const linkToTab = (name: keyof TabParams): Pick<TabItem, 'isSelected' | 'onPress'> => ({
+    isSelected: state.routes[state.index].name === name,
+    onPress: () => {
+      // A selected tab's list scrolls to its top on this event.
+      const target = state.routes.find((route) => route.name === name)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+  });
+  const openSnapCamera = (): void => navigation.navigate('SnapCamera');
+
+  return (
+    <TabBar
+      addLabel="Add item"
+      onAddPress={() => navigation.navigate('AddItem')}
+      tabs={[
+        { label: 'Closet', icon: 'shirt', ...linkToTab('Closet') },
+        { label: 'Dress-Up', icon: 'color-wand', ...linkToTab('DressUp') },
+        { label: 'Snap', icon: 'camera', isSelected: false, onPress: openSnapCamera },
+        {
+          label: 'My Page',
+          icon: 'person-circle',
+          badgeCount: friendRequestCount,
+          ...linkToTab('MyPage'),
+        },
+      ]}
+    />
+  );
+};
+
+export const TabNavigator: React.FC = () => (
+  <Tabs.Navigator
+    screenOptions={{ headerShown: false }}
+    tabBar={(tabBarProps) => <MainTabBar {...tabBarProps} />}
+  >
+    <Tabs.Screen name="Closet" component={ClosetScreen} />
+    <Tabs.Screen name="DressUp" component={DressUpScreen} />
+    <Tabs.Screen name="MyPage" component={MyPageScreen} />
+  </Tabs.Navigator>
+);

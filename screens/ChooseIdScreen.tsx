@@ -1,0 +1,68 @@
+import React from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { handleSchema } from '../common/account';
+import { claimHandleCallable } from '../common/callables/accounts';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { Header } from '../components/Header';
+import { InlineMessage } from '../components/InlineMessage';
+import { Screen } from '../components/Screen';
+import { ERROR_MESSAGES } from '../constants/errorMessages';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useHandleAvailability } from '../hooks/useHandleAvailability';
+import { useServerForm } from '../hooks/useServerForm';
+import { useSession } from '../hooks/useSession';
+import { HandlePreview } from './components/onboarding/HandlePreview';
+import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
+import { FormTextField } from './components/shared/FormTextField';
+
+const formSchema = z.object({ handle: handleSchema });
+
+/** Shown to every signed-in user without an account, so an interrupted sign-up resumes here. */
+export const ChooseIdScreen: React.FC = () => {
+  const { auth, functions } = useSession().services;
+  const signOut = useAsyncAction(() => auth.signOut());
+  const { form, submit, isSubmitting, formError } = useServerForm({
+    schema: formSchema,
+    defaultValues: { handle: '' },
+    sendValues: async ({ handle }) => {
+      await functions.callFunction(claimHandleCallable, { handle });
+    },
+    fieldsByErrorCode: { handleTaken: 'handle', invalidHandle: 'handle' },
+  });
+  const typedHandle = useWatch({ control: form.control, name: 'handle' });
+  const handle = handleSchema.safeParse(typedHandle).data ?? null;
+  const isAvailable = useHandleAvailability(handle);
+
+  return (
+    <Screen
+      isScrollable
+      header={<Header title="Step 2 of 2" onBack={signOut.run} />}
+      footer={<Button label="Open my closet" onPress={submit} isBusy={isSubmitting} />}
+    >
+      <OnboardingHeading
+        title="Pick your ID"
+        subtitle="It’s how friends will find you."
+        hasAppIcon={false}
+      />
+      <HandlePreview handle={handle ?? 'you'} />
+      <FormTextField
+        control={form.control}
+        name="handle"
+        label="Your ID"
+        prefix="@"
+        hint="3–20 characters: a–z, 0–9 and _"
+        error={isAvailable === false && !isSubmitting ? ERROR_MESSAGES.handleTaken : null}
+        rightAccessory={
+          isAvailable && <Badge label="Available" tone="success" icon="checkmark-circle" />
+        }
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      {formError && <InlineMessage tone="error" message={formError} />}
+    </Screen>
+  );
+};

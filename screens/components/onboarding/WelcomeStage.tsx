@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import React from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Illustration } from '../../../components/Illustration';
+import { Stage } from '../../../components/Stage';
+import { SAMPLE_IMAGES } from '../../../constants/illustrations';
+import { THEMES, type Theme } from '../../../constants/theme';
+import { useThemedStyles } from '../../../utils/theme';
+
+/** The height of the wordmark and the buttons under the stage. */
+const RESERVED_HEIGHT = 320;
+const STAGE_ROW_COUNT = 124;
+
+const GARMENT_CARDS = [
+  { source: SAMPLE_IMAGES.bomber, position: { left: '4%', top: '20%' }, rotate: '-8deg' },
+  { source: SAMPLE_IMAGES.stripedTee, position: { right: '4%', top: '24%' }, rotate: '8deg' },
+  { source: SAMPLE_IMAGES.goldSkirt, position: { left: '4%', top: '61%' }, rotate: '6deg' },
+  { source: SAMPLE_IMAGES.trainers, position: { right: '4%', top: '63%' }, rotate: '-7deg' },
+] as const;
+
+/** The mascot among photos of the garments that it wears. */
+export const WelcomeStage: React.FC = () => {
+  const styles = useThemedStyles(createStyles);
+  const windowSize = useWindowDimensions();
+  const fittingScale = Math.floor((windowSize.height - RESERVED_HEIGHT) / STAGE_ROW_COUNT);
+  const scale = Math.min(4, Math.max(2, fittingScale));
+  const height = Math.min(160 * scale, windowSize.height - RESERVED_HEIGHT);
+  const cardSize = Math.min(88, windowSize.width * 0.22);
+
+  return (
+    <Stage
+      scale={scale}
+      sprite={<Illustration name="mascot-peace" scale={scale} />}
+      style={[styles.stage, { height }]}
+    >
+      {GARMENT_CARDS.map(({ source, position, rotate }) => (
+        <View
+          key={rotate}
+          aria-hidden
+          style={[styles.card, position, { width: cardSize, transform: [{ rotate }] }]}
+        >
+          <Image source={source} contentFit="contain" alt="" style={styles.garment} />
+        </View>
+      ))}
+    </Stage>
+  );
+};
+
+const createStyles = ({ radii, shadow, spacing }: Theme) =>
+  StyleSheet.create({
+    stage: { borderRadius: 0 },
+    card: {
+      position: 'absolute',
+      aspectRatio: 1,
+      padding: spacing.sm,
+      borderRadius: radii.card,
+      backgroundColor: THEMES.light.colors.surface,
+      ...shadow,
+    },
+    garment: { flex: 1 },
+  });

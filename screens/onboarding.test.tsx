@@ -1,0 +1,109 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { checkHandleCallable, claimHandleCallable } from '../common/callables/accounts';
+import { AppError } from '../common/errors';
+import { createTestPhone } from '../tests/support/app/createTestPhone';
+import { enterText, launchApp, press, renderApp } from '../tests/support/app/renderApp';
+
+async function submitSignIn(email: string, password: string) {
+  await press('I already have an account');
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await press('Sign in');
+}
+
+describe('signing in', () => {
+  it('trims and lowers the typed email', async () => {
+    const { services } = await renderApp({ isSignedIn: false });
+
+    await submitSignIn(' Mia@Example.com ', 'correct horse');
+
+    expect(await screen.findByRole('heading', { name: 'Closet' })).toBeOnTheScreen();
+    expect(services.auth.signIn).toHaveBeenCalledWith('mia@example.com', 'correct horse');
+  });
+
+  it('shows a refusal and keeps what was typed', async () => {
+    const { services } = await renderApp({ isSignedIn: false });
+    services.auth.signIn.mockRejectedValue(new AppError('invalidCredentials', 'Wrong password'));
+
+    await submitSignIn('mia@example.com', 'wrong horse');
+
+    expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('mia@example.com');
+  });
+
+  it('says so when the phone is offline', async () => {
+    const { services } = await renderApp({ isSignedIn: false });
+    services.connectivity.setOnline(false);
+
+    await submitSignIn('mia@example.com', 'correct horse');
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  });
+
+  it('sends a password reset to the address already typed', async () => {
+    const { services } = await renderApp({ isSignedIn: false });
+    await press('I already have an account');
+    await enterText('Email', 'mia@example.com');
+
+    await press('Forgot your password?');
+    await press('Send the link');
+
+    expect(await screen.findByRole('heading', { name: 'Check your email' })).toBeOnTheScreen();
+    expect(services.auth.sendPasswordReset).toHaveBeenCalledWith('mia@example.com');
+  });
+});
+
+describe('signing up', () => {
+  it('names the minimum length of a short password', async () => {
+    await renderApp({ isSignedIn: false, account: null });
+    await press('Get started');
+    await enterText('Email', 'mia@example.com');
+    await enterText('Password', 'short');
+
+    await press('Create account');
+
+    expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  it('claims " @Mia " as mia', async () => {
+    const { services } = await renderApp({ account: null });
+    services.functions.handle(claimHandleCallable, ({ handle }) => ({ handle }));
+
+    await enterText('Your ID', ' @Mia ');
+    await press('Open my closet');
+
+    await waitFor(() =>
+      expect(services.functions.listRequests(claimHandleCallable)).toEqual([{ handle: 'mia' }]),
+    );
+  });
+
+  it('says while typing that an ID is taken', async () => {
+    const { services } = await renderApp({ account: null });
+    services.functions.handle(checkHandleCallable, () => ({ isAvailable: false }));
+
+    await enterText('Your ID', 'mia');
+
+    expect(await screen.findByText('That ID is taken. Try another.')).toBeOnTheScreen();
+  });
+});
+
+describe('launching offline', () => {
+  it('reaches the Closet with the cached account', async () => {
+    const phone = createTestPhone();
+    (await launchApp(phone)).unmount();
+    phone.services.connectivity.setOnline(false);
+
+    await launchApp(phone);
+
+    expect(await screen.findByRole('heading', { name: 'Closet' })).toBeOnTheScreen();
+  });
+
+  it('explains that the first sign-in on a phone needs a connection', async () => {
+    const phone = createTestPhone();
+    phone.services.connectivity.setOnline(false);
+
+    await launchApp(phone);
+
+    expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+  });
+});
