@@ -1,0 +1,89 @@
+import { afterAll, describe, expect, it } from 'vitest';
+import { MAX_DISPLAY_NAME_LENGTH } from '../../common/account';
+import { DEFAULT_AVATAR_TRAITS } from '../../common/sprite/defaultAvatar';
+import { avatarTraitsSchema } from '../../common/sprite/schemas';
+import { createRulesEnvironment, isAllowed } from '../support/server/rulesEnvironment';
+
+const { getClient, cleanUp } = await createRulesEnvironment({
+  'users/owner': { aiConsentVersion: null, planTier: 'none', permanentTokens: 0, trialUsed: true },
+  'profiles/owner': { handle: 'mia', displayName: 'mia', portrait: null },
+  'friendships/friend_owner': { memberIds: ['friend', 'owner'], status: 'accepted' },
+});
+afterAll(cleanUp);
+
+const ownerClient = getClient('owner');
+
+describe('users/{uid}', () => {
+  const account = ownerClient.doc('users/owner');
+
+  it.each([1, null])('lets the owner set aiConsentVersion to %s', async (aiConsentVersion) => {
+    expect(await isAllowed(account.update({ aiConsentVersion }))).toBe(true);
+  });
+
+  it.each([
+    { aiConsentVersion: '1' },
+    { aiConsentVersion: 1.5 },
+    { aiConsentVersion: 1, permanentTokens: 100 },
+    { planTier: 'pro' },
+    { trialUsed: false },
+  ])('denies the owner %j', async (fields) => {
+    expect(await isAllowed(account.update(fields))).toBe(false);
+  });
+
+  it("denies a friend the owner's consent", async () => {
+    const request = getClient('friend').doc('users/owner').update({ aiConsentVersion: 1 });
+
+    expect(await isAllowed(request)).toBe(false);
+  });
+});
+
+describe('profiles/{uid}', () => {
+  const profile = ownerClient.doc('profiles/owner');
+
+  it.each([
+    { displayName: 'M' },
+    { displayName: 'm'.repeat(MAX_DISPLAY_NAME_LENGTH) },
+    { displayName: 'み'.repeat(MAX_DISPLAY_NAME_LENGTH) },
+    { portrait: null },
+  ])('lets the owner set %j', async (fields) => {
+    expect(await isAllowed(profile.update(fields))).toBe(true);
+  });
+
+  it.each([
+    { displayName: '' },
+    { displayName: '  ' },
+    { displayName: 'm'.repeat(MAX_DISPLAY_NAME_LENGTH + 1) },
+    { displayName: 7 },
+    { handle: 'noor' },
+    { portrait: 'text' },
+    { portrait: {} },
+  ])('denies the owner %j', async (fields) => {
+    expect(await isAllowed(profile.update(fields))).toBe(false);
+  });
+
+  it("denies a friend the owner's display name", async () => {
+    const request = getClient('friend').doc('profiles/owner').update({ displayName: 'Noor' });
+
+    expect(await isAllowed(request)).toBe(false);
+  });
+
+  function updatePortrait(traits: object) {
+    return isAllowed(profile.update({ portrait: { ...DEFAULT_AVATAR_TRAITS, ...traits } }));
+  }
+
+  const traitOptions = Object.entries(avatarTraitsSchema.shape).flatMap(([traitName, schema]) =>
+    'options' in schema ? schema.options.map((option) => [traitName, option]) : [],
+  );
+
+  it.each(traitOptions)('allows a portrait whose %s is %s', async (traitName, option) => {
+    expect(await updatePortrait({ [traitName]: option })).toBe(true);
+  });
+
+  it.each(Object.keys(avatarTraitsSchema.shape))('validates the portrait %s', async (traitName) => {
+    expect(await updatePortrait({ [traitName]: '#ffffff invalid' })).toBe(false);
+  });
+
+  it('denies a portrait with body data', async () => {
+    expect(await updatePortrait({ weightKg: 58 })).toBe(false);
+  });
+});
