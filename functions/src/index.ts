@@ -1,5 +1,16 @@
+import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
+import { createAiProviderLoader } from './ai/createAiProviderLoader';
 import { createFunctions } from './createFunctions';
+import { readSettings } from './readSettings';
 import { createServerContext } from './ServerContext';
 
-export = createFunctions({ context: createServerContext(initializeApp()) });
+// The bundle runs from functions/lib.
+const FUNCTIONS_DIRECTORY = path.resolve(__dirname, '..');
+const settings = readSettings(FUNCTIONS_DIRECTORY, process.env);
+
+export = createFunctions({
+  context: createServerContext(initializeApp()),
+  loadAiProvider: createAiProviderLoader(FUNCTIONS_DIRECTORY, settings),
+  aiSecretNames: settings.AI_SERVICE_URL?.trim() ? ['AI_SERVICE_KEY'] : [],
+});

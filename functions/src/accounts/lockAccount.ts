@@ -23,15 +23,24 @@ export async function readAccount(context: ServerContext, uid: string): Promise<
   return requireAccountData(await getAccountReference(context.firestore, uid).get());
 }
 
+/** Wraps `snapshot`, which `transaction` has read. Throws 'accountNotFound'. */
+export function createLockedAccount(
+  context: ServerContext,
+  transaction: Transaction,
+  snapshot: DocumentSnapshot<AccountRecord>,
+): LockedAccount {
+  const data = requireAccountData(snapshot);
+  return { transaction, reference: snapshot.ref, nowMs: context.clock.getNowMs(), data };
+}
+
 /** Reads the account of `uid` in `transaction`. Rejects with 'accountNotFound'. */
 export async function lockAccount(
   context: ServerContext,
   transaction: Transaction,
   uid: string,
 ): Promise<LockedAccount> {
-  const reference = getAccountReference(context.firestore, uid);
-  const data = requireAccountData(await transaction.get(reference));
-  return { transaction, reference, nowMs: context.clock.getNowMs(), data };
+  const snapshot = await transaction.get(getAccountReference(context.firestore, uid));
+  return createLockedAccount(context, transaction, snapshot);
 }
 
 /** Runs `update` in a transaction on the account of `uid`. Firestore may run it several times. */

@@ -24,10 +24,13 @@ export function createTestContext(): TestContext {
   return { ...createEmulatorContext(`demo-${createUniqueId()}`, clock), clock };
 }
 
-/** Creates an account that has consented to AI and returns its uid, which is also its handle. */
-export async function createTestAccount(context: ServerContext, state: DevAccountUpdate = {}) {
-  const uid = createUniqueId();
-  await createAccount(context, uid, uid);
+/** Creates an account that has consented to AI and returns its uid. */
+export async function createTestAccount(
+  context: ServerContext,
+  state: DevAccountUpdate = {},
+  uid = createUniqueId(),
+) {
+  await createAccount(context, uid, createUniqueId());
   await updateDevAccount(context, uid, { aiConsentVersion: AI_CONSENT_VERSION, ...state });
   return uid;
 }

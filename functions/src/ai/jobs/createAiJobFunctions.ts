@@ -1,0 +1,58 @@
+import type { CallableOptions } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { AI_FUNCTION_TIMEOUT_MS } from '../../../../common/aiJobs';
+import {
+  confirmAiJobCallable,
+  resumeAiJobCallable,
+  settleCutoutJobCallable,
+  startAiJobCallable,
+} from '../../../../common/callables/aiJobs';
+import { createCallable } from '../../createCallable';
+import type { FunctionMap } from '../../FunctionMap';
+import type { ServerContext } from '../../ServerContext';
+import { confirmAiJob } from './confirmAiJob';
+import { refundOverdueAiJobs } from './refundOverdueAiJobs';
+import { resumeAiJob } from './resumeAiJob';
+import { settleCutoutJob } from './settleCutoutJob';
+import { startAiJob, type AiProviderLoader } from './startAiJob';
+
+export interface AiJobDependencies {
+  loadAiProvider: AiProviderLoader;
+  /** The Functions secrets that the provider reads from its environment. */
+  aiSecretNames: string[];
+}
+
+const timeoutSeconds = AI_FUNCTION_TIMEOUT_MS / 1000;
+/** The embedded models need a whole instance per request. */
+const INFERENCE_OPTIONS: CallableOptions = { timeoutSeconds, memory: '2GiB', concurrency: 1 };
+/** A result holds up to twelve full-size images in memory. */
+const RESULT_OPTIONS: CallableOptions = { timeoutSeconds, memory: '1GiB', concurrency: 4 };
+
+export function createAiJobFunctions(
+  context: ServerContext,
+  { loadAiProvider, aiSecretNames }: AiJobDependencies,
+): FunctionMap {
+  return {
+    startAiJob: createCallable(
+      startAiJobCallable,
+      (uid, { jobId, input }) => startAiJob(context, loadAiProvider, { uid, jobId }, input),
+      { ...INFERENCE_OPTIONS, secrets: aiSecretNames },
+    ),
+    resumeAiJob: createCallable(
+      resumeAiJobCallable,
+      (uid, { jobId }) => resumeAiJob(context, { uid, jobId }),
+      RESULT_OPTIONS,
+    ),
+    settleCutoutJob: createCallable(
+      settleCutoutJobCallable,
+      (uid, { jobId, selections }) => settleCutoutJob(context, { uid, jobId }, selections),
+      RESULT_OPTIONS,
+    ),
+    confirmAiJob: createCallable(confirmAiJobCallable, (uid, { jobId }) =>
+      confirmAiJob(context, { uid, jobId }),
+    ),
+    refundOverdueAiJobs: onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: 300 }, () =>
+      refundOverdueAiJobs(context),
+    ),
+  };
+}

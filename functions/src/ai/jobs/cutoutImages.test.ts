@@ -1,0 +1,57 @@
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+import { createGarment } from '../../../../tests/support/server/aiFixtures';
+import { createCutouts, createDetection } from './cutoutImages';
+
+function openImage(base64: string) {
+  return sharp(Buffer.from(base64, 'base64'));
+}
+
+async function readPixel(base64: string, left: number, top: number) {
+  return [
+    ...(await openImage(base64).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()),
+  ];
+}
+
+it('previews a candidate as an opaque JPEG of 320 px', async () => {
+  const { candidate } = await createDetection(await createGarment({ width: 1000, height: 500 }));
+
+  expect(await openImage(candidate.preview).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 320,
+    height: 160,
+  });
+});
+
+it('returns the unchanged image with a transparent thumbnail of 400 px', async () => {
+  const garment = await createGarment({ width: 1000, height: 500 });
+
+  const [cutout] = await createCutouts(
+    [await createDetection(garment)],
+    [{ candidateIndexes: [0] }],
+  );
+
+  expect(cutout.image).toBe(garment.image.toString('base64'));
+  expect(await openImage(cutout.thumbnail).metadata()).toMatchObject({
+    format: 'png',
+    width: 400,
+    hasAlpha: true,
+  });
+});
+
+it('composites merged candidates of different resolutions by their boxes', async () => {
+  const garments = [
+    { box: { x: 0.3, y: 0.1, width: 0.2, height: 0.2 }, width: 80, height: 80, color: 'red' },
+    { box: { x: 0.2, y: 0.3, width: 0.4, height: 0.5 }, width: 40, height: 50, color: 'blue' },
+  ];
+  const detections = await Promise.all(
+    garments.map(async (garment) => createDetection(await createGarment(garment))),
+  );
+
+  const [{ image }] = await createCutouts(detections, [{ candidateIndexes: [0, 1] }]);
+
+  expect(await openImage(image).metadata()).toMatchObject({ width: 40, height: 70 });
+  expect(await readPixel(image, 20, 10)).toEqual([255, 0, 0, 255]);
+  expect(await readPixel(image, 20, 45)).toEqual([0, 0, 255, 255]);
+  expect(await readPixel(image, 2, 10)).toEqual([0, 0, 0, 0]);
+});

@@ -1,0 +1,95 @@
+import sharp, { type OverlayOptions, type Sharp } from 'sharp';
+import { UPLOAD_PHOTO_SIZE_PX, type Box, type Cutout } from '../../../../common/aiJobs';
+import type { ExtractedGarment } from '../AiProvider';
+import type { Selection } from './jobDocuments';
+import type { Detection } from './jobOutput';
+import { mergeAppearances } from './mergeAppearances';
+
+const PREVIEW_SIZE_PX = 320;
+const THUMBNAIL_SIZE_PX = 400;
+
+function shrinkImage(image: Buffer, sizePx: number): Sharp {
+  return sharp(image).resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true });
+}
+
+export async function createDetection(garment: ExtractedGarment): Promise<Detection> {
+  const { name, category, colour, box, appearance, image } = garment;
+  const preview = await shrinkImage(image, PREVIEW_SIZE_PX)
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+  return {
+    candidate: { name, category, colour, box, preview: preview.toString('base64') },
+    appearance,
+    image: image.toString('base64'),
+  };
+}
+
+function decodeImage(detection: Detection): Buffer {
+  return Buffer.from(detection.image, 'base64');
+}
+
+function getBoxArea({ candidate: { box } }: Detection): number {
+  return box.width * box.height;
+}
+
+function getBoundingBox(boxes: Box[]): Box {
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const right = Math.max(...boxes.map((box) => box.x + box.width));
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** Draws `parts`, which are sorted largest first, at the positions that they had in the photo. */
+async function compositeParts(parts: Detection[]): Promise<Buffer> {
+  const bounds = getBoundingBox(parts.map(({ candidate }) => candidate.box));
+  // An image covers exactly its box, which gives the photo's size at that image's resolution.
+  const largestImage = await sharp(decodeImage(parts[0])).metadata();
+  const photoWidth = largestImage.width / parts[0].candidate.box.width;
+  const photoHeight = largestImage.height / parts[0].candidate.box.height;
+  const longestSide = Math.max(bounds.width * photoWidth, bounds.height * photoHeight);
+  const scale = Math.min(1, UPLOAD_PHOTO_SIZE_PX / longestSide);
+
+  const layers = await Promise.all(
+    parts.map(async (part) => {
+      const { box } = part.candidate;
+      const left = Math.round((box.x - bounds.x) * photoWidth * scale);
+      const top = Math.round((box.y - bounds.y) * photoHeight * scale);
+      const width = Math.max(1, Math.round(box.width * photoWidth * scale));
+      const height = Math.max(1, Math.round(box.height * photoHeight * scale));
+      const input = await sharp(decodeImage(part))
+        .resize(width, height, { fit: 'fill' })
+        .toBuffer();
+      const overlay: OverlayOptions = { input, left, top };
+      return { overlay, right: left + width, bottom: top + height };
+    }),
+  );
+  const width = Math.max(...layers.map(({ right }) => right));
+  const height = Math.max(...layers.map(({ bottom }) => bottom));
+  return sharp({ create: { width, height, channels: 4, background: 'transparent' } })
+    .composite(layers.map(({ overlay }) => overlay))
+    .png()
+    .toBuffer();
+}
+
+/** Returns one cut-out per entry of `selections`, whose indexes refer to `detections`. */
+export function createCutouts(detections: Detection[], selections: Selection[]): Promise<Cutout[]> {
+  return Promise.all(
+    selections.map(async ({ candidateIndexes }, selectionIndex) => {
+      const parts = candidateIndexes
+        .map((candidateIndex) => detections[candidateIndex])
+        .sort((first, second) => getBoxArea(second) - getBoxArea(first));
+      const image = parts.length === 1 ? decodeImage(parts[0]) : await compositeParts(parts);
+      const thumbnail = await shrinkImage(image, THUMBNAIL_SIZE_PX).png().toBuffer();
+      return {
+        selectionIndex,
+        image: image.toString('base64'),
+        thumbnail: thumbnail.toString('base64'),
+        appearance: mergeAppearances(
+          parts.map(({ candidate, appearance }) => ({ category: candidate.category, appearance })),
+        ),
+      };
+    }),
+  );
+}

@@ -1,0 +1,76 @@
+import { hasActivePlan, hasAiConsent } from '../../../../common/account';
+import {
+  AI_PROVIDER_TIMEOUT_MS,
+  isPlanRequired,
+  MAX_RUNNING_JOB_COUNT,
+  type AiJobKind,
+} from '../../../../common/aiJobs';
+import { AppError } from '../../../../common/errors';
+import { TOKENS_PER_IMAGE } from '../../../../common/tokens';
+import type { LockedAccount } from '../../accounts/lockAccount';
+import type { ServerContext } from '../../ServerContext';
+import { spendTokens } from '../../tokens/spending';
+import { getJobCollection, isOverdue, type JobId, type JobRecord } from './jobDocuments';
+import { refundIfOverdue, transitionJob } from './jobTransitions';
+
+const MAX_REFUNDED_DETECTION_COUNT = 50;
+const REFUNDED_DETECTION_WINDOW_MS = 24 * 60 * 60 * 1000;
+
+function checkEligibility({ data, nowMs }: LockedAccount, kind: AiJobKind): void {
+  if (!hasAiConsent(data)) {
+    throw new AppError('consentRequired', `aiConsentVersion is ${data.aiConsentVersion}`);
+  }
+  if (isPlanRequired(kind) && !hasActivePlan(data, nowMs)) {
+    throw new AppError('planRequired', `kind ${kind} requires an active plan`);
+  }
+}
+
+async function checkRunningJobCount(context: ServerContext, account: LockedAccount): Promise<void> {
+  const jobs = getJobCollection(context.firestore, account.reference.id);
+  const { docs } = await account.transaction.get(jobs.where('status', '==', 'running'));
+  const runningJobCount = docs.filter((job) => !isOverdue(job.data(), account.nowMs)).length;
+  if (runningJobCount >= MAX_RUNNING_JOB_COUNT) {
+    throw new AppError('tooManyRunningJobs', `runningJobCount is ${runningJobCount}`);
+  }
+}
+
+async function checkRefundedDetectionCount(
+  context: ServerContext,
+  account: LockedAccount,
+): Promise<void> {
+  const refundedDetections = getJobCollection(context.firestore, account.reference.id)
+    .where('kind', '==', 'cutout')
+    .where('refundedAt', '>', account.nowMs - REFUNDED_DETECTION_WINDOW_MS);
+  const { count } = (await account.transaction.get(refundedDetections.count())).data();
+  if (count >= MAX_REFUNDED_DETECTION_COUNT) {
+    throw new AppError('tooManyRefundedDetections', `${count} detections refunded in 24 hours`);
+  }
+}
+
+/** Holds the tokens and creates the running job, unless a job with `id` exists. */
+export async function openJob(
+  context: ServerContext,
+  id: JobId,
+  kind: AiJobKind,
+): Promise<{ job: JobRecord; isNew: boolean }> {
+  let isNew = false;
+  const job = await transitionJob(context, id, async (account, existingJob) => {
+    isNew = !existingJob;
+    if (existingJob) return refundIfOverdue(account, id.jobId, existingJob);
+
+    checkEligibility(account, kind);
+    await checkRunningJobCount(context, account);
+    if (kind === 'cutout') await checkRefundedDetectionCount(context, account);
+    return {
+      kind,
+      status: 'running',
+      errorCode: null,
+      createdAt: account.nowMs,
+      tokensHeld: TOKENS_PER_IMAGE,
+      hold: spendTokens(account, TOKENS_PER_IMAGE, id.jobId),
+      deadlineAt: account.nowMs + AI_PROVIDER_TIMEOUT_MS,
+      refundedAt: null,
+    };
+  });
+  return { job, isNew };
+}
