@@ -1,21 +1,17 @@
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { fitImageSize } from '../../utils/fitImageSize';
 import type { ImageProcessor } from '../ImageProcessor';
 import { encodeImage } from './encodeImage';
 import { runStorageOperation } from './runStorageOperation';
 
-let previousResize: Promise<unknown> = Promise.resolve();
+/** Resizes run one at a time, because a decoded 48 MP photo occupies about 200 MB. */
+const enqueueResize = createTaskQueue();
 
 export const deviceImageProcessor: ImageProcessor = {
-  resizeImage(uri, { maxSizePx, format }) {
-    // Resizes run one at a time, because a decoded 48 MP photo occupies about 200 MB.
-    const resize = previousResize.then(() =>
-      encodeImage(uri, format, (sourceSize) => fitImageSize(sourceSize, maxSizePx)),
-    );
-    previousResize = resize.catch(() => undefined);
-    return resize;
-  },
+  resizeImage: (uri, { maxSizePx, format }) =>
+    enqueueResize(() => encodeImage(uri, format, (size) => fitImageSize(size, maxSizePx))),
 
   async captureView(viewRef, { widthPx, heightPx, format }) {
     // view-shot takes points on iOS and pixels on Android.
