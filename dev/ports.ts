@@ -24,3 +24,8 @@ export function getEmulatorPorts(appPort: number): EmulatorPorts {
     tasks: appPort + 17,
   };
 }
+
+/** The URL that the names of the emulated HTTP functions are appended to. */
+export function getFunctionsBaseUrl(host: string, appPort: number): string {
+  return `http://${host}:${getEmulatorPorts(appPort).functions}/${DEV_PROJECT_ID}/us-central1`;
+}

@@ -1,9 +1,11 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEV_PROJECT_ID, getEmulatorPorts } from '../dev/ports';
 import { buildFunctions } from './buildFunctions';
+import { findExecutable } from './findExecutable';
+import { OFFLINE_EXPO_ENVIRONMENT } from './offlineExpoEnvironment';
 
 const CONFIG_FILE = 'firebase.dev.json';
 const CLI_CONFIG_DIRECTORY = path.resolve('dev/.firebase-cli');
@@ -53,15 +55,32 @@ async function createOfflineEnvironment(): Promise<Record<string, string>> {
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_LOCAL: '1',
+    ...OFFLINE_EXPO_ENVIRONMENT,
   };
+}
+
+function listMissingPrerequisites(): string[] {
+  const messages: string[] = [];
+  // macOS has a java executable even without a runtime, so its presence on PATH proves nothing.
+  if (spawnSync('java', ['-version']).status !== 0) {
+    messages.push('Java is missing. The Firestore emulator needs a Java runtime on PATH.');
+  }
+  if (!findExecutable('firebase')) {
+    messages.push(
+      'The Firebase CLI is missing. Install it: npm install --global firebase-tools@14',
+    );
+  }
+  return messages;
 }
 
 /** Runs `options.command` against the dev Functions entry and resolves to its exit code. */
 export async function runWithEmulators(options: EmulatorRunOptions): Promise<number> {
   const { command, appPort, host, emulatorNames, dataDirectory } = options;
+  const missingPrerequisites = listMissingPrerequisites();
+  if (missingPrerequisites.length > 0) {
+    console.error(missingPrerequisites.join('\n'));
+    return 1;
+  }
   if (emulatorNames.includes('functions')) {
     await buildFunctions('dev/functions/index.ts', 'dev/functions/lib/index.js');
   }
@@ -71,7 +90,7 @@ export async function runWithEmulators(options: EmulatorRunOptions): Promise<num
   cliArguments.push('--only', emulatorNames, '--log-verbosity', 'QUIET');
   if (dataDirectory) {
     await mkdir(dataDirectory, { recursive: true });
-    cliArguments.push('--import', dataDirectory, '--export-on-exit');
+    cliArguments.push('--import', dataDirectory, '--export-on-exit', dataDirectory);
   }
   const firebaseProcess = spawn('firebase', [...cliArguments, command], {
     stdio: 'inherit',

@@ -1,0 +1,46 @@
+import { Platform } from 'react-native';
+import { createServerServices } from '../services/firebase/createServerServices';
+import type { DeviceServices, Services } from '../services/Services';
+import { createBrowserConnectivity } from './browser/createBrowserConnectivity';
+import { createBrowserServices } from './browser/createBrowserServices';
+import { connectEmulators, getAppAddress } from './connectEmulators';
+import type { DevSettingsStore } from './settings/devSettings';
+import {
+  applyOfflineSwitch,
+  blockFetchWhileOffline,
+  disableFirestoreWhileOffline,
+  rejectWritesWhileOffline,
+} from './settings/offlineSwitch';
+import { applyPermissionSwitches, GRANTED_PERMISSIONS } from './settings/permissionSwitches';
+
+async function loadDeviceServices(): Promise<DeviceServices> {
+  if (Platform.OS === 'web') {
+    return {
+      ...(await createBrowserServices()),
+      connectivity: createBrowserConnectivity(),
+      permissions: GRANTED_PERMISSIONS,
+    };
+  }
+  // expo-media-library throws when a browser imports it.
+  const { createDeviceServices } = await import('../services/device/createDeviceServices');
+  return createDeviceServices();
+}
+
+/** Composes the services of the dev entry: the emulators, the device and the panel's switches. */
+export async function createDevServices(settings: DevSettingsStore): Promise<Services> {
+  const address = getAppAddress();
+  blockFetchWhileOffline(address, settings);
+  const firebaseClients = connectEmulators(address);
+  disableFirestoreWhileOffline(firebaseClients.firestore, settings);
+
+  const serverServices = createServerServices(firebaseClients);
+  const deviceServices = await loadDeviceServices();
+  return {
+    ...deviceServices,
+    ...serverServices,
+    connectivity: applyOfflineSwitch(deviceServices.connectivity, settings),
+    database: rejectWritesWhileOffline(serverServices.database, settings),
+    permissions: applyPermissionSwitches(deviceServices.permissions, settings),
+    reportError: (error) => console.error(error),
+  };
+}

@@ -1,0 +1,31 @@
+import dayjs from 'dayjs';
+import type { Services } from '../../../services/Services';
+import { OUTFIT_COLLECTION } from '../../../services/storage/collections';
+import { createRecordRepository } from '../../../services/storage/RecordRepository';
+import { createUserFiles } from '../../../services/storage/UserFiles';
+import { DEMO_OUTFITS, getDemoSpriteConfig } from '../demoOutfits';
+import { loadDemoAsset } from './loadDemoAsset';
+
+export async function seedOutfits(services: Services, uid: string): Promise<void> {
+  const repository = createRecordRepository(services.keyValueStore, uid, OUTFIT_COLLECTION);
+  const userFiles = createUserFiles(services.fileStore, uid);
+
+  await Promise.all(
+    DEMO_OUTFITS.map(async (outfit, index) => {
+      const renderPath = `outfits/${outfit.id}.png`;
+      await userFiles.copyFile(await loadDemoAsset(`generated/${renderPath}`), renderPath);
+      await repository.writeRecord({
+        id: outfit.id,
+        name: outfit.name,
+        itemIds: outfit.itemIds,
+        sourcePhotoPath: null,
+        renderPath,
+        spriteConfig: getDemoSpriteConfig(outfit),
+        isFavorite: outfit.isFavorite ?? false,
+        createdAt: dayjs()
+          .subtract(30 + 2 * index, 'day')
+          .valueOf(),
+      });
+    }),
+  );
+}
