@@ -1,0 +1,64 @@
+import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import type { DevUser } from '../../../dev/demo/demoAccounts';
+import type { DevSettings } from '../../../dev/settings/devSettings';
+import { TestDevice } from './TestDevice';
+import { TestServer, type UserOptions } from './TestServer';
+
+interface OpenAppOptions extends UserOptions {
+  permissions?: Partial<DevSettings['permissions']>;
+}
+
+interface TestFixtures {
+  /** Every uncaught error of every device. One left here at the end fails the test. */
+  pageErrors: Error[];
+  /** Controls the test's `page`. */
+  device: TestDevice;
+  /** Creates a user and opens the app on `page`, signed in as that user. */
+  openApp: (options?: OpenAppOptions) => Promise<DevUser>;
+  /** Opens the app on another phone, signed in as `user` if one is given. */
+  openSecondDevice: (user?: DevUser) => Promise<TestDevice>;
+}
+
+export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+  server: [({}, provide) => provide(new TestServer()), { scope: 'worker' }],
+
+  pageErrors: [
+    async ({ page }, provide) => {
+      const pageErrors: Error[] = [];
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await provide(pageErrors);
+      expect(
+        pageErrors.map((error) => error.stack),
+        'uncaught page errors',
+      ).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  device: ({ page }, provide) => provide(new TestDevice(page)),
+
+  openApp: ({ server, device }, provide) =>
+    provide(async ({ permissions, ...userOptions } = {}) => {
+      const [user] = await Promise.all([server.createUser(userOptions), device.launch()]);
+      if (permissions) await device.setPermissions(permissions);
+      await device.signIn(user);
+      return user;
+    }),
+
+  openSecondDevice: async ({ browser, pageErrors }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (user) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const device = new TestDevice(await context.newPage());
+      device.page.on('pageerror', (error) => pageErrors.push(error));
+      await device.launch();
+      if (user) await device.signIn(user);
+      return device;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };

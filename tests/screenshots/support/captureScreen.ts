@@ -1,0 +1,74 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { writeContactSheet } from './writeContactSheet';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LARGE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const SETTLE_FRAME_COUNT = 10;
+const BROWSER_ONLY_RULES = [
+  // A phone treats an unlabelled image as decorative, and expo-image drops `alt` in a browser.
+  'image-alt',
+  // A phone scrolls by touch, without keyboard focus.
+  'scrollable-region-focusable',
+];
+
+/** Waits for the layout passes that follow a resize, then for fonts, images and transitions. */
+async function waitUntilRendered(page: Page): Promise<void> {
+  await page.evaluate(async (frameCount) => {
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+    }
+    for (const image of document.images) image.loading = 'eager';
+    await document.fonts.ready;
+  }, SETTLE_FRAME_COUNT);
+  await page.waitForFunction(() => {
+    const isLoading = [...document.images].some((image) => !image.complete);
+    const isAnimating = document
+      .getAnimations()
+      .some(
+        (animation) =>
+          animation.playState === 'running' &&
+          animation.effect?.getComputedTiming().endTime !== Infinity,
+      );
+    return !isLoading && !isAnimating;
+  });
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 300)}`),
+    );
+}
+
+/**
+ * Writes `screenshots/<name>.<light|dark>.<390|320>.png`, and all four side by side as
+ * `screenshots/<name>.sheet.png`. A serious accessibility violation fails the test at its end.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const screenshots: Buffer[] = [];
+  for (const viewport of [LARGE_VIEWPORT, SMALL_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await waitUntilRendered(page);
+      const path = `screenshots/${name}.${colorScheme}.${viewport.width}.png`;
+      screenshots.push(await page.screenshot({ path }));
+      if (viewport === LARGE_VIEWPORT) {
+        const violations = await listSeriousViolations(page);
+        expect.soft(violations, `accessibility of ${name}, ${colorScheme}`).toEqual([]);
+      }
+    }
+  }
+  await page.setViewportSize(LARGE_VIEWPORT);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await writeContactSheet(screenshots, `screenshots/${name}.sheet.png`);
+}
