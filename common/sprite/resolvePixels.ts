@@ -13,30 +13,29 @@ import { Tone } from './colorRamps';
 import { SPRITE_HEIGHT, SPRITE_WIDTH } from './schemas';
 import type { Surface } from './surface';
 
-/** Fills each enclosed one-cell hole below an outline with that outline. */
-function fillHoles(cells: Uint16Array, startIndex: number, endIndex: number): void {
-  for (let index = startIndex; index < endIndex; index++) {
-    if (!(cells[index] & OUTLINE_FLAG)) continue;
-    const belowIndex = index + ROW_STRIDE;
-    if (!cells[belowIndex] && countNeighbors(cells, belowIndex) === 4) {
-      cells[belowIndex] = cells[index];
-    }
-  }
-}
-
-/** Converts `surface`, shifted down by `offsetY` rows, to RGBA. Edge cells take the outline tone. */
+/**
+ * Converts `surface`, shifted down by `offsetY` rows, to RGBA. Cells on the edge of the figure take
+ * the outline tone, and an enclosed one-cell hole below an outline is filled with that outline.
+ */
 export function resolvePixels({ cells, materials }: Surface, offsetY: number): RgbaImage {
   const { rampsById } = materials;
-  fillHoles(cells, getCellIndex(0, -offsetY), getCellIndex(0, SPRITE_HEIGHT - offsetY));
   const pixels = new Int32Array(SPRITE_WIDTH * SPRITE_HEIGHT);
   for (let y = 0; y < SPRITE_HEIGHT; y++) {
     const rowIndex = getCellIndex(0, y - offsetY);
-    for (let x = 0; x < SPRITE_WIDTH; x++) {
-      const cell = cells[rowIndex + x];
+    const rowEndIndex = rowIndex + SPRITE_WIDTH;
+    const pixelOffset = y * SPRITE_WIDTH - rowIndex;
+    for (let index = rowIndex; index < rowEndIndex; index++) {
+      const cell = cells[index];
       if (!cell) continue;
+      const belowIndex = index + ROW_STRIDE;
+      if (!cells[belowIndex] && cell & OUTLINE_FLAG && countNeighbors(cells, belowIndex) === 4) {
+        cells[belowIndex] = cell;
+      }
       const ramp = rampsById[cell >> MATERIAL_SHIFT][(cell >> RAMP_SHIFT) & RAMP_MASK];
-      const isEdge = countNeighbors(cells, rowIndex + x) < 4;
-      pixels[y * SPRITE_WIDTH + x] = ramp.pixels[isEdge ? Tone.outline : cell & TONE_MASK];
+      // countNeighbors is inlined here because a call per cell is slow without a JIT.
+      const isInterior =
+        cells[index - 1] && cells[index + 1] && cells[index - ROW_STRIDE] && cells[belowIndex];
+      pixels[index + pixelOffset] = ramp.pixels[isInterior ? cell & TONE_MASK : Tone.outline];
     }
   }
   return { width: SPRITE_WIDTH, height: SPRITE_HEIGHT, data: new Uint8Array(pixels.buffer) };

@@ -59,9 +59,10 @@ export class Surface {
   /** Fills columns `left` to `right` of row `y` and shades the last `shadeWidth` of them. */
   fillSpan(material: Material, y: number, left: number, right: number, shadeWidth: number): void {
     const rowIndex = getCellIndex(0, y);
+    const { baseCell, samplePattern } = material;
     for (let x = left; x <= right; x++) {
-      const tone = x > right - shadeWidth ? Tone.shade : Tone.base;
-      this.setCellAtIndex(rowIndex + x, sampleMaterial(material, x, y) | tone);
+      const cell = samplePattern ? sampleMaterial(material, x, y) : baseCell;
+      this.setCellAtIndex(rowIndex + x, cell | (x > right - shadeWidth ? Tone.shade : Tone.base));
     }
   }
 
@@ -84,14 +85,18 @@ export class Surface {
     for (let listIndex = 0; listIndex < fillCount; listIndex++) {
       const fillIndex = layerIndices[listIndex];
       const fillCell = layerCells[fillIndex];
-      if (!fillCell || fillCell & OUTLINE_FLAG) continue;
-      if (countNeighbors(layerCells, fillIndex) === 4) continue;
+      const isInterior =
+        layerCells[fillIndex - 1] &&
+        layerCells[fillIndex + 1] &&
+        layerCells[fillIndex - ROW_STRIDE] &&
+        layerCells[fillIndex + ROW_STRIDE];
+      if (isInterior || !fillCell || fillCell & OUTLINE_FLAG) continue;
       const materialId = fillCell >> MATERIAL_SHIFT;
       if (materialId === unoutlinedMaterial?.id) continue;
       const outlineCell =
         (materialId << MATERIAL_SHIFT) | (BASE_RAMP_INDEX << RAMP_SHIFT) | OUTLINE_FLAG;
-      for (const offset of NEIGHBOR_OFFSETS) {
-        const index = fillIndex + offset;
+      for (let direction = 0; direction < NEIGHBOR_OFFSETS.length; direction++) {
+        const index = fillIndex + NEIGHBOR_OFFSETS[direction];
         if (layerCells[index]) continue;
         const coveredCell = cells[index];
         const coversFill = coveredCell !== 0 && !(coveredCell & OUTLINE_FLAG);
