@@ -1,5 +1,12 @@
 import React from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   COMPACT_FONT_SCALE_LIMIT,
   MIN_TOUCH_TARGET,
@@ -13,6 +20,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { TokenAmount } from './TokenAmount';
+
+/** Below this window width, labels are smaller and a cost pill replaces the icon. */
+const NARROW_WINDOW_WIDTH = 375;
 
 interface ButtonColors {
   foreground: ColorToken;
@@ -73,6 +83,8 @@ export const Button: React.FC<ButtonProps> = ({
   const { foreground, background } = getButtonColors(variant, isDisabled);
   const isFilled = foreground === 'onFill';
   const isSmall = size === 'small' || !background;
+  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const hasIconSpace = !isNarrowWindow || tokenCost === undefined;
 
   return (
     <PressableScale
@@ -88,15 +100,16 @@ export const Button: React.FC<ButtonProps> = ({
       style={[
         styles.button,
         isSmall && styles.small,
+        isNarrowWindow && styles.narrow,
         background ? { backgroundColor: colors[background] } : styles.link,
         variant === 'outline' && styles.outline,
         style,
       ]}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
-        {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
+        {icon && hasIconSpace && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
         <AppText
-          variant={isSmall ? 'label' : 'headline'}
+          variant={isSmall || isNarrowWindow ? 'label' : 'headline'}
           color={foreground}
           align="center"
           style={styles.label}
@@ -131,6 +144,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderRadius: radii.pill,
     },
     small: { minHeight: MIN_TOUCH_TARGET },
+    narrow: { paddingHorizontal: spacing.md },
     link: { paddingHorizontal: spacing.sm },
     outline: { borderWidth: 1, borderColor: colors.border },
     content: {

@@ -48,7 +48,7 @@ export function ColorSwatchPicker<Value extends string>({
   );
 }
 
-const createStyles = ({ colors, radii }: Theme) =>
+const createStyles = ({ colors, colorScheme, radii }: Theme) =>
   StyleSheet.create({
     group: { flexDirection: 'row', flexWrap: 'wrap' },
     ring: {
@@ -66,6 +66,6 @@ const createStyles = ({ colors, radii }: Theme) =>
       height: 32,
       borderRadius: radii.pill,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colorScheme === 'dark' ? colors.borderStrong : colors.border,
     },
   });

@@ -1,12 +1,9 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-/** Both sides reserve this width while the title fits, which centres the title. */
-const SIDE_WIDTH = 104;
 
 interface HeaderProps {
   title?: string;
@@ -29,31 +26,37 @@ export const Header: React.FC<HeaderProps> = ({
   children,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_TARGET);
   const isLarge = variant === 'large';
   const isCentered = !isLarge && !titleContent;
   return (
     <View style={styles.header}>
-      <View style={isCentered && styles.shrinkingSide}>
+      <View style={isCentered && styles.navigation}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>
-      <View style={[styles.title, isLarge && styles.largeTitle]}>
-        {titleContent}
-        {title ? (
-          <AppText
-            role="heading"
-            variant={isLarge ? 'display' : 'headline'}
-            align={isCentered ? 'center' : undefined}
-            numberOfLines={1}
-            adjustsFontSizeToFit={isLarge}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          >
-            {title}
-          </AppText>
-        ) : null}
+      <View style={[styles.middle, isLarge && styles.largeMiddle]}>
+        {/* Balances the actions to centre the title, and shrinks when the title needs the space. */}
+        {isCentered && <View style={[styles.spacer, { width: actionsWidth - MIN_TOUCH_TARGET }]} />}
+        <View style={styles.title}>
+          {titleContent}
+          {title ? (
+            <AppText
+              role="heading"
+              variant={isLarge ? 'display' : 'headline'}
+              align={isCentered ? 'center' : undefined}
+              numberOfLines={1}
+              adjustsFontSizeToFit={isLarge}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
+              {title}
+            </AppText>
+          ) : null}
+        </View>
       </View>
       <View
-        style={[styles.actions, isCentered && (children ? styles.fixedSide : styles.shrinkingSide)]}
+        onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+        style={styles.actions}
       >
         {children}
       </View>
@@ -67,12 +70,18 @@ const createStyles = ({ spacing }: Theme) =>
       minHeight: 52,
       flexDirection: 'row',
       alignItems: 'center',
-      paddingLeft: spacing.xs,
-      paddingRight: spacing.sm,
+      paddingHorizontal: spacing.xs,
     },
-    shrinkingSide: { width: SIDE_WIDTH, minWidth: MIN_TOUCH_TARGET, flexShrink: 1000 },
-    fixedSide: { minWidth: SIDE_WIDTH - spacing.xs },
-    title: { flexGrow: 1, flexShrink: 1 },
-    largeTitle: { paddingLeft: spacing.md },
-    actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+    navigation: { minWidth: MIN_TOUCH_TARGET },
+    middle: { flex: 1, flexDirection: 'row' },
+    largeMiddle: { marginLeft: spacing.md },
+    spacer: { flexShrink: 1 },
+    title: { flexGrow: 1, maxWidth: '100%' },
+    actions: {
+      minWidth: MIN_TOUCH_TARGET,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      paddingRight: spacing.xs,
+    },
   });

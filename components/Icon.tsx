@@ -14,5 +14,5 @@ interface IconProps {
 /** Decorative: the enclosing control carries the accessible name. */
 export const Icon: React.FC<IconProps> = ({ name, size = 24, color = 'text' }) => {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <Ionicons aria-hidden accessible={false} name={name} size={size} color={colors[color]} />;
 };

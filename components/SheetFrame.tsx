@@ -19,10 +19,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Theme } from '../constants/theme';
+import { MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useAnnouncement } from './useAnnouncement';
 
 const SLIDE_DURATION_MS = 280;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -69,6 +70,7 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
   const isMotionReduced = useReducedMotion();
   const openProgress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
+  useAnnouncement(label);
 
   const dismissSheet = (): void => {
     if (isDismissible) {
@@ -142,10 +144,11 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
       >
         <Pressable
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           testID="sheet-scrim"
           onPress={dismissSheet}
-          style={[styles.dismissArea, { minHeight: insets.top + spacing.xxl }]}
+          style={[styles.dismissArea, { minHeight: insets.top + MIN_TOUCH_TARGET }]}
         />
         <Animated.View
           style={[

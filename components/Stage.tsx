@@ -14,7 +14,7 @@ interface StageProps {
   variant?: 'blue' | 'lilac' | 'pink';
   /** Points per art pixel, from 2 to 4. Draw `sprite` at the same scale. */
   scale: number;
-  /** Adds the plant, the cat and the sparkles of a result screen. */
+  /** Adds the plant and the cat of a result screen. */
   hasProps?: boolean;
   /** A full-size sprite, which stands on the podium. */
   sprite?: React.ReactNode;

@@ -10,7 +10,7 @@ const LIGHT_COLORS = {
   /** For outlines only: its contrast is below 4.5. */
   borderStrong: '#848C99',
   text: '#22262E',
-  textSecondary: '#5F6672',
+  textSecondary: '#5E6571',
   /** A fill. Blue text and icons use `primaryText`. */
   primary: '#0070EB',
   primaryText: '#005BC4',
