@@ -1,15 +1,14 @@
 import React, { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
+import type { Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
+import { createFieldRowStyles } from './fieldRowStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InlineMessage } from './InlineMessage';
 import { PressableScale } from './PressableScale';
-
-export const ROW_LABEL_WIDTH = 76;
 
 interface InlineEditRowProps {
   label: string;
@@ -40,6 +39,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
   isTitle = false,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const rowStyles = useThemedStyles(createFieldRowStyles);
   const [draft, setDraft] = useState<string | null>(null);
   const validationError = draft === null ? null : getValidationError?.(draft.trim());
   const errorMessage = validationError ?? error;
@@ -58,7 +58,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
   useEffect(() => () => handleUnmount(), []);
 
   const labelText = !isTitle && (
-    <AppText color="textSecondary" style={styles.label}>
+    <AppText color="textSecondary" style={rowStyles.label}>
       {label}
     </AppText>
   );
@@ -69,20 +69,20 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
         <PressableScale
           aria-label={value ? `Edit ${label}: ${value}` : `Edit ${label}`}
           onPress={() => setDraft(value)}
-          style={styles.row}
+          style={rowStyles.row}
         >
           {labelText}
           <AppText
             variant={textVariant}
             color={value ? 'text' : 'textSecondary'}
-            style={styles.value}
+            style={rowStyles.value}
           >
             {value || placeholder}
           </AppText>
           <Icon name="create-outline" size={18} color="textSecondary" />
         </PressableScale>
       ) : (
-        <View style={styles.row}>
+        <View style={rowStyles.row}>
           {labelText}
           <AppTextInput
             autoFocus
@@ -116,15 +116,6 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
 
 const createStyles = ({ spacing, typography }: Theme) =>
   StyleSheet.create({
-    row: {
-      minHeight: MIN_TOUCH_TARGET,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-    },
-    label: { minWidth: ROW_LABEL_WIDTH },
-    value: { flex: 1, paddingVertical: spacing.sm },
     input: { flex: 1, fontWeight: typography.headline.fontWeight },
     bodyInput: { fontSize: typography.body.fontSize, fontWeight: typography.body.fontWeight },
     multilineInput: { minHeight: 84, paddingVertical: spacing.md, textAlignVertical: 'top' },

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { triggerHaptic, type HapticKind } from '../utils/haptics';
+import { playHaptic, type HapticKind } from '../utils/haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -36,7 +36,7 @@ export const PressableScale: React.FC<PressableScaleProps> = ({
   const isMotionReduced = useReducedMotion();
 
   const handlePress = (): void => {
-    triggerHaptic(haptic);
+    playHaptic(haptic);
     onPress();
   };
 

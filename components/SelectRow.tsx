@@ -1,10 +1,8 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
+import { createFieldRowStyles } from './fieldRowStyles';
 import { Icon } from './Icon';
-import { ROW_LABEL_WIDTH } from './InlineEditRow';
 import { PressableScale } from './PressableScale';
 
 interface SelectRowProps {
@@ -17,7 +15,7 @@ interface SelectRowProps {
 
 /** A row that opens a picker. Its columns align with those of an `InlineEditRow`. */
 export const SelectRow: React.FC<SelectRowProps> = ({ label, value, leading, onPress }) => {
-  const styles = useThemedStyles(createStyles);
+  const styles = useThemedStyles(createFieldRowStyles);
   return (
     <PressableScale aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
       <AppText color="textSecondary" style={styles.label}>
@@ -29,17 +27,3 @@ export const SelectRow: React.FC<SelectRowProps> = ({ label, value, leading, onP
     </PressableScale>
   );
 };
-
-const createStyles = ({ spacing }: Theme) =>
-  StyleSheet.create({
-    row: {
-      minHeight: MIN_TOUCH_TARGET,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.sm,
-    },
-    label: { minWidth: ROW_LABEL_WIDTH },
-    value: { flex: 1 },
-  });

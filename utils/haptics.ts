@@ -10,7 +10,7 @@ const HAPTIC_EFFECTS = {
 
 export type HapticKind = keyof typeof HAPTIC_EFFECTS;
 
-export function triggerHaptic(kind: HapticKind): void {
+export function playHaptic(kind: HapticKind): void {
   // The call rejects on a device without a vibrator, which must not fail the user's action.
   HAPTIC_EFFECTS[kind]().catch(() => undefined);
 }
