@@ -8,6 +8,9 @@ import React from 'react';
 import { App } from './App';
 import { createDeviceServices } from './services/device/createDeviceServices';
 import { createServerServices } from './services/firebase/createServerServices';
+import { createAccountServices } from './services/release/createAccountServices';
+import { createBillingServices } from './services/release/createBillingServices';
+import { createSocialServices } from './services/release/createSocialServices';
 import { parseReleaseConfig, readReleaseSettings } from './services/releaseConfig';
 import type { Services } from './services/Services';
 
@@ -15,14 +18,20 @@ const { firebaseOptions } = parseReleaseConfig(readReleaseSettings());
 const firebaseApp = initializeApp(firebaseOptions);
 const functions = getFunctions(firebaseApp);
 
+const firebaseClients = {
+  auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
+  firestore: getFirestore(firebaseApp),
+  functions,
+  functionsBaseUrl: `https://${functions.region}-${firebaseOptions.projectId}.cloudfunctions.net`,
+};
+const baseServices = { ...createDeviceServices(), ...createServerServices(firebaseClients) };
+const featureContext = { firebaseClients, baseServices };
+
 const services: Services = {
-  ...createDeviceServices(),
-  ...createServerServices({
-    auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
-    firestore: getFirestore(firebaseApp),
-    functions,
-    functionsBaseUrl: `https://${functions.region}-${firebaseOptions.projectId}.cloudfunctions.net`,
-  }),
+  ...baseServices,
+  ...createAccountServices(featureContext),
+  ...createBillingServices(featureContext),
+  ...createSocialServices(featureContext),
   reportError: (error) => console.error(error),
 };
 

@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import { createServerServices } from '../services/firebase/createServerServices';
 import type { DeviceServices, Services } from '../services/Services';
+import { createDevAccountServices } from './account/createDevAccountServices';
+import { createDevBillingServices } from './billing/createDevBillingServices';
 import { createBrowserConnectivity } from './browser/createBrowserConnectivity';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { connectEmulators, getAppAddress } from './connectEmulators';
@@ -12,6 +14,7 @@ import {
   rejectWritesWhileOffline,
 } from './settings/offlineSwitch';
 import { applyPermissionSwitches, GRANTED_PERMISSIONS } from './settings/permissionSwitches';
+import { createDevSocialServices } from './social/createDevSocialServices';
 
 async function loadDeviceServices(): Promise<DeviceServices> {
   if (Platform.OS === 'web') {
@@ -35,12 +38,19 @@ export async function createDevServices(settings: DevSettingsStore): Promise<Ser
 
   const serverServices = createServerServices(firebaseClients);
   const deviceServices = await loadDeviceServices();
-  return {
+  const baseServices = {
     ...deviceServices,
     ...serverServices,
     connectivity: applyOfflineSwitch(deviceServices.connectivity, settings),
     database: rejectWritesWhileOffline(serverServices.database, settings),
     permissions: applyPermissionSwitches(deviceServices.permissions, settings),
+  };
+  const featureContext = { firebaseClients, baseServices, settings };
+  return {
+    ...baseServices,
+    ...createDevAccountServices(featureContext),
+    ...createDevBillingServices(featureContext),
+    ...createDevSocialServices(featureContext),
     reportError: (error) => console.error(error),
   };
 }

@@ -2,8 +2,10 @@ import React from 'react';
 import { AiGateSheets } from '../screens/components/ai/AiGateSheets';
 import { BillingBackground } from '../screens/components/billing/BillingBackground';
 import { SocialBackground } from '../screens/components/social/SocialBackground';
-import { RootStack } from './rootStack';
+import { PhotoCameraScreen } from '../screens/PhotoCameraScreen';
+import { RootStack, SLIDE_UP_OPTIONS } from './rootStack';
 import { accountRoutes } from './routes/accountRoutes';
+import { addItemRoutes } from './routes/addItemRoutes';
 import { billingRoutes } from './routes/billingRoutes';
 import { closetRoutes } from './routes/closetRoutes';
 import { diaryRoutes } from './routes/diaryRoutes';
@@ -16,7 +18,13 @@ export const MainNavigator: React.FC = () => (
   <>
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
+      <RootStack.Screen
+        name="PhotoCamera"
+        component={PhotoCameraScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
       {closetRoutes}
+      {addItemRoutes}
       {dressUpRoutes}
       {diaryRoutes}
       {socialRoutes}

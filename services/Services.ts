@@ -1,4 +1,6 @@
+import type { AccountServices } from './AccountServices';
 import type { AuthService } from './AuthService';
+import type { BillingServices } from './BillingServices';
 import type { Camera } from './Camera';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
@@ -9,6 +11,7 @@ import type { ImageProcessor } from './ImageProcessor';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Permissions } from './Permissions';
 import type { Sharing } from './Sharing';
+import type { SocialServices } from './SocialServices';
 import type { Video } from './Video';
 
 export interface DeviceServices {
@@ -32,7 +35,8 @@ export interface ServerServices {
 }
 
 /** Everything that an entry point hands to `App`. */
-export interface Services extends DeviceServices, ServerServices {
+export interface Services
+  extends DeviceServices, ServerServices, AccountServices, BillingServices, SocialServices {
   /** Records an unexpected error for the developers. */
   reportError: (error: unknown) => void;
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRouteParams } from './routes/account';
+import type { AddItemRouteParams } from './routes/addItem';
 import type { BillingRouteParams } from './routes/billing';
 import type { ClosetRouteParams } from './routes/closet';
 import type { DiaryRouteParams } from './routes/diary';
@@ -29,6 +30,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   PhotoCamera: { guide: 'garments' | 'face' | 'body'; maxPhotoCount: number };
 } & ClosetRouteParams &
+  AddItemRouteParams &
   DressUpRouteParams &
   DiaryRouteParams &
   SocialRouteParams &

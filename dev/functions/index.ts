@@ -2,6 +2,9 @@ import { initializeApp } from 'firebase-admin/app';
 import { createCallable } from '../../functions/src/createCallable';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createServerContext } from '../../functions/src/ServerContext';
+import { createDevAccountDataDependencies } from './devAccountData';
+import { createDevBillingDependencies, createDevBillingFunctions } from './devBilling';
+import { createDevSocialDependencies } from './devSocial';
 import { devUpdateAccountCallable } from './devCallables';
 import { loadDevAiProvider } from './loadDevAiProvider';
 import { updateDevAccount } from './updateDevAccount';
@@ -13,7 +16,11 @@ export = {
     context,
     loadAiProvider: (uid) => loadDevAiProvider(context.firestore, uid),
     aiSecretNames: [],
+    ...createDevAccountDataDependencies(context),
+    ...createDevBillingDependencies(context),
+    ...createDevSocialDependencies(context),
   }),
+  ...createDevBillingFunctions(context),
   devUpdateAccount: createCallable(devUpdateAccountCallable, (uid, update) =>
     updateDevAccount(context, uid, update),
   ),

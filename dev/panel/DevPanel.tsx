@@ -1,5 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeviceSignInPanelSection } from '../account/DeviceSignInPanelSection';
+import { BillingPanelSection } from '../billing/BillingPanelSection';
+import { SocialPanelSection } from '../social/SocialPanelSection';
 import { AccountSection } from './AccountSection';
 import { AiSection } from './AiSection';
 import { NetworkSection } from './NetworkSection';
@@ -11,6 +14,9 @@ const SECTIONS: React.FC<PanelSectionProps>[] = [
   AiSection,
   NetworkSection,
   PermissionsSection,
+  BillingPanelSection,
+  SocialPanelSection,
+  DeviceSignInPanelSection,
 ];
 
 export const DevPanel: React.FC<PanelSectionProps> = ({ environment }) => (

@@ -1,9 +1,16 @@
 import { createAccountFunctions } from './accounts/createAccountFunctions';
 import { createAiJobFunctions, type AiJobDependencies } from './ai/jobs/createAiJobFunctions';
+import {
+  createAccountDataFunctions,
+  type AccountDataDependencies,
+} from './accountData/createAccountDataFunctions';
+import { createBillingFunctions, type BillingDependencies } from './billing/createBillingFunctions';
+import { createSocialFunctions, type SocialDependencies } from './social/createSocialFunctions';
 import type { FunctionMap } from './FunctionMap';
 import type { ServerContext } from './ServerContext';
 
-export interface FunctionDependencies extends AiJobDependencies {
+export interface FunctionDependencies
+  extends AiJobDependencies, AccountDataDependencies, BillingDependencies, SocialDependencies {
   context: ServerContext;
 }
 
@@ -13,5 +20,8 @@ export function createFunctions(dependencies: FunctionDependencies): FunctionMap
   return {
     ...createAccountFunctions(context),
     ...createAiJobFunctions(context, dependencies),
+    ...createAccountDataFunctions(context, dependencies),
+    ...createBillingFunctions(context, dependencies),
+    ...createSocialFunctions(context, dependencies),
   };
 }

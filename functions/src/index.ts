@@ -1,6 +1,9 @@
 import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { createAiProviderLoader } from './ai/createAiProviderLoader';
+import { createReleaseAccountDataDependencies } from './accountData/createReleaseAccountDataDependencies';
+import { createReleaseBillingDependencies } from './billing/createReleaseBillingDependencies';
+import { createReleaseSocialDependencies } from './social/createReleaseSocialDependencies';
 import { createFunctions } from './createFunctions';
 import { readSettings } from './readSettings';
 import { createServerContext } from './ServerContext';
@@ -13,4 +16,7 @@ export = createFunctions({
   context: createServerContext(initializeApp()),
   loadAiProvider: createAiProviderLoader(FUNCTIONS_DIRECTORY, settings),
   aiSecretNames: settings.AI_SERVICE_URL?.trim() ? ['AI_SERVICE_KEY'] : [],
+  ...createReleaseAccountDataDependencies(settings),
+  ...createReleaseBillingDependencies(settings),
+  ...createReleaseSocialDependencies(settings),
 });

@@ -1,6 +1,5 @@
 export type ClosetRouteParams = {
-  AddItem: undefined;
-  CutoutJob: { jobId: string };
+  Statistics: undefined;
   ItemDetail: { itemId: string };
   OutfitDetail: { outfitId: string };
 };

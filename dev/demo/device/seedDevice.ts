@@ -3,6 +3,8 @@ import { getUserKeyPrefix } from '../../../services/storage/RecordRepository';
 import { seedAvatar } from './seedAvatar';
 import { seedItems } from './seedItems';
 import { seedOutfits } from './seedOutfits';
+import { seedSnaps } from './seedSnaps';
+import { seedStickers } from './seedStickers';
 
 type DeviceSeedStep = (services: Services, uid: string) => Promise<void>;
 
@@ -11,6 +13,8 @@ const DEVICE_SEED_STEPS: Record<string, DeviceSeedStep> = {
   items: seedItems,
   avatar: seedAvatar,
   outfits: seedOutfits,
+  snaps: seedSnaps,
+  stickers: seedStickers,
 };
 
 /** Runs the steps that have not yet completed on this device for `uid`. */

@@ -17,8 +17,11 @@ import { getUserDirectoryPath } from '../../../services/storage/UserFiles';
 import { createUserSession, type UserSession } from '../../../stores/UserSession';
 import type { Avatar, Item, Outfit, Snap, Sticker } from '../../../types/records';
 import { buildAccount } from './builders';
+import { createFakeAccountServices } from './fakeAccountServices';
+import { createFakeBillingServices } from './fakeBillingServices';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeAuth, createFakeDatabase, createFakeFunctions } from './fakeServer';
+import { createFakeSocialServices } from './fakeSocialServices';
 import { createFakeDisk } from './fakeStorage';
 
 export const TEST_USER = { uid: 'mia', email: 'mia@example.com' };
@@ -48,6 +51,9 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
   const device = createFakeDevice(disk);
   const services = {
     ...device,
+    ...createFakeAccountServices(disk),
+    ...createFakeBillingServices(disk),
+    ...createFakeSocialServices(disk),
     auth: createFakeAuth(isSignedIn ? TEST_USER : null),
     database: createFakeDatabase(device.connectivity.isOnline),
     functions: createFakeFunctions(device.connectivity.isOnline),

@@ -1,0 +1,4 @@
+export type AddItemRouteParams = {
+  AddItem: undefined;
+  CutoutJob: { jobId: string };
+};
