@@ -96,15 +96,31 @@ export type Cutout = z.infer<typeof cutoutSchema>;
 /** `render` is a PNG. From items, `spriteConfig.garments` has the order of the request's `items`. */
 const renderFields = { render: imageSchema, spriteConfig: spriteConfigSchema };
 
-export const aiJobResultSchema = z.discriminatedUnion('kind', [
+const cutoutResultSchemas = [
   z.object({ kind: z.literal('candidates'), candidates: z.array(candidateSchema) }),
   z.object({ kind: z.literal('cutout'), cutouts: z.array(cutoutSchema) }),
+] as const;
+
+export const aiJobResultSchema = z.discriminatedUnion('kind', [
+  ...cutoutResultSchemas,
   z.object({ kind: z.literal('avatar'), ...renderFields }),
   z.object({ kind: z.literal('dressUp'), ...renderFields }),
   z.object({ kind: z.literal('film'), ...renderFields }),
 ]);
 export type AiJobResult = z.infer<typeof aiJobResultSchema>;
 export type AiJobResultOf<Kind extends AiJobResult['kind']> = Extract<AiJobResult, { kind: Kind }>;
+
+/** The server stores no body data, so the app adds the request's `bodyShape` to this result. */
+export const serverRenderSchema = z.object({
+  kind: z.enum(['avatar', 'dressUp', 'film']),
+  render: imageSchema,
+  spriteConfig: spriteConfigSchema.omit({ bodyShape: true }),
+});
+const serverResultSchema = z.discriminatedUnion('kind', [
+  ...cutoutResultSchemas,
+  serverRenderSchema,
+]);
+export type ServerResult = z.infer<typeof serverResultSchema>;
 
 export const aiJobStatusSchema = z.enum([
   'queued',
@@ -122,7 +138,7 @@ export const aiJobSnapshotSchema = z.object({
   errorCode: errorCodeSchema.nullable(),
   refundedTokens: z.number().int(),
   /** 'candidates' while 'awaitingSelection'; the paid result while 'done' and unconfirmed. */
-  result: aiJobResultSchema.nullable(),
+  result: serverResultSchema.nullable(),
 });
 export type AiJobSnapshot = z.infer<typeof aiJobSnapshotSchema>;
 

@@ -1,6 +1,6 @@
 import type { AiJobResult, AiJobSnapshot } from '../../common/aiJobs';
 import type { ErrorCode } from '../../common/errors';
-import type { WornGarment } from '../../common/sprite/schemas';
+import type { BodyShape, WornGarment } from '../../common/sprite/schemas';
 import type { AiJobContext, AiJobRecord } from '../../types/aiJobRecords';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
@@ -17,6 +17,11 @@ export function storeJobFailure(
   return session
     .getStore(createAiJobStore)
     .updateRecord(jobId, { phase: 'failed', errorCode, refundedTokens });
+}
+
+function getSentBodyShape(context: AiJobContext): BodyShape {
+  if (context.kind === 'cutout') throw new Error('context.kind "cutout" has no bodyShape');
+  return context.kind === 'avatar' ? context.bodyShape : context.figure.bodyShape;
 }
 
 function getSentItemIds(context: AiJobContext): string[] {
@@ -71,7 +76,8 @@ export async function storeJobOutcome(
     await deleteAiJob(session, job.id);
   } else {
     await storeAppearances(session, getSentItemIds(job.context), result.spriteConfig.garments);
-    await storeResult(session, job.id, 'done', result);
+    const spriteConfig = { ...result.spriteConfig, bodyShape: getSentBodyShape(job.context) };
+    await storeResult(session, job.id, 'done', { ...result, spriteConfig });
   }
   sendConfirmations(session).catch(session.services.reportError);
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { confirmAiJob } from '../../functions/src/ai/jobs/confirmAiJob';
-import { getJobCollection } from '../../functions/src/ai/jobs/jobDocuments';
+import { getJobCollection, getResultKey } from '../../functions/src/ai/jobs/jobDocuments';
 import { refundOverdueAiJobs } from '../../functions/src/ai/jobs/refundOverdueAiJobs';
 import { resumeAiJob } from '../../functions/src/ai/jobs/resumeAiJob';
 import { createJobId } from '../support/server/aiFixtures';
@@ -123,6 +123,15 @@ describe('resumeAiJob', () => {
 
     expect(snapshot).toMatchObject({ errorCode: 'jobNotReceived', result: null });
   });
+});
+
+it('stores no body data with a result', async () => {
+  const id = createJobId(await createFundedAccount());
+
+  await runJob(context, id);
+
+  const storedResult = JSON.parse(String(await context.blobStore.read(getResultKey(id))));
+  expect(storedResult.spriteConfig).not.toHaveProperty('bodyShape');
 });
 
 it('deletes a result once it is confirmed', async () => {

@@ -1,9 +1,9 @@
-import type { AiJobResult, AiJobSnapshot } from '../../../../common/aiJobs';
+import type { AiJobSnapshot, ServerResult } from '../../../../common/aiJobs';
 import type { BlobStore } from '../../media/BlobStore';
 import type { JobId, JobRecord } from './jobDocuments';
 import { readJobOutput, type JobOutput } from './jobOutput';
 
-async function createResult(job: JobRecord, output: JobOutput): Promise<AiJobResult> {
+async function createResult(job: JobRecord, output: JobOutput): Promise<ServerResult> {
   if (output.kind !== 'cutout') return output;
   if (!job.selections) {
     return { kind: 'candidates', candidates: output.detections.map(({ candidate }) => candidate) };

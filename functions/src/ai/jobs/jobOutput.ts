@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { candidateSchema } from '../../../../common/aiJobs';
-import { garmentAppearanceSchema, spriteConfigSchema } from '../../../../common/sprite/schemas';
+import { candidateSchema, serverRenderSchema } from '../../../../common/aiJobs';
+import { garmentAppearanceSchema } from '../../../../common/sprite/schemas';
 import type { BlobStore } from '../../media/BlobStore';
 import { getResultKey, type JobId } from './jobDocuments';
 
@@ -15,23 +15,24 @@ export type Detection = z.infer<typeof detectionSchema>;
 /** The content of a job's one blob. */
 const jobOutputSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('cutout'), detections: z.array(detectionSchema) }),
-  z.object({
-    kind: z.enum(['avatar', 'dressUp', 'film']),
-    render: z.string().min(1),
-    spriteConfig: spriteConfigSchema,
-  }),
+  serverRenderSchema,
 ]);
 export type JobOutput = z.infer<typeof jobOutputSchema>;
 
-/** Rejects an `output` that the app could not parse, so that its job is refunded. */
+/**
+ * Resolves to `output` as stored, without body data. Rejects one that the app could not parse, so
+ * that its job is refunded.
+ */
 export async function writeJobOutput(
   blobStore: BlobStore,
   id: JobId,
   output: JobOutput,
-): Promise<void> {
-  const bytes = Buffer.from(JSON.stringify(jobOutputSchema.parse(output)));
+): Promise<JobOutput> {
+  const storedOutput = jobOutputSchema.parse(output);
+  const bytes = Buffer.from(JSON.stringify(storedOutput));
   const attributes = { ownerId: id.uid, contentType: 'application/json', expiresAt: null };
   await blobStore.put(getResultKey(id), bytes, attributes);
+  return storedOutput;
 }
 
 export async function readJobOutput(blobStore: BlobStore, id: JobId): Promise<JobOutput | null> {

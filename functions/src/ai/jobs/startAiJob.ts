@@ -37,8 +37,7 @@ async function runTask(
     ]);
     // Synchronous inference can outlast the deadline without letting the signal's timer run.
     if (!output || isOverdue(job, clock.getNowMs())) return { errorCode: 'aiTimeout' };
-    await writeJobOutput(blobStore, id, output);
-    return { output };
+    return { output: await writeJobOutput(blobStore, id, output) };
   } catch (error) {
     if (signal.aborted) return { errorCode: 'aiTimeout' };
     const errorCode = error instanceof AppError ? error.code : 'aiFailed';
