@@ -19,7 +19,8 @@ export interface AxisRepeat {
   prominence: number;
 }
 
-const PIXEL_STRIDE = 3;
+/** One pixel in this many is read, on a lattice that covers every row and column. */
+const PIXEL_STRIDE = 5;
 const MAX_PERIOD = 35;
 const CONTINUITY_LAGS = [4, 6, 8, 10, 12];
 /** Garments are seldom photographed exactly upright. */
@@ -32,7 +33,7 @@ export function computeAutocorrelation(field: DetailField, lagX: number, lagY: n
   let product = 0;
   let energy = Number.EPSILON;
   for (let y = Math.max(0, -lagY); y < endY; y++) {
-    for (let x = Math.max(0, -lagX) + (y % PIXEL_STRIDE); x < endX; x += PIXEL_STRIDE) {
+    for (let x = Math.max(0, -lagX) + ((2 * y) % PIXEL_STRIDE); x < endX; x += PIXEL_STRIDE) {
       const index = y * width + x;
       const laggedIndex = index + lagY * width + lagX;
       if (!mask[index] || !mask[laggedIndex]) continue;

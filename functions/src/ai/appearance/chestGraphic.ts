@@ -4,7 +4,13 @@ import { clusterColors, findMajorityIndex, getCoreColor, mergeClusters } from '.
 import { SPRITE_TORSO_WIDTH } from './fabric';
 import type { GarmentSample, SamplePixel } from './garmentSample';
 import { getBounds, splitIntoCells, type Bounds } from './geometry';
-import { formatFabricColor, getColorDistance, getShadingDistance, type Oklab } from './oklab';
+import {
+  formatFabricColor,
+  getColorDistance,
+  getMeanColor,
+  getShadingDistance,
+  type Oklab,
+} from './oklab';
 import { getMean, getQuantile } from './statistics';
 
 const MAX_GRAPHIC_SIZE = 12;
@@ -40,16 +46,18 @@ function isOnChest(region: SamplePixel[], torso: Bounds): boolean {
   const centerX = (getMean(region.map(({ x }) => x)) - torso.left) / torso.width;
   const centerY = (getMean(region.map(({ y }) => y)) - torso.top) / torso.height;
   return (
-    outlineFraction < 0.04 && centerY > 0.17 && centerY < 0.82 && Math.abs(centerX - 0.5) < 0.42
+    outlineFraction < 0.04 && centerY > 0.19 && centerY < 0.82 && Math.abs(centerX - 0.5) < 0.42
   );
 }
 
-/** Thin dark regions are folds when steep, and hanger bars when level and near the neckline. */
-function isFoldOrHanger(region: SamplePixel[], base: Oklab, torso: Bounds): boolean {
-  const { width, height, top } = getBounds(region);
-  const isSteep = height > 7 && height > width * 0.7 && region.length / height < 3.5;
-  const isBar = top < torso.top + torso.height * 0.22 && width > height * 4;
-  return (isSteep || isBar) && getMean(region.map(({ color }) => color[0])) < base[0];
+/** Tall thin regions are zips, cords or gaps beside a sleeve; thin dark ones are folds. */
+function isConstructionDetail(region: SamplePixel[], base: Oklab, torso: Bounds): boolean {
+  const { width, height } = getBounds(region);
+  if (height > torso.height * 0.12 && height > width * 3) return true;
+  const thickness = region.length / Math.max(width, height);
+  const meanColor = getMeanColor(region.map(({ color }) => color));
+  const isShadow = meanColor[0] < base[0] && getShadingDistance(base, meanColor) < 1.5;
+  return thickness < 3.5 && Math.max(width, height) > 7 && isShadow;
 }
 
 export function selectGraphicPixels(
@@ -58,7 +66,7 @@ export function selectGraphicPixels(
   torso: Bounds,
 ): SamplePixel[] {
   const pixels = regions
-    .filter((region) => isOnChest(region, torso) && !isFoldOrHanger(region, base, torso))
+    .filter((region) => isOnChest(region, torso) && !isConstructionDetail(region, base, torso))
     .flat();
   // A tall, narrow or scattered set is a zip, buttons or drawstrings.
   const { width, height } = getBounds(pixels, 0.05);
@@ -83,7 +91,7 @@ export function describeGraphic(pixels: SamplePixel[], base: Oklab, torso: Bound
 
   // Thin strokes never fill a cell, so the threshold preserves the total coverage instead.
   const area = bounds.width * bounds.height;
-  const coverage = clampValue((1.3 * pixels.length) / area, 0.3, 0.95);
+  const coverage = clampValue((1.15 * pixels.length) / area, 0.3, 0.95);
   const pixelCounts = cells.flat().map((cell) => cell.length);
   const halfCellArea = area / pixelCounts.length / 2;
   const minPixelCount = clampValue(getQuantile(pixelCounts, 1 - coverage), 1, halfCellArea);

@@ -5,7 +5,7 @@ import { splitIntoCells, type Bounds } from './geometry';
 import { formatFabricColor, getShadingDistance } from './oklab';
 
 const GRID_SIZE = 16;
-const MIN_BLOCK_CELL_COUNT = 32;
+const MIN_BLOCK_CELL_COUNT = 48;
 
 /** Returns the base dye and at most two others that are large and distinct enough to be panels. */
 export function selectPanelDyes(
@@ -13,7 +13,7 @@ export function selectPanelDyes(
   isWorn: boolean,
 ): ColorCluster[] {
   // A worn cut-out has deeper shadows and may include parts of adjacent garments.
-  const [minFraction, minDistance] = isWorn ? [0.15, 2.2] : [0.06, 1.6];
+  const [minFraction, minDistance] = isWorn ? [0.15, 2.2] : [0.1, 1.6];
   const panels = others.filter(
     ({ fraction, center }) =>
       fraction > minFraction && getShadingDistance(base.center, center) > minDistance,

@@ -1,15 +1,23 @@
 import type { Category } from '../../../../common/category';
-import type { SleeveLength } from '../../../../common/sprite/schemas';
+import type { Silhouette, SleeveLength } from '../../../../common/sprite/schemas';
+import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
-import type { Point } from './geometry';
+import { classifyBag, classifyHat, classifyShoes } from './smallItemShape';
 import { classifyValue } from './statistics';
 import { createWidthProfile, type WidthProfile } from './widthProfile';
 
-function measureTopSleeves({ getWidth }: WidthProfile): SleeveLength {
-  const chestWidth = getWidth(0.2, 0.48, 0.9);
-  const waistWidth = getWidth(0.58, 0.72);
-  if (getWidth(0.12, 0.3, 0.9) < waistWidth * 0.8) return 'long';
-  return waistWidth < chestWidth * 0.8 ? 'short' : 'long';
+function measureTopSleeves({ height, getSpan }: WidthProfile): SleeveLength {
+  const isSpread = getSpan(0, 1, 0.95) > height * 1.3;
+  // Short sleeves make the chest the widest part; long ones hang outwards past the waist.
+  return isSpread || getSpan(0.55, 0.7) > getSpan(0.2, 0.42, 0.9) * 0.96 ? 'long' : 'short';
+}
+
+/** A hood or a roll neck rises above the shoulders, narrower than the chest. */
+function classifyLongSleeveTop({ height, getWidth }: WidthProfile): Silhouette {
+  const neckWidth = getWidth(0.07, 0.11);
+  if (neckWidth > Math.min(getWidth(0.3, 0.45) * 0.55, height * 0.45)) return 'sweater';
+  const hasStraightSides = getWidth(0.02, 0.05) > neckWidth * 0.85;
+  return hasStraightSides && neckWidth < height * 0.28 ? 'knit' : 'hoodie';
 }
 
 function measureTop(profile: WidthProfile, typeLabel?: string): GarmentShape {
@@ -21,12 +29,12 @@ function measureTop(profile: WidthProfile, typeLabel?: string): GarmentShape {
   const sleeveLength = typeLabel === 'longsleeve' ? 'long' : measureTopSleeves(profile);
   if (typeLabel === 'shirt') return { silhouette: 'shirt', sleeveLength, hemLength: 'hip' };
   return sleeveLength === 'long'
-    ? { silhouette: 'sweater' }
+    ? { silhouette: classifyLongSleeveTop(profile) }
     : { silhouette: 'tee', hemLength: 'hip' };
 }
 
 function measureOuter({ height, getWidth }: WidthProfile): GarmentShape {
-  return { silhouette: height / getWidth(0.3, 0.7) > 1.65 ? 'coat' : 'zipJacket' };
+  return { silhouette: height / getWidth(0.3, 0.7) > 1.5 ? 'coat' : 'zipJacket' };
 }
 
 function measureSkirt({ height, getWidth }: WidthProfile): GarmentShape {
@@ -35,9 +43,9 @@ function measureSkirt({ height, getWidth }: WidthProfile): GarmentShape {
     hemLength: classifyValue(
       height / getWidth(0.06, 0.16),
       [
-        ['mini', 1.3],
-        ['knee', 1.8],
-        ['midi', 2.3],
+        ['mini', 1.45],
+        ['knee', 1.9],
+        ['midi', 2.5],
       ],
       'ankle',
     ),
@@ -58,37 +66,41 @@ function measureBottom(profile: WidthProfile, typeLabel = ''): GarmentShape {
   if (label === 'shorts') {
     return { silhouette: 'shorts', hemLength: height / hipWidth < 1.1 ? 'mini' : 'knee' };
   }
-  return { silhouette: getWidth(0.75, 0.9) < hipWidth * 0.88 ? 'slimTrousers' : 'wideTrousers' };
+  return { silhouette: getWidth(0.75, 0.9) < hipWidth * 1.02 ? 'slimTrousers' : 'wideTrousers' };
 }
 
 function measureDress({ height, getWidth }: WidthProfile): GarmentShape {
   const waistWidth = getWidth(0.3, 0.55, 0.1);
   // Hanging long sleeves widen the middle of the dress beyond its skirt.
   const hasLongSleeves = getWidth(0.35, 0.5) > getWidth(0.7, 0.85) * 1.08;
-  const hasSleeves = getWidth(0.1, 0.28, 0.9) > waistWidth * 1.2;
-  const bodyWidth = Math.min(waistWidth, getWidth(0.15, 0.28)) / (hasLongSleeves ? 1.45 : 1);
+  const hasSleeves =
+    getWidth(0.06, 0.18, 0.9) > waistWidth * 1.3 || getWidth(0.1, 0.28, 0.9) > waistWidth * 1.5;
+  const isFlared = getWidth(0.75, 0.9) > waistWidth * 1.42;
+  // The waist of a flared dress is narrower than the body, and hanging sleeves are wider.
+  const widthCorrection = hasLongSleeves ? 0.75 : isFlared ? 1.2 : 1;
+  const bodyWidth = Math.min(waistWidth, getWidth(0.15, 0.28)) * widthCorrection;
   return {
-    silhouette: getWidth(0.75, 0.9) > waistWidth * 1.42 ? 'dress' : 'straightDress',
+    silhouette: isFlared ? 'dress' : 'straightDress',
     sleeveLength: hasLongSleeves ? 'long' : hasSleeves ? 'short' : 'none',
     hemLength: classifyValue(
       height / bodyWidth,
       [
-        ['mini', 1.95],
+        ['mini', 1.8],
         ['knee', 2.9],
-        ['midi', 3.3],
+        ['midi', 3.8],
       ],
       'ankle',
     ),
   };
 }
 
-/** Reads the cut of a garment that lies flat or hangs, from the `points` of its mask. */
+/** Reads the cut of a garment that lies flat or hangs, from its outline. */
 export function measureFlatShape(
-  points: Point[],
+  sample: GarmentSample,
   category: Category,
   typeLabel?: string,
 ): GarmentShape {
-  const profile = createWidthProfile(points);
+  const profile = createWidthProfile(sample.pixels);
   switch (category) {
     case 'top':
       return measureTop(profile, typeLabel);
@@ -99,10 +111,10 @@ export function measureFlatShape(
     case 'dress':
       return measureDress(profile);
     case 'shoes':
-      return { silhouette: 'sneaker' };
+      return { silhouette: classifyShoes(sample) };
     case 'bag':
-      return { silhouette: 'handbag' };
+      return { silhouette: classifyBag(sample) };
     case 'accessory':
-      return { silhouette: 'cap' };
+      return { silhouette: classifyHat(sample) };
   }
 }

@@ -3,6 +3,7 @@ import { ITEM_COLORS } from '../../../../common/itemColors';
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
 import { SILHOUETTES_BY_CATEGORY, type GarmentAppearance } from '../../../../common/sprite/schemas';
+import { isDenimColor } from './denim';
 import { measureFlatShape } from './flatShape';
 import { createGarmentSample } from './garmentSample';
 import { measureFabric } from './measureFabric';
@@ -32,7 +33,13 @@ export async function measureAppearance({
   }
   const shape = worn
     ? selectWornShape(worn, category, typeLabel)
-    : measureFlatShape(sample.pixels, category, typeLabel);
-  const fabric = measureFabric(sample, category, worn !== undefined);
-  return adaptAppearance({ ...shape, ...fabric }, category);
+    : measureFlatShape(sample, category, typeLabel);
+  const { silhouette } = shape;
+  const fabric = measureFabric(sample, { category, silhouette, isWorn: worn !== undefined });
+  const isJeans =
+    silhouette === 'slimTrousers' && !fabric.pattern && isDenimColor(fabric.baseColor);
+  return adaptAppearance(
+    { ...shape, ...fabric, silhouette: isJeans ? 'jeans' : silhouette },
+    category,
+  );
 }

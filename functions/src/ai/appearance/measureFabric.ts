@@ -1,5 +1,6 @@
 import type { Category } from '../../../../common/category';
 import { hasSleeves, supportsPattern } from '../../../../common/sprite/appearanceOptions';
+import type { Silhouette } from '../../../../common/sprite/schemas';
 import { describeGraphic, findContrastingRegions, selectGraphicPixels } from './chestGraphic';
 import { describeColorBlocks, selectPanelDyes } from './colorBlocks';
 import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
@@ -10,6 +11,13 @@ import { formatFabricColor, getShadingDistance } from './oklab';
 import { classifyRepeat } from './repeatKind';
 import { describeRepeat } from './repeatPattern';
 import { measureTexture } from './textureMetrics';
+import { createWidthProfile } from './widthProfile';
+
+export interface FabricContext {
+  category: Category;
+  silhouette: Silhouette;
+  isWorn: boolean;
+}
 
 const MIN_ACCENT_FRACTION = 0.07;
 
@@ -24,40 +32,62 @@ function findDyes({ fabricPixels }: GarmentSample): ColorCluster[] {
 
 const formatDye = (dye: ColorCluster): string => formatFabricColor(getLitColor(dye));
 
-function describeSmallItem([base, accent]: ColorCluster[]): Fabric {
+function describeSmallItem([base, accent]: ColorCluster[], silhouette: Silhouette): Fabric {
   const baseColor = formatDye(base);
+  // A trainer's second colour is mostly its lining, so it keeps the default white sole.
+  if (silhouette === 'sneaker') return { baseColor };
   const hasAccent = accent !== undefined && accent.fraction > MIN_ACCENT_FRACTION;
   return { baseColor, accentColor: hasAccent ? formatDye(accent) : baseColor };
 }
 
-/** The columns of the body panel. Spread sleeves end above the rows that are measured. */
+/** The body panel, without a hanger's hook. Spread sleeves end above the rows that are measured. */
 function findTorso({ pixels, height }: GarmentSample, hasSpreadSleeves: boolean): Bounds {
   const bodyPixels = hasSpreadSleeves ? pixels.filter(({ y }) => y >= (height - 1) * 0.55) : pixels;
-  return { ...getBounds(bodyPixels, 0.02), top: 0, height };
+  const top = createWidthProfile(pixels).narrowTopHeight;
+  return { ...getBounds(bodyPixels, 0.02), top, height: height - top };
 }
 
-export function measureFabric(sample: GarmentSample, category: Category, isWorn: boolean): Fabric {
-  const dyes = findDyes(sample);
-  if (!supportsPattern(category)) return describeSmallItem(dyes);
+/** The share of the garment that a graphic must cover. Fastenings and pockets are smaller. */
+function getMinGraphicFraction({ category, silhouette, isWorn }: FabricContext): number {
+  if (category === 'outer') return Infinity;
+  if (isWorn) return 0.05;
+  return category === 'dress' || silhouette === 'shirt' ? 0.05 : 0.003;
+}
 
+/** Describes a graphic, or panels of different dyes, on a garment for the upper body. */
+function describePlacedPattern(
+  sample: GarmentSample,
+  dyes: ColorCluster[],
+  torso: Bounds,
+  context: FabricContext,
+): Fabric {
   const pixels = sample.fabricPixels;
-  const hasChest = hasSleeves(category);
-  const torso = findTorso(sample, hasChest && !isWorn);
-  const texture = measureTexture(sample);
-  const repeatKind = classifyRepeat(texture, isWorn);
-  const repeat = repeatKind && describeRepeat(repeatKind, pixels, texture, torso);
-  if (repeat) return repeat;
-
   const base = dyes[0].center;
   const regions = findContrastingRegions(sample, base);
-  const graphicPixels = hasChest ? selectGraphicPixels(regions, base, torso) : [];
-  const panelDyes = selectPanelDyes(dyes, isWorn);
-  if (panelDyes.length > 1 && graphicPixels.length < regions.flat().length * 0.6) {
+  const graphicPixels = selectGraphicPixels(regions, base, torso);
+  const panelDyes = selectPanelDyes(dyes, context.isWorn);
+  if (panelDyes.length > 1 && graphicPixels.length < regions.flat().length * 0.5) {
     return describeColorBlocks(pixels, panelDyes, torso);
   }
   const baseColor = formatDye(dyes[0]);
-  const hasGraphic = graphicPixels.length > pixels.length * (isWorn ? 0.05 : 0.002);
-  return hasGraphic
+  return graphicPixels.length > pixels.length * getMinGraphicFraction(context)
     ? { baseColor, pattern: describeGraphic(graphicPixels, base, torso) }
     : { baseColor };
+}
+
+export function measureFabric(sample: GarmentSample, context: FabricContext): Fabric {
+  const { category, silhouette, isWorn } = context;
+  if (!supportsPattern(category)) return describeSmallItem(findDyes(sample), silhouette);
+
+  const isUpperBody = hasSleeves(category);
+  const torso = findTorso(sample, isUpperBody && !isWorn);
+  const texture = measureTexture(sample);
+  const repeatKind = classifyRepeat(texture, silhouette === 'skirt' || silhouette === 'dress');
+  const repeat = repeatKind && describeRepeat(repeatKind, sample.fabricPixels, texture, torso);
+  if (repeat) return repeat;
+
+  const dyes = findDyes(sample);
+  // A second colour on a bottom is far more often background between the legs than a panel.
+  if (!isUpperBody) return { baseColor: formatDye(dyes[0]) };
+  return describePlacedPattern(sample, dyes, torso, context);
 }

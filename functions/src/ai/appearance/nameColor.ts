@@ -2,11 +2,18 @@ import { oklch } from 'culori';
 import type { ItemColorName } from '../../../../common/itemColors';
 import { classifyValue } from './statistics';
 
+/** A faint tint is visible on pale cloth, and on dark cloth it is mostly a colour cast. */
+function getNeutralChromaLimit(lightness: number, hue: number): number {
+  if (lightness > 0.7) return 0.017;
+  const isBlue = hue > 222 && hue < 288;
+  return lightness < 0.55 && !isBlue ? 0.031 : 0.024;
+}
+
 function nameNeutral(lightness: number): ItemColorName {
   return classifyValue(
     lightness,
     [
-      ['Black', 0.41],
+      ['Black', 0.43],
       ['Grey', 0.88],
     ],
     'White',
@@ -14,16 +21,17 @@ function nameNeutral(lightness: number): ItemColorName {
 }
 
 function nameRed(lightness: number, chroma: number): ItemColorName {
+  if (chroma < 0.05 && lightness < 0.6) return 'Brown';
   if (lightness < 0.44) return 'Burgundy';
-  return lightness > 0.68 || (lightness > 0.55 && chroma < 0.13) ? 'Pink' : 'Red';
+  return lightness > 0.73 || (lightness > 0.55 && chroma < 0.14) ? 'Pink' : 'Red';
 }
 
 function nameEarthTone(lightness: number, chroma: number, hue: number): ItemColorName {
-  if (hue < 68 && chroma > 0.125 && lightness > 0.56) return 'Orange';
-  if (hue > 80 && chroma > 0.09 && lightness > 0.64) return 'Yellow';
+  if (hue < 72 && chroma > 0.115 && lightness > 0.56) return 'Orange';
+  if (hue > 72 && chroma > (hue > 80 ? 0.09 : 0.105) && lightness > 0.62) return 'Yellow';
   if (hue > 88 && lightness < 0.62) return 'Olive';
   if (hue < 50 && lightness > 0.7) return 'Pink';
-  if (lightness < 0.56) return 'Brown';
+  if (lightness < 0.59) return 'Brown';
   if (lightness > 0.88) return 'Cream';
   return chroma > 0.07 && lightness < 0.78 ? 'Tan' : 'Beige';
 }
@@ -34,8 +42,8 @@ function nameEarthTone(lightness: number, chroma: number, hue: number): ItemColo
  */
 export function nameColor(hexColor: string): ItemColorName {
   const { l: lightness = 0, c: chroma = 0, h: hue = 0 } = oklch(hexColor) ?? {};
-  const isWarm = hue > 40 && hue < 115;
-  if (chroma < (isWarm && lightness > 0.7 ? 0.016 : 0.024)) return nameNeutral(lightness);
+  if (chroma < getNeutralChromaLimit(lightness, hue)) return nameNeutral(lightness);
+  if (hue < 10 && lightness > 0.58) return 'Pink';
   if (hue < 35) return nameRed(lightness, chroma);
   if (hue < 105) return nameEarthTone(lightness, chroma, hue);
   if (hue < 132) {
@@ -46,5 +54,6 @@ export function nameColor(hexColor: string): ItemColorName {
   if (hue < 222) return 'Teal';
   if (hue < 288) return lightness < 0.42 && chroma < 0.13 ? 'Navy' : 'Blue';
   if (hue < 335) return lightness < 0.64 ? 'Purple' : 'Lilac';
+  if (chroma < 0.05 && lightness < 0.6) return 'Purple';
   return lightness < 0.47 ? 'Burgundy' : 'Pink';
 }

@@ -7,6 +7,7 @@ import type {
   Pattern,
   Silhouette,
 } from '../../../../common/sprite/schemas';
+import { isDenimColor } from './denim';
 import { nameColor } from './nameColor';
 
 export interface GarmentName {
@@ -70,13 +71,19 @@ const HEM_ADJECTIVES: Partial<Record<HemLength, string>> = {
   ankle: 'maxi',
 };
 
-const GROUND_COLORS: ItemColorName[] = ['White', 'Cream'];
+const NEUTRAL_COLORS: ItemColorName[] = ['Cream', 'White', 'Grey', 'Black'];
 
-/** Stripes and checks on a white ground go by their other colour, as in "navy striped". */
+/** Ranks how much a colour stands out; every hue outranks the neutral colours. */
+function getSalience(colour: ItemColorName): number {
+  return NEUTRAL_COLORS.includes(colour) ? NEUTRAL_COLORS.indexOf(colour) : NEUTRAL_COLORS.length;
+}
+
+/** Stripes and checks go by the stronger of their two main colours, as in "navy striped". */
 function nameMainColor({ baseColor, pattern }: GarmentAppearance): ItemColorName {
   const baseName = nameColor(baseColor);
-  const isWoven = pattern?.kind === 'stripes' || pattern?.kind === 'checks';
-  return isWoven && GROUND_COLORS.includes(baseName) ? nameColor(pattern.colors[0]) : baseName;
+  if (pattern?.kind !== 'stripes' && pattern?.kind !== 'checks') return baseName;
+  const patternName = nameColor(pattern.colors[0]);
+  return getSalience(patternName) > getSalience(baseName) ? patternName : baseName;
 }
 
 function namePattern({ pattern }: GarmentAppearance): string | undefined {
@@ -85,7 +92,8 @@ function namePattern({ pattern }: GarmentAppearance): string | undefined {
   return pattern && PATTERN_ADJECTIVES[pattern.kind];
 }
 
-function nameCut({ silhouette, sleeveLength, hemLength }: GarmentAppearance): string {
+function nameCut({ silhouette, sleeveLength, hemLength, baseColor }: GarmentAppearance): string {
+  if (silhouette === 'wideTrousers' && isDenimColor(baseColor)) return 'wide-leg jeans';
   const noun = NOUNS[silhouette];
   if (noun === 'tee' && sleeveLength === 'long') return NOUNS.sweater;
   const hemAdjective = hemLength && HEM_ADJECTIVES[hemLength];

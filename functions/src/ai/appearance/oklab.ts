@@ -57,7 +57,7 @@ const EXPOSURE_GAIN = 0.025;
 export function formatFabricColor(color: Oklab): string {
   const [lightness, a, b] = color;
   const chroma = getChroma(color);
-  const whiteWeight = normalizeValue(lightness, 0.73, 0.79) * normalizeValue(chroma, 0.029, 0.018);
+  const whiteWeight = normalizeValue(lightness, 0.73, 0.79) * normalizeValue(chroma, 0.022, 0.012);
   const raisedLightness = Math.min(lightness + EXPOSURE_GAIN, WHITE_LIGHTNESS);
   // A faint tint is a colour cast; a slightly stronger one is a dye that the camera has muted.
   const tintGain = 0.6 + 0.6 * normalizeValue(chroma, 0.006, 0.02);

@@ -2,31 +2,46 @@ import type { TextureMetrics } from './textureMetrics';
 
 export type RepeatKind = 'horizontalStripes' | 'verticalStripes' | 'checks' | 'print';
 
-/** Folds are coarse, aperiodic and of one dye, so such texture needs the highest contrast. */
-function hasRepeat(texture: TextureMetrics, isWorn: boolean): boolean {
-  const { contrast, chromaContrast, coarseness, horizontal, vertical } = texture;
-  if (chromaContrast - 0.06 * contrast > (isWorn ? 0.013 : 0.0105)) return true;
-  if (Math.max(horizontal.prominence, vertical.prominence) > 0.75) return contrast > 0.065;
-  if (coarseness < 0.175) return contrast > 0.12;
-  return contrast > (isWorn ? 0.2 : 0.18);
+function hasHorizontalStripes({
+  verticality,
+  contrast,
+  horizontal,
+  vertical,
+}: TextureMetrics): boolean {
+  if (verticality > -0.3) return false;
+  if (vertical.prominence > 0.75) return contrast > 0.065;
+  return contrast > 0.14 && (horizontal.continuity > 0.4 || vertical.prominence > 0.5);
+}
+
+/** Drape is vertical and often periodic too, but coarser and softer. */
+function hasVerticalStripes(texture: TextureMetrics, canBePleated: boolean): boolean {
+  const { verticality, contrast, chromaContrast, coarseness, horizontal } = texture;
+  if (verticality < 0.5 || horizontal.prominence < 0.4) return false;
+  if (canBePleated && chromaContrast < 0.012 && contrast < 0.3) return false;
+  return contrast > (coarseness < 0.4 ? 0.11 : 0.25);
+}
+
+/** Folds are locally parallel, coarse and of one dye. Each difference lowers the contrast needed. */
+function hasMotifs(texture: TextureMetrics): boolean {
+  const { crossContrast, parallelism, coarseness, contrast, chromaContrast } = texture;
+  if (parallelism < 0.6 && chromaContrast - 0.06 * contrast > 0.0105) return true;
+  if (parallelism < 0.3) return crossContrast > 0.035;
+  if (parallelism < 0.42 || coarseness < 0.4) return crossContrast > 0.05;
+  return crossContrast > 0.065;
+}
+
+/** The bands of a check continue along both axes; the motifs of a print along neither. */
+function hasBands({ horizontal, vertical }: TextureMetrics): boolean {
+  return (
+    Math.min(horizontal.continuity, vertical.continuity) > 0.08 &&
+    horizontal.continuity + vertical.continuity > 0.24
+  );
 }
 
 /** Returns null for fabric without an all-over pattern. */
-export function classifyRepeat(texture: TextureMetrics, isWorn: boolean): RepeatKind | null {
-  if (!hasRepeat(texture, isWorn)) return null;
-  const { horizontal, vertical } = texture;
-  if (horizontal.continuity > 0.3 && vertical.continuity < horizontal.continuity * 0.3) {
-    return 'horizontalStripes';
-  }
-  if (vertical.continuity > 0.42 && horizontal.continuity < 0.06 && horizontal.prominence > 0.6) {
-    return 'verticalStripes';
-  }
-  // The rows of a check sag with the fabric, so closely repeating columns are sufficient.
-  const hasColumns = vertical.continuity > 0.18 && horizontal.period > 0 && horizontal.period <= 16;
-  const hasGrid =
-    Math.min(horizontal.continuity, vertical.continuity) > 0.13 &&
-    Math.max(horizontal.prominence, vertical.prominence) > 0.2;
-  if (hasColumns || hasGrid) return 'checks';
-  const isDrape = vertical.continuity > 0.35 && texture.chromaContrast < 0.02;
-  return isDrape ? null : 'print';
+export function classifyRepeat(texture: TextureMetrics, canBePleated: boolean): RepeatKind | null {
+  if (hasHorizontalStripes(texture)) return 'horizontalStripes';
+  if (hasVerticalStripes(texture, canBePleated)) return 'verticalStripes';
+  if (!hasMotifs(texture)) return null;
+  return hasBands(texture) ? 'checks' : 'print';
 }

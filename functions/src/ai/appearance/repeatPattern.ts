@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array';
 import { clampValue } from '../../../../common/sprite/interpolation';
-import type { Texture } from '../../../../common/sprite/schemas';
+import type { Pattern, Texture } from '../../../../common/sprite/schemas';
 import {
   clusterColors,
   findMajorityIndex,
@@ -83,7 +83,7 @@ function describeStripes(repeat: Repeat, isHorizontal: boolean): Fabric {
   const { period, prominence } = isHorizontal ? texture.vertical : texture.horizontal;
   const spritePeriod = (period / torso.width) * SPRITE_TORSO_WIDTH;
   const isRegular = prominence > 0.45 && spritePeriod <= 6;
-  const isMulticolored = palette.length > 2 && coverage > 0.4;
+  const isMulticolored = palette.length > 2 && coverage > 0.4 && spritePeriod > 2.5;
   if (isHorizontal && (!isRegular || isMulticolored)) return describeBands(repeat);
 
   // Stripes of equal width need an even period.
@@ -113,10 +113,10 @@ function describeChecks({ colors, texture, torso }: Repeat): Fabric {
     )
     .map(formatFabricColor);
   const period = Math.max(texture.horizontal.period, texture.vertical.period);
-  const isLarge = (period / torso.width) * SPRITE_TORSO_WIDTH > 2.4;
+  const isSmall = period > 0 && (period / torso.width) * SPRITE_TORSO_WIDTH < 2.4;
   return {
     baseColor,
-    pattern: { kind: 'checks', colors: bandColors, texture: isLarge ? 'plaid' : 'gingham' },
+    pattern: { kind: 'checks', colors: bandColors, texture: isSmall ? 'gingham' : 'plaid' },
   };
 }
 
@@ -142,17 +142,23 @@ function findMotifColors(colors: Oklab[], ground: Oklab): Oklab[] {
 
 function selectPrintTexture({ texture, coverage }: Repeat): Texture {
   const isSparse = coverage < 0.27;
-  if (texture.coarseness < 0.175) return isSparse ? 'printFineSparse' : 'printFineDense';
+  if (texture.coarseness < 0.38) return isSparse ? 'printFineSparse' : 'printFineDense';
   return isSparse ? 'printCoarseSparse' : 'printCoarseDense';
+}
+
+/** Dots are one dye on a lattice. */
+function hasDots({ texture, palette, coverage }: Repeat): boolean {
+  const prominence = Math.max(texture.horizontal.prominence, texture.vertical.prominence);
+  return palette.length === 2 && coverage < 0.35 && prominence > 0.45 && texture.parallelism < 0.3;
 }
 
 function describePrint(repeat: Repeat): Fabric {
   const [ground] = repeat.palette;
   const colors = findMotifColors(repeat.colors, ground).map(formatFabricColor);
-  return {
-    baseColor: formatFabricColor(ground),
-    pattern: { kind: 'print', colors, texture: selectPrintTexture(repeat) },
-  };
+  const pattern: Pattern = hasDots(repeat)
+    ? { kind: 'print', colors: colors.slice(0, 1), texture: 'dots' }
+    : { kind: 'print', colors, texture: selectPrintTexture(repeat) };
+  return { baseColor: formatFabricColor(ground), pattern };
 }
 
 /** Returns null when `pixels` hold a single dye. */

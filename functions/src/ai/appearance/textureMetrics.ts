@@ -4,12 +4,13 @@ import {
   type AxisRepeat,
   type DetailField,
 } from './autocorrelation';
+import { measureEdgeOrientation, type EdgeOrientation } from './edgeOrientation';
 import type { GarmentSample, SamplePixel } from './garmentSample';
 import { splitIntoCells } from './geometry';
 import { CHROMA_WEIGHT, getColorDistance, type Oklab } from './oklab';
 import { getQuantile } from './statistics';
 
-export interface TextureMetrics {
+export interface TextureMetrics extends EdgeOrientation {
   /** Edge contrast that most of the garment reaches. Local folds and graphics do not raise it. */
   contrast: number;
   /** Like `contrast`, for the changes of colour that shading cannot explain. */
@@ -21,7 +22,7 @@ export interface TextureMetrics {
 }
 
 const TILE_SIZE = 16;
-const MIN_TILE_PIXEL_COUNT = 110;
+const MIN_TILE_PIXEL_COUNT = 55;
 const MIN_TILE_COUNT = 4;
 const BLUR_RADIUS = 7;
 const MIN_EDGE_DISTANCE = 5;
@@ -42,18 +43,20 @@ function createLocalMeanLookup(sample: GarmentSample): (pixel: SamplePixel) => O
         table[offset - 4] + table[offset - rowLength] - table[offset - rowLength - 4];
     }
   }
+  const sums = [0, 0, 0, 0];
   return ({ x, y }) => {
     const left = Math.max(0, x - BLUR_RADIUS) * 4;
     const right = Math.min(width, x + BLUR_RADIUS + 1) * 4;
     const top = Math.max(0, y - BLUR_RADIUS) * rowLength;
     const bottom = Math.min(height, y + BLUR_RADIUS + 1) * rowLength;
-    const sumChannel = (channel: number): number =>
-      table[bottom + right + channel] -
-      table[bottom + left + channel] -
-      table[top + right + channel] +
-      table[top + left + channel];
-    const count = sumChannel(3);
-    return [sumChannel(0) / count, sumChannel(1) / count, sumChannel(2) / count];
+    for (let channel = 0; channel < 4; channel++) {
+      sums[channel] =
+        table[bottom + right + channel] -
+        table[bottom + left + channel] -
+        table[top + right + channel] +
+        table[top + left + channel];
+    }
+    return [sums[0] / sums[3], sums[1] / sums[3], sums[2] / sums[3]];
   };
 }
 
@@ -65,10 +68,11 @@ function getEdgeContrast(sample: GarmentSample, { x, y, color }: SamplePixel): n
 }
 
 /** Shade scales chroma with lightness and sheen leaves it unchanged; the rest is another dye. */
-function getChromaResidual(color: Oklab, localMean: Oklab): number {
-  const getResidual = (scale: number): number =>
-    Math.sqrt((color[1] - localMean[1] * scale) ** 2 + (color[2] - localMean[2] * scale) ** 2);
-  return Math.min(getResidual(1), getResidual(color[0] / Math.max(localMean[0], 0.01)));
+function getChromaResidual([lightness, a, b]: Oklab, mean: Oklab): number {
+  const scale = lightness / Math.max(mean[0], 0.01);
+  const shadeResidual = (a - mean[1] * scale) ** 2 + (b - mean[2] * scale) ** 2;
+  const sheenResidual = (a - mean[1]) ** 2 + (b - mean[2]) ** 2;
+  return Math.sqrt(Math.min(shadeResidual, sheenResidual));
 }
 
 /** A high quantile within each tile finds its edges; a low one over tiles needs them everywhere. */
@@ -99,8 +103,9 @@ export function measureTexture(sample: GarmentSample): TextureMetrics {
     chromaResiduals[index] = getChromaResidual(pixel.color, localMean);
   }
 
+  // Half of the pixels, in a checkerboard, give the same statistics.
   const tiles = splitIntoCells(
-    pixels,
+    pixels.filter(({ x, y }) => (x + y) % 2 === 0),
     { left: 0, top: 0, width, height },
     Math.ceil(width / TILE_SIZE),
     Math.ceil(height / TILE_SIZE),
@@ -108,6 +113,7 @@ export function measureTexture(sample: GarmentSample): TextureMetrics {
     .flat()
     .filter((tile) => tile.length >= MIN_TILE_PIXEL_COUNT);
   return {
+    ...measureEdgeOrientation(sample, tiles),
     contrast: measureTiles(tiles, (pixel) => getEdgeContrast(sample, pixel)),
     chromaContrast: measureTiles(tiles, ({ x, y }) => chromaResiduals[y * width + x]),
     coarseness: (computeAutocorrelation(field, 2, 0) + computeAutocorrelation(field, 0, 2)) / 2,

@@ -1,11 +1,12 @@
 import type { SleeveLength } from '../../../../common/sprite/schemas';
+import { PARSER_LABELS } from '../embedded/modelClasses';
 import { getBounds, type Point } from './geometry';
 import { classifyValue, getQuantile } from './statistics';
 
 export interface PersonParsing {
   width: number;
   height: number;
-  /** Row-major index into the person parser's classes, one per pixel. */
+  /** Row-major index into `PARSER_LABELS`, one per pixel. */
   labels: Uint8Array;
 }
 
@@ -25,23 +26,6 @@ export interface WornMeasurements {
   reachesShoes: boolean;
 }
 
-const PARSER_CLASSES = [
-  'background',
-  'skin',
-  'face',
-  'hair',
-  'top',
-  'outer',
-  'pants',
-  'skirt',
-  'dress',
-  'shoes',
-  'bag',
-  'hat',
-  'glasses',
-  'accessory',
-  'legwear',
-];
 const MAX_GRID_SIZE = 256;
 /** Median body height of standing adults, in multiples of the distance from crown to chin. */
 const BODY_HEIGHT_IN_HEADS = 7;
@@ -50,7 +34,7 @@ const CHIN_POSITION = 1 / BODY_HEIGHT_IN_HEADS;
 /** Returns the points of each class on a grid of at most `MAX_GRID_SIZE`, in row-major order. */
 function collectClassPoints({ width, height, labels }: PersonParsing): Point[][] {
   const stride = Math.ceil(Math.max(width, height) / MAX_GRID_SIZE);
-  const pointsByClass = PARSER_CLASSES.map((): Point[] => []);
+  const pointsByClass = PARSER_LABELS.map((): Point[] => []);
   for (let y = 0; y * stride < height; y++) {
     for (let x = 0; x * stride < width; x++) {
       const classIndex = labels[(y * width + x) * stride];
@@ -88,7 +72,8 @@ function estimateBodyRows(
 /** Measures the garment of parser class `label` against the body that wears it. */
 export function measureWornGarment(parsing: PersonParsing, label: string): WornMeasurements {
   const pointsByClass = collectClassPoints(parsing);
-  const getPoints = (name: string): Point[] => pointsByClass[PARSER_CLASSES.indexOf(name)] ?? [];
+  const getPoints = (name: string): Point[] =>
+    pointsByClass[PARSER_LABELS.findIndex((parserLabel) => parserLabel === name)] ?? [];
   const person = pointsByClass.flat();
   const garment = getPoints(label);
   const shoes = getPoints('shoes');
