@@ -19,7 +19,8 @@ async function loadBackend({
     return createRemoteBackend({ settings, models });
   }
   const { createEmbeddedBackend } = await import('./embedded/createEmbeddedBackend');
-  return createEmbeddedBackend(models);
+  const { addSceneGuard } = await import('./film/addSceneGuard');
+  return addSceneGuard(createEmbeddedBackend(models), models);
 }
 
 /**

@@ -1,6 +1,8 @@
 import sharp, { type Sharp } from 'sharp';
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { Box } from '../../../../common/aiJobs';
+import type { Size } from '../embedded/geometry';
+import type { PeopleSegmentation } from '../embedded/segmentPeople';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '../InferenceBackend';
 import { clampValue } from '../../../../common/sprite/interpolation';
 import { clampStandingPoint, DEFAULT_STANDING_POINT, type Point } from './standingPoint';
@@ -9,17 +11,6 @@ import { clampStandingPoint, DEFAULT_STANDING_POINT, type Point } from './standi
 export const SUPERSAMPLING_FACTOR = 2;
 export const WORKING_WIDTH = SCENE_WIDTH * SUPERSAMPLING_FACTOR;
 export const WORKING_HEIGHT = SCENE_HEIGHT * SUPERSAMPLING_FACTOR;
-
-interface Size {
-  width: number;
-  height: number;
-}
-
-/** Masks of one byte per pixel that cover the whole upright photo; non-zero means set. */
-export interface SceneSegmentation extends Size {
-  personMask: Uint8Array;
-  faceMask: Uint8Array;
-}
 
 /** The image and the masks are `WORKING_WIDTH` by `WORKING_HEIGHT`. */
 export interface CroppedScene {
@@ -30,7 +21,7 @@ export interface CroppedScene {
 }
 
 /** Returns the centroid x and the bottom y of `personMask` as fractions, or null when it is empty. */
-function findFeet({ width, height, personMask }: SceneSegmentation): Point | null {
+function findFeet({ width, height, personMask }: PeopleSegmentation): Point | null {
   let columnSum = 0;
   let pixelCount = 0;
   let lastIndex = 0;
@@ -77,7 +68,7 @@ function cropMask(mask: Uint8Array, { width, height }: Size, box: Box): Promise<
 /** Crops `photo` and its masks around the people, or around the centre when there are none. */
 export async function cropScene(
   photo: Buffer,
-  segmentation: SceneSegmentation,
+  segmentation: PeopleSegmentation,
 ): Promise<CroppedScene> {
   const { autoOrient: photoSize } = await sharp(photo).metadata();
   const feet = findFeet(segmentation);

@@ -1,5 +1,6 @@
 import type { RgbaImage } from '../../../../common/rgbaImage';
-import { cropScene, type CroppedScene, type SceneSegmentation } from './cropScene';
+import type { PeopleSegmentation } from '../embedded/segmentPeople';
+import { cropScene, type CroppedScene } from './cropScene';
 import { dilateMask } from './dilateMask';
 import { fillMaskedPixels } from './fillMaskedPixels';
 import type { Point } from './standingPoint';
@@ -12,8 +13,6 @@ const FACE_MARGIN = 14;
 const MAX_REMOVED_FRACTION = 0.55;
 /** A face above this share of the frame is a close-up, whose outline the masks follow poorly. */
 const MAX_FACE_FRACTION = 0.04;
-/** About 8 by 8 scene pixels. A larger face outside `personMask` has an owner of unknown extent. */
-const MAX_UNMATCHED_FACE_FRACTION = 0.0033;
 
 /** `image` is `WORKING_WIDTH` by `WORKING_HEIGHT`; `standingPoint` is in scene pixels. */
 export interface SceneBackground {
@@ -23,14 +22,6 @@ export interface SceneBackground {
 
 function getSetFraction(mask: Uint8Array): number {
   return mask.reduce((pixelCount, value) => pixelCount + Math.sign(value), 0) / mask.length;
-}
-
-function hasIrremovableFace({ faceMask, personMask }: CroppedScene): boolean {
-  const unmatchedFaceMask = faceMask.map((value, index) => (personMask[index] ? 0 : value));
-  return (
-    getSetFraction(faceMask) > MAX_FACE_FRACTION ||
-    getSetFraction(unmatchedFaceMask) > MAX_UNMATCHED_FACE_FRACTION
-  );
 }
 
 function createRemovalMask({ image, personMask, faceMask }: CroppedScene): Uint8Array {
@@ -46,11 +37,12 @@ function createRemovalMask({ image, personMask, faceMask }: CroppedScene): Uint8
  */
 export async function removePeople(
   photo: Buffer,
-  segmentation: SceneSegmentation,
+  segmentation: PeopleSegmentation,
 ): Promise<SceneBackground | null> {
   const scene = await cropScene(photo, segmentation);
   const removalMask = createRemovalMask(scene);
-  if (hasIrremovableFace(scene) || getSetFraction(removalMask) > MAX_REMOVED_FRACTION) return null;
+  if (getSetFraction(scene.faceMask) > MAX_FACE_FRACTION) return null;
+  if (getSetFraction(removalMask) > MAX_REMOVED_FRACTION) return null;
   const image = fillMaskedPixels(scene.image, removalMask);
   return image && { image, standingPoint: scene.standingPoint };
 }

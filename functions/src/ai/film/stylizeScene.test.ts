@@ -1,7 +1,7 @@
 import sharp, { type Region } from 'sharp';
 import { assert, describe, expect, it } from 'vitest';
+import type { PeopleSegmentation } from '../embedded/segmentPeople';
 import type { PixelScene } from '../InferenceBackend';
-import type { SceneSegmentation } from './cropScene';
 import { stylizeScene } from './stylizeScene';
 
 const SIZE = { width: 384, height: 512 };
@@ -36,7 +36,7 @@ function createLandscape(regions: Region[] = [], color = [255, 0, 0], size = SIZ
   return sharp(data, { raw: { ...size, channels: 3 } }).png();
 }
 
-async function createScene(photo: Buffer, segmentation: SceneSegmentation) {
+async function createScene(photo: Buffer, segmentation: PeopleSegmentation) {
   const scene = await stylizeScene(photo, segmentation);
   assert(scene);
   return scene;
@@ -70,10 +70,11 @@ describe('stylizeScene', () => {
     expect(Buffer.compare(redScene.image.data, blackScene.image.data)).toBe(0);
   });
 
-  it('removes a small face outside personMask', async () => {
-    const distantFace = { left: 40, top: 200, width: 12, height: 14 };
-    const segmentation = createSegmentation([PERSON], [distantFace]);
-    const photoWithFace = await createLandscape([distantFace]).toBuffer();
+  it('removes the hair around a face that the masks miss', async () => {
+    const face = { left: 40, top: 200, width: 20, height: 24 };
+    const head = { left: 26, top: 186, width: 48, height: 52 };
+    const segmentation = createSegmentation([PERSON, face], [face]);
+    const photoWithFace = await createLandscape([head]).toBuffer();
     const photoWithoutFace = await createLandscape().toBuffer();
 
     const scene = await createScene(photoWithFace, segmentation);
@@ -158,7 +159,6 @@ describe('stylizeScene', () => {
   it.each([
     ['people fill the frame', [{ left: 30, top: 60, width: 330, height: 452 }], [FACE]],
     ['the face is a close-up', [PERSON], [{ left: 140, top: 100, width: 100, height: 120 }]],
-    ['a large face is outside personMask', [PERSON], [{ ...FACE, left: 30 }]],
   ])('returns null when %s', async (_, people, faces) => {
     const photo = await createLandscape(people).toBuffer();
 

@@ -1,6 +1,7 @@
 import type { RgbaImage } from '../../../../common/rgbaImage';
+import type { PeopleSegmentation } from '../embedded/segmentPeople';
 import type { PixelScene } from '../InferenceBackend';
-import { SUPERSAMPLING_FACTOR, type SceneSegmentation } from './cropScene';
+import { SUPERSAMPLING_FACTOR } from './cropScene';
 import { downsampleImage } from './downsampleImage';
 import { boostLocalContrast, flattenRegions, type FlattenOptions } from './flattenRegions';
 import { gradeColors } from './gradeColors';
@@ -31,7 +32,7 @@ function convertToPixelArt(background: RgbaImage): RgbaImage {
  */
 export async function stylizeScene(
   photo: Buffer,
-  peopleSegmentation: SceneSegmentation,
+  peopleSegmentation: PeopleSegmentation,
 ): Promise<PixelScene | null> {
   const background = await removePeople(photo, peopleSegmentation);
   return background && { ...background, image: convertToPixelArt(background.image) };

@@ -103,6 +103,7 @@ describe('stylizeScene', () => {
   it('removes the person before it sends the scene', async () => {
     const { backend, server } = await startRemoteProvider();
     const photo = await readDemoPhoto('full-body.jpg');
+    server.enqueueReplies('images/edits', createImageReply(await readDemoPhoto('face.jpg')));
 
     await backend.stylizeScene(photo, SIGNAL);
 

@@ -3,6 +3,7 @@ import { segmentPeople } from '../embedded/segmentPeople';
 import { bindAbortSignal, type VisionModels } from '../embedded/visionModels';
 import { SUPERSAMPLING_FACTOR } from '../film/cropScene';
 import { downsampleImage } from '../film/downsampleImage';
+import { hasUnsegmentablePerson } from '../film/hasUnsegmentablePerson';
 import { quantizeImage, resolvePalette } from '../film/indexedImage';
 import { removePeople, type SceneBackground } from '../film/removePeople';
 import { convertToYiqImage } from '../film/yiqImage';
@@ -18,6 +19,7 @@ async function extractBackground(
   models: VisionModels,
   image: Buffer,
 ): Promise<SceneBackground | null> {
+  if (await hasUnsegmentablePerson(models, image)) return null;
   return removePeople(image, await segmentPeople(models, image));
 }
 

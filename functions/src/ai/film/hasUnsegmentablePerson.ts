@@ -1,0 +1,47 @@
+import { decodePhoto, openRgbImage, type RgbImage } from '../embedded/rgbImage';
+import { predictPartScores, predictProbabilities } from '../embedded/runModels';
+import type { VisionModels } from '../embedded/visionModels';
+
+const INSPECTION_SIZE_PX = 256;
+const MIN_PERSON_PROBABILITY = 0.5;
+const MIN_FACE_SCORE = 0.5 * 255;
+/** Skin-colored objects and pets rarely score above this share of the photo. */
+const MIN_CLOSE_UP_FRACTION = 0.15;
+
+async function predictPersonProbability(
+  models: VisionModels,
+  image: RgbImage,
+  angle: number,
+): Promise<number> {
+  const { person } = await predictProbabilities(models, [openRgbImage(image).rotate(angle)]);
+  return person;
+}
+
+async function hasRotatedPerson(models: VisionModels, image: RgbImage): Promise<boolean> {
+  const uprightProbability = await predictPersonProbability(models, image, 0);
+  const threshold = Math.max(uprightProbability, MIN_PERSON_PROBABILITY);
+  for (const angle of [90, 180, 270]) {
+    if ((await predictPersonProbability(models, image, angle)) > threshold) return true;
+  }
+  return false;
+}
+
+async function isCloseUp(models: VisionModels, image: RgbImage): Promise<boolean> {
+  const wholeImage = { left: 0, top: 0, width: image.width, height: image.height };
+  const { face, glasses } = await predictPartScores(models, image, wholeImage, ['face', 'glasses']);
+  const facePixels = face.filter((score, index) => score + glasses[index] > MIN_FACE_SCORE);
+  return facePixels.length > MIN_CLOSE_UP_FRACTION * face.length;
+}
+
+/**
+ * Detects the photos in which `segmentPeople` misses a recognisable face: the person is not
+ * upright, as when a phone with a locked orientation is held sideways, or the head has no outline
+ * because the face fills the frame.
+ */
+export async function hasUnsegmentablePerson(
+  models: VisionModels,
+  photo: Buffer,
+): Promise<boolean> {
+  const image = await decodePhoto(photo, INSPECTION_SIZE_PX);
+  return (await isCloseUp(models, image)) || hasRotatedPerson(models, image);
+}
