@@ -8,7 +8,7 @@ import type { CameraHandle } from '../services/Camera';
 import type { Photo } from '../types/media';
 import type { ScreenProps } from '../types/navigation';
 import { formatCount } from '../utils/format';
-import { triggerHaptic } from '../utils/haptics';
+import { playHaptic } from '../utils/haptics';
 import { CameraLayout } from './components/camera/CameraLayout';
 import { CapturedPhotoRow } from './components/camera/CapturedPhotoRow';
 import { PhotoGuideOutline } from './components/camera/PhotoGuideOutline';
@@ -46,7 +46,7 @@ export const PhotoCameraScreen: React.FC<ScreenProps<'PhotoCamera'>> = ({ naviga
 
   const capture = useAsyncAction(async () => {
     if (!cameraRef.current) return;
-    triggerHaptic('medium');
+    playHaptic('medium');
     const allPhotos = [...photos, await cameraRef.current.takePhoto()];
     if (allPhotos.length < maxPhotoCount) setPhotos(allPhotos);
     else closeWithPhotos(allPhotos);

@@ -14,6 +14,3 @@ export function playHaptic(kind: HapticKind): void {
   // The call rejects on a device without a vibrator, which must not fail the user's action.
   HAPTIC_EFFECTS[kind]().catch(() => undefined);
 }
-
-/** @deprecated Use `playHaptic`. */
-export const triggerHaptic = playHaptic;

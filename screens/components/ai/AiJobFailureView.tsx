@@ -11,7 +11,7 @@ import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenAiJob } from '../../../hooks/useOpenAiJob';
 import type { AiJobRecord } from '../../../types/aiJobRecords';
-import { triggerHaptic } from '../../../utils/haptics';
+import { playHaptic } from '../../../utils/haptics';
 import { BalanceButton } from '../shared/BalanceButton';
 
 /** The failures that the same photo would repeat, with their titles. */
@@ -44,7 +44,7 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
   const errorCode = job.errorCode ?? 'unknown';
   const photoFailureTitle = PHOTO_FAILURE_TITLES[errorCode];
 
-  useEffect(() => triggerHaptic('error'), []);
+  useEffect(() => playHaptic('error'), []);
 
   const mainButton = photoFailureTitle ? (
     <Button icon="camera" label="Try another photo" onPress={onChangePhoto} />

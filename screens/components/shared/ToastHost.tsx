@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '../../../components/Toast';
 import type { Theme } from '../../../constants/theme';
 import { ToastContext, type ToastMessage } from '../../../hooks/useToast';
-import { triggerHaptic } from '../../../utils/haptics';
+import { playHaptic } from '../../../utils/haptics';
 import { useThemedStyles } from '../../../utils/theme';
 
 const TOAST_DURATION_MS = 4000;
@@ -22,7 +22,7 @@ export const ToastHost: React.FC<ToastHostProps> = ({ children }) => {
 
   useEffect(() => {
     if (!toast) return;
-    if (toast.tone !== 'info') triggerHaptic(toast.tone);
+    if (toast.tone !== 'info') playHaptic(toast.tone);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
