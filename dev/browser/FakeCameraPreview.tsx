@@ -51,11 +51,17 @@ export const FakeCameraPreview: React.FC<CameraPreviewProps> = ({
   const showPhoto = (photo?: Photo): void => photo && useSamplePhotos.setState({ [facing]: photo });
   const handleFilePress = (): void =>
     void browserGallery.pickPhotos(1).then(([photo]) => showPhoto(photo));
+  const isPortrait = shownPhoto && shownPhoto.height > shownPhoto.width;
 
   return (
     <View style={[styles.container, style]}>
       <Image source={shownPhoto?.uri} alt="" blurRadius={40} style={styles.backdrop} />
-      <Image source={shownPhoto?.uri} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+      <Image
+        source={shownPhoto?.uri}
+        alt=""
+        contentFit={isPortrait ? 'cover' : 'contain'}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.strip}>
         {Object.entries(photosByName).map(([name, photo]) => (
           <Pressable

@@ -37,9 +37,12 @@ const ProgressRing: React.FC<{ durationMs: number }> = ({ durationMs }) => {
       }),
     );
   }, [progress, durationMs]);
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: RING_LENGTH * (1 - progress.get()),
-  }));
+  const animatedProps = useAnimatedProps(
+    () => ({
+      strokeDashoffset: RING_LENGTH * (1 - progress.get()),
+    }),
+    [progress],
+  );
 
   return (
     <AnimatedCircle

@@ -1,0 +1,229 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { AppError } from '../common/errors';
+import { Button } from '../components/Button';
+import { SheetHost } from '../components/SheetHost';
+import { usePhotoSource, type PhotoGuide } from '../hooks/usePhotoSource';
+import { ServicesContext } from '../hooks/useServices';
+import { SessionContext } from '../hooks/useSession';
+import { ToastContext } from '../hooks/useToast';
+import type { PermissionStatus } from '../services/Permissions';
+import { createTestPhone } from '../tests/support/app/createTestPhone';
+import { press } from '../tests/support/app/renderApp';
+import type { RootStackParams } from '../types/navigation';
+import { PhotoCameraScreen } from './PhotoCameraScreen';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+const anyPhoto = expect.objectContaining({ mimeType: 'image/jpeg' });
+const appStateListeners = new Set<(appState: AppStateStatus) => void>();
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+function setAppState(appState: AppStateStatus) {
+  return act(async () => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+async function openCamera({
+  guide = 'garments' as PhotoGuide,
+  maxPhotoCount = 1,
+  permission = 'granted' as PermissionStatus,
+} = {}) {
+  const { services, startSession } = createTestPhone();
+  const { statuses, requestPermission } = services.permissions;
+  statuses.camera = permission;
+  if (permission === 'undetermined') requestPermission.mockResolvedValue('granted');
+  const navigationRef = createNavigationContainerRef();
+  const onPhotos = jest.fn();
+  const showToast = jest.fn();
+
+  function CallerScreen() {
+    const { takePhotos } = usePhotoSource();
+    return <Button label="Open" onPress={() => takePhotos(guide, maxPhotoCount).then(onPhotos)} />;
+  }
+  render(
+    <ServicesContext value={services}>
+      <SessionContext value={startSession()}>
+        <ToastContext value={showToast}>
+          <SheetHost>
+            <NavigationContainer ref={navigationRef}>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tabs" component={CallerScreen} />
+                <Stack.Screen name="PhotoCamera" component={PhotoCameraScreen} />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </SheetHost>
+        </ToastContext>
+      </SessionContext>
+    </ServicesContext>,
+  );
+  await press('Open');
+
+  async function waitForPhotos() {
+    await waitFor(() => expect(onPhotos).toHaveBeenCalledTimes(1));
+    return onPhotos.mock.calls[0][0];
+  }
+  const goBack = () => act(async () => navigationRef.goBack());
+  return { services, showToast, waitForPhotos, goBack };
+}
+
+async function takePhoto() {
+  await screen.findByRole('button', { name: 'Take photo', disabled: false });
+  await press('Take photo');
+}
+
+describe('one photo', () => {
+  it('closes and returns the photo', async () => {
+    const { waitForPhotos } = await openCamera();
+
+    await takePhoto();
+
+    expect(await waitForPhotos()).toEqual([anyPhoto]);
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+  });
+
+  it('returns no photo after the system back action', async () => {
+    const { waitForPhotos, goBack } = await openCamera();
+
+    await goBack();
+
+    expect(await waitForPhotos()).toEqual([]);
+  });
+
+  it('starts with the front camera for a face', async () => {
+    await openCamera({ guide: 'face' });
+
+    expect(await screen.findByTestId('camera-preview')).toHaveProp('facing', 'front');
+  });
+
+  it('passes the flash and flip controls to the preview', async () => {
+    await openCamera();
+
+    await press('Turn flash on');
+    await press('Switch to front camera');
+
+    expect(screen.getByTestId('camera-preview').props).toMatchObject({
+      isFlashOn: true,
+      facing: 'front',
+    });
+  });
+
+  it('explains a failed photo and keeps the shutter usable', async () => {
+    const { services, showToast, waitForPhotos } = await openCamera();
+    services.camera.handle.takePhoto.mockRejectedValueOnce(new AppError('cameraFailed', 'busy'));
+
+    await takePhoto();
+    await takePhoto();
+
+    expect(showToast.mock.calls).toEqual([
+      [{ message: 'The camera didn’t respond. Try again.', tone: 'error' }],
+    ]);
+    expect(await waitForPhotos()).toEqual([anyPhoto]);
+  });
+});
+
+describe('several photos', () => {
+  it('counts the photos and returns them on Done', async () => {
+    const { waitForPhotos } = await openCamera({ maxPhotoCount: 5 });
+
+    await takePhoto();
+    await takePhoto();
+    expect(await screen.findByText('2 of 5 photos')).toBeOnTheScreen();
+    await press('Done');
+
+    expect(await waitForPhotos()).toEqual([anyPhoto, anyPhoto]);
+  });
+
+  it('closes when maxPhotoCount is reached', async () => {
+    const { waitForPhotos } = await openCamera({ maxPhotoCount: 2 });
+
+    await takePhoto();
+    await takePhoto();
+
+    expect(await waitForPhotos()).toHaveLength(2);
+  });
+
+  it('removes the last photo', async () => {
+    await openCamera({ maxPhotoCount: 5 });
+    await takePhoto();
+
+    await press('Remove last photo');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  it('adds gallery photos up to the remaining count', async () => {
+    const { services, waitForPhotos } = await openCamera({ maxPhotoCount: 5 });
+    await takePhoto();
+
+    await press('Pick from photos');
+
+    expect(await waitForPhotos()).toHaveLength(2);
+    expect(services.gallery.pickPhotos).toHaveBeenCalledWith(4);
+  });
+
+  it('asks before it discards taken photos', async () => {
+    const { waitForPhotos } = await openCamera({ maxPhotoCount: 5 });
+    await takePhoto();
+
+    await press('Close');
+    expect(await screen.findByText('Discard 1 photo?')).toBeOnTheScreen();
+    await press('Discard');
+
+    expect(await waitForPhotos()).toEqual([]);
+  });
+});
+
+describe('camera availability', () => {
+  it('shows the preview once the first permission request is granted', async () => {
+    await openCamera({ permission: 'undetermined' });
+
+    expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  it('offers the gallery while the permission is denied', async () => {
+    const { waitForPhotos } = await openCamera({ permission: 'denied' });
+    await screen.findByText('The camera is off');
+
+    await press('Pick from photos');
+
+    expect(await waitForPhotos()).toEqual([anyPhoto]);
+  });
+
+  it('shows the preview after the permission was granted in Settings', async () => {
+    const { services } = await openCamera({ permission: 'denied' });
+
+    await press('Open Settings');
+    await setAppState('background');
+    services.permissions.statuses.camera = 'granted';
+    await setAppState('active');
+
+    expect(services.permissions.openSettings).toHaveBeenCalledTimes(1);
+    expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  it('unmounts the preview in the background', async () => {
+    await openCamera();
+    await screen.findByTestId('camera-preview');
+
+    await setAppState('background');
+
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+  });
+
+  it('restarts a camera that failed', async () => {
+    await openCamera();
+    fireEvent(await screen.findByTestId('camera-preview'), 'error');
+    await screen.findByText('The camera didn’t start');
+
+    await press('Try again');
+
+    expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+  });
+});
