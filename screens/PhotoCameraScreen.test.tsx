@@ -30,7 +30,7 @@ function setAppState(appState: AppStateStatus) {
   return act(async () => appStateListeners.forEach((listener) => listener(appState)));
 }
 
-async function openCamera({
+async function renderPhotoCamera({
   guide = 'garments' as PhotoGuide,
   maxPhotoCount = 1,
   permission = 'granted' as PermissionStatus,
@@ -80,7 +80,7 @@ async function takePhoto() {
 
 describe('one photo', () => {
   it('closes and returns the photo', async () => {
-    const { waitForPhotos } = await openCamera();
+    const { waitForPhotos } = await renderPhotoCamera();
 
     await takePhoto();
 
@@ -89,7 +89,7 @@ describe('one photo', () => {
   });
 
   it('returns no photo after the system back action', async () => {
-    const { waitForPhotos, goBack } = await openCamera();
+    const { waitForPhotos, goBack } = await renderPhotoCamera();
 
     await goBack();
 
@@ -97,13 +97,13 @@ describe('one photo', () => {
   });
 
   it('starts with the front camera for a face', async () => {
-    await openCamera({ guide: 'face' });
+    await renderPhotoCamera({ guide: 'face' });
 
     expect(await screen.findByTestId('camera-preview')).toHaveProp('facing', 'front');
   });
 
   it('passes the flash and flip controls to the preview', async () => {
-    await openCamera();
+    await renderPhotoCamera();
 
     await press('Turn flash on');
     await press('Switch to front camera');
@@ -115,7 +115,7 @@ describe('one photo', () => {
   });
 
   it('explains a failed photo and keeps the shutter usable', async () => {
-    const { services, showToast, waitForPhotos } = await openCamera();
+    const { services, showToast, waitForPhotos } = await renderPhotoCamera();
     services.camera.handle.takePhoto.mockRejectedValueOnce(new AppError('cameraFailed', 'busy'));
 
     await takePhoto();
@@ -130,7 +130,7 @@ describe('one photo', () => {
 
 describe('several photos', () => {
   it('counts the photos and returns them on Done', async () => {
-    const { waitForPhotos } = await openCamera({ maxPhotoCount: 5 });
+    const { waitForPhotos } = await renderPhotoCamera({ maxPhotoCount: 5 });
 
     await takePhoto();
     await takePhoto();
@@ -141,7 +141,7 @@ describe('several photos', () => {
   });
 
   it('closes when maxPhotoCount is reached', async () => {
-    const { waitForPhotos } = await openCamera({ maxPhotoCount: 2 });
+    const { waitForPhotos } = await renderPhotoCamera({ maxPhotoCount: 2 });
 
     await takePhoto();
     await takePhoto();
@@ -150,7 +150,7 @@ describe('several photos', () => {
   });
 
   it('removes the last photo', async () => {
-    await openCamera({ maxPhotoCount: 5 });
+    await renderPhotoCamera({ maxPhotoCount: 5 });
     await takePhoto();
 
     await press('Remove last photo');
@@ -159,7 +159,7 @@ describe('several photos', () => {
   });
 
   it('adds gallery photos up to the remaining count', async () => {
-    const { services, waitForPhotos } = await openCamera({ maxPhotoCount: 5 });
+    const { services, waitForPhotos } = await renderPhotoCamera({ maxPhotoCount: 5 });
     await takePhoto();
 
     await press('Pick from photos');
@@ -169,7 +169,7 @@ describe('several photos', () => {
   });
 
   it('asks before it discards taken photos', async () => {
-    const { waitForPhotos } = await openCamera({ maxPhotoCount: 5 });
+    const { waitForPhotos } = await renderPhotoCamera({ maxPhotoCount: 5 });
     await takePhoto();
 
     await press('Close');
@@ -182,13 +182,13 @@ describe('several photos', () => {
 
 describe('camera availability', () => {
   it('shows the preview once the first permission request is granted', async () => {
-    await openCamera({ permission: 'undetermined' });
+    await renderPhotoCamera({ permission: 'undetermined' });
 
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
   });
 
   it('offers the gallery while the permission is denied', async () => {
-    const { waitForPhotos } = await openCamera({ permission: 'denied' });
+    const { waitForPhotos } = await renderPhotoCamera({ permission: 'denied' });
     await screen.findByText('The camera is off');
 
     await press('Pick from photos');
@@ -197,7 +197,7 @@ describe('camera availability', () => {
   });
 
   it('shows the preview after the permission was granted in Settings', async () => {
-    const { services } = await openCamera({ permission: 'denied' });
+    const { services } = await renderPhotoCamera({ permission: 'denied' });
 
     await press('Open Settings');
     await setAppState('background');
@@ -209,7 +209,7 @@ describe('camera availability', () => {
   });
 
   it('unmounts the preview in the background', async () => {
-    await openCamera();
+    await renderPhotoCamera();
     await screen.findByTestId('camera-preview');
 
     await setAppState('background');
@@ -218,7 +218,7 @@ describe('camera availability', () => {
   });
 
   it('restarts a camera that failed', async () => {
-    await openCamera();
+    await renderPhotoCamera();
     fireEvent(await screen.findByTestId('camera-preview'), 'error');
     await screen.findByText('The camera didn’t start');
 

@@ -28,7 +28,7 @@ export const PhotoGuideOutline: React.FC<PhotoGuideOutlineProps> = ({ guide }) =
     strokeLinecap: 'round',
   } as const;
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, guide === 'body' && styles.fullHeight]}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         <Path {...pathProps} stroke={colors.fillShade} strokeWidth={4.5} />
         <Path {...pathProps} stroke={colors.onFill} strokeWidth={2} />
@@ -39,4 +39,6 @@ export const PhotoGuideOutline: React.FC<PhotoGuideOutlineProps> = ({ guide }) =
 
 const styles = StyleSheet.create({
   container: { flex: 1, marginTop: 64, marginBottom: 20, marginHorizontal: 16 },
+  // The figure's head fits between the top controls.
+  fullHeight: { marginTop: 24 },
 });
