@@ -1,0 +1,40 @@
+// A `date` is 'YYYY-MM-DD' and a `month` is 'YYYY-MM'. Neither has a time zone, and both sort as text.
+import dayjs from 'dayjs';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const MONTH_FORMAT = 'YYYY-MM';
+const DAYS_PER_WEEK = 7;
+
+/** The calendar day in the phone's current time zone. */
+export function getTodayDate(): string {
+  return dayjs().format(DATE_FORMAT);
+}
+
+export function getMonth(date: string): string {
+  return date.slice(0, MONTH_FORMAT.length);
+}
+
+export function getDayOfMonth(date: string): number {
+  return dayjs(date).date();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return dayjs(month).add(monthCount, 'month').format(MONTH_FORMAT);
+}
+
+/** Lists the weeks of `month`, Monday first. A day of an adjacent month is null. */
+export function listWeeks(month: string): (string | null)[][] {
+  const firstDay = dayjs(month);
+  const leadingDayCount = (firstDay.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  const weekCount = Math.ceil((leadingDayCount + firstDay.daysInMonth()) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) => {
+      const date = addDays(month, weekIndex * DAYS_PER_WEEK + dayIndex - leadingDayCount);
+      return getMonth(date) === month ? date : null;
+    }),
+  );
+}

@@ -1,0 +1,31 @@
+import type { Photo, RecordedVideo } from '../../types/media';
+import type { Snap } from '../../types/records';
+
+export const MAX_VIDEO_DURATION_MS = 15_000;
+
+/** What the camera or the gallery produced, before it is saved. */
+export type SnapCapture =
+  ({ mediaType: 'photo' } & Photo) | ({ mediaType: 'video' } & RecordedVideo);
+
+const MIME_TYPES_BY_EXTENSION: Record<string, string> = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  mov: 'video/quicktime',
+  mp4: 'video/mp4',
+  webm: 'video/webm',
+};
+
+export function getFileExtension(mimeType: string): string {
+  const entry = Object.entries(MIME_TYPES_BY_EXTENSION).find(([, type]) => type === mimeType);
+  if (!entry) throw new Error(`mimeType ${mimeType} has no known file extension`);
+  return entry[0];
+}
+
+export function getSnapMimeType({ mediaPath }: Snap): string {
+  return MIME_TYPES_BY_EXTENSION[mediaPath.slice(mediaPath.lastIndexOf('.') + 1)];
+}
+
+/** True for a snap from "Wear today", whose image is a sprite on a transparent background. */
+export function isOutfitRender(snap: Snap): boolean {
+  return snap.mode === 'normal' && getSnapMimeType(snap) === 'image/png';
+}

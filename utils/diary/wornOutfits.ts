@@ -1,0 +1,26 @@
+import type { Expression, Pose, WornGarment } from '../../common/sprite/schemas';
+import type { Outfit, WornOutfit } from '../../types/records';
+
+export const NO_WORN_OUTFIT: WornOutfit = { outfitId: null, outfitName: null, itemIds: [] };
+
+/** How the avatar appears in a film. */
+export interface FilmOutfit {
+  wornOutfit: WornOutfit;
+  pose: Pose;
+  expression: Expression;
+  /** The garments of a saved outfit; null to wear the items of `wornOutfit`. */
+  garments: WornGarment[] | null;
+}
+
+export function createWornOutfit({ id, name, itemIds }: Outfit): WornOutfit {
+  return { outfitId: id, outfitName: name, itemIds };
+}
+
+export function createFilmOutfit(outfit: Outfit): FilmOutfit {
+  const { pose, expression, garments } = outfit.spriteConfig;
+  return { wornOutfit: createWornOutfit(outfit), pose, expression, garments };
+}
+
+export function isWornOutfitEmpty({ outfitName, itemIds }: WornOutfit): boolean {
+  return outfitName === null && itemIds.length === 0;
+}
