@@ -5,7 +5,6 @@ import path from 'node:path';
 import { DEV_PROJECT_ID, getEmulatorPorts } from '../dev/ports';
 import { buildFunctions } from './buildFunctions';
 import { findExecutable } from './findExecutable';
-import { OFFLINE_EXPO_ENVIRONMENT } from './offlineExpoEnvironment';
 
 const CONFIG_FILE = 'firebase.dev.json';
 const CLI_CONFIG_DIRECTORY = path.resolve('dev/.firebase-cli');
@@ -17,8 +16,11 @@ interface EmulatorRunOptions {
   host: string;
   /** Comma-separated emulator names. */
   emulatorNames: string;
-  /** Directory that keeps the emulators' data between runs. */
-  dataDirectory?: string;
+}
+
+interface CliInvocation {
+  cliArguments: string[];
+  env: NodeJS.ProcessEnv;
 }
 
 function createFirebaseConfig(appPort: number, host: string): object {
@@ -41,7 +43,7 @@ function createFirebaseConfig(appPort: number, host: string): object {
   };
 }
 
-/** Returns the variables that stop the Firebase CLI and Expo from contacting their own services. */
+/** Returns the variables that stop the Firebase CLI and the Admin SDK from contacting Google. */
 async function createOfflineEnvironment(): Promise<Record<string, string>> {
   // The CLI skips its message-of-the-day request while this timestamp is under 24 hours old.
   const configStoreDirectory = path.join(CLI_CONFIG_DIRECTORY, 'configstore');
@@ -55,7 +57,6 @@ async function createOfflineEnvironment(): Promise<Record<string, string>> {
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
-    ...OFFLINE_EXPO_ENVIRONMENT,
   };
 }
 
@@ -73,34 +74,35 @@ function listMissingPrerequisites(): string[] {
   return messages;
 }
 
-/** Runs `options.command` against the dev Functions entry and resolves to its exit code. */
-export async function runWithEmulators(options: EmulatorRunOptions): Promise<number> {
-  const { command, appPort, host, emulatorNames, dataDirectory } = options;
+/** Builds the dev Functions entry and writes the CLI's config. Exits if a prerequisite is missing. */
+export async function prepareEmulatorRun(options: EmulatorRunOptions): Promise<CliInvocation> {
+  const { command, appPort, host, emulatorNames } = options;
   const missingPrerequisites = listMissingPrerequisites();
   if (missingPrerequisites.length > 0) {
     console.error(missingPrerequisites.join('\n'));
-    return 1;
+    process.exit(1);
   }
   if (emulatorNames.includes('functions')) {
     await buildFunctions('dev/functions/index.ts', 'dev/functions/lib/index.js');
   }
   await writeFile(CONFIG_FILE, JSON.stringify(createFirebaseConfig(appPort, host), null, 2));
 
-  const cliArguments = ['emulators:exec', '--config', CONFIG_FILE, '--project', DEV_PROJECT_ID];
-  cliArguments.push('--only', emulatorNames, '--log-verbosity', 'QUIET');
-  if (dataDirectory) {
-    await mkdir(dataDirectory, { recursive: true });
-    cliArguments.push('--import', dataDirectory, '--export-on-exit', dataDirectory);
-  }
-  const firebaseProcess = spawn('firebase', [...cliArguments, command], {
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      ...(await createOfflineEnvironment()),
-      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-      PIXDROBE_PORT: String(appPort),
-    },
-  });
+  const cliArguments = ['emulators:exec', command, '--config', CONFIG_FILE];
+  cliArguments.push('--project', DEV_PROJECT_ID, '--only', emulatorNames);
+  cliArguments.push('--log-verbosity', 'QUIET');
+  const env = {
+    ...process.env,
+    ...(await createOfflineEnvironment()),
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    PIXDROBE_PORT: String(appPort),
+  };
+  return { cliArguments, env };
+}
+
+/** Runs `options.command` against empty emulators and resolves to its exit code. */
+export async function runWithEmulators(options: EmulatorRunOptions): Promise<number> {
+  const { cliArguments, env } = await prepareEmulatorRun(options);
+  const firebaseProcess = spawn('firebase', cliArguments, { stdio: 'inherit', env });
   // Ctrl-C reaches the whole process group. This process waits until the CLI has shut down.
   process.on('SIGINT', () => undefined);
   const [exitCode] = (await once(firebaseProcess, 'exit')) as [number | null];
