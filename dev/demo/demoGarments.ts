@@ -1,18 +1,10 @@
 import { z } from 'zod';
-import { SILHOUETTES_BY_CATEGORY, wornGarmentSchema } from '../../common/sprite/schemas';
+import { wornGarmentSchema } from '../../common/sprite/schemas';
 import garmentEntries from './assets/garments/garments.json';
 
 const demoGarmentSchema = wornGarmentSchema
   .extend({ file: z.string(), name: z.string(), colour: z.string() })
-  .partial({ appearance: true })
-  .transform((garment) => ({
-    ...garment,
-    id: garment.file.replace('.webp', ''),
-    appearance: garment.appearance ?? {
-      silhouette: SILHOUETTES_BY_CATEGORY[garment.category][0],
-      baseColor: '#848c99',
-    },
-  }));
+  .transform((garment) => ({ ...garment, id: garment.file.replace('.webp', '') }));
 
 /** `id` is the file name without its extension, and the ID of the seeded item. */
 export type DemoGarment = z.infer<typeof demoGarmentSchema>;
