@@ -4,7 +4,6 @@ import type { DeviceServices, Services } from '../services/Services';
 import { createDevAccountServices } from './account/createDevAccountServices';
 import { createDevBillingServices } from './billing/createDevBillingServices';
 import { createBrowserConnectivity } from './browser/createBrowserConnectivity';
-import { createBrowserServices } from './browser/createBrowserServices';
 import { connectEmulators, getAppAddress } from './connectEmulators';
 import type { DevSettingsStore } from './settings/devSettings';
 import {
@@ -16,15 +15,16 @@ import {
 import { applyPermissionSwitches, GRANTED_PERMISSIONS } from './settings/permissionSwitches';
 import { createDevSocialServices } from './social/createDevSocialServices';
 
+/** Each platform's adapters import libraries that throw on the other, so both load on demand. */
 async function loadDeviceServices(): Promise<DeviceServices> {
   if (Platform.OS === 'web') {
+    const { createBrowserServices } = await import('./browser/createBrowserServices');
     return {
       ...(await createBrowserServices()),
       connectivity: createBrowserConnectivity(),
       permissions: GRANTED_PERMISSIONS,
     };
   }
-  // expo-media-library throws when a browser imports it.
   const { createDeviceServices } = await import('../services/device/createDeviceServices');
   return createDeviceServices();
 }
