@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { z } from 'zod';
 
-export const AI_SERVICE_KEY = 'test-service-key-7f3a91';
+export const AI_SERVICE_KEY = 'test-key';
 export const CHAT_MODEL = 'test-chat-model';
 export const IMAGE_MODEL = 'test-image-model';
 

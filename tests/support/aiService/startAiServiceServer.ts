@@ -27,8 +27,7 @@ export interface AiServiceServer {
   close(): Promise<void>;
 }
 
-/** Returns the variables for a server on `port`, for a process that starts before the server. */
-export function createAiServiceEnvironment(port: number): Record<string, string> {
+function createEnvironment(port: number): Record<string, string> {
   return {
     AI_SERVICE_URL: `http://127.0.0.1:${port}/v1`,
     AI_SERVICE_KEY,
@@ -77,7 +76,7 @@ export async function startAiServiceServer({ port = 0 } = {}): Promise<AiService
   await once(server.listen(port, '127.0.0.1'), 'listening');
 
   return {
-    environment: createAiServiceEnvironment((server.address() as AddressInfo).port),
+    environment: createEnvironment((server.address() as AddressInfo).port),
     requests,
     violations,
     enqueueReplies: (endpoint, ...replies) => replyQueues[endpoint].push(...replies),
