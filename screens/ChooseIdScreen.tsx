@@ -38,7 +38,11 @@ export const ChooseIdScreen: React.FC = () => {
   return (
     <Screen
       isScrollable
-      header={<Header title="Step 2 of 2" onBack={signOut.run} />}
+      header={
+        <Header title="Step 2 of 2">
+          <Button variant="text" label="Sign out" onPress={signOut.run} />
+        </Header>
+      }
       footer={<Button label="Open my closet" onPress={submit} isBusy={isSubmitting} />}
     >
       <OnboardingHeading
@@ -51,7 +55,7 @@ export const ChooseIdScreen: React.FC = () => {
         control={form.control}
         name="handle"
         label="Your ID"
-        prefix="@"
+        prefix={typedHandle.includes('@') ? undefined : '@'}
         hint="3–20 characters: a–z, 0–9 and _"
         error={isAvailable === false && !isSubmitting ? ERROR_MESSAGES.handleTaken : null}
         rightAccessory={

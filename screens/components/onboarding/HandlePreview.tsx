@@ -1,12 +1,15 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Illustration } from '../../../components/Illustration';
 import type { Theme } from '../../../constants/theme';
 import { useThemedStyles } from '../../../utils/theme';
 
 const CARD_HEIGHT = 136;
-const LONG_HANDLE_LENGTH = 11;
+/** The part of the window's width that the margins and the mascot take. */
+const RESERVED_WIDTH = 180;
+/** The width of a wide character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.68;
 
 interface HandlePreviewProps {
   handle: string;
@@ -14,6 +17,8 @@ interface HandlePreviewProps {
 
 export const HandlePreview: React.FC<HandlePreviewProps> = ({ handle }) => {
   const styles = useThemedStyles(createStyles);
+  const characterWidth = (useWindowDimensions().width - RESERVED_WIDTH) / (handle.length + 1);
+  const fontSize = Math.max(11, Math.min(24, characterWidth / CHARACTER_WIDTH_RATIO));
   return (
     <View style={styles.card}>
       <View style={styles.mascot}>
@@ -21,7 +26,7 @@ export const HandlePreview: React.FC<HandlePreviewProps> = ({ handle }) => {
       </View>
       <View style={styles.greeting}>
         <AppText color="onTile">Hello, I’m</AppText>
-        <AppText variant={handle.length > LONG_HANDLE_LENGTH ? 'label' : 'title'} color="onTile">
+        <AppText variant="title" color="onTile" style={{ fontSize }}>
           @{handle}
         </AppText>
       </View>
