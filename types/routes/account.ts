@@ -1,3 +1,4 @@
 export type AccountRouteParams = {
   Settings: undefined;
+  Legal: { page: 'terms' | 'privacy' };
 };
