@@ -55,6 +55,6 @@ export function selectHairColor(image: RgbImage, hair: Region): string {
   const isGrey = Math.hypot(color.a, color.b) / color.l < MAX_GREY_SATURATION;
   const perceivedColor: Oklab = isGrey
     ? { mode: 'oklab', l: Math.max(lightness, GREY_HAIR_LIGHTNESS), a: 0, b: 0 }
-    : { ...color, l: lightness, b: color.b * LIGHT_HAIR_GAIN };
+    : { ...color, l: lightness };
   return findNearestHairColors(perceivedColor)[0];
 }

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { findForegroundRegions, ANALYSIS_SIZE_PX } from './findSubjects';
 import { createAlpha, encodePng, joinAlpha } from './cutouts';
 import { createMask } from './masks';
+import { refineForeground } from './refineForeground';
 import { decodePhoto, readRgbImage } from './rgbImage';
 import { predictForeground } from './runModels';
 import type { VisionModels } from './visionModels';
@@ -12,7 +13,11 @@ import type { VisionModels } from './visionModels';
  */
 export async function removeBackground(models: VisionModels, image: Buffer): Promise<Buffer> {
   const fullImage = await readRgbImage(sharp(image).autoOrient());
-  const foreground = await predictForeground(models, await decodePhoto(image, ANALYSIS_SIZE_PX));
+  const smallImage = await decodePhoto(image, ANALYSIS_SIZE_PX);
+  const foreground = await refineForeground(
+    smallImage,
+    await predictForeground(models, smallImage),
+  );
   const mask = createMask(foreground, findForegroundRegions(foreground).flat());
   if (!mask.data.includes(255)) mask.data.fill(255);
   return encodePng(joinAlpha(fullImage, await createAlpha(mask, fullImage)));

@@ -1,0 +1,54 @@
+import { measureWornGarment, type WornMeasurements } from '../appearance/wornMeasurements';
+import { compareColors } from './colorHistogram';
+import type { Region } from './masks';
+import { PARSER_LABELS } from './modelClasses';
+import { parsePerson, type PersonParts } from './parsePerson';
+import type { RgbImage } from './rgbImage';
+import type { VisionModels } from './visionModels';
+
+/** The garments that the parser reports, each with its minimum share of the person's area. */
+const WORN_GARMENTS = [
+  { label: 'top', minFraction: 0.03 },
+  { label: 'outer', minFraction: 0.06 },
+  { label: 'dress', minFraction: 0.05 },
+  { label: 'pants', minFraction: 0.03 },
+  { label: 'skirt', minFraction: 0.03 },
+  { label: 'shoes', minFraction: 0.005 },
+  { label: 'bag', minFraction: 0.015 },
+  { label: 'hat', minFraction: 0.01 },
+] as const;
+const MIN_DRESS_COLOR_OVERLAP = 0.7;
+
+export interface WornGarmentRegion {
+  label: (typeof WORN_GARMENTS)[number]['label'];
+  region: Region;
+  worn: WornMeasurements;
+}
+
+/** The parser often splits a dress at the waist, so a top and a skirt of one fabric are a dress. */
+export function joinSplitDress(image: RgbImage, parts: PersonParts): PersonParts {
+  if (compareColors(image, parts.top, parts.skirt) < MIN_DRESS_COLOR_OVERLAP) return parts;
+  return { ...parts, top: [], skirt: [], dress: parts.top.concat(parts.skirt) };
+}
+
+/** Finds the garments on `person`, a foreground region of `image`. */
+export async function findWornGarments(
+  models: VisionModels,
+  image: RgbImage,
+  person: Region,
+): Promise<WornGarmentRegion[]> {
+  const { width, height } = image;
+  const parts = joinSplitDress(image, await parsePerson(models, image, person));
+  const labels = new Uint8Array(width * height);
+  PARSER_LABELS.forEach((label, labelIndex) => {
+    for (const index of parts[label]) labels[index] = labelIndex;
+  });
+  const personArea = Object.values(parts).reduce((area, region) => area + region.length, 0);
+  return WORN_GARMENTS.filter(
+    ({ label, minFraction }) => parts[label].length > minFraction * personArea,
+  ).map(({ label }) => ({
+    label,
+    region: parts[label],
+    worn: measureWornGarment({ width, height, labels }, label),
+  }));
+}
