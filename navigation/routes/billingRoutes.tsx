@@ -1,3 +1,9 @@
 import React from 'react';
+import { PlanScreen } from '../../screens/PlanScreen';
+import { RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
-export const billingRoutes = <></>;
+export const billingRoutes = (
+  <>
+    <RootStack.Screen name="Plan" component={PlanScreen} options={SLIDE_UP_OPTIONS} />
+  </>
+);
