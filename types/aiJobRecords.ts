@@ -11,7 +11,11 @@ import { MAX_NAME_LENGTH, wornOutfitSchema } from './records';
 
 /** What a job is for. With the job's photo, it is enough to send the job again. */
 export const aiJobContextSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('cutout') }),
+  z.object({
+    kind: z.literal('cutout'),
+    /** The item whose image the cut-out replaces. Without it the cut-outs become new items. */
+    itemId: z.string().optional(),
+  }),
   z.object({
     kind: z.literal('avatar'),
     bodyShape: bodyShapeSchema,
@@ -43,15 +47,48 @@ export const cutoutSelectionSchema = z.object({
 });
 export type CutoutSelection = z.infer<typeof cutoutSelectionSchema>;
 
+/** A candidate, or several merged ones, with the user's edits. */
+const candidateDraftSchema = cutoutSelectionSchema.extend({
+  isKept: z.boolean(),
+  /** The values before a merge, for undoing it. Empty for a single candidate. */
+  parts: z.array(cutoutSelectionSchema),
+});
+export type CandidateDraft = z.infer<typeof candidateDraftSchema>;
+
+const batchMembershipSchema = z.object({
+  /** The photo's position in the batch. */
+  index: z.number().int(),
+  /** The number of jobs that were started for the photo, this one included. */
+  attemptCount: z.number().int(),
+  /** True when the user discarded the batch. The job is refunded once it has an outcome. */
+  isDiscarded: z.boolean(),
+});
+export type BatchMembership = z.infer<typeof batchMembershipSchema>;
+
+/** A photo of the batch that has no job yet. Its job takes over `id`. */
+export const batchPhotoSchema = batchMembershipSchema.omit({ isDiscarded: true }).extend({
+  id: z.string(),
+  /** Null when the picked file could not be copied. */
+  photoPath: z.string().nullable(),
+  /** Why no job could be started. */
+  errorCode: errorCodeSchema.nullable(),
+});
+export type BatchPhoto = z.infer<typeof batchPhotoSchema>;
+
 /** A job from just before it is sent until the user has saved or discarded its outcome. */
 export const aiJobRecordSchema = z.object({
   id: z.string(),
   context: aiJobContextSchema,
   phase: z.enum(['running', 'awaitingSelection', 'settling', 'done', 'failed']),
   photoPath: z.string().nullable(),
+  /** Width divided by height. */
+  photoAspectRatio: z.number().optional(),
   /** JSON file with the `AiJobResult`. */
   resultPath: z.string().nullable(),
   selections: z.array(cutoutSelectionSchema),
+  /** Set once the user has changed a candidate. */
+  drafts: z.array(candidateDraftSchema).optional(),
+  batch: batchMembershipSchema.optional(),
   errorCode: errorCodeSchema.nullable(),
   refundedTokens: z.number().int(),
   createdAt: z.number(),

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AiJobResult } from '../../common/aiJobs';
 import type { ErrorCode } from '../../common/errors';
-import { aiJobRecordSchema, type AiJobRecord } from '../../types/aiJobRecords';
+import { aiJobRecordSchema, type AiJobRecord, type CandidateDraft } from '../../types/aiJobRecords';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
 
@@ -21,6 +21,8 @@ export interface AiJobProgress {
   interruptionCode?: ErrorCode;
   /** The contents of the record's `resultPath`. */
   result?: AiJobResult;
+  /** The latest edits, which the record's `drafts` follows. */
+  drafts?: CandidateDraft[];
 }
 
 export type AiJobProgressById = Record<string, AiJobProgress | undefined>;

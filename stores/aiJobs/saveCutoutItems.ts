@@ -2,43 +2,55 @@ import type { Cutout } from '../../common/aiJobs';
 import { adaptAppearance } from '../../common/sprite/appearanceOptions';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Item } from '../../types/records';
+import { createItem, type ItemImage } from '../../utils/addItem/itemDetails';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
-/** Item IDs derive from the job's, so repeating this after an interruption adds nothing twice. */
+async function saveCutoutItem(
+  session: UserSession,
+  { id: jobId, context, photoPath, selections }: AiJobRecord,
+  cutout: Cutout,
+): Promise<void> {
+  const { files } = session;
+  const itemStore = session.getStore(createItemStore);
+  const items = await itemStore.readRecords();
+  const id = `${jobId}-${cutout.selectionIndex}`;
+  const image: ItemImage = {
+    imagePath: `items/${id}.png`,
+    thumbnailPath: `items/${id}-thumbnail.png`,
+    sourcePhotoPath: photoPath && photoPath.replace(/^jobs\//, 'items/'),
+    isCutOut: true,
+  };
+  if (items.some((item) => item.id === id || item.imagePath === image.imagePath)) return;
+
+  const writeFiles = async (): Promise<void> => {
+    await files.writeBase64(image.imagePath, cutout.image);
+    await files.writeBase64(image.thumbnailPath, cutout.thumbnail);
+    if (photoPath && image.sourcePhotoPath) {
+      await files.copyFile(files.getUri(photoPath), image.sourcePhotoPath);
+    }
+  };
+  // An existing appearance stays, because its owner may have edited it.
+  const applyCutout = (item: Item): Item => ({
+    ...item,
+    ...image,
+    appearance: item.appearance ?? adaptAppearance(cutout.appearance, item.category),
+  });
+
+  const targetItem = items.find((item) => context.kind === 'cutout' && item.id === context.itemId);
+  if (targetItem) return itemStore.updateRecord(targetItem.id, applyCutout, writeFiles);
+  const newItem = createItem(id, selections[cutout.selectionIndex], image);
+  return itemStore.saveRecord(applyCutout(newItem), writeFiles);
+}
+
+/**
+ * IDs and paths derive from the job's ID, so repeating this after an interruption adds nothing
+ * twice. The cut-out for an item that was deleted in the meantime becomes a new item.
+ */
 export async function saveCutoutItems(
   session: UserSession,
   job: AiJobRecord,
   cutouts: Cutout[],
 ): Promise<void> {
-  const { files } = session;
-  const itemStore = session.getStore(createItemStore);
-  const existingItems = await itemStore.readRecords();
-  const sourcePhotoPath = `items/${job.id}-source.jpg`;
-
-  for (const cutout of cutouts) {
-    const id = `${job.id}-${cutout.selectionIndex}`;
-    if (existingItems.some((item) => item.id === id)) continue;
-    const { name, category, colour } = job.selections[cutout.selectionIndex];
-    const item: Item = {
-      id,
-      name,
-      category,
-      colour,
-      notes: '',
-      imagePath: `items/${id}.png`,
-      thumbnailPath: `items/${id}-thumbnail.png`,
-      sourcePhotoPath: job.photoPath && sourcePhotoPath,
-      appearance: adaptAppearance(cutout.appearance, category),
-      isCutOut: true,
-      price: null,
-      isArchived: false,
-      createdAt: Date.now(),
-    };
-    await itemStore.saveRecord(item, async () => {
-      await files.writeBase64(item.imagePath, cutout.image);
-      await files.writeBase64(item.thumbnailPath, cutout.thumbnail);
-      if (job.photoPath) await files.copyFile(files.getUri(job.photoPath), sourcePhotoPath);
-    });
-  }
+  for (const cutout of cutouts) await saveCutoutItem(session, job, cutout);
 }

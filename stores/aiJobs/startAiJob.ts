@@ -1,9 +1,10 @@
-import { UPLOAD_PHOTO_SIZE_PX } from '../../common/aiJobs';
 import type { AiJobContext, AiJobRecord } from '../../types/aiJobRecords';
+import { isBeingDiscarded } from '../../utils/addItem/jobStates';
 import type { UserSession } from '../UserSession';
 import { createAiJobStore } from './aiJobStores';
 import { buildJobInput } from './buildJobInput';
 import { followAiJob, runInBackground } from './followAiJob';
+import { normalizePhoto } from './normalizePhoto';
 
 export interface AiJobRequest {
   context: AiJobContext;
@@ -19,40 +20,40 @@ function createStartedJobIndex(): Map<string, string> {
 export function findStartedJobId(session: UserSession, request: AiJobRequest): string | null {
   const jobId = session.getStore(createStartedJobIndex).get(JSON.stringify(request));
   const job = jobId ? session.getStore(createAiJobStore).findRecord(jobId) : undefined;
-  return job && job.phase !== 'failed' ? job.id : null;
+  return job && job.phase !== 'failed' && !isBeingDiscarded(job) ? job.id : null;
 }
 
 /** Stores the job, sends it in the background and resolves to its ID. */
-export async function startAiJob(session: UserSession, request: AiJobRequest): Promise<string> {
-  const { createId, fileStore, imageProcessor } = session.services;
+export async function startAiJob(
+  session: UserSession,
+  request: AiJobRequest,
+  { id = session.services.createId(), batch }: Partial<Pick<AiJobRecord, 'id' | 'batch'>> = {},
+): Promise<string> {
+  const { fileStore } = session.services;
   const { context, photoUri } = request;
-  const photo = photoUri
-    ? await imageProcessor.resizeImage(photoUri, {
-        maxSizePx: UPLOAD_PHOTO_SIZE_PX,
-        format: 'jpeg',
-      })
-    : null;
+  const photo = photoUri ? await normalizePhoto(session.services, photoUri) : null;
   const input = await buildJobInput(
     session,
     context,
     photo && (await fileStore.readBase64(photo.uri)),
   );
 
-  const id = createId();
-  const photoPath = `jobs/${id}-photo.jpg`;
+  const photoPath = photo && `jobs/${id}-photo.${photo.extension}`;
   const job: AiJobRecord = {
     id,
     context,
     phase: 'running',
-    photoPath: photo && photoPath,
+    photoPath,
+    photoAspectRatio: photo ? photo.width / photo.height : undefined,
     resultPath: null,
     selections: [],
+    batch,
     errorCode: null,
     refundedTokens: 0,
     createdAt: Date.now(),
   };
   await session.getStore(createAiJobStore).saveRecord(job, async () => {
-    if (photo) await session.files.copyFile(photo.uri, photoPath);
+    if (photo && photoPath) await session.files.copyFile(photo.uri, photoPath);
   });
   session.getStore(createStartedJobIndex).set(JSON.stringify(request), id);
   runInBackground(session, followAiJob(session, job, input));

@@ -1,0 +1,41 @@
+import { replaceItemPhoto } from '../../stores/addItem/itemPhotos';
+import type { Item } from '../../types/records';
+import { isBeingDiscarded } from '../../utils/addItem/jobStates';
+import { useAiJobs } from '../useAiJob';
+import { useAppNavigation } from '../useAppNavigation';
+import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useOpenAiJob } from '../useOpenAiJob';
+import { useSession } from '../useSession';
+import { useToast } from '../useToast';
+
+interface ItemPhotoActionSet {
+  replacePhoto: AsyncAction<[photoUri: string]>;
+  /** Opens the item's unfinished cut-out job, or starts one. */
+  removeBackground: () => void;
+  isStartingJob: boolean;
+}
+
+export function useItemPhotoActions(item: Item, onReplaced: () => void): ItemPhotoActionSet {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const openJob = useOpenAiJob('navigate');
+  const unfinishedJob = useAiJobs().find(
+    (job) =>
+      job.context.kind === 'cutout' && job.context.itemId === item.id && !isBeingDiscarded(job),
+  );
+
+  const replacePhoto = useAsyncAction(async (photoUri: string) => {
+    await replaceItemPhoto(session, item.id, photoUri);
+    onReplaced();
+    showToast({ message: 'Photo replaced', tone: 'success' });
+  }, 'inline');
+
+  const removeBackground = (): void => {
+    if (unfinishedJob) return navigation.navigate('CutoutJob', { jobId: unfinishedJob.id });
+    const photoUri = session.files.getUri(item.imagePath);
+    openJob.run({ context: { kind: 'cutout', itemId: item.id }, photoUri });
+  };
+
+  return { replacePhoto, removeBackground, isStartingJob: openJob.isRunning };
+}

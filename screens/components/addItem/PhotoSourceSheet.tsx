@@ -1,0 +1,44 @@
+import React from 'react';
+import { AppText } from '../../../components/AppText';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import type { PhotoChoice } from '../../../hooks/addItem/usePhotoChoice';
+
+interface PhotoSourceSheetProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  photoChoice: PhotoChoice;
+  onClose: () => void;
+}
+
+export const PhotoSourceSheet: React.FC<PhotoSourceSheetProps> = ({
+  isVisible,
+  title,
+  message,
+  photoChoice,
+  onClose,
+}) => {
+  const closeAndOpen = (openSource: () => void) => (): void => {
+    onClose();
+    openSource();
+  };
+  return (
+    <Sheet isVisible={isVisible} label={title} hasTitleBar onClose={onClose}>
+      <AppText color="textSecondary">{message}</AppText>
+      <ListGroup color="background">
+        <ListRow
+          icon="camera-outline"
+          title="Take a photo"
+          onPress={closeAndOpen(photoChoice.takePhotos)}
+        />
+        <ListRow
+          icon="images-outline"
+          title="Pick from photos"
+          onPress={closeAndOpen(photoChoice.pickPhotos)}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+};

@@ -1,0 +1,54 @@
+import { createItem, type ItemDetails, type ItemImage } from '../../utils/addItem/itemDetails';
+import { normalizePhoto } from '../aiJobs/normalizePhoto';
+import { createItemStore } from '../recordStores';
+import type { UserSession } from '../UserSession';
+
+const THUMBNAIL_SIZE_PX = 400;
+
+interface PreparedImage {
+  image: ItemImage;
+  writeFiles: () => Promise<void>;
+}
+
+/** Each call uses new paths, so that no image cache shows a replaced photo. */
+async function prepareImage(session: UserSession, photoUri: string): Promise<PreparedImage> {
+  const { files, services } = session;
+  const { uri, format, extension } = await normalizePhoto(services, photoUri);
+  const thumbnail = await services.imageProcessor.resizeImage(uri, {
+    maxSizePx: THUMBNAIL_SIZE_PX,
+    format,
+  });
+  const fileId = services.createId();
+  const image: ItemImage = {
+    imagePath: `items/${fileId}.${extension}`,
+    thumbnailPath: `items/${fileId}-thumbnail.${extension}`,
+    sourcePhotoPath: null,
+    isCutOut: format === 'png',
+  };
+  const writeFiles = async (): Promise<void> => {
+    await files.copyFile(uri, image.imagePath);
+    await files.copyFile(thumbnail.uri, image.thumbnailPath);
+  };
+  return { image, writeFiles };
+}
+
+/** Saves the photo as an item, without any server call. */
+export async function addPhotoItem(
+  session: UserSession,
+  photoUri: string,
+  details: ItemDetails,
+): Promise<void> {
+  const { image, writeFiles } = await prepareImage(session, photoUri);
+  const item = createItem(session.services.createId(), details, image);
+  await session.getStore(createItemStore).saveRecord(item, writeFiles);
+}
+
+/** Changes only the item's images, so its outfits, history and pixel look stay. */
+export async function replaceItemPhoto(
+  session: UserSession,
+  itemId: string,
+  photoUri: string,
+): Promise<void> {
+  const { image, writeFiles } = await prepareImage(session, photoUri);
+  await session.getStore(createItemStore).updateRecord(itemId, image, writeFiles);
+}
