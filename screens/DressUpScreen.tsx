@@ -1,15 +1,164 @@
-import React from 'react';
+import React, { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { TOKENS_PER_IMAGE } from '../common/tokens';
+import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
+import { DelayedReveal } from '../components/DelayedReveal';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { Skeleton } from '../components/Skeleton';
+import { StateView } from '../components/StateView';
+import { ERROR_MESSAGES } from '../constants/errorMessages';
+import { useOutfitSlots } from '../hooks/dressUp/useOutfitSlots';
+import { usePhotoChoice } from '../hooks/dressUp/usePhotoChoice';
+import { useRequestedItem } from '../hooks/dressUp/useRequestedItem';
+import { useShuffle } from '../hooks/dressUp/useShuffle';
+import { useStageGarments } from '../hooks/dressUp/useStageGarments';
+import { useAccount } from '../hooks/useAccount';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useCurrentAvatar } from '../hooks/useCurrentAvatar';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useOpenAiJob } from '../hooks/useOpenAiJob';
+import { useItems } from '../hooks/useRecords';
+import { useToast } from '../hooks/useToast';
+import { ButtonRow } from './components/dressUp/ButtonRow';
+import { FigurePickers } from './components/dressUp/FigurePickers';
+import { OutfitComposer } from './components/dressUp/OutfitComposer';
+import { OutfitPhotoPanel } from './components/dressUp/OutfitPhotoPanel';
 import { BalanceButton } from './components/shared/BalanceButton';
+import { TabBanner } from './components/shared/TabBanner';
 
-export const DressUpScreen: React.FC = () => (
-  <Screen
-    isTabScreen
-    header={
-      <Header variant="large" title="Dress-Up">
-        <BalanceButton />
-      </Header>
+const SOURCE_OPTIONS = [
+  { value: 'items', label: 'From items' },
+  { value: 'photo', label: 'From photo' },
+] as const;
+
+export const DressUpScreen: React.FC = () => {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const { totalTokens } = useAccount();
+  const { avatar, isLoading: isAvatarLoading } = useCurrentAvatar();
+  const { status: itemStatus, reload: reloadItems } = useItems();
+  const [source, setSource] = useState<'items' | 'photo'>('items');
+  const slots = useOutfitSlots();
+  const shuffle = useShuffle(slots);
+  const stageGarments = useStageGarments();
+  const photoChoice = usePhotoChoice('body');
+  const openJob = useOpenAiJob('navigate');
+  const isFromItems = source === 'items';
+  const isLoading = isAvatarLoading || itemStatus === 'loading';
+
+  useRequestedItem((item) => {
+    setSource('items');
+    slots.wearItem(item, { isLocked: true });
+  });
+
+  const handleGenerate = (): void => {
+    // Offline or without tokens the AI gate answers first. Empty slots are never charged for.
+    if (isFromItems && slots.items.length === 0 && isOnline && totalTokens >= TOKENS_PER_IMAGE) {
+      showToast({ message: 'Tap a slot and pick at least one piece first.', tone: 'info' });
+      return;
     }
-  />
-);
+    openJob.run({
+      context: { kind: 'dressUp', figure: slots.figure, itemIds: isFromItems ? slots.itemIds : [] },
+      photoUri: isFromItems ? null : photoChoice.photoUri,
+    });
+  };
+
+  const renderContent = (): React.ReactNode => {
+    if (isLoading) {
+      return (
+        <DelayedReveal style={styles.skeletons}>
+          <Skeleton radius="card" style={styles.stageSkeleton} />
+          <Skeleton height={64} />
+          <Skeleton height={48} />
+        </DelayedReveal>
+      );
+    }
+    if (!isFromItems) {
+      return (
+        <>
+          <OutfitPhotoPanel photoChoice={photoChoice} />
+          <FigurePickers slots={slots} />
+        </>
+      );
+    }
+    if (itemStatus === 'failed') {
+      return (
+        <StateView
+          illustration="state-offline"
+          title="We can’t open your closet"
+          message={ERROR_MESSAGES.storageFailed}
+        >
+          <Button label="Try again" onPress={reloadItems} />
+        </StateView>
+      );
+    }
+    return (
+      <OutfitComposer
+        hasLocks
+        slots={slots}
+        garments={stageGarments}
+        onAddItem={() => navigation.navigate('AddItem')}
+      >
+        {!avatar && (
+          <Chip
+            role="button"
+            icon="sparkles"
+            label="Make it you"
+            onPress={() => navigation.navigate('Avatar')}
+            style={styles.avatarInvitation}
+          />
+        )}
+      </OutfitComposer>
+    );
+  };
+
+  const footer = (
+    <ButtonRow>
+      {isFromItems && (
+        <Button variant="secondary" icon="shuffle" label="Shuffle" onPress={shuffle} />
+      )}
+      <Button
+        variant="ai"
+        icon="sparkles"
+        label="Generate"
+        tokenCost={TOKENS_PER_IMAGE}
+        isBusy={openJob.isRunning}
+        isDisabled={!isFromItems && !photoChoice.photoUri}
+        onPress={handleGenerate}
+      />
+    </ButtonRow>
+  );
+  const hasFooter = !isLoading && !(isFromItems && itemStatus === 'failed');
+
+  return (
+    <Screen
+      isTabScreen
+      isScrollable
+      header={
+        <Header variant="large" title="Dress-Up">
+          <BalanceButton />
+        </Header>
+      }
+      banner={<TabBanner />}
+      footer={hasFooter && footer}
+    >
+      <SegmentedControl
+        label="Dress from"
+        options={SOURCE_OPTIONS}
+        value={source}
+        onChange={setSource}
+      />
+      {renderContent()}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  skeletons: { flex: 1, gap: 12 },
+  stageSkeleton: { flex: 1 },
+  avatarInvitation: { alignSelf: 'center', maxWidth: '50%' },
+});

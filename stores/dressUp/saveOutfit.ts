@@ -1,0 +1,37 @@
+import type { AiJobResultOf } from '../../common/aiJobs';
+import type { AiJobRecord } from '../../types/aiJobRecords';
+import type { Outfit } from '../../types/records';
+import { deleteAiJob } from '../aiJobs/aiJobStores';
+import { createItemStore, createOutfitStore } from '../recordStores';
+import type { UserSession } from '../UserSession';
+
+export function getJobItemIds({ context }: AiJobRecord): string[] {
+  return context.kind === 'dressUp' ? context.itemIds : [];
+}
+
+/** Stores the result as the outfit with the job's ID, so a repeat adds none, and deletes the job. */
+export async function saveOutfit(
+  session: UserSession,
+  job: AiJobRecord,
+  result: AiJobResultOf<'dressUp'>,
+  name: string,
+): Promise<void> {
+  const { files } = session;
+  const items = await session.getStore(createItemStore).readRecords();
+  const sourcePhotoPath = `outfits/${job.id}-source.jpg`;
+  const outfit: Outfit = {
+    id: job.id,
+    name,
+    itemIds: getJobItemIds(job).filter((id) => items.some((item) => item.id === id)),
+    sourcePhotoPath: job.photoPath && sourcePhotoPath,
+    renderPath: `outfits/${job.id}.png`,
+    spriteConfig: result.spriteConfig,
+    isFavorite: false,
+    createdAt: Date.now(),
+  };
+  await session.getStore(createOutfitStore).saveRecord(outfit, async () => {
+    await files.writeBase64(outfit.renderPath, result.render);
+    if (job.photoPath) await files.copyFile(files.getUri(job.photoPath), sourcePhotoPath);
+  });
+  await deleteAiJob(session, job.id);
+}
