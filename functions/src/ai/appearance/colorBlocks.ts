@@ -13,7 +13,7 @@ export function selectPanelDyes(
   isWorn: boolean,
 ): ColorCluster[] {
   // A worn cut-out has deeper shadows and may include parts of adjacent garments.
-  const [minFraction, minDistance] = isWorn ? [0.15, 2.2] : [0.1, 1.6];
+  const [minFraction, minDistance] = isWorn ? [0.2, 2.8] : [0.1, 1.6];
   const panels = others.filter(
     ({ fraction, center }) =>
       fraction > minFraction && getShadingDistance(base.center, center) > minDistance,

@@ -68,9 +68,10 @@ export function mergeClusters(
   return sortBySize(merged);
 }
 
-/** Light fabric is measured where it is lit; dark fabric near its median, which excludes sheen. */
+/** Fabric is measured where it is lit, but below the sheen of dark and the glare of bright cloth. */
 export function getLitColor({ members, center }: ColorCluster): Oklab {
-  const [startFraction, endFraction] = center[0] < 0.4 ? [0.35, 0.75] : [0.55, 0.92];
+  const isMidTone = center[0] > 0.4 && center[0] < 0.8;
+  const [startFraction, endFraction] = isMidTone ? [0.55, 0.92] : [0.35, 0.75];
   return getRankedMeanColor(members, ([lightness]) => lightness, startFraction, endFraction);
 }
 

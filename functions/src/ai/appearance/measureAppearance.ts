@@ -32,7 +32,7 @@ export async function measureAppearance({
     return { silhouette: SILHOUETTES_BY_CATEGORY[category][0], baseColor: ITEM_COLORS.Grey };
   }
   const shape = worn
-    ? selectWornShape(worn, category, typeLabel)
+    ? selectWornShape(sample, worn, category, typeLabel)
     : measureFlatShape(sample, category, typeLabel);
   const { silhouette } = shape;
   const fabric = measureFabric(sample, { category, silhouette, isWorn: worn !== undefined });

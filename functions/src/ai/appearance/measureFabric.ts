@@ -50,7 +50,7 @@ function findTorso({ pixels, height }: GarmentSample, hasSpreadSleeves: boolean)
 /** The share of the garment that a graphic must cover. Fastenings and pockets are smaller. */
 function getMinGraphicFraction({ category, silhouette, isWorn }: FabricContext): number {
   if (category === 'outer') return Infinity;
-  if (isWorn) return 0.05;
+  if (isWorn) return 0.08;
   return category === 'dress' || silhouette === 'shirt' ? 0.05 : 0.003;
 }
 

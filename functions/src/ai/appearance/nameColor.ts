@@ -2,11 +2,14 @@ import { oklch } from 'culori';
 import type { ItemColorName } from '../../../../common/itemColors';
 import { classifyValue } from './statistics';
 
-/** A faint tint is visible on pale cloth, and on dark cloth it is mostly a colour cast. */
+/** Lighting tints neutral cloth towards violet or, if it is dark, red; it seldom adds green. */
 function getNeutralChromaLimit(lightness: number, hue: number): number {
-  if (lightness > 0.7) return 0.017;
-  const isBlue = hue > 222 && hue < 288;
-  return lightness < 0.55 && !isBlue ? 0.031 : 0.024;
+  if (hue > 85 && hue < 200 && lightness > 0.33) return 0.018;
+  const isFadedDenim = hue > 215 && hue < 255 && lightness > 0.55;
+  if (isFadedDenim) return 0.013;
+  if (lightness > 0.7) return hue > 268 && hue < 310 ? 0.028 : 0.017;
+  const isNavy = hue > 222 && hue < 288 && lightness < 0.42;
+  return isNavy ? 0.025 : 0.031;
 }
 
 function nameNeutral(lightness: number): ItemColorName {
@@ -55,5 +58,5 @@ export function nameColor(hexColor: string): ItemColorName {
   if (hue < 288) return lightness < 0.42 && chroma < 0.13 ? 'Navy' : 'Blue';
   if (hue < 335) return lightness < 0.64 ? 'Purple' : 'Lilac';
   if (chroma < 0.05 && lightness < 0.6) return 'Purple';
-  return lightness < 0.47 ? 'Burgundy' : 'Pink';
+  return lightness < 0.5 ? 'Burgundy' : 'Pink';
 }

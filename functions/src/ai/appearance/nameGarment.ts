@@ -35,7 +35,8 @@ const NOUNS: Record<Silhouette, string> = {
   bomber: 'bomber jacket',
   zipJacket: 'jacket',
   cardigan: 'cardigan',
-  blazer: 'blazer',
+  // Any hip-length jacket on a person is drawn as a blazer.
+  blazer: 'jacket',
   puffer: 'puffer jacket',
   coat: 'coat',
   dress: 'dress',

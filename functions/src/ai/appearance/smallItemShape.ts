@@ -14,13 +14,16 @@ function isBoot({ pixels, width, height }: GarmentSample): boolean {
   return height > width * 0.75 && isNarrowShaft && shaftOffset > 0.07;
 }
 
-export function classifyShoes(sample: GarmentSample): Silhouette {
-  if (isBoot(sample)) return 'boot';
-  // Trainers nearly always have white soles, laces or uppers.
+/** Trainers nearly always have white soles, laces or uppers. */
+export function classifyLowShoes(sample: GarmentSample): Silhouette {
   const whiteFraction = getMean(
     sample.fabricPixels.map(({ color }) => Number(color[0] > 0.7 && getChroma(color) < 0.035)),
   );
   return whiteFraction > 0.04 ? 'sneaker' : 'loafer';
+}
+
+export function classifyShoes(sample: GarmentSample): Silhouette {
+  return isBoot(sample) ? 'boot' : classifyLowShoes(sample);
 }
 
 export function classifyBag({ pixels }: GarmentSample): Silhouette {

@@ -13,8 +13,9 @@ export interface PersonParsing {
 /** Lengths are fractions of the wearer's full height, and positions count down from the crown. */
 export interface WornMeasurements {
   topPosition: number;
-  /** Null when the photo ends above the hem. */
-  hemPosition: number | null;
+  hemPosition: number;
+  /** Whether the photo ends above the hem, so that the garment is longer than `hemPosition`. */
+  isCropped: boolean;
   /** Fabric across the garment just above its hem; both legs together for trousers. */
   hemWidth: number;
   /** Fraction of the square of the wearer's height. */
@@ -27,8 +28,8 @@ export interface WornMeasurements {
 }
 
 const MAX_GRID_SIZE = 256;
-/** Median body height of standing adults, in multiples of the distance from crown to chin. */
-const BODY_HEIGHT_IN_HEADS = 7;
+/** Typical height of standing adults, in multiples of the distance from crown to chin. */
+const BODY_HEIGHT_IN_HEADS = 7.8;
 const CHIN_POSITION = 1 / BODY_HEIGHT_IN_HEADS;
 
 /** Returns the points of each class on a grid of at most `MAX_GRID_SIZE`, in row-major order. */
@@ -69,6 +70,19 @@ function estimateBodyRows(
   return { crownY: top - bodyHeight * CHIN_POSITION, bodyHeight };
 }
 
+/** Both areas are of visible skin, as fractions of the square of the wearer's height. */
+function classifySleeves(shoulderSkinArea: number, armSkinArea: number): SleeveLength {
+  if (armSkinArea > 0.008 && shoulderSkinArea > 0.0032) return 'none';
+  return classifyValue(
+    armSkinArea,
+    [
+      ['long', 0.0028],
+      ['elbow', 0.0068],
+    ],
+    'short',
+  );
+}
+
 /** Measures the garment of parser class `label` against the body that wears it. */
 export function measureWornGarment(parsing: PersonParsing, label: string): WornMeasurements {
   const pointsByClass = collectClassPoints(parsing);
@@ -92,18 +106,11 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
   const area = getArea(garment);
   return {
     topPosition: getPosition(garment, 0.05),
-    hemPosition: isCropped ? null : hemPosition,
+    hemPosition,
+    isCropped,
     hemWidth: getArea(garment, hemPosition - 0.1, hemPosition - 0.03) / 0.07,
     area,
-    sleeveLength: classifyValue(
-      getArea(skin, 0.25, 0.43),
-      [
-        ['long', 0.0028],
-        ['elbow', 0.0068],
-        ['short', 0.0098],
-      ],
-      'none',
-    ),
+    sleeveLength: classifySleeves(getArea(skin, 0.21, 0.27), getArea(skin, 0.25, 0.43)),
     skinRatio: area > 0 ? getArea(skin, getPosition(garment, 0.2), hemPosition) / area : 0,
     reachesShoes: shoes.length > 0 && getPosition(shoes, 0.05) - hemPosition < 0.03,
   };

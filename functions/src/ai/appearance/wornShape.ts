@@ -1,12 +1,14 @@
 import type { Category } from '../../../../common/category';
 import type { HemLength } from '../../../../common/sprite/schemas';
+import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
+import { classifyLowShoes } from './smallItemShape';
 import { classifyValue } from './statistics';
 import type { WornMeasurements } from './wornMeasurements';
 
-/** A hem below the edge of the photo is taken to end at the knee. */
-function classifyLegHem({ hemPosition }: WornMeasurements): HemLength {
-  if (hemPosition === null) return 'knee';
+/** A hem below the edge of the photo is taken to reach at least the knee. */
+function classifyLegHem({ hemPosition, isCropped }: WornMeasurements): HemLength {
+  if (isCropped && hemPosition < 0.75) return 'knee';
   return classifyValue(
     hemPosition,
     [
@@ -19,41 +21,42 @@ function classifyLegHem({ hemPosition }: WornMeasurements): HemLength {
 }
 
 function selectTopShape({ sleeveLength, hemPosition }: WornMeasurements): GarmentShape {
-  const hemLength = hemPosition !== null && hemPosition < 0.46 ? 'waist' : 'hip';
+  const hemLength = hemPosition < 0.46 ? 'waist' : 'hip';
   if (sleeveLength === 'none') return { silhouette: 'sleevelessTop', hemLength };
   return { silhouette: 'tee', sleeveLength, hemLength };
 }
 
 function selectOuterShape(worn: WornMeasurements): GarmentShape {
-  const { hemPosition } = worn;
+  const { hemPosition, isCropped } = worn;
   // Bare forearms below an outer garment are mostly pushed-up sleeves.
   const sleeveLength = worn.sleeveLength === 'elbow' ? 'long' : worn.sleeveLength;
-  if (hemPosition !== null && hemPosition > 0.59) {
+  if (hemPosition > (isCropped ? 0.54 : 0.59)) {
     return { silhouette: 'coat', sleeveLength, hemLength: classifyLegHem(worn) };
   }
-  const isShort = hemPosition !== null && hemPosition < 0.49;
+  const isShort = !isCropped && hemPosition < 0.49;
   return { silhouette: isShort ? 'jacket' : 'blazer', sleeveLength };
 }
 
 function selectTrouserShape(worn: WornMeasurements): GarmentShape {
-  const { hemPosition, hemWidth, reachesShoes } = worn;
-  if (hemPosition === null) return { silhouette: 'slimTrousers' };
+  const { hemPosition, hemWidth, isCropped, reachesShoes } = worn;
+  if (isCropped) return { silhouette: 'slimTrousers' };
   if (hemPosition < 0.72 && !reachesShoes) {
     return { silhouette: 'shorts', hemLength: classifyLegHem(worn) };
   }
   return {
-    silhouette: hemWidth > 0.15 ? 'wideTrousers' : 'slimTrousers',
+    silhouette: hemWidth > 0.155 ? 'wideTrousers' : 'slimTrousers',
     hemLength: reachesShoes ? 'ankle' : classifyLegHem(worn),
   };
 }
 
-function selectShoeShape({ topPosition, skinRatio }: WornMeasurements): GarmentShape {
-  if (skinRatio > 0.3) return { silhouette: 'heel' };
-  return { silhouette: topPosition < 0.87 ? 'boot' : 'loafer' };
+function selectShoeShape(sample: GarmentSample, worn: WornMeasurements): GarmentShape {
+  if (worn.skinRatio > 0.12) return { silhouette: 'heel' };
+  return { silhouette: worn.topPosition < 0.875 ? 'boot' : classifyLowShoes(sample) };
 }
 
 /** Selects the cut of a garment from how it sits on its wearer. */
 export function selectWornShape(
+  sample: GarmentSample,
   worn: WornMeasurements,
   category: Category,
   typeLabel?: string,
@@ -74,7 +77,7 @@ export function selectWornShape(
         hemLength: classifyLegHem(worn),
       };
     case 'shoes':
-      return selectShoeShape(worn);
+      return selectShoeShape(sample, worn);
     case 'bag':
       return { silhouette: worn.area > 0.018 ? 'tote' : 'handbag' };
     case 'accessory':
