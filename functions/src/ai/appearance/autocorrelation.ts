@@ -22,7 +22,7 @@ export interface AxisRepeat {
 /** One pixel in this many is read, on a lattice that covers every row and column. */
 const PIXEL_STRIDE = 5;
 const MAX_PERIOD = 35;
-const CONTINUITY_LAGS = [4, 6, 8, 10, 12];
+const CONTINUITY_LAGS = [4, 7, 9, 12];
 /** Garments are seldom photographed exactly upright. */
 const AXIS_SLOPES = [-0.16, -0.08, 0, 0.08, 0.16];
 

@@ -6,10 +6,13 @@ import { classifyBag, classifyHat, classifyShoes } from './smallItemShape';
 import { classifyValue } from './statistics';
 import { createWidthProfile, type WidthProfile } from './widthProfile';
 
-function measureTopSleeves({ height, getSpan }: WidthProfile): SleeveLength {
+/** Sleeves are short when the waist spans less than `maxWaistRatio` of the chest. */
+function measureTopSleeves({ height, getSpan }: WidthProfile, maxWaistRatio: number): SleeveLength {
   const isSpread = getSpan(0, 1, 0.95) > height * 1.3;
   // Short sleeves make the chest the widest part; long ones hang outwards past the waist.
-  return isSpread || getSpan(0.55, 0.7) > getSpan(0.2, 0.42, 0.9) * 0.96 ? 'long' : 'short';
+  return isSpread || getSpan(0.55, 0.7) > getSpan(0.2, 0.42, 0.9) * maxWaistRatio
+    ? 'long'
+    : 'short';
 }
 
 /** A hood or a roll neck rises above the shoulders, narrower than the chest. */
@@ -26,11 +29,15 @@ function measureTop(profile: WidthProfile, typeLabel?: string): GarmentShape {
     const isSleeveless = getWidth(0.12, 0.4, 0.9) < getWidth(0.55, 0.75) * 0.98;
     return { silhouette: isSleeveless ? 'sleevelessTop' : 'tee', hemLength: 'hip' };
   }
-  const sleeveLength = typeLabel === 'longsleeve' ? 'long' : measureTopSleeves(profile);
+  const sleeveLength = measureTopSleeves(profile, typeLabel === 'longsleeve' ? 0.8 : 0.96);
   if (typeLabel === 'shirt') return { silhouette: 'shirt', sleeveLength, hemLength: 'hip' };
-  return sleeveLength === 'long'
-    ? { silhouette: classifyLongSleeveTop(profile) }
-    : { silhouette: 'tee', hemLength: 'hip' };
+  if (sleeveLength === 'long') return { silhouette: classifyLongSleeveTop(profile) };
+  // Sleeves that the label calls long but that end above the waist reach the elbow.
+  return {
+    silhouette: 'tee',
+    sleeveLength: typeLabel === 'longsleeve' ? 'elbow' : 'short',
+    hemLength: 'hip',
+  };
 }
 
 function measureOuter({ height, getWidth }: WidthProfile): GarmentShape {
@@ -69,25 +76,33 @@ function measureBottom(profile: WidthProfile, typeLabel = ''): GarmentShape {
   return { silhouette: getWidth(0.75, 0.9) < hipWidth * 1.02 ? 'slimTrousers' : 'wideTrousers' };
 }
 
-function measureDress({ height, getWidth }: WidthProfile): GarmentShape {
-  const waistWidth = getWidth(0.3, 0.55, 0.1);
-  // Hanging long sleeves widen the middle of the dress beyond its skirt.
-  const hasLongSleeves = getWidth(0.35, 0.5) > getWidth(0.7, 0.85) * 1.08;
-  const hasSleeves =
+/** Hanging sleeves widen a dress down to the row at which they end. */
+function measureDressSleeves({ getWidth }: WidthProfile, waistWidth: number): SleeveLength {
+  if (getWidth(0.35, 0.5) > getWidth(0.7, 0.85) * 1.08) return 'long';
+  if (getWidth(0.3, 0.4, 0.9) > getWidth(0.4, 0.55, 0.1) * 1.18) return 'elbow';
+  const hasWideShoulders =
     getWidth(0.06, 0.18, 0.9) > waistWidth * 1.3 || getWidth(0.1, 0.28, 0.9) > waistWidth * 1.5;
+  return hasWideShoulders ? 'short' : 'none';
+}
+
+function measureDress(profile: WidthProfile): GarmentShape {
+  const { height, getWidth } = profile;
+  const waistWidth = getWidth(0.3, 0.55, 0.1);
+  const sleeveLength = measureDressSleeves(profile, waistWidth);
   const isFlared = getWidth(0.75, 0.9) > waistWidth * 1.42;
-  // The waist of a flared dress is narrower than the body, and hanging sleeves are wider.
-  const widthCorrection = hasLongSleeves ? 0.75 : isFlared ? 1.2 : 1;
+  // Hanging sleeves are wider than the body, and the waist of a flared dress is narrower.
+  const hasHangingSleeves = sleeveLength === 'long' || sleeveLength === 'elbow';
+  const widthCorrection = hasHangingSleeves ? 0.75 : isFlared ? 1.15 : 1;
   const bodyWidth = Math.min(waistWidth, getWidth(0.15, 0.28)) * widthCorrection;
   return {
     silhouette: isFlared ? 'dress' : 'straightDress',
-    sleeveLength: hasLongSleeves ? 'long' : hasSleeves ? 'short' : 'none',
+    sleeveLength,
     hemLength: classifyValue(
       height / bodyWidth,
       [
         ['mini', 1.8],
         ['knee', 2.9],
-        ['midi', 3.8],
+        ['midi', 3.9],
       ],
       'ankle',
     ),

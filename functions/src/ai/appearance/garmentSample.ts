@@ -1,4 +1,5 @@
-import { convertRgbToOklab } from 'culori';
+import { convertLrgbToOklab, convertRgbToLrgb } from 'culori';
+import { range } from 'd3-array';
 import sharp from 'sharp';
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { Bounds, Point } from './geometry';
@@ -25,6 +26,7 @@ const MAX_SAMPLE_SIZE = 176;
 const MIN_OPAQUE_ALPHA = 128;
 const OUTLINE_WIDTH = 2;
 const MIN_FABRIC_PIXEL_COUNT = 30;
+const LINEAR_BY_BYTE = range(256).map((byte) => convertRgbToLrgb({ r: byte / 255, g: 0, b: 0 }).r);
 
 function findOpaqueBounds({ width, height, data }: RgbaImage): Bounds | null {
   let [left, top, right, bottom] = [width, height, -1, -1];
@@ -57,10 +59,10 @@ async function reduceImage(image: RgbaImage, bounds: Bounds): Promise<RgbaImage>
 function readPixel({ width, data }: RgbaImage, index: number): SamplePixel | undefined {
   const offset = index * 4;
   if (data[offset + 3] < MIN_OPAQUE_ALPHA) return undefined;
-  const { l, a, b } = convertRgbToOklab({
-    r: data[offset] / 255,
-    g: data[offset + 1] / 255,
-    b: data[offset + 2] / 255,
+  const { l, a, b } = convertLrgbToOklab({
+    r: LINEAR_BY_BYTE[data[offset]],
+    g: LINEAR_BY_BYTE[data[offset + 1]],
+    b: LINEAR_BY_BYTE[data[offset + 2]],
   });
   return { x: index % width, y: Math.floor(index / width), color: [l, a, b], edgeDistance: 0 };
 }
@@ -88,7 +90,7 @@ export async function createGarmentSample(cutout: RgbaImage): Promise<GarmentSam
   if (!bounds) return null;
   const image = await reduceImage(cutout, bounds);
   const { width, height } = image;
-  const grid = Array.from({ length: width * height }, (_, index) => readPixel(image, index));
+  const grid = range(width * height).map((index) => readPixel(image, index));
   const pixels = grid.filter((pixel) => pixel !== undefined);
   if (pixels.length === 0) return null;
 

@@ -6,12 +6,12 @@ import { describeColorBlocks, selectPanelDyes } from './colorBlocks';
 import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
 import type { GarmentSample } from './garmentSample';
-import { getBounds, type Bounds } from './geometry';
+import type { Bounds } from './geometry';
 import { formatFabricColor, getShadingDistance } from './oklab';
 import { classifyRepeat } from './repeatKind';
 import { describeRepeat } from './repeatPattern';
 import { measureTexture } from './textureMetrics';
-import { createWidthProfile } from './widthProfile';
+import { findTorso } from './torso';
 
 export interface FabricContext {
   category: Category;
@@ -38,13 +38,6 @@ function describeSmallItem([base, accent]: ColorCluster[], silhouette: Silhouett
   if (silhouette === 'sneaker') return { baseColor };
   const hasAccent = accent !== undefined && accent.fraction > MIN_ACCENT_FRACTION;
   return { baseColor, accentColor: hasAccent ? formatDye(accent) : baseColor };
-}
-
-/** The body panel, without a hanger's hook. Spread sleeves end above the rows that are measured. */
-function findTorso({ pixels, height }: GarmentSample, hasSpreadSleeves: boolean): Bounds {
-  const bodyPixels = hasSpreadSleeves ? pixels.filter(({ y }) => y >= (height - 1) * 0.55) : pixels;
-  const top = createWidthProfile(pixels).narrowTopHeight;
-  return { ...getBounds(bodyPixels, 0.02), top, height: height - top };
 }
 
 /** The share of the garment that a graphic must cover. Fastenings and pockets are smaller. */
@@ -76,11 +69,10 @@ function describePlacedPattern(
 }
 
 export function measureFabric(sample: GarmentSample, context: FabricContext): Fabric {
-  const { category, silhouette, isWorn } = context;
+  const { category, silhouette } = context;
   if (!supportsPattern(category)) return describeSmallItem(findDyes(sample), silhouette);
 
-  const isUpperBody = hasSleeves(category);
-  const torso = findTorso(sample, isUpperBody && !isWorn);
+  const torso = findTorso(sample);
   const texture = measureTexture(sample);
   const repeatKind = classifyRepeat(texture, silhouette === 'skirt' || silhouette === 'dress');
   const repeat = repeatKind && describeRepeat(repeatKind, sample.fabricPixels, texture, torso);
@@ -88,6 +80,6 @@ export function measureFabric(sample: GarmentSample, context: FabricContext): Fa
 
   const dyes = findDyes(sample);
   // A second colour on a bottom is far more often background between the legs than a panel.
-  if (!isUpperBody) return { baseColor: formatDye(dyes[0]) };
+  if (!hasSleeves(category)) return { baseColor: formatDye(dyes[0]) };
   return describePlacedPattern(sample, dyes, torso, context);
 }

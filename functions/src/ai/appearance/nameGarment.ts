@@ -79,10 +79,14 @@ function getSalience(colour: ItemColorName): number {
   return NEUTRAL_COLORS.includes(colour) ? NEUTRAL_COLORS.indexOf(colour) : NEUTRAL_COLORS.length;
 }
 
-/** Stripes and checks go by the stronger of their two main colours, as in "navy striped". */
+/** Stripes, checks and dense prints go by the stronger of their two main colours. */
 function nameMainColor({ baseColor, pattern }: GarmentAppearance): ItemColorName {
   const baseName = nameColor(baseColor);
-  if (pattern?.kind !== 'stripes' && pattern?.kind !== 'checks') return baseName;
+  const isEvenlyMixed =
+    pattern?.kind === 'stripes' ||
+    pattern?.kind === 'checks' ||
+    pattern?.texture?.endsWith('Dense');
+  if (!pattern || !isEvenlyMixed) return baseName;
   const patternName = nameColor(pattern.colors[0]);
   return getSalience(patternName) > getSalience(baseName) ? patternName : baseName;
 }

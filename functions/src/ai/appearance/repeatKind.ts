@@ -42,6 +42,12 @@ function hasBands({ horizontal, vertical }: TextureMetrics): boolean {
 export function classifyRepeat(texture: TextureMetrics, canBePleated: boolean): RepeatKind | null {
   if (hasHorizontalStripes(texture)) return 'horizontalStripes';
   if (hasVerticalStripes(texture, canBePleated)) return 'verticalStripes';
-  if (!hasMotifs(texture)) return null;
-  return hasBands(texture) ? 'checks' : 'print';
+  if (hasMotifs(texture)) return hasBands(texture) ? 'checks' : 'print';
+  // A dark check has little contrast, but folds do not cross each other in several dyes.
+  const isDarkCheck =
+    hasBands(texture) &&
+    texture.parallelism < 0.45 &&
+    texture.crossContrast > 0.028 &&
+    texture.chromaContrast > 0.15 * texture.contrast;
+  return isDarkCheck ? 'checks' : null;
 }

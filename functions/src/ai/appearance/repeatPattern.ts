@@ -161,6 +161,13 @@ function describePrint(repeat: Repeat): Fabric {
   return { baseColor: formatFabricColor(ground), pattern };
 }
 
+const DESCRIBERS: Record<RepeatKind, (repeat: Repeat) => Fabric> = {
+  horizontalStripes: (repeat) => describeStripes(repeat, true),
+  verticalStripes: (repeat) => describeStripes(repeat, false),
+  checks: describeChecks,
+  print: describePrint,
+};
+
 /** Returns null when `pixels` hold a single dye. */
 export function describeRepeat(
   kind: RepeatKind,
@@ -173,7 +180,7 @@ export function describeRepeat(
   if (palette.length < 2) return null;
   const coverage = getMean(colors.map((color) => Math.sign(findNearestIndex(palette, color))));
   const repeat = { pixels, colors, texture, torso, palette, coverage };
-  if (kind === 'checks') return describeChecks(repeat);
-  if (kind === 'print') return describePrint(repeat);
-  return describeStripes(repeat, kind === 'horizontalStripes');
+  const fabric = DESCRIBERS[kind](repeat);
+  // Clustering reads a subset of the pixels, which can miss a rare second dye.
+  return fabric.pattern?.colors.length ? fabric : null;
 }

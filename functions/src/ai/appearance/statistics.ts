@@ -1,12 +1,14 @@
-import { mean, quantile } from 'd3-array';
+import { mean, quickselect } from 'd3-array';
 import { clampValue } from '../../../../common/sprite/interpolation';
 
 /** Returns 0 when `values` is empty. */
 export const getMean = (values: number[]): number => mean(values) ?? 0;
 
-/** Returns 0 when `values` is empty. */
-export const getQuantile = (values: number[], fraction: number): number =>
-  quantile(values, fraction) ?? 0;
+/** Returns the value at the nearest rank, or 0 when `values` is empty. */
+export function getQuantile(values: number[], fraction: number): number {
+  const rank = Math.round((values.length - 1) * fraction);
+  return quickselect(values.slice(), rank)[rank] ?? 0;
+}
 
 /** Maps `value` linearly from `start`..`end` to 0..1, clamped. `end` may be below `start`. */
 export const normalizeValue = (value: number, start: number, end: number): number =>

@@ -35,7 +35,9 @@ function createLocalMeanLookup(sample: GarmentSample): (pixel: SamplePixel) => O
   const rowLength = (width + 1) * 4;
   const getOffset = (x: number, y: number): number => y * rowLength + x * 4;
   for (const { x, y, color } of sample.fabricPixels) {
-    table.set([color[0], color[1], color[2], 1], getOffset(x + 1, y + 1));
+    const offset = getOffset(x + 1, y + 1);
+    for (let channel = 0; channel < 3; channel++) table[offset + channel] = color[channel];
+    table[offset + 3] = 1;
   }
   for (let y = 1; y <= height; y++) {
     for (let offset = getOffset(1, y); offset < getOffset(0, y + 1); offset++) {

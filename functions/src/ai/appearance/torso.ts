@@ -1,0 +1,26 @@
+import { groups } from 'd3-array';
+import type { GarmentSample } from './garmentSample';
+import type { Bounds, Point } from './geometry';
+import { getQuantile } from './statistics';
+import { createWidthProfile } from './widthProfile';
+
+/**
+ * Returns the body panel, without sleeves or a hanger's hook. Its sides are those of the narrower
+ * rows in the lower half, which sleeves seldom reach.
+ */
+export function findTorso({ pixels, height }: GarmentSample): Bounds {
+  const lowerPixels = pixels.filter(({ y }) => y >= (height - 1) * 0.55);
+  const rows = groups(lowerPixels.length > 0 ? lowerPixels : pixels, ({ y }) => y);
+  const getColumns = (getEnd: (row: Point[]) => Point): number[] =>
+    rows.map(([, row]) => getEnd(row).x);
+  const left = getQuantile(
+    getColumns((row) => row[0]),
+    0.65,
+  );
+  const right = getQuantile(
+    getColumns((row) => row[row.length - 1]),
+    0.35,
+  );
+  const top = createWidthProfile(pixels).narrowTopHeight;
+  return { left, top, width: Math.max(1, right - left + 1), height: height - top };
+}
