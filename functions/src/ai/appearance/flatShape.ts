@@ -41,7 +41,7 @@ function measureTop(profile: WidthProfile, typeLabel?: string): GarmentShape {
 }
 
 function measureOuter({ height, getWidth }: WidthProfile): GarmentShape {
-  return { silhouette: height / getWidth(0.3, 0.7) > 1.5 ? 'coat' : 'zipJacket' };
+  return { silhouette: height / getWidth(0.3, 0.7) > 1.6 ? 'coat' : 'zipJacket' };
 }
 
 function measureSkirt({ height, getWidth }: WidthProfile): GarmentShape {

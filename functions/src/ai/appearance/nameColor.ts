@@ -55,7 +55,8 @@ export function nameColor(hexColor: string): ItemColorName {
   }
   if (hue < 180) return 'Green';
   if (hue < 222) return 'Teal';
-  if (hue < 288) return lightness < 0.42 && chroma < 0.13 ? 'Navy' : 'Blue';
+  if (hue < (lightness < 0.42 && chroma < 0.06 ? 298 : 288))
+    return lightness < 0.42 && chroma < 0.13 ? 'Navy' : 'Blue';
   if (hue < 335) return lightness < 0.64 ? 'Purple' : 'Lilac';
   if (chroma < 0.05 && lightness < 0.6) return 'Purple';
   return lightness < 0.5 ? 'Burgundy' : 'Pink';

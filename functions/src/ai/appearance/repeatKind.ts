@@ -17,6 +17,7 @@ function hasHorizontalStripes({
 function hasVerticalStripes(texture: TextureMetrics, canBePleated: boolean): boolean {
   const { verticality, contrast, chromaContrast, coarseness, horizontal } = texture;
   if (verticality < 0.5 || horizontal.prominence < 0.4) return false;
+  if (texture.crossContrast > contrast * 0.25) return false;
   if (canBePleated && chromaContrast < 0.012 && contrast < 0.3) return false;
   return contrast > (coarseness < 0.4 ? 0.11 : 0.25);
 }
@@ -32,9 +33,11 @@ function hasMotifs(texture: TextureMetrics): boolean {
 
 /** The bands of a check continue along both axes; the motifs of a print along neither. */
 function hasBands({ horizontal, vertical }: TextureMetrics): boolean {
+  const hasRegularColumns = vertical.continuity > 0.4 && horizontal.prominence > 0.6;
   return (
-    Math.min(horizontal.continuity, vertical.continuity) > 0.08 &&
-    horizontal.continuity + vertical.continuity > 0.24
+    hasRegularColumns ||
+    (Math.min(horizontal.continuity, vertical.continuity) > 0.08 &&
+      horizontal.continuity + vertical.continuity > 0.24)
   );
 }
 
@@ -43,11 +46,8 @@ export function classifyRepeat(texture: TextureMetrics, canBePleated: boolean): 
   if (hasHorizontalStripes(texture)) return 'horizontalStripes';
   if (hasVerticalStripes(texture, canBePleated)) return 'verticalStripes';
   if (hasMotifs(texture)) return hasBands(texture) ? 'checks' : 'print';
-  // A dark check has little contrast, but folds do not cross each other in several dyes.
-  const isDarkCheck =
-    hasBands(texture) &&
-    texture.parallelism < 0.45 &&
-    texture.crossContrast > 0.028 &&
-    texture.chromaContrast > 0.15 * texture.contrast;
-  return isDarkCheck ? 'checks' : null;
+  // A faint check has little contrast, but folds do not cross at right angles.
+  const isFaintCheck =
+    hasBands(texture) && texture.parallelism < 0.42 && texture.crossContrast > 0.028;
+  return isFaintCheck ? 'checks' : null;
 }
