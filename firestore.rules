@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Clients create and delete nothing, and update three fields. Cloud Functions write the rest.
-// A path without a rule (handles, inviteCodes, purchases, reports, media) is closed to clients.
+// A path without a rule (such as handles, purchases, reports and media) is closed to clients.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(uid) {
@@ -84,8 +84,10 @@ service cloud.firestore {
       match /snaps/{snapId} {
         allow read: if isOwnerOrFriend(uid);
 
+        // A friend sees the count and their own like, but not who else liked.
         match /likes/{likerUid} {
-          allow read: if isOwnerOrFriend(uid);
+          allow read: if isOwner(uid);
+          allow get: if isOwner(likerUid) && hasFriendshipStatus(uid, 'accepted');
         }
       }
     }

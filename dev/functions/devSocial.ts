@@ -1,6 +1,13 @@
 import type { SocialDependencies } from '../../functions/src/social/createSocialFunctions';
 import type { ServerContext } from '../../functions/src/ServerContext';
+import { getPushInboxPath } from '../social/devPushInbox';
 
-export const createDevSocialDependencies: (
-  context: ServerContext,
-) => SocialDependencies = () => ({});
+export function createDevSocialDependencies({ firestore }: ServerContext): SocialDependencies {
+  return {
+    pushSender: {
+      async send(recipientId, message) {
+        await firestore.collection(getPushInboxPath(recipientId)).add(message);
+      },
+    },
+  };
+}

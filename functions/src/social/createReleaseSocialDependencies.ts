@@ -3,4 +3,4 @@ import type { SocialDependencies } from './createSocialFunctions';
 
 export const createReleaseSocialDependencies: (
   settings: Environment,
-) => SocialDependencies = () => ({});
+) => SocialDependencies = () => ({ pushSender: null });

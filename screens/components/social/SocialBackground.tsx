@@ -1,3 +1,7 @@
 import type React from 'react';
+import { useSocialSync } from '../../../hooks/social/useSocialSync';
 
-export const SocialBackground: React.FC = () => null;
+export const SocialBackground: React.FC = () => {
+  useSocialSync();
+  return null;
+};

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { documentIdSchema, sharedSnapSchema, snapDescriptionSchema } from '../social';
+import { defineCallable, emptyObjectSchema } from './defineCallable';
+
+const snapRequestSchema = z.object({ snapId: documentIdSchema });
+/** `sharedSnap` is null while the snap is private. */
+const visibilityResponseSchema = z.object({ sharedSnap: sharedSnapSchema.nullable() });
+
+/** Precedes an upload. `revision` counts the withdrawals of the snap. */
+export const getSnapStateCallable = defineCallable(
+  'getSnapState',
+  snapRequestSchema,
+  visibilityResponseSchema.extend({ revision: z.number().int() }),
+);
+
+export const publishRequestSchema = snapRequestSchema.extend({
+  visibility: z.literal('friends'),
+  /** The result of `getSnapState` from before the upload of `mediaKey`. */
+  revision: z.number().int(),
+  mediaKey: documentIdSchema,
+  description: snapDescriptionSchema,
+});
+export type PublishRequest = z.infer<typeof publishRequestSchema>;
+
+export const setVisibilityCallable = defineCallable(
+  'setVisibility',
+  z.discriminatedUnion('visibility', [
+    publishRequestSchema,
+    snapRequestSchema.extend({ visibility: z.literal('private') }),
+  ]),
+  visibilityResponseSchema,
+);
+
+export const setLikeCallable = defineCallable(
+  'setLike',
+  snapRequestSchema.extend({ ownerId: documentIdSchema, isLiked: z.boolean() }),
+  emptyObjectSchema,
+);

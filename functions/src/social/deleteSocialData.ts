@@ -1,0 +1,39 @@
+import type { Query } from 'firebase-admin/firestore';
+import { iterateDocuments } from '../iterateDocuments';
+import type { ServerContext } from '../ServerContext';
+import { deleteLikes } from './snaps/likes';
+import {
+  getReportCollection,
+  getUserCollection,
+  queryFriendships,
+  queryLikesBy,
+} from './socialDocuments';
+
+const USER_COLLECTION_NAMES = [
+  'snaps',
+  'uploads',
+  'snapRevisions',
+  'blockedUsers',
+  'rateLimits',
+] as const;
+
+async function deleteMatches<Data>(query: Query<Data>): Promise<void> {
+  for await (const document of iterateDocuments(query)) await document.ref.delete();
+}
+
+/** Deletes every social document and blob that names `uid`. It is idempotent and needs no account. */
+export async function deleteSocialData(context: ServerContext, uid: string): Promise<void> {
+  const { firestore, blobStore } = context;
+  // Without friendships, nobody can read the user's snaps and no like can be added.
+  await deleteMatches(queryFriendships(firestore, uid));
+  await deleteLikes(firestore, queryLikesBy(firestore, uid));
+  await deleteMatches(firestore.collectionGroup('blockedUsers').where('userId', '==', uid));
+  await deleteMatches(getReportCollection(firestore).where('reporterId', '==', uid));
+  await deleteMatches(getReportCollection(firestore).where('reportedId', '==', uid));
+  for await (const upload of iterateDocuments(getUserCollection(firestore, uid, 'uploads'))) {
+    await blobStore.delete(upload.id);
+  }
+  for (const name of USER_COLLECTION_NAMES) {
+    await firestore.recursiveDelete(getUserCollection(firestore, uid, name));
+  }
+}

@@ -1,0 +1,100 @@
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { PublishRequest } from '../../../../common/callables/snaps';
+import { AppError } from '../../../../common/errors';
+import type { SharedSnap } from '../../../../common/social';
+import { runAccountTransaction } from '../../accounts/lockAccount';
+import type { ServerContext } from '../../ServerContext';
+import { getLikeCollection, getUserCollection } from '../socialDocuments';
+import { discardUpload, EXPIRED_TIME } from '../uploads/uploads';
+
+interface SnapState {
+  revision: number;
+  sharedSnap: SharedSnap | null;
+}
+
+async function readSnapState(
+  firestore: Firestore,
+  transaction: Transaction,
+  uid: string,
+  snapId: string,
+): Promise<SnapState> {
+  const [revisionDocument, snapDocument] = await Promise.all([
+    transaction.get(getUserCollection(firestore, uid, 'snapRevisions').doc(snapId)),
+    transaction.get(getUserCollection(firestore, uid, 'snaps').doc(snapId)),
+  ]);
+  return {
+    revision: revisionDocument.data()?.revision ?? 0,
+    sharedSnap: snapDocument.data() ?? null,
+  };
+}
+
+export function getSnapState(
+  context: ServerContext,
+  uid: string,
+  snapId: string,
+): Promise<SnapState> {
+  return runAccountTransaction(context, uid, ({ transaction }) =>
+    readSnapState(context.firestore, transaction, uid, snapId),
+  );
+}
+
+/**
+ * Shares the caller's upload `mediaKey` as `snapId`. Rejects with 'staleRevision' if the snap was
+ * withdrawn since `revision`. A snap that is already shared keeps its media and likes.
+ */
+export function publishSnap(
+  context: ServerContext,
+  uid: string,
+  { snapId, revision, mediaKey, description }: Omit<PublishRequest, 'visibility'>,
+): Promise<SharedSnap> {
+  const { firestore } = context;
+  const uploadReference = getUserCollection(firestore, uid, 'uploads').doc(mediaKey);
+  return runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
+    const state = await readSnapState(firestore, transaction, uid, snapId);
+    if (state.revision !== revision) {
+      throw new AppError('staleRevision', `revision ${revision} is not ${state.revision}`);
+    }
+    if (state.sharedSnap) return state.sharedSnap;
+
+    const upload = (await transaction.get(uploadReference)).data();
+    if (!upload || upload.expiresAt === null || upload.expiresAt <= nowMs) {
+      throw new AppError('notFound', `mediaKey ${mediaKey} is not an unused upload of uid ${uid}`);
+    }
+    const sharedSnap: SharedSnap = {
+      ...description,
+      // A wrong device clock must not pin a snap to the top of the feed.
+      createdAt: Math.min(description.createdAt, nowMs),
+      mediaKey,
+      mediaType: upload.mediaType,
+      likeCount: 0,
+      publishedAt: nowMs,
+    };
+    transaction
+      .create(getUserCollection(firestore, uid, 'snaps').doc(snapId), sharedSnap)
+      .update(uploadReference, { expiresAt: null });
+    return sharedSnap;
+  });
+}
+
+/** Deletes the server's copy of `snapId`, if any, with its likes, and increments its revision. */
+export async function withdrawSnap(
+  context: ServerContext,
+  uid: string,
+  snapId: string,
+): Promise<void> {
+  const { firestore } = context;
+  const snapReference = getUserCollection(firestore, uid, 'snaps').doc(snapId);
+  const mediaKey = await runAccountTransaction(context, uid, async ({ transaction }) => {
+    const sharedSnap = (await transaction.get(snapReference)).data();
+    const likes = await transaction.get(getLikeCollection(snapReference));
+    const revisionReference = getUserCollection(firestore, uid, 'snapRevisions').doc(snapId);
+    transaction.set(revisionReference, { revision: FieldValue.increment(1) }, { merge: true });
+    if (!sharedSnap) return null;
+
+    for (const like of likes.docs) transaction.delete(like.ref);
+    const uploadReference = getUserCollection(firestore, uid, 'uploads').doc(sharedSnap.mediaKey);
+    transaction.delete(snapReference).update(uploadReference, { expiresAt: EXPIRED_TIME });
+    return sharedSnap.mediaKey;
+  });
+  if (mediaKey) await discardUpload(context, uid, mediaKey);
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import type { Query } from 'firebase-admin/firestore';
+import { AppError } from '../../../../common/errors';
+import { readAccount } from '../../accounts/lockAccount';
+import { iterateDocuments } from '../../iterateDocuments';
+import type { BlobMetadata } from '../../media/BlobStore';
+import { sanitizeMedia } from '../../media/sanitizeMedia';
+import type { ServerContext } from '../../ServerContext';
+import { enforceRateLimit } from '../rateLimits';
+import { getFriendshipReference, getUserCollection, type UploadRecord } from '../socialDocuments';
+
+export const UPLOAD_LIFETIME_MS = 60 * 60 * 1000;
+/** The `expiresAt` of an upload whose deletion has begun. */
+export const EXPIRED_TIME = 0;
+
+/** Stores `bytes` without their metadata and resolves to the new media key. */
+export async function storeUpload(
+  context: ServerContext,
+  uid: string,
+  bytes: Buffer,
+): Promise<string> {
+  const { firestore, blobStore, clock } = context;
+  await enforceRateLimit(context, uid, 'upload');
+  const { mediaType, contentType, bytes: sanitizedBytes } = await sanitizeMedia(bytes);
+  const mediaKey = `snap-${randomUUID()}`;
+  const expiresAt = clock.getNowMs() + UPLOAD_LIFETIME_MS;
+  // The record comes first, so that the schedule finds the blob of an interrupted upload.
+  await getUserCollection(firestore, uid, 'uploads')
+    .doc(mediaKey)
+    .create({ ownerId: uid, mediaType, expiresAt });
+  await blobStore.put(mediaKey, sanitizedBytes, { ownerId: uid, contentType, expiresAt: null });
+  try {
+    await readAccount(context, uid);
+  } catch (error) {
+    // An account that was deleted during the write may have lost the record.
+    await blobStore.delete(mediaKey);
+    throw error;
+  }
+  return mediaKey;
+}
+
+/** Deletes the upload `mediaKey` of `uid`, unless there is none or a shared snap shows it. */
+export async function discardUpload(
+  { firestore, blobStore }: ServerContext,
+  uid: string,
+  mediaKey: string,
+): Promise<void> {
+  const reference = getUserCollection(firestore, uid, 'uploads').doc(mediaKey);
+  const isUnused = await firestore.runTransaction(async (transaction) => {
+    const upload = (await transaction.get(reference)).data();
+    if (!upload || upload.expiresAt === null) return false;
+    transaction.update(reference, { expiresAt: EXPIRED_TIME });
+    return true;
+  });
+  if (!isUnused) return;
+  await blobStore.delete(mediaKey);
+  await reference.delete();
+}
+
+export async function deleteAbandonedUploads(context: ServerContext): Promise<void> {
+  const uploads = context.firestore.collectionGroup('uploads') as Query<UploadRecord>;
+  const expiredUploads = uploads.where('expiresAt', '<=', context.clock.getNowMs());
+  for await (const upload of iterateDocuments(expiredUploads)) {
+    await discardUpload(context, upload.data().ownerId, upload.id);
+  }
+}
+
+/** Rejects with 'notFound' unless `mediaKey` is shared now, by `uid` or by a friend of `uid`. */
+export async function authorizeDownload(
+  { firestore, blobStore }: ServerContext,
+  uid: string,
+  mediaKey: string,
+): Promise<BlobMetadata> {
+  const metadata = await blobStore.getMetadata(mediaKey);
+  if (metadata) {
+    const [upload, friendship] = await Promise.all([
+      getUserCollection(firestore, metadata.ownerId, 'uploads').doc(mediaKey).get(),
+      getFriendshipReference(firestore, uid, metadata.ownerId).get(),
+    ]);
+    const isShared = upload.data()?.expiresAt === null;
+    const isReader = uid === metadata.ownerId || friendship.data()?.status === 'accepted';
+    if (isShared && isReader) return metadata;
+  }
+  throw new AppError('notFound', `mediaKey ${mediaKey} is not shared with uid ${uid}`);
+}

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import type { LoadStatus } from '../../stores/createRecordStore';
+import { createFriendshipStore, createProfileStore } from '../../stores/social/friendStores';
+import { groupFriendships, type FriendGroups } from '../../utils/social/groupFriendships';
+import { useSession, useSessionState } from '../useSession';
+
+export interface Friends extends FriendGroups {
+  status: LoadStatus;
+  reload: () => void;
+}
+
+export function useFriends(): Friends {
+  const session = useSession();
+  const { status, documents } = useSessionState(createFriendshipStore);
+  const profilesByUid = useSessionState(createProfileStore);
+  return useMemo(() => {
+    const groups = groupFriendships(documents, profilesByUid, session.user.uid);
+    const isAwaitingProfiles = status === 'ready' && groups.isIncomplete;
+    return {
+      ...groups,
+      status: isAwaitingProfiles ? 'loading' : status,
+      reload: () => session.getStore(createFriendshipStore).reconnect(),
+    };
+  }, [status, documents, profilesByUid, session]);
+}

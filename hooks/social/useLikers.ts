@@ -1,0 +1,25 @@
+import { likeSchema } from '../../common/social';
+import type { LoadStatus } from '../../stores/createRecordStore';
+import { createProfileStore } from '../../stores/social/friendStores';
+import type { Person } from '../../utils/social/groupFriendships';
+import { useSession, useSessionState } from '../useSession';
+import { useLiveQuery } from './useLiveQuery';
+
+interface Likers {
+  status: LoadStatus;
+  /** The most recent first. */
+  people: Person[];
+  reload: () => void;
+}
+
+/** The friends who like the user's own snap `snapId`. */
+export function useLikers(snapId: string): Likers {
+  const path = `users/${useSession().user.uid}/snaps/${snapId}/likes`;
+  const likes = useLiveQuery({ path, descendingField: 'createdAt' }, likeSchema);
+  const profilesByUid = useSessionState(createProfileStore);
+  const people = likes.documents.flatMap(({ userId }) => {
+    const profile = profilesByUid[userId];
+    return profile ? [{ ...profile, uid: userId }] : [];
+  });
+  return { status: likes.status, people, reload: likes.reload };
+}

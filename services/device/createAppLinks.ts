@@ -1,0 +1,30 @@
+import type { AppLinks } from '../SocialServices';
+
+/** The part of expo-linking that reports incoming links. */
+export interface LinkSource {
+  getInitialURL(): Promise<string | null>;
+  addEventListener(type: 'url', listener: (event: { url: string }) => void): unknown;
+}
+
+/** Listens from launch, so that a link which arrives before sign-in is not lost. */
+export function createAppLinks(linkSource: LinkSource): AppLinks {
+  const listeners = new Set<(url: string) => void>();
+  let undeliveredUrl: string | null = null;
+
+  function deliverUrl(url: string | null): void {
+    if (url === null) return;
+    undeliveredUrl = listeners.size === 0 ? url : null;
+    for (const listener of listeners) listener(url);
+  }
+
+  void linkSource.getInitialURL().then(deliverUrl);
+  linkSource.addEventListener('url', ({ url }) => deliverUrl(url));
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      deliverUrl(undeliveredUrl);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { AppError, errorCodeSchema } from '../../common/errors';
+import { MAX_MEDIA_BYTES } from '../../common/social';
+import type { FileStore } from '../FileStore';
+import type { MediaStore, UploadOptions } from '../SocialServices';
+import { awaitFirebase } from './convertFirebaseError';
+import type { FirebaseClients } from './FirebaseClients';
+
+export interface UploadRequest extends UploadOptions {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** Posts a file as the request body. Resolves for every HTTP status, and rejects without a reply. */
+export type FileUploader = (
+  fileUri: string,
+  request: UploadRequest,
+) => Promise<{ status: number; body: string }>;
+
+const uploadResponseSchema = z.object({ mediaKey: z.string() });
+const failureResponseSchema = z.object({ errorCode: errorCodeSchema });
+
+function throwUnreachable(cause: unknown): never {
+  throw new AppError('serverUnreachable', 'snapMedia sent no reply', { cause });
+}
+
+/** A `body` without an error code comes from a proxy or gateway, not from the function. */
+function createResponseError(status: number, body: string): AppError {
+  const message = `snapMedia returned status ${status}`;
+  try {
+    return new AppError(failureResponseSchema.parse(JSON.parse(body)).errorCode, message);
+  } catch {
+    return new AppError('serverUnreachable', message);
+  }
+}
+
+/** The client of the HTTP function `snapMedia`. */
+export function createFunctionMediaStore(
+  { auth, functionsBaseUrl }: Pick<FirebaseClients, 'auth' | 'functionsBaseUrl'>,
+  fileStore: Pick<FileStore, 'getByteCount'>,
+  uploadFile: FileUploader,
+): MediaStore {
+  const endpointUrl = `${functionsBaseUrl}/snapMedia`;
+
+  async function getAuthHeaders(): Promise<Record<string, string>> {
+    if (!auth.currentUser) throw new AppError('unauthenticated', 'auth.currentUser is null');
+    return { Authorization: `Bearer ${await awaitFirebase(auth.currentUser.getIdToken())}` };
+  }
+
+  return {
+    async put(fileUri, options) {
+      const headers = { ...(await getAuthHeaders()), 'Content-Type': 'application/octet-stream' };
+      const byteCount = await fileStore.getByteCount(fileUri);
+      if (byteCount > MAX_MEDIA_BYTES) {
+        throw new AppError('mediaTooLarge', `byteCount ${byteCount} exceeds ${MAX_MEDIA_BYTES}`);
+      }
+      const request = { ...options, url: endpointUrl, headers };
+      const { status, body } = await uploadFile(fileUri, request).catch(throwUnreachable);
+      if (status !== 201) throw createResponseError(status, body);
+      return uploadResponseSchema.parse(JSON.parse(body)).mediaKey;
+    },
+    getUrl: async (mediaKey) => ({
+      uri: `${endpointUrl}/${mediaKey}`,
+      headers: await getAuthHeaders(),
+    }),
+    async delete(mediaKey) {
+      const request = { method: 'DELETE', headers: await getAuthHeaders() };
+      const response = await fetch(`${endpointUrl}/${mediaKey}`, request).catch(throwUnreachable);
+      if (!response.ok) throw createResponseError(response.status, await response.text());
+    },
+  };
+}

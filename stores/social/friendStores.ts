@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { profileSchema, type Profile } from '../../common/profile';
+import {
+  blockedUserSchema,
+  friendshipSchema,
+  getOtherMemberId,
+  type BlockedUser,
+  type Friendship,
+} from '../../common/social';
+import type { Unsubscribe } from '../../types/subscription';
+import { isReceivedRequest } from '../../utils/social/groupFriendships';
+import { createRecordStore, type RecordStore } from '../createRecordStore';
+import type { UserSession } from '../UserSession';
+import { createQueryStore, type QueryStore } from './createQueryStore';
+
+export function createFriendshipStore(session: UserSession): QueryStore<Friendship> {
+  const filter = {
+    field: 'memberIds',
+    operator: 'array-contains',
+    value: session.user.uid,
+  } as const;
+  return createQueryStore(session, { path: 'friendships', filters: [filter] }, friendshipSchema);
+}
+
+export function createBlockedUserStore(session: UserSession): QueryStore<BlockedUser> {
+  const query = { path: `users/${session.user.uid}/blockedUsers`, descendingField: 'createdAt' };
+  return createQueryStore(session, query, blockedUserSchema);
+}
+
+/** A profile is undefined while it loads, and null when it cannot be read. */
+export type ProfilesByUid = Record<string, Profile | null | undefined>;
+
+/** Follows the profiles that the rules open to the user: those of friends and of requesters. */
+export function createProfileStore(session: UserSession): StoreApi<ProfilesByUid> {
+  const { uid } = session.user;
+  const friendshipStore = session.getStore(createFriendshipStore);
+  const store = createStore<ProfilesByUid>(() => ({}));
+  const subscriptionsByUid = new Map<string, Unsubscribe>();
+
+  function watchProfile(userId: string): Unsubscribe {
+    return session.services.database.watchDocument(`profiles/${userId}`, profileSchema, {
+      onValue: (profile) => store.setState({ [userId]: profile }),
+      onError() {
+        subscriptionsByUid.delete(userId);
+        store.setState({ [userId]: null });
+      },
+    });
+  }
+
+  function updateSubscriptions(): void {
+    const readableIds = friendshipStore
+      .getState()
+      .documents.filter((entry) => entry.status === 'accepted' || isReceivedRequest(entry, uid))
+      .map((friendship) => getOtherMemberId(friendship, uid));
+    for (const [userId, unsubscribe] of subscriptionsByUid) {
+      if (readableIds.includes(userId)) continue;
+      unsubscribe();
+      subscriptionsByUid.delete(userId);
+    }
+    for (const userId of readableIds) {
+      if (!subscriptionsByUid.has(userId)) subscriptionsByUid.set(userId, watchProfile(userId));
+    }
+  }
+
+  updateSubscriptions();
+  session.onEnd(friendshipStore.subscribe(updateSubscriptions));
+  session.onEnd(() => subscriptionsByUid.forEach((unsubscribe) => unsubscribe()));
+  return store;
+}
+
+/** `id` is a friend's uid, and `publishedAt` that of the latest snap that the user has seen. */
+const feedVisitSchema = z.object({ id: z.string(), publishedAt: z.number() });
+
+export function createFeedVisitStore(
+  session: UserSession,
+): RecordStore<z.infer<typeof feedVisitSchema>> {
+  return createRecordStore(session, {
+    name: 'feedVisits',
+    schema: feedVisitSchema,
+    getFilePaths: () => [],
+  });
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ErrorCode } from '../../common/errors';
+import { sharedSnapSchema, type SharedSnap } from '../../common/social';
+import { visibilitySchema } from '../../types/records';
+import { createRecordStore, type RecordStore } from '../createRecordStore';
+import type { UserSession } from '../UserSession';
+import { createQueryStore, type QueryStore } from './createQueryStore';
+
+/** The owner's latest choice for the snap `id`, until the server confirms it. */
+const visibilityChangeSchema = z.object({
+  id: z.string(),
+  /** Distinguishes this choice from earlier and later ones for the same snap. */
+  changeId: z.string(),
+  visibility: visibilitySchema,
+  /** The revision that a publish read first. Retries keep it, so they overtake no withdrawal. */
+  revision: z.number().nullable(),
+  /** True when the server has, or may have, a copy that friends can see. */
+  isExposed: z.boolean(),
+});
+export type VisibilityChange = z.infer<typeof visibilityChangeSchema>;
+
+export function createVisibilityChangeStore(session: UserSession): RecordStore<VisibilityChange> {
+  return createRecordStore(session, {
+    name: 'visibilityChanges',
+    schema: visibilityChangeSchema,
+    getFilePaths: () => [],
+  });
+}
+
+/** The user's own snaps on the server, newest first. */
+export function createSharedSnapStore(session: UserSession): QueryStore<SharedSnap> {
+  const query = { path: `users/${session.user.uid}/snaps`, descendingField: 'createdAt' };
+  return createQueryStore(session, query, sharedSnapSchema);
+}
+
+/** The state of the last attempt to send a snap's change. */
+export type SharingAttempt =
+  | { phase: 'sending'; uploadProgress: number }
+  | { phase: 'retrying' }
+  | { phase: 'refused'; errorCode: ErrorCode };
+
+export type SharingAttemptsBySnapId = Record<string, SharingAttempt | undefined>;
+
+export function createSharingAttemptStore(): StoreApi<SharingAttemptsBySnapId> {
+  return createStore<SharingAttemptsBySnapId>(() => ({}));
+}
+
+export function setSharingAttempt(
+  session: UserSession,
+  snapId: string,
+  attempt: SharingAttempt | undefined,
+): void {
+  session.getStore(createSharingAttemptStore).setState({ [snapId]: attempt });
+}

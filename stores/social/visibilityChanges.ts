@@ -1,0 +1,105 @@
+import type { SharedSnap } from '../../common/social';
+import type { Snap, Visibility } from '../../types/records';
+import { createTaskQueue, type TaskQueue } from '../../utils/createTaskQueue';
+import { createSnapStore } from '../recordStores';
+import type { UserSession } from '../UserSession';
+import {
+  createSharedSnapStore,
+  createVisibilityChangeStore,
+  setSharingAttempt,
+  type VisibilityChange,
+} from './sharingStores';
+
+/** Serialises the updates that span a change and its snap. */
+function createChangeLock(): TaskQueue {
+  return createTaskQueue();
+}
+
+/** The fields of a local snap that follow the server. `sharedSnap` is null for a private snap. */
+export function getSharingFields(
+  sharedSnap: SharedSnap | null,
+): Pick<Snap, 'visibility' | 'remoteKey' | 'likeCount'> {
+  return sharedSnap
+    ? { visibility: 'friends', remoteKey: sharedSnap.mediaKey, likeCount: sharedSnap.likeCount }
+    : { visibility: 'private', remoteKey: null, likeCount: 0 };
+}
+
+export function isLatestChange(session: UserSession, { id, changeId }: VisibilityChange): boolean {
+  return session.getStore(createVisibilityChangeStore).findRecord(id)?.changeId === changeId;
+}
+
+async function queueChange(
+  session: UserSession,
+  snapId: string,
+  visibility: Visibility,
+): Promise<void> {
+  const changeStore = session.getStore(createVisibilityChangeStore);
+  const snapStore = session.getStore(createSnapStore);
+  await Promise.all([changeStore.readRecords(), snapStore.readRecords()]);
+  const previousChange = changeStore.findRecord(snapId);
+  if (previousChange?.visibility === visibility) return;
+
+  const sharedSnaps = session.getStore(createSharedSnapStore).getState();
+  const isExposed =
+    Boolean(previousChange?.isExposed || snapStore.findRecord(snapId)?.remoteKey) ||
+    sharedSnaps.documents.some(({ id }) => id === snapId);
+  // A restored snap can be on the server without a remoteKey, which only the server's list rules out.
+  const isKnownPrivate = !isExposed && !previousChange && sharedSnaps.status === 'ready';
+  if (visibility === 'private' && isKnownPrivate) return;
+
+  const changeId = session.services.createId();
+  setSharingAttempt(session, snapId, undefined);
+  await changeStore.saveRecord({ id: snapId, changeId, visibility, revision: null, isExposed });
+}
+
+/** Stores the choice and queues it for the server, in place of any earlier one. */
+export function setSnapVisibility(
+  session: UserSession,
+  snapId: string,
+  visibility: Visibility,
+): Promise<void> {
+  return session.getStore(createChangeLock)(async () => {
+    await queueChange(session, snapId, visibility);
+    await session.getStore(createSnapStore).updateRecord(snapId, { visibility });
+  });
+}
+
+/** Queues the withdrawal first, so that no interruption leaves only the server's copy. */
+export function deleteSnap(session: UserSession, snapId: string): Promise<void> {
+  return session.getStore(createChangeLock)(async () => {
+    await queueChange(session, snapId, 'private');
+    await session.getStore(createSnapStore).deleteRecord(snapId);
+  });
+}
+
+/** Updates the stored `change`, unless a later choice has replaced it. */
+export function updateChange(
+  session: UserSession,
+  change: VisibilityChange,
+  fields: Partial<VisibilityChange>,
+): Promise<void> {
+  return session.getStore(createChangeLock)(async () => {
+    if (!isLatestChange(session, change)) return;
+    await session.getStore(createVisibilityChangeStore).updateRecord(change.id, fields);
+  });
+}
+
+/** Records `sharedSnap` as the server's state and dequeues `change`, unless it was replaced. */
+export function completeChange(
+  session: UserSession,
+  change: VisibilityChange,
+  sharedSnap: SharedSnap | null,
+): Promise<void> {
+  return session.getStore(createChangeLock)(async () => {
+    if (!isLatestChange(session, change)) return;
+    const { id } = change;
+    // The listener can lag behind the reply, and its old state would be mirrored into the snap.
+    session.getStore(createSharedSnapStore).setState(({ documents }) => {
+      if (!sharedSnap) return { documents: documents.filter((document) => document.id !== id) };
+      const isListed = documents.some((document) => document.id === id);
+      return isListed ? {} : { documents: [{ ...sharedSnap, id }, ...documents] };
+    });
+    await session.getStore(createSnapStore).updateRecord(id, getSharingFields(sharedSnap));
+    await session.getStore(createVisibilityChangeStore).deleteRecord(id);
+  });
+}
