@@ -21,7 +21,7 @@ async function deleteMatches<Data>(query: Query<Data>): Promise<void> {
   for await (const document of iterateDocuments(query)) await document.ref.delete();
 }
 
-/** Deletes every social document and blob that names `uid`. It is idempotent and needs no account. */
+/** Deletes the blobs of `uid` and every social document that names it. It is idempotent and needs no account. */
 export async function deleteSocialData(context: ServerContext, uid: string): Promise<void> {
   const { firestore, blobStore } = context;
   // Without friendships, nobody can read the user's snaps and no like can be added.
@@ -30,9 +30,7 @@ export async function deleteSocialData(context: ServerContext, uid: string): Pro
   await deleteMatches(firestore.collectionGroup('blockedUsers').where('userId', '==', uid));
   await deleteMatches(getReportCollection(firestore).where('reporterId', '==', uid));
   await deleteMatches(getReportCollection(firestore).where('reportedId', '==', uid));
-  for await (const upload of iterateDocuments(getUserCollection(firestore, uid, 'uploads'))) {
-    await blobStore.delete(upload.id);
-  }
+  await blobStore.deleteByOwner(uid);
   for (const name of USER_COLLECTION_NAMES) {
     await firestore.recursiveDelete(getUserCollection(firestore, uid, name));
   }

@@ -47,8 +47,11 @@ export async function deleteLikes(firestore: Firestore, query: Query<Like>): Pro
     const { ownerId, snapId } = like.data();
     const snapReference = getUserCollection(firestore, ownerId, 'snaps').doc(snapId);
     await firestore.runTransaction(async (transaction) => {
-      if (!(await transaction.get(like.ref)).exists) return;
-      transaction.delete(like.ref).update(snapReference, { likeCount: FieldValue.increment(-1) });
+      // The snap is absent while its owner's account is being deleted.
+      const isCounted =
+        (await transaction.get(snapReference)).exists && (await transaction.get(like.ref)).exists;
+      transaction.delete(like.ref);
+      if (isCounted) transaction.update(snapReference, { likeCount: FieldValue.increment(-1) });
     });
   }
 }

@@ -58,9 +58,9 @@ export async function discardUpload(
 }
 
 export async function deleteAbandonedUploads(context: ServerContext): Promise<void> {
-  const uploads = context.firestore.collectionGroup('uploads') as Query<UploadRecord>;
+  const uploads = context.firestore.collectionGroup('uploads');
   const expiredUploads = uploads.where('expiresAt', '<=', context.clock.getNowMs());
-  for await (const upload of iterateDocuments(expiredUploads)) {
+  for await (const upload of iterateDocuments(expiredUploads as Query<UploadRecord>)) {
     await discardUpload(context, upload.data().ownerId, upload.id);
   }
 }
