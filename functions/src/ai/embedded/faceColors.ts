@@ -14,7 +14,7 @@ const MAX_LIT_OFFSET = 0.1;
 const DARK_SKIN_LIGHTNESS = 0.6;
 const LIGHT_SKIN_LIGHTNESS = 0.65;
 const HAIR_QUANTILE = 0.7;
-/** Above this lightness, the shadows between strands make hair measure darker than it looks. */
+/** Above this lightness, the shadows between strands make hair measure darker and less yellow. */
 const DARK_HAIR_LIGHTNESS = 0.38;
 const LIGHT_HAIR_GAIN = 1.7;
 /** Chroma divided by lightness. */
@@ -55,6 +55,6 @@ export function selectHairColor(image: RgbImage, hair: Region): string {
   const isGrey = Math.hypot(color.a, color.b) / color.l < MAX_GREY_SATURATION;
   const perceivedColor: Oklab = isGrey
     ? { mode: 'oklab', l: Math.max(lightness, GREY_HAIR_LIGHTNESS), a: 0, b: 0 }
-    : { ...color, l: lightness };
+    : { ...color, l: lightness, b: color.b * LIGHT_HAIR_GAIN };
   return findNearestHairColors(perceivedColor)[0];
 }

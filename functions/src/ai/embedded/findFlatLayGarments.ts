@@ -66,7 +66,7 @@ function isSameItem(image: RgbImage, larger: Subject, smaller: Subject): boolean
   );
 }
 
-/** A crop around two distant shoes shows mostly floor, so the clearer shoe classifies a pair. */
+/** A crop around two distant shoes shows mostly floor, so the clearer shoe may decide instead. */
 async function joinSubjects(
   models: VisionModels,
   image: RgbImage,
@@ -76,7 +76,11 @@ async function joinSubjects(
   const [shoe] = subjects
     .filter(isShoe)
     .sort((first, second) => second.probabilities.shoes - first.probabilities.shoes);
-  return shoe ? { ...shoe, region } : classifyRegion(models, image, region);
+  const pair = await classifyRegion(models, image, region);
+  const isUnclear =
+    pair.probabilities.other > SUSPECTED_OTHER ||
+    getConfidence(pair.probabilities) < LIKELY_GARMENT;
+  return shoe && isUnclear ? { ...shoe, region } : pair;
 }
 
 /** Joins each of `subjects` (largest first) with at most one other. */

@@ -18,6 +18,7 @@ const WORN_GARMENTS = [
   { label: 'hat', minFraction: 0.01 },
 ] as const;
 const MIN_DRESS_COLOR_OVERLAP = 0.7;
+const MIN_JACKET_COLOR_OVERLAP = 0.8;
 
 export interface WornGarmentRegion {
   label: (typeof WORN_GARMENTS)[number]['label'];
@@ -31,6 +32,12 @@ export function joinSplitDress(image: RgbImage, parts: PersonParts): PersonParts
   return { ...parts, top: [], skirt: [], dress: parts.top.concat(parts.skirt) };
 }
 
+/** The parser can label part of a jacket as a top, so a top of the jacket's fabric belongs to it. */
+export function joinSplitJacket(image: RgbImage, parts: PersonParts): PersonParts {
+  if (compareColors(image, parts.top, parts.outer) < MIN_JACKET_COLOR_OVERLAP) return parts;
+  return { ...parts, top: [], outer: parts.outer.concat(parts.top) };
+}
+
 /** Finds the garments on `person`, a foreground region of `image`. */
 export async function findWornGarments(
   models: VisionModels,
@@ -38,7 +45,8 @@ export async function findWornGarments(
   person: Region,
 ): Promise<WornGarmentRegion[]> {
   const { width, height } = image;
-  const parts = joinSplitDress(image, await parsePerson(models, image, person));
+  const parsedParts = await parsePerson(models, image, person);
+  const parts = joinSplitJacket(image, joinSplitDress(image, parsedParts));
   const labels = new Uint8Array(width * height);
   PARSER_LABELS.forEach((label, labelIndex) => {
     for (const index of parts[label]) labels[index] = labelIndex;

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { SKIN_COLORS } from '../../../../common/sprite/palettes';
 import { selectHairColor, selectSkinColor } from './faceColors';
-import { joinSplitDress } from './findWornGarments';
+import { joinSplitDress, joinSplitJacket } from './findWornGarments';
 import { findComponents, type Region } from './masks';
 import { PARSER_LABELS } from './modelClasses';
 import type { PersonParts } from './parsePerson';
@@ -65,7 +65,7 @@ describe('face colours', () => {
   });
 });
 
-describe('joinSplitDress', () => {
+describe('split garments', () => {
   const emptyParts = Object.fromEntries(
     PARSER_LABELS.map((label): [string, Region] => [label, []]),
   );
@@ -75,6 +75,15 @@ describe('joinSplitDress', () => {
     const image = createImage(1, 2, () => '#aa2233');
 
     expect(joinSplitDress(image, parts)).toMatchObject({ top: [], skirt: [], dress: [0, 1] });
+  });
+
+  it('joins a jacket and a top of one colour', () => {
+    const image = createImage(1, 2, () => '#c8b48c');
+
+    expect(joinSplitJacket(image, { ...parts, skirt: [], outer: [1] })).toMatchObject({
+      top: [],
+      outer: [1, 0],
+    });
   });
 
   it('keeps a top and a skirt of different colours', () => {

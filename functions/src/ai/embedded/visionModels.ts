@@ -39,7 +39,12 @@ function createLazyModel(readModel: () => Promise<Buffer>, threadCount: number):
   let sessionPromise: Promise<InferenceSession> | undefined;
 
   async function createSession(): Promise<InferenceSession> {
-    return InferenceSession.create(await readModel(), { intraOpNumThreads: threadCount });
+    return InferenceSession.create(await readModel(), {
+      intraOpNumThreads: threadCount,
+      // Both features reserve working memory beyond what a run needs.
+      enableCpuMemArena: false,
+      enableMemPattern: false,
+    });
   }
 
   return async (input, { width, height }) => {
