@@ -1,0 +1,55 @@
+import type { Receipt, StoreName } from '../../../common/callables/billing';
+import type { PackProductId, PlanProductId, ProductId } from '../../../common/products';
+
+/** Identifies a purchase in requests to its store. */
+export interface PurchaseReference {
+  store: StoreName;
+  productId: ProductId;
+  lookupKey: string;
+}
+
+export interface GrantReference extends PurchaseReference {
+  /** Unique in the store for one pack or one subscription period, and unchanged by a restore. */
+  grantKey: string;
+}
+
+interface PurchaseState extends GrantReference {
+  status: 'purchased' | 'pending' | 'revoked';
+  /** The value from `preparePurchase`, if the store recorded one. */
+  accountToken: string | null;
+  isAcknowledged: boolean;
+}
+
+export interface PackPurchase extends PurchaseState {
+  kind: 'pack';
+  productId: PackProductId;
+  quantity: number;
+}
+
+/** The latest period of a subscription. */
+export interface PlanPurchase extends PurchaseState {
+  kind: 'plan';
+  productId: PlanProductId;
+  subscriptionKey: string;
+  /** The subscription that this one replaced in a plan change. */
+  replacedSubscriptionKey: string | null;
+  expiresAt: number;
+  isTrial: boolean;
+  /** The product that the store will charge for, or is still trying to charge for. */
+  renewalProductId: PlanProductId | null;
+}
+
+export type StorePurchase = PackPurchase | PlanPurchase;
+
+/** One store. Methods reject with 'invalidReceipt', or 'storeUnavailable' if a retry can succeed. */
+export interface ReceiptVerifier {
+  /** Authenticates `receipt` and resolves to the purchase's current state in the store. */
+  verifyReceipt(receipt: Receipt): Promise<StorePurchase>;
+  fetchPurchase(reference: PurchaseReference): Promise<StorePurchase>;
+  /** Confirms the delivery of a purchase whose `isAcknowledged` is false. */
+  acknowledgePurchase(purchase: StorePurchase): Promise<void>;
+  isRefunded(grant: GrantReference): Promise<boolean>;
+}
+
+/** Rejects with 'storeUnavailable' for a store without settings. */
+export type ReceiptVerifierLoader = (store: StoreName) => Promise<ReceiptVerifier>;
