@@ -2,4 +2,6 @@ export type ClosetRouteParams = {
   Statistics: undefined;
   ItemDetail: { itemId: string };
   OutfitDetail: { outfitId: string };
+  Archive: undefined;
+  NeverWorn: undefined;
 };

@@ -1,6 +1,6 @@
 import type { Snap } from '../../types/records';
 
-export interface WearRecord {
+export interface WearTally {
   /** The number of days on which at least one snap shows the item or outfit. */
   wearCount: number;
   /** The latest of those days, as yyyy-mm-dd. */
@@ -8,25 +8,27 @@ export interface WearRecord {
 }
 
 /** An ID that no snap mentions has no entry. */
+export type WearTallies = ReadonlyMap<string, WearTally>;
+
 export interface WearIndex {
-  byItemId: ReadonlyMap<string, WearRecord>;
-  byOutfitId: ReadonlyMap<string, WearRecord>;
+  byItemId: WearTallies;
+  byOutfitId: WearTallies;
 }
 
 type WornSnap = Pick<Snap, 'date' | 'itemIds' | 'outfitId'>;
 
-/** `date` must not precede any date that was added to `records` before. */
-function addWear(records: Map<string, WearRecord>, id: string, date: string): void {
-  const record = records.get(id);
-  if (record?.lastWornDate !== date) {
-    records.set(id, { wearCount: (record?.wearCount ?? 0) + 1, lastWornDate: date });
+/** `date` must not precede any date that was added to `tallies` before. */
+function addWear(tallies: Map<string, WearTally>, id: string, date: string): void {
+  const tally = tallies.get(id);
+  if (tally?.lastWornDate !== date) {
+    tallies.set(id, { wearCount: (tally?.wearCount ?? 0) + 1, lastWornDate: date });
   }
 }
 
 /** Derives the wears of every item and outfit in `snaps`. Snaps of the same day count once. */
 export function countWears(snaps: readonly WornSnap[]): WearIndex {
-  const byItemId = new Map<string, WearRecord>();
-  const byOutfitId = new Map<string, WearRecord>();
+  const byItemId = new Map<string, WearTally>();
+  const byOutfitId = new Map<string, WearTally>();
   const oldestFirst = [...snaps].sort((first, second) => (first.date < second.date ? -1 : 1));
   for (const { date, itemIds, outfitId } of oldestFirst) {
     itemIds.forEach((itemId) => addWear(byItemId, itemId, date));

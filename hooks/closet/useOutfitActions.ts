@@ -1,0 +1,31 @@
+import { createOutfitStore } from '../../stores/recordStores';
+import type { Outfit } from '../../types/records';
+import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useSession } from '../useSession';
+import { useToast } from '../useToast';
+import { useSaveEdit } from './useSaveEdit';
+
+interface OutfitActions {
+  renameOutfit: (name: string) => void;
+  toggleFavorite: () => void;
+  deleteOutfit: AsyncAction<[]>;
+}
+
+export function useOutfitActions({ id, name }: Outfit, onDeleted: () => void): OutfitActions {
+  const outfitStore = useSession().getStore(createOutfitStore);
+  const showToast = useToast();
+  const saveEdit = useSaveEdit();
+
+  return {
+    renameOutfit: (newName) => saveEdit(() => outfitStore.updateRecord(id, { name: newName })),
+    toggleFavorite: () =>
+      saveEdit(() =>
+        outfitStore.updateRecord(id, (outfit) => ({ isFavorite: !outfit.isFavorite })),
+      ),
+    deleteOutfit: useAsyncAction(async () => {
+      await outfitStore.deleteRecord(id);
+      onDeleted();
+      showToast({ message: `${name} deleted`, tone: 'success' });
+    }, 'inline'),
+  };
+}

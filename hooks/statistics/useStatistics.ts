@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import {
+  calculateStatistics,
+  type ClosetStatistics,
+} from '../../utils/statistics/closetStatistics';
+import { combineLoadStates, type LoadState } from '../closet/combineLoadStates';
+import { getTodayDate } from '../../utils/diary/calendarDates';
+import { useItems, useOutfits, useSnaps } from '../useRecords';
+
+/** `statistics` is complete only once `loadState` is ready. */
+export function useStatistics(): { loadState: LoadState; statistics: ClosetStatistics } {
+  const items = useItems();
+  const outfits = useOutfits();
+  const snaps = useSnaps();
+  const todayDate = getTodayDate();
+  const statistics = useMemo(
+    () =>
+      calculateStatistics(
+        { items: items.records, outfits: outfits.records, snaps: snaps.records },
+        todayDate,
+      ),
+    [items.records, outfits.records, snaps.records, todayDate],
+  );
+  return { loadState: combineLoadStates([items, outfits, snaps]), statistics };
+}

@@ -1,0 +1,55 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import React, { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export const GRID_GAP = 12;
+/** FlashList otherwise keeps the first visible card in view, which hides cards added before it. */
+const POSITION_MAINTENANCE = { disabled: true };
+
+interface ClosetGridProps<Value> {
+  records: Value[];
+  renderCard: (record: Value) => React.ReactElement;
+  /** The grid returns to its start whenever this changes. */
+  scrollResetKey?: string;
+  header?: React.ReactElement;
+  footer?: React.ReactElement;
+}
+
+/** Two columns of cards. Pressing the selected tab scrolls it to the top. */
+export function ClosetGrid<Value extends { id: string }>({
+  records,
+  renderCard,
+  scrollResetKey,
+  header,
+  footer,
+}: ClosetGridProps<Value>): React.ReactElement {
+  const listRef = useRef<FlashListRef<Value>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={records}
+      numColumns={2}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.section}
+      ListFooterComponent={footer}
+      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 16 - GRID_GAP / 2, paddingBottom: 24 },
+  cell: { flexGrow: 1, padding: GRID_GAP / 2 },
+  section: { padding: GRID_GAP / 2 },
+});

@@ -1,0 +1,63 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import { getTodayDate } from '../../../utils/diary/calendarDates';
+import { formatLastWorn } from '../../../utils/closet/closetTexts';
+import type { WearTallies } from '../../../utils/statistics/wearStatistics';
+import { useThemedStyles } from '../../../utils/theme';
+
+const UNKNOWN_VALUE = '–';
+
+interface WearFiguresProps {
+  /** The ID of the item or outfit. */
+  recordId: string;
+  /** Undefined while the snaps are unavailable. */
+  wearTallies: WearTallies | undefined;
+  /** The third figure: the count of related records, or null while they are unavailable. */
+  relatedCount: number | null;
+  relatedName: 'outfit' | 'item';
+}
+
+export const WearFigures: React.FC<WearFiguresProps> = ({
+  recordId,
+  wearTallies,
+  relatedCount,
+  relatedName,
+}) => {
+  const styles = useThemedStyles(createStyles);
+  const todayDate = getTodayDate();
+  const wearTally = wearTallies?.get(recordId);
+  const wearCount = wearTally?.wearCount ?? 0;
+  const figures = [
+    { value: wearTallies && wearCount, label: wearCount === 1 ? 'time worn' : 'times worn' },
+    { value: wearTallies && formatLastWorn(wearTally, todayDate), label: 'last worn' },
+    { value: relatedCount, label: relatedCount === 1 ? relatedName : `${relatedName}s` },
+  ];
+
+  return (
+    <View style={styles.row}>
+      {figures.map(({ value, label }, index) => (
+        <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
+          <AppText
+            variant="headline"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {value ?? UNKNOWN_VALUE}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const createStyles = ({ colors, spacing }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', paddingTop: spacing.md, paddingBottom: spacing.sm },
+    figure: { flex: 1 },
+    divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  });

@@ -1,0 +1,48 @@
+import { adaptAppearance } from '../../common/sprite/appearanceOptions';
+import type { Item } from '../../types/records';
+import { listOutfitsWithItems } from '../../utils/closet/closetQuery';
+import { createItemStore, createOutfitStore } from '../recordStores';
+import type { UserSession } from '../UserSession';
+
+export type ItemChanges = Partial<Pick<Item, 'name' | 'category' | 'colour' | 'notes' | 'price'>>;
+
+/** A change of category also adapts the appearance, so that the avatar can still wear the item. */
+export function updateItem(
+  session: UserSession,
+  itemId: string,
+  changes: ItemChanges,
+): Promise<void> {
+  return session.getStore(createItemStore).updateRecord(itemId, ({ appearance }) => ({
+    ...changes,
+    appearance:
+      appearance && changes.category ? adaptAppearance(appearance, changes.category) : appearance,
+  }));
+}
+
+export async function setItemsArchived(
+  session: UserSession,
+  itemIds: string[],
+  isArchived: boolean,
+): Promise<void> {
+  const itemStore = session.getStore(createItemStore);
+  for (const itemId of itemIds) await itemStore.updateRecord(itemId, { isArchived });
+}
+
+/**
+ * Deletes the items and removes them from their outfits. Snaps are history and stay unchanged.
+ * An item is deleted before its references: an interruption then leaves an ID that readers skip,
+ * whereas the reverse order would leave an existing item without its outfits.
+ */
+export async function deleteItems(session: UserSession, itemIds: string[]): Promise<void> {
+  const itemStore = session.getStore(createItemStore);
+  const outfitStore = session.getStore(createOutfitStore);
+  const outfits = await outfitStore.readRecords();
+  for (const itemId of itemIds) {
+    await itemStore.deleteRecord(itemId);
+    for (const { id: outfitId } of listOutfitsWithItems(outfits, [itemId])) {
+      await outfitStore.updateRecord(outfitId, (outfit) => ({
+        itemIds: outfit.itemIds.filter((id) => id !== itemId),
+      }));
+    }
+  }
+}

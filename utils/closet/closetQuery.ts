@@ -1,0 +1,106 @@
+import type { Category } from '../../common/category';
+import { CATEGORY_DETAILS } from '../../constants/categories';
+import type { Item, Outfit } from '../../types/records';
+import type { WearTallies } from '../statistics/wearStatistics';
+import { createSortKey, normalizeText, splitSearchTerms } from './searchText';
+
+export type SortOrder = 'newest' | 'name' | 'mostWorn' | 'leastWorn';
+
+export interface ClosetFilter {
+  /** Null while the search field is closed. */
+  searchText: string | null;
+  category: Category | null;
+  color: string | null;
+  isFavoriteOnly: boolean;
+}
+
+export interface ClosetQuery extends ClosetFilter {
+  sortOrder: SortOrder;
+}
+
+export const EMPTY_FILTER: ClosetFilter = {
+  searchText: null,
+  category: null,
+  color: null,
+  isFavoriteOnly: false,
+};
+
+/** Records are immutable, so an item's text is normalized once and not on every keystroke. */
+const searchableTextCache = new WeakMap<Item, string>();
+
+function getSearchableText(item: Item): string {
+  let text = searchableTextCache.get(item);
+  if (text === undefined) {
+    const { label, pluralLabel } = CATEGORY_DETAILS[item.category];
+    text = normalizeText([item.name, item.colour, label, pluralLabel, item.notes].join(' '));
+    searchableTextCache.set(item, text);
+  }
+  return text;
+}
+
+function includesAllTerms(text: string, terms: string[]): boolean {
+  return terms.every((term) => text.includes(term));
+}
+
+/** Every word of `searchText` must occur in the name, color, category or notes. */
+export function filterItems(items: Item[], { searchText, category, color }: ClosetFilter): Item[] {
+  const terms = splitSearchTerms(searchText ?? '');
+  return items.filter(
+    (item) =>
+      (category === null || item.category === category) &&
+      (color === null || item.colour === color) &&
+      (terms.length === 0 || includesAllTerms(getSearchableText(item), terms)),
+  );
+}
+
+/** Every word of `searchText` must occur in the outfit's name or match one of its items. */
+export function filterOutfits(
+  outfits: Outfit[],
+  { searchText, isFavoriteOnly }: ClosetFilter,
+  findItems: (itemIds: string[]) => Item[],
+): Outfit[] {
+  const terms = splitSearchTerms(searchText ?? '');
+  const getOutfitText = ({ name, itemIds }: Outfit): string =>
+    [normalizeText(name), ...findItems(itemIds).map(getSearchableText)].join(' ');
+  return outfits.filter(
+    (outfit) =>
+      (outfit.isFavorite || !isFavoriteOnly) &&
+      (terms.length === 0 || includesAllTerms(getOutfitText(outfit), terms)),
+  );
+}
+
+function compareKeys<Key extends string | number>(first: Key, second: Key): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** Ties are ordered newest first, then by ID, so that an edit never reorders them. */
+export function sortRecords<Value extends Item | Outfit>(
+  records: Value[],
+  sortOrder: SortOrder,
+  wearTallies?: WearTallies | null,
+): Value[] {
+  const getKey = ({ id, name }: Value): string | number => {
+    if (sortOrder === 'newest') return 0;
+    if (sortOrder === 'name') return createSortKey(name);
+    const wearCount = wearTallies?.get(id)?.wearCount ?? 0;
+    return sortOrder === 'mostWorn' ? -wearCount : wearCount;
+  };
+  return records
+    .map((record) => ({ record, key: getKey(record) }))
+    .sort(
+      (first, second) =>
+        compareKeys(first.key, second.key) ||
+        second.record.createdAt - first.record.createdAt ||
+        compareKeys(first.record.id, second.record.id),
+    )
+    .map(({ record }) => record);
+}
+
+/** Lists the outfits that contain any of `itemIds`, newest first. */
+export function listOutfitsWithItems(outfits: Outfit[], itemIds: string[]): Outfit[] {
+  const itemIdSet = new Set(itemIds);
+  return sortRecords(
+    outfits.filter((outfit) => outfit.itemIds.some((itemId) => itemIdSet.has(itemId))),
+    'newest',
+  );
+}

@@ -1,0 +1,45 @@
+import dayjs from 'dayjs';
+import type { Item } from '../../types/records';
+import { addDays } from '../diary/calendarDates';
+import { formatRelativeDate } from '../diary/diaryFormats';
+import { formatCount } from '../format';
+import type { WearTally } from '../statistics/wearStatistics';
+
+/** Within this many days a weekday's name identifies one date. */
+const RECENT_DAY_COUNT = 6;
+
+export function formatWearCount(wearTally: WearTally | undefined): string {
+  if (!wearTally) return 'Not worn yet';
+  const { wearCount } = wearTally;
+  if (wearCount <= 2) return wearCount === 1 ? 'Worn once' : 'Worn twice';
+  return `Worn ${formatCount(wearCount, 'time')}`;
+}
+
+/** Names the day of a wear in the last week, and otherwise gives the wear count. */
+export function formatRecentWear(wearTally: WearTally | undefined, todayDate: string): string {
+  if (!wearTally || wearTally.lastWornDate < addDays(todayDate, -RECENT_DAY_COUNT)) {
+    return formatWearCount(wearTally);
+  }
+  const day = formatRelativeDate(wearTally.lastWornDate, todayDate, '[On] dddd');
+  return `Worn ${day[0].toLowerCase()}${day.slice(1)}`;
+}
+
+/** Returns "Never", "Today", "Yesterday", "3 Jan" or, in another year, "Dec 2026". */
+export function formatLastWorn(wearTally: WearTally | undefined, todayDate: string): string {
+  if (!wearTally) return 'Never';
+  const isCurrentYear = dayjs(wearTally.lastWornDate).isSame(todayDate, 'year');
+  return formatRelativeDate(
+    wearTally.lastWornDate,
+    todayDate,
+    isCurrentYear ? 'D MMM' : 'MMM YYYY',
+  );
+}
+
+/** Returns the name of a single item, and the count of several. */
+export function describeItems(items: Item[]): string {
+  return items.length === 1 ? items[0].name : formatCount(items.length, 'item');
+}
+
+export function getNameError(name: string): string | null {
+  return name === '' ? 'Give it a name.' : null;
+}
