@@ -1,5 +1,11 @@
+import type { SnapCapture } from '../../utils/diary/snapMedia';
+
 export type DiaryRouteParams = {
-  SnapCamera: undefined;
+  /** `date` is a past day to fill in; by default a snap belongs to the day when it is taken. */
+  SnapCamera: { date: string } | undefined;
+  SnapReview: { capture: SnapCapture; date: string };
   FilmJob: { jobId: string };
   SnapDetail: { snapId: string };
+  SnapDay: { date: string };
+  MonthlyPoster: { month: string };
 };

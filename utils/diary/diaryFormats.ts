@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import type { Snap } from '../../types/records';
 import { addDays } from './calendarDates';
 
 /** Formats '2027-04' as "April 2027". */
@@ -30,4 +31,10 @@ export function formatRelativeDate(date: string, todayDate: string, template: st
 /** Formats 12,400 ms as "0:12". */
 export function formatDuration(durationMs: number): string {
   return `0:${String(Math.round(durationMs / 1000)).padStart(2, '0')}`;
+}
+
+/** Formats the time when the snap was saved as "09:41", or as "Added 3 May" on another day. */
+export function formatSnapTime({ date, createdAt }: Snap): string {
+  const savedAt = dayjs(createdAt);
+  return savedAt.format(savedAt.isSame(date, 'day') ? 'HH:mm' : '[Added] D MMM');
 }

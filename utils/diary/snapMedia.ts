@@ -29,3 +29,9 @@ export function getSnapMimeType({ mediaPath }: Snap): string {
 export function isOutfitRender(snap: Snap): boolean {
   return snap.mode === 'normal' && getSnapMimeType(snap) === 'image/png';
 }
+
+export function describeMediaKind(snap: Snap): string {
+  if (snap.mode === 'aiFilm') return 'AI Film';
+  if (snap.mediaType === 'video') return 'Video';
+  return isOutfitRender(snap) ? 'Outfit' : 'Photo';
+}

@@ -1,5 +1,6 @@
 import type { Expression, Pose, WornGarment } from '../../common/sprite/schemas';
 import type { Outfit, WornOutfit } from '../../types/records';
+import { formatCount } from '../format';
 
 export const NO_WORN_OUTFIT: WornOutfit = { outfitId: null, outfitName: null, itemIds: [] };
 
@@ -23,4 +24,15 @@ export function createFilmOutfit(outfit: Outfit): FilmOutfit {
 
 export function isWornOutfitEmpty({ outfitName, itemIds }: WornOutfit): boolean {
   return outfitName === null && itemIds.length === 0;
+}
+
+export function describeWornOutfit({ outfitName, itemIds }: WornOutfit): {
+  title: string;
+  subtitle: string;
+} {
+  const hasItems = itemIds.length > 0;
+  return {
+    title: outfitName ?? (hasItems ? 'From your closet' : 'Everyday basics'),
+    subtitle: hasItems ? formatCount(itemIds.length, 'item') : 'No closet items',
+  };
 }

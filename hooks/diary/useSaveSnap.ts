@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { saveCaptureSnap, saveFilmSnap, type SnapDraft } from '../../stores/diary/saveSnaps';
+import { createSnapStore } from '../../stores/recordStores';
+import type { Visibility, WornOutfit } from '../../types/records';
+import type { SnapCapture } from '../../utils/diary/snapMedia';
+import { useSnapSharing } from '../social/useSnapSharing';
+import { useAppNavigation } from '../useAppNavigation';
+import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useSession } from '../useSession';
+import { useToast } from '../useToast';
+import type { LeaveGuard } from './useLeaveGuard';
+
+/** What the user decides on a review screen. */
+export interface SnapChoices {
+  date: string;
+  wornOutfit: WornOutfit;
+  visibility: Visibility;
+}
+
+interface SaveSteps {
+  snapId: string;
+  storeSnap: (draft: SnapDraft) => Promise<void>;
+  deleteSource?: () => Promise<void>;
+}
+
+/** Every step can be repeated after a failure, and `deleteSource` runs last. */
+function useSaveSteps(
+  { snapId, storeSnap, deleteSource }: SaveSteps,
+  leaveGuard: LeaveGuard,
+): AsyncAction<[SnapChoices]> {
+  const snapStore = useSession().getStore(createSnapStore);
+  const navigation = useAppNavigation();
+  const sharing = useSnapSharing();
+  const showToast = useToast();
+
+  return useAsyncAction(async ({ date, wornOutfit, visibility }: SnapChoices) => {
+    await storeSnap({ id: snapId, date, ...wornOutfit });
+    if (snapStore.findRecord(snapId)?.visibility !== visibility) {
+      await sharing.setVisibility(snapId, visibility);
+    }
+    await deleteSource?.();
+    showToast({ message: 'Saved to your diary', tone: 'success' });
+    leaveGuard.leave(() => navigation.popTo('Tabs', { screen: 'MyPage' }));
+  }, 'inline');
+}
+
+/** Saves a photo or video, then opens My Page. */
+export function useSaveCapture(
+  capture: SnapCapture,
+  leaveGuard: LeaveGuard,
+): AsyncAction<[SnapChoices]> {
+  const session = useSession();
+  const [snapId] = useState(session.services.createId);
+  return useSaveSteps(
+    { snapId, storeSnap: (draft) => saveCaptureSnap(session, draft, capture) },
+    leaveGuard,
+  );
+}
+
+/** Saves a film's render, deletes its job with the source photo, then opens My Page. */
+export function useSaveFilm(
+  film: { jobId: string; render: string; deleteJob: () => Promise<void> },
+  leaveGuard: LeaveGuard,
+): AsyncAction<[SnapChoices]> {
+  const session = useSession();
+  return useSaveSteps(
+    {
+      snapId: film.jobId,
+      storeSnap: (draft) => saveFilmSnap(session, draft, film.render),
+      deleteSource: film.deleteJob,
+    },
+    leaveGuard,
+  );
+}

@@ -1,0 +1,62 @@
+import { useState, type RefObject } from 'react';
+import type { CameraHandle } from '../../services/Camera';
+import { MAX_VIDEO_DURATION_MS, type SnapCapture } from '../../utils/diary/snapMedia';
+import { playHaptic } from '../../utils/haptics';
+import { useAsyncAction } from '../useAsyncAction';
+
+/** A shorter recording comes from a slow tap, and gives a photo instead. */
+const MIN_VIDEO_DURATION_MS = 500;
+
+export interface SnapShutterControls {
+  isCapturing: boolean;
+  isRecording: boolean;
+  isTakingPhoto: boolean;
+  takePhoto: () => void;
+  startRecording: () => void;
+  stopRecording: () => void;
+}
+
+/** Calls `onCapture` once per press, unless the preview unmounts before anything is captured. */
+export function useSnapShutter(
+  cameraRef: RefObject<CameraHandle | null>,
+  onCapture: (capture: SnapCapture) => void,
+): SnapShutterControls {
+  const [isRecording, setIsRecording] = useState(false);
+  const [isTakingPhoto, setIsTakingPhoto] = useState(false);
+
+  async function captureVideo(camera: CameraHandle): Promise<SnapCapture | null> {
+    try {
+      const video = await camera.recordVideo({
+        maxDurationSeconds: MAX_VIDEO_DURATION_MS / 1000,
+        onStart: () => setIsRecording(true),
+      });
+      const isUsable = video && video.durationMs >= MIN_VIDEO_DURATION_MS;
+      return isUsable ? { mediaType: 'video', ...video } : null;
+    } finally {
+      setIsRecording(false);
+    }
+  }
+
+  async function takeStillPhoto(camera: CameraHandle): Promise<SnapCapture> {
+    setIsTakingPhoto(true);
+    const photo = await camera.takePhoto().finally(() => setIsTakingPhoto(false));
+    return { mediaType: 'photo', ...photo };
+  }
+
+  const capture = useAsyncAction(async (mediaType: SnapCapture['mediaType']) => {
+    if (!cameraRef.current) return;
+    playHaptic('medium');
+    const video = mediaType === 'video' ? await captureVideo(cameraRef.current) : null;
+    if (video) onCapture(video);
+    else if (cameraRef.current) onCapture(await takeStillPhoto(cameraRef.current));
+  });
+
+  return {
+    isCapturing: capture.isRunning,
+    isRecording,
+    isTakingPhoto,
+    takePhoto: () => capture.run('photo'),
+    startRecording: () => capture.run('video'),
+    stopRecording: () => cameraRef.current?.stopRecording(),
+  };
+}

@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import React, { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { getTileColor } from '../../../components/OutfitTile';
+import { useFileUri } from '../../../hooks/useRecords';
+import type { Snap } from '../../../types/records';
+import { isOutfitRender } from '../../../utils/diary/snapMedia';
+import { useTheme } from '../../../utils/theme';
+
+interface SnapThumbnailProps {
+  snap: Snap;
+  /** Sets the size, which the image covers. */
+  style: StyleProp<ViewStyle>;
+  /** Overlays, such as a video's duration. */
+  children?: React.ReactNode;
+}
+
+export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, children }) => {
+  const { colors } = useTheme();
+  const uri = useFileUri()(snap.thumbnailPath);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const backgroundColor = colors[getTileColor(snap.outfitId ?? snap.id)];
+
+  return (
+    <View style={[styles.frame, { backgroundColor }, style]}>
+      {uri === failedUri ? (
+        <Icon name="image-outline" color="onTile" />
+      ) : (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          contentFit={isOutfitRender(snap) ? 'contain' : 'cover'}
+          cachePolicy="memory"
+          onError={() => setFailedUri(uri)}
+          style={snap.mode === 'aiFilm' ? styles.filmImage : StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  // A film is enlarged towards its lower middle, where the avatar usually stands.
+  filmImage: { position: 'absolute', top: '-32%', bottom: '-4%', left: '-16%', right: '-16%' },
+});

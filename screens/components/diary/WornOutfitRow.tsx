@@ -1,0 +1,70 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ItemTile } from '../../../components/ItemTile';
+import { getTileColor, OutfitTile } from '../../../components/OutfitTile';
+import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import { useFileUri, useItemLookup, useOutfits } from '../../../hooks/useRecords';
+import type { WornOutfit } from '../../../types/records';
+import { useThemedStyles } from '../../../utils/theme';
+
+const TILE_SIZE = 56;
+
+interface WornOutfitRowProps {
+  wornOutfit: WornOutfit;
+  title: string;
+  subtitle: string;
+  /** Content after the texts, such as a link or a chevron. */
+  children?: React.ReactNode;
+}
+
+/** Shows the outfit's render, or else its first item, beside two lines of text. */
+export const WornOutfitRow: React.FC<WornOutfitRowProps> = ({
+  wornOutfit,
+  title,
+  subtitle,
+  children,
+}) => {
+  const styles = useThemedStyles(createStyles);
+  const getFileUri = useFileUri();
+  const outfit = useOutfits().records.find(({ id }) => id === wornOutfit.outfitId);
+  const firstItem = useItemLookup()(wornOutfit.itemIds).at(0);
+
+  return (
+    <View style={styles.row}>
+      {firstItem && !outfit ? (
+        <ItemTile
+          size={TILE_SIZE}
+          category={firstItem.category}
+          imageUri={getFileUri(firstItem.thumbnailPath)}
+        />
+      ) : (
+        <OutfitTile
+          size={TILE_SIZE}
+          padding={2}
+          tileColor={outfit && getTileColor(outfit.id)}
+          imageUri={outfit && getFileUri(outfit.renderPath)}
+        />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {title}
+        </AppText>
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {subtitle}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.xs },
+    texts: { flex: 1, gap: 2 },
+  });
