@@ -21,7 +21,9 @@ export const SnapDayScreen: React.FC<ScreenProps<'SnapDay'>> = ({ navigation, ro
   return (
     <Screen
       isPadded={false}
-      header={<Header title={formatDateTitle(date, todayDate)} onBack={() => navigation.goBack()} />}
+      header={
+        <Header title={formatDateTitle(date, todayDate)} onBack={() => navigation.goBack()} />
+      }
       footer={
         <Button
           icon="camera"

@@ -4,6 +4,8 @@ import { MAX_VIDEO_DURATION_MS, type SnapCapture } from '../../utils/diary/snapM
 import { playHaptic } from '../../utils/haptics';
 import { useAsyncAction } from '../useAsyncAction';
 
+/** A press of this duration starts a recording. */
+export const HOLD_DELAY_MS = 300;
 /** A shorter recording comes from a slow tap, and gives a photo instead. */
 const MIN_VIDEO_DURATION_MS = 500;
 

@@ -22,7 +22,8 @@ export const DayTile: React.FC<DayTileProps> = ({ date, snaps, todayDate }) => {
   const latestSnap = snaps.at(0);
   const isToday = date === todayDate;
   const isFuture = todayDate !== undefined && date > todayDate;
-  const hasBadge = todayDate !== undefined && (snaps.length > 1 || latestSnap?.mediaType === 'video');
+  const hasBadge =
+    todayDate !== undefined && (snaps.length > 1 || latestSnap?.mediaType === 'video');
   const numberColor = latestSnap ? 'text' : 'textSecondary';
 
   return (

@@ -42,7 +42,12 @@ export const MonthlyPoster: React.FC<MonthlyPosterProps> = ({
         renderDay={(date) => <DayTile date={date} snaps={snapsByDate.get(date) ?? []} />}
       />
       <View style={styles.line}>
-        <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.handle}>
+        <AppText
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.handle}
+        >
           {`@${handle}`}
         </AppText>
         <Wordmark fontSize={18} />

@@ -46,7 +46,13 @@ export const ProfileCard: React.FC = () => {
           <View style={styles.portrait}>
             {!isLoading && (
               <SpriteView
-                config={{ avatarTraits, bodyShape, pose: 'stand', expression: 'smile', garments: [] }}
+                config={{
+                  avatarTraits,
+                  bodyShape,
+                  pose: 'stand',
+                  expression: 'smile',
+                  garments: [],
+                }}
                 crop="head"
                 scale={2}
               />
@@ -102,7 +108,12 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       backgroundColor: colors.primary,
     },
     details: { flex: 1, gap: spacing.sm },
-    names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+    names: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: spacing.sm,
+    },
     name: { maxWidth: '100%' },
     tokenTiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     tokenTile: {

@@ -25,7 +25,9 @@ const VISIBILITY_OPTIONS: SegmentOption<Visibility>[] = [
 function describeVisibility(visibility: Visibility, isFilm: boolean, isOnline: boolean): string {
   if (visibility === 'private') return 'Only you. It stays on this phone.';
   if (!isOnline) return 'You’re offline. Friends will see it once you reconnect.';
-  return isFilm ? 'Friends see the pixel art, never your photo.' : 'Friends can see it and like it.';
+  return isFilm
+    ? 'Friends see the pixel art, never your photo.'
+    : 'Friends can see it and like it.';
 }
 
 interface SnapReviewFormProps {

@@ -4,11 +4,10 @@ import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { Icon } from '../../../components/Icon';
 import { TokenAmount } from '../../../components/TokenAmount';
 import { THEMES } from '../../../constants/theme';
-import type { SnapShutterControls } from '../../../hooks/diary/useSnapShutter';
+import { HOLD_DELAY_MS, type SnapShutterControls } from '../../../hooks/diary/useSnapShutter';
 import { MAX_VIDEO_DURATION_MS } from '../../../utils/diary/snapMedia';
 import { Shutter } from '../camera/Shutter';
 
-const HOLD_DELAY_MS = 300;
 /** A finger can drift this far from the shutter without ending the recording. */
 const HOLD_RETENTION_OFFSET = 240;
 const ACCESSIBILITY_ACTIONS = [{ name: 'recordVideo', label: 'Record video' }];
@@ -42,7 +41,11 @@ interface FilmShutterProps {
 }
 
 export const FilmShutter: React.FC<FilmShutterProps> = ({ isDisabled, onPress }) => (
-  <Shutter label={`Take film, ${TOKENS_PER_IMAGE} tokens`} isDisabled={isDisabled} onPress={onPress}>
+  <Shutter
+    label={`Take film, ${TOKENS_PER_IMAGE} tokens`}
+    isDisabled={isDisabled}
+    onPress={onPress}
+  >
     <View style={styles.filmDisc}>
       <Icon name="sparkles" size={22} color="onFill" />
       <TokenAmount color="onFill" maxFontSizeMultiplier={1}>

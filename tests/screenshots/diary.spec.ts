@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+import {
+  chooseOption,
+  holdShutter,
+  openMyPage,
+  openSnapCamera,
+  pressButton,
+  saveSnap,
+} from '../acceptance/support/diarySteps';
+import { expect, test } from '../acceptance/support/fixtures';
+import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
+import { captureScreen } from './support/captureScreen';
+
+async function captureWithHeading(page: Page, heading: string | RegExp, name: string) {
+  await expect(page.getByRole('heading', { name: heading }).first()).toBeVisible();
+  await captureScreen(page, `diary-${name}`);
+}
+
+test('diary: My Page, a day, a snap and the poster', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true, planTokens: 170, permanentTokens: 50 });
+  await openMyPage(page);
+  await captureWithHeading(page, 'My Page', 'calendar');
+
+  await chooseOption(page, 'List');
+  await captureWithHeading(page, 'My Page', 'list');
+  await pressButton(page, /^Yesterday, /);
+  await expect(page.getByRole('img', { name: 'Your film' })).toBeVisible();
+  await captureScreen(page, 'diary-detail');
+  await pressButton(page, 'Delete');
+  await captureWithHeading(page, 'Delete this snap?', 'delete');
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Back');
+
+  await chooseOption(page, 'Calendar');
+  const dayWithTwoSnaps = page.getByRole('button', { name: /, 2 snaps$/ });
+  if (!(await dayWithTwoSnaps.isVisible())) await pressButton(page, 'Previous month');
+  await dayWithTwoSnaps.click();
+  await expect(page.getByRole('button', { name: 'Add a snap', exact: true })).toBeVisible();
+  await captureScreen(page, 'diary-day');
+  await pressButton(page, 'Back');
+
+  if (new Date().getDate() < 20) await pressButton(page, 'Previous month');
+  await pressButton(page, 'Make a poster');
+  await captureWithHeading(page, 'Monthly poster', 'poster');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share poster');
+  await (await download).saveAs('screenshots/diary-poster-export.png');
+});
+
+test('diary: the camera and the review', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await openSnapCamera(page);
+  await captureScreen(page, 'diary-camera');
+
+  await pressButton(page, 'Take snap');
+  await captureWithHeading(page, 'Today’s snap', 'review');
+  await pressButton(page, 'Today, change day');
+  await captureWithHeading(page, 'Which day?', 'date');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Choose an outfit');
+  await captureWithHeading(page, 'What did you wear?', 'outfit-picker');
+  await chooseOption(page, 'Items');
+  await page.getByRole('checkbox').first().click();
+  await captureWithHeading(page, 'What did you wear?', 'item-picker');
+  await pressButton(page, 'Done');
+  await saveSnap(page);
+
+  await openSnapCamera(page);
+  await holdShutter(page);
+  await expect(page.getByRole('timer')).toHaveText(/^0:(0[4-9]|1)/);
+  await page.screenshot({ path: 'screenshots/diary-recording.png' });
+  await page.mouse.up();
+  await captureWithHeading(page, 'Today’s snap', 'video-review');
+});
+
+test('diary: AI Film', async ({ page, openApp, device }) => {
+  await openApp({ hasDemoData: true });
+  await openSnapCamera(page);
+  await chooseOption(page, 'AI Film');
+  await pressButton(page, 'Choose an outfit');
+  await pressButton(page, 'Dress on the spot');
+  await captureWithHeading(page, 'Dress on the spot', 'film-composer');
+  await pressButton(page, 'Close');
+  await chooseOption(page, 'Gallery day');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'diary-film-camera');
+
+  const galleryButton = page.getByRole('button', { name: 'Pick from photos' });
+  await device.pickFiles(galleryButton, getDemoPhotoPath('full-body.jpg'));
+  await captureWithHeading(page, 'Make an AI Film', 'film-from-gallery');
+  await pressButton(page, 'Make film, 10 tokens');
+  await captureWithHeading(page, 'Today’s film', 'film-review');
+  await pressButton(page, 'Back');
+  await captureWithHeading(page, 'Leave without saving?', 'film-leave');
+});
+
+test('diary: an empty diary, offline, with the longest names', async ({ page, openApp, device }) => {
+  await openApp({
+    displayName: 'Maximiliana Wolfeschlegel',
+    handle: `maximiliana_${String(Date.now()).slice(-8)}`,
+    planTokens: 3000,
+    permanentTokens: 12_000,
+  });
+  await device.setOffline(true);
+  await openMyPage(page);
+  await captureWithHeading(page, 'Start your outfit diary', 'empty');
+});
