@@ -93,7 +93,7 @@ test('diary journey: photo, film, calendar, detail, poster and an offline restar
 
   await test.step('a film dressed on the spot costs 10 tokens and starts on Friends', async () => {
     await openSnapCamera(page);
-    await pressButton(page, 'Sample photo: full-body');
+    await pressButton(page, 'Sample photo: full body');
     await chooseOption(page, 'AI Film');
     await pressButton(page, 'Gig night, change outfit');
     await pressButton(page, 'Dress on the spot');

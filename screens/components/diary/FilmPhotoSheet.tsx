@@ -54,7 +54,7 @@ export const FilmPhotoSheet: React.FC<FilmPhotoSheetProps> = ({
     >
       <Image source={photoUri} accessibilityLabel="" contentFit="cover" style={styles.photo} />
       <AppText color="textSecondary" align="center">
-        The scene becomes pixel art, with your avatar in your place.
+        The scene becomes pixel art, with your avatar in your place. The photo itself isn’t kept.
       </AppText>
       <OutfitChoiceCard
         wornOutfit={filmOutfit?.wornOutfit ?? null}

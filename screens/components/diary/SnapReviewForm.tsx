@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { Screen } from '../../../components/Screen';
-import { SegmentedControl, type SegmentOption } from '../../../components/SegmentedControl';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { Theme } from '../../../constants/theme';
 import type { SnapChoices } from '../../../hooks/diary/useSaveSnap';
 import { useTodayDate } from '../../../hooks/diary/useTodayDate';
@@ -15,12 +15,8 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Visibility } from '../../../types/records';
 import { formatDateTitle, formatRelativeDate } from '../../../utils/diary/diaryFormats';
 import { useThemedStyles } from '../../../utils/theme';
+import { VISIBILITY_OPTIONS } from '../social/SnapSharingPanel';
 import { DateSheet } from './DateSheet';
-
-const VISIBILITY_OPTIONS: SegmentOption<Visibility>[] = [
-  { value: 'private', label: 'Private', icon: 'lock-closed' },
-  { value: 'friends', label: 'Friends', icon: 'people' },
-];
 
 function describeVisibility(visibility: Visibility, isFilm: boolean, isOnline: boolean): string {
   if (visibility === 'private') return 'Only you. It stays on this phone.';
