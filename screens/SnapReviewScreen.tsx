@@ -1,11 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { Button } from '../components/Button';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { IconButton } from '../components/IconButton';
-import { useLeaveGuard } from '../hooks/diary/useLeaveGuard';
 import { useOutfitOfDay } from '../hooks/diary/useOutfitOfDay';
 import { useSaveCapture, type SnapChoices } from '../hooks/diary/useSaveSnap';
 import { useStartFilm } from '../hooks/diary/useStartFilm';
+import { useLeaveGuard } from '../hooks/dressUp/useLeaveGuard';
 import { useOutfits } from '../hooks/useRecords';
 import type { ScreenProps } from '../types/navigation';
 import {
@@ -24,7 +25,8 @@ import { WornOutfitSheet } from './components/diary/WornOutfitSheet';
 
 export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigation, route }) => {
   const { capture, date } = route.params;
-  const leaveGuard = useLeaveGuard();
+  // Saving a film of this photo closes this screen too, from the screen above it.
+  const leaveGuard = useLeaveGuard(useIsFocused());
   const save = useSaveCapture(capture, leaveGuard);
   const { startFilm, isStarting } = useStartFilm();
   const outfitOfDay = useOutfitOfDay(date);
@@ -115,8 +117,8 @@ export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigati
         message="It isn’t in your diary yet."
         confirmLabel="Discard"
         cancelLabel="Keep it"
-        onConfirm={() => leaveGuard.leave()}
-        onCancel={leaveGuard.stay}
+        onConfirm={leaveGuard.confirmLeave}
+        onCancel={leaveGuard.cancelLeave}
       />
     </>
   );

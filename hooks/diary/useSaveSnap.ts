@@ -3,12 +3,12 @@ import { saveCaptureSnap, saveFilmSnap, type SnapDraft } from '../../stores/diar
 import { createSnapStore } from '../../stores/recordStores';
 import type { Visibility, WornOutfit } from '../../types/records';
 import type { SnapCapture } from '../../utils/diary/snapMedia';
+import type { LeaveGuard } from '../dressUp/useLeaveGuard';
 import { useSnapSharing } from '../social/useSnapSharing';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
-import type { LeaveGuard } from './useLeaveGuard';
 
 /** What the user decides on a review screen. */
 export interface SnapChoices {
@@ -40,7 +40,8 @@ function useSaveSteps(
     }
     await deleteSource?.();
     showToast({ message: 'Saved to your diary', tone: 'success' });
-    leaveGuard.leave(() => navigation.popTo('Tabs', { screen: 'MyPage' }));
+    leaveGuard.allowLeave();
+    navigation.popTo('Tabs', { screen: 'MyPage' });
   }, 'inline');
 }
 

@@ -3,8 +3,8 @@ import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { Button } from '../../../components/Button';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { FadeInView } from '../../../components/FadeInView';
-import { useLeaveGuard } from '../../../hooks/diary/useLeaveGuard';
 import { useSaveFilm, type SnapChoices } from '../../../hooks/diary/useSaveSnap';
+import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { WornOutfit } from '../../../types/records';
@@ -25,13 +25,17 @@ interface FilmReviewProps {
 /** A finished film. Its job stays stored until the user saves it or confirms discarding it. */
 export const FilmReview: React.FC<FilmReviewProps> = ({ date, wornOutfit, ...film }) => {
   const navigation = useAppNavigation();
-  const leaveGuard = useLeaveGuard();
+  const leaveGuard = useLeaveGuard(true);
   const save = useSaveFilm(film, leaveGuard);
   const [choices, setChoices] = useState<SnapChoices>({ date, wornOutfit, visibility: 'friends' });
   const discard = useAsyncAction(async () => {
     await film.deleteJob();
-    leaveGuard.leave();
+    leaveGuard.confirmLeave();
   }, 'inline');
+  const handleKeepForLater = (): void => {
+    leaveGuard.allowLeave();
+    navigation.popTo('Tabs', { screen: 'MyPage' });
+  };
 
   useEffect(() => playHaptic('success'), []);
 
@@ -66,13 +70,13 @@ export const FilmReview: React.FC<FilmReviewProps> = ({ date, wornOutfit, ...fil
         confirmLabel="Discard film"
         cancelLabel="Back to my film"
         onConfirm={discard.run}
-        onCancel={leaveGuard.stay}
+        onCancel={leaveGuard.cancelLeave}
       >
         <Button
           variant="secondary"
           label="Keep it for later"
           isDisabled={discard.isRunning}
-          onPress={() => leaveGuard.leave(() => navigation.popTo('Tabs', { screen: 'MyPage' }))}
+          onPress={handleKeepForLater}
         />
       </ConfirmationSheet>
     </>
