@@ -31,7 +31,11 @@ async function holdShutter() {
 async function openFilmReview() {
   const phone = await openCamera({ outfits: [buildOutfit()] });
   phone.services.functions.handle(startAiJobCallable, () =>
-    buildResultSnapshot({ kind: 'film', render: encodeBase64('render'), spriteConfig: SPRITE_CONFIG }),
+    buildResultSnapshot({
+      kind: 'film',
+      render: encodeBase64('render'),
+      spriteConfig: SPRITE_CONFIG,
+    }),
   );
   await press('AI Film', 'radio');
   await press('Choose an outfit');
@@ -58,7 +62,9 @@ describe('a Normal snap', () => {
     await press('Save snap');
 
     await waitUntilSaved();
-    expect(phone.listRecords('snaps')).toMatchObject([{ visibility: 'private', itemIds: ['item-1'] }]);
+    expect(phone.listRecords('snaps')).toMatchObject([
+      { visibility: 'private', itemIds: ['item-1'] },
+    ]);
   });
 
   it('asks before it is discarded', async () => {
@@ -121,7 +127,10 @@ describe('a film', () => {
     const [snap] = phone.listRecords('snaps');
     const mediaFiles = [...phone.disk.files].filter(([path]) => !path.includes('/outfits/'));
     expect(snap).toMatchObject({ mode: 'aiFilm', visibility: 'friends', outfitId: 'outfit-1' });
-    expect(mediaFiles.map(([, bytes]) => Buffer.from(bytes).toString())).toEqual(['render', 'render']);
+    expect(mediaFiles.map(([, bytes]) => Buffer.from(bytes).toString())).toEqual([
+      'render',
+      'render',
+    ]);
   });
 
   it('survives a full disk and a restart, without a second job', async () => {

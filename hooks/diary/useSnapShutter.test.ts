@@ -89,21 +89,24 @@ describe('useSnapShutter', () => {
     expect(listMediaTypes()).toEqual(['photo']);
   });
 
-  it.each([100, 3000])('works again after the preview unmounts %i ms into a hold', async (delayMs) => {
-    const { result, camera, cameraRef, listMediaTypes } = renderShutter();
-    act(() => result.current.startRecording());
-    await advanceClock(delayMs);
-    camera.attachView(null);
-    cameraRef.current = null;
-    await advanceClock(6000);
+  it.each([100, 3000])(
+    'works again after the preview unmounts %i ms into a hold',
+    async (delayMs) => {
+      const { result, camera, cameraRef, listMediaTypes } = renderShutter();
+      act(() => result.current.startRecording());
+      await advanceClock(delayMs);
+      camera.attachView(null);
+      cameraRef.current = null;
+      await advanceClock(6000);
 
-    cameraRef.current = createCamera();
-    act(() => result.current.takePhoto());
-    await advanceClock(0);
+      cameraRef.current = createCamera();
+      act(() => result.current.takePhoto());
+      await advanceClock(0);
 
-    expect(listMediaTypes()).toEqual(['photo']);
-    expect(result.current).toMatchObject({ isCapturing: false, isRecording: false });
-  });
+      expect(listMediaTypes()).toEqual(['photo']);
+      expect(result.current).toMatchObject({ isCapturing: false, isRecording: false });
+    },
+  );
 
   it('names a failed recording and unlocks', async () => {
     const shutter = renderShutter();

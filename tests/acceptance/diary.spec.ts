@@ -37,7 +37,12 @@ test('check 11: holding the shutter for 20 s saves a 15 s video', async ({ page,
     .toBeCloseTo(15, -0.5);
 });
 
-test('check 12: AI Film while offline charges nothing', async ({ page, openApp, device, server }) => {
+test('check 12: AI Film while offline charges nothing', async ({
+  page,
+  openApp,
+  device,
+  server,
+}) => {
   const user = await openApp();
   await device.setOffline(true);
   await openSnapCamera(page);
@@ -55,7 +60,10 @@ test('the shutter works after the app was in the background during a recording',
 }) => {
   const setVisibilityState = (value: DocumentVisibilityState) =>
     page.evaluate((visibilityState) => {
-      Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true });
+      Object.defineProperty(document, 'visibilityState', {
+        value: visibilityState,
+        configurable: true,
+      });
       document.dispatchEvent(new Event('visibilitychange'));
     }, value);
   await openApp();
@@ -117,7 +125,10 @@ test('diary journey: photo, film, calendar, detail, poster and an offline restar
     await device.restart();
     await expect(page.getByRole('heading', { name: 'Closet' })).toBeVisible();
     await openMyPage(page);
-    await page.getByRole('button', { name: /, 2 snaps$/ }).last().click();
+    await page
+      .getByRole('button', { name: /, 2 snaps$/ })
+      .last()
+      .click();
     await expect(page.getByRole('button', { name: /Photo, Gig night, Private$/ })).toBeVisible();
     await pressButton(page, /AI Film, Friends/);
     const film = await sharp(await downloadFile(page, 'Share')).metadata();

@@ -94,7 +94,11 @@ test('diary: AI Film', async ({ page, openApp, device }) => {
   await captureWithHeading(page, 'Leave without saving?', 'film-leave');
 });
 
-test('diary: an empty diary, offline, with the longest names', async ({ page, openApp, device }) => {
+test('diary: an empty diary, offline, with the longest names', async ({
+  page,
+  openApp,
+  device,
+}) => {
   await openApp({
     displayName: 'Maximiliana Wolfeschlegel',
     handle: `maximiliana_${String(Date.now()).slice(-8)}`,

@@ -2,7 +2,10 @@ import { runInTimeZone } from '../../tests/support/app/runInTimeZone';
 import { addDays, addMonths, getTodayDate, listWeeks } from './calendarDates';
 
 function listDates(month: string, dayCount: number) {
-  return Array.from({ length: dayCount }, (_, index) => `${month}-${`${index + 1}`.padStart(2, '0')}`);
+  return Array.from(
+    { length: dayCount },
+    (_, index) => `${month}-${`${index + 1}`.padStart(2, '0')}`,
+  );
 }
 
 describe('getTodayDate', () => {
@@ -38,11 +41,14 @@ describe('listWeeks', () => {
     ['Europe/London', '2027-10', 31, 4],
     // The clocks skip midnight itself on 5 September.
     ['America/Santiago', '2027-09', 30, 2],
-  ])('lists each day once when %s changes its clocks in %s', async (timeZone, month, dayCount, firstIndex) => {
-    const dates = await runInTimeZone(timeZone, () => listWeeks(month).flat());
+  ])(
+    'lists each day once when %s changes its clocks in %s',
+    async (timeZone, month, dayCount, firstIndex) => {
+      const dates = await runInTimeZone(timeZone, () => listWeeks(month).flat());
 
-    expect(dates.slice(firstIndex, firstIndex + dayCount)).toEqual(listDates(month, dayCount));
-  });
+      expect(dates.slice(firstIndex, firstIndex + dayCount)).toEqual(listDates(month, dayCount));
+    },
+  );
 });
 
 describe('date arithmetic', () => {
