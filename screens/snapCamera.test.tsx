@@ -143,6 +143,7 @@ describe('a film', () => {
     screen.unmount();
     phone.disk.isFull = false;
     await launchApp(phone);
+    await press('My Page', 'tab');
     await press('View');
     await press('Save snap');
 
