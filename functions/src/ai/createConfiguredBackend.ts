@@ -19,8 +19,7 @@ async function loadBackend({
     return createRemoteBackend({ settings, models });
   }
   const { createEmbeddedBackend } = await import('./embedded/createEmbeddedBackend');
-  const { addSceneGuard } = await import('./film/addSceneGuard');
-  return addSceneGuard(createEmbeddedBackend(models), models);
+  return createEmbeddedBackend(models);
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { ExtractedGarment } from '../AiProvider';
 import { measureAppearance } from '../appearance/measureAppearance';
 import { nameGarment } from '../appearance/nameGarment';
+import { hasUnsegmentablePerson } from '../film/hasUnsegmentablePerson';
 import { stylizeScene } from '../film/stylizeScene';
 import type { InferenceBackend } from '../InferenceBackend';
 import { encodePng } from './cutouts';
@@ -46,7 +47,9 @@ export function createEmbeddedBackend(models: VisionModels): InferenceBackend {
     },
 
     async stylizeScene(photo, signal) {
-      return stylizeScene(photo, await segmentPeople(bindAbortSignal(models, signal), photo));
+      const abortableModels = bindAbortSignal(models, signal);
+      if (await hasUnsegmentablePerson(abortableModels, photo)) return null;
+      return stylizeScene(photo, await segmentPeople(abortableModels, photo));
     },
   };
 }
