@@ -1,5 +1,5 @@
 import React, { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import type { Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
@@ -21,6 +21,7 @@ interface InlineEditRowProps {
   error?: string | null;
   placeholder?: string;
   maxLength?: number;
+  inputMode?: TextInputProps['inputMode'];
   isMultiline?: boolean;
   /** Hides the label and shows the value as a headline. */
   isTitle?: boolean;
@@ -35,6 +36,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
   error,
   placeholder,
   maxLength,
+  inputMode,
   isMultiline = false,
   isTitle = false,
 }) => {
@@ -92,6 +94,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
             onBlur={saveDraft}
             placeholder={placeholder}
             maxLength={maxLength}
+            inputMode={inputMode}
             multiline={isMultiline}
             returnKeyType={isMultiline ? 'default' : 'done'}
             style={[

@@ -1,3 +1,4 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import {
   HttpsError,
   onCall,
@@ -21,7 +22,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 };
 
 /** The client receives `errorCode` alone, because an `AppError`'s message can describe other users. */
-function createHttpsError(errorCode: ErrorCode): HttpsError {
+export function createHttpsError(errorCode: ErrorCode): HttpsError {
   const status = STATUS_BY_ERROR_CODE[errorCode] ?? 'failed-precondition';
   return new HttpsError(status, errorCode, { errorCode });
 }
@@ -36,6 +37,7 @@ export function createCallable<RequestSchema extends z.ZodType, ResponseSchema e
   handler: (
     uid: string,
     request: z.output<RequestSchema>,
+    idToken: DecodedIdToken,
   ) => Promise<z.input<ResponseSchema> | void>,
   options: CallableOptions = {},
 ): Callable {
@@ -44,7 +46,7 @@ export function createCallable<RequestSchema extends z.ZodType, ResponseSchema e
     const request = definition.requestSchema.safeParse(data);
     if (!request.success) throw createHttpsError('invalidRequest');
     try {
-      const response = (await handler(auth.uid, request.data)) ?? {};
+      const response = (await handler(auth.uid, request.data, auth.token)) ?? {};
       // The callable protocol encodes undefined as null, which optional fields reject; JSON omits it.
       return JSON.parse(JSON.stringify(response));
     } catch (error) {
