@@ -6,6 +6,7 @@ import {
   avatarTraitsSchema,
   bodyShapeSchema,
   garmentAppearanceSchema,
+  patternSchema,
   spriteConfigSchema,
 } from '../common/sprite/schemas';
 
@@ -24,6 +25,8 @@ export const itemSchema = z.object({
   sourcePhotoPath: z.string().nullable(),
   /** Null until AI has read the item or its owner has set a pixel look. */
   appearance: garmentAppearanceSchema.nullable(),
+  /** The pattern that its owner switched off, kept so that it can be switched on again. */
+  hiddenPattern: patternSchema.optional(),
   /** False for a photo that was added as it is. */
   isCutOut: z.boolean(),
   price: z.number().nullable(),

@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { startAiJobCallable } from '../common/callables/aiJobs';
+import { DEFAULT_AVATAR_TRAITS } from '../common/sprite/defaultAvatar';
+import type { HairStyle } from '../common/sprite/schemas';
+import {
+  buildFailureSnapshot,
+  buildResultSnapshot,
+  encodeBase64,
+  SPRITE_CONFIG,
+} from '../tests/support/app/builders';
+import { enterText, press, renderApp } from '../tests/support/app/renderApp';
+
+function buildAvatarSnapshot(hairStyle: HairStyle) {
+  return buildResultSnapshot({
+    kind: 'avatar',
+    render: encodeBase64('render'),
+    spriteConfig: { ...SPRITE_CONFIG, avatarTraits: { ...DEFAULT_AVATAR_TRAITS, hairStyle } },
+  });
+}
+
+/** Opens the builder with a face photo. The server replies with `snapshots`, in order. */
+async function openBuilder(...snapshots: ReturnType<typeof buildResultSnapshot>[]) {
+  const phone = await renderApp({
+    account: { planTier: 'pro', planRenewsAt: Number.MAX_SAFE_INTEGER },
+  });
+  phone.services.functions.handle(startAiJobCallable, () => snapshots.shift()!);
+  await press('Dress-Up', 'tab');
+  await press('Make it you');
+  await press('Pick from photos');
+  await screen.findByRole('button', { name: 'Retake the selfie' });
+  return phone;
+}
+
+const waitForHairStyle = (name: string) => screen.findByRole('radio', { name, checked: true });
+
+describe('the Avatar Builder', () => {
+  it('names the range of a height outside it and starts no job', async () => {
+    const { services } = await openBuilder();
+
+    await enterText('Height', '250');
+    await press('Make my avatar, 10 tokens');
+
+    expect(await screen.findByText('Enter a height from 100 to 220 cm.')).toBeOnTheScreen();
+    expect(services.functions.listRequests(startAiJobCallable)).toEqual([]);
+  });
+
+  it('sends every declined result with a Retry and stores only the newest', async () => {
+    const phone = await openBuilder(...(['bun', 'afro', 'locs'] as const).map(buildAvatarSnapshot));
+    await press('Make my avatar, 10 tokens');
+
+    await press('Retry, 10 tokens');
+    await waitForHairStyle('Afro');
+    await press('Retry, 10 tokens');
+    await waitForHairStyle('Locs');
+
+    expect(phone.services.functions.listRequests(startAiJobCallable).at(-1)).toMatchObject({
+      input: { rejectedTraits: [{ hairStyle: 'bun' }, { hairStyle: 'afro' }] },
+    });
+    await waitFor(() => expect(phone.listRecords('aiJobs')).toHaveLength(1));
+  });
+
+  it('can keep the touched-up result after its Retry fails', async () => {
+    const phone = await openBuilder(buildAvatarSnapshot('bun'), buildFailureSnapshot('aiFailed'));
+    await enterText('Weight', '58,5');
+    await press('Make my avatar, 10 tokens');
+    await press('Braids', 'radio');
+
+    await press('Retry, 10 tokens');
+    await press('Back to the last one');
+    await press('Keep');
+
+    await waitFor(() => expect(phone.listRecords('aiJobs')).toEqual([]));
+    expect(phone.listRecords('avatars')).toMatchObject([
+      { traits: { hairStyle: 'braids' }, bodyShape: { weightKg: 58.5 } },
+    ]);
+  });
+});

@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { AvatarTraits, BodyShape } from '../../common/sprite/schemas';
+import type { AiJobRecord } from '../../types/aiJobRecords';
+import type { Avatar } from '../../types/records';
+import { hasSameTraits } from '../../utils/avatar/hasSameTraits';
+import { createAiJobProgressStore, createAiJobStore, deleteAiJob } from '../aiJobs/aiJobStores';
+import { createAvatarStore } from '../recordStores';
+import type { UserSession } from '../UserSession';
+
+/** The touched-up traits of unsaved results by job ID. They outlive a Retry that fails. */
+export function createTouchUpStore(): StoreApi<Record<string, AvatarTraits | undefined>> {
+  return createStore(() => ({}));
+}
+
+export function getRejectedTraits({ context }: AiJobRecord): AvatarTraits[] {
+  return context.kind === 'avatar' ? context.rejectedTraits : [];
+}
+
+/** Returns the stored, finished jobs whose result `job` is a Retry of. */
+export function listDeclinedJobs(session: UserSession, job: AiJobRecord): AiJobRecord[] {
+  const progressById = session.getStore(createAiJobProgressStore).getState();
+  return session
+    .getStore(createAiJobStore)
+    .getState()
+    .records.filter(({ id }) => {
+      const result = progressById[id]?.result;
+      if (id === job.id || result?.kind !== 'avatar') return false;
+      const { avatarTraits } = result.spriteConfig;
+      return getRejectedTraits(job).some((traits) => hasSameTraits(traits, avatarTraits));
+    });
+}
+
+export async function deleteDeclinedJobs(session: UserSession, job: AiJobRecord): Promise<void> {
+  for (const { id } of listDeclinedJobs(session, job)) await deleteAiJob(session, id);
+}
+
+/** Stores the avatar with the job's ID, then deletes the earlier avatars and the job. */
+export async function keepAvatar(
+  session: UserSession,
+  job: AiJobRecord,
+  traits: AvatarTraits,
+  bodyShape: BodyShape,
+): Promise<void> {
+  const { files } = session;
+  const avatarStore = session.getStore(createAvatarStore);
+  const avatar: Avatar = {
+    id: job.id,
+    traits,
+    bodyShape,
+    facePhotoPath: `avatars/${job.id}-face.jpg`,
+    isCurrent: true,
+    createdAt: Date.now(),
+  };
+  await avatarStore.saveRecord(avatar, async () => {
+    if (job.photoPath) await files.copyFile(files.getUri(job.photoPath), avatar.facePhotoPath);
+  });
+  for (const { id } of await avatarStore.readRecords()) {
+    if (id !== avatar.id) await avatarStore.deleteRecord(id);
+  }
+  await deleteAiJob(session, job.id);
+}
