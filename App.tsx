@@ -2,14 +2,16 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import React, { useEffect } from 'react';
-import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_FONTS } from './components/appFonts';
 import { SheetHost } from './components/SheetHost';
+import { AppStoresContext, useCreatedAppStores } from './hooks/account/useAppStores';
+import { useAppColorScheme } from './hooks/account/useAppearance';
 import { useAuthSession } from './hooks/useAuthSession';
 import { ServicesContext } from './hooks/useServices';
 import { SessionContext } from './hooks/useSession';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashBoundary } from './screens/components/account/CrashBoundary';
 import { ToastHost } from './screens/components/shared/ToastHost';
 import type { Services } from './services/Services';
 import { ThemeProvider } from './utils/theme';
@@ -21,10 +23,11 @@ interface AppProps {
 }
 
 export const App: React.FC<AppProps> = ({ services }) => {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appStores = useCreatedAppStores(services);
+  const colorScheme = useAppColorScheme(appStores.appearance);
   const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
   const { isRestored, session } = useAuthSession(services);
-  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+  const isReady = isRestored && colorScheme !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -36,14 +39,18 @@ export const App: React.FC<AppProps> = ({ services }) => {
       <ThemeProvider colorScheme={colorScheme}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
         <ServicesContext value={services}>
-          {/* The key discards every screen, sheet and toast of the previous user. */}
-          <SessionContext key={session?.user.uid} value={session}>
-            <ToastHost>
-              <SheetHost>
-                <RootNavigator isSignedIn={session !== null} />
-              </SheetHost>
-            </ToastHost>
-          </SessionContext>
+          <AppStoresContext value={appStores}>
+            {/* The key discards every screen, sheet and toast of the previous user. */}
+            <SessionContext key={session?.user.uid} value={session}>
+              <CrashBoundary onError={services.reportError}>
+                <ToastHost>
+                  <SheetHost>
+                    <RootNavigator isSignedIn={session !== null} />
+                  </SheetHost>
+                </ToastHost>
+              </CrashBoundary>
+            </SessionContext>
+          </AppStoresContext>
         </ServicesContext>
       </ThemeProvider>
     </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Sentry from '@sentry/react-native';
 import { registerRootComponent } from 'expo';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
@@ -6,6 +7,7 @@ import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import React from 'react';
 import { App } from './App';
+import { createSentryOptions } from './services/crashReports/createSentryOptions';
 import { createDeviceServices } from './services/device/createDeviceServices';
 import { createServerServices } from './services/firebase/createServerServices';
 import { createAccountServices } from './services/release/createAccountServices';
@@ -14,7 +16,10 @@ import { createSocialServices } from './services/release/createSocialServices';
 import { parseReleaseConfig, readReleaseSettings } from './services/releaseConfig';
 import type { Services } from './services/Services';
 
-const { firebaseOptions } = parseReleaseConfig(readReleaseSettings());
+const config = parseReleaseConfig(readReleaseSettings());
+Sentry.init(createSentryOptions(config.sentryDsn, config.appInfo.version));
+
+const { firebaseOptions } = config;
 const firebaseApp = initializeApp(firebaseOptions);
 const functions = getFunctions(firebaseApp);
 
@@ -29,10 +34,10 @@ const featureContext = { firebaseClients, baseServices };
 
 const services: Services = {
   ...baseServices,
-  ...createAccountServices(featureContext),
+  ...createAccountServices(featureContext, config),
   ...createBillingServices(featureContext),
   ...createSocialServices(featureContext),
-  reportError: (error) => console.error(error),
+  reportError: (error) => void Sentry.captureException(error),
 };
 
 const ReleaseRoot: React.FC = () => <App services={services} />;

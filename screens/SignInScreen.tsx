@@ -8,6 +8,7 @@ import { useServerForm } from '../hooks/useServerForm';
 import { useServices } from '../hooks/useServices';
 import type { OnboardingScreenProps } from '../types/navigation';
 import { signInFormSchema } from '../utils/credentialSchemas';
+import { DeviceSignInButton } from './components/account/DeviceSignInButton';
 import { AlternativePrompt } from './components/onboarding/AlternativePrompt';
 import { EMAIL_INPUT_PROPS } from './components/onboarding/emailInputProps';
 import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
@@ -50,6 +51,7 @@ export const SignInScreen: React.FC<OnboardingScreenProps<'SignIn'>> = ({ naviga
       />
       {formError && <InlineMessage tone="error" message={formError} />}
       <Button label="Sign in" onPress={submit} isBusy={isSubmitting} />
+      <DeviceSignInButton />
       <AlternativePrompt
         question="New here?"
         actionLabel="Create an account"

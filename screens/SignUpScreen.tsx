@@ -7,6 +7,7 @@ import { useServerForm } from '../hooks/useServerForm';
 import { useServices } from '../hooks/useServices';
 import type { OnboardingScreenProps } from '../types/navigation';
 import { MIN_PASSWORD_LENGTH, signUpFormSchema } from '../utils/credentialSchemas';
+import { DeviceSignInButton } from './components/account/DeviceSignInButton';
 import { AlternativePrompt } from './components/onboarding/AlternativePrompt';
 import { EMAIL_INPUT_PROPS } from './components/onboarding/emailInputProps';
 import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
@@ -44,6 +45,7 @@ export const SignUpScreen: React.FC<OnboardingScreenProps<'SignUp'>> = ({ naviga
       />
       {formError && <InlineMessage tone="error" message={formError} />}
       <Button label="Create account" onPress={submit} isBusy={isSubmitting} />
+      <DeviceSignInButton />
       <AlternativePrompt
         question="Have an account?"
         actionLabel="Sign in"

@@ -7,6 +7,7 @@ import { Wordmark } from '../components/Wordmark';
 import type { Theme } from '../constants/theme';
 import type { OnboardingScreenProps } from '../types/navigation';
 import { useThemedStyles } from '../utils/theme';
+import { LegalNotice } from './components/account/LegalNotice';
 import { WelcomeStage } from './components/onboarding/WelcomeStage';
 
 export const WelcomeScreen: React.FC<OnboardingScreenProps<'Welcome'>> = ({ navigation }) => {
@@ -27,6 +28,7 @@ export const WelcomeScreen: React.FC<OnboardingScreenProps<'Welcome'>> = ({ navi
           label="I already have an account"
           onPress={() => navigation.navigate('SignIn')}
         />
+        <LegalNotice onOpenPage={(page) => navigation.navigate('Legal', { page })} />
       </View>
     </Screen>
   );

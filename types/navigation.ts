@@ -23,6 +23,7 @@ export type OnboardingParams = {
   SignUp: undefined;
   SignIn: undefined;
   ResetPassword: { email: string };
+  Legal: AccountRouteParams['Legal'];
 };
 
 /** The screens of a signed-in user. Params carry IDs and plain values, never records. */

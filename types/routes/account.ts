@@ -1,4 +1,11 @@
+export type LegalPageName = 'terms' | 'privacy';
+
 export type AccountRouteParams = {
   Settings: undefined;
-  Legal: { page: 'terms' | 'privacy' };
+  Profile: undefined;
+  Help: undefined;
+  Legal: { page: LegalPageName };
+  ExportData: undefined;
+  RestoreBackup: undefined;
+  DeleteAccount: undefined;
 };

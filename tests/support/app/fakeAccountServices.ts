@@ -1,6 +1,31 @@
 import type { AccountServices } from '../../../services/AccountServices';
+import type { DeviceCredential } from '../../../services/AuthService';
 import type { FakeDisk } from './fakeStorage';
 
-export function createFakeAccountServices(_disk: FakeDisk) {
-  return {} satisfies AccountServices;
+export const APPLE_CREDENTIAL: DeviceCredential = {
+  provider: 'apple.com',
+  idToken: 'mia@example.com',
+  rawNonce: 'nonce',
+  appleAuthorization: { code: 'apple-code', redirectUri: 'https://relay.test' },
+};
+
+export function createFakeAccountServices(disk: FakeDisk) {
+  return {
+    appInfo: { version: '1.2.3', contactEmail: 'help@pixdrobe.test' },
+    archiveFiles: {
+      readRange: async (uri, offset, byteCount) =>
+        disk.externalFiles.get(uri)!.slice(offset, offset + byteCount),
+      deletePickedCopy: async (uri) => void disk.externalFiles.delete(uri),
+      async deleteExports() {
+        for (const uri of disk.externalFiles.keys()) {
+          if (uri.startsWith('file:///cache/')) disk.externalFiles.delete(uri);
+        }
+      },
+    },
+    deviceSignIn: {
+      provider: 'apple.com',
+      requestCredential: jest.fn(async (): Promise<DeviceCredential | null> => APPLE_CREDENTIAL),
+    },
+    setNativeColorScheme: jest.fn(),
+  } satisfies AccountServices;
 }

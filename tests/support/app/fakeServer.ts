@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { CallableDefinition } from '../../../common/callables/defineCallable';
 import { AppError } from '../../../common/errors';
-import type { AuthService, AuthUser } from '../../../services/AuthService';
+import type { AuthService, AuthUser, DeviceCredential } from '../../../services/AuthService';
 import type { CollectionQuery, Database } from '../../../services/Database';
 import type { FunctionCaller } from '../../../services/FunctionCaller';
 
@@ -110,7 +110,7 @@ export function createFakeFunctions(isOnline: () => boolean) {
   };
 }
 
-/** Signs in any address. The uid is the part before the @. */
+/** Signs in any address. The uid is the part before the @, and an ID token is an address. */
 export function createFakeAuth(initialUser: AuthUser | null) {
   const listeners = new Set<(user: AuthUser | null) => void>();
   let currentUser = initialUser;
@@ -129,6 +129,9 @@ export function createFakeAuth(initialUser: AuthUser | null) {
     },
     signUp: jest.fn(signIn),
     signIn: jest.fn(signIn),
+    signInWithDevice: jest.fn(({ idToken }: DeviceCredential) => signIn(idToken, '')),
+    hasProvider: jest.fn((_provider: string) => false as boolean),
+    reauthenticate: jest.fn(async (_proof: object) => undefined),
     sendPasswordReset: jest.fn(async (_email: string) => undefined),
     signOut: jest.fn(() => setUser(null)),
   } satisfies AuthService;

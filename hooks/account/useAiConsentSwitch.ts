@@ -1,0 +1,24 @@
+import { hasAiConsent } from '../../common/account';
+import { setAiConsent } from '../../stores/accountStore';
+import { showAiPrompt } from '../../stores/aiGateStore';
+import { useAccount } from '../useAccount';
+import { useAsyncAction } from '../useAsyncAction';
+import { useSession } from '../useSession';
+
+interface AiConsentSwitch {
+  isOn: boolean;
+  isBusy: boolean;
+  toggle: () => void;
+}
+
+/** Switching off withdraws the consent at once. Switching on opens the consent sheet. */
+export function useAiConsentSwitch(): AiConsentSwitch {
+  const session = useSession();
+  const isOn = hasAiConsent(useAccount().account);
+  const withdraw = useAsyncAction(() => setAiConsent(session, null));
+  const toggle = (): void => {
+    if (isOn) withdraw.run();
+    else void showAiPrompt(session, { blocker: 'consent', tokenCost: 0, heldTokens: 0 });
+  };
+  return { isOn, isBusy: withdraw.isRunning, toggle };
+}

@@ -1,0 +1,125 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  checkAccountDeletionCallable,
+  deleteAccountCallable,
+  type AppleAuthorization,
+} from '../../common/callables/accountData';
+import type { Services } from '../../services/Services';
+import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
+import { getUserDirectoryPath } from '../../services/storage/UserFiles';
+import type { Unsubscribe } from '../../types/subscription';
+import { createTaskQueue } from '../../utils/createTaskQueue';
+import { assertOnline, isOutcomeUnknown } from '../connection';
+
+/** A marker is this prefix and a uid. Its value is the time of the request, or `CONFIRMED`. */
+const MARKER_PREFIX = 'pixdrobe/deletions/';
+const CONFIRMED = 'confirmed';
+/** A request that has not reached the server after this time never will. */
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+
+interface DeletionState {
+  /** The users whose deletion this phone has requested and not finished. */
+  pendingUids: string[];
+  isRunning: boolean;
+  /** True from the end of a deletion until the user dismisses the notice. */
+  hasFinished: boolean;
+}
+
+export interface DeletionStore extends StoreApi<DeletionState> {
+  /** Deletes the signed-in user `uid` on the server, then signs out and erases the local data. */
+  deleteAccount(uid: string, appleAuthorization?: AppleAuthorization): Promise<void>;
+  /** Finishes each interrupted deletion that the server carried out. */
+  resumeDeletions(): Promise<void>;
+  /** Resumes deletions at launch, on each change of user and on each reconnection. */
+  start(): Unsubscribe;
+}
+
+/** Outlives the user's session. Local data is erased only after the server confirms the deletion. */
+export function createDeletionStore(services: Services): DeletionStore {
+  const { archiveFiles, auth, connectivity, fileStore, functions, keyValueStore } = services;
+  const store = createStore<DeletionState>(() => ({
+    pendingUids: [],
+    isRunning: false,
+    hasFinished: false,
+  }));
+  const enqueue = createTaskQueue();
+  let signedInUid: string | undefined;
+
+  const runInTurn = (task: () => Promise<void>): Promise<void> =>
+    enqueue(() => {
+      store.setState({ isRunning: true });
+      return task().finally(() => store.setState({ isRunning: false }));
+    });
+
+  async function deleteMarker(uid: string): Promise<void> {
+    await keyValueStore.deleteKeys([MARKER_PREFIX + uid]);
+    store.setState(({ pendingUids }) => ({ pendingUids: pendingUids.filter((id) => id !== uid) }));
+  }
+
+  async function eraseLocalData(uid: string): Promise<void> {
+    // A full disk must not stop the step that frees it.
+    await keyValueStore.writeValue(MARKER_PREFIX + uid, CONFIRMED).catch(services.reportError);
+    // Signing out first ends the background work that writes the user's data.
+    if (signedInUid === uid) await auth.signOut();
+    await fileStore.deleteDirectory(getUserDirectoryPath(uid));
+    await archiveFiles.deleteExports();
+    await keyValueStore.deleteKeys(await keyValueStore.listKeys(getUserKeyPrefix(uid)));
+    store.setState({ hasFinished: signedInUid === undefined });
+    await deleteMarker(uid);
+  }
+
+  async function checkDeletion(uid: string): Promise<boolean> {
+    assertOnline(services);
+    return (await functions.callFunction(checkAccountDeletionCallable, { uid })).isDeleted;
+  }
+
+  async function deleteAccount(
+    uid: string,
+    appleAuthorization?: AppleAuthorization,
+  ): Promise<void> {
+    assertOnline(services);
+    await keyValueStore.writeValue(MARKER_PREFIX + uid, String(Date.now()));
+    store.setState(({ pendingUids }) => ({ pendingUids: [...pendingUids, uid] }));
+    try {
+      await functions.callFunction(deleteAccountCallable, { appleAuthorization });
+    } catch (error) {
+      if (!isOutcomeUnknown(error)) await deleteMarker(uid);
+      if (!isOutcomeUnknown(error) || !(await checkDeletion(uid))) throw error;
+    }
+    await eraseLocalData(uid);
+  }
+
+  async function resumeDeletions(): Promise<void> {
+    const keys = await keyValueStore.listKeys(MARKER_PREFIX);
+    const markers = await keyValueStore.readValues(keys);
+    const pendingUids = keys.map((key) => key.slice(MARKER_PREFIX.length));
+    store.setState({ pendingUids });
+    for (const [index, uid] of pendingUids.entries()) {
+      const marker = markers[index];
+      if (marker === CONFIRMED || (await checkDeletion(uid))) await eraseLocalData(uid);
+      else if (Date.now() - Number(marker) > REQUEST_TIMEOUT_MS) await deleteMarker(uid);
+    }
+  }
+
+  function resumeInBackground(): void {
+    // The marker stays after a failure, so the next launch or reconnection tries again.
+    runInTurn(resumeDeletions).catch(() => undefined);
+  }
+
+  return {
+    ...store,
+    deleteAccount: (uid, authorization) => runInTurn(() => deleteAccount(uid, authorization)),
+    resumeDeletions: () => runInTurn(resumeDeletions),
+    start() {
+      const unwatchUser = auth.watchUser((user) => {
+        signedInUid = user?.uid;
+        resumeInBackground();
+      });
+      const unwatchConnection = connectivity.subscribe(resumeInBackground);
+      return () => {
+        unwatchUser();
+        unwatchConnection();
+      };
+    },
+  };
+}
