@@ -1,4 +1,5 @@
 import type { AiJobKind } from '../common/aiJobs';
+import type { ErrorCode } from '../common/errors';
 
 interface AiJobTexts {
   progressTitle: string;
@@ -34,3 +35,25 @@ export const AI_JOB_TEXTS: Record<AiJobKind, AiJobTexts> = {
     failedMessage: 'We couldn’t develop your film.',
   },
 };
+
+/** The failures that the same photo would repeat, with their titles. */
+export const PHOTO_FAILURE_TITLES: Partial<Record<ErrorCode, string>> = {
+  noClothingFound: 'No clothing found',
+  noFaceFound: 'No face found',
+  moderationRefused: 'That photo wasn’t accepted',
+  unsupportedImage: 'That photo won’t open',
+  imageTooLarge: 'That photo is too big',
+};
+
+export function describeInterruption(interruptionCode: ErrorCode): string {
+  switch (interruptionCode) {
+    case 'diskFull':
+      return 'Your phone is out of space. Your picture is safe: free some up and it will arrive.';
+    case 'storageFailed':
+      return 'We can’t use this phone’s storage right now. Your picture is safe, and we’ll keep trying.';
+    case 'offline':
+      return 'You’re offline. We’ll carry on when you reconnect, and you can leave this screen.';
+    default:
+      return 'We can’t reach Pixdrobe. We’ll keep trying, and you can leave this screen.';
+  }
+}

@@ -1,3 +1,20 @@
 import React from 'react';
+import { AddItemScreen } from '../../screens/AddItemScreen';
+import { AddWithoutAiScreen } from '../../screens/AddWithoutAiScreen';
+import { BatchScreen } from '../../screens/BatchScreen';
+import { CutoutJobScreen } from '../../screens/CutoutJobScreen';
+import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
-export const addItemRoutes = <></>;
+export const addItemRoutes = (
+  <>
+    <RootStack.Screen name="AddItem" component={AddItemScreen} options={SLIDE_UP_OPTIONS} />
+    <RootStack.Screen
+      name="CutoutJob"
+      component={CutoutJobScreen}
+      options={JOB_SCREEN_OPTIONS}
+      getId={getJobScreenId}
+    />
+    <RootStack.Screen name="Batch" component={BatchScreen} options={SLIDE_UP_OPTIONS} />
+    <RootStack.Screen name="AddWithoutAi" component={AddWithoutAiScreen} />
+  </>
+);

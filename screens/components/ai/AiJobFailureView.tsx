@@ -1,5 +1,4 @@
 import React, { useEffect } from 'react';
-import type { ErrorCode } from '../../../common/errors';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -7,21 +6,13 @@ import { Header } from '../../../components/Header';
 import { RefundBadge } from '../../../components/RefundBadge';
 import { Screen } from '../../../components/Screen';
 import { StateView } from '../../../components/StateView';
+import { PHOTO_FAILURE_TITLES } from '../../../constants/aiJobTexts';
 import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenAiJob } from '../../../hooks/useOpenAiJob';
 import type { AiJobRecord } from '../../../types/aiJobRecords';
 import { playHaptic } from '../../../utils/haptics';
 import { BalanceButton } from '../shared/BalanceButton';
-
-/** The failures that the same photo would repeat, with their titles. */
-const PHOTO_FAILURE_TITLES: Partial<Record<ErrorCode, string>> = {
-  noClothingFound: 'No clothing found',
-  noFaceFound: 'No face found',
-  moderationRefused: 'That photo wasn’t accepted',
-  unsupportedImage: 'That photo won’t open',
-  imageTooLarge: 'That photo is too big',
-};
 
 interface AiJobFailureViewProps {
   title: string;

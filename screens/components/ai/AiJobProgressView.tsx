@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import React, { useCallback } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
-import type { ErrorCode } from '../../../common/errors';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { AppText } from '../../../components/AppText';
 import { Header } from '../../../components/Header';
@@ -11,7 +10,7 @@ import { ProgressSteps } from '../../../components/ProgressSteps';
 import { Screen } from '../../../components/Screen';
 import { TokenAmount } from '../../../components/TokenAmount';
 import { TokenBalancePill } from '../../../components/TokenBalancePill';
-import { AI_JOB_TEXTS } from '../../../constants/aiJobTexts';
+import { AI_JOB_TEXTS, describeInterruption } from '../../../constants/aiJobTexts';
 import type { Theme } from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
 import type { AiJobView } from '../../../hooks/useAiJob';
@@ -19,19 +18,6 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { AiJobRecord } from '../../../types/aiJobRecords';
 import { useThemedStyles } from '../../../utils/theme';
 import { ScanningPreview } from './ScanningPreview';
-
-function describeInterruption(interruptionCode: ErrorCode): string {
-  switch (interruptionCode) {
-    case 'diskFull':
-      return 'Your phone is out of space. Your picture is safe: free some up and it will arrive.';
-    case 'storageFailed':
-      return 'We can’t use this phone’s storage right now. Your picture is safe, and we’ll keep trying.';
-    case 'offline':
-      return 'You’re offline. We’ll carry on when you reconnect, and you can leave this screen.';
-    default:
-      return 'We can’t reach Pixdrobe. We’ll keep trying, and you can leave this screen.';
-  }
-}
 
 interface AiJobProgressViewProps {
   title: string;

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import type { ErrorCode } from '../../common/errors';
+import { createBatchKeepStore, createBatchPhotoStore } from '../../stores/addItem/batchStores';
+import { createAiJobProgressStore } from '../../stores/aiJobs/aiJobStores';
+import {
+  countEntries,
+  findBatchBlocker,
+  listBatchEntries,
+  type BatchEntry,
+} from '../../utils/addItem/batchEntries';
+import type { AiBlocker } from '../../utils/findAiBlocker';
+import { useAccount } from '../useAccount';
+import { useAiJobs } from '../useAiJob';
+import { useIsOnline } from '../useIsOnline';
+import { useRecords } from '../useRecords';
+import { useSessionState } from '../useSession';
+
+export interface BatchState {
+  entries: BatchEntry[];
+  /** The number of photos that have candidates or have failed. */
+  finishedCount: number;
+  /** Why the queued photos are not being sent. */
+  blocker: AiBlocker | null;
+  isKeeping: boolean;
+  /** Why one of the jobs is being retried. */
+  interruptionCode: ErrorCode | undefined;
+}
+
+export function useBatch(): BatchState {
+  const photos = useRecords(createBatchPhotoStore).records;
+  const jobs = useAiJobs();
+  const progressById = useSessionState(createAiJobProgressStore);
+  const { isKeeping } = useSessionState(createBatchKeepStore);
+  const { account } = useAccount();
+  const isOnline = useIsOnline();
+  const entries = useMemo(
+    () => listBatchEntries(photos, jobs, progressById),
+    [photos, jobs, progressById],
+  );
+
+  return {
+    entries,
+    finishedCount: entries.length - countEntries(entries, 'queued', 'running'),
+    blocker: countEntries(entries, 'queued') > 0 ? findBatchBlocker(account, isOnline) : null,
+    isKeeping: isKeeping || countEntries(entries, 'settling') > 0,
+    interruptionCode: entries.map(({ id }) => progressById[id]?.interruptionCode).find(Boolean),
+  };
+}

@@ -1,0 +1,99 @@
+import React, { useEffect, useEffectEvent, useState } from 'react';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { Header } from '../components/Header';
+import { InlineMessage } from '../components/InlineMessage';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { OptionCard } from '../components/OptionCard';
+import { Screen } from '../components/Screen';
+import { MAX_BATCH_PHOTO_COUNT, useAddItemActions } from '../hooks/addItem/useAddItemActions';
+import { usePhotoChoice } from '../hooks/addItem/usePhotoChoice';
+import { usePhotoSubmission } from '../hooks/addItem/usePhotoSubmission';
+import { useIsOnline } from '../hooks/useIsOnline';
+import type { Photo } from '../types/media';
+import type { ScreenProps } from '../types/navigation';
+import { AddItemIntroduction } from './components/addItem/AddItemIntroduction';
+import { PhotoSourceSheet } from './components/addItem/PhotoSourceSheet';
+import { PhotoTips } from './components/addItem/PhotoTips';
+import { BalanceButton } from './components/shared/BalanceButton';
+
+const NO_PHOTOS: Photo[] = [];
+
+export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, route }) => {
+  const photos = route.params?.photos ?? NO_PHOTOS;
+  const hasPhotos = photos.length > 0;
+  const isOnline = useIsOnline();
+  const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
+  const { takePhotos, pickPhotos } = useAddItemActions();
+  const submission = usePhotoSubmission(() => navigation.setParams({ photos: NO_PHOTOS }));
+
+  const submitPhotos = useEffectEvent(submission.run);
+  useEffect(() => {
+    if (photos.length > 0) submitPhotos(photos);
+  }, [photos]);
+
+  const addWithoutAi = (chosenPhotos: Photo[]): void =>
+    navigation.navigate('AddWithoutAi', { photoUris: chosenPhotos.map(({ uri }) => uri) });
+  const freePhotoChoice = usePhotoChoice(MAX_BATCH_PHOTO_COUNT, addWithoutAi);
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <Header title="Add Item" onClose={() => navigation.goBack()}>
+          <BalanceButton />
+        </Header>
+      }
+      footer={
+        hasPhotos && (
+          <Button
+            variant="ai"
+            icon="sparkles"
+            label="Find my clothes"
+            isBusy={submission.isRunning}
+            onPress={() => submission.run(photos)}
+          />
+        )
+      }
+    >
+      {!isOnline && <OfflineBanner message="You can still add without AI." />}
+      {submission.errorMessage && <InlineMessage message={submission.errorMessage} />}
+      <AddItemIntroduction photos={photos} />
+      <OptionCard
+        icon="camera"
+        tone="ai"
+        title="Take a photo"
+        subtitle={hasPhotos ? 'Start again with a new one' : 'Laid flat, or while you wear it'}
+        isDisabled={submission.isRunning}
+        onPress={takePhotos}
+      />
+      <OptionCard
+        icon="images"
+        tone="ai"
+        title="Pick photos"
+        subtitle={
+          hasPhotos ? 'Choose others instead' : `One, or up to ${MAX_BATCH_PHOTO_COUNT} at once`
+        }
+        isDisabled={submission.isRunning}
+        onPress={pickPhotos}
+      />
+      <OptionCard
+        icon="create"
+        tone="success"
+        title="Add without AI"
+        subtitle="Keep the photo as it is"
+        badge={<Badge tone="success" label="Free" />}
+        isDisabled={submission.isRunning}
+        onPress={() => (hasPhotos ? addWithoutAi(photos) : setIsSourceSheetVisible(true))}
+      />
+      <PhotoTips />
+      <PhotoSourceSheet
+        isVisible={isSourceSheetVisible}
+        title="Add without AI"
+        message="Each photo becomes one item and stays on your phone."
+        photoChoice={freePhotoChoice}
+        onClose={() => setIsSourceSheetVisible(false)}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,109 @@
+import React, { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../components/Button';
+import { ConfirmationSheet } from '../components/ConfirmationSheet';
+import { Header } from '../components/Header';
+import { InlineMessage } from '../components/InlineMessage';
+import { ItemTile } from '../components/ItemTile';
+import { Screen } from '../components/Screen';
+import { useAddPhotoItem } from '../hooks/addItem/useAddPhotoItem';
+import { useLeaveGuard } from '../hooks/addItem/useLeaveGuard';
+import { useReturnToCloset } from '../hooks/addItem/useReturnToCloset';
+import type { ScreenProps } from '../types/navigation';
+import type { ItemDetails } from '../utils/addItem/itemDetails';
+import { formatCount } from '../utils/format';
+import { ItemDetailsFields } from './components/addItem/ItemDetailsFields';
+
+const PHOTO_HEIGHT_FRACTION = 0.26;
+
+/** Steps through the photos, saving each as one item. */
+export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
+  navigation,
+  route,
+}) => {
+  const { photoUris, batchEntryId } = route.params;
+  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
+  const returnToCloset = useReturnToCloset();
+  const leaveGuard = useLeaveGuard(true);
+  const [photoIndex, setPhotoIndex] = useState(0);
+  const [savedCount, setSavedCount] = useState(0);
+  const [details, setDetails] = useState<ItemDetails>({ name: '', category: 'top', colour: null });
+  const remainingCount = photoUris.length - photoIndex;
+  const hasSeveralPhotos = photoUris.length > 1;
+  const goBack = (): void => navigation.goBack();
+
+  const finish = (itemCount: number): void =>
+    leaveGuard.leave(itemCount === 0 || batchEntryId ? goBack : () => returnToCloset(itemCount));
+
+  const advance = (itemCount: number): void => {
+    if (remainingCount === 1) return finish(itemCount);
+    setSavedCount(itemCount);
+    setPhotoIndex(photoIndex + 1);
+    // Similar pieces tend to be photographed together, so the category carries over.
+    setDetails({ name: '', category: details.category, colour: null });
+  };
+
+  const save = useAddPhotoItem(batchEntryId, () => advance(savedCount + 1));
+  const skipPhoto = (): void => {
+    save.clearError();
+    advance(savedCount);
+  };
+
+  return (
+    <Screen
+      key={photoIndex}
+      isScrollable
+      hasFooterBar
+      header={
+        <Header
+          title={
+            hasSeveralPhotos ? `Photo ${photoIndex + 1} of ${photoUris.length}` : 'Add without AI'
+          }
+          onBack={goBack}
+        >
+          {hasSeveralPhotos && (
+            <Button
+              variant="text"
+              size="small"
+              label="Skip"
+              isDisabled={save.isRunning}
+              onPress={skipPhoto}
+            />
+          )}
+        </Header>
+      }
+      footer={
+        <>
+          {save.errorMessage && <InlineMessage message={save.errorMessage} />}
+          <Button
+            label={remainingCount > 1 ? 'Add and go to next' : 'Add to closet'}
+            isBusy={save.isRunning}
+            onPress={() => save.run(photoUris[photoIndex], details)}
+          />
+        </>
+      }
+    >
+      <ItemTile
+        category={details.category}
+        imageUri={photoUris[photoIndex]}
+        label="Your photo"
+        padding={8}
+        style={{ height: photoHeight }}
+      />
+      <ItemDetailsFields
+        details={details}
+        onChange={(changes) => setDetails((previous) => ({ ...previous, ...changes }))}
+      />
+      <ConfirmationSheet
+        isVisible={leaveGuard.isAsking}
+        title="Leave without adding?"
+        message={`${formatCount(remainingCount, 'photo')} won’t be added to your closet.`}
+        isDestructive
+        confirmLabel="Leave"
+        cancelLabel="Keep going"
+        onConfirm={() => finish(savedCount)}
+        onCancel={leaveGuard.stay}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,91 @@
+import { Image } from 'expo-image';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TOKENS_PER_IMAGE } from '../../../common/tokens';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { TokenAmount } from '../../../components/TokenAmount';
+import { SAMPLE_IMAGES } from '../../../constants/illustrations';
+import type { Theme } from '../../../constants/theme';
+import { useAccount } from '../../../hooks/useAccount';
+import type { Photo } from '../../../types/media';
+import { formatTokenCount } from '../../../utils/format';
+import { useThemedStyles } from '../../../utils/theme';
+
+const SAMPLE_CUTOUTS = [SAMPLE_IMAGES.bomber, SAMPLE_IMAGES.goldSkirt, SAMPLE_IMAGES.trainers];
+const MAX_SHOWN_PHOTO_COUNT = 3;
+
+function getTitle(photoCount: number): string {
+  if (photoCount === 0) return 'One photo, every piece';
+  return photoCount === 1 ? 'Your photo is ready' : `Your ${photoCount} photos are ready`;
+}
+
+interface AddItemIntroductionProps {
+  /** The chosen photos that have not been sent. Without any, the card shows an example. */
+  photos: Photo[];
+}
+
+/** What AI does with a photo, its cost, and the balance. */
+export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photos }) => {
+  const styles = useThemedStyles(createStyles);
+  const { totalTokens } = useAccount();
+  return (
+    <Card color="aiTint" style={styles.card}>
+      <View aria-hidden style={styles.pictures}>
+        {photos.slice(0, MAX_SHOWN_PHOTO_COUNT).map(({ uri }) => (
+          <Image key={uri} source={uri} style={styles.photo} />
+        ))}
+        {photos.length === 0 && (
+          <>
+            <Image source={SAMPLE_IMAGES.fourGarments} style={styles.photo} />
+            <Icon name="arrow-forward" size={20} color="aiText" />
+            {SAMPLE_CUTOUTS.map((source, index) => (
+              <View key={index} style={styles.cutoutTile}>
+                <Image source={source} contentFit="contain" style={styles.cutout} />
+              </View>
+            ))}
+          </>
+        )}
+      </View>
+      <AppText role="heading" variant="headline" align="center">
+        {getTitle(photos.length)}
+      </AppText>
+      <TokenAmount variant="footnote" color="textSecondary" style={styles.cost}>
+        {`${TOKENS_PER_IMAGE} tokens for each item you keep. You have ${formatTokenCount(totalTokens)}.`}
+      </TokenAmount>
+    </Card>
+  );
+};
+
+const createStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    card: { gap: 6 },
+    pictures: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      marginVertical: spacing.sm,
+    },
+    photo: {
+      width: 108,
+      height: 86,
+      flexShrink: 1,
+      marginRight: spacing.xs,
+      borderRadius: radii.tile,
+      borderWidth: 3,
+      borderColor: colors.onFill,
+      transform: [{ rotate: '-4deg' }],
+    },
+    cutoutTile: {
+      width: 52,
+      height: 64,
+      flexShrink: 1,
+      padding: spacing.xs,
+      borderRadius: radii.thumbnail,
+      backgroundColor: colors.onFill,
+    },
+    cutout: { flex: 1 },
+    cost: { alignSelf: 'center', maxWidth: '100%' },
+  });

@@ -1,0 +1,67 @@
+import React from 'react';
+import { AppText } from '../../../components/AppText';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { PHOTO_FAILURE_TITLES } from '../../../constants/aiJobTexts';
+import { ERROR_MESSAGES } from '../../../constants/errorMessages';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFileUri } from '../../../hooks/useRecords';
+import type { BatchEntry } from '../../../utils/addItem/batchEntries';
+import { describeEntry } from './BatchPhotoCard';
+
+interface BatchFailureSheetProps {
+  entry: BatchEntry;
+  onRetry: (entryId: string) => void;
+  onDelete: (entryId: string) => void;
+  onClose: () => void;
+}
+
+/** Why a photo of the batch failed, and what can be done with it. */
+export const BatchFailureSheet: React.FC<BatchFailureSheetProps> = ({
+  entry,
+  onRetry,
+  onDelete,
+  onClose,
+}) => {
+  const navigation = useAppNavigation();
+  const getFileUri = useFileUri();
+  const { id, photoPath } = entry;
+  const errorCode = entry.errorCode ?? 'unknown';
+
+  const closeAndRun = (action: (entryId: string) => void) => (): void => {
+    onClose();
+    action(id);
+  };
+  const addWithoutAi = (photoUri: string) => (batchEntryId: string) =>
+    navigation.navigate('AddWithoutAi', { photoUris: [photoUri], batchEntryId });
+
+  return (
+    <Sheet isVisible label={describeEntry(entry)} hasTitleBar onClose={onClose}>
+      <AppText color="textSecondary">{`${ERROR_MESSAGES[errorCode]} This photo cost nothing.`}</AppText>
+      <ListGroup color="background">
+        {!PHOTO_FAILURE_TITLES[errorCode] && (
+          <ListRow
+            icon="refresh"
+            title="Try again"
+            hasChevron={false}
+            onPress={closeAndRun(onRetry)}
+          />
+        )}
+        {photoPath && errorCode !== 'unsupportedImage' && (
+          <ListRow
+            icon="create-outline"
+            title="Add without AI"
+            onPress={closeAndRun(addWithoutAi(getFileUri(photoPath)))}
+          />
+        )}
+        <ListRow
+          icon="trash-outline"
+          title="Remove photo"
+          isDestructive
+          onPress={closeAndRun(onDelete)}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+};

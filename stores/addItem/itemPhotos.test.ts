@@ -1,0 +1,124 @@
+import sharp from 'sharp';
+import { MAX_PHOTO_BYTES } from '../../common/aiJobs';
+import { buildItem } from '../../tests/support/app/builders';
+import { createTestPhone, type TestPhone } from '../../tests/support/app/createTestPhone';
+import { CUTOUT_APPEARANCE, installCutoutServer } from '../../tests/support/app/fakeCutoutServer';
+import { addFakePhoto } from '../../tests/support/app/fakeDevice';
+import { settleCutoutJob } from '../aiJobs/settleCutoutJob';
+import { startAiJob } from '../aiJobs/startAiJob';
+import { createItemStore } from '../recordStores';
+import { addPhotoItem, replaceItemPhoto } from './itemPhotos';
+
+const details = { name: 'Tee', category: 'top', colour: null } as const;
+const pngFile = expect.stringMatching(/\.png$/);
+const jpegFile = expect.stringMatching(/\.jpg$/);
+
+async function addPngPhoto(phone: TestPhone, alpha: number) {
+  const background = { r: 255, g: 0, b: 0, alpha };
+  const png = sharp({ create: { width: 1, height: 1, channels: 4, background } }).png();
+  const uri = 'file:///cache/picked.png';
+  phone.disk.externalFiles.set(uri, new Uint8Array(await png.toBuffer()));
+  return uri;
+}
+
+describe('a picked PNG', () => {
+  it('keeps its alpha as an item, and counts as cut out', async () => {
+    const phone = createTestPhone();
+
+    await addPhotoItem(phone.startSession(), await addPngPhoto(phone, 0.5), details);
+
+    expect(phone.listRecords('items')).toMatchObject([
+      { imagePath: pngFile, thumbnailPath: pngFile, isCutOut: true },
+    ]);
+  });
+
+  it('is an ordinary photo when its alpha channel is opaque', async () => {
+    const phone = createTestPhone();
+
+    await addPhotoItem(phone.startSession(), await addPngPhoto(phone, 1), details);
+
+    expect(phone.listRecords('items')).toMatchObject([{ imagePath: jpegFile, isCutOut: false }]);
+  });
+
+  it('is uploaded as a PNG, and shrunk until the server accepts its size', async () => {
+    const phone = createTestPhone();
+    const { fileStore, imageProcessor } = phone.services;
+    installCutoutServer(phone);
+    jest.spyOn(fileStore, 'getByteCount').mockResolvedValueOnce(MAX_PHOTO_BYTES + 1);
+    const photoUri = await addPngPhoto(phone, 0.5);
+
+    await startAiJob(phone.startSession(), { context: { kind: 'cutout' }, photoUri });
+
+    expect(imageProcessor.resizeImage.mock.lastCall?.[1]).toEqual({ maxSizePx: 1228, format: 'png' });
+    expect(phone.listRecords('aiJobs')).toMatchObject([{ photoPath: pngFile }]);
+  });
+});
+
+describe('replacing an item’s photo', () => {
+  const item = buildItem({ notes: 'Cold wash', price: 20 });
+
+  it('changes nothing but the images', async () => {
+    const phone = createTestPhone({ items: [item] });
+
+    await replaceItemPhoto(phone.startSession(), item.id, addFakePhoto(phone.disk).uri);
+
+    expect(phone.listRecords('items')).toEqual([
+      { ...item, imagePath: jpegFile, thumbnailPath: jpegFile, isCutOut: false },
+    ]);
+    expect([...phone.disk.files.keys()]).toEqual([jpegFile, jpegFile]);
+  });
+
+  it('keeps the old images when the disk is full', async () => {
+    const phone = createTestPhone({ items: [item] });
+    phone.disk.isFull = true;
+
+    const replacing = replaceItemPhoto(phone.startSession(), item.id, addFakePhoto(phone.disk).uri);
+
+    await expect(replacing).rejects.toMatchObject({ code: 'diskFull' });
+    expect([...phone.disk.files.keys()]).toEqual([pngFile, pngFile]);
+  });
+});
+
+describe('removing an item’s background', () => {
+  const item = buildItem({ isCutOut: false, appearance: null, notes: 'Cold wash' });
+  const selections = [{ ...details, candidateIndexes: [0] }];
+
+  async function detectItem() {
+    jest.useFakeTimers();
+    const phone = createTestPhone({ items: [item] });
+    installCutoutServer(phone);
+    const session = phone.startSession();
+    const jobId = await startAiJob(session, {
+      context: { kind: 'cutout', itemId: item.id },
+      photoUri: addFakePhoto(phone.disk, 'tee').uri,
+    });
+    await jest.runAllTimersAsync();
+    return { phone, session, jobId };
+  }
+
+  it('gives the same item its cut-out and appearance', async () => {
+    const { phone, session, jobId } = await detectItem();
+
+    await settleCutoutJob(session, jobId, selections);
+
+    expect(phone.listRecords('items')).toEqual([
+      {
+        ...item,
+        imagePath: `items/${jobId}-0.png`,
+        thumbnailPath: `items/${jobId}-0-thumbnail.png`,
+        sourcePhotoPath: jpegFile,
+        isCutOut: true,
+        appearance: CUTOUT_APPEARANCE,
+      },
+    ]);
+  });
+
+  it('saves the paid cut-out as a new item when the item was deleted', async () => {
+    const { phone, session, jobId } = await detectItem();
+    await session.getStore(createItemStore).deleteRecord(item.id);
+
+    await settleCutoutJob(session, jobId, selections);
+
+    expect(phone.listRecords('items')).toMatchObject([{ id: `${jobId}-0`, isCutOut: true }]);
+  });
+});
