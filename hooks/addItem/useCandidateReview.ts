@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { Candidate } from '../../common/aiJobs';
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { saveDrafts } from '../../stores/addItem/candidateDrafts';
@@ -27,6 +27,8 @@ interface CandidateReviewState {
   targetItem: Item | undefined;
   drafts: CandidateDraft[];
   setDrafts: (drafts: CandidateDraft[]) => void;
+  /** True until selections have been sent. */
+  isUndecided: boolean;
   /** The number of cut-outs that `keep` pays for. */
   keptCount: number;
   keep: AsyncAction<[]>;
@@ -45,6 +47,8 @@ export function useCandidateReview(
   const checkAiAction = useAiGate();
   const showToast = useToast();
   const returnToCloset = useReturnToCloset();
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const storedJob = useAiJobs().find(({ id }) => id === job.id);
   const targetItemId = job.context.kind === 'cutout' ? job.context.itemId : undefined;
   const targetItem = useItems().records.find(({ id }) => id === targetItemId);
   const drafts =
@@ -56,10 +60,10 @@ export function useCandidateReview(
     : listSelections(drafts);
 
   // The job also ends without `keep`, when an earlier launch sent its selections.
-  const isSaved = !useAiJobs().some(({ id }) => id === job.id) && job.selections.length > 0;
+  const isSaved = !storedJob && !isDiscarded;
   const isFocused = useIsFocused();
   const showSavedItems = useEffectEvent(() => {
-    if (!targetItem) return returnToCloset(job.selections.length);
+    if (!targetItem) return returnToCloset(selections.length);
     showToast({ message: 'Background removed', tone: 'success' });
     navigation.goBack();
   });
@@ -73,6 +77,7 @@ export function useCandidateReview(
   });
 
   const discard = (): void => {
+    setIsDiscarded(true);
     runInBackground(session, settleCutoutJob(session, job.id, []));
     showToast({
       message: `Nothing kept. You get your ${TOKENS_PER_IMAGE} tokens back.`,
@@ -84,6 +89,7 @@ export function useCandidateReview(
     targetItem,
     drafts,
     setDrafts: (newDrafts) => saveDrafts(session, job.id, newDrafts),
+    isUndecided: storedJob?.phase === 'awaitingSelection',
     keptCount: selections.length,
     keep,
     discard,

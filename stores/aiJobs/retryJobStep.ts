@@ -1,7 +1,7 @@
 import { getErrorCode } from '../../common/errors';
 import { waitBeforeRetry } from '../connection';
 import type { UserSession } from '../UserSession';
-import { setJobProgress } from './aiJobStores';
+import { createAiJobStore, setJobProgress } from './aiJobStores';
 
 export const JOB_RETRY_DELAY_MS = 3000;
 
@@ -27,6 +27,9 @@ export async function retryJobStep<Result>(
       }
     }
   } finally {
-    setJobProgress(session, jobId, { interruptionCode: undefined });
+    // `step` may have deleted the job, whose screen then keeps showing its last progress.
+    if (session.getStore(createAiJobStore).findRecord(jobId)) {
+ setJobProgress(session, jobId, { interruptionCode: undefined });
+}
   }
 }

@@ -42,9 +42,9 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
   const navigation = useAppNavigation();
   const review = useCandidateReview(job, candidates, finishedJob.drafts);
   const { targetItem, drafts, setDrafts, keep } = review;
-  const leaveGuard = useLeaveGuard(job.phase === 'awaitingSelection');
+  const leaveGuard = useLeaveGuard(review.isUndecided);
   const [editedKey, setEditedKey] = useState<number | null>(null);
-  const isBusy = keep.isRunning || job.phase === 'settling';
+  const isBusy = keep.isRunning || !review.isUndecided;
   const draftList = { candidates, drafts, onChange: setDrafts };
   const dressHalves = targetItem || isBusy ? null : findDressHalves(drafts, candidates);
 
