@@ -7,7 +7,7 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { OptionCard } from '../components/OptionCard';
 import { Screen } from '../components/Screen';
 import { MAX_BATCH_PHOTO_COUNT, useAddItemActions } from '../hooks/addItem/useAddItemActions';
-import { usePhotoChoice } from '../hooks/addItem/usePhotoChoice';
+import { useGarmentPhotoPicker } from '../hooks/addItem/useGarmentPhotoPicker';
 import { usePhotoSubmission } from '../hooks/addItem/usePhotoSubmission';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { Photo } from '../types/media';
@@ -34,7 +34,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
 
   const addWithoutAi = (chosenPhotos: Photo[]): void =>
     navigation.navigate('AddWithoutAi', { photoUris: chosenPhotos.map(({ uri }) => uri) });
-  const freePhotoChoice = usePhotoChoice(MAX_BATCH_PHOTO_COUNT, addWithoutAi);
+  const freePhotoPicker = useGarmentPhotoPicker(MAX_BATCH_PHOTO_COUNT, addWithoutAi);
 
   return (
     <Screen
@@ -91,7 +91,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         isVisible={isSourceSheetVisible}
         title="Add without AI"
         message="Each photo becomes one item and stays on your phone."
-        photoChoice={freePhotoChoice}
+        photoPicker={freePhotoPicker}
         onClose={() => setIsSourceSheetVisible(false)}
       />
     </Screen>

@@ -7,8 +7,8 @@ import { InlineMessage } from '../components/InlineMessage';
 import { ItemTile } from '../components/ItemTile';
 import { Screen } from '../components/Screen';
 import { useAddPhotoItem } from '../hooks/addItem/useAddPhotoItem';
-import { useLeaveGuard } from '../hooks/addItem/useLeaveGuard';
 import { useReturnToCloset } from '../hooks/addItem/useReturnToCloset';
+import { useLeaveGuard } from '../hooks/dressUp/useLeaveGuard';
 import type { ScreenProps } from '../types/navigation';
 import type { ItemDetails } from '../utils/addItem/itemDetails';
 import { formatCount } from '../utils/format';
@@ -32,8 +32,12 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
   const hasSeveralPhotos = photoUris.length > 1;
   const goBack = (): void => navigation.goBack();
 
-  const finish = (itemCount: number): void =>
-    leaveGuard.leave(itemCount === 0 || batchEntryId ? goBack : () => returnToCloset(itemCount));
+  const finish = (itemCount: number): void => {
+    leaveGuard.cancelLeave();
+    leaveGuard.allowLeave();
+    if (itemCount === 0 || batchEntryId) goBack();
+    else returnToCloset(itemCount);
+  };
 
   const advance = (itemCount: number): void => {
     if (remainingCount === 1) return finish(itemCount);
@@ -95,14 +99,14 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
         onChange={(changes) => setDetails((previous) => ({ ...previous, ...changes }))}
       />
       <ConfirmationSheet
-        isVisible={leaveGuard.isAsking}
+        isVisible={leaveGuard.isConfirming}
         title="Leave without adding?"
         message={`${formatCount(remainingCount, 'photo')} won’t be added to your closet.`}
         isDestructive
         confirmLabel="Leave"
         cancelLabel="Keep going"
         onConfirm={() => finish(savedCount)}
-        onCancel={leaveGuard.stay}
+        onCancel={leaveGuard.cancelLeave}
       />
     </Screen>
   );

@@ -1,16 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AiJobResult } from '../../common/aiJobs';
 import type { ErrorCode } from '../../common/errors';
+import type { CollectionDefinition } from '../../services/storage/RecordRepository';
 import { aiJobRecordSchema, type AiJobRecord, type CandidateDraft } from '../../types/aiJobRecords';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
 
+export const AI_JOB_COLLECTION: CollectionDefinition<AiJobRecord> = {
+  name: 'aiJobs',
+  schema: aiJobRecordSchema,
+  getFilePaths: (job) => [job.photoPath, job.resultPath],
+};
+
 export function createAiJobStore(session: UserSession): RecordStore<AiJobRecord> {
-  return createRecordStore(session, {
-    name: 'aiJobs',
-    schema: aiJobRecordSchema,
-    getFilePaths: (job) => [job.photoPath, job.resultPath],
-  });
+  return createRecordStore(session, AI_JOB_COLLECTION);
 }
 
 /** What is known about a job beyond its stored record. */

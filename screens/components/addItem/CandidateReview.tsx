@@ -8,7 +8,7 @@ import { InlineMessage } from '../../../components/InlineMessage';
 import { Screen } from '../../../components/Screen';
 import { describeInterruption } from '../../../constants/aiJobTexts';
 import { useCandidateReview } from '../../../hooks/addItem/useCandidateReview';
-import { useLeaveGuard } from '../../../hooks/addItem/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { findDressHalves, getDraftKey, mergeDrafts } from '../../../utils/addItem/candidateDrafts';
 import { formatCount } from '../../../utils/format';
@@ -53,7 +53,9 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
   const goBack = (): void => navigation.goBack();
   const discardAndLeave = (): void => {
     review.discard();
-    leaveGuard.leave(goBack);
+    leaveGuard.cancelLeave();
+    leaveGuard.allowLeave();
+    goBack();
   };
 
   return (
@@ -118,10 +120,10 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
       </AppText>
       <CandidateSheet {...draftList} draftKey={editedKey} onClose={() => setEditedKey(null)} />
       <LeaveCandidatesSheet
-        isVisible={leaveGuard.isAsking}
-        onDecideLater={() => leaveGuard.leave(goBack)}
+        isVisible={leaveGuard.isConfirming}
+        onDecideLater={leaveGuard.confirmLeave}
         onDiscard={discardAndLeave}
-        onClose={leaveGuard.stay}
+        onClose={leaveGuard.cancelLeave}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { TokenAmount } from '../../../components/TokenAmount';
 import { useItemPhotoActions } from '../../../hooks/addItem/useItemPhotoActions';
-import { usePhotoChoice } from '../../../hooks/addItem/usePhotoChoice';
+import { useGarmentPhotoPicker } from '../../../hooks/addItem/useGarmentPhotoPicker';
 import type { Item } from '../../../types/records';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 
@@ -20,7 +20,7 @@ interface ItemPhotoActionsProps {
 export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
   const [newPhotoUri, setNewPhotoUri] = useState<string | null>(null);
-  const photoChoice = usePhotoChoice(1, ([photo]) => setNewPhotoUri(photo.uri));
+  const photoPicker = useGarmentPhotoPicker(1, ([photo]) => setNewPhotoUri(photo.uri));
   const { replacePhoto, removeBackground, isStartingJob } = useItemPhotoActions(item, () =>
     setNewPhotoUri(null),
   );
@@ -53,7 +53,7 @@ export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
         isVisible={isSourceSheetVisible}
         title="Replace photo"
         message="It’s free, and you can remove the new photo’s background afterwards."
-        photoChoice={photoChoice}
+        photoPicker={photoPicker}
         onClose={() => setIsSourceSheetVisible(false)}
       />
       <ConfirmationSheet

@@ -3,13 +3,13 @@ import { AppText } from '../../../components/AppText';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
-import type { PhotoChoice } from '../../../hooks/addItem/usePhotoChoice';
+import type { PhotoPicker } from '../../../hooks/addItem/useGarmentPhotoPicker';
 
 interface PhotoSourceSheetProps {
   isVisible: boolean;
   title: string;
   message: string;
-  photoChoice: PhotoChoice;
+  photoPicker: PhotoPicker;
   onClose: () => void;
 }
 
@@ -17,7 +17,7 @@ export const PhotoSourceSheet: React.FC<PhotoSourceSheetProps> = ({
   isVisible,
   title,
   message,
-  photoChoice,
+  photoPicker,
   onClose,
 }) => {
   const closeAndOpen = (openSource: () => void) => (): void => {
@@ -31,12 +31,12 @@ export const PhotoSourceSheet: React.FC<PhotoSourceSheetProps> = ({
         <ListRow
           icon="camera-outline"
           title="Take a photo"
-          onPress={closeAndOpen(photoChoice.takePhotos)}
+          onPress={closeAndOpen(photoPicker.takePhotos)}
         />
         <ListRow
           icon="images-outline"
           title="Pick from photos"
-          onPress={closeAndOpen(photoChoice.pickPhotos)}
+          onPress={closeAndOpen(photoPicker.pickPhotos)}
         />
       </ListGroup>
     </Sheet>

@@ -1,5 +1,6 @@
 import React from 'react';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListGroup } from '../../../components/ListGroup';
@@ -30,9 +31,14 @@ interface AiConsentSheetProps {
   error: string | null;
   onAgree: () => void;
   onCancel: () => void;
+  onOpenPrivacyPolicy: () => void;
 }
 
-export const AiConsentSheet: React.FC<AiConsentSheetProps> = ({ onAgree, ...sheetProps }) => (
+export const AiConsentSheet: React.FC<AiConsentSheetProps> = ({
+  onAgree,
+  onOpenPrivacyPolicy,
+  ...sheetProps
+}) => (
   <ConfirmationSheet
     {...sheetProps}
     artwork={<IconCircle icon="sparkles" tone="ai" size={64} />}
@@ -50,5 +56,12 @@ export const AiConsentSheet: React.FC<AiConsentSheetProps> = ({ onAgree, ...shee
       Our server keeps a result only until your phone has it, and never your original photos. You
       can change your mind in Settings.
     </AppText>
+    <Button
+      variant="text"
+      size="small"
+      label="How we use your data"
+      isDisabled={sheetProps.isBusy}
+      onPress={onOpenPrivacyPolicy}
+    />
   </ConfirmationSheet>
 );

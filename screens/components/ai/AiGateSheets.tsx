@@ -16,6 +16,11 @@ export const AiGateSheets: React.FC = () => {
     navigation.navigate('Plan', { reason: 'tokens' });
   };
 
+  const handleOpenPrivacyPolicy = (): void => {
+    dismiss();
+    navigation.navigate('Legal', { page: 'privacy' });
+  };
+
   return (
     <>
       <AiOfflineSheet isVisible={openBlocker === 'offline'} onClose={dismiss} />
@@ -32,6 +37,7 @@ export const AiGateSheets: React.FC = () => {
         error={agreeToAi.errorMessage}
         onAgree={agreeToAi.run}
         onCancel={dismiss}
+        onOpenPrivacyPolicy={handleOpenPrivacyPolicy}
       />
     </>
   );

@@ -2,16 +2,16 @@ import type { Photo } from '../../types/media';
 import { useAsyncAction } from '../useAsyncAction';
 import { usePhotoSource } from '../usePhotoSource';
 
-export interface PhotoChoice {
+export interface PhotoPicker {
   takePhotos: () => void;
   pickPhotos: () => void;
 }
 
 /** Opens the camera or the gallery for photos of clothes. `onChoose` is not called on a cancel. */
-export function usePhotoChoice(
+export function useGarmentPhotoPicker(
   maxPhotoCount: number,
   onChoose: (photos: Photo[]) => void,
-): PhotoChoice {
+): PhotoPicker {
   const photoSource = usePhotoSource();
   const choose = useAsyncAction(async (requestPhotos: () => Promise<Photo[]>) => {
     const photos = await requestPhotos();
