@@ -68,6 +68,7 @@ export const errorCodeSchema = z.enum([
   // Backups
   'backupTruncated',
   'backupForeign',
+  'backupEncrypted',
   'backupNewerFormat',
   'backupUnsafePath',
   'backupTooLarge',

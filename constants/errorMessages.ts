@@ -66,6 +66,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   backupTruncated: 'That backup is incomplete or damaged. Copy it again and retry.',
   backupForeign: 'That file isn’t a Pixdrobe backup.',
+  backupEncrypted:
+    'That ZIP has a password or a compression we can’t open. Zip it again without one.',
   backupNewerFormat: 'That backup is from a newer Pixdrobe. Update the app first.',
   backupUnsafePath: 'That backup has a file outside its own folder, so we didn’t open it.',
   backupTooLarge: 'That backup is over the 4 GB limit.',

@@ -61,7 +61,8 @@ export function createRecordStore<Value extends StoredRecord>(
         reportError(new Error(`${unreadableKeys.length} ${collection.name} records do not parse`));
       }
     } catch (error) {
-      store.setState({ status: 'failed' });
+      // A repeated failure must not notify: a subscriber that reads the store would retry forever.
+      if (store.getState().status !== 'failed') store.setState({ status: 'failed' });
       reportError(error);
     }
   }
