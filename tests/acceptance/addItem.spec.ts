@@ -1,0 +1,171 @@
+import sharp from 'sharp';
+import {
+  CORRUPT_PHOTO,
+  getClosetCard,
+  isCardImageOpaque,
+  pickPhotosForAi,
+  readDemoPhoto,
+  restartWithJobReplies,
+  withholdJobReplies,
+} from './support/addItemSteps';
+import { chooseOption, pressButton } from './support/diarySteps';
+import { expect, test } from './support/fixtures';
+
+const TWO_GARMENTS = readDemoPhoto('two-garments.jpg');
+
+test('check 2: two kept garments appear without backgrounds and cost 20 tokens', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ planTier: 'none', permanentTokens: 40 });
+  await pickPhotosForAi(device, [TWO_GARMENTS]);
+
+  await pressButton(page, 'Keep 2 items, 20 tokens');
+
+  expect(await isCardImageOpaque(getClosetCard(page, 'Navy striped tee'))).toBe(false);
+  expect(await isCardImageOpaque(getClosetCard(page, 'Blue jeans'))).toBe(false);
+  await expect(page.getByRole('button', { name: 'Balance: 20 tokens' })).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(20);
+});
+
+test('the edited candidates survive a visit to the Plan screen', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ planTier: 'none', permanentTokens: 10 });
+  await pickPhotosForAi(device, [TWO_GARMENTS]);
+  await pressButton(page, /^Edit Blue jeans/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Sunday jeans');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Keep 2 items, 20 tokens');
+  await expect(page.getByRole('heading', { name: 'You need 10 more tokens' })).toBeVisible();
+
+  await pressButton(page, 'See plans and packs');
+  await pressButton(page, 'Start my free week');
+  await expect(page.getByText('You got 100 tokens')).toBeVisible();
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('button', { name: 'Balance: 100 tokens' })).toBeVisible();
+  await pressButton(page, 'Keep 2 items, 20 tokens');
+
+  await expect(getClosetCard(page, 'Sunday jeans')).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(90);
+});
+
+test('a job survives the app being killed', async ({ page, device, openApp, server }) => {
+  const user = await openApp({ planTokens: 100 });
+  const countWithheldReplies = await withholdJobReplies(page);
+  await pickPhotosForAi(device, [TWO_GARMENTS]);
+  await expect.poll(countWithheldReplies).toBe(1);
+
+  await restartWithJobReplies(device);
+
+  await pressButton(page, 'View');
+  await pressButton(page, 'Keep 2 items, 20 tokens');
+  await expect(getClosetCard(page, 'Blue jeans')).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(80);
+});
+
+test('account B sees nothing of account A’s, and A loses nothing', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const userA = await openApp({ planTokens: 100 });
+  const userB = await server.createUser({ planTokens: 50 });
+  await pickPhotosForAi(device, [TWO_GARMENTS]);
+  await pressButton(page, 'Keep 2 items, 20 tokens');
+  await pickPhotosForAi(device, [TWO_GARMENTS]);
+  await expect(page.getByRole('heading', { name: 'We found 2 pieces' })).toBeVisible();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Decide later');
+  const unfinishedJobNotice = page.getByText('Your pieces are ready to pick.');
+  await expect(unfinishedJobNotice).toBeVisible();
+
+  await device.signOut();
+  await device.signIn(userB);
+
+  await expect(page.getByText('Add your first item')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Balance: 50 tokens' })).toBeVisible();
+  await expect(unfinishedJobNotice).toHaveCount(0);
+
+  await device.signOut();
+  await device.signIn(userA);
+
+  expect(await isCardImageOpaque(getClosetCard(page, 'Blue jeans'))).toBe(false);
+  await expect(getClosetCard(page, 'Navy striped tee')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Balance: 70 tokens' })).toBeVisible();
+  await pressButton(page, 'View');
+  await expect(page.getByRole('heading', { name: 'We found 2 pieces' })).toBeVisible();
+});
+
+test('batch journey: 12 photos, one corrupt, with a restart midway', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ planTokens: 300 });
+  const photos = Array.from({ length: 12 }, (_, index) =>
+    index === 2 ? CORRUPT_PHOTO : TWO_GARMENTS,
+  );
+  const countWithheldReplies = await withholdJobReplies(page, 4);
+  await pickPhotosForAi(device, photos);
+  await expect(page.getByText('5 of 12 photos done', { exact: true })).toBeVisible();
+  await expect.poll(countWithheldReplies).toBe(2);
+
+  await restartWithJobReplies(device);
+
+  await pressButton(page, 'View');
+  await expect(page.getByRole('button', { name: 'Photo 3: That photo won’t open' })).toBeVisible();
+  await pressButton(page, 'Keep 22 items, 220 tokens');
+  await expect(page.getByRole('radio', { name: 'All 22' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'View', exact: true })).toHaveCount(0);
+  expect(await server.readBalance(user.uid)).toBe(80);
+});
+
+test('items are added offline without AI, and a background is removed later', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ planTokens: 100, aiConsentVersion: null });
+  const createPng = async (name: string, sourcePath: string) => ({
+    name,
+    mimeType: 'image/png',
+    buffer: await sharp(sourcePath).ensureAlpha().png().toBuffer(),
+  });
+  const photos = await Promise.all([
+    createPng('transparent.png', 'dev/demo/assets/garments/red-beret.webp'),
+    createPng('screenshot.png', 'dev/demo/assets/photos/one-garment.jpg'),
+  ]);
+  await device.setOffline(true);
+  await pressButton(page, 'Add item');
+  await pressButton(page, /^Add without AI/);
+  await device.pickFiles(page.getByRole('button', { name: 'Pick from photos' }), photos);
+  await chooseOption(page, 'Accessory');
+  await pressButton(page, 'Add and go to next');
+  await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
+  await chooseOption(page, 'Top');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Plain photo');
+  await pressButton(page, 'Add to closet');
+  expect(await isCardImageOpaque(getClosetCard(page, 'Accessory'))).toBe(false);
+  expect(await isCardImageOpaque(getClosetCard(page, 'Plain photo'))).toBe(true);
+
+  await device.setOffline(false);
+  await getClosetCard(page, 'Plain photo').click();
+  await pressButton(page, /^Remove background/);
+  await pressButton(page, 'Agree');
+  await pressButton(page, 'Use this cut-out, 10 tokens');
+  await expect(page.getByText('Background removed')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  expect(await isCardImageOpaque(getClosetCard(page, 'Plain photo'))).toBe(false);
+  await expect(page.getByRole('radio', { name: 'All 2' })).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(90);
+});

@@ -1,0 +1,98 @@
+import {
+  CORRUPT_PHOTO,
+  getClosetCard,
+  pickPhotosForAi,
+  readDemoPhoto,
+  withholdJobReplies,
+} from '../acceptance/support/addItemSteps';
+import { pressButton } from '../acceptance/support/diarySteps';
+import { expect, test } from '../acceptance/support/fixtures';
+import { captureScreen } from './support/captureScreen';
+
+const ONE_GARMENT = readDemoPhoto('one-garment.jpg');
+const TWO_GARMENTS = readDemoPhoto('two-garments.jpg');
+const FOUR_GARMENTS = readDemoPhoto('four-garments.jpg');
+const NO_GARMENT = readDemoPhoto('no-garment.jpg');
+
+test('add item: one photo', async ({ page, device, openApp }) => {
+  await openApp({ aiMode: 'real', aiConsentVersion: null, planTokens: 230 });
+  await pressButton(page, 'Add item');
+  await captureScreen(page, 'add-item');
+
+  await device.pickFiles(page.getByRole('button', { name: 'Pick photos' }), FOUR_GARMENTS);
+  await expect(page.getByRole('heading', { name: 'OK to use AI?' })).toBeVisible();
+  await captureScreen(page, 'add-item-consent');
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'add-item-unsent-photo');
+
+  await pressButton(page, 'Find my clothes');
+  await pressButton(page, 'Agree');
+  await page.getByRole('checkbox').last().click();
+  await captureScreen(page, 'add-item-candidates');
+
+  await pressButton(page, /^Edit .+: Bottom /);
+  await captureScreen(page, 'add-item-edit');
+  await page.getByRole('button', { name: 'Merge with' }).first().click();
+  await expect(page.getByRole('button', { name: 'Undo merge' })).toBeVisible();
+  await captureScreen(page, 'add-item-merged');
+
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'add-item-leave');
+});
+
+test('add item: progress', async ({ page, device, openApp }) => {
+  await openApp();
+  const countWithheldReplies = await withholdJobReplies(page);
+  await pickPhotosForAi(device, [FOUR_GARMENTS]);
+  await expect.poll(countWithheldReplies).toBe(1);
+  await captureScreen(page, 'add-item-progress');
+});
+
+test('add item: no clothing, then without AI', async ({ page, device, openApp, server }) => {
+  const user = await openApp({ aiMode: 'real' });
+  await pickPhotosForAi(device, [NO_GARMENT]);
+  await expect(page.getByText('No clothing found')).toBeVisible();
+  await captureScreen(page, 'add-item-no-clothing');
+
+  await pressButton(page, 'Add without AI');
+  await captureScreen(page, 'add-item-without-ai');
+
+  await pressButton(page, 'Add to closet');
+  await getClosetCard(page, 'Top').click();
+  await pressButton(page, 'Replace photo');
+  await device.pickFiles(page.getByRole('button', { name: 'Pick from photos' }), ONE_GARMENT);
+  await expect(page.getByRole('heading', { name: 'Use this photo?' })).toBeVisible();
+  await captureScreen(page, 'add-item-replace-photo');
+
+  await pressButton(page, 'Use this photo');
+  await pressButton(page, /^Remove background/);
+  await expect(page.getByRole('button', { name: 'Use this cut-out' })).toBeVisible();
+  await captureScreen(page, 'add-item-remove-background');
+  expect(await server.readBalance(user.uid)).toBe(90);
+});
+
+test('add item: batch', async ({ page, device, openApp, server }) => {
+  const user = await openApp({ aiMode: 'real', planTokens: 10 });
+  await pickPhotosForAi(device, [
+    TWO_GARMENTS,
+    CORRUPT_PHOTO,
+    NO_GARMENT,
+    FOUR_GARMENTS,
+    ONE_GARMENT,
+  ]);
+  await expect(page.getByText('You’re out of tokens')).toBeVisible();
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await captureScreen(page, 'add-item-batch-paused');
+
+  await server.updateAccount(user.uid, { planTokens: 200 });
+  await expect(page.getByText('5 of 5 photos done', { exact: true })).toBeVisible();
+  await captureScreen(page, 'add-item-batch-review');
+
+  await pressButton(page, /^Photo 3/);
+  await captureScreen(page, 'add-item-batch-failure');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressButton(page, 'Close');
+  await expect(page.getByText('Your batch is ready to pick.')).toBeVisible();
+  await captureScreen(page, 'add-item-batch-banner');
+});
