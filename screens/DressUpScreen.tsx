@@ -1,5 +1,5 @@
 import React, { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../common/tokens';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
@@ -37,6 +37,7 @@ const SOURCE_OPTIONS = [
 export const DressUpScreen: React.FC = () => {
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const isTextLarge = useWindowDimensions().fontScale > 1;
   const isOnline = useIsOnline();
   const { totalTokens } = useAccount();
   const { avatar, isLoading: isAvatarLoading } = useCurrentAvatar();
@@ -96,23 +97,28 @@ export const DressUpScreen: React.FC = () => {
         </StateView>
       );
     }
+    const avatarInvitation = !avatar && (
+      <Chip
+        role="button"
+        icon="sparkles"
+        label="Make it you"
+        onPress={() => navigation.navigate('AvatarBuilder')}
+        style={styles.avatarInvitation}
+      />
+    );
+    // In large text the invitation would cover the avatar and the slots.
     return (
-      <OutfitComposer
-        hasLocks
-        slots={slots}
-        garments={stageGarments}
-        onAddItem={() => navigation.navigate('AddItem')}
-      >
-        {!avatar && (
-          <Chip
-            role="button"
-            icon="sparkles"
-            label="Make it you"
-            onPress={() => navigation.navigate('Avatar')}
-            style={styles.avatarInvitation}
-          />
-        )}
-      </OutfitComposer>
+      <>
+        {isTextLarge && avatarInvitation}
+        <OutfitComposer
+          hasLocks
+          slots={slots}
+          garments={stageGarments}
+          onAddItem={() => navigation.navigate('AddItem')}
+        >
+          {!isTextLarge && avatarInvitation}
+        </OutfitComposer>
+      </>
     );
   };
 
@@ -160,5 +166,5 @@ export const DressUpScreen: React.FC = () => {
 const styles = StyleSheet.create({
   skeletons: { flex: 1, gap: 12 },
   stageSkeleton: { flex: 1 },
-  avatarInvitation: { alignSelf: 'center', maxWidth: '50%' },
+  avatarInvitation: { alignSelf: 'center' },
 });

@@ -7,7 +7,7 @@ const INCHES_PER_FOOT = 12;
 const KG_PER_POUND = 0.45359237;
 const POUNDS_PER_STONE = 14;
 
-// The patterns match the output of `normalizeText`.
+// The patterns match the output of `normalizeMeasurementText`.
 const NUMBER = String.raw`(\d+(?:\.\d*)?)`;
 const INCH_UNIT = `(?:"|''|in|inch|inches)`;
 const POUND_UNIT = '(?:lbs?|pounds?)';
@@ -48,7 +48,7 @@ const UNITLESS_WEIGHT_CONVERSIONS: Record<UnitSystem, Conversion[]> = {
 };
 
 /** Unifies digit width, case, white space, the decimal comma and typographic quotes. */
-function normalizeText(text: string): string {
+function normalizeMeasurementText(text: string): string {
   return text
     .normalize('NFKC')
     .trim()
@@ -61,7 +61,7 @@ function normalizeText(text: string): string {
 
 function convertText(text: string, conversions: Conversion[]): number | null {
   for (const [pattern, convert] of conversions) {
-    const match = new RegExp(`^${pattern}$`).exec(normalizeText(text));
+    const match = new RegExp(`^${pattern}$`).exec(normalizeMeasurementText(text));
     if (match) return convert(Number(match[1]), Number(match[2] ?? 0));
   }
   return null;

@@ -85,7 +85,7 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
         photoChoice={photoChoice}
         errorMessage={isSubmitted && !photoUri ? 'Take or pick a photo of your face.' : null}
       />
-      <Card style={styles.measurements}>
+      <Card>
         <SegmentedControl
           label="Units"
           options={UNIT_OPTIONS}
@@ -109,6 +109,5 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     heading: { gap: spacing.xs },
-    measurements: { paddingTop: spacing.md, paddingBottom: spacing.xs },
     units: { marginBottom: spacing.sm },
   });

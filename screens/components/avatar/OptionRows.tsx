@@ -1,5 +1,5 @@
 import React, { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SpriteConfig } from '../../../common/sprite/schemas';
 import type { PaletteColor } from '../../../common/sprite/palettes';
 import { CROP_SIZES, type SpriteCrop } from '../../../common/sprite/spriteCrops';
@@ -13,6 +13,7 @@ import { useThemedStyles } from '../../../utils/theme';
 
 /** How far from the start of its row the selected option first appears. */
 const SELECTION_INSET = 100;
+const TITLE_WIDTH = 64;
 
 interface OptionRowProps {
   title: string;
@@ -24,6 +25,8 @@ interface OptionRowProps {
 /** A title beside options that scroll sideways, at first to the selected one. */
 const OptionRow: React.FC<OptionRowProps> = ({ title, selectedPosition, children }) => {
   const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const titleWidth = TITLE_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
   const scrollViewRef = useRef<ScrollView>(null);
 
   const revealSelection = (contentWidth: number): void => {
@@ -37,7 +40,7 @@ const OptionRow: React.FC<OptionRowProps> = ({ title, selectedPosition, children
         variant="footnoteStrong"
         color="textSecondary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.title}
+        style={[styles.title, { width: titleWidth }]}
       >
         {title}
       </AppText>
@@ -134,7 +137,7 @@ export const ColorRow: React.FC<ColorRowProps> = ({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
-    title: { width: 72, paddingRight: spacing.xs },
+    title: { flexShrink: 0, paddingRight: spacing.xs },
     scrollContent: { paddingRight: spacing.lg },
     options: { flexDirection: 'row', gap: 6 },
     labelledTile: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm },

@@ -52,6 +52,6 @@ export const FittedStage: React.FC<FittedStageProps> = ({
 };
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: MIN_HEIGHT },
+  area: { flexGrow: 1, flexBasis: MIN_HEIGHT, minHeight: MIN_HEIGHT },
   stage: { ...StyleSheet.absoluteFill, height: 'auto' },
 });

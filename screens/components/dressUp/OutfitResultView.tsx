@@ -80,7 +80,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
         label="Your avatar in its new outfit"
         config={result.spriteConfig}
       />
-      <Card style={styles.card}>
+      <Card padding={0} style={styles.card}>
         <View style={styles.nameRow}>
           <AppTextInput
             aria-label="Outfit name"
@@ -123,16 +123,16 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
 
 const createStyles = ({ radii, spacing, typography }: Theme) =>
   StyleSheet.create({
-    card: { paddingTop: spacing.xs, gap: spacing.xs },
-    nameRow: { justifyContent: 'center' },
+    card: { gap: spacing.xs },
+    nameRow: { justifyContent: 'center', marginTop: spacing.xs, marginHorizontal: spacing.lg },
     nameInput: {
       paddingRight: spacing.xxl + spacing.xs,
       fontWeight: typography.headline.fontWeight,
     },
     editIcon: { position: 'absolute', right: 0, pointerEvents: 'none' },
-    pieces: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    pieces: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginHorizontal: spacing.lg, marginBottom: spacing.lg },
     piece: { flex: 1, maxWidth: MAX_PIECE_SIZE, aspectRatio: 1 },
-    photo: { width: MAX_PIECE_SIZE, height: MAX_PIECE_SIZE, borderRadius: radii.tile },
+    photo: { width: 48, height: 64, borderRadius: radii.thumbnail },
     photoCaption: { flex: 1, marginLeft: spacing.xs },
     saveButton: { minWidth: 132 },
   });

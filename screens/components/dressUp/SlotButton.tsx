@@ -82,7 +82,6 @@ export const SlotButton: React.FC<SlotButtonProps> = ({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        style={styles.label}
       >
         {label}
       </AppText>
@@ -90,7 +89,7 @@ export const SlotButton: React.FC<SlotButtonProps> = ({
   );
 };
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ colors, radii }: Theme) =>
   StyleSheet.create({
     slot: {
       width: 72,
@@ -111,5 +110,4 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     placeholder: { alignItems: 'center', justifyContent: 'center' },
     illustration: { opacity: 0.65 },
     plus: { position: 'absolute', right: 0, bottom: 0 },
-    label: { marginHorizontal: 1 - spacing.xs },
   });
