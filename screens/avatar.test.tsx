@@ -1,9 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { startAiJobCallable } from '../common/callables/aiJobs';
 import { DEFAULT_AVATAR_TRAITS } from '../common/sprite/defaultAvatar';
 import type { HairStyle } from '../common/sprite/schemas';
 import {
+  buildAvatar,
   buildFailureSnapshot,
+  buildItem,
   buildResultSnapshot,
   encodeBase64,
   SPRITE_CONFIG,
@@ -72,6 +74,42 @@ describe('the Avatar Builder', () => {
     await waitFor(() => expect(phone.listRecords('aiJobs')).toEqual([]));
     expect(phone.listRecords('avatars')).toMatchObject([
       { traits: { hairStyle: 'braids' }, bodyShape: { weightKg: 58.5 } },
+    ]);
+  });
+});
+
+describe('free corrections', () => {
+  it('saves a touch-up offline and without a plan', async () => {
+    const phone = await renderApp({ avatars: [buildAvatar()] });
+    await press('My Page', 'tab');
+    act(() => phone.services.connectivity.setOnline(false));
+    await press('Edit your avatar');
+
+    await press('Beard', 'radio');
+    await press('Save');
+
+    await screen.findByText('Avatar saved');
+    expect(phone.listRecords('avatars')).toMatchObject([{ traits: { facialHair: 'beard' } }]);
+  });
+
+  it('saves a Pixel look with its pattern set aside', async () => {
+    const pattern = { kind: 'stripes' as const, colors: ['#000000'], rows: ['0', '1'] };
+    const item = buildItem({ appearance: { silhouette: 'tee', baseColor: '#ffffff', pattern } });
+    const phone = await renderApp({ items: [item] });
+    await press(/^Yellow tee/);
+    await press(/^Pixel look/);
+
+    await press('Hoodie', 'radio');
+    await press('Show the pattern', 'switch');
+    await press('Save');
+
+    await screen.findByText('Saved for your next outfits');
+    expect(phone.listRecords('items')).toEqual([
+      {
+        ...item,
+        appearance: { silhouette: 'hoodie', baseColor: '#ffffff' },
+        hiddenPattern: pattern,
+      },
     ]);
   });
 });

@@ -14,8 +14,8 @@ const items = [
   buildItem({ id: 'jeans', name: 'Blue jeans', category: 'bottom' }),
 ];
 
-async function openDressUp() {
-  const phone = await renderApp({ items });
+async function openDressUp(closetItems = items) {
+  const phone = await renderApp({ items: closetItems });
   phone.services.functions.handle(startAiJobCallable, () =>
     buildResultSnapshot({
       kind: 'dressUp',
@@ -43,6 +43,28 @@ describe('Dress-Up', () => {
 
     expect(await screen.findByRole('radio', { name: 'Yellow tee' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Old tee' })).toBeNull();
+  });
+
+  it('searches a picker with many items', async () => {
+    const tees = Array.from({ length: 11 }, (_, index) => buildItem({ id: `tee-${index}` }));
+    await openDressUp([...tees, buildItem({ id: 'knit', name: 'Café knit' })]);
+    await press('Top: empty');
+
+    await enterText('Search your closet', 'cafe');
+
+    expect(await screen.findByRole('radio', { name: 'Café knit' })).toBeOnTheScreen();
+    expect(screen.queryAllByRole('radio', { name: 'Yellow tee' })).toEqual([]);
+  });
+
+  it('keeps the item of "Dress up with this" through a shuffle', async () => {
+    await renderApp({ items: [...items, buildItem({ id: 'knit', name: 'Red knit' })] });
+    await press(/^Red knit/);
+
+    await press('Dress up with this');
+    await press('Shuffle');
+
+    expect(screen.getByRole('checkbox', { name: 'Lock Red knit' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Bottom: Blue jeans' })).toBeOnTheScreen();
   });
 
   it('starts no job while every slot is empty', async () => {

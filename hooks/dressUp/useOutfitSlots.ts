@@ -34,8 +34,8 @@ interface SlotEntry {
 }
 
 /**
- * The state of an `OutfitComposer`. It follows the closet: a deleted item leaves its slot, as does
- * an archived one unless it is locked, and an item whose category changes moves to its new slot.
+ * The state of an `OutfitComposer`. It follows the closet: a deleted or archived item leaves its
+ * slot, and an item whose category changes moves to its new slot.
  */
 export function useOutfitSlots(): OutfitSlots {
   const findItems = useItemLookup();
@@ -47,9 +47,7 @@ export function useOutfitSlots(): OutfitSlots {
   const isItemLocked = (item: Item): boolean =>
     entries.some(({ itemId, isLocked }) => isLocked && itemId === item.id);
   const itemsBySlot = assignSlots(
-    findItems(entries.map(({ itemId }) => itemId)).filter(
-      (item) => !item.isArchived || isItemLocked(item),
-    ),
+    findItems(entries.map(({ itemId }) => itemId)).filter((item) => !item.isArchived),
   );
   const items = listSlotItems(itemsBySlot);
 

@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
 import { getTodayDate } from '../../utils/diary/calendarDates';
 import { shuffleOutfit } from '../../utils/dressUp/shuffleOutfit';
-import { countWears } from '../../utils/statistics/wearStatistics';
-import { useItems, useSnaps } from '../useRecords';
+import { useWearIndex } from '../statistics/useWearIndex';
+import { useItems } from '../useRecords';
 import { useToast } from '../useToast';
 import type { OutfitSlots } from './useOutfitSlots';
 
@@ -10,15 +9,14 @@ import type { OutfitSlots } from './useOutfitSlots';
 export function useShuffle(slots: OutfitSlots): () => void {
   const showToast = useToast();
   const { records: closetItems } = useItems();
-  const { records: snaps } = useSnaps();
-  const wearsByItemId = useMemo(() => countWears(snaps).byItemId, [snaps]);
+  const wearsByItemId = useWearIndex()?.byItemId;
 
   return () => {
     const outfit = shuffleOutfit({
       closetItems,
       currentItems: slots.items,
       lockedItems: slots.lockedItems,
-      getLastWornDate: (itemId) => wearsByItemId.get(itemId)?.lastWornDate,
+      getLastWornDate: (itemId) => wearsByItemId?.get(itemId)?.lastWornDate,
       today: getTodayDate(),
       getRandom: Math.random,
     });

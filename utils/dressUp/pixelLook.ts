@@ -1,4 +1,4 @@
-import { ITEM_COLOR_NAMES, ITEM_COLORS } from '../../common/itemColors';
+import { ITEM_COLORS } from '../../common/itemColors';
 import { adaptAppearance } from '../../common/sprite/appearanceOptions';
 import {
   SILHOUETTES_BY_CATEGORY,
@@ -7,6 +7,7 @@ import {
   type Silhouette,
 } from '../../common/sprite/schemas';
 import type { Item } from '../../types/records';
+import { findSwatch } from '../closet/itemColors';
 
 /** The fields of an item that the Pixel look screen edits. */
 export interface PixelLook {
@@ -17,11 +18,10 @@ export interface PixelLook {
 /** An item without an appearance starts from its category's default and its named colour. */
 export function getPixelLook({ appearance, hiddenPattern, category, colour }: Item): PixelLook {
   if (appearance) return { appearance: adaptAppearance(appearance, category), hiddenPattern };
-  const colorName = ITEM_COLOR_NAMES.find((name) => name === colour) ?? 'Grey';
   return {
     appearance: {
       silhouette: SILHOUETTES_BY_CATEGORY[category][0],
-      baseColor: ITEM_COLORS[colorName],
+      baseColor: findSwatch(colour) ?? ITEM_COLORS.Grey,
     },
     hiddenPattern: undefined,
   };

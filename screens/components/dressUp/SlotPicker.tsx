@@ -8,16 +8,26 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { Icon } from '../../../components/Icon';
 import { ItemTile } from '../../../components/ItemTile';
+import { SearchField } from '../../../components/SearchField';
 import { SelectableTile } from '../../../components/SelectableTile';
 import { StateView } from '../../../components/StateView';
 import { CATEGORY_DETAILS } from '../../../constants/categories';
 import type { Theme } from '../../../constants/theme';
 import { useFileUri, useItems } from '../../../hooks/useRecords';
 import type { Item } from '../../../types/records';
-import type { Slot } from '../../../utils/dressUp/outfitSlots';
+import { EMPTY_FILTER, filterItems, sortRecords } from '../../../utils/closet/closetQuery';
+import { getSlot, type Slot } from '../../../utils/dressUp/outfitSlots';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
 
 const TOP_SLOT_CATEGORIES = ['top', 'dress'] as const;
+const MIN_SEARCHABLE_ITEM_COUNT = 12;
+
+/** The Top picker opens on Dresses when a dress is worn, or when the closet has only dresses. */
+function getInitialCategory(slot: Slot, slotItems: Item[], selectedItem?: Item): Category {
+  const item =
+    selectedItem ?? slotItems.find(({ category }) => category === slot) ?? slotItems.at(0);
+  return item?.category ?? slot;
+}
 
 interface SlotPickerProps {
   slot: Slot;
@@ -38,11 +48,20 @@ export const SlotPicker: React.FC<SlotPickerProps> = ({
   const styles = useThemedStyles(createStyles);
   const getFileUri = useFileUri();
   const { records } = useItems();
-  const [category, setCategory] = useState<Category>(selectedItem?.category ?? slot);
-  const options = useMemo(() => {
-    const items = records.filter((item) => item.category === category && !item.isArchived);
-    return [null, ...items.sort((first, second) => second.createdAt - first.createdAt)];
-  }, [records, category]);
+  const slotItems = useMemo(
+    () =>
+      sortRecords(
+        records.filter((item) => getSlot(item.category) === slot && !item.isArchived),
+        'newest',
+      ),
+    [records, slot],
+  );
+  const [category, setCategory] = useState(() => getInitialCategory(slot, slotItems, selectedItem));
+  const [searchText, setSearchText] = useState('');
+  const matchingItems = useMemo(
+    () => filterItems(slotItems, { ...EMPTY_FILTER, category, searchText }),
+    [slotItems, category, searchText],
+  );
 
   const renderOption = ({ item }: { item: Item | null }): React.ReactElement => (
     <View style={styles.cell}>
@@ -86,11 +105,14 @@ export const SlotPicker: React.FC<SlotPickerProps> = ({
           ))}
         </ChipRow>
       )}
-      {options.length > 1 || selectedItem ? (
+      {slotItems.length >= MIN_SEARCHABLE_ITEM_COUNT && (
+        <SearchField label="Search your closet" value={searchText} onChangeText={setSearchText} />
+      )}
+      {matchingItems.length > 0 ? (
         <View style={styles.grid}>
           <FlashList
             key={category}
-            data={options}
+            data={[null, ...matchingItems]}
             numColumns={3}
             keyExtractor={(item) => item?.id ?? 'none'}
             getItemType={(item) => (item ? 'item' : 'none')}
@@ -99,15 +121,21 @@ export const SlotPicker: React.FC<SlotPickerProps> = ({
           />
         </View>
       ) : (
-        <ScrollView>
-          <StateView
-            size="section"
-            illustration="empty-closet"
-            title="Nothing here yet"
-            message="Add a piece to your closet and your avatar can wear it."
-          >
-            {onAddItem && <Button icon="camera" label="Add an item" onPress={onAddItem} />}
-          </StateView>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {searchText ? (
+            <StateView size="section" illustration="state-no-clothing-found" title="No matches">
+              <Button variant="secondary" label="Clear filters" onPress={() => setSearchText('')} />
+            </StateView>
+          ) : (
+            <StateView
+              size="section"
+              illustration="empty-closet"
+              title="Nothing here yet"
+              message="Add a piece to your closet and your avatar can wear it."
+            >
+              {onAddItem && <Button icon="camera" label="Add an item" onPress={onAddItem} />}
+            </StateView>
+          )}
         </ScrollView>
       )}
     </>

@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { getDemoPhotoPath } from './support/TestDevice';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function openDressUp(page: Page) {
+  await page.getByRole('tab', { name: 'Dress-Up' }).click();
+}
+
+test('check 3: a low balance blocks Generate and offers the Plan screen', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ planTier: 'none', permanentTokens: 5 });
+  await openDressUp(page);
+
+  await getButton(page, 'Generate, 10 tokens').click();
+
+  await expect(page.getByRole('heading', { name: 'You need 5 more tokens' })).toBeVisible();
+  await getButton(page, 'See plans and packs').click();
+  await expect(getButton(page, 'Start my free week')).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(5);
+});
+
+test('check 4: the Avatar Builder needs a plan', async ({ page, openApp, server }) => {
+  const user = await openApp({ planTier: 'none', permanentTokens: 100 });
+  await openDressUp(page);
+
+  await getButton(page, 'Make it you').click();
+
+  await expect(page.getByText('You need a plan to make your avatar.')).toBeVisible();
+  await expect(getButton(page, 'Make my avatar, 10 tokens')).toHaveCount(0);
+  expect(await server.readBalance(user.uid)).toBe(100);
+});
+
+test('check 7: a failed dress-up is refunded', async ({ page, openApp, server }) => {
+  const user = await openApp({ hasDemoData: true, aiMode: 'fail', planTokens: 100 });
+  await openDressUp(page);
+  await getButton(page, 'Shuffle').click();
+
+  await getButton(page, 'Generate, 10 tokens').click();
+
+  await expect(page.getByRole('heading', { name: 'That didn’t work' })).toBeVisible();
+  await expect(page.getByText('Your 10 tokens are back')).toBeVisible();
+  await expect(getButton(page, 'Balance: 100 tokens')).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(100);
+});
+
+test('avatar journey: trial, face photo, touch-up, Keep, From photo, Save', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ planTier: 'none', aiConsentVersion: null, aiMode: 'real' });
+  await openDressUp(page);
+  await getButton(page, 'Make it you').click();
+  await getButton(page, 'Start my free week').click();
+
+  await device.pickFiles(getButton(page, 'Pick from photos'), getDemoPhotoPath('face.jpg'));
+  await expect(getButton(page, 'Retake the selfie')).toBeVisible();
+  const heightInput = page.getByRole('textbox', { name: 'Height' });
+  await heightInput.fill(`5'7"`);
+  const weightInput = page.getByRole('textbox', { name: 'Weight' });
+  await weightInput.clear();
+  await weightInput.pressSequentially('62,5');
+  await page.getByRole('radio', { name: 'Curvy' }).click();
+  await expect(heightInput).toHaveValue('170');
+  await expect(weightInput).toHaveValue('62.5');
+  await getButton(page, 'Make my avatar, 10 tokens').click();
+  await getButton(page, 'Agree').click();
+  await page.getByRole('radio', { name: 'Braids' }).click();
+  await getButton(page, 'Keep').click();
+
+  await page.getByRole('radio', { name: 'From photo' }).click();
+  await device.pickFiles(getButton(page, 'Pick one'), getDemoPhotoPath('full-body.jpg'));
+  await getButton(page, 'Generate, 10 tokens').click();
+  await page.getByRole('textbox', { name: 'Outfit name' }).fill('First look');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('button', { name: 'First look' }).first()).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(80);
+  await device.restart();
+  await page.getByRole('tab', { name: 'My Page' }).click();
+  await getButton(page, 'Edit your avatar').click();
+  await expect(page.getByRole('radio', { name: 'Braids' })).toBeChecked();
+});
