@@ -9,10 +9,12 @@ import { Screen } from '../components/Screen';
 import { MAX_BATCH_PHOTO_COUNT, useAddItemActions } from '../hooks/addItem/useAddItemActions';
 import { useGarmentPhotoPicker } from '../hooks/addItem/useGarmentPhotoPicker';
 import { usePhotoSubmission } from '../hooks/addItem/usePhotoSubmission';
+import { useLeaveGuard } from '../hooks/dressUp/useLeaveGuard';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { Photo } from '../types/media';
 import type { ScreenProps } from '../types/navigation';
 import { AddItemIntroduction } from './components/addItem/AddItemIntroduction';
+import { LeavePhotosSheet } from './components/addItem/LeavePhotosSheet';
 import { PhotoSourceSheet } from './components/addItem/PhotoSourceSheet';
 import { PhotoTips } from './components/addItem/PhotoTips';
 import { BalanceButton } from './components/shared/BalanceButton';
@@ -25,15 +27,22 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
   const isOnline = useIsOnline();
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
   const { takePhotos, pickPhotos } = useAddItemActions();
-  const submission = usePhotoSubmission(() => navigation.setParams({ photos: NO_PHOTOS }));
+  const leaveGuard = useLeaveGuard(hasPhotos);
+  const clearPhotos = (): void => navigation.setParams({ photos: NO_PHOTOS });
+  const submission = usePhotoSubmission({
+    onSubmitted: leaveGuard.allowLeave,
+    onUnreadablePhoto: clearPhotos,
+  });
 
   const submitPhotos = useEffectEvent(submission.run);
   useEffect(() => {
     if (photos.length > 0) submitPhotos(photos);
   }, [photos]);
 
-  const addWithoutAi = (chosenPhotos: Photo[]): void =>
+  const addWithoutAi = (chosenPhotos: Photo[]): void => {
+    clearPhotos();
     navigation.navigate('AddWithoutAi', { photoUris: chosenPhotos.map(({ uri }) => uri) });
+  };
   const freePhotoPicker = useGarmentPhotoPicker(MAX_BATCH_PHOTO_COUNT, addWithoutAi);
 
   return (
@@ -93,6 +102,12 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         message="Each photo becomes one item and stays on your phone."
         photoPicker={freePhotoPicker}
         onClose={() => setIsSourceSheetVisible(false)}
+      />
+      <LeavePhotosSheet
+        isVisible={leaveGuard.isConfirming && !submission.isRunning}
+        photoCount={photos.length}
+        onConfirm={leaveGuard.confirmLeave}
+        onCancel={leaveGuard.cancelLeave}
       />
     </Screen>
   );

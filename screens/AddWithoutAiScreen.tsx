@@ -1,7 +1,6 @@
 import React, { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../components/Button';
-import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { Header } from '../components/Header';
 import { InlineMessage } from '../components/InlineMessage';
 import { ItemTile } from '../components/ItemTile';
@@ -11,8 +10,8 @@ import { useReturnToCloset } from '../hooks/addItem/useReturnToCloset';
 import { useLeaveGuard } from '../hooks/dressUp/useLeaveGuard';
 import type { ScreenProps } from '../types/navigation';
 import type { ItemDetails } from '../utils/addItem/itemDetails';
-import { formatCount } from '../utils/format';
 import { ItemDetailsFields } from './components/addItem/ItemDetailsFields';
+import { LeavePhotosSheet } from './components/addItem/LeavePhotosSheet';
 
 const PHOTO_HEIGHT_FRACTION = 0.26;
 
@@ -98,13 +97,9 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
         details={details}
         onChange={(changes) => setDetails((previous) => ({ ...previous, ...changes }))}
       />
-      <ConfirmationSheet
+      <LeavePhotosSheet
         isVisible={leaveGuard.isConfirming}
-        title="Leave without adding?"
-        message={`${formatCount(remainingCount, 'photo')} won’t be added to your closet.`}
-        isDestructive
-        confirmLabel="Leave"
-        cancelLabel="Keep going"
+        photoCount={remainingCount}
         onConfirm={() => finish(savedCount)}
         onCancel={leaveGuard.cancelLeave}
       />

@@ -8,6 +8,7 @@ import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
 import { useBatch } from '../hooks/addItem/useBatch';
 import { useBatchActions } from '../hooks/addItem/useBatchActions';
+import { useCardLayout } from '../hooks/addItem/useCardLayout';
 import type { CandidateDraft } from '../types/aiJobRecords';
 import type { ScreenProps } from '../types/navigation';
 import type { BatchEntry } from '../utils/addItem/batchEntries';
@@ -36,6 +37,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
   const batch = useBatch();
   const { entries, finishedCount, blocker, isKeeping } = batch;
   const actions = useBatchActions(entries);
+  const { columnCount } = useCardLayout();
   const [openCell, setOpenCell] = useState<BatchCell | null>(null);
   const [isDiscardSheetVisible, setIsDiscardSheetVisible] = useState(false);
   const cells = entries.flatMap(listCells);
@@ -98,7 +100,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
       footer={
         pieceCount > 0 &&
         (isKeeping ? (
-          <Button variant="ai" label="Saving" isBusy onPress={actions.keep.run} />
+          <Button variant="ai" label="Saving" isBusy onPress={() => actions.keep.run()} />
         ) : (
           <KeepFooter
             keptCount={actions.keptCount}
@@ -113,7 +115,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
     >
       <FlashList
         data={cells}
-        numColumns={2}
+        numColumns={columnCount}
         keyExtractor={({ entry, draft }) => `${entry.index}-${draft ? getDraftKey(draft) : 0}`}
         getItemType={({ draft }) => (draft ? 'candidate' : 'photo')}
         renderItem={({ item }) => renderCell(item)}

@@ -72,6 +72,26 @@ describe('adding from one photo', () => {
     expect(phone.services.functions.listRequests(startAiJobCallable)).toEqual([]);
   });
 
+  it('asks before dropping a photo that was not sent', async () => {
+    await pickPhotos(['tee'], { account: { permanentTokens: 0 } });
+    await press('Not now');
+
+    await press('Close');
+
+    expect(await screen.findByText('1 photo won’t be added to your closet.')).toBeTruthy();
+  });
+
+  it('adds a photo that the gate blocked without AI', async () => {
+    const { phone } = await pickPhotos(['tee'], { account: { permanentTokens: 0 } });
+    await press('Not now');
+
+    await press(/Add without AI/);
+    await press('Add to closet');
+
+    await screen.findByRole('tab', { name: 'Closet' });
+    expect(listItemNames(phone)).toEqual(['Top']);
+  });
+
   it('names the cause when the photo cannot be opened', async () => {
     const { phone } = await openAddItem(['tee']);
     const decodeError = new AppError('unsupportedImage', 'source could not be decoded');

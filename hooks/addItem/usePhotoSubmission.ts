@@ -7,8 +7,17 @@ import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
 import { useStartAiJob } from '../useStartAiJob';
 
+interface SubmissionListeners {
+  /** Called just before the screen is replaced. */
+  onSubmitted: () => void;
+  onUnreadablePhoto: () => void;
+}
+
 /** Sends the photos to AI and replaces the screen with their job or batch, if the gate allows it. */
-export function usePhotoSubmission(onUnreadablePhoto: () => void): AsyncAction<[Photo[]]> {
+export function usePhotoSubmission({
+  onSubmitted,
+  onUnreadablePhoto,
+}: SubmissionListeners): AsyncAction<[Photo[]]> {
   const session = useSession();
   const navigation = useAppNavigation();
   const checkAiAction = useAiGate();
@@ -17,7 +26,9 @@ export function usePhotoSubmission(onUnreadablePhoto: () => void): AsyncAction<[
   const submitPhoto = async ({ uri }: Photo): Promise<void> => {
     try {
       const jobId = await startJob({ context: { kind: 'cutout' }, photoUri: uri });
-      if (jobId && navigation.isFocused()) navigation.replace('CutoutJob', { jobId });
+      if (!jobId) return;
+      onSubmitted();
+      if (navigation.isFocused()) navigation.replace('CutoutJob', { jobId });
     } catch (error) {
       if (getErrorCode(error) === 'unsupportedImage') onUnreadablePhoto();
       throw error;
@@ -27,6 +38,7 @@ export function usePhotoSubmission(onUnreadablePhoto: () => void): AsyncAction<[
   const submitBatch = async (photos: Photo[]): Promise<void> => {
     if (!(await checkAiAction('cutout'))) return;
     await addBatchPhotos(session, photos);
+    onSubmitted();
     if (navigation.isFocused()) navigation.replace('Batch');
   };
 

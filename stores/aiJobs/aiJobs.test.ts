@@ -199,6 +199,17 @@ describe('settling a cut-out job', () => {
     expect(phone.listRecords('aiJobs')).toMatchObject([{ phase: 'awaitingSelection' }]);
   });
 
+  it('deletes a discarded job that the server does not know', async () => {
+    const { phone, session, jobId } = await startCutoutJob();
+    phone.services.functions.handle(settleCutoutJobCallable, () => {
+      throw new AppError('notFound', 'jobId is not a cut-out job');
+    });
+
+    await settleCutoutJob(session, jobId, []);
+
+    expect(phone.listRecords('aiJobs')).toEqual([]);
+  });
+
   it('saves the paid items at the launch after a kill', async () => {
     const { phone, session, jobId } = await startCutoutJob();
     phone.services.functions.handle(settleCutoutJobCallable, neverReply);

@@ -23,9 +23,10 @@ export async function finishSettlement(session: UserSession, job: AiJobRecord): 
     const sendRequest = (): Promise<AiJobSnapshot> => requestSettlement(session, job);
     snapshot = await retryJobStep(session, job.id, sendRequest, isOutcomeUnknown);
   } catch (error) {
-    if (!isOutcomeUnknown(error)) {
-      await session.getStore(createAiJobStore).updateRecord(job.id, { phase: 'awaitingSelection' });
-    }
+    if (isOutcomeUnknown(error)) throw error;
+    // A refused discard would be refused again, and the server refunds the hold at its deadline.
+    if (job.selections.length === 0) return deleteAiJob(session, job.id);
+    await session.getStore(createAiJobStore).updateRecord(job.id, { phase: 'awaitingSelection' });
     throw error;
   }
   if (job.selections.length === 0) await deleteAiJob(session, job.id);

@@ -13,7 +13,7 @@ import type { Photo } from '../../../types/media';
 import { formatTokenCount } from '../../../utils/format';
 import { useThemedStyles } from '../../../utils/theme';
 
-const SAMPLE_CUTOUTS = [SAMPLE_IMAGES.bomber, SAMPLE_IMAGES.goldSkirt, SAMPLE_IMAGES.trainers];
+const SAMPLE_CUTOUTS = [SAMPLE_IMAGES.bomber, SAMPLE_IMAGES.goldSkirt, SAMPLE_IMAGES.stripedTee];
 const MAX_SHOWN_PHOTO_COUNT = 3;
 
 function getTitle(photoCount: number): string {
@@ -69,8 +69,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       marginVertical: spacing.sm,
     },
     photo: {
-      width: 108,
-      height: 86,
+      width: 92,
+      height: 92,
       flexShrink: 1,
       marginRight: spacing.xs,
       borderRadius: radii.tile,

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Illustration } from '../../../components/Illustration';
 import { PressableScale } from '../../../components/PressableScale';
 import { CATEGORY_DETAILS } from '../../../constants/categories';
+import { useCardLayout } from '../../../hooks/addItem/useCardLayout';
 import type { CandidateDraft } from '../../../types/aiJobRecords';
 import { getDraftKey, splitDraft, updateDraft } from '../../../utils/addItem/candidateDrafts';
 import { resolveName } from '../../../utils/addItem/itemDetails';
@@ -27,6 +28,7 @@ interface CandidateCardProps extends DraftList {
   draft: CandidateDraft;
   tagIndex: number;
   isDisabled: boolean;
+  isLarge?: boolean;
   /** Without it the card shows no details. */
   onEdit?: () => void;
 }
@@ -38,9 +40,11 @@ export const CandidateCard: React.FC<CandidateCardProps> = ({
   draft,
   tagIndex,
   isDisabled,
+  isLarge,
   onEdit,
 }) => {
   const styles = useThemedStyles(createCardStyles);
+  const { hasCategoryIcon } = useCardLayout();
   const { isKept, category, colour } = draft;
   const name = resolveName(draft);
   const { label, illustration } = CATEGORY_DETAILS[category];
@@ -56,7 +60,11 @@ export const CandidateCard: React.FC<CandidateCardProps> = ({
         isDisabled={isDisabled}
         onPress={() => onChange(updateDraft(drafts, getDraftKey(draft), { isKept: !isKept }))}
       >
-        <CandidatePreview draft={draft} candidates={candidates} style={styles.picture} />
+        <CandidatePreview
+          draft={draft}
+          candidates={candidates}
+          style={[styles.picture, isLarge && styles.largePicture]}
+        />
         <NumberTag index={tagIndex} style={styles.tag} />
         <CheckIndicator isChecked={isKept} style={styles.indicator} />
       </PressableScale>
@@ -67,7 +75,7 @@ export const CandidateCard: React.FC<CandidateCardProps> = ({
           onPress={onEdit}
           style={styles.caption}
         >
-          <Illustration name={illustration} />
+          {hasCategoryIcon && <Illustration name={illustration} />}
           <View style={styles.texts}>
             <AppText variant="footnoteStrong" numberOfLines={2}>
               {name}

@@ -8,6 +8,7 @@ import { InlineMessage } from '../../../components/InlineMessage';
 import { Screen } from '../../../components/Screen';
 import { describeInterruption } from '../../../constants/aiJobTexts';
 import { useCandidateReview } from '../../../hooks/addItem/useCandidateReview';
+import { useCardLayout } from '../../../hooks/addItem/useCardLayout';
 import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { findDressHalves, getDraftKey, mergeDrafts } from '../../../utils/addItem/candidateDrafts';
@@ -45,6 +46,7 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
   const leaveGuard = useLeaveGuard(review.isUndecided);
   const [editedKey, setEditedKey] = useState<number | null>(null);
   const isBusy = keep.isRunning || !review.isUndecided;
+  const isSingleColumn = useCardLayout().columnCount === 1 || drafts.length === 1;
   const draftList = { candidates, drafts, onChange: setDrafts };
   const dressHalves = targetItem || isBusy ? null : findDressHalves(drafts, candidates);
 
@@ -101,15 +103,13 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
       )}
       <FadeInView style={styles.grid}>
         {drafts.map((draft, index) => (
-          <View
-            key={getDraftKey(draft)}
-            style={[styles.cell, drafts.length === 1 && styles.onlyCell]}
-          >
+          <View key={getDraftKey(draft)} style={[styles.cell, isSingleColumn && styles.wideCell]}>
             <CandidateCard
               {...draftList}
               draft={draft}
               tagIndex={index}
               isDisabled={isBusy}
+              isLarge={drafts.length === 1}
               onEdit={targetItem ? undefined : () => setEditedKey(getDraftKey(draft))}
             />
           </View>
@@ -132,6 +132,6 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
-  onlyCell: { width: '100%' },
+  wideCell: { width: '100%' },
   hint: { marginBottom: CELL_PADDING },
 });

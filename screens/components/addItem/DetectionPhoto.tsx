@@ -9,7 +9,7 @@ import { formatCount } from '../../../utils/format';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
 import { getTagColor, NumberTag } from './NumberTag';
 
-const MAX_HEIGHT_FRACTION = 0.34;
+const MAX_HEIGHT_FRACTION = 0.32;
 const TAG_HEIGHT = 20;
 /** Narrower boxes show their number without the category. */
 const MIN_LABELLED_BOX_WIDTH = 76;
@@ -73,6 +73,7 @@ export const DetectionPhoto: React.FC<DetectionPhotoProps> = ({
       aria-label={`Your photo, with ${formatCount(drafts.length, 'piece')} marked`}
       style={styles.frame}
     >
+      <Image source={photoUri} blurRadius={24} style={styles.backdrop} />
       <View style={{ width, height }}>
         <Image source={photoUri} contentFit="fill" style={StyleSheet.absoluteFill} />
         {drafts.flatMap((draft, tagIndex) =>
@@ -91,6 +92,7 @@ const createStyles = ({ colors, radii }: Theme) =>
       borderRadius: radii.card,
       backgroundColor: colors.surfaceMuted,
     },
+    backdrop: { ...StyleSheet.absoluteFill, opacity: 0.55 },
     bounds: { position: 'absolute' },
     box: { flex: 1, borderWidth: 2, borderRadius: radii.thumbnail, borderTopLeftRadius: 0 },
     dashed: { borderStyle: 'dashed' },

@@ -30,7 +30,7 @@ export const LeaveCandidatesSheet: React.FC<LeaveCandidatesSheetProps> = ({
     }
   >
     <AppText color="textSecondary">
-      {`They wait in your closet for 24 hours after the photo. Discard them, and you get your ${TOKENS_PER_IMAGE} tokens back.`}
+      {`We’ll hold them for up to 24 hours. If you discard them, you get your ${TOKENS_PER_IMAGE} tokens back.`}
     </AppText>
   </Sheet>
 );

@@ -19,6 +19,7 @@ export const createCardStyles = ({ colors, radii, spacing }: Theme) =>
     },
     keptCard: { borderColor: colors.primary },
     picture: { height: PICTURE_HEIGHT, borderRadius: radii.tile, overflow: 'hidden' },
+    largePicture: { height: 2 * PICTURE_HEIGHT },
     tag: { position: 'absolute', top: 6, left: 6 },
     indicator: { position: 'absolute', top: 4, right: 4 },
     caption: {
