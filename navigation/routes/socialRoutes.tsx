@@ -1,3 +1,23 @@
 import React from 'react';
+import { BlockedPeopleScreen } from '../../screens/BlockedPeopleScreen';
+import { FriendFeedScreen } from '../../screens/FriendFeedScreen';
+import { FriendScannerScreen } from '../../screens/FriendScannerScreen';
+import { FriendsScreen } from '../../screens/FriendsScreen';
+import { ServerOnlySnapsScreen } from '../../screens/ServerOnlySnapsScreen';
+import { SnapLikersScreen } from '../../screens/SnapLikersScreen';
+import { RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
-export const socialRoutes = <></>;
+export const socialRoutes = (
+  <>
+    <RootStack.Screen name="Friends" component={FriendsScreen} />
+    <RootStack.Screen
+      name="FriendScanner"
+      component={FriendScannerScreen}
+      options={SLIDE_UP_OPTIONS}
+    />
+    <RootStack.Screen name="FriendFeed" component={FriendFeedScreen} />
+    <RootStack.Screen name="SnapLikers" component={SnapLikersScreen} />
+    <RootStack.Screen name="ServerOnlySnaps" component={ServerOnlySnapsScreen} />
+    <RootStack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+  </>
+);

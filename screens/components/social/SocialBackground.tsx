@@ -1,7 +1,10 @@
-import type React from 'react';
+import React from 'react';
+import { usePushBanners } from '../../../hooks/social/usePushBanners';
 import { useSocialSync } from '../../../hooks/social/useSocialSync';
+import { FriendLinkSheet } from './FriendLinkSheet';
 
 export const SocialBackground: React.FC = () => {
   useSocialSync();
-  return null;
+  usePushBanners();
+  return <FriendLinkSheet />;
 };

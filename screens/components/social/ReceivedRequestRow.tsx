@@ -1,0 +1,63 @@
+import React, { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { PressableScale } from '../../../components/PressableScale';
+import { useFriendActions } from '../../../hooks/social/useFriendActions';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { Person } from '../../../utils/social/groupFriendships';
+import { useThemedStyles } from '../../../utils/theme';
+import { PersonLabel } from './PersonLabel';
+import { createPersonRowStyles } from './personRowStyles';
+
+/** Below this width for the name, the buttons wrap onto their own line. */
+const MIN_LABEL_WIDTH = 140;
+
+interface ReceivedRequestRowProps {
+  requester: Person;
+  onOpenMenu: () => void;
+}
+
+export const ReceivedRequestRow: React.FC<ReceivedRequestRowProps> = ({
+  requester,
+  onOpenMenu,
+}) => {
+  const { row } = useThemedStyles(createPersonRowStyles);
+  const { respondToRequest } = useFriendActions();
+  const [isAccepting, setIsAccepting] = useState(false);
+  const response = useAsyncAction(async (isAccepted: boolean) => {
+    setIsAccepting(isAccepted);
+    await respondToRequest(requester.uid, isAccepted);
+  });
+
+  return (
+    <View style={[row, styles.wrappingRow]}>
+      <PressableScale accessibilityHint="Block or report" onPress={onOpenMenu} style={styles.label}>
+        <PersonLabel person={requester} />
+      </PressableScale>
+      <View style={styles.buttons}>
+        <Button
+          size="small"
+          variant="text"
+          label="Decline"
+          accessibilityLabel={`Decline ${requester.displayName}`}
+          isBusy={response.isRunning && !isAccepting}
+          onPress={() => response.run(false)}
+        />
+        <Button
+          size="small"
+          variant="secondary"
+          label="Accept"
+          accessibilityLabel={`Accept ${requester.displayName}`}
+          isBusy={response.isRunning && isAccepting}
+          onPress={() => response.run(true)}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 0 },
+  label: { flexDirection: 'row', flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+});

@@ -1,0 +1,114 @@
+import { Image } from 'expo-image';
+import React, { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { SharedSnap } from '../../../common/social';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import type { Theme } from '../../../constants/theme';
+import { useMediaSource } from '../../../hooks/social/useMediaSource';
+import { useServices } from '../../../hooks/useServices';
+import { useTheme, useThemedStyles } from '../../../utils/theme';
+
+const MIN_ASPECT_RATIO = 9 / 16;
+const MAX_ASPECT_RATIO = 16 / 9;
+const FADE_DURATION_MS = 150;
+
+interface SharedMediaProps {
+  snap: SharedSnap;
+  label: string;
+  /** A video plays only while this is true. */
+  isOnScreen: boolean;
+}
+
+/** The server's copy of a snap. Key it by `mediaKey`. */
+export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScreen }) => {
+  const { colors } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const { video } = useServices();
+  const { source, hasFailed, markFailed, retry } = useMediaSource(snap.mediaKey);
+  const [isPaused, setIsPaused] = useState(false);
+  const [isMuted, setIsMuted] = useState(true);
+  const aspectRatio = Math.min(Math.max(snap.aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+
+  if (hasFailed) {
+    return (
+      <View style={[styles.frame, { aspectRatio }]}>
+        <Icon name="cloud-offline-outline" size={32} color="textSecondary" />
+        <AppText color="textSecondary">This snap didn’t load.</AppText>
+        <Button size="small" variant="text" label="Try again" onPress={retry} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.frame, { aspectRatio }]}>
+      {/* The media covers the spinner once it has loaded. */}
+      <ActivityIndicator aria-hidden color={colors.textSecondary} />
+      {source && snap.mediaType === 'photo' && (
+        <Image
+          accessible
+          accessibilityLabel={label}
+          source={source}
+          // A copy on disk would outlive the friend's permission.
+          cachePolicy="memory"
+          transition={FADE_DURATION_MS}
+          onError={markFailed}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {source && snap.mediaType === 'video' && (
+        <>
+          <video.Player
+            source={source}
+            isPlaying={isOnScreen && !isPaused}
+            isMuted={isMuted}
+            onError={markFailed}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.videoControls}>
+            <IconButton
+              variant="overlay"
+              icon={isPaused ? 'play' : 'pause'}
+              label={isPaused ? 'Play video' : 'Pause video'}
+              onPress={() => setIsPaused(!isPaused)}
+            />
+            <IconButton
+              variant="overlay"
+              icon={isMuted ? 'volume-mute' : 'volume-high'}
+              label={isMuted ? 'Turn sound on' : 'Turn sound off'}
+              onPress={() => setIsMuted(!isMuted)}
+            />
+          </View>
+        </>
+      )}
+      {snap.mode === 'aiFilm' && (
+        <Badge tone="ai" icon="sparkles" label="AI Film" style={styles.filmBadge} />
+      )}
+    </View>
+  );
+};
+
+const createStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    frame: {
+      width: '100%',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      overflow: 'hidden',
+      borderTopLeftRadius: radii.card,
+      borderTopRightRadius: radii.card,
+      backgroundColor: colors.surfaceMuted,
+    },
+    videoControls: {
+      position: 'absolute',
+      right: spacing.md,
+      bottom: spacing.md,
+      flexDirection: 'row',
+      gap: spacing.sm,
+    },
+    filmBadge: { position: 'absolute', top: spacing.md, right: spacing.md },
+  });

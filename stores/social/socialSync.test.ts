@@ -1,0 +1,245 @@
+import { setVisibilityCallable } from '../../common/callables/snaps';
+import { AppError } from '../../common/errors';
+import { buildAvatar, buildSnap } from '../../tests/support/app/builders';
+import { createTestPhone, type TestPhoneOptions } from '../../tests/support/app/createTestPhone';
+import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
+import { createAvatarStore, createSnapStore } from '../recordStores';
+import { createSharingAttemptStore } from './sharingStores';
+import { startSocialSync } from './startSocialSync';
+import { FIRST_RETRY_DELAY_MS } from './startVisibilityQueue';
+import { deleteSnap, setSnapVisibility } from './visibilityChanges';
+
+const PRIVATE_FIELDS = { visibility: 'private', remoteKey: null, likeCount: 0 };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
+
+/** Starts a session with the local snaps "private" and "shared", the second of them on the server. */
+async function setUp(options: TestPhoneOptions = {}) {
+  const snaps = [
+    buildSnap({ id: 'private', outfitName: 'Red knit', itemIds: ['knit'] }),
+    buildSnap({ id: 'shared', visibility: 'friends', remoteKey: 'media-0' }),
+  ];
+  const phone = createTestPhone({ snaps, ...options });
+  const server = serveVisibility(phone);
+  server.setSnap('shared');
+
+  async function launch() {
+    const session = phone.startSession();
+    startSocialSync(session);
+    await runPendingWork();
+    return session;
+  }
+
+  /** Holds the next upload, ignoring its signal, until the returned function is called. */
+  function holdUpload() {
+    let finishUpload = () => {};
+    phone.services.mediaStore.put.mockImplementationOnce(
+      () => new Promise((resolve) => (finishUpload = () => resolve('slow-media'))),
+    );
+    return () => finishUpload();
+  }
+
+  const readSnap = (id: string) => phone.listRecords('snaps').find((snap) => snap.id === id);
+  return {
+    ...phone.services,
+    phone,
+    server,
+    session: await launch(),
+    launch,
+    holdUpload,
+    readSnap,
+  };
+}
+
+describe('choosing Friends', () => {
+  it('uploads and publishes the snap', async () => {
+    const { session, server, readSnap, phone } = await setUp();
+
+    await setSnapVisibility(session, 'private', 'friends');
+    await runPendingWork();
+
+    expect(server.findSnap('private')?.mediaKey).toBe('media-1');
+    expect(readSnap('private')).toMatchObject({ visibility: 'friends', remoteKey: 'media-1' });
+    expect(phone.listRecords('visibilityChanges')).toEqual([]);
+  });
+
+  it('sends neither the outfit nor the items', async () => {
+    const { session, functions } = await setUp();
+    const callFunction = jest.spyOn(functions, 'callFunction');
+
+    await setSnapVisibility(session, 'private', 'friends');
+    await runPendingWork();
+
+    expect(callFunction).toHaveBeenCalledTimes(2);
+    expect(JSON.stringify(callFunction.mock.calls.map(([, request]) => request))).not.toMatch(
+      'knit',
+    );
+  });
+
+  it('is retried after the server was unreachable', async () => {
+    const { session, server, mediaStore } = await setUp();
+    mediaStore.put.mockRejectedValueOnce(new AppError('serverUnreachable', 'No reply'));
+    await setSnapVisibility(session, 'private', 'friends');
+
+    await jest.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
+
+    expect(server.findSnap('private')).not.toBeNull();
+  });
+
+  it('returns to Private with the cause when the file is refused', async () => {
+    const { session, mediaStore, readSnap } = await setUp();
+    mediaStore.put.mockRejectedValueOnce(new AppError('mediaTooLarge', 'Too large'));
+
+    await setSnapVisibility(session, 'private', 'friends');
+    await runPendingWork();
+
+    expect(readSnap('private')).toMatchObject(PRIVATE_FIELDS);
+    expect(session.getStore(createSharingAttemptStore).getState().private).toEqual({
+      phase: 'refused',
+      errorCode: 'mediaTooLarge',
+    });
+  });
+});
+
+describe('a slow upload', () => {
+  it.each([
+    ['Private', (session: any) => setSnapVisibility(session, 'private', 'private')],
+    ['deletion', (session: any) => deleteSnap(session, 'private')],
+  ])('does not overtake a later %s', async (_description, withdraw) => {
+    const { session, server, mediaStore, holdUpload } = await setUp();
+    const finishUpload = holdUpload();
+    await setSnapVisibility(session, 'private', 'friends');
+    await runPendingWork();
+
+    await withdraw(session);
+    finishUpload();
+    await runPendingWork();
+
+    expect(server.findSnap('private')).toBeNull();
+    expect(mediaStore.delete).toHaveBeenCalledWith('slow-media');
+  });
+
+  it('does not delay the withdrawal of another snap', async () => {
+    const { session, server, holdUpload } = await setUp();
+    holdUpload();
+    await setSnapVisibility(session, 'private', 'friends');
+
+    await setSnapVisibility(session, 'shared', 'private');
+    await runPendingWork();
+
+    expect(server.findSnap('shared')).toBeNull();
+  });
+
+  it("does not overtake another phone's withdrawal after a restart", async () => {
+    const { session, server, holdUpload, launch, readSnap } = await setUp();
+    holdUpload();
+    await setSnapVisibility(session, 'private', 'friends');
+    await runPendingWork();
+    session.end();
+
+    server.withdrawSnap('private');
+    await launch();
+
+    expect(server.findSnap('private')).toBeNull();
+    expect(readSnap('private')).toMatchObject(PRIVATE_FIELDS);
+  });
+});
+
+describe('while offline', () => {
+  it('queues a deletion across a restart and sends it on reconnection', async () => {
+    const { session, server, connectivity, launch, readSnap } = await setUp();
+    connectivity.setOnline(false);
+    await deleteSnap(session, 'shared');
+    session.end();
+    await launch();
+    expect(server.findSnap('shared')).not.toBeNull();
+
+    connectivity.setOnline(true);
+    await runPendingWork();
+
+    expect(server.findSnap('shared')).toBeNull();
+    expect(readSnap('shared')).toBeUndefined();
+  });
+
+  it('sends only the last choice, which keeps the likes of a shared snap', async () => {
+    const { session, server, connectivity, functions, readSnap } = await setUp();
+    server.setSnap('shared', { likeCount: 3 });
+    connectivity.setOnline(false);
+    await setSnapVisibility(session, 'shared', 'private');
+    await setSnapVisibility(session, 'shared', 'friends');
+
+    connectivity.setOnline(true);
+    await runPendingWork();
+
+    expect(functions.listRequests(setVisibilityCallable)).toEqual([]);
+    expect(readSnap('shared')).toMatchObject({ visibility: 'friends', likeCount: 3 });
+  });
+});
+
+it('tells the server nothing about the deletion of a private snap', async () => {
+  const { session, functions } = await setUp();
+
+  await deleteSnap(session, 'private');
+  await runPendingWork();
+
+  expect(functions.listRequests(setVisibilityCallable)).toEqual([]);
+});
+
+describe("the server's state", () => {
+  it('updates the like count', async () => {
+    const { server, readSnap } = await setUp();
+
+    server.setSnap('shared', { likeCount: 2 });
+    await runPendingWork();
+
+    expect(readSnap('shared').likeCount).toBe(2);
+  });
+
+  it('makes a snap private that another phone withdrew', async () => {
+    const { server, readSnap } = await setUp();
+
+    server.withdrawSnap('shared');
+    await runPendingWork();
+
+    expect(readSnap('shared')).toMatchObject(PRIVATE_FIELDS);
+  });
+
+  it('applies to a snap that is restored later', async () => {
+    const { session, readSnap } = await setUp({ snaps: [] });
+
+    await session.getStore(createSnapStore).saveRecord(buildSnap({ id: 'shared' }));
+    await runPendingWork();
+
+    expect(readSnap('shared')).toMatchObject({ visibility: 'friends', remoteKey: 'media-0' });
+  });
+});
+
+describe('the portrait', () => {
+  it('receives the traits of a new avatar, and no body data, on reconnection', async () => {
+    const { session, connectivity, database } = await setUp();
+    const avatar = buildAvatar({ isCurrent: true });
+    connectivity.setOnline(false);
+    await session.getStore(createAvatarStore).saveRecord(avatar);
+
+    connectivity.setOnline(true);
+    await runPendingWork();
+
+    expect(database.documents.get('profiles/mia')).toEqual({
+      handle: 'mia',
+      displayName: 'Mia',
+      portrait: avatar.traits,
+    });
+  });
+
+  it('is left alone by a phone without an avatar', async () => {
+    const { database, launch } = await setUp();
+    database.setDocument('profiles/mia', { portrait: buildAvatar().traits });
+
+    await launch();
+
+    expect(database.documents.get('profiles/mia')?.portrait).toEqual(buildAvatar().traits);
+  });
+});

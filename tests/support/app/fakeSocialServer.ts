@@ -1,0 +1,75 @@
+import { getSnapStateCallable, setVisibilityCallable } from '../../../common/callables/snaps';
+import { AppError } from '../../../common/errors';
+import { DEFAULT_AVATAR_TRAITS } from '../../../common/sprite/defaultAvatar';
+import type { Friendship, SharedSnap } from '../../../common/social';
+import { TEST_USER, type TestPhone } from './createTestPhone';
+
+export function buildSharedSnap(fields: Partial<SharedSnap> = {}): SharedSnap {
+  return {
+    date: '2027-01-10',
+    mode: 'normal',
+    aspectRatio: 0.75,
+    durationMs: null,
+    createdAt: 0,
+    mediaKey: 'media-0',
+    mediaType: 'photo',
+    likeCount: 0,
+    publishedAt: 1,
+    ...fields,
+  };
+}
+
+/** Adds a user whose uid and handle are the lower-case `displayName`, with a request to the test user. */
+export function addPerson(phone: TestPhone, displayName: string, status: Friendship['status']) {
+  const uid = displayName.toLowerCase();
+  const { database } = phone.services;
+  database.setDocument(`profiles/${uid}`, {
+    handle: uid,
+    displayName,
+    portrait: DEFAULT_AVATAR_TRAITS,
+  });
+  database.setDocument(`friendships/${uid}`, {
+    memberIds: [TEST_USER.uid, uid],
+    requesterId: uid,
+    addresseeId: TEST_USER.uid,
+    addresseeHandle: 'mia',
+    status,
+    createdAt: 0,
+  } satisfies Friendship);
+}
+
+/** Answers the visibility callables with the server's revision rule. */
+export function serveVisibility({ services: { database, functions } }: TestPhone) {
+  const revisions = new Map<string, number>();
+  const getPath = (snapId: string) => `users/${TEST_USER.uid}/snaps/${snapId}`;
+  const findSnap = (snapId: string) =>
+    (database.documents.get(getPath(snapId)) ?? null) as SharedSnap | null;
+
+  function withdrawSnap(snapId: string) {
+    revisions.set(snapId, (revisions.get(snapId) ?? 0) + 1);
+    database.setDocument(getPath(snapId), null);
+  }
+
+  functions.handle(getSnapStateCallable, ({ snapId }) => ({
+    revision: revisions.get(snapId) ?? 0,
+    sharedSnap: findSnap(snapId),
+  }));
+  functions.handle(setVisibilityCallable, (request) => {
+    const { snapId } = request;
+    if (request.visibility === 'private') {
+      withdrawSnap(snapId);
+    } else if (request.revision === (revisions.get(snapId) ?? 0)) {
+      const { description, mediaKey } = request;
+      database.setDocument(getPath(snapId), buildSharedSnap({ ...description, mediaKey }));
+    } else {
+      throw new AppError('staleRevision', `revision ${request.revision} is stale`);
+    }
+    return { sharedSnap: findSnap(snapId) };
+  });
+  return {
+    findSnap,
+    withdrawSnap,
+    setSnap: (snapId: string, fields?: Partial<SharedSnap>) =>
+      database.setDocument(getPath(snapId), buildSharedSnap(fields)),
+  };
+}
