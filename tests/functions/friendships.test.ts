@@ -119,10 +119,13 @@ describe('blocking', () => {
   });
 });
 
-it.each([removeFriend, blockUser])('$name deletes the friendship and its likes', async (end) => {
+it.each([
+  ['removing', removeFriend],
+  ['blocking', blockUser],
+])('%s deletes the friendship and its likes', async (_action, endFriendship) => {
   await exchangeLikes();
 
-  await end(context, mia, zuri);
+  await endFriendship(context, mia, zuri);
 
   expect(await readStatus()).toBeUndefined();
   expect(await readLikes(context, mia)).toEqual({ likeCount: 0, likerIds: [] });

@@ -13,7 +13,10 @@ const context = {
 };
 afterAll(cleanUp);
 
-it.each([removeFriend, blockUser])('$name closes the snaps and the profile', async (end) => {
+it.each([
+  ['removing', removeFriend],
+  ['blocking', blockUser],
+])('%s a friend closes the snaps and the profile', async (_action, endFriendship) => {
   const ownerId = await createTestAccount(context);
   const friendId = await createFriendOf(context, ownerId);
   await shareSnap(context, ownerId);
@@ -25,7 +28,7 @@ it.each([removeFriend, blockUser])('$name closes the snaps and the profile', asy
     ]);
   expect(await checkAccess()).toEqual([true, true]);
 
-  await end(context, ownerId, friendId);
+  await endFriendship(context, ownerId, friendId);
 
   expect(await checkAccess()).toEqual([false, false]);
 });

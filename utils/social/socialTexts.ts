@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { PushMessage } from '../../common/social';
 import { formatCount } from '../format';
 
@@ -11,15 +10,6 @@ export function formatNames(names: string[]): string {
       ? [...names.slice(0, 2), formatCount(names.length - 2, 'other')]
       : names;
   return [parts.slice(0, -1).join(', '), parts[parts.length - 1]].filter(Boolean).join(' and ');
-}
-
-/** Formats the calendar day `date` as "Today", "Yesterday", "Mon 4 January" or "4 January 2026". */
-export function formatSharedDate(date: string, nowMs = Date.now()): string {
-  const day = dayjs(date);
-  const today = dayjs(nowMs);
-  if (day.isSame(today, 'day')) return 'Today';
-  if (day.isSame(today.subtract(1, 'day'), 'day')) return 'Yesterday';
-  return day.format(day.isSame(today, 'year') ? 'ddd D MMMM' : 'D MMMM YYYY');
 }
 
 export function formatPushMessage({ senderName, subject }: PushMessage): string {

@@ -37,7 +37,7 @@ export const ReceivedRequestRow: React.FC<ReceivedRequestRowProps> = ({
       <View style={styles.buttons}>
         <Button
           size="small"
-          variant="text"
+          variant="textMuted"
           label="Decline"
           accessibilityLabel={`Decline ${requester.displayName}`}
           isBusy={response.isRunning && !isAccepting}

@@ -7,6 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { getTileColor } from '../../../components/OutfitTile';
 import type { Theme } from '../../../constants/theme';
 import { useMediaSource } from '../../../hooks/social/useMediaSource';
 import { useServices } from '../../../hooks/useServices';
@@ -29,8 +30,10 @@ export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScree
   const styles = useThemedStyles(createStyles);
   const { video } = useServices();
   const { source, hasFailed, markFailed, retry } = useMediaSource(snap.mediaKey);
+  const [isPhotoLoaded, setIsPhotoLoaded] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
   const [isMuted, setIsMuted] = useState(true);
+  const tileColor = colors[getTileColor(snap.mediaKey)];
   const aspectRatio = Math.min(Math.max(snap.aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
 
   if (hasFailed) {
@@ -44,9 +47,10 @@ export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScree
   }
 
   return (
-    <View style={[styles.frame, { aspectRatio }]}>
-      {/* The media covers the spinner once it has loaded. */}
-      <ActivityIndicator aria-hidden color={colors.textSecondary} />
+    // An outfit render is transparent, so a loaded photo gets a tile color behind it.
+    <View style={[styles.frame, { aspectRatio }, isPhotoLoaded && { backgroundColor: tileColor }]}>
+      {/* A video covers the spinner with its first frame. */}
+      {!isPhotoLoaded && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
       {source && snap.mediaType === 'photo' && (
         <Image
           accessible
@@ -55,6 +59,7 @@ export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScree
           // A copy on disk would outlive the friend's permission.
           cachePolicy="memory"
           transition={FADE_DURATION_MS}
+          onLoad={() => setIsPhotoLoaded(true)}
           onError={markFailed}
           style={StyleSheet.absoluteFill}
         />

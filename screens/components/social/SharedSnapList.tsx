@@ -6,9 +6,10 @@ import type { SharedSnap } from '../../../common/social';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import type { Theme } from '../../../constants/theme';
+import { useTodayDate } from '../../../hooks/diary/useTodayDate';
 import { useIsAppInForeground } from '../../../hooks/useIsAppInForeground';
 import type { WithId } from '../../../services/Database';
-import { formatSharedDate } from '../../../utils/social/socialTexts';
+import { formatRelativeDate } from '../../../utils/diary/diaryFormats';
 import { useThemedStyles } from '../../../utils/theme';
 import { SharedMedia } from './SharedMedia';
 
@@ -47,17 +48,21 @@ export const SharedSnapList: React.FC<SharedSnapListProps> = ({
     [],
   );
 
+  const todayDate = useTodayDate();
+  const formatDate = ({ date }: ListedSnap): string =>
+    formatRelativeDate(date, todayDate, 'ddd D MMM YYYY');
+
   const renderSnap = ({ item: snap, index }: { item: ListedSnap; index: number }) => (
     // The key stops a recycled cell from keeping another snap's media or like.
     <Card key={snap.mediaKey} padding={0} style={styles.card}>
       <SharedMedia
         snap={snap}
-        label={`Snap from ${formatSharedDate(snap.date)}`}
+        label={`Snap from ${formatDate(snap)}`}
         isOnScreen={isFocused && isAppInForeground && visibleIndexes.includes(index)}
       />
       <View style={styles.caption}>
         <View style={styles.texts}>
-          <AppText variant="headline">{formatSharedDate(snap.date)}</AppText>
+          <AppText variant="headline">{formatDate(snap)}</AppText>
           <AppText variant="footnote" color="textSecondary">
             {getSubtitle(snap)}
           </AppText>

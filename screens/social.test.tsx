@@ -1,0 +1,195 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  reportUserCallable,
+  sendFriendRequestCallable,
+  setBlockedCallable,
+} from '../common/callables/friends';
+import { setLikeCallable } from '../common/callables/snaps';
+import { AppError } from '../common/errors';
+import { buildSnap } from '../tests/support/app/builders';
+import { createTestPhone, type TestPhone } from '../tests/support/app/createTestPhone';
+import { addPerson, buildSharedSnap, serveVisibility } from '../tests/support/app/fakeSocialServer';
+import { enterText, launchApp, press } from '../tests/support/app/renderApp';
+
+const ZURI_LINK = 'pixdrobe://add-friend/zuri';
+
+let phone: TestPhone;
+
+beforeEach(() => {
+  phone = createTestPhone();
+  phone.services.functions.handle(sendFriendRequestCallable, () => ({
+    status: 'pending' as const,
+  }));
+});
+
+const listSentRequests = () => phone.services.functions.listRequests(sendFriendRequestCallable);
+
+async function openMyPage() {
+  await launchApp(phone);
+  await press(/My Page/, 'tab');
+}
+
+async function openFriends() {
+  await openMyPage();
+  await press(/^Friends/);
+}
+
+async function scanCode(text: string, callbackCount: number) {
+  await openFriends();
+  await press('Scan');
+  const preview = await screen.findByTestId('camera-preview');
+  for (let index = 0; index < callbackCount; index++) {
+    await act(async () => fireEvent(preview, 'qrCode', text));
+  }
+}
+
+async function openFeed(snapCount = 1) {
+  addPerson(phone, 'Zuri', 'accepted');
+  for (let index = 0; index < snapCount; index++) {
+    const snap = buildSharedSnap({ createdAt: index, likeCount: index, mediaKey: `key-${index}` });
+    phone.services.database.setDocument(`users/zuri/snaps/snap-${index}`, snap);
+  }
+  await openFriends();
+  await press(/^Zuri/);
+}
+
+describe('adding a friend', () => {
+  it('sends " @Zuri " as zuri and shows that the ID is unknown', async () => {
+    phone.services.functions.handle(sendFriendRequestCallable, () => {
+      throw new AppError('unknownHandle', 'Unknown handle');
+    });
+    await openFriends();
+
+    await enterText('Add by ID', ' @Zuri ');
+    await press('Add');
+
+    expect(await screen.findByText('No user with that ID')).toBeOnTheScreen();
+    expect(listSentRequests()).toEqual([{ handle: 'zuri' }]);
+  });
+
+  it('sends one request for thirty scanner callbacks', async () => {
+    await scanCode(ZURI_LINK, 30);
+
+    expect(await screen.findByText('Request sent to @zuri')).toBeOnTheScreen();
+    expect(listSentRequests()).toEqual([{ handle: 'zuri' }]);
+  });
+
+  it('says that a foreign QR code is not a friend code', async () => {
+    await scanCode('https://example.com/menu', 1);
+
+    expect(await screen.findByText('That isn’t a Pixdrobe friend code.')).toBeOnTheScreen();
+  });
+
+  it('sends nothing for a link from outside until the user agrees', async () => {
+    phone.services.appLinks.openLink(ZURI_LINK);
+    await launchApp(phone);
+    await screen.findByText('Add @zuri?');
+    expect(listSentRequests()).toEqual([]);
+
+    await press('Send request');
+
+    await waitFor(() => expect(listSentRequests()).toEqual([{ handle: 'zuri' }]));
+  });
+
+  it('leads from a push banner to the request', async () => {
+    addPerson(phone, 'Yuna', 'pending');
+    await launchApp(phone);
+
+    const message = { senderName: 'Yuna', subject: { kind: 'friendRequest' } } as const;
+    act(() => phone.services.push.deliverMessage(message));
+    await press('View');
+
+    expect(await screen.findByRole('button', { name: 'Accept Yuna' })).toBeOnTheScreen();
+  });
+});
+
+describe('the feed', () => {
+  it('starts with the newest snap and loads older pages', async () => {
+    await openFeed(12);
+
+    const [firstButton] = await screen.findAllByRole('button', { name: /^Like/ });
+    expect(firstButton).toHaveAccessibleName('Like, 11 likes');
+    expect(await screen.findByText('@zuri · 12 snaps')).toBeOnTheScreen();
+  });
+
+  it('shows a like before the reply, and takes it back when the server refuses', async () => {
+    let rejectLike = (_error: Error) => {};
+    phone.services.functions.handle(
+      setLikeCallable,
+      () => new Promise((_resolve, reject) => (rejectLike = reject)),
+    );
+    await openFeed();
+
+    await press('Like, 0 likes');
+    expect(screen.getByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
+
+    await act(async () => rejectLike(new AppError('notFound', 'Not shared')));
+    expect(screen.getByRole('button', { name: 'Like, 0 likes' })).toBeOnTheScreen();
+  });
+
+  it('hides the snaps when the friendship ends', async () => {
+    await openFeed();
+    await screen.findByRole('button', { name: 'Like, 0 likes' });
+
+    act(() => phone.services.database.setDocument('friendships/zuri', null));
+
+    expect(screen.getByText('You’re not friends any more')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Like/ })).toBeNull();
+  });
+
+  it('blocks the friend after a confirmation', async () => {
+    phone.services.functions.handle(setBlockedCallable, () => ({}));
+    await openFeed();
+
+    await press('More');
+    await press('Block');
+    await screen.findByText('Block Zuri?');
+    await press('Block');
+
+    expect(await screen.findByText('Zuri was blocked')).toBeOnTheScreen();
+    expect(phone.services.functions.listRequests(setBlockedCallable)).toEqual([
+      { userId: 'zuri', isBlocked: true },
+    ]);
+  });
+
+  it('reports a snap with a reason', async () => {
+    phone.services.functions.handle(reportUserCallable, () => ({}));
+    await openFeed();
+
+    await press('Report this snap');
+    await press('Bullying or hate', 'radio');
+    await press('Send report');
+
+    await screen.findByText(/Report sent/);
+    expect(phone.services.functions.listRequests(reportUserCallable)).toEqual([
+      { userId: 'zuri', snapId: 'snap-0', reason: 'harassment' },
+    ]);
+  });
+});
+
+it('says that friends still see a snap that went private offline', async () => {
+  phone = createTestPhone({ snaps: [buildSnap({ visibility: 'friends', remoteKey: 'media-0' })] });
+  serveVisibility(phone).setSnap('snap-1');
+  await openMyPage();
+  await press('List', 'radio');
+  await press(/Photo, Friends/);
+  act(() => phone.services.connectivity.setOnline(false));
+
+  await press('Private', 'radio');
+  await press('Make private');
+
+  expect(await screen.findByText(/You’re offline.*Friends can still see/)).toBeOnTheScreen();
+});
+
+it('withdraws a shared snap that a reinstall left on the server', async () => {
+  const server = serveVisibility(phone);
+  server.setSnap('earlier');
+  await openMyPage();
+
+  await press(/^1 shared snap not on this phone/);
+  await press('Stop sharing');
+  await screen.findByText('Stop sharing this snap?');
+  await press('Stop sharing');
+
+  await waitFor(() => expect(server.findSnap('earlier')).toBeNull());
+});

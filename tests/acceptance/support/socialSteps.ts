@@ -1,0 +1,30 @@
+import { expect, type Page } from '@playwright/test';
+import { openMyPage, openSnapCamera, pressButton, saveSnap } from './diarySteps';
+
+export async function openFriends(page: Page): Promise<void> {
+  await openMyPage(page);
+  await pressButton(page, /^Friends/);
+  await expect(page.getByRole('img', { name: 'Your friend QR code' })).toBeVisible();
+}
+
+/** Takes and saves a Normal snap with its default visibility, and resolves on My Page. */
+export async function takeNormalSnap(page: Page): Promise<void> {
+  await openSnapCamera(page);
+  await pressButton(page, 'Take snap');
+  await saveSnap(page);
+}
+
+/** Opens the only snap of today from My Page. */
+export async function openTodaysSnap(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: 'List' }).click();
+  await pressButton(page, /^(Today|Yesterday), /);
+  await expect(page.getByRole('radiogroup', { name: 'Who can see this?' })).toBeVisible();
+}
+
+/** Resolves once the feed's first photo has been downloaded and decoded. */
+export async function waitForSharedPhoto(page: Page): Promise<void> {
+  const photo = page.getByRole('img', { name: /^Snap from/ }).first();
+  await expect
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
+}

@@ -1,0 +1,125 @@
+import { createDemoFriendOf } from '../../dev/demo/server/seedFriends';
+import type { DevUser } from '../../dev/demo/demoAccounts';
+import { DEMO_FRIENDS } from '../../dev/social/demoFriends';
+import { setLike } from '../../functions/src/social/snaps/likes';
+import { createFriendLink } from '../../utils/social/friendLinks';
+import { chooseOption, openMyPage, pressButton } from '../acceptance/support/diarySteps';
+import { expect, test } from '../acceptance/support/fixtures';
+import {
+  openFriends,
+  openTodaysSnap,
+  takeNormalSnap,
+  waitForSharedPhoto,
+} from '../acceptance/support/socialSteps';
+import { createUniqueSuffix, type TestServer } from '../acceptance/support/TestServer';
+import { createJpegWithLocation } from '../support/server/mediaFixtures';
+import { sendRequestTo, shareSnap } from '../support/server/socialFixtures';
+import { captureScreen } from './support/captureScreen';
+
+const LONGEST_NAME = 'Wilhelmina Featherstonehaugh-W';
+
+/** Gives `user` their own copies of the demo friends. */
+async function addDemoFriends(server: TestServer, user: DevUser) {
+  const suffix = createUniqueSuffix();
+  const friends = DEMO_FRIENDS.map((friend) => ({
+    ...friend,
+    uid: `${friend.uid}-${suffix}`,
+    email: `${suffix}.${friend.email}`,
+    handle: `${friend.handle}_${suffix}`,
+  }));
+  await Promise.all(friends.map((friend) => createDemoFriendOf(server.context, user, friend)));
+  return friends;
+}
+
+test('social: friends, feed and menu', async ({ page, server, openApp }) => {
+  await addDemoFriends(server, await openApp({ hasDemoData: true }));
+  await openFriends(page);
+  await expect(page.getByText('New snap')).toHaveCount(2);
+  await captureScreen(page, 'social-friends');
+
+  await pressButton(page, /^Zuri/);
+  await waitForSharedPhoto(page);
+  await page.getByRole('button', { name: 'Like, 0 likes' }).first().click();
+  await captureScreen(page, 'social-feed');
+
+  await pressButton(page, 'More');
+  await captureScreen(page, 'social-menu');
+  await pressButton(page, 'Report');
+  await chooseOption(page, 'Spam or a fake account');
+  await captureScreen(page, 'social-report');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Block');
+  await captureScreen(page, 'social-block');
+  await page
+    .getByRole('dialog', { name: 'Block Zuri?' })
+    .getByText('Block', { exact: true })
+    .click();
+  await expect(page.getByText('2 friends')).toBeVisible();
+});
+
+test('social: empty, long names, scanner, link and offline', async ({
+  page,
+  device,
+  server,
+  openApp,
+}) => {
+  const user = await openApp({ handle: `wwwwwwwwwwwwww${createUniqueSuffix()}` });
+  await openFriends(page);
+  await page.getByRole('textbox', { name: 'Add by ID' }).fill('nobody_at_all');
+  await pressButton(page, 'Add');
+  await expect(page.getByText('No user with that ID')).toBeVisible();
+  await captureScreen(page, 'social-empty');
+
+  const requester = await server.createUser({ displayName: LONGEST_NAME });
+  const addressee = await server.createUser({ handle: `mmmmmmmmmmmmmm${createUniqueSuffix()}` });
+  await sendRequestTo(server.context, requester.uid, user.uid);
+  await sendRequestTo(server.context, user.uid, addressee.uid);
+  await page.getByRole('textbox', { name: 'Add by ID' }).clear();
+  await page.getByText('Waiting for a reply').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-requests');
+
+  await pressButton(page, 'Scan');
+  await expect(page.getByText('Point the camera')).toBeVisible();
+  await captureScreen(page, 'social-scanner');
+
+  await device.setOffline(true);
+  await device.launch(`/?link=${encodeURIComponent(createFriendLink(addressee.handle))}`);
+  await expect(page.getByRole('button', { name: 'Send request' })).toBeVisible();
+  await captureScreen(page, 'social-link');
+  await pressButton(page, 'Cancel');
+  await openFriends(page);
+  await captureScreen(page, 'social-offline');
+});
+
+test('social: the owner’s side', async ({ page, device, server, openApp }) => {
+  const user = await openApp();
+  const friends = await addDemoFriends(server, user);
+  await takeNormalSnap(page);
+  await openTodaysSnap(page);
+  await chooseOption(page, 'Friends');
+  await expect(page.getByText('No likes yet')).toBeVisible();
+  const [snap] = (await server.context.firestore.collection(`users/${user.uid}/snaps`).get()).docs;
+  for (const { uid } of friends.filter(({ isAccepted }) => isAccepted)) {
+    await setLike(server.context, uid, { ownerId: user.uid, snapId: snap.id, isLiked: true });
+  }
+  await shareSnap(server.context, user.uid, 'earlier-install', await createJpegWithLocation());
+
+  await pressButton(page, /^3 likes/);
+  await captureScreen(page, 'social-likers');
+  await pressButton(page, 'Back');
+
+  await device.setOffline(true);
+  await chooseOption(page, 'Private');
+  await pressButton(page, 'Make private');
+  await page.getByText('Friends can still see this snap').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-queued');
+  await device.setOffline(false);
+
+  await pressButton(page, 'Back');
+  await openMyPage(page);
+  await pressButton(page, /^1 shared snap not on this phone/);
+  await waitForSharedPhoto(page);
+  await captureScreen(page, 'social-server-only');
+});
