@@ -1,7 +1,9 @@
 import type {
   CollectionReference,
+  DocumentData,
   DocumentReference,
   Firestore,
+  FirestoreDataConverter,
   Query,
 } from 'firebase-admin/firestore';
 import type {
@@ -40,21 +42,44 @@ interface UserCollections {
   uploads: UploadRecord;
 }
 
+/** Types a collection without changing its documents. */
+function createConverter<Data>(): FirestoreDataConverter<Data> {
+  return {
+    toFirestore: (data: unknown) => data as DocumentData,
+    fromFirestore: (snapshot) => snapshot.data() as Data,
+  };
+}
+
 export function getUserCollection<Name extends keyof UserCollections>(
   firestore: Firestore,
   uid: string,
   name: Name,
 ): CollectionReference<UserCollections[Name]> {
-  const collection = getAccountReference(firestore, uid).collection(name);
-  return collection as CollectionReference<UserCollections[Name]>;
+  return getAccountReference(firestore, uid)
+    .collection(name)
+    .withConverter(createConverter<UserCollections[Name]>());
 }
 
 export function getLikeCollection(snap: DocumentReference<SharedSnap>): CollectionReference<Like> {
-  return snap.collection('likes') as CollectionReference<Like>;
+  return snap.collection('likes').withConverter(createConverter<Like>());
 }
 
 export function queryLikesBy(firestore: Firestore, userId: string): Query<Like> {
-  return firestore.collectionGroup('likes').where('userId', '==', userId) as Query<Like>;
+  return firestore
+    .collectionGroup('likes')
+    .withConverter(createConverter<Like>())
+    .where('userId', '==', userId);
+}
+
+export function queryExpiredUploads(firestore: Firestore, nowMs: number): Query<UploadRecord> {
+  return firestore
+    .collectionGroup('uploads')
+    .withConverter(createConverter<UploadRecord>())
+    .where('expiresAt', '<=', nowMs);
+}
+
+function getFriendshipCollection(firestore: Firestore): CollectionReference<Friendship> {
+  return firestore.collection('friendships').withConverter(createConverter<Friendship>());
 }
 
 export function getFriendshipReference(
@@ -63,14 +88,13 @@ export function getFriendshipReference(
   secondUid: string,
 ): DocumentReference<Friendship> {
   const friendshipId = [firstUid, secondUid].sort().join('_');
-  return firestore.collection('friendships').doc(friendshipId) as DocumentReference<Friendship>;
+  return getFriendshipCollection(firestore).doc(friendshipId);
 }
 
 export function queryFriendships(firestore: Firestore, uid: string): Query<Friendship> {
-  const friendships = firestore.collection('friendships') as CollectionReference<Friendship>;
-  return friendships.where('memberIds', 'array-contains', uid);
+  return getFriendshipCollection(firestore).where('memberIds', 'array-contains', uid);
 }
 
 export function getReportCollection(firestore: Firestore): CollectionReference<ReportRecord> {
-  return firestore.collection('reports') as CollectionReference<ReportRecord>;
+  return firestore.collection('reports').withConverter(createConverter<ReportRecord>());
 }

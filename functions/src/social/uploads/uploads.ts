@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Query } from 'firebase-admin/firestore';
 import { AppError } from '../../../../common/errors';
 import { readAccount } from '../../accounts/lockAccount';
 import { iterateDocuments } from '../../iterateDocuments';
@@ -7,7 +6,7 @@ import type { BlobMetadata } from '../../media/BlobStore';
 import { sanitizeMedia } from '../../media/sanitizeMedia';
 import type { ServerContext } from '../../ServerContext';
 import { enforceRateLimit } from '../rateLimits';
-import { getFriendshipReference, getUserCollection, type UploadRecord } from '../socialDocuments';
+import { getFriendshipReference, getUserCollection, queryExpiredUploads } from '../socialDocuments';
 
 export const UPLOAD_LIFETIME_MS = 60 * 60 * 1000;
 /** The `expiresAt` of an upload whose deletion has begun. */
@@ -58,9 +57,8 @@ export async function discardUpload(
 }
 
 export async function deleteAbandonedUploads(context: ServerContext): Promise<void> {
-  const uploads = context.firestore.collectionGroup('uploads');
-  const expiredUploads = uploads.where('expiresAt', '<=', context.clock.getNowMs());
-  for await (const upload of iterateDocuments(expiredUploads as Query<UploadRecord>)) {
+  const expiredUploads = queryExpiredUploads(context.firestore, context.clock.getNowMs());
+  for await (const upload of iterateDocuments(expiredUploads)) {
     await discardUpload(context, upload.data().ownerId, upload.id);
   }
 }
