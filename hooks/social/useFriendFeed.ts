@@ -4,7 +4,7 @@ import { createFeedVisitStore } from '../../stores/social/friendStores';
 import { useSession, useSessionState } from '../useSession';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 
-export const FEED_PAGE_SIZE = 10;
+const FEED_PAGE_SIZE = 10;
 
 export interface FriendFeed extends LiveQuery<SharedSnap> {
   /** False once the oldest snap is loaded. */

@@ -11,6 +11,6 @@ export function useServerOnlySnaps(): WithId<SharedSnap>[] {
   const { documents } = useSessionState(createSharedSnapStore);
   return useMemo(() => {
     const localIds = new Set(records.map(({ id }) => id));
-    return status === 'loading' ? [] : documents.filter(({ id }) => !localIds.has(id));
+    return status === 'ready' ? documents.filter(({ id }) => !localIds.has(id)) : [];
   }, [status, records, documents]);
 }

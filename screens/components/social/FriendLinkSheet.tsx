@@ -28,8 +28,8 @@ export const FriendLinkSheet: React.FC = () => {
     <ConfirmationSheet
       isVisible={handle !== null}
       artwork={<Illustration name="empty-friends" scale={2} />}
-      title={`Add @${handle}?`}
-      message="They’ll see your name and pixel portrait. Once you’re friends, they’ll also see the snaps that you share."
+      title="Send a friend request?"
+      message={`@${handle} will see your name and pixel portrait, and once you’re friends, the snaps that you share.`}
       confirmLabel="Send request"
       isBusy={request.isRunning}
       error={request.errorMessage}

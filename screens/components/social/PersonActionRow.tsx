@@ -26,8 +26,10 @@ export const PersonActionRow: React.FC<PersonActionRowProps> = ({
   const styles = useThemedStyles(createPersonRowStyles);
   const action = useAsyncAction(async () => void (await onAction()));
   return (
-    <View style={styles.row}>
-      <PersonLabel person={person} subtitle={subtitle} />
+    <View style={styles.wrappingRow}>
+      <View style={styles.wrappingLabel}>
+        <PersonLabel person={person} subtitle={subtitle} />
+      </View>
       <Button
         size="small"
         variant="secondary"

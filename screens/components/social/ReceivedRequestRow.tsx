@@ -9,9 +9,6 @@ import { useThemedStyles } from '../../../utils/theme';
 import { PersonLabel } from './PersonLabel';
 import { createPersonRowStyles } from './personRowStyles';
 
-/** Below this width for the name, the buttons wrap onto their own line. */
-const MIN_LABEL_WIDTH = 140;
-
 interface ReceivedRequestRowProps {
   requester: Person;
   onOpenMenu: () => void;
@@ -21,7 +18,7 @@ export const ReceivedRequestRow: React.FC<ReceivedRequestRowProps> = ({
   requester,
   onOpenMenu,
 }) => {
-  const { row } = useThemedStyles(createPersonRowStyles);
+  const { wrappingRow, wrappingLabel } = useThemedStyles(createPersonRowStyles);
   const { respondToRequest } = useFriendActions();
   const [isAccepting, setIsAccepting] = useState(false);
   const response = useAsyncAction(async (isAccepted: boolean) => {
@@ -30,8 +27,12 @@ export const ReceivedRequestRow: React.FC<ReceivedRequestRowProps> = ({
   });
 
   return (
-    <View style={[row, styles.wrappingRow]}>
-      <PressableScale accessibilityHint="Block or report" onPress={onOpenMenu} style={styles.label}>
+    <View style={wrappingRow}>
+      <PressableScale
+        accessibilityHint="Block or report"
+        onPress={onOpenMenu}
+        style={wrappingLabel}
+      >
         <PersonLabel person={requester} />
       </PressableScale>
       <View style={styles.buttons}>
@@ -57,7 +58,5 @@ export const ReceivedRequestRow: React.FC<ReceivedRequestRowProps> = ({
 };
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 0 },
-  label: { flexDirection: 'row', flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -15,6 +15,8 @@ import { SharedMedia } from './SharedMedia';
 
 type ListedSnap = WithId<SharedSnap>;
 
+/** Below this width for the date, the actions wrap onto their own line. */
+const MIN_DATE_WIDTH = 110;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 interface SharedSnapListProps {
@@ -96,10 +98,11 @@ const createStyles = ({ spacing }: Theme) =>
     card: { marginBottom: spacing.md },
     caption: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
       gap: spacing.xs,
       padding: spacing.md,
       paddingLeft: spacing.lg,
     },
-    texts: { flex: 1, gap: 2 },
+    texts: { flexGrow: 1, flexBasis: MIN_DATE_WIDTH, gap: 2 },
   });
