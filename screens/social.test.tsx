@@ -167,6 +167,26 @@ describe('the feed', () => {
   });
 });
 
+it('unblocks a person from the list in Settings', async () => {
+  const { database, functions } = phone.services;
+  database.setDocument('users/mia/blockedUsers/zuri', {
+    userId: 'zuri',
+    handle: 'zuri',
+    createdAt: 0,
+  });
+  functions.handle(setBlockedCallable, ({ userId, isBlocked }) => {
+    if (!isBlocked) database.setDocument(`users/mia/blockedUsers/${userId}`, null);
+    return {};
+  });
+  await openMyPage();
+  await press('Settings');
+  await press(/^Blocked people/);
+
+  await press('Unblock zuri');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
 it('says that friends still see a snap that went private offline', async () => {
   phone = createTestPhone({ snaps: [buildSnap({ visibility: 'friends', remoteKey: 'media-0' })] });
   serveVisibility(phone).setSnap('snap-1');

@@ -57,6 +57,14 @@ test('social: friends, feed and menu', async ({ page, server, openApp }) => {
     .getByText('Block', { exact: true })
     .click();
   await expect(page.getByText('2 friends')).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Blocked people/);
+  await captureScreen(page, 'social-blocked');
+  await pressButton(page, /^Unblock/);
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await captureScreen(page, 'social-blocked-empty');
 });
 
 test('social: empty, long names, scanner, link and offline', async ({
