@@ -36,6 +36,11 @@ export function startPortraitSync(session: UserSession): void {
   }
 
   const syncPortrait = (): Promise<void> => enqueue(writePortraitWithRetries);
-  session.onEnd(avatarStore.subscribe(() => void syncPortrait().catch(reportError)));
+  session.onEnd(
+    avatarStore.subscribe(({ status }) => {
+      // Reading a store that failed to load loads it again, which would call this listener again.
+      if (status === 'ready') syncPortrait().catch(reportError);
+    }),
+  );
   runWhenOnline(session, syncPortrait);
 }
