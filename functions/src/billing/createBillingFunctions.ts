@@ -1,9 +1,56 @@
+import { onSchedule } from 'firebase-functions/scheduler';
+import {
+  preparePurchaseCallable,
+  redeemInviteCallable,
+  verifyReceiptCallable,
+} from '../../../common/callables/billing';
+import { createCallable } from '../createCallable';
 import type { FunctionMap } from '../FunctionMap';
 import type { ServerContext } from '../ServerContext';
+import { issueAccountToken } from './accountTokens';
+import { checkDuePlans } from './checkDuePlans';
+import type { ReceiptVerifierLoader } from './ReceiptVerifier';
+import { redeemInvite } from './redeemInvite';
+import { revokeRefundedPurchases } from './revokeRefundedPurchases';
+import { verifyReceipt } from './verifyReceipt';
 
-export type BillingDependencies = object;
+export interface BillingDependencies {
+  loadReceiptVerifier: ReceiptVerifierLoader;
+  /** The Functions secrets that the verifiers read from their environment. */
+  storeSecretNames: string[];
+}
 
-export const createBillingFunctions: (
+export function createBillingFunctions(
   context: ServerContext,
-  dependencies: BillingDependencies,
-) => FunctionMap = () => ({});
+  { loadReceiptVerifier, storeSecretNames: secrets }: BillingDependencies,
+): FunctionMap {
+  return {
+    preparePurchase: createCallable(
+      preparePurchaseCallable,
+      async (uid, { store }) => {
+        await loadReceiptVerifier(store);
+        return { accountToken: await issueAccountToken(context, uid) };
+      },
+      { secrets },
+    ),
+    verifyReceipt: createCallable(
+      verifyReceiptCallable,
+      async (uid, receipt) => ({
+        outcome: await verifyReceipt(context, loadReceiptVerifier, uid, receipt),
+      }),
+      { secrets },
+    ),
+    redeemInvite: createCallable(redeemInviteCallable, (uid, { inviteCode }) =>
+      redeemInvite(context, uid, inviteCode),
+    ),
+    reconcileBilling: onSchedule(
+      { schedule: 'every 5 minutes', timeoutSeconds: 300, secrets },
+      async () => {
+        await Promise.all([
+          checkDuePlans(context, loadReceiptVerifier),
+          revokeRefundedPurchases(context, loadReceiptVerifier),
+        ]);
+      },
+    ),
+  };
+}

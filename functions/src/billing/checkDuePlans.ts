@@ -1,0 +1,57 @@
+import { runAccountTransaction } from '../accounts/lockAccount';
+import { logError } from '../logError';
+import type { ServerContext } from '../ServerContext';
+import { findBuyerUid } from './accountTokens';
+import type { SubscriptionRecord } from './billingDocuments';
+import { processDueDocuments } from './processDueDocuments';
+import type { ReceiptVerifierLoader } from './ReceiptVerifier';
+import { queryOpenSubscriptions, updateRenewalState } from './renewalState';
+import { applyPurchase } from './verifyReceipt';
+
+async function pollSubscription(
+  context: ServerContext,
+  loadReceiptVerifier: ReceiptVerifierLoader,
+  uid: string,
+  subscription: SubscriptionRecord,
+): Promise<void> {
+  const verifier = await loadReceiptVerifier(subscription.store);
+  const purchase = await verifier.fetchPurchase(subscription);
+  // One store account can resubscribe from another app account, which then owns the subscription.
+  const buyerUid = await findBuyerUid(context, purchase.accountToken);
+  await applyPurchase(context, verifier, purchase, { uid: buyerUid ?? uid, buyerUid });
+}
+
+/**
+ * Renews, changes or ends the plan of `uid` as the store reports. A subscription whose store does
+ * not answer keeps its last known state and is polled again.
+ */
+export async function checkPlan(
+  context: ServerContext,
+  loadReceiptVerifier: ReceiptVerifierLoader,
+  uid: string,
+): Promise<void> {
+  const openSubscriptions = queryOpenSubscriptions(context.firestore, uid);
+  for (const subscription of (await openSubscriptions.get()).docs) {
+    await pollSubscription(context, loadReceiptVerifier, uid, subscription.data()).catch((error) =>
+      logError(`Poll of subscription ${subscription.id} failed`, error),
+    );
+  }
+  await runAccountTransaction(context, uid, async (account) => {
+    const { docs } = await account.transaction.get(openSubscriptions);
+    updateRenewalState(
+      account,
+      docs.map((document) => document.data()),
+    );
+  });
+}
+
+/** Checks every account whose `planCheckAt` has passed. Runs may overlap. */
+export function checkDuePlans(
+  context: ServerContext,
+  loadReceiptVerifier: ReceiptVerifierLoader,
+): Promise<void> {
+  const dueAccounts = context.firestore
+    .collection('users')
+    .where('planCheckAt', '<=', context.clock.getNowMs());
+  return processDueDocuments(dueAccounts, ({ id }) => checkPlan(context, loadReceiptVerifier, id));
+}

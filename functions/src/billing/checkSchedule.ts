@@ -1,0 +1,33 @@
+import { hasActivePlan, type Account } from '../../../common/account';
+import type { GrantRecord } from './billingDocuments';
+
+const MINUTE_MS = 60 * 1000;
+const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const MIN_RENEWAL_RETRY_MS = 5 * MINUTE_MS;
+const MAX_RENEWAL_RETRY_MS = 6 * HOUR_MS;
+const DAILY_REFUND_CHECK_DURATION_MS = 35 * DAY_MS;
+const PACK_REFUND_WINDOW_MS = 180 * DAY_MS;
+
+/** A subscription is polled daily and at its period's end, then with exponential backoff. */
+export function getPlanCheckTime(
+  account: Account,
+  hasOpenSubscription: boolean,
+  nowMs: number,
+): number | null {
+  if (!hasOpenSubscription) return account.planRenewsAt;
+  const periodEndMs = account.planRenewsAt ?? 0;
+  if (hasActivePlan(account, nowMs)) return Math.min(periodEndMs, nowMs + DAY_MS);
+  const overdueMs = nowMs - periodEndMs;
+  return nowMs + Math.min(Math.max(overdueMs, MIN_RENEWAL_RETRY_MS), MAX_RENEWAL_RETRY_MS);
+}
+
+/** Daily at first, then weekly. Null once a refund is no longer expected or would take nothing back. */
+export function getRefundCheckTime(
+  { grantedAt, period }: Pick<GrantRecord, 'grantedAt' | 'period'>,
+  nowMs: number,
+): number | null {
+  if (nowMs >= (period?.endsAt ?? grantedAt + PACK_REFUND_WINDOW_MS)) return null;
+  return nowMs + (nowMs - grantedAt < DAILY_REFUND_CHECK_DURATION_MS ? DAY_MS : 7 * DAY_MS);
+}

@@ -1,0 +1,204 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { AppError } from '../../common/errors';
+import { TRIAL_DURATION_MS } from '../../common/tokens';
+import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStore/fakePurchases';
+import { updateDevAccount } from '../../dev/functions/updateDevAccount';
+import { readAccount } from '../../functions/src/accounts/lockAccount';
+import { startTrial } from '../../functions/src/accounts/startTrial';
+import { issueAccountToken } from '../../functions/src/billing/accountTokens';
+import { DAY_MS } from '../../functions/src/billing/checkSchedule';
+import { createTestAccount, readLedgerRows } from '../support/server/testContext';
+import { createTestStore } from '../support/stores/createTestStore';
+
+const OUTAGE = new AppError('storeUnavailable', 'Outage');
+
+let store: ReturnType<typeof createTestStore>;
+let uid: string;
+
+beforeEach(async () => {
+  store = createTestStore();
+  uid = await createTestAccount(store.context);
+});
+
+async function expectAccount(fields: object, accountUid = uid) {
+  expect(await readAccount(store.context, accountUid)).toMatchObject(fields);
+}
+
+async function checkPlansAfter(durationMs: number) {
+  store.context.clock.advance(durationMs);
+  await store.checkPlans();
+}
+
+/** Subscribes, lets the period end and has the store charge for the next one. */
+async function prepareRenewal(accountUid = uid) {
+  const receipt = await store.buy(accountUid, 'pro_monthly');
+  await updateDevAccount(store.context, accountUid, { planTokens: 120, permanentTokens: 50 });
+  store.context.clock.advance(FAKE_PERIOD_MS);
+  await store.renew(receipt);
+  return receipt;
+}
+
+describe('the trial', () => {
+  it('expires to no plan', async () => {
+    await startTrial(store.context, uid);
+
+    await checkPlansAfter(TRIAL_DURATION_MS);
+
+    await expectAccount({ planTier: 'none', planTokens: 0, planCheckAt: null, trialUsed: true });
+  });
+
+  it("starts from a first subscription's receipt", async () => {
+    await store.buy(uid, 'pro_plus_monthly', { hasFreeTrial: true });
+
+    await expectAccount({
+      planTier: 'trial',
+      planTokens: 100,
+      renewalTier: 'proPlus',
+      trialUsed: true,
+    });
+  });
+
+  it('grants no second 100 tokens from a receipt after startTrial', async () => {
+    await startTrial(store.context, uid);
+    store.context.clock.advance(DAY_MS);
+
+    await store.buy(uid, 'pro_monthly', { hasFreeTrial: true });
+
+    expect(await readLedgerRows(store.context, uid)).toEqual([['trialGrant', 'plan', 100]]);
+    await expectAccount({ planTier: 'trial', renewalTier: 'pro' });
+  });
+
+  it('converts on the first paid period', async () => {
+    const receipt = await store.buy(uid, 'pro_monthly', { hasFreeTrial: true });
+    store.context.clock.advance(TRIAL_DURATION_MS);
+    await store.renew(receipt);
+
+    await store.checkPlans();
+
+    await expectAccount({ planTier: 'pro', planTokens: 300 });
+  });
+
+  it('is not available after a paid plan', async () => {
+    await store.buy(uid, 'pro_monthly');
+    store.context.clock.advance(FAKE_PERIOD_MS);
+
+    await expect(startTrial(store.context, uid)).rejects.toMatchObject({
+      code: 'trialAlreadyUsed',
+    });
+  });
+});
+
+describe('a renewal', () => {
+  it('replaces the plan tokens and leaves the permanent ones', async () => {
+    await prepareRenewal();
+
+    await store.checkPlans();
+
+    await expectAccount({ planTier: 'pro', planTokens: 300, permanentTokens: 50 });
+  });
+
+  it('is granted once by overlapping and repeated runs', async () => {
+    await prepareRenewal();
+
+    await Promise.all([store.checkPlans(), store.checkPlans()]);
+    await checkPlansAfter(DAY_MS);
+
+    const rows = await readLedgerRows(store.context, uid);
+    expect(rows.filter(([reason]) => reason === 'planGrant')).toHaveLength(2);
+  });
+
+  it('that the store charges early waits for the end of the period', async () => {
+    const receipt = await store.buy(uid, 'pro_monthly');
+    store.context.clock.advance(FAKE_PERIOD_MS - DAY_MS);
+    await store.renew(receipt);
+
+    expect(await store.verify(uid, receipt)).toBe('deferred');
+    await checkPlansAfter(DAY_MS);
+
+    expect(await store.verify(uid, receipt)).toBe('alreadyGranted');
+  });
+
+  it('is neither granted nor cancelled during a store outage, and is retried', async () => {
+    await prepareRenewal();
+    vi.spyOn(store.verifier, 'fetchPurchase').mockRejectedValueOnce(OUTAGE);
+
+    await store.checkPlans();
+    await expectAccount({ planTier: 'pro', renewalTier: 'pro', planTokens: 0 });
+
+    await checkPlansAfter(5 * 60 * 1000);
+    await expectAccount({ planTier: 'pro', planTokens: 300 });
+  });
+
+  it('is not granted by elapsed time while the store retries the payment', async () => {
+    await store.buy(uid, 'pro_monthly');
+
+    await checkPlansAfter(FAKE_PERIOD_MS);
+
+    await expectAccount({ renewalTier: 'pro', planTokens: 0 });
+  });
+
+  it('is not stopped by another account that fails', async () => {
+    const failingUid = await createTestAccount(store.context, { planTier: 'trial' });
+    await store.context.firestore.doc(`users/${failingUid}`).update({ planTokens: 0.5 });
+    await prepareRenewal();
+
+    await store.checkPlans();
+
+    await expectAccount({ planTier: 'trial' }, failingUid);
+    await expectAccount({ planTokens: 300 });
+  });
+
+  it('goes to the account that resubscribed with the same store account', async () => {
+    const receipt = await prepareRenewal();
+    const otherUid = await createTestAccount(store.context);
+    const accountToken = await issueAccountToken(store.context, otherUid);
+    await store.updatePurchase(receipt, { accountToken });
+
+    await store.checkPlans();
+
+    await expectAccount({ planTier: 'pro', planTokens: 300 }, otherUid);
+    await expectAccount({ planTier: 'none' });
+  });
+});
+
+it('does not ask the store about an account that is not due', async () => {
+  await store.buy(uid, 'pro_monthly');
+  const fetchPurchase = vi.spyOn(store.verifier, 'fetchPurchase');
+
+  await checkPlansAfter(DAY_MS - 1);
+
+  expect(fetchPurchase).not.toHaveBeenCalled();
+});
+
+describe('a plan change', () => {
+  it('upgrades at once and retires the replaced subscription', async () => {
+    const replacedReceipt = await store.buy(uid, 'pro_monthly');
+
+    await store.buy(uid, 'pro_plus_monthly');
+
+    await expectAccount({ planTier: 'proPlus', planTokens: 3000, renewalTier: 'proPlus' });
+    expect(await store.verify(uid, replacedReceipt)).toBe('ended');
+  });
+
+  it('downgrades at the end of the period', async () => {
+    await store.buy(uid, 'pro_plus_monthly');
+
+    const receipt = await store.buy(uid, 'pro_monthly');
+    await expectAccount({ planTier: 'proPlus', planTokens: 3000, renewalTier: 'pro' });
+
+    store.context.clock.advance(FAKE_PERIOD_MS);
+    await store.renew(receipt, 'pro_monthly');
+    await store.checkPlans();
+    await expectAccount({ planTier: 'pro', planTokens: 300 });
+  });
+
+  it('cancels at the end of the period', async () => {
+    await store.updatePurchase(await store.buy(uid, 'pro_monthly'), { renewalProductId: null });
+
+    await checkPlansAfter(DAY_MS);
+    await expectAccount({ planTier: 'pro', planTokens: 300, renewalTier: null });
+
+    await checkPlansAfter(FAKE_PERIOD_MS);
+    await expectAccount({ planTier: 'none', planTokens: 0, planCheckAt: null });
+  });
+});
