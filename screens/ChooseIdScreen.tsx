@@ -9,25 +9,30 @@ import { Header } from '../components/Header';
 import { InlineMessage } from '../components/InlineMessage';
 import { Screen } from '../components/Screen';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
+import { useSignUpInvite } from '../hooks/billing/useInvitations';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useHandleAvailability } from '../hooks/useHandleAvailability';
 import { useServerForm } from '../hooks/useServerForm';
 import { useSession } from '../hooks/useSession';
+import { InviteCodeField } from './components/billing/InviteCodeField';
 import { HandlePreview } from './components/onboarding/HandlePreview';
 import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
 import { FormTextField } from './components/shared/FormTextField';
 
-const formSchema = z.object({ handle: handleSchema });
+// A wrong invite code must not block the sign-up, so the form accepts any text for it.
+const formSchema = z.object({ handle: handleSchema, inviteCode: z.string() });
 
 /** Shown to every signed-in user without an account, so an interrupted sign-up resumes here. */
 export const ChooseIdScreen: React.FC = () => {
   const { auth, functions } = useSession().services;
   const signOut = useAsyncAction(() => auth.signOut());
+  const redeemSignUpInvite = useSignUpInvite();
   const { form, submit, isSubmitting, formError } = useServerForm({
     schema: formSchema,
-    defaultValues: { handle: '' },
-    sendValues: async ({ handle }) => {
+    defaultValues: { handle: '', inviteCode: '' },
+    sendValues: async ({ handle, inviteCode }) => {
       await functions.callFunction(claimHandleCallable, { handle });
+      await redeemSignUpInvite(inviteCode);
     },
     fieldsByErrorCode: { handleTaken: 'handle', invalidHandle: 'handle' },
   });
@@ -64,6 +69,12 @@ export const ChooseIdScreen: React.FC = () => {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <InviteCodeField
+        control={form.control}
+        name="inviteCode"
+        isOptional
         onSubmitEditing={submit}
       />
       {formError && <InlineMessage tone="error" message={formError} />}

@@ -6,14 +6,30 @@ import { InlineMessage } from '../components/InlineMessage';
 import { Screen } from '../components/Screen';
 import { TokenBalancePill } from '../components/TokenBalancePill';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
+import { usePlanSummary } from '../hooks/billing/usePlanSummary';
+import { usePurchase } from '../hooks/billing/usePurchase';
 import { useStartTrial } from '../hooks/billing/useStartTrial';
+import { useStoreProducts } from '../hooks/billing/useStoreProducts';
 import { useAccount } from '../hooks/useAccount';
+import { useIsOnline } from '../hooks/useIsOnline';
 import type { ScreenProps } from '../types/navigation';
-import { formatTokenCount } from '../utils/format';
+import { canStartTrial } from '../utils/billing/planTexts';
+import { BalanceSummary } from './components/billing/BalanceSummary';
+import { InviteSection } from './components/billing/InviteSection';
+import { PlanHero } from './components/billing/PlanHero';
+import { PlanLinks } from './components/billing/PlanLinks';
+import { PurchaseNotice } from './components/billing/PurchaseNotice';
+import { StoreSection } from './components/billing/StoreSection';
 
 export const PlanScreen: React.FC<ScreenProps<'Plan'>> = ({ navigation, route }) => {
-  const { account, balance, totalTokens, isPlanActive } = useAccount();
+  const { account, totalTokens, isPlanActive } = useAccount();
+  const isOnline = useIsOnline();
+  const planSummary = usePlanSummary();
+  const products = useStoreProducts();
+  const purchase = usePurchase();
   const trial = useStartTrial();
+  const isTrialOffered = canStartTrial(account, isPlanActive);
+
   return (
     <Screen
       isScrollable
@@ -22,16 +38,29 @@ export const PlanScreen: React.FC<ScreenProps<'Plan'>> = ({ navigation, route })
           <TokenBalancePill tokenCount={totalTokens} />
         </Header>
       }
+      banner={<PurchaseNotice purchase={purchase} />}
     >
       {route.params?.reason === 'avatar' && !isPlanActive && (
         <InlineMessage tone="info" message={ERROR_MESSAGES.planRequired} />
       )}
-      {!account.trialUsed && !isPlanActive && (
-        <Button label="Start my free week" onPress={trial.run} isBusy={trial.isRunning} />
+      <PlanHero {...planSummary} />
+      {isTrialOffered && (
+        <>
+          <Button
+            label="Start my free week"
+            onPress={trial.run}
+            isBusy={trial.isRunning}
+            isDisabled={!isOnline}
+          />
+          <AppText variant="caption" color="textSecondary" align="center">
+            It simply ends after 7 days, with no charge.
+          </AppText>
+        </>
       )}
-      <AppText>
-        {`${formatTokenCount(balance.planTokens)} plan · ${formatTokenCount(balance.permanentTokens)} permanent`}
-      </AppText>
+      <BalanceSummary />
+      <StoreSection products={products} purchase={purchase} isTrialOffered={isTrialOffered} />
+      <InviteSection />
+      <PlanLinks isStoreAvailable={Boolean(products?.length)} />
     </Screen>
   );
 };

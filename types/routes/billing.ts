@@ -1,3 +1,4 @@
 export type BillingRouteParams = {
   Plan: { reason: 'avatar' | 'tokens' } | undefined;
+  TokenHistory: undefined;
 };

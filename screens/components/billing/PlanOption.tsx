@@ -1,0 +1,84 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PaidTier } from '../../../common/products';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { CheckIndicator } from '../../../components/CheckIndicator';
+import { PressableScale } from '../../../components/PressableScale';
+import type { Theme } from '../../../constants/theme';
+import { formatTierTokens, TIER_NAMES } from '../../../utils/billing/planTexts';
+import { useThemedStyles } from '../../../utils/theme';
+
+interface PlanOptionProps {
+  tier: PaidTier;
+  price: string;
+  isSelected: boolean;
+  isSubscribed: boolean;
+  onSelect: () => void;
+}
+
+export const PlanOption: React.FC<PlanOptionProps> = ({
+  tier,
+  price,
+  isSelected,
+  isSubscribed,
+  onSelect,
+}) => {
+  const styles = useThemedStyles(createStyles);
+  const name = TIER_NAMES[tier];
+  const allowance = `${formatTierTokens(tier)} a month`;
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${name}, ${allowance}, ${price} a month${isSubscribed ? ', your plan' : ''}`}
+      haptic="selection"
+      onPress={onSelect}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <CheckIndicator isChecked={isSelected} />
+      <View style={styles.texts}>
+        <View style={styles.row}>
+          <View style={styles.name}>
+            <AppText variant="headline">{name}</AppText>
+            {isSubscribed && <Badge label="Yours" tone="success" />}
+          </View>
+          <AppText variant="headline">{price}</AppText>
+        </View>
+        <View style={styles.row}>
+          <AppText variant="footnote" color="textSecondary" style={styles.allowance}>
+            {allowance}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            a month
+          </AppText>
+        </View>
+      </View>
+    </PressableScale>
+  );
+};
+
+const createStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    option: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      padding: spacing.md,
+      borderRadius: radii.card,
+      borderWidth: 2,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+    texts: { flex: 1, gap: 2 },
+    row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+    name: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    allowance: { flex: 1 },
+  });

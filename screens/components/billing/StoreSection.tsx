@@ -1,0 +1,57 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import { DelayedReveal } from '../../../components/DelayedReveal';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Skeleton } from '../../../components/Skeleton';
+import type { PurchaseControls } from '../../../hooks/billing/usePurchase';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { StoreProduct } from '../../../types/billing';
+import { PlanChooser } from './PlanChooser';
+import { TokenPacks } from './TokenPacks';
+
+interface StoreSectionProps {
+  /** Null while loading; empty when the store is unavailable. */
+  products: StoreProduct[] | null;
+  purchase: PurchaseControls;
+  isTrialOffered: boolean;
+}
+
+export const StoreSection: React.FC<StoreSectionProps> = ({
+  products,
+  purchase,
+  isTrialOffered,
+}) => {
+  const isOnline = useIsOnline();
+  if (!products) {
+    return (
+      <DelayedReveal label="Loading prices" style={styles.skeletons}>
+        <Skeleton height={70} radius="card" />
+        <Skeleton height={70} radius="card" />
+        <Skeleton height={130} radius="card" />
+      </DelayedReveal>
+    );
+  }
+  if (products.length === 0) {
+    return (
+      <ListGroup>
+        <ListRow
+          icon="storefront-outline"
+          iconColor="textSecondary"
+          title="The store isn’t available"
+          isTitleStrong
+          subtitle="Plans and token packs can’t be bought right now. You can still earn tokens by inviting friends."
+        />
+      </ListGroup>
+    );
+  }
+  const sharedProps = { products, purchase, isDisabled: !isOnline };
+  return (
+    <>
+      <PlanChooser {...sharedProps} isMainAction={!isTrialOffered} />
+      <TokenPacks {...sharedProps} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ skeletons: { gap: 8 } });

@@ -1,0 +1,28 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ProductId } from '../../common/products';
+
+/** 'pending' awaits the payment's approval; 'unverified' was paid and awaits the server. */
+export type OpenPurchaseStatus = 'pending' | 'unverified';
+
+export interface PurchaseState {
+  openPurchases: Partial<Record<ProductId, OpenPurchaseStatus>>;
+}
+
+export interface PurchaseStore extends StoreApi<PurchaseState> {
+  /** The tokens of the receipts that are being verified in the background. */
+  queuedTokens: Set<string>;
+  setStatus(productId: ProductId, status: OpenPurchaseStatus | undefined): void;
+}
+
+/** Holds nothing durable: the phone's store redelivers unfinished purchases at each launch. */
+export function createPurchaseStore(): PurchaseStore {
+  const store = createStore<PurchaseState>(() => ({ openPurchases: {} }));
+  return {
+    ...store,
+    queuedTokens: new Set(),
+    setStatus: (productId, status) =>
+      store.setState(({ openPurchases }) => ({
+        openPurchases: { ...openPurchases, [productId]: status },
+      })),
+  };
+}

@@ -1,0 +1,128 @@
+import {
+  preparePurchaseCallable,
+  verifyReceiptCallable,
+  type ReceiptOutcome,
+} from '../../common/callables/billing';
+import { AppError, type ErrorCode } from '../../common/errors';
+import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import type { StoreProduct } from '../../types/billing';
+import { buyProduct } from './buyProduct';
+import { createPurchaseStore } from './purchaseStore';
+import { restorePurchases } from './restorePurchases';
+import { watchPurchases } from './verifyPurchase';
+
+const PACK: StoreProduct = {
+  id: 'tokens_100',
+  store: 'appStore',
+  price: '£1',
+  hasFreeTrial: false,
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function createBuyer() {
+  const phone = createTestPhone();
+  const { functions, billing } = phone.services;
+  const answerWith = (outcome: ReceiptOutcome) =>
+    functions.handle(verifyReceiptCallable, () => ({ outcome }));
+  const failWith = (code: ErrorCode) =>
+    functions.handle(verifyReceiptCallable, () => Promise.reject(new AppError(code, code)));
+  functions.handle(preparePurchaseCallable, () => ({ accountToken: 'uuid' }));
+  answerWith('granted');
+  const session = phone.startSession();
+  return { phone, billing, session, answerWith, failWith, onGranted: jest.fn() };
+}
+
+it('binds a purchase to the account and finishes it after the grant', async () => {
+  const { billing, session, onGranted } = createBuyer();
+
+  expect(await buyProduct(session, PACK, onGranted)).toBe('granted');
+
+  expect(billing.purchase.mock.calls[0][1].accountToken).toBe('uuid');
+  expect(billing.unfinishedReceipts.size).toBe(0);
+});
+
+it('takes no payment that the server could not verify', async () => {
+  const { phone, billing, session, onGranted } = createBuyer();
+  phone.services.functions.handle(preparePurchaseCallable, () =>
+    Promise.reject(new AppError('storeUnavailable', 'No settings')),
+  );
+
+  await expect(buyProduct(session, PACK, onGranted)).rejects.toMatchObject({
+    code: 'storeUnavailable',
+  });
+  expect(billing.purchase).not.toHaveBeenCalled();
+});
+
+it('grants at the next launch when the app dies between payment and verification', async () => {
+  const { phone, billing, session, onGranted } = createBuyer();
+  billing.purchase.mockImplementationOnce(async (productId, options) => {
+    session.end();
+    return billing.purchase(productId, options);
+  });
+  await buyProduct(session, PACK, onGranted);
+  expect(phone.services.functions.listRequests(verifyReceiptCallable)).toEqual([]);
+
+  watchPurchases(phone.startSession(), onGranted);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onGranted.mock.calls).toEqual([['tokens_100']]);
+  expect(billing.unfinishedReceipts.size).toBe(0);
+});
+
+it('retries a paid purchase until a store outage ends', async () => {
+  const { session, answerWith, failWith, onGranted } = createBuyer();
+  failWith('storeUnavailable');
+  expect(await buyProduct(session, PACK, onGranted)).toBe('unverified');
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  answerWith('granted');
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(onGranted).toHaveBeenCalledTimes(1);
+  expect(session.getStore(createPurchaseStore).getState().openPurchases).toEqual({});
+});
+
+it("leaves another account's purchase unfinished without retrying it", async () => {
+  const { phone, billing, session, failWith, onGranted } = createBuyer();
+  failWith('receiptOwnedByOtherAccount');
+  watchPurchases(session, onGranted);
+
+  billing.deliverPurchase('tokens_100');
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(phone.services.functions.listRequests(verifyReceiptCallable)).toHaveLength(1);
+  expect(billing.unfinishedReceipts.size).toBe(1);
+});
+
+it('leaves a pending purchase unfinished', async () => {
+  const { billing, session, answerWith, onGranted } = createBuyer();
+  answerWith('pending');
+
+  await buyProduct(session, PACK, onGranted);
+
+  expect(billing.unfinishedReceipts.size).toBe(1);
+});
+
+it.each([
+  ['granted', 'restored'],
+  ['alreadyGranted', 'upToDate'],
+  ['ended', 'nothingFound'],
+] as const)('reports a restored receipt with outcome %s as %s', async (outcome, expected) => {
+  const { billing, session, answerWith } = createBuyer();
+  answerWith(outcome);
+  billing.deliverPurchase('pro_monthly');
+
+  expect(await restorePurchases(session)).toBe(expected);
+});
+
+it('says when a restored subscription belongs to another account', async () => {
+  const { billing, session, failWith } = createBuyer();
+  failWith('receiptOwnedByOtherAccount');
+  billing.deliverPurchase('pro_monthly');
+
+  await expect(restorePurchases(session)).rejects.toMatchObject({
+    code: 'receiptOwnedByOtherAccount',
+  });
+});
