@@ -1,8 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import React, { useMemo } from 'react';
+import { useDeletionStatus } from '../hooks/account/useAccountDeletion';
 import { useAccountStatus } from '../hooks/useAccount';
+import { useSession } from '../hooks/useSession';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
 import { ChooseIdScreen } from '../screens/ChooseIdScreen';
+import { DeletionStatusScreen } from '../screens/DeletionStatusScreen';
 import { useTheme } from '../utils/theme';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
@@ -11,8 +14,16 @@ const DOCUMENT_TITLE = { formatter: () => 'Pixdrobe' };
 
 const SignedInNavigator: React.FC = () => {
   const { status } = useAccountStatus();
+  const { uid } = useSession().user;
+  const { pendingUids } = useDeletionStatus();
   if (status === 'ready') return <MainNavigator />;
-  return status === 'missing' ? <ChooseIdScreen /> : <AccountLoadingScreen />;
+  if (status !== 'missing') return <AccountLoadingScreen />;
+  return pendingUids.includes(uid) ? <DeletionStatusScreen /> : <ChooseIdScreen />;
+};
+
+const SignedOutNavigator: React.FC = () => {
+  const { isErasing, hasFinished } = useDeletionStatus();
+  return isErasing || hasFinished ? <DeletionStatusScreen /> : <OnboardingNavigator />;
 };
 
 interface RootNavigatorProps {
@@ -28,7 +39,7 @@ export const RootNavigator: React.FC<RootNavigatorProps> = ({ isSignedIn }) => {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
-      {isSignedIn ? <SignedInNavigator /> : <OnboardingNavigator />}
+      {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
     </NavigationContainer>
   );
 };

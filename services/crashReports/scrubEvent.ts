@@ -12,9 +12,11 @@ function keepIfMatching(text: string | undefined, pattern: RegExp): string | und
   return text !== undefined && pattern.test(text) ? text : undefined;
 }
 
-/** The SDK can parse a line of a message as a frame, so frames outside the bundle are dropped. */
-function scrubFrames(frames: StackFrame[] = []): StackFrame[] {
+function scrubFrames(frames: StackFrame[], message: string): StackFrame[] {
+  // The SDK parses each later line of a message as a frame if it looks like one.
+  const laterLines = message.split('\n').slice(1).join('\n');
   return frames
+    .filter((frame) => !laterLines.includes(`${frame.function} `))
     .filter((frame) => BUNDLE_PATTERN.test(frame.filename ?? ''))
     .map((frame) => ({
       filename: frame.filename,
@@ -30,7 +32,7 @@ function scrubException({ type, value, mechanism, stacktrace }: Exception): Exce
     type: keepIfMatching(type, IDENTIFIER_PATTERN) ?? 'Error',
     value: keepIfMatching(value, ENGINE_MESSAGE_PATTERN),
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    stacktrace: { frames: scrubFrames(stacktrace?.frames) },
+    stacktrace: { frames: scrubFrames(stacktrace?.frames ?? [], value ?? '') },
   };
 }
 

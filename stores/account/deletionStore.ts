@@ -17,10 +17,12 @@ const CONFIRMED = 'confirmed';
 /** A request that has not reached the server after this time never will. */
 const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
-interface DeletionState {
+export interface DeletionState {
   /** The users whose deletion this phone has requested and not finished. */
   pendingUids: string[];
   isRunning: boolean;
+  /** True while local data is being erased, during which the user is already signed out. */
+  isErasing: boolean;
   /** True from the end of a deletion until the user dismisses the notice. */
   hasFinished: boolean;
 }
@@ -40,6 +42,7 @@ export function createDeletionStore(services: Services): DeletionStore {
   const store = createStore<DeletionState>(() => ({
     pendingUids: [],
     isRunning: false,
+    isErasing: false,
     hasFinished: false,
   }));
   const enqueue = createTaskQueue();
@@ -48,7 +51,7 @@ export function createDeletionStore(services: Services): DeletionStore {
   const runInTurn = (task: () => Promise<void>): Promise<void> =>
     enqueue(() => {
       store.setState({ isRunning: true });
-      return task().finally(() => store.setState({ isRunning: false }));
+      return task().finally(() => store.setState({ isRunning: false, isErasing: false }));
     });
 
   async function deleteMarker(uid: string): Promise<void> {
@@ -57,6 +60,7 @@ export function createDeletionStore(services: Services): DeletionStore {
   }
 
   async function eraseLocalData(uid: string): Promise<void> {
+    store.setState({ isErasing: true });
     // A full disk must not stop the step that frees it.
     await keyValueStore.writeValue(MARKER_PREFIX + uid, CONFIRMED).catch(services.reportError);
     // Signing out first ends the background work that writes the user's data.
@@ -113,6 +117,7 @@ export function createDeletionStore(services: Services): DeletionStore {
     start() {
       const unwatchUser = auth.watchUser((user) => {
         signedInUid = user?.uid;
+        if (user) store.setState({ hasFinished: false });
         resumeInBackground();
       });
       const unwatchConnection = connectivity.subscribe(resumeInBackground);

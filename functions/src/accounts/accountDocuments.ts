@@ -1,4 +1,4 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Account } from '../../../common/account';
 import type { Profile } from '../../../common/profile';
 
@@ -13,6 +13,16 @@ export interface AccountRecord extends Account {
 /** The documents `handles/{handle}` and `inviteCodes/{inviteCode}`. */
 export interface OwnerRecord {
   uid: string;
+}
+
+/** The document `accountDeletions/{uid}`, which exists from the closing of an account until nothing of it is left. */
+export interface DeletionRecord {
+  /** An AI job that was running can store its result until this time. */
+  keepUntil: number;
+}
+
+export function getDeletionCollection(firestore: Firestore): CollectionReference<DeletionRecord> {
+  return firestore.collection('accountDeletions') as CollectionReference<DeletionRecord>;
 }
 
 export function getAccountReference(

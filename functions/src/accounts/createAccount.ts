@@ -4,6 +4,7 @@ import { AppError } from '../../../common/errors';
 import type { ServerContext } from '../ServerContext';
 import {
   getAccountReference,
+  getDeletionCollection,
   getHandleReference,
   getInviteCodeReference,
   getProfileReference,
@@ -13,6 +14,9 @@ import {
 /** Omits 0, O, 1, I and L, which are easily confused. */
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const INVITE_CODE_LENGTH = 6;
+
+/** The once-only rewards that the person has had under earlier, deleted accounts. */
+export type AccountHistory = Pick<AccountRecord, 'trialUsed' | 'hasRedeemedInvite'>;
 
 function generateInviteCode(): string {
   return Array.from(
@@ -40,12 +44,16 @@ export function createAccount(
   { firestore, clock }: ServerContext,
   uid: string,
   handle: string,
+  history: AccountHistory = { trialUsed: false, hasRedeemedInvite: false },
 ): Promise<AccountRecord> {
   const accountReference = getAccountReference(firestore, uid);
   const handleReference = getHandleReference(firestore, handle);
   return firestore.runTransaction(async (transaction) => {
     const existingAccount = (await transaction.get(accountReference)).data();
     if (existingAccount) return existingAccount;
+    if ((await transaction.get(getDeletionCollection(firestore).doc(uid))).exists) {
+      throw new AppError('accountNotFound', `uid ${uid} is being deleted`);
+    }
     if ((await transaction.get(handleReference)).exists) {
       throw new AppError('handleTaken', `handle "${handle}" belongs to another account`);
     }
@@ -58,8 +66,7 @@ export function createAccount(
       planRenewsAt: null,
       planCheckAt: null,
       renewalTier: null,
-      trialUsed: false,
-      hasRedeemedInvite: false,
+      ...history,
       planTokens: 0,
       permanentTokens: 0,
       ledgerEntryCount: 0,

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import type { DeletionState } from '../../stores/account/deletionStore';
+import { assertOnline } from '../../stores/connection';
+import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useServerForm, type ServerForm } from '../useServerForm';
+import { useSession } from '../useSession';
+import { useAppStores } from './useAppStores';
+
+const passwordFormSchema = z.object({ password: z.string().min(1, 'Enter your password.') });
+
+/** Deletes the account of a user who confirms with their password. */
+export function usePasswordDeletion(): ServerForm<{ password: string }> {
+  const { services, user } = useSession();
+  const { deletion } = useAppStores();
+  return useServerForm({
+    schema: passwordFormSchema,
+    defaultValues: { password: '' },
+    async sendValues({ password }) {
+      await services.auth.reauthenticate({ password });
+      await deletion.deleteAccount(user.uid);
+    },
+    fieldsByErrorCode: { invalidCredentials: 'password' },
+  });
+}
+
+/** Deletes the account of a user who confirms with Apple or Google. Cancelling there is silent. */
+export function useDeviceSignInDeletion(): AsyncAction<[]> {
+  const { services, user } = useSession();
+  const { deletion } = useAppStores();
+  return useAsyncAction(async () => {
+    assertOnline(services);
+    const credential = await services.deviceSignIn.requestCredential();
+    if (!credential) return;
+    await services.auth.reauthenticate(credential);
+    await deletion.deleteAccount(user.uid, credential.appleAuthorization);
+  }, 'inline');
+}
+
+interface DeletionStatus extends DeletionState {
+  resume: AsyncAction<[]>;
+  dismissNotice: () => void;
+}
+
+export function useDeletionStatus(): DeletionStatus {
+  const { deletion } = useAppStores();
+  return {
+    ...useStore(deletion),
+    resume: useAsyncAction(() => deletion.resumeDeletions()),
+    dismissNotice: () => deletion.setState({ hasFinished: false }),
+  };
+}

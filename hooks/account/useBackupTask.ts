@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import type { TaskControls } from '../../utils/account/trackProgress';
+import { playHaptic } from '../../utils/haptics';
+import { useAsyncAction } from '../useAsyncAction';
+
+export interface BackupTask<Result> {
+  start: () => void;
+  cancel: () => void;
+  isRunning: boolean;
+  /** From 0 to 1; null until the task first reports. */
+  progress: number | null;
+  result: Result | null;
+  errorMessage: string | null;
+}
+
+/** Runs a long task that the user can cancel. Unmounting cancels it. A null result is no outcome. */
+export function useBackupTask<Result>(
+  runTask: (controls: TaskControls) => Promise<Result | null>,
+): BackupTask<Result> {
+  const controllerRef = useRef<AbortController | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const [result, setResult] = useState<Result | null>(null);
+
+  const { run, isRunning, errorMessage } = useAsyncAction(async () => {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    try {
+      const outcome = await runTask({ signal, onProgress: setProgress });
+      setResult(outcome);
+      if (outcome) playHaptic('success');
+    } catch (error) {
+      if (signal.aborted) return;
+      playHaptic('error');
+      throw error;
+    } finally {
+      setProgress(null);
+    }
+  }, 'inline');
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const cancel = (): void => controllerRef.current?.abort();
+  return { start: run, cancel, isRunning, progress, result, errorMessage };
+}

@@ -1,0 +1,93 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
+import { Header } from '../../../components/Header';
+import type { IconName } from '../../../components/Icon';
+import { InlineMessage } from '../../../components/InlineMessage';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Screen } from '../../../components/Screen';
+import { StateView } from '../../../components/StateView';
+import type { BackupTask } from '../../../hooks/account/useBackupTask';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+
+interface BackupTaskFrameProps<Result> {
+  title: string;
+  task: BackupTask<Result>;
+  startLabel: string;
+  startIcon: IconName;
+  progressTitle: string;
+  /** Shown until the task starts. */
+  banner?: React.ReactNode;
+  renderResult: (result: Result) => { content: React.ReactNode; actions: React.ReactNode };
+  /** The introduction. */
+  children: React.ReactNode;
+}
+
+/** The three steps of an export or a restore: introduction, progress and result. */
+export function BackupTaskFrame<Result>(props: BackupTaskFrameProps<Result>): React.ReactElement {
+  const { title, task, startLabel, startIcon, progressTitle, banner, renderResult, children } =
+    props;
+  const navigation = useAppNavigation();
+  const leaveGuard = useLeaveGuard(task.progress !== null);
+
+  function renderStep(): { content: React.ReactNode; actions: React.ReactNode } {
+    if (task.result) return renderResult(task.result);
+    if (task.progress !== null) {
+      return {
+        content: (
+          <StateView
+            illustration="empty-closet"
+            title={progressTitle}
+            message="Keep Pixdrobe open until it’s done."
+          >
+            <ProgressBar label={progressTitle} progress={task.progress} />
+            <AppText variant="label" color="textSecondary" align="center">
+              {Math.round(task.progress * 100)}%
+            </AppText>
+          </StateView>
+        ),
+        actions: <Button variant="text" label="Cancel" onPress={task.cancel} />,
+      };
+    }
+    return {
+      content: children,
+      actions: (
+        <>
+          {task.errorMessage && <InlineMessage message={task.errorMessage} style={styles.error} />}
+          <Button
+            icon={startIcon}
+            label={startLabel}
+            isBusy={task.isRunning}
+            onPress={task.start}
+          />
+        </>
+      ),
+    };
+  }
+
+  const { content, actions } = renderStep();
+  return (
+    <Screen
+      isScrollable
+      header={<Header title={title} onBack={() => navigation.goBack()} />}
+      banner={!task.result && task.progress === null && banner}
+      footer={actions}
+    >
+      {content}
+      <ConfirmationSheet
+        isVisible={leaveGuard.isConfirming}
+        title="Stop and leave?"
+        message="You can start again any time."
+        confirmLabel="Stop"
+        cancelLabel="Keep going"
+        onConfirm={leaveGuard.confirmLeave}
+        onCancel={leaveGuard.cancelLeave}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ error: { marginBottom: 8 } });

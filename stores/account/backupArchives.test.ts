@@ -1,0 +1,172 @@
+import { readFileSync } from 'node:fs';
+import { strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
+import {
+  createFullPhone,
+  editArchive,
+  exportBytes,
+  readDisk,
+  restoreBytes,
+} from '../../tests/support/app/backups';
+import { buildItem, buildSticker } from '../../tests/support/app/builders';
+import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import { createRecordRepository } from '../../services/storage/RecordRepository';
+import { BACKUP_COLLECTIONS } from './backupCollections';
+
+const CENTRAL_HEADER = 'PK\x01\x02';
+const oldPhone = createFullPhone();
+let backup: Uint8Array;
+
+beforeAll(async () => {
+  backup = await exportBytes(oldPhone);
+});
+
+function renameEntries(rename: (name: string) => string) {
+  const entries = Object.entries(unzipSync(backup));
+  return Object.fromEntries(entries.map(([name, bytes]) => [rename(name), bytes]));
+}
+
+function zipWithDataDescriptors(entries: Record<string, Uint8Array>) {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((_error, chunk) => chunks.push(chunk));
+  for (const [name, bytes] of Object.entries(entries)) {
+    const entry = new ZipDeflate(name);
+    zip.add(entry);
+    entry.push(bytes, true);
+  }
+  zip.end();
+  return Buffer.concat(chunks);
+}
+
+/** Overwrites a 32-bit field in the central header of the first entry, records/items.json. */
+function setHeaderField(bytes: Uint8Array, fieldOffset: number, value: number) {
+  const buffer = Buffer.from(bytes);
+  buffer.writeUInt32LE(value, buffer.indexOf(CENTRAL_HEADER) + fieldOffset);
+  return buffer;
+}
+
+function corruptLastFile() {
+  const buffer = Buffer.from(backup);
+  buffer[buffer.indexOf('sticker-1.pngPK\x07\x08')] ^= 1;
+  return buffer;
+}
+
+const replaceItem = (fields: object) =>
+  editArchive(backup, { 'records/items.json': [{ ...buildItem({ id: 'tee' }), ...fields }] });
+
+describe('an archive that a desktop zipped again', () => {
+  it.each([
+    ['deflate', () => zipSync(unzipSync(backup))],
+    ['backslashes', () => zipSync(renameEntries((name) => `Old/${name}`.replaceAll('/', '\\')))],
+    [
+      'data descriptors, a wrapping directory and __MACOSX',
+      () =>
+        zipWithDataDescriptors({
+          '__MACOSX/Mon armoire é/._manifest.json': strToU8('resource fork'),
+          'Mon armoire é/': new Uint8Array(),
+          'Mon armoire é/.DS_Store': strToU8('Finder data'),
+          ...renameEntries((name) => `Mon armoire é/${name}`),
+        }),
+    ],
+  ])('restores with %s', async (_description, createArchive) => {
+    const phone = createTestPhone();
+
+    await restoreBytes(phone, createArchive());
+
+    expect(readDisk(phone)).toEqual(readDisk(oldPhone));
+  });
+});
+
+describe.each<[string, string, () => Uint8Array]>([
+  ['an empty file', 'backupTruncated', () => new Uint8Array()],
+  ['half an archive', 'backupTruncated', () => backup.slice(0, backup.length / 2)],
+  ['an archive without its last byte', 'backupTruncated', () => backup.slice(0, -1)],
+  ['a changed byte in the last file', 'backupTruncated', corruptLastFile],
+  ['a missing file', 'backupTruncated', () => editArchive(backup, { 'files/items/tee.png': null })],
+  ['an invalid record', 'backupTruncated', () => replaceItem({ category: 'spaceship' })],
+  [
+    'an entry that inflates past its declared size',
+    'backupTruncated',
+    () => setHeaderField(zipSync(unzipSync(backup)), 24, 10),
+  ],
+  ['a photo', 'backupForeign', () => readFileSync('dev/demo/assets/photos/face.jpg')],
+  ['another ZIP', 'backupForeign', () => zipSync({ 'notes.txt': strToU8('notes') })],
+  [
+    'another app’s manifest',
+    'backupForeign',
+    () => editArchive(backup, { 'manifest.json': { name: 'extension', version: 3 } }),
+  ],
+  [
+    'a newer format',
+    'backupNewerFormat',
+    () => editArchive(backup, { 'manifest.json': { format: 'pixdrobe-backup', version: 2 } }),
+  ],
+  ['an encrypted entry', 'backupEncrypted', () => setHeaderField(backup, 8, 1)],
+  ['an entry above the root', 'backupUnsafePath', () => editArchive(backup, { 'a/../../b': {} })],
+  ['an entry with ..\\', 'backupUnsafePath', () => editArchive(backup, { '..\\b.png': {} })],
+  ['an absolute entry', 'backupUnsafePath', () => editArchive(backup, { '/b.png': {} })],
+  [
+    'a record’s path with ..',
+    'backupUnsafePath',
+    () => replaceItem({ imagePath: '../noor/a.png' }),
+  ],
+  ['an escaped ..', 'backupUnsafePath', () => replaceItem({ imagePath: '%2e%2e/noor/a.png' })],
+  ['a directory as a record’s path', 'backupUnsafePath', () => replaceItem({ imagePath: 'items' })],
+  ['a record’s ID with ..', 'backupUnsafePath', () => replaceItem({ id: '../tee' })],
+  [
+    'a record that claims another collection’s file',
+    'backupUnsafePath',
+    () =>
+      editArchive(backup, {
+        'records/stickers.json': [buildSticker({ pngPath: 'items/own.png' })],
+      }),
+  ],
+  [
+    'contents past the size limit',
+    'backupTooLarge',
+    () => setHeaderField(backup, 24, 4_000_000_001),
+  ],
+])('%s', (_description, code, createArchive) => {
+  it(`is refused with ${code} and changes nothing`, async () => {
+    const phone = createTestPhone({ items: [buildItem({ id: 'own' })] });
+    const diskBefore = readDisk(phone);
+
+    await expect(restoreBytes(phone, createArchive())).rejects.toMatchObject({ code });
+    expect(readDisk(phone)).toEqual(diskBefore);
+  });
+});
+
+it('refuses a file past the size limit without reading it', async () => {
+  const phone = createTestPhone();
+  jest.spyOn(phone.services.fileStore, 'getByteCount').mockResolvedValue(4_000_000_001);
+  const readRange = jest.spyOn(phone.services.archiveFiles, 'readRange');
+
+  await expect(restoreBytes(phone, backup)).rejects.toMatchObject({ code: 'backupTooLarge' });
+  expect(readRange).not.toHaveBeenCalled();
+});
+
+describe('the fixtures of format version 1', () => {
+  const readFixture = (fileName: string) => readFileSync(`tests/fixtures/format-1/${fileName}`);
+  const readDevice = () => JSON.parse(readFixture('device.json').toString());
+
+  it('reads every device record whole', async () => {
+    const { values } = readDevice();
+    const phone = createTestPhone();
+    for (const key of Object.keys(values)) phone.disk.values.set(key, JSON.stringify(values[key]));
+
+    const listings = await Promise.all(
+      BACKUP_COLLECTIONS.map((collection) =>
+        createRecordRepository(phone.services.keyValueStore, 'mia', collection).readAll(),
+      ),
+    );
+
+    expect(listings.flatMap(({ records }) => records)).toMatchObject(Object.values(values));
+  });
+
+  it.each(['backup.zip', 'backup-info-zip.zip'])('restores %s whole', async (fileName) => {
+    const phone = createTestPhone();
+
+    await restoreBytes(phone, readFixture(fileName));
+
+    expect(readDisk(phone)).toMatchObject(readDevice());
+  });
+});

@@ -1,0 +1,56 @@
+import {
+  AVATAR_COLLECTION,
+  ITEM_COLLECTION,
+  OUTFIT_COLLECTION,
+  SNAP_COLLECTION,
+  STICKER_COLLECTION,
+} from '../../services/storage/collections';
+import type { CollectionDefinition, StoredRecord } from '../../services/storage/RecordRepository';
+import type { AiJobRecord } from '../../types/aiJobRecords';
+import type { Snap } from '../../types/records';
+import { AI_JOB_COLLECTION, createAiJobStore } from '../aiJobs/aiJobStores';
+import {
+  createAvatarStore,
+  createItemStore,
+  createOutfitStore,
+  createSnapStore,
+  createStickerStore,
+} from '../recordStores';
+import type { StoreFactory } from '../UserSession';
+
+/** A restore unpacks into this directory of the user. No record's path can name it. */
+export const STAGING_DIRECTORY_NAME = '.restore';
+
+export interface BackupCollection extends CollectionDefinition<StoredRecord> {
+  createStore: StoreFactory<{ reload(): Promise<void> }>;
+  /** Returns `record` as a restore stores it, or null to leave it out. By default it is unchanged. */
+  prepareRecord?(record: StoredRecord): StoredRecord | null;
+}
+
+export const BACKUP_COLLECTIONS: BackupCollection[] = [
+  { ...ITEM_COLLECTION, createStore: createItemStore },
+  { ...OUTFIT_COLLECTION, createStore: createOutfitStore },
+  { ...AVATAR_COLLECTION, createStore: createAvatarStore },
+  {
+    ...SNAP_COLLECTION,
+    createStore: createSnapStore,
+    // The sharing sync then adopts the server's state for each snap that the server has.
+    prepareRecord: (snap: Snap): Snap => ({
+      ...snap,
+      visibility: 'private',
+      remoteKey: null,
+      likeCount: 0,
+    }),
+  },
+  { ...STICKER_COLLECTION, createStore: createStickerStore },
+  {
+    ...AI_JOB_COLLECTION,
+    createStore: createAiJobStore,
+    // A finished job is paid for. The server refunds any other, and a new account cannot resume it.
+    prepareRecord: (job: AiJobRecord) => (job.phase === 'done' ? job : null),
+  },
+];
+
+export function listRecordPaths(collection: BackupCollection, record: StoredRecord): string[] {
+  return collection.getFilePaths(record).filter((path) => path !== null);
+}

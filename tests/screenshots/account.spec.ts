@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+import type { FakeDeviceSignIn } from '../../dev/account/fakeDeviceSignIn';
+import { openSettings, pressButton, saveBackup } from '../acceptance/support/accountSteps';
+import { expect, test } from '../acceptance/support/fixtures';
+import { openSignIn } from '../acceptance/support/onboardingSteps';
+import { captureScreen } from './support/captureScreen';
+
+async function captureHeading(page: Page, heading: string, name: string) {
+  await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
+  await captureScreen(page, `account-${name}`);
+}
+
+test('account: welcome, privacy and a refused device sign-in', async ({ page, device }) => {
+  await device.launch();
+  await expect(page.getByRole('link', { name: 'Terms' })).toBeVisible();
+  await captureScreen(page, 'account-welcome');
+  await page.getByRole('link', { name: 'Privacy Policy' }).click();
+  await captureHeading(page, 'Privacy Policy', 'privacy');
+  await pressButton(page, 'Back');
+
+  await page.evaluate(() => {
+    const { outcomeStore } = window.devEnvironment!.services.deviceSignIn as FakeDeviceSignIn;
+    outcomeStore.setState({ outcome: 'refuse' });
+  });
+  await openSignIn(page);
+  await pressButton(page, 'Continue with Apple');
+  await expect(page.getByText('We couldn’t sign you in')).toBeVisible();
+  await captureScreen(page, 'account-sign-in-refused');
+});
+
+test('account: settings', async ({ page, openApp }) => {
+  await openApp({ displayName: 'Maximiliana Featherstonehaugh' });
+  await openSettings(page);
+  await captureScreen(page, 'account-settings');
+  await pressButton(page, 'Sign out');
+  await captureHeading(page, 'Sign out?', 'sign-out');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Help, terms and privacy');
+  await captureHeading(page, 'Help', 'help');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, /^Profile:/);
+  await captureHeading(page, 'Profile', 'profile');
+  await pressButton(page, 'Display name');
+  await captureHeading(page, 'What should friends call you?', 'display-name');
+});
+
+test('account: export and restore', async ({ page, device, openApp, openSecondDevice, server }) => {
+  await openApp({ hasDemoData: true });
+  await openSettings(page);
+  await pressButton(page, 'Export all data');
+  await captureHeading(page, 'Take it all with you', 'export');
+  const pendingRequest = page.waitForRequest('**/exportAccountData');
+  await page.route('**/exportAccountData', () => undefined);
+  await pressButton(page, 'Make a backup');
+  await pendingRequest;
+  await captureHeading(page, 'Packing your closet', 'export-progress');
+  await page.unroute('**/exportAccountData');
+  await device.restart();
+  await openSettings(page);
+  await device.setOffline(true);
+  await pressButton(page, 'Export all data');
+  await pressButton(page, 'Make a backup');
+  await captureHeading(page, 'Your backup is ready', 'export-ready-offline');
+  const backupPath = await saveBackup(page);
+
+  const newDevice = await openSecondDevice(await server.createUser());
+  const chooseButton = newDevice.page.getByRole('button', { name: 'Choose a backup' });
+  await openSettings(newDevice.page);
+  await pressButton(newDevice.page, 'Restore from a backup');
+  await newDevice.pickFiles(chooseButton, 'assets/icon.png');
+  await expect(newDevice.page.getByText('isn’t a Pixdrobe backup')).toBeVisible();
+  await captureScreen(newDevice.page, 'account-restore-refused');
+  await newDevice.pickFiles(chooseButton, backupPath);
+  await captureHeading(newDevice.page, 'Your closet is back', 'restore-done');
+});
+
+test('account: deletion', async ({ page, openApp }) => {
+  const user = await openApp({ hasDemoData: true });
+  await openSettings(page);
+  await pressButton(page, 'Delete all data');
+  await captureHeading(page, 'Delete all data', 'delete');
+  await pressButton(page, 'Delete my account');
+  await page.getByRole('textbox', { name: 'Password' }).fill('wrong-password');
+  await pressButton(page, 'Delete forever');
+  await expect(page.getByText('don’t match')).toBeVisible();
+  await captureScreen(page, 'account-delete-confirm');
+
+  await page.route('**/checkAccountDeletion', (route) => route.abort());
+  await page.route('**/deleteAccount', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole('textbox', { name: 'Password' }).fill(user.password);
+  await pressButton(page, 'Delete forever');
+  await captureHeading(page, 'We’re not quite finished', 'delete-interrupted');
+  await page.unroute('**/checkAccountDeletion');
+  await pressButton(page, 'Try again');
+  await captureHeading(page, 'Your data is deleted', 'delete-done');
+});
+
+test('account: crash screen', async ({ page, openApp }) => {
+  await openApp();
+  await openSettings(page);
+  await page.evaluate(() => {
+    Object.defineProperty(window.devEnvironment!.services.appInfo, 'version', {
+      get() {
+        throw new Error('Test crash');
+      },
+    });
+  });
+  await pressButton(page, 'Help, terms and privacy');
+  await captureHeading(page, 'Something came unstitched', 'crash');
+});

@@ -1,0 +1,79 @@
+import { Inflate, ZipPassThrough } from 'fflate';
+import { AppError } from '../../../common/errors';
+import type { ZipEntry } from './listZipEntries';
+import { createView, readExactRange, type ZipSource } from './ZipSource';
+
+const STORE_METHOD = 0;
+const DEFLATE_METHOD = 8;
+const LOCAL_HEADER_SIZE = 30;
+const READ_SIZE = 512 * 1024;
+/** Deflate expands by up to 1,032 times, so one step yields at most 17 MB. */
+const INFLATE_STEP_SIZE = 16 * 1024;
+
+export type ChunkHandler = (chunk: Uint8Array) => Promise<void> | void;
+
+async function readEntryData(
+  source: ZipSource,
+  { headerOffset, compressedByteCount }: ZipEntry,
+  onChunk: ChunkHandler,
+): Promise<void> {
+  const header = createView(await readExactRange(source, headerOffset, LOCAL_HEADER_SIZE));
+  const dataOffset =
+    headerOffset + LOCAL_HEADER_SIZE + header.getUint16(26, true) + header.getUint16(28, true);
+  for (let offset = 0; offset < compressedByteCount; offset += READ_SIZE) {
+    const byteCount = Math.min(READ_SIZE, compressedByteCount - offset);
+    await onChunk(await readExactRange(source, dataOffset + offset, byteCount));
+  }
+}
+
+function createInflatingHandler(onChunk: ChunkHandler): ChunkHandler {
+  const outputs: Uint8Array[] = [];
+  const inflate = new Inflate((output) => outputs.push(output));
+  return async (input) => {
+    for (let offset = 0; offset < input.length; offset += INFLATE_STEP_SIZE) {
+      try {
+        inflate.push(input.subarray(offset, offset + INFLATE_STEP_SIZE));
+      } catch (error) {
+        throw new AppError('backupTruncated', 'The deflate stream is invalid', { cause: error });
+      }
+      for (const output of outputs.splice(0)) await onChunk(output);
+    }
+  };
+}
+
+/**
+ * Passes the content of `entry` to `onChunk` in order, and never more than its declared size.
+ * Rejects with 'backupTruncated' when the size or the checksum differs from the declared one.
+ */
+export async function readZipEntry(
+  source: ZipSource,
+  entry: ZipEntry,
+  onChunk: ChunkHandler,
+): Promise<void> {
+  const { isEncrypted, compressionMethod } = entry;
+  if (isEncrypted || ![STORE_METHOD, DEFLATE_METHOD].includes(compressionMethod)) {
+    const message = `compressionMethod is ${compressionMethod}, isEncrypted is ${isEncrypted}`;
+    throw new AppError('backupEncrypted', message);
+  }
+  // fflate exposes its CRC-32 only through this stream.
+  const checksum = new ZipPassThrough(entry.name);
+  checksum.ondata = () => undefined;
+  const handleContent: ChunkHandler = (chunk) => {
+    checksum.push(chunk);
+    if (checksum.size > entry.byteCount) {
+      throw new AppError('backupTruncated', `The entry exceeds its ${entry.byteCount} bytes`);
+    }
+    return onChunk(chunk);
+  };
+
+  const isStored = compressionMethod === STORE_METHOD;
+  await readEntryData(
+    source,
+    entry,
+    isStored ? handleContent : createInflatingHandler(handleContent),
+  );
+  checksum.push(new Uint8Array(0), true);
+  if (checksum.size !== entry.byteCount || checksum.crc >>> 0 !== entry.crc32) {
+    throw new AppError('backupTruncated', `The entry at offset ${entry.headerOffset} is corrupt`);
+  }
+}
