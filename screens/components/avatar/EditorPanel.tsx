@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -15,9 +15,16 @@ interface EditorPanelProps {
 /** A card of free options that scrolls under a fixed preview. */
 export const EditorPanel: React.FC<EditorPanelProps> = ({ title, note, children }) => {
   const styles = useThemedStyles(createStyles);
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
     <Card padding={0} style={styles.card}>
-      <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        persistentScrollbar
+        onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.heading}>
           <View style={styles.titleRow}>
             <AppText role="heading" variant="headline" style={styles.title}>
