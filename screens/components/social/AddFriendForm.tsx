@@ -1,11 +1,11 @@
 import React from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sendFriendRequestCallable } from '../../../common/callables/friends';
 import { Button } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { TextField } from '../../../components/TextField';
-import type { Theme } from '../../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
 import { useFriendActions } from '../../../hooks/social/useFriendActions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServerForm } from '../../../hooks/useServerForm';
@@ -14,6 +14,7 @@ import { useThemedStyles } from '../../../utils/theme';
 /** The Scan button becomes Add while the field has text. */
 export const AddFriendForm: React.FC = () => {
   const styles = useThemedStyles(createStyles);
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
   const navigation = useAppNavigation();
   const { sendRequest } = useFriendActions();
   const { form, submit, isSubmitting, formError } = useServerForm({
@@ -40,7 +41,7 @@ export const AddFriendForm: React.FC = () => {
 
   return (
     <View style={styles.form}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.form : styles.row}>
         <TextField
           isPill
           isLabelHidden
@@ -55,7 +56,7 @@ export const AddFriendForm: React.FC = () => {
           value={value}
           onChangeText={onChange}
           onSubmitEditing={submit}
-          style={styles.field}
+          style={!isStacked && styles.field}
         />
         {hasText ? (
           <Button icon="person-add" label="Add" isBusy={isSubmitting} onPress={submit} />

@@ -52,7 +52,7 @@ export const FriendFeedList: React.FC<FriendFeedListProps> = ({ friend, feed }) 
     <>
       <SharedSnapList
         snaps={feed.documents}
-        getSubtitle={({ createdAt }) => dayjs(createdAt).format('H:mm')}
+        getSubtitle={({ createdAt }) => dayjs(createdAt).format('HH:mm')}
         renderActions={({ id, likeCount }) => (
           <>
             <IconButton

@@ -45,7 +45,12 @@ export const PersonList: React.FC<PersonListProps> = ({ people, renderRow, heade
 
 const createStyles = ({ colors, radii, shadow, spacing }: Theme) =>
   StyleSheet.create({
-    content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+    content: {
+      flexGrow: 1,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.lg,
+    },
     cell: { backgroundColor: colors.surface, ...shadow },
     firstCell: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
     lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },

@@ -15,8 +15,6 @@ import { SharedMedia } from './SharedMedia';
 
 type ListedSnap = WithId<SharedSnap>;
 
-/** Below this width for the date, the actions wrap onto their own line. */
-const MIN_DATE_WIDTH = 110;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 interface SharedSnapListProps {
@@ -69,7 +67,7 @@ export const SharedSnapList: React.FC<SharedSnapListProps> = ({
             {getSubtitle(snap)}
           </AppText>
         </View>
-        {renderActions(snap)}
+        <View style={styles.actions}>{renderActions(snap)}</View>
       </View>
     </Card>
   );
@@ -94,7 +92,7 @@ export const SharedSnapList: React.FC<SharedSnapListProps> = ({
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+    content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
     card: { marginBottom: spacing.md },
     caption: {
       flexDirection: 'row',
@@ -104,5 +102,6 @@ const createStyles = ({ spacing }: Theme) =>
       padding: spacing.md,
       paddingLeft: spacing.lg,
     },
-    texts: { flexGrow: 1, flexBasis: MIN_DATE_WIDTH, gap: 2 },
+    texts: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   });
