@@ -60,7 +60,7 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
       }
     >
       <AppText variant="footnote" color="textSecondary" align="center">
-        It shows each day’s latest snap, private ones too.
+        Your private snaps are on it too.
       </AppText>
       <View {...getImageAccessibilityProps(`Poster of ${formatMonth(month)}`)} style={styles.frame}>
         <MonthlyPoster

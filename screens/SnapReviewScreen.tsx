@@ -85,7 +85,7 @@ export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigati
         outfitCard={
           <OutfitChoiceCard
             wornOutfit={isWornOutfitEmpty(wornOutfit) ? null : wornOutfit}
-            hint="An outfit or items, free"
+            hint="Outfit or items"
             isDisabled={save.isRunning}
             onPress={() => setIsOutfitSheetVisible(true)}
           />

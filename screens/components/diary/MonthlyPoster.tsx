@@ -28,7 +28,7 @@ export const MonthlyPoster: React.FC<MonthlyPosterProps> = ({
 }) => (
   <ThemeProvider colorScheme="light">
     <View ref={ref} collapsable={false} style={styles.poster}>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.titleBand]}>
         <AppText variant="title" maxFontSizeMultiplier={1}>
           {formatMonth(month)}
         </AppText>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     aspectRatio: POSTER_SIZE.widthPx / POSTER_SIZE.heightPx,
     gap: spacing.xs,
     padding: spacing.md,
-    backgroundColor: colors.warningTint,
+    backgroundColor: colors.surface,
   },
   line: {
     flexDirection: 'row',
@@ -72,6 +72,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
+  },
+  titleBand: {
+    marginTop: -spacing.md,
+    marginHorizontal: -spacing.md,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.tilePink,
   },
   handle: { flexShrink: 1 },
 });

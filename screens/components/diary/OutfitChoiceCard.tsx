@@ -20,7 +20,7 @@ interface OutfitChoiceCardProps {
 
 export const OutfitChoiceCard: React.FC<OutfitChoiceCardProps> = ({
   wornOutfit,
-  hint = 'Your avatar will wear it',
+  hint = 'For your avatar',
   onPress,
   isDisabled,
   color,
@@ -28,7 +28,7 @@ export const OutfitChoiceCard: React.FC<OutfitChoiceCardProps> = ({
   const { spacing } = useTheme();
   const texts = wornOutfit
     ? describeWornOutfit(wornOutfit)
-    : { title: 'What did you wear?', subtitle: hint };
+    : { title: 'Add your outfit', subtitle: hint };
 
   return (
     <Card

@@ -45,5 +45,5 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
   // A film is enlarged towards its lower middle, where the avatar usually stands.
-  filmImage: { position: 'absolute', top: '-32%', bottom: '-4%', left: '-16%', right: '-16%' },
+  filmImage: { position: 'absolute', top: '-24%', bottom: '-2%', left: '-12%', right: '-12%' },
 });
