@@ -14,7 +14,7 @@ import type { RecordedVideo } from '../types/media';
 
 const DISK_FULL_MESSAGE = 'Your phone is out of space. Free some up and try again.';
 
-async function openCamera(options?: TestPhoneOptions) {
+async function launchSnapCamera(options?: TestPhoneOptions) {
   const phone = await renderApp(options);
   await press('Snap', 'tab');
   return phone;
@@ -28,8 +28,8 @@ async function holdShutter() {
   fireEvent(await screen.findByRole('button', { name: 'Take snap', disabled: false }), 'longPress');
 }
 
-async function openFilmReview() {
-  const phone = await openCamera({ outfits: [buildOutfit()] });
+async function launchWithFilmServer() {
+  const phone = await launchSnapCamera({ outfits: [buildOutfit()] });
   phone.services.functions.handle(startAiJobCallable, () =>
     buildResultSnapshot({
       kind: 'film',
@@ -37,6 +37,11 @@ async function openFilmReview() {
       spriteConfig: SPRITE_CONFIG,
     }),
   );
+  return phone;
+}
+
+async function openFilmReview() {
+  const phone = await launchWithFilmServer();
   await press('AI Film', 'radio');
   await press('Choose an outfit');
   await press('Gallery day', 'radio');
@@ -52,7 +57,7 @@ function waitUntilSaved() {
 describe('a Normal snap', () => {
   it('is saved privately with the chosen items, and archived items are not offered', async () => {
     const archivedItem = buildItem({ id: 'item-2', name: 'Old coat', isArchived: true });
-    const phone = await openCamera({ items: [buildItem(), archivedItem] });
+    const phone = await launchSnapCamera({ items: [buildItem(), archivedItem] });
     await pressShutter();
 
     await press('Choose an outfit');
@@ -68,7 +73,7 @@ describe('a Normal snap', () => {
   });
 
   it('asks before it is discarded', async () => {
-    await openCamera();
+    await launchSnapCamera();
     await pressShutter();
 
     await press('Retake');
@@ -78,7 +83,7 @@ describe('a Normal snap', () => {
   });
 
   it('opens no review when the camera is closed during a recording', async () => {
-    const phone = await openCamera();
+    const phone = await launchSnapCamera();
     let endRecording!: (video: RecordedVideo) => void;
     phone.services.camera.handle.recordVideo.mockReturnValue(
       new Promise((resolve) => (endRecording = resolve)),
@@ -150,6 +155,31 @@ describe('a film', () => {
     await waitUntilSaved();
     expect(phone.listRecords('snaps')).toHaveLength(1);
     expect(phone.services.functions.listRequests(startAiJobCallable)).toHaveLength(1);
+  });
+
+  it('is made from a reviewed photo, which is not saved beside it', async () => {
+    const phone = await launchWithFilmServer();
+    await pressShutter();
+    await press('Choose an outfit');
+    await press('Gallery day', 'radio');
+
+    await press('Make an AI Film');
+    await press('Make film, 10 tokens');
+    await screen.findByRole('heading', { name: 'Today’s film' });
+    await press('Save snap');
+
+    await screen.findByRole('heading', { name: 'My Page' });
+    expect(phone.listRecords('snaps')).toMatchObject([{ mode: 'aiFilm' }]);
+  });
+
+  it('is deleted when the user confirms discarding it', async () => {
+    const phone = await openFilmReview();
+
+    await press('Back');
+    await press('Discard film');
+
+    await screen.findByRole('button', { name: 'Take film, 10 tokens' });
+    expect(phone.listRecords('aiJobs')).toEqual([]);
   });
 
   it('stays stored when the user keeps it for later', async () => {

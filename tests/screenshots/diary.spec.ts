@@ -71,10 +71,16 @@ test('diary: the camera and the review', async ({ page, openApp }) => {
   await page.screenshot({ path: 'screenshots/diary-recording.png' });
   await page.mouse.up();
   await captureWithHeading(page, 'Today’s snap', 'video-review');
+  await saveSnap(page);
+  await chooseOption(page, 'List');
+  await captureWithHeading(page, 'My Page', 'video-list');
+  await pressButton(page, /^Today, Video/);
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await captureScreen(page, 'diary-video-detail');
 });
 
 test('diary: AI Film', async ({ page, openApp, device }) => {
-  await openApp({ hasDemoData: true });
+  await openApp({ hasDemoData: true, aiMode: 'real' });
   await openSnapCamera(page);
   await chooseOption(page, 'AI Film');
   await pressButton(page, 'Choose an outfit');
@@ -92,6 +98,27 @@ test('diary: AI Film', async ({ page, openApp, device }) => {
   await captureWithHeading(page, 'Today’s film', 'film-review');
   await pressButton(page, 'Back');
   await captureWithHeading(page, 'Leave without saving?', 'film-leave');
+  await pressButton(page, 'Back to my film');
+  await saveSnap(page);
+  await chooseOption(page, 'List');
+  await captureWithHeading(page, 'My Page', 'film-list');
+});
+
+test('diary: Wear today, and a denied camera', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true, permissions: { camera: 'denied' } });
+  await chooseOption(page, 'Outfits');
+  await pressButton(page, /^Gallery day/);
+  await pressButton(page, 'Wear today');
+  await pressButton(page, 'View');
+  await expect(page.getByRole('img', { name: 'Your photo' })).toBeVisible();
+  await captureScreen(page, 'diary-wear-today');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openMyPage(page);
+  await captureWithHeading(page, 'My Page', 'wear-today-calendar');
+  await page.getByRole('tab', { name: 'Snap' }).click();
+  await captureWithHeading(page, 'The camera is off', 'camera-denied');
 });
 
 test('diary: an empty diary, offline, with the longest names', async ({

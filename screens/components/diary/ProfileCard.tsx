@@ -64,7 +64,12 @@ export const ProfileCard: React.FC = () => {
         </PressableScale>
         <View style={styles.details}>
           <View style={styles.names}>
-            <AppText variant="title" numberOfLines={2} style={styles.name}>
+            <AppText
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              style={styles.name}
+            >
               {profile.displayName}
             </AppText>
             <AppText color="textSecondary" numberOfLines={1} style={styles.name}>

@@ -18,6 +18,8 @@ import { SnapThumbnail } from './SnapThumbnail';
 
 const ITEM_TILE_SIZE = 36;
 const MAX_ITEM_TILE_COUNT = 4;
+/** "Wednesday" still fits on one line beside the thumbnail at a window width of 320. */
+const TITLE_FONT_SCALE_LIMIT = 1.6;
 
 interface SnapListCardProps {
   snap: Snap;
@@ -54,7 +56,9 @@ export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, items }
       <View style={styles.details}>
         <View>
           <View style={styles.titleRow}>
-            <AppText variant="headline">{title}</AppText>
+            <AppText variant="headline" maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}>
+              {title}
+            </AppText>
             <SnapVisibilityBadge snap={snap} />
           </View>
           <AppText variant="footnote" color="textSecondary" numberOfLines={1}>

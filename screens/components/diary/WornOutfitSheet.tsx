@@ -1,5 +1,4 @@
 import React, { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
@@ -10,6 +9,7 @@ import {
   isWornOutfitEmpty,
   NO_WORN_OUTFIT,
 } from '../../../utils/diary/wornOutfits';
+import { ButtonRow } from '../dressUp/ButtonRow';
 import { ItemPickerGrid } from './ItemPickerGrid';
 import { OutfitPickerGrid } from './OutfitPickerGrid';
 
@@ -44,16 +44,15 @@ export const WornOutfitSheet: React.FC<WornOutfitSheetProps> = ({
       isVisible={isVisible}
       onClose={onClose}
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             variant="secondary"
             label="Clear"
             isDisabled={isWornOutfitEmpty(wornOutfit)}
             onPress={() => onChange(NO_WORN_OUTFIT)}
-            style={styles.button}
           />
-          <Button label="Done" onPress={onClose} style={styles.button} />
-        </View>
+          <Button label="Done" onPress={onClose} />
+        </ButtonRow>
       }
     >
       <SegmentedControl
@@ -80,8 +79,3 @@ export const WornOutfitSheet: React.FC<WornOutfitSheetProps> = ({
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 12 },
-  button: { flex: 1 },
-});
