@@ -95,7 +95,7 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
         mediaType={snap.mediaType}
         durationMs={snap.durationMs}
         contentFit="contain"
-        background={isOutfitRender(snap) ? getTileColor(snap.outfitId ?? snap.id) : undefined}
+        tileColor={isOutfitRender(snap) ? getTileColor(snap.outfitId ?? snap.id) : undefined}
         style={{ width: '100%', aspectRatio: getFrameAspectRatio(snap) }}
       />
       <SnapSharingPanel snap={snap}>

@@ -7,7 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
-import type { ColorToken, Theme } from '../../../constants/theme';
+import type { Theme, TileColor } from '../../../constants/theme';
 import { useIsAppInForeground } from '../../../hooks/useIsAppInForeground';
 import { useServices } from '../../../hooks/useServices';
 import type { Snap } from '../../../types/records';
@@ -65,7 +65,8 @@ interface SnapMediaProps extends Pick<Snap, 'mode' | 'mediaType' | 'durationMs'>
   uri: string;
   /** Applies to a photo. A video always covers the frame. */
   contentFit: ImageContentFit;
-  background?: ColorToken;
+  /** The color behind a transparent sprite, which also gets a margin. */
+  tileColor?: TileColor;
   /** Sets the frame's size. */
   style: StyleProp<ViewStyle>;
   /** Overlays, such as buttons. */
@@ -79,7 +80,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
   mediaType,
   durationMs,
   contentFit,
-  background = 'surfaceMuted',
+  tileColor,
   style,
   children,
 }) => {
@@ -94,7 +95,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
     ) : (
       <View
         {...getImageAccessibilityProps(isFilm ? 'Your film' : 'Your photo')}
-        style={StyleSheet.absoluteFill}
+        style={tileColor ? styles.sprite : StyleSheet.absoluteFill}
       >
         <Image
           source={{ uri }}
@@ -112,7 +113,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
     <View
       style={[
         styles.frame,
-        { backgroundColor: colors[hasFailed ? 'surfaceMuted' : background] },
+        { backgroundColor: colors[tileColor && !hasFailed ? tileColor : 'surfaceMuted'] },
         style,
       ]}
     >
@@ -135,6 +136,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     frame: { overflow: 'hidden', justifyContent: 'center', borderRadius: radii.card },
+    sprite: { position: 'absolute', inset: spacing.xxl },
     failure: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
     videoControls: {
       position: 'absolute',

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import React, { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ImageStyle, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { getTileColor } from '../../../components/OutfitTile';
 import { useFileUri } from '../../../hooks/useRecords';
@@ -14,6 +14,11 @@ interface SnapThumbnailProps {
   style: StyleProp<ViewStyle>;
   /** Overlays, such as a video's duration. */
   children?: React.ReactNode;
+}
+
+function getImageStyle(snap: Snap): StyleProp<ImageStyle> {
+  if (snap.mode === 'aiFilm') return styles.filmImage;
+  return isOutfitRender(snap) ? styles.spriteImage : StyleSheet.absoluteFill;
 }
 
 export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, children }) => {
@@ -34,7 +39,7 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
           contentFit={isOutfitRender(snap) ? 'contain' : 'cover'}
           cachePolicy="memory"
           onError={() => setFailedUri(uri)}
-          style={snap.mode === 'aiFilm' ? styles.filmImage : StyleSheet.absoluteFill}
+          style={getImageStyle(snap)}
         />
       )}
       {children}
@@ -44,6 +49,7 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  spriteImage: { position: 'absolute', inset: 4 },
   // A film is enlarged towards its lower middle, where the avatar usually stands.
   filmImage: { position: 'absolute', top: '-24%', bottom: '-2%', left: '-12%', right: '-12%' },
 });
