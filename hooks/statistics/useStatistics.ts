@@ -4,7 +4,7 @@ import {
   type ClosetStatistics,
 } from '../../utils/statistics/closetStatistics';
 import { combineLoadStates, type LoadState } from '../closet/combineLoadStates';
-import { getTodayDate } from '../../utils/diary/calendarDates';
+import { useTodayDate } from '../diary/useTodayDate';
 import { useItems, useOutfits, useSnaps } from '../useRecords';
 
 /** `statistics` is complete only once `loadState` is ready. */
@@ -12,7 +12,7 @@ export function useStatistics(): { loadState: LoadState; statistics: ClosetStati
   const items = useItems();
   const outfits = useOutfits();
   const snaps = useSnaps();
-  const todayDate = getTodayDate();
+  const todayDate = useTodayDate();
   const statistics = useMemo(
     () =>
       calculateStatistics(

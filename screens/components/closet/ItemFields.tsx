@@ -69,6 +69,7 @@ export const ItemFields: React.FC<ItemFieldsProps> = ({ item }) => {
           label="Price"
           value={item.price === null ? '' : formatPrice(item.price)}
           placeholder="Add what you paid"
+          inputMode="decimal"
           getValidationError={(text) => parsePrice(text).errorMessage}
           onSave={savePrice}
         />

@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import type { ClosetList } from '../../../hooks/closet/useClosetLists';
-import { getTodayDate } from '../../../utils/diary/calendarDates';
+import { useTodayDate } from '../../../hooks/diary/useTodayDate';
 import { useWearIndex } from '../../../hooks/statistics/useWearIndex';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useItemLookup } from '../../../hooks/useRecords';
@@ -29,7 +29,7 @@ export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) =>
   const navigation = useAppNavigation();
   const findItems = useItemLookup();
   const wearIndex = useWearIndex();
-  const todayDate = getTodayDate();
+  const todayDate = useTodayDate();
   const { loadState, allRecords, matchingRecords, query, updateQuery } = outfitList;
 
   if (loadState.status === 'loading')

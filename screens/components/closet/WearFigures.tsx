@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
-import { getTodayDate } from '../../../utils/diary/calendarDates';
+import { useTodayDate } from '../../../hooks/diary/useTodayDate';
 import { formatLastWorn } from '../../../utils/closet/closetTexts';
 import type { WearTallies } from '../../../utils/statistics/wearStatistics';
 import { useThemedStyles } from '../../../utils/theme';
@@ -26,7 +26,7 @@ export const WearFigures: React.FC<WearFiguresProps> = ({
   relatedName,
 }) => {
   const styles = useThemedStyles(createStyles);
-  const todayDate = getTodayDate();
+  const todayDate = useTodayDate();
   const wearTally = wearTallies?.get(recordId);
   const wearCount = wearTally?.wearCount ?? 0;
   const figures = [

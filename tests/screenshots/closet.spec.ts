@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
+import { editField } from '../acceptance/support/closetSteps';
+import { expect, test } from '../acceptance/support/fixtures';
+import { captureScreen } from './support/captureScreen';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openStatistics(page: Page) {
+  await page.getByRole('tab', { name: 'My Page' }).click();
+  await pressButton(page, 'Stats');
+  await expect(page.getByRole('heading', { name: 'Stats' })).toBeVisible();
+}
+
+test('closet: empty', async ({ page, openApp }) => {
+  await openApp();
+  await expect(page.getByText('Add your first item')).toBeVisible();
+  await captureScreen(page, 'closet-empty');
+
+  await page.getByRole('radio', { name: 'Outfits' }).click();
+  await captureScreen(page, 'closet-outfits-empty');
+});
+
+test('closet: items', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await expect(page.getByText('Cherry bomber')).toBeVisible();
+  await captureScreen(page, 'closet-items');
+
+  await pressButton(page, 'Organise');
+  await page.getByRole('radio', { name: 'Red', exact: true }).click();
+  await captureScreen(page, 'closet-organize');
+
+  await pressButton(page, /^Show \d+ item/);
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill('tuxedo');
+  await captureScreen(page, 'closet-no-matches');
+});
+
+test('closet: selection and archive', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await pressButton(page, 'Organise');
+  await pressButton(page, 'Select items');
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreen(page, 'closet-selection');
+
+  await pressButton(page, 'Archive');
+  await pressButton(page, 'Organise');
+  await pressButton(page, /^Archive/);
+  await captureScreen(page, 'closet-archive');
+
+  await page.getByRole('button', { name: /worn/i }).first().click();
+  await captureScreen(page, 'closet-item-archived');
+});
+
+test('closet: Item Detail', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await pressButton(page, /^Cherry bomber/);
+  await captureScreen(page, 'closet-item');
+
+  await editField(page, 'Name', 'Cherry satin bomber from Granny Winifred');
+  await editField(page, 'Price', '1.200');
+  await page.getByText('Replace photo').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'closet-item-editing');
+
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'closet-item-delete');
+});
+
+test('closet: outfits', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await page.getByRole('radio', { name: 'Outfits' }).click();
+  await captureScreen(page, 'closet-outfits');
+
+  await pressButton(page, /^Gallery day/);
+  await captureScreen(page, 'closet-outfit');
+
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'closet-outfit-delete');
+});
+
+test('closet: offline, with an unreadable item', async ({ page, device, openApp }) => {
+  const { uid } = await openApp({ hasDemoData: true });
+  await page.evaluate(
+    (key) => window.devEnvironment!.services.keyValueStore.writeValue(key, '{'),
+    `${getUserKeyPrefix(uid)}items/corrupt`,
+  );
+  await device.restart();
+  await expect(page.getByText('1 item can’t be read.')).toBeVisible();
+  await device.setOffline(true);
+  await captureScreen(page, 'closet-offline');
+});
+
+for (const [name, listKeysBehavior, expectedRole] of [
+  ['loading', 'stall', 'progressbar'],
+  ['failed', 'reject', 'alert'],
+] as const) {
+  test(`closet: ${name}`, async ({ page, device, server }) => {
+    await device.launch();
+    await page.evaluate((behavior) => {
+      const { keyValueStore } = window.devEnvironment!.services;
+      const { listKeys } = keyValueStore;
+      keyValueStore.listKeys = (prefix) => {
+        if (!prefix.endsWith('/items/')) return listKeys(prefix);
+        return behavior === 'stall'
+          ? new Promise(() => undefined)
+          : Promise.reject(new Error('Unreadable'));
+      };
+    }, listKeysBehavior);
+    await device.signIn(await server.createUser({}));
+    await expect(page.getByRole(expectedRole)).toBeVisible();
+    await captureScreen(page, `closet-${name}`);
+  });
+}
+
+test('statistics: empty', async ({ page, openApp }) => {
+  await openApp();
+  await openStatistics(page);
+  await captureScreen(page, 'statistics-empty');
+});
+
+test('statistics: full', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await pressButton(page, /^Cherry bomber/);
+  await editField(page, 'Price', '89,90');
+  await pressButton(page, 'Back');
+  await openStatistics(page);
+  await captureScreen(page, 'statistics');
+
+  await page
+    .getByText(/a wear$/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'statistics-end');
+});

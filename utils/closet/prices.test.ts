@@ -1,0 +1,60 @@
+import { formatPrice, parsePrice } from './prices';
+
+describe('parsePrice', () => {
+  it.each([
+    ['58', 58],
+    [' 58,5 ', 58.5],
+    ['58.50', 58.5],
+    ['.99', 0.99],
+    ['0', 0],
+    ['£1,200.50', 1200.5],
+    ['$1,200', 1200],
+    ['1.200,50', 1200.5],
+    ['1 200,50 €', 1200.5],
+    ['1\u202f200', 1200],
+    ['CHF 1’200.–', 1200],
+    ['49,- kr', 49],
+    ['R$ 89,90', 89.9],
+    ['Rs. 499', 499],
+    ['₹1,20,000', 120_000],
+    ['1.200.000', 1_200_000],
+    ['￥１２８００', 12_800],
+  ])('reads "%s" as %d', (text, price) => {
+    expect(parsePrice(text)).toEqual({ price });
+  });
+
+  it('reads empty text as no price', () => {
+    expect(parsePrice('  ')).toEqual({ price: null });
+  });
+
+  it.each(['1,200', '1.200', '€1.200'])('asks which amount "%s" means', (text) => {
+    expect(parsePrice(text)).toEqual({
+      errorMessage: 'Is that 1200 or 1.20? Type the one you mean.',
+    });
+  });
+
+  it.each(['cheap', '£', '.', '5k', '1e3', '1,2,3', '58 50', '20-30', '0.125'])(
+    'refuses "%s"',
+    (text) => {
+      expect(parsePrice(text)).toEqual({ errorMessage: 'Type a price like 58 or 58.50.' });
+    },
+  );
+
+  it.each(['-5', '-£5', '£-5'])('refuses the negative amount "%s"', (text) => {
+    expect(parsePrice(text)).toEqual({ errorMessage: 'A price can’t be below zero.' });
+  });
+
+  it('names the maximum', () => {
+    expect(parsePrice('100000000')).toEqual({ errorMessage: 'A price can be 99,999,999 at most.' });
+  });
+});
+
+describe('formatPrice', () => {
+  it('shows two decimals and no currency', () => {
+    expect(formatPrice(1200.5)).toBe('1,200.50');
+  });
+
+  it.each([0, 58.5, 1200, 99_999_999])('gives text that parses back to %d', (price) => {
+    expect(parsePrice(formatPrice(price))).toEqual({ price });
+  });
+});
