@@ -110,7 +110,11 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
             navigation.navigate('StickerMaker', { sourceType: 'item', sourceId: itemId })
           }
         />
-        {!item.isArchived && (
+      </ListGroup>
+      <ItemPhotoActions item={item} />
+      {!item.isArchived && (
+        <ListGroup>
+          {' '}
           <ListRow
             title="Archive"
             subtitle="Hide it, and keep its history"
@@ -119,9 +123,8 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
             isBusy={setArchived.isRunning}
             onPress={() => setArchived.run([item], true)}
           />
-        )}
-      </ListGroup>
-      <ItemPhotoActions item={item} />
+        </ListGroup>
+      )}
       {deletion.isConfirming && (
         <DeleteItemsSheet
           items={[item]}

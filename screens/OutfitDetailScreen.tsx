@@ -98,7 +98,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
           relatedName="item"
         />
       </Card>
-      <Card padding={0} style={styles.itemCard}>
+      <Card padding={0}>
         <InlineEditRow
           isTitle
           label="Name"
@@ -150,7 +150,6 @@ export const OutfitDetailScreen: React.FC<ScreenProps<'OutfitDetail'>> = ({ rout
 
 const styles = StyleSheet.create({
   stage: { borderRadius: 12 },
-  itemCard: { paddingTop: 4 },
   items: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 },
   preview: { width: 106, height: 106 },
 });

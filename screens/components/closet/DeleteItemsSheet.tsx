@@ -54,7 +54,7 @@ export const DeleteItemsSheet: React.FC<DeleteItemsSheetProps> = ({
       onCancel={onCancel}
     >
       {affectedOutfits.length > 0 && (
-        <OutfitTileGrid outfits={affectedOutfits.slice(0, MAX_TILE_COUNT)} />
+        <OutfitTileGrid isCentered outfits={affectedOutfits.slice(0, MAX_TILE_COUNT)} />
       )}
       {remainingNames.length > 0 && (
         <AppText variant="footnote" color="textSecondary" align="center">

@@ -5,7 +5,7 @@ import { CheckIndicator } from '../../../components/CheckIndicator';
 import { PressableScale } from '../../../components/PressableScale';
 import type { Theme } from '../../../constants/theme';
 import { playHaptic } from '../../../utils/haptics';
-import { useThemedStyles } from '../../../utils/theme';
+import { ThemeProvider, useThemedStyles } from '../../../utils/theme';
 
 export const ITEM_TILE_ASPECT_RATIO = 165 / 152;
 export const OUTFIT_TILE_ASPECT_RATIO = 165 / 204;
@@ -58,7 +58,12 @@ export const GridCard: React.FC<GridCardProps> = ({
           {subtitle}
         </AppText>
       </View>
-      {isCheckbox && <CheckIndicator isChecked={isSelected} style={styles.indicator} />}
+      {isCheckbox && (
+        // The tile under the indicator is light in both themes.
+        <ThemeProvider colorScheme="light">
+          <CheckIndicator isChecked={isSelected} style={styles.indicator} />
+        </ThemeProvider>
+      )}
     </PressableScale>
   );
 };

@@ -4,6 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { CATEGORY_DETAILS } from '../../../constants/categories';
 import type { ClosetItemList } from '../../../hooks/closet/useClosetLists';
+import { filterItems } from '../../../utils/closet/closetQuery';
 
 interface ItemFilterChipsProps {
   itemList: ClosetItemList;
@@ -16,6 +17,7 @@ export const ItemFilterChips: React.FC<ItemFilterChipsProps> = ({ itemList }) =>
     (category) =>
       category === query.category || allRecords.some((item) => item.category === category),
   );
+  const countInAllCategories = filterItems(allRecords, { ...query, category: null }).length;
   return (
     <ChipRow label="Filters" parentPadding={0}>
       {query.color !== null && (
@@ -28,7 +30,7 @@ export const ItemFilterChips: React.FC<ItemFilterChipsProps> = ({ itemList }) =>
         />
       )}
       <Chip
-        label={`All ${allRecords.length}`}
+        label={`All ${countInAllCategories}`}
         isSelected={query.category === null}
         onPress={() => updateQuery({ category: null })}
       />

@@ -14,6 +14,8 @@ import { OutfitSpriteTile } from './OutfitSpriteTile';
 const NARROW_WINDOW_WIDTH = 375;
 const THUMBNAIL_GAP = 4;
 const MAX_THUMBNAIL_COUNT = 6;
+/** Like the tile under them, the overlays stay light in the dark theme. */
+const OVERLAY_COLOR = THEMES.light.colors.surface;
 
 interface OutfitCardProps {
   outfit: Outfit;
@@ -62,7 +64,7 @@ export const OutfitCard: React.FC<OutfitCardProps> = ({ outfit, items, subtitle 
   );
 };
 
-const createStyles = ({ colors, radii }: Theme) =>
+const createStyles = ({ radii }: Theme) =>
   StyleSheet.create({
     tile: { aspectRatio: OUTFIT_TILE_ASPECT_RATIO },
     thumbnails: {
@@ -73,14 +75,13 @@ const createStyles = ({ colors, radii }: Theme) =>
       justifyContent: 'center',
       gap: THUMBNAIL_GAP,
     },
-    // Like the tile under it, a thumbnail stays light in the dark theme.
-    thumbnail: { flexShrink: 1, backgroundColor: THEMES.light.colors.surface },
+    thumbnail: { flexShrink: 1, backgroundColor: OVERLAY_COLOR },
     favorite: {
       position: 'absolute',
       top: 6,
       left: 6,
       padding: 4,
       borderRadius: radii.pill,
-      backgroundColor: colors.surface,
+      backgroundColor: OVERLAY_COLOR,
     },
   });

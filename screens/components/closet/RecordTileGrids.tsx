@@ -9,6 +9,7 @@ import { TileGrid } from './TileGrid';
 
 interface OutfitTileGridProps {
   outfits: Outfit[];
+  isCentered?: boolean;
   getDetail?: (outfit: Outfit) => string | null;
   onPress?: (outfit: Outfit) => void;
 }

@@ -1,13 +1,18 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
 
 const GAP = 8;
+const LARGE_FONT_SCALE = 1.4;
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 interface TileGridProps<Value> {
   records: Value[];
+  /** The column count at the default text size. Large text gets `LARGE_TEXT_COLUMN_COUNT`. */
   columnCount: number;
+  /** Centres an incomplete row. */
+  isCentered?: boolean;
   renderTile: (record: Value) => React.ReactNode;
   /** Text under the name. */
   getDetail?: (record: Value) => string | null;
@@ -18,14 +23,17 @@ interface TileGridProps<Value> {
 export function TileGrid<Value extends { id: string; name: string }>({
   records,
   columnCount,
+  isCentered = false,
   renderTile,
   getDetail,
   onPress,
 }: TileGridProps<Value>): React.ReactElement {
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const cellsPerRow = isTextLarge ? LARGE_TEXT_COLUMN_COUNT : columnCount;
   // Rounding down keeps the cells of a row from exceeding its width and wrapping.
-  const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` } as const];
+  const cellStyle = [styles.cell, { width: `${Math.floor(1000 / cellsPerRow) / 10}%` } as const];
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isCentered && styles.centered]}>
       {records.map((record) => {
         const detail = getDetail?.(record);
         const content = (
@@ -57,6 +65,7 @@ export function TileGrid<Value extends { id: string; name: string }>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+  centered: { justifyContent: 'center' },
   cell: { padding: GAP / 2 },
   name: { marginTop: 6 },
 });

@@ -11,7 +11,7 @@ interface StatisticCardProps {
 }
 
 export const StatisticCard: React.FC<StatisticCardProps> = ({ title, action, children }) => (
-  <Card style={styles.card}>
+  <Card padding={4}>
     <View style={styles.header}>
       <SectionHeader title={title} action={action} />
     </View>
@@ -20,7 +20,6 @@ export const StatisticCard: React.FC<StatisticCardProps> = ({ title, action, chi
 );
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 4 },
-  header: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
-  content: { gap: 8 },
+  header: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 12 },
+  content: { gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
 });

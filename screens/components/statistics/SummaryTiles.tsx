@@ -79,7 +79,7 @@ export const SummaryTiles: React.FC<SummaryTilesProps> = ({ statistics }) => {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: { flexGrow: 1, flexBasis: '40%', gap: 10 },
-  inline: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
   stacked: { alignItems: 'flex-start' },
   icon: { padding: 6 },
   texts: { flexShrink: 1, maxWidth: '100%' },
