@@ -25,18 +25,24 @@ export const EMPTY_FILTER: ClosetFilter = {
   isFavoriteOnly: false,
 };
 
-/** Records are immutable, so an item's text is normalized once and not on every keystroke. */
-const searchableTextCache = new WeakMap<Item, string>();
-
-function getSearchableText(item: Item): string {
-  let text = searchableTextCache.get(item);
-  if (text === undefined) {
-    const { label, pluralLabel } = CATEGORY_DETAILS[item.category];
-    text = normalizeText([item.name, item.colour, label, pluralLabel, item.notes].join(' '));
-    searchableTextCache.set(item, text);
-  }
-  return text;
+/** Records are immutable, so their text is normalized once and not on every keystroke or write. */
+function cacheByRecord<Value extends object>(
+  getText: (record: Value) => string,
+): (record: Value) => string {
+  const cache = new WeakMap<Value, string>();
+  return (record) => {
+    const text = cache.get(record) ?? getText(record);
+    cache.set(record, text);
+    return text;
+  };
 }
+
+const getSortKey = cacheByRecord((record: Item | Outfit) => createSortKey(record.name));
+
+const getSearchableText = cacheByRecord((item: Item) => {
+  const { label, pluralLabel } = CATEGORY_DETAILS[item.category];
+  return normalizeText([item.name, item.colour, label, pluralLabel, item.notes].join(' '));
+});
 
 function includesAllTerms(text: string, terms: string[]): boolean {
   return terms.every((term) => text.includes(term));
@@ -79,10 +85,10 @@ export function sortRecords<Value extends Item | Outfit>(
   sortOrder: SortOrder,
   wearTallies?: WearTallies | null,
 ): Value[] {
-  const getKey = ({ id, name }: Value): string | number => {
+  const getKey = (record: Value): string | number => {
     if (sortOrder === 'newest') return 0;
-    if (sortOrder === 'name') return createSortKey(name);
-    const wearCount = wearTallies?.get(id)?.wearCount ?? 0;
+    if (sortOrder === 'name') return getSortKey(record);
+    const wearCount = wearTallies?.get(record.id)?.wearCount ?? 0;
     return sortOrder === 'mostWorn' ? -wearCount : wearCount;
   };
   return records
