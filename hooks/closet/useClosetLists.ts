@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Item, Outfit } from '../../types/records';
 import { filterItems, filterOutfits, sortRecords } from '../../utils/closet/closetQuery';
 import { useWearIndex } from '../statistics/useWearIndex';
@@ -18,7 +18,8 @@ export interface ClosetItemList extends ClosetList<Item> {
 }
 
 export function useClosetItems(): ClosetItemList {
-  const loadState = useItems();
+  // Deferred, so that archiving many items does not wait for a sort after each one.
+  const loadState = useDeferredValue(useItems());
   const { records } = loadState;
   const wearTallies = useWearIndex()?.byItemId;
   const queryState = useClosetQuery(records.length);

@@ -10,6 +10,16 @@ const IMAGE_SIZE_PX = 1024;
 const THUMBNAIL_SIZE_PX = 400;
 /** The garments are listed by category. A stride coprime with their count mixes the categories. */
 const AGE_STRIDE = 7;
+const PRICES_BY_ID: Partial<Record<string, number>> = {
+  'black-loafers': 95,
+  'blue-jeans': 70,
+  'camel-coat': 220,
+  'canvas-tote': 12,
+  'cherry-bomber': 89.9,
+  'gold-pleated-skirt': 45,
+  'striped-tee': 18,
+  'white-trainers': 65,
+};
 
 export async function seedItems(services: Services, uid: string): Promise<void> {
   const repository = createRecordRepository(services.keyValueStore, uid, ITEM_COLLECTION);
@@ -34,7 +44,7 @@ export async function seedItems(services: Services, uid: string): Promise<void> 
         thumbnailPath,
         sourcePhotoPath: null,
         isCutOut: true,
-        price: null,
+        price: PRICES_BY_ID[garment.id] ?? null,
         isArchived: false,
         createdAt: dayjs().subtract(ageInDays, 'day').valueOf(),
       });

@@ -5,7 +5,6 @@ import { Card } from '../../../components/Card';
 import { Illustration } from '../../../components/Illustration';
 import type { IllustrationName } from '../../../constants/illustrations';
 import type { TileColor } from '../../../constants/theme';
-import { formatCount } from '../../../utils/format';
 import type { ClosetStatistics } from '../../../utils/statistics/closetStatistics';
 import { useTheme } from '../../../utils/theme';
 
@@ -67,8 +66,8 @@ export const SummaryTiles: React.FC<SummaryTilesProps> = ({ statistics }) => {
         tileColor="tilePink"
       />
       <SummaryTile
-        value={formatCount(streakDayCount, 'day')}
-        label="snap streak"
+        value={streakDayCount}
+        label="day streak"
         illustration="statistic-streak"
         tileColor="tileYellow"
       />
