@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo } from 'react';
 import type { Item, Outfit } from '../../types/records';
 import { filterItems, filterOutfits, sortRecords } from '../../utils/closet/closetQuery';
 import { useWearIndex } from '../statistics/useWearIndex';
-import { useItemLookup, useItems, useOutfits } from '../useRecords';
-import type { LoadState } from './combineLoadStates';
+import { useItemLookup, useItems, useOutfits, useSnaps } from '../useRecords';
+import { combineLoadStates, type LoadState } from './combineLoadStates';
 import { useClosetQuery, type ClosetQueryState } from './useClosetQuery';
 
 export interface ClosetList<Value> extends ClosetQueryState {
@@ -17,10 +17,17 @@ export interface ClosetItemList extends ClosetList<Item> {
   archivedCount: number;
 }
 
+/** A card draws on all three collections, so a retry reloads each one that failed. */
+function useSharedReload(loadState: LoadState): LoadState {
+  const { reload } = combineLoadStates([useItems(), useOutfits(), useSnaps()]);
+  return { ...loadState, reload };
+}
+
 export function useClosetItems(): ClosetItemList {
   // Deferred, so that archiving many items does not wait for a sort after each one.
-  const loadState = useDeferredValue(useItems());
-  const { records } = loadState;
+  const items = useDeferredValue(useItems());
+  const loadState = useSharedReload(items);
+  const { records } = items;
   const wearTallies = useWearIndex()?.byItemId;
   const queryState = useClosetQuery(records.length);
   const { query } = queryState;
@@ -40,8 +47,9 @@ export function useClosetItems(): ClosetItemList {
 }
 
 export function useClosetOutfits(): ClosetList<Outfit> {
-  const loadState = useOutfits();
-  const { records } = loadState;
+  const outfits = useOutfits();
+  const loadState = useSharedReload(outfits);
+  const { records } = outfits;
   const findItems = useItemLookup();
   const wearTallies = useWearIndex()?.byOutfitId;
   const queryState = useClosetQuery(records.length);
