@@ -1,0 +1,55 @@
+import { Image } from 'expo-image';
+import React from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import type { ExportRequest } from '../../../hooks/stickers/useStickerExport';
+import { getPlacementSize, getViewTransform } from '../../../utils/stickers/placementGeometry';
+import { CanvasPhoto } from './CanvasPhoto';
+
+/**
+ * The picture that is exported, without handles. It covers one device pixel per photo pixel,
+ * because Android captures a view at the screen's density. Mount it behind an opaque screen.
+ */
+export const ExportView: React.FC<ExportRequest> = ({
+  photo,
+  placements,
+  viewRef,
+  onImageDisplay,
+  onImageError,
+}) => {
+  const canvas = { width: photo.width / PixelRatio.get(), height: photo.height / PixelRatio.get() };
+  return (
+    <View aria-hidden style={styles.container}>
+      <View ref={viewRef} testID="export-view" collapsable={false} style={[styles.canvas, canvas]}>
+        <CanvasPhoto
+          uri={photo.uri}
+          onDisplay={() => onImageDisplay('photo')}
+          onError={() => onImageError('photo')}
+        />
+        {placements.map((placement) => {
+          const size = getPlacementSize(placement, canvas);
+          const transform = getViewTransform(placement, size, canvas);
+          return (
+            <View key={placement.id} style={[styles.sticker, size, { transform }]}>
+              <Image
+                testID="canvas-image"
+                source={{ uri: placement.uri }}
+                contentFit="fill"
+                cachePolicy="none"
+                loading="eager"
+                onDisplay={() => onImageDisplay(placement.id)}
+                onError={() => onImageError(placement.id)}
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  canvas: { overflow: 'hidden' },
+  sticker: { position: 'absolute', top: 0, left: 0 },
+});

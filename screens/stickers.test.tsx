@@ -1,0 +1,176 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { AppError } from '../common/errors';
+import { buildItem, buildSnap, buildSticker } from '../tests/support/app/builders';
+import { createTestPhone, type TestPhoneOptions } from '../tests/support/app/createTestPhone';
+import { launchApp, press, renderApp } from '../tests/support/app/renderApp';
+
+const HIDDEN = { includeHiddenElements: true };
+const PLACED_STICKER_NAME = /^Avatar sticker 1, /;
+
+async function openTray(options?: TestPhoneOptions) {
+  const phone = await renderApp(options);
+  await press('Stickers', 'radio');
+  return phone;
+}
+
+/** Opens a photo on a canvas of 300 × 400 points, with a sticker of 135 × 135 in its middle. */
+async function openEditor(phone = createTestPhone({ stickers: [buildSticker()] })) {
+  await launchApp(phone);
+  await press('Stickers', 'radio');
+  await press(/Decorate a photo/);
+  await press('Pick from Photos');
+  fireEvent(await screen.findByTestId('fitted-area'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 400 } },
+  });
+  await press('Add Avatar sticker 1');
+  return phone;
+}
+
+function findPlacedSticker(description: string) {
+  return screen.findByRole('img', { name: `Avatar sticker 1, ${description}` });
+}
+
+async function performGesture(testId: string, events: Record<string, number>[]) {
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+}
+
+async function displayExportImages() {
+  const exportView = await screen.findByTestId('export-view', HIDDEN);
+  for (const image of within(exportView).getAllByTestId('canvas-image', HIDDEN)) {
+    fireEvent(image, 'display');
+  }
+}
+
+describe('the Sticker Maker and the tray', () => {
+  it('saves a face sticker into the empty tray', async () => {
+    const phone = await openTray();
+
+    await press('Make a sticker');
+    await press('Face', 'radio');
+    await press('Wink', 'radio');
+    await press('Save sticker');
+
+    expect(await screen.findByRole('button', { name: 'Avatar sticker 1' })).toBeOnTheScreen();
+    expect(phone.listRecords('stickers')[0].aspectRatio).toBeGreaterThan(0.8);
+  });
+
+  it('explains an item whose photo cannot be opened, and saves nothing', async () => {
+    const phone = await openTray({ items: [buildItem()] });
+    const error = new AppError('unsupportedImage', 'uri could not be decoded');
+    phone.services.imageProcessor.resizeImage.mockRejectedValue(error);
+
+    await press('Make a sticker');
+    await press('Item', 'radio');
+
+    expect(await screen.findByText(/We can’t open that photo/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save sticker' })).toBeDisabled();
+  });
+
+  it('deletes a sticker and its file after a confirmation', async () => {
+    const phone = await openTray({ stickers: [buildSticker()] });
+
+    await press('Avatar sticker 1');
+    await press('Delete');
+    await press('Delete sticker');
+
+    expect(await screen.findByText('No stickers yet')).toBeOnTheScreen();
+    expect([...phone.disk.files.keys()]).toEqual([]);
+  });
+});
+
+describe('the Sticker Editor', () => {
+  it('drags the sticker under the finger, and undoes the drag in one step', async () => {
+    await openEditor();
+
+    await performGesture('sticker-pan', [
+      { x: 150, y: 200, translationX: 0, translationY: 0 },
+      { translationX: 0, translationY: 0 },
+      { translationX: 30, translationY: -40 },
+      { translationX: 60, translationY: -80 },
+    ]);
+    expect(await findPlacedSticker('70% across, 30% down, size 45%, turned 0°')).toBeOnTheScreen();
+
+    await press('Undo');
+    expect(await findPlacedSticker('50% across, 50% down, size 45%, turned 0°')).toBeOnTheScreen();
+  });
+
+  it('pinches and rotates the selected sticker', async () => {
+    await openEditor();
+
+    await performGesture('sticker-pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
+    await performGesture('sticker-rotation', [
+      { rotation: 0 },
+      { rotation: 0 },
+      { rotation: Math.PI / 2 },
+    ]);
+
+    expect(await findPlacedSticker('50% across, 50% down, size 90%, turned 90°')).toBeOnTheScreen();
+  });
+
+  it('moves, scales and rotates through screen-reader actions', async () => {
+    await openEditor();
+
+    for (const actionName of ['Move left', 'Make smaller', 'Turn right']) {
+      const sticker = screen.getByRole('img', { name: PLACED_STICKER_NAME });
+      fireEvent(sticker, 'accessibilityAction', { nativeEvent: { actionName } });
+    }
+
+    expect(await findPlacedSticker('40% across, 50% down, size 36%, turned 15°')).toBeOnTheScreen();
+  });
+
+  it('asks before it closes with changes', async () => {
+    await openEditor();
+
+    await press('Close');
+    await press('Keep editing');
+
+    expect(await screen.findByRole('img', { name: PLACED_STICKER_NAME })).toBeOnTheScreen();
+  });
+
+  it('exports at the size of the photo once every image is displayed', async () => {
+    const { services } = await openEditor();
+
+    await press('Export to Photos');
+    await screen.findByTestId('export-view', HIDDEN);
+    expect(services.imageProcessor.captureView).not.toHaveBeenCalled();
+    await displayExportImages();
+
+    await waitFor(() => expect(services.gallery.saveImage).toHaveBeenCalledTimes(1));
+    expect(services.imageProcessor.captureView.mock.calls[0][1]).toEqual({
+      widthPx: 1200,
+      heightPx: 1600,
+      format: 'jpeg',
+    });
+  });
+
+  it('disables Export and links to Settings when the permission is refused', async () => {
+    const phone = createTestPhone({ stickers: [buildSticker()] });
+    const { permissions, gallery } = phone.services;
+    permissions.statuses.galleryWrite = 'undetermined';
+    permissions.requestPermission.mockResolvedValue('denied');
+    await openEditor(phone);
+
+    await press('Export to Photos');
+    await press('Settings');
+
+    expect(screen.getByRole('button', { name: 'Export to Photos' })).toBeDisabled();
+    expect(permissions.requestPermission).toHaveBeenCalledWith('galleryWrite');
+    expect(permissions.openSettings).toHaveBeenCalled();
+    expect(gallery.saveImage).not.toHaveBeenCalled();
+  });
+
+  it('opens one of the user’s snaps at up to 2,048 px', async () => {
+    const { services } = await openTray({ stickers: [buildSticker()], snaps: [buildSnap()] });
+
+    await press(/Decorate a photo/);
+    await press('Use one of my snaps');
+    await press('Snap from Sunday 10 January 2027');
+
+    await screen.findByRole('button', { name: 'Export to Photos' });
+    expect(services.imageProcessor.resizeImage).toHaveBeenCalledWith(
+      'file:///documents/users/mia/snaps/snap-1.jpg',
+      { maxSizePx: 2048, format: 'jpeg' },
+    );
+  });
+});

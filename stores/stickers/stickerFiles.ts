@@ -1,0 +1,79 @@
+import type { Item, Sticker } from '../../types/records';
+import { decodePng } from '../../utils/stickers/png';
+import {
+  createPhotoArtwork,
+  encodeSticker,
+  type StickerArtwork,
+} from '../../utils/stickers/stickerArtwork';
+import { createStickerStore } from '../recordStores';
+import type { UserSession } from '../UserSession';
+
+const ITEM_SIZE_PX = 512;
+const RECEIVED_SIZE_PX = 1024;
+
+export interface StickerDraft extends Pick<Sticker, 'sourceType' | 'sourceId'> {
+  artwork: StickerArtwork;
+  outlineColor: string;
+}
+
+export async function loadItemArtwork(
+  { files, services }: UserSession,
+  { imagePath }: Pick<Item, 'imagePath'>,
+): Promise<StickerArtwork> {
+  const { uri } = await services.imageProcessor.resizeImage(files.getUri(imagePath), {
+    maxSizePx: ITEM_SIZE_PX,
+    format: 'png',
+  });
+  return createPhotoArtwork(decodePng(await services.fileStore.readBytes(uri)), uri);
+}
+
+function storeSticker(
+  session: UserSession,
+  fields: Pick<Sticker, 'sourceType' | 'sourceId' | 'aspectRatio'>,
+  writePng: (pngPath: string) => Promise<void>,
+): Promise<void> {
+  const id = session.services.createId();
+  const sticker = { ...fields, id, pngPath: `stickers/${id}.png`, createdAt: Date.now() };
+  return session.getStore(createStickerStore).saveRecord(sticker, () => writePng(sticker.pngPath));
+}
+
+/** The sticker gets a file of its own, so it outlives its source. */
+export function saveSticker(
+  session: UserSession,
+  { sourceType, sourceId, artwork, outlineColor }: StickerDraft,
+): Promise<void> {
+  const aspectRatio = artwork.image.width / artwork.image.height;
+  return storeSticker(session, { sourceType, sourceId, aspectRatio }, (pngPath) =>
+    session.files.writeBytes(pngPath, encodeSticker(artwork, outlineColor)),
+  );
+}
+
+/** Stores the image at `uri` as a PNG without metadata. Rejects with 'unsupportedImage'. */
+export async function saveReceivedSticker(session: UserSession, uri: string): Promise<void> {
+  const image = await session.services.imageProcessor.resizeImage(uri, {
+    maxSizePx: RECEIVED_SIZE_PX,
+    format: 'png',
+  });
+  await storeSticker(
+    session,
+    { sourceType: 'received', sourceId: null, aspectRatio: image.width / image.height },
+    (pngPath) => session.files.copyFile(image.uri, pngPath),
+  );
+}
+
+/** Each share has a file of its own, because a nearby transfer may still read the previous one. */
+async function sharePng({ services }: UserSession, png: Uint8Array): Promise<void> {
+  const fileName = `pixdrobe-sticker-${services.createId().slice(0, 8)}.png`;
+  const writer = await services.fileStore.openTemporaryWriter(fileName);
+  await writer.write(png);
+  await services.sharing.shareFile(await writer.close(), 'image/png');
+}
+
+export function shareStickerDraft(session: UserSession, draft: StickerDraft): Promise<void> {
+  return sharePng(session, encodeSticker(draft.artwork, draft.outlineColor));
+}
+
+export async function shareSticker(session: UserSession, { pngPath }: Sticker): Promise<void> {
+  const png = await session.services.fileStore.readBytes(session.files.getUri(pngPath));
+  await sharePng(session, png);
+}
