@@ -69,6 +69,7 @@ export const ImageTile: React.FC<ImageTileProps> = ({
             accessibilityLabel=""
             contentFit="contain"
             cachePolicy="memory"
+            enforceEarlyResizing
             onError={() => setFailedUri(imageUri)}
             style={StyleSheet.absoluteFill}
           />
