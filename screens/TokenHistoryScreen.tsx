@@ -49,7 +49,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
         <StateView
           illustration="state-insufficient-tokens"
           title="No tokens yet"
-          message="Every token you get or spend will be listed here."
+          message="Tokens you get or spend show up here."
         >
           <Button label="Get tokens" onPress={() => navigation.goBack()} />
         </StateView>
@@ -62,6 +62,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
         renderItem={({ item }) => <LedgerRow entry={item} />}
         ListHeaderComponent={BalanceSummary}
         onEndReached={loadMore}
+        showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.list}
       />
     );
@@ -69,7 +70,6 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
 
   return (
     <Screen
-      isPadded={false}
       header={<Header title="Token history" onBack={() => navigation.goBack()} />}
       banner={!isOnline && entries && <OfflineBanner message="This list may be out of date." />}
     >
@@ -79,6 +79,6 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
 };
 
 const styles = StyleSheet.create({
-  skeletons: { gap: 8, padding: 16 },
-  list: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 },
+  skeletons: { gap: 8 },
+  list: { paddingBottom: 16 },
 });

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import { inviteCodeSchema } from '../../common/invitations';
-import { INVITE_TOKEN_COUNT } from '../../common/tokens';
 import { getErrorCode } from '../../common/errors';
 import { redeemInvite } from '../../stores/billing/redeemInvite';
 import { INVITE_REDEEMED_MESSAGE } from '../../utils/billing/purchaseTexts';
-import { useAccount } from '../useAccount';
-import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useServerForm, type ServerForm } from '../useServerForm';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
@@ -43,14 +40,4 @@ export function useSignUpInvite(): (typedCode: string) => Promise<void> {
       showToast({ message, tone: 'info' });
     }
   };
-}
-
-export function useShareInviteCode(): AsyncAction<[]> {
-  const { sharing } = useSession().services;
-  const { inviteCode } = useAccount().account;
-  return useAsyncAction(() =>
-    sharing.shareText(
-      `Join me on Pixdrobe! Enter my invite code ${inviteCode} and we both get ${INVITE_TOKEN_COUNT} tokens.`,
-    ),
-  );
 }

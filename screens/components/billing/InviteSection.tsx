@@ -7,7 +7,8 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
-import { useInviteForm, useShareInviteCode } from '../../../hooks/billing/useInvitations';
+import { useInviteCodeActions } from '../../../hooks/account/useInviteCodeActions';
+import { useInviteForm } from '../../../hooks/billing/useInvitations';
 import { useAccount } from '../../../hooks/useAccount';
 import { InviteCodeField } from './InviteCodeField';
 
@@ -27,27 +28,25 @@ const InviteForm: React.FC<{ onRedeemed: () => void }> = ({ onRedeemed }) => {
 };
 
 export const InviteSection: React.FC = () => {
-  const { inviteCode, hasRedeemedInvite } = useAccount().account;
-  const share = useShareInviteCode();
+  const { hasRedeemedInvite } = useAccount().account;
+  const { inviteCode, shareCode } = useInviteCodeActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
   return (
     <>
-      <SectionHeader title="Invite friends" />
-      <AppText variant="footnote" color="textSecondary">
-        {`You both get ${INVITE_TOKEN_COUNT} tokens that never expire, for up to ${MAX_INVITE_REWARD_COUNT} friends.`}
-      </AppText>
+      <SectionHeader title="Invite friends" detail={`You both get ${INVITE_TOKEN_COUNT} tokens`} />
       <ListGroup>
         <ListRow
           icon="share-outline"
           title="Share my code"
+          subtitle={`For up to ${MAX_INVITE_REWARD_COUNT} friends`}
           trailing={
             <AppText variant="headline" color="primaryText">
               {inviteCode}
             </AppText>
           }
           hasChevron={false}
-          onPress={share.run}
+          onPress={shareCode}
         />
         {!hasRedeemedInvite && (
           <ListRow

@@ -40,7 +40,7 @@ export const StoreSection: React.FC<StoreSectionProps> = ({
           iconColor="textSecondary"
           title="The store isn’t available"
           isTitleStrong
-          subtitle="Plans and token packs can’t be bought right now. You can still earn tokens by inviting friends."
+          subtitle="You can’t buy plans or packs right now. Invite a friend to earn tokens."
         />
       </ListGroup>
     );
