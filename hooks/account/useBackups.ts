@@ -1,4 +1,4 @@
-import { exportBackup, type ExportedBackup } from '../../stores/account/exportBackup';
+import { writeBackupArchive, type ExportedBackup } from '../../stores/account/writeBackupArchive';
 import { restoreBackup, type RestoreSummary } from '../../stores/account/restoreBackup';
 import { createAvatarStore } from '../../stores/recordStores';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
@@ -18,7 +18,7 @@ export function useBackupExport(): BackupTask<ExportedBackup> & { share: AsyncAc
   const session = useSession();
   const task = useBackupTask((controls) => {
     controls.onProgress(0);
-    return exportBackup(session, controls);
+    return writeBackupArchive(session, controls);
   });
   const share = useAsyncAction((uri: string) =>
     session.services.sharing.shareFile(uri, ZIP_MIME_TYPE),

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
+import { exportAccountDataCallable } from '../../common/callables/accountData';
 import {
   createControls,
   createFullPhone,
@@ -13,7 +14,7 @@ import type { AiJobRecord } from '../../types/aiJobRecords';
 import { AI_JOB_COLLECTION, createAiJobProgressStore } from '../aiJobs/aiJobStores';
 import { createItemStore } from '../recordStores';
 import { startSocialSync } from '../social/startSocialSync';
-import { exportBackup } from './exportBackup';
+import { writeBackupArchive } from './writeBackupArchive';
 
 const SNAP_PATH = 'users/mia/snaps/snap-1.jpg';
 const JOB_RESULT = { kind: 'dressUp', render: 'cG5n', spriteConfig: SPRITE_CONFIG };
@@ -49,7 +50,7 @@ describe('export', () => {
     const phone = createFullPhone();
     phone.services.connectivity.setOnline(false);
 
-    const backup = await exportBackup(phone.startSession(), createControls());
+    const backup = await writeBackupArchive(phone.startSession(), createControls());
 
     expect(backup.hasServerData).toBe(false);
   });
@@ -99,7 +100,7 @@ describe('export', () => {
   it('reports progress up to 1', async () => {
     const controls = createControls();
 
-    await exportBackup(createFullPhone().startSession(), controls);
+    await writeBackupArchive(createFullPhone().startSession(), controls);
 
     expect(controls.onProgress.mock.calls.length).toBeGreaterThan(5);
     expect(controls.onProgress).toHaveBeenLastCalledWith(1);
@@ -110,8 +111,20 @@ describe('export', () => {
     const controller = new AbortController();
     const controls = { signal: controller.signal, onProgress: () => controller.abort() };
 
-    await expect(exportBackup(phone.startSession(), controls)).rejects.toThrow('cancelled');
+    await expect(writeBackupArchive(phone.startSession(), controls)).rejects.toThrow('cancelled');
     expect(phone.disk.externalFiles.size).toBe(0);
+  });
+
+  it('stops waiting for the server when it is cancelled', async () => {
+    const phone = createFullPhone();
+    phone.services.functions.handle(exportAccountDataCallable, () => new Promise(() => undefined));
+    const controller = new AbortController();
+    const controls = { signal: controller.signal, onProgress: jest.fn() };
+    const backup = writeBackupArchive(phone.startSession(), controls);
+
+    controller.abort();
+
+    await expect(backup).rejects.toThrow('cancelled');
   });
 
   it('refuses data past the size limit', async () => {

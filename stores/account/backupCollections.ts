@@ -46,7 +46,7 @@ export const BACKUP_COLLECTIONS: BackupCollection[] = [
   {
     ...AI_JOB_COLLECTION,
     createStore: createAiJobStore,
-    // A finished job is paid for. The server refunds any other, and a new account cannot resume it.
+    // A finished job is paid for and needs no server. Only its own phone can settle any other.
     prepareRecord: (job: AiJobRecord) => (job.phase === 'done' ? job : null),
   },
 ];

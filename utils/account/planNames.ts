@@ -1,8 +1,8 @@
 import type { PlanTier } from '../../common/account';
+import { TIER_NAMES } from '../billing/planTexts';
 
 export const PLAN_NAMES: Record<PlanTier, string> = {
   none: 'No plan',
   trial: 'Free week',
-  pro: 'Pro',
-  proPlus: 'Pro Plus',
+  ...TIER_NAMES,
 };

@@ -1,6 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { exportAccountDataCallable } from '../../../common/callables/accountData';
-import { exportBackup } from '../../../stores/account/exportBackup';
+import { writeBackupArchive } from '../../../stores/account/writeBackupArchive';
 import { restoreBackup } from '../../../stores/account/restoreBackup';
 import { buildAvatar, buildItem, buildOutfit, buildSnap, buildSticker } from './builders';
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from './createTestPhone';
@@ -32,7 +32,7 @@ export function createFullPhone(options: TestPhoneOptions = {}) {
 }
 
 export async function exportBytes(phone: TestPhone) {
-  const { uri } = await exportBackup(phone.startSession(), createControls());
+  const { uri } = await writeBackupArchive(phone.startSession(), createControls());
   return phone.disk.externalFiles.get(uri)!;
 }
 

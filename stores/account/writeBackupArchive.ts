@@ -77,17 +77,25 @@ async function readDeviceContents(session: UserSession): Promise<BackupContents>
   return { jsonEntries, files };
 }
 
+/** A callable cannot be aborted, so a cancelled export only stops waiting for its reply. */
+function fetchServerData({ services }: UserSession, signal: AbortSignal): Promise<object> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The task was cancelled')));
+    services.functions.callFunction(exportAccountDataCallable, {}).then(resolve, reject);
+  });
+}
+
 /**
  * Writes everything of the user to a ZIP in the cache directory, one chunk at a time, in place of
  * earlier exports. Offline, it leaves out the server's data. Rejects with 'backupTooLarge'.
  */
-export async function exportBackup(
+export async function writeBackupArchive(
   session: UserSession,
   controls: TaskControls,
 ): Promise<ExportedBackup> {
-  const { archiveFiles, connectivity, fileStore, functions } = session.services;
+  const { archiveFiles, connectivity, fileStore } = session.services;
   const hasServerData = connectivity.isOnline();
-  const serverData = hasServerData && (await functions.callFunction(exportAccountDataCallable, {}));
+  const serverData = hasServerData && (await fetchServerData(session, controls.signal));
   const { jsonEntries, files } = await readDeviceContents(session);
   if (serverData) jsonEntries.set(SERVER_DATA_ENTRY_NAME, serverData);
   const jsonFiles = [...jsonEntries].map(([name, value]) => ({

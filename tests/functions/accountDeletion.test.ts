@@ -1,0 +1,260 @@
+import { describe, expect, it, vi } from 'vitest';
+import { AI_FUNCTION_TIMEOUT_MS } from '../../common/aiJobs';
+import {
+  checkAccountDeletion,
+  deleteAccount,
+  resumeAccountDeletions,
+} from '../../functions/src/accountData/deleteAccount';
+import { exportAccountData } from '../../functions/src/accountData/exportAccountData';
+import { readIdentityHistory } from '../../functions/src/accountData/identityHistory';
+import { createAccount } from '../../functions/src/accounts/createAccount';
+import { readAccount } from '../../functions/src/accounts/lockAccount';
+import { issueAccountToken } from '../../functions/src/billing/accountTokens';
+import { redeemInvite } from '../../functions/src/billing/redeemInvite';
+import { blockUser } from '../../functions/src/social/friends/endFriendship';
+import { reportUser } from '../../functions/src/social/friends/reportUser';
+import { setLike } from '../../functions/src/social/snaps/likes';
+import { createJobId } from '../support/server/aiFixtures';
+import { runJob, startPendingJob } from '../support/server/aiJobs';
+import { findDocumentsContaining } from '../support/server/scanDatabase';
+import {
+  createFriendOf,
+  prepareSnap,
+  readLikes,
+  sendRequestTo,
+  shareSnap,
+} from '../support/server/socialFixtures';
+import {
+  createTestAccount,
+  createTestContext,
+  createUniqueId,
+  readBalance,
+  type TestContext,
+} from '../support/server/testContext';
+import { createTestStore } from '../support/stores/createTestStore';
+
+const HASH_KEY = 'test-key';
+const APPLE_AUTHORIZATION = { code: 'code', redirectUri: 'https://relay.test' };
+
+async function createUser(
+  context: TestContext,
+  state = {},
+  email = `${createUniqueId()}@example.com`,
+) {
+  const { uid } = await context.auth.createUser({ email });
+  return createTestAccount(context, { permanentTokens: 50, ...state }, uid);
+}
+
+function deleteUser(context: TestContext, uid: string, request = {}, revokeAppleTokens = vi.fn()) {
+  const dependencies = { getIdentityHashKey: () => HASH_KEY, revokeAppleTokens };
+  return deleteAccount(context, dependencies, {
+    uid,
+    signedInAt: context.clock.getNowMs(),
+    ...request,
+  });
+}
+
+/** Creates a user who has used every feature that the server stores. */
+async function createActiveUser() {
+  const store = createTestStore();
+  const { context } = store;
+  const uid = await createUser(context);
+  const friendId = await createFriendOf(context, uid);
+  const [inviterId, inviteeId, requesterId] = await Promise.all(
+    [1, 2, 3].map(() => createTestAccount(context)),
+  );
+  await redeemInvite(context, uid, (await readAccount(context, inviterId)).inviteCode);
+  await redeemInvite(context, inviteeId, (await readAccount(context, uid)).inviteCode);
+  const accountToken = await issueAccountToken(context, uid);
+  await store.buy(uid, 'tokens_100', { accountToken });
+  await store.buy(uid, 'pro_monthly', { accountToken });
+  await runJob(context, createJobId(uid));
+  for (const [ownerId, likerId] of [
+    [uid, friendId],
+    [friendId, uid],
+  ]) {
+    await shareSnap(context, ownerId);
+    await setLike(context, likerId, { ownerId, snapId: 'snap', isLiked: true });
+    await reportUser(context, {
+      reporterId: likerId,
+      reportedId: ownerId,
+      snapId: 'snap',
+      reason: 'spam',
+    });
+  }
+  await prepareSnap(context, uid, 'unpublished');
+  await sendRequestTo(context, requesterId, uid);
+  await sendRequestTo(context, inviterId, uid);
+  await blockUser(context, uid, inviterId);
+  await sendRequestTo(context, uid, inviteeId);
+  await blockUser(context, inviteeId, uid);
+  return { context, uid, friendId };
+}
+
+describe('a user who used every feature', () => {
+  it('leaves no document, chunk or Auth user', async () => {
+    const { context, uid, friendId } = await createActiveUser();
+    const { handle, inviteCode } = await readAccount(context, uid);
+    const { email } = await context.auth.getUser(uid);
+    const pathsBefore = await findDocumentsContaining(context.firestore, uid);
+
+    await deleteUser(context, uid);
+
+    expect(pathsBefore.length).toBeGreaterThan(25);
+    for (const text of [uid, handle, inviteCode, email!]) {
+      expect(await findDocumentsContaining(context.firestore, text)).toEqual([]);
+    }
+    const chunks = await context.firestore.collectionGroup('chunks').get();
+    const blobs = await Promise.all(chunks.docs.map(({ ref }) => ref.parent.parent!.get()));
+    expect(blobs.map((blob) => blob.get('ownerId'))).toEqual([friendId]);
+    expect(await readLikes(context, friendId)).toEqual({ likeCount: 0, likerIds: [] });
+    await expect(context.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  });
+
+  it('gets every kind of server data in the export', async () => {
+    const { context, uid, friendId } = await createActiveUser();
+
+    expect(await exportAccountData(context, uid)).toMatchObject({
+      signIn: { uid },
+      account: { planTier: 'pro' },
+      profile: { portrait: null },
+      ledger: expect.arrayContaining([expect.objectContaining({ reason: 'aiSpend' })]),
+      aiJobs: [{ kind: 'dressUp' }],
+      social: { sharedSnaps: [{ id: 'snap' }], likesGiven: [{ ownerId: friendId }] },
+      billing: { subscriptions: [{ productId: 'pro_monthly' }] },
+    });
+  });
+});
+
+it('refuses a sign-in older than five minutes, and keeps the account', async () => {
+  const context = createTestContext();
+  const uid = await createUser(context);
+
+  const deletion = deleteUser(context, uid, { signedInAt: context.clock.getNowMs() - 300_001 });
+
+  await expect(deletion).rejects.toMatchObject({ code: 'recentSignInRequired' });
+  expect(await checkAccountDeletion(context, uid)).toBe(false);
+});
+
+it('deletes the account although Apple’s revocation fails', async () => {
+  const context = createTestContext();
+  const uid = await createUser(context);
+  const revokeAppleTokens = vi.fn().mockRejectedValue(new Error('Test outage'));
+
+  await deleteUser(context, uid, { appleAuthorization: APPLE_AUTHORIZATION }, revokeAppleTokens);
+
+  expect(revokeAppleTokens).toHaveBeenCalledWith(APPLE_AUTHORIZATION);
+  expect(await findDocumentsContaining(context.firestore, uid)).toEqual([]);
+});
+
+describe('an interrupted deletion', () => {
+  async function interruptDeletion() {
+    const context = createTestContext();
+    const uid = await createUser(context);
+    await shareSnap(context, uid);
+    vi.spyOn(context.auth, 'deleteUser').mockRejectedValueOnce(new Error('Test outage'));
+    await expect(deleteUser(context, uid)).rejects.toThrow('Test outage');
+    return { context, uid };
+  }
+
+  it('counts as done for the app', async () => {
+    const { context, uid } = await interruptDeletion();
+
+    expect(await checkAccountDeletion(context, uid)).toBe(true);
+  });
+
+  it('lets the uid create no new account', async () => {
+    const { context, uid } = await interruptDeletion();
+
+    await expect(createAccount(context, uid, 'mia')).rejects.toMatchObject({
+      code: 'accountNotFound',
+    });
+  });
+
+  it('is finished by the schedule', async () => {
+    const { context, uid } = await interruptDeletion();
+
+    await resumeAccountDeletions(context);
+
+    expect(await findDocumentsContaining(context.firestore, uid)).toEqual([]);
+  });
+
+  it('is finished by another call, however old the sign-in', async () => {
+    const { context, uid } = await interruptDeletion();
+
+    await deleteUser(context, uid, { signedInAt: 0 });
+
+    expect(await findDocumentsContaining(context.firestore, uid)).toEqual([]);
+  });
+});
+
+it('removes the result of a job that finishes after the deletion', async () => {
+  const context = createTestContext();
+  const uid = await createUser(context);
+  const job = await startPendingJob(context, uid);
+  await deleteUser(context, uid);
+  await expect(job.succeed()).rejects.toMatchObject({ code: 'accountNotFound' });
+  context.clock.advance(AI_FUNCTION_TIMEOUT_MS);
+
+  await resumeAccountDeletions(context);
+
+  expect(await findDocumentsContaining(context.firestore, uid)).toEqual([]);
+});
+
+describe('a new account after a deletion', () => {
+  it('cannot use a pack’s receipt again', async () => {
+    const { context, buy, verify } = createTestStore();
+    const uid = await createUser(context);
+    const receipt = await buy(uid, 'tokens_100', {
+      accountToken: await issueAccountToken(context, uid),
+    });
+    await deleteUser(context, uid);
+    const newUid = await createTestAccount(context);
+
+    await Promise.allSettled([verify(newUid, receipt)]);
+
+    expect(await readBalance(context, newUid)).toEqual({ planTokens: 0, permanentTokens: 0 });
+  });
+
+  it('can restore a running subscription', async () => {
+    const { context, buy, verify } = createTestStore();
+    const uid = await createUser(context);
+    const receipt = await buy(uid, 'pro_monthly', {
+      accountToken: await issueAccountToken(context, uid),
+    });
+    await deleteUser(context, uid);
+    const newUid = await createTestAccount(context);
+
+    await verify(newUid, receipt);
+
+    expect((await readAccount(context, newUid)).planTier).toBe('pro');
+  });
+
+  it.each([
+    [HASH_KEY, true],
+    ['other-key', false],
+  ])('under hash key %s has trialUsed %s for the same email', async (hashKey, trialUsed) => {
+    const context = createTestContext();
+    const email = `${createUniqueId()}@example.com`;
+    await deleteUser(context, await createUser(context, { trialUsed: true }, email));
+
+    const { uid } = await context.auth.createUser({ email: email.toUpperCase() });
+
+    expect(await readIdentityHistory(context, hashKey, uid)).toEqual({
+      trialUsed,
+      hasRedeemedInvite: false,
+    });
+  });
+
+  it('inherits the history of the same Apple identity with another email', async () => {
+    const context = createTestContext();
+    const providerData = [{ providerId: 'apple.com', uid: createUniqueId() }];
+    const [oldUid, newUid] = [createUniqueId(), createUniqueId()];
+    await context.auth.importUsers([{ uid: oldUid, email: `${oldUid}@example.com`, providerData }]);
+    await deleteUser(context, await createTestAccount(context, { trialUsed: true }, oldUid));
+
+    await context.auth.importUsers([{ uid: newUid, email: `${newUid}@example.com`, providerData }]);
+
+    expect((await readIdentityHistory(context, HASH_KEY, newUid)).trialUsed).toBe(true);
+  });
+});
