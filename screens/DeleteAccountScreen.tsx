@@ -31,6 +31,7 @@ export const DeleteAccountScreen: React.FC<ScreenProps<'DeleteAccount'>> = ({ na
   return (
     <Screen
       isScrollable
+      hasFooterBar
       header={<Header title="Delete all data" onBack={() => navigation.goBack()} />}
       banner={!isOnline && <OfflineBanner message="Deleting needs a connection." />}
       footer={

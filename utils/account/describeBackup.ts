@@ -13,7 +13,8 @@ const RECORD_NOUNS = {
 export function formatRecordCounts(recordCounts: Record<string, number>): string | null {
   const phrases = Object.entries(RECORD_NOUNS)
     .filter(([name]) => recordCounts[name] > 0)
-    .map(([name, noun]) => formatCount(recordCounts[name], noun));
+    // A no-break space keeps each count with its noun.
+    .map(([name, noun]) => formatCount(recordCounts[name], noun).replace(' ', '\u00A0'));
   const lastPhrase = phrases.pop() ?? null;
   return phrases.length > 0 ? `${phrases.join(', ')} and ${lastPhrase}` : lastPhrase;
 }

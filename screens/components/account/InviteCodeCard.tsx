@@ -10,7 +10,7 @@ import { useInviteCodeActions } from '../../../hooks/account/useInviteCodeAction
 import { useThemedStyles } from '../../../utils/theme';
 
 /** Below this window width, divided by the font scale, the code needs the illustration's room. */
-const MIN_ILLUSTRATED_WIDTH = 360;
+const MIN_ILLUSTRATED_WIDTH = 385;
 
 export const InviteCodeCard: React.FC = () => {
   const styles = useThemedStyles(createStyles);

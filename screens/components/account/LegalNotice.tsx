@@ -45,7 +45,14 @@ const styles = StyleSheet.create({
     columnGap: 4,
     paddingVertical: 10,
   },
-  links: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: 4,
+  },
   link: {
     paddingVertical: LINK_OVERHANG,
     marginVertical: -LINK_OVERHANG,

@@ -23,7 +23,7 @@ export const SignOutRow: React.FC = () => {
       <ConfirmationSheet
         isVisible={isSheetOpen}
         title="Sign out?"
-        message="Your closet and snaps stay on this phone, ready for when you sign back in."
+        message="Your closet and snaps stay on this phone for when you come back."
         confirmLabel={unsentChangeCount > 0 ? 'Sign out anyway' : 'Yes, sign out'}
         isBusy={signOut.isRunning}
         error={signOut.errorMessage}
