@@ -16,9 +16,11 @@ export interface AccountState {
 }
 
 export interface AccountStore extends StoreApi<AccountState> {
-  /** Restarts the listeners, which end on an error. */
+  /** Restarts the listeners now. After an error they also restart by themselves. */
   reconnect(): void;
 }
+
+export const LISTENER_RESTART_DELAY_MS = 15_000;
 
 const accountCacheSchema = z.object({ account: accountSchema, profile: profileSchema });
 
@@ -33,32 +35,42 @@ export function createAccountStore(session: UserSession): AccountStore {
     profile: null,
   }));
   let subscriptions: Unsubscribe[] = [];
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  let isAccountMissing = false;
 
   function applyDocuments(documents: Partial<AccountState>): void {
     const { account, profile } = { ...store.getState(), ...documents };
     store.setState({ account, profile });
-    if (!account || !profile) return;
+    if (!account || !profile || isAccountMissing) return;
     store.setState({ status: 'ready' });
     keyValueStore.writeValue(cacheKey, JSON.stringify({ account, profile })).catch(reportError);
   }
 
+  function applyAccount(account: Account | null): void {
+    isAccountMissing = account === null;
+    if (account) applyDocuments({ account });
+    else store.setState({ status: 'missing' });
+  }
+
+  /** An error ends its listener, which would freeze the balance, plan and consent. */
   function handleError(error: unknown): void {
     if (store.getState().status !== 'ready') store.setState({ status: 'failed' });
     reportError(error);
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(restartListeners, LISTENER_RESTART_DELAY_MS);
   }
 
-  function disconnect(): void {
+  function stopListeners(): void {
+    clearTimeout(restartTimer);
     for (const unsubscribe of subscriptions) unsubscribe();
   }
 
-  function reconnect(): void {
-    disconnect();
+  function restartListeners(): void {
+    stopListeners();
     if (session.hasEnded()) return;
-    if (store.getState().status === 'failed') store.setState({ status: 'loading' });
     subscriptions = [
       database.watchDocument(`users/${uid}`, accountSchema, {
-        onValue: (account) =>
-          account ? applyDocuments({ account }) : store.setState({ status: 'missing' }),
+        onValue: applyAccount,
         onError: handleError,
       }),
       database.watchDocument(`profiles/${uid}`, profileSchema, {
@@ -70,13 +82,18 @@ export function createAccountStore(session: UserSession): AccountStore {
     ];
   }
 
+  function reconnect(): void {
+    if (store.getState().status === 'failed') store.setState({ status: 'loading' });
+    restartListeners();
+  }
+
   async function loadCache(): Promise<void> {
     const [json] = await keyValueStore.readValues([cacheKey]);
     if (json) store.setState({ status: 'ready', ...accountCacheSchema.parse(JSON.parse(json)) });
   }
 
-  void loadCache().catch(reportError).then(reconnect);
-  session.onEnd(disconnect);
+  void loadCache().catch(reportError).then(restartListeners);
+  session.onEnd(stopListeners);
   return { ...store, reconnect };
 }
 
