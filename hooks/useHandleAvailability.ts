@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { checkHandleCallable } from '../common/callables/accounts';
 import { useSession } from './useSession';
 
-const TYPING_PAUSE_MS = 400;
+const DEBOUNCE_DELAY_MS = 400;
 
 /** Asks the server about `handle` after a pause in typing. Returns null while the answer is unknown. */
 export function useHandleAvailability(handle: string | null): boolean | null {
@@ -18,7 +18,7 @@ export function useHandleAvailability(handle: string | null): boolean | null {
         .then(({ isAvailable }) => isCurrent && setAnswer({ handle, isAvailable }))
         // The check is only a hint: claiming the handle reports any failure.
         .catch(() => undefined);
-    }, TYPING_PAUSE_MS);
+    }, DEBOUNCE_DELAY_MS);
     return () => {
       isCurrent = false;
       clearTimeout(timer);

@@ -1,4 +1,5 @@
 import { httpsCallable, type Functions } from 'firebase/functions';
+import { AppError } from '../../common/errors';
 import type { FunctionCaller } from '../FunctionCaller';
 import { awaitFirebase } from './convertFirebaseError';
 
@@ -13,7 +14,16 @@ export function createFirebaseFunctionCaller(functions: Functions): FunctionCall
       // The SDK encodes an undefined property as null, which an optional field rejects.
       const jsonRequest: unknown = JSON.parse(JSON.stringify(request));
       const response = await awaitFirebase(sendRequest(jsonRequest));
-      return definition.responseSchema.parse(response.data);
+      const parseResult = definition.responseSchema.safeParse(response.data);
+      if (parseResult.success) return parseResult.data;
+      // The function ran, so the code must be one that `isOutcomeUnknown` accepts.
+      throw new AppError(
+        'unknown',
+        `Response of ${definition.name} does not match responseSchema`,
+        {
+          cause: parseResult.error,
+        },
+      );
     },
   };
 }

@@ -17,6 +17,7 @@ import { createTestPhone, type TestPhone } from '../../tests/support/app/createT
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { createAiJobProgressStore } from './aiJobStores';
 import { resumeAiJobs } from './resumeAiJobs';
+import { JOB_RETRY_DELAY_MS } from './retryJobStep';
 import { settleCutoutJob } from './settleCutoutJob';
 import { findStartedJobId, startAiJob, type AiJobRequest } from './startAiJob';
 
@@ -85,6 +86,21 @@ describe('an AI job', () => {
     await startAiJob(phone.startSession(), dressUpRequest);
 
     await waitForPhase(phone, 'done');
+  });
+
+  it('reports a repeated unexpected error once', async () => {
+    const phone = createTestPhone();
+    const throwUnknownError = jest.fn((): never => {
+      throw new AppError('unknown', 'Response does not match responseSchema');
+    });
+    phone.services.functions.handle(startAiJobCallable, throwUnknownError);
+    phone.services.functions.handle(resumeAiJobCallable, throwUnknownError);
+
+    await startAiJob(phone.startSession(), dressUpRequest);
+    await jest.advanceTimersByTimeAsync(2 * JOB_RETRY_DELAY_MS);
+
+    expect(throwUnknownError).toHaveBeenCalledTimes(4);
+    expect(phone.services.reportError).toHaveBeenCalledTimes(1);
   });
 
   it('gets its result after the app was killed, without a second start', async () => {

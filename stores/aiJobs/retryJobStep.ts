@@ -7,7 +7,8 @@ export const JOB_RETRY_DELAY_MS = 3000;
 
 /**
  * Repeats `step` until it succeeds, publishing the cause of each failure as the job's
- * `interruptionCode`. Rejects when `isRetryable` refuses the error or the session has ended.
+ * `interruptionCode` and reporting the first unexpected one. Rejects when `isRetryable` refuses
+ * the error or the session has ended.
  */
 export async function retryJobStep<Result>(
   session: UserSession,
@@ -15,13 +16,19 @@ export async function retryJobStep<Result>(
   step: () => Promise<Result>,
   isRetryable: (error: unknown) => boolean = () => true,
 ): Promise<Result> {
+  let isErrorReported = false;
   try {
     for (;;) {
       try {
         return await step();
       } catch (error) {
         if (!isRetryable(error)) throw error;
-        setJobProgress(session, jobId, { interruptionCode: getErrorCode(error) });
+        const interruptionCode = getErrorCode(error);
+        if (interruptionCode === 'unknown' && !isErrorReported) {
+          isErrorReported = true;
+          session.services.reportError(error);
+        }
+        setJobProgress(session, jobId, { interruptionCode });
         await waitBeforeRetry(session, JOB_RETRY_DELAY_MS);
         if (session.hasEnded()) throw error;
       }
@@ -29,7 +36,7 @@ export async function retryJobStep<Result>(
   } finally {
     // `step` may have deleted the job, whose screen then keeps showing its last progress.
     if (session.getStore(createAiJobStore).findRecord(jobId)) {
- setJobProgress(session, jobId, { interruptionCode: undefined });
-}
+      setJobProgress(session, jobId, { interruptionCode: undefined });
+    }
   }
 }
