@@ -29,10 +29,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
   const { takePhotos, pickPhotos } = useAddItemActions();
   const leaveGuard = useLeaveGuard(hasPhotos);
   const clearPhotos = (): void => navigation.setParams({ photos: NO_PHOTOS });
-  const submission = usePhotoSubmission({
-    onSubmitted: leaveGuard.allowLeave,
-    onUnreadablePhoto: clearPhotos,
-  });
+  const submission = usePhotoSubmission({ allowLeave: leaveGuard.allowLeave, clearPhotos });
 
   const submitPhotos = useEffectEvent(submission.run);
   useEffect(() => {

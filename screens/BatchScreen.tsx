@@ -105,10 +105,10 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
           <KeepFooter
             keptCount={actions.keptCount}
             heldTokens={actions.heldTokens}
-            isBusy={actions.keep.isRunning}
+            isBusy={actions.keep.isRunning || actions.keepNone.isRunning}
             isDisabled={isProcessing}
             onKeep={() => actions.keep.run()}
-            onKeepNone={() => actions.keep.run()}
+            onKeepNone={() => actions.keepNone.run()}
           />
         ))
       }
@@ -121,7 +121,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
         renderItem={({ item }) => renderCell(item)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<BatchStatus batch={batch} />}
+        ListHeaderComponent={<BatchStatus batch={batch} onRetry={actions.retryEntries.run} />}
         ListFooterComponent={
           <Button
             variant="text"
@@ -143,7 +143,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
       {openEntry?.status === 'failed' && (
         <BatchFailureSheet
           entry={openEntry}
-          onRetry={actions.retryEntry.run}
+          onRetry={(entryId) => actions.retryEntries.run([entryId])}
           onDelete={actions.deleteEntry.run}
           onClose={closeSheet}
         />

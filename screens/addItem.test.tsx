@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { settleCutoutJobCallable, startAiJobCallable } from '../common/callables/aiJobs';
 import { AppError } from '../common/errors';
+import { buildFailureSnapshot } from '../tests/support/app/builders';
 import {
   createTestPhone,
   type TestPhone,
@@ -113,6 +114,17 @@ describe('adding from one photo', () => {
     await waitFor(() => expect(server.getBalance()).toBe(100));
   });
 
+  it('refunds the hold when none is kept', async () => {
+    const { phone, server } = await pickPhotos(['tee']);
+    await press('Keep Navy tee', 'checkbox');
+
+    await press('Keep none');
+
+    await screen.findByRole('button', { name: 'Add item' });
+    await waitFor(() => expect(server.getBalance()).toBe(100));
+    expect(listItemNames(phone)).toEqual([]);
+  });
+
   it('offers the edited candidates again after "Decide later" and a restart', async () => {
     const { phone, app } = await pickPhotos(['outfit']);
     await press('Keep Red skirt', 'checkbox');
@@ -147,6 +159,52 @@ describe('adding several photos', () => {
 
     await screen.findByText('3 items added');
     expect(listItemNames(phone).sort()).toEqual(['Navy tee', 'Navy tee', 'Red skirt']);
+  });
+
+  it('keeps none of a batch offline, and is refunded on reconnection', async () => {
+    const { phone, server } = await pickPhotos(['tee', 'teapot']);
+    await screen.findByText('We found 1 piece');
+    await press('Keep Navy tee', 'checkbox');
+    act(() => phone.services.connectivity.setOnline(false));
+
+    await press('Keep none');
+    await screen.findByRole('button', { name: 'Add item' });
+    act(() => phone.services.connectivity.setOnline(true));
+
+    await waitFor(() => expect(server.getBalance()).toBe(100));
+  });
+
+  it('retries all photos that the AI failed on with one tap', async () => {
+    const { phone, server } = await openAddItem(['tee', 'tee']);
+    phone.services.functions.handle(startAiJobCallable, () => buildFailureSnapshot('aiFailed'));
+    await press(/Pick photos/);
+    await screen.findByText(/2 photos didn’t work/);
+    server.installHandlers();
+
+    await press('Retry all');
+
+    expect(await screen.findByText('We found 2 pieces')).toBeTruthy();
+  });
+
+  it('does not offer photos again that were sent behind the Plan screen', async () => {
+    const { phone } = await openAddItem(['tee', 'tee']);
+    const { fileStore } = phone.services;
+    const { copyFile } = fileStore;
+    let resumeCopy = () => {};
+    const resumePromise = new Promise<void>((resolve) => (resumeCopy = resolve));
+    jest.spyOn(fileStore, 'copyFile').mockImplementationOnce(async (uri, path) => {
+      await resumePromise;
+      return copyFile(uri, path);
+    });
+    await press(/Pick photos/);
+    await screen.findByText('Your 2 photos are ready');
+    await press('Balance: 100 tokens');
+    resumeCopy();
+    await waitFor(() => expect(phone.listRecords('aiJobs')).toHaveLength(2));
+
+    await press('Close');
+
+    expect(await screen.findByText('One photo, every piece')).toBeTruthy();
   });
 
   it('adds without AI while offline, without consent or tokens', async () => {

@@ -3,8 +3,9 @@ import { saveDrafts } from '../../stores/addItem/candidateDrafts';
 import {
   deleteFailedEntry,
   discardBatch,
+  discardBatchCandidates,
   keepBatchItems,
-  retryFailedEntry,
+  retryFailedEntries,
 } from '../../stores/addItem/editBatch';
 import { createAiJobStore } from '../../stores/aiJobs/aiJobStores';
 import type { CandidateDraft } from '../../types/aiJobRecords';
@@ -23,8 +24,10 @@ interface BatchActions {
   heldTokens: number;
   setDrafts: (entryId: string, drafts: CandidateDraft[]) => void;
   keep: AsyncAction<[]>;
+  /** A refund needs no connection, tokens or consent, so this skips the AI gate. */
+  keepNone: AsyncAction<[]>;
   discard: AsyncAction<[]>;
-  retryEntry: AsyncAction<[entryId: string]>;
+  retryEntries: AsyncAction<[entryIds: string[]]>;
   deleteEntry: AsyncAction<[entryId: string]>;
 }
 
@@ -49,7 +52,6 @@ export function useBatchActions(entries: BatchEntry[]): BatchActions {
     const cost = { tokenCost: keptCount * TOKENS_PER_IMAGE, heldTokens };
     if (!(await checkAiAction('cutout', cost))) return;
     await keepBatchItems(session, readyJobs);
-    if (keptCount === 0) return leaveWithRefund();
     // A job whose 24 hours had passed stays in the batch as a failed entry.
     const savedCount = readyJobs
       .filter(({ jobId }) => !session.getStore(createAiJobStore).findRecord(jobId))
@@ -62,11 +64,16 @@ export function useBatchActions(entries: BatchEntry[]): BatchActions {
     heldTokens,
     setDrafts: (entryId, drafts) => saveDrafts(session, entryId, drafts),
     keep,
+    keepNone: useAsyncAction(async () => {
+      const jobIds = readyJobs.map(({ jobId }) => jobId);
+      await discardBatchCandidates(session, jobIds);
+      leaveWithRefund();
+    }),
     discard: useAsyncAction(async () => {
       await discardBatch(session);
       leaveWithRefund();
     }),
-    retryEntry: useAsyncAction((entryId: string) => retryFailedEntry(session, entryId)),
+    retryEntries: useAsyncAction((entryIds: string[]) => retryFailedEntries(session, entryIds)),
     deleteEntry: useAsyncAction((entryId: string) => deleteFailedEntry(session, entryId)),
   };
 }

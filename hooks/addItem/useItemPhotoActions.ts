@@ -1,6 +1,6 @@
 import { replaceItemPhoto } from '../../stores/addItem/itemPhotos';
 import type { Item } from '../../types/records';
-import { isBeingDiscarded } from '../../utils/addItem/jobStates';
+import { isBeingDiscarded, isJobForItem } from '../../utils/addItem/jobStates';
 import { useAiJobs } from '../useAiJob';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
@@ -21,8 +21,7 @@ export function useItemPhotoActions(item: Item, onReplaced: () => void): ItemPho
   const showToast = useToast();
   const openJob = useOpenAiJob('navigate');
   const unfinishedJob = useAiJobs().find(
-    (job) =>
-      job.context.kind === 'cutout' && job.context.itemId === item.id && !isBeingDiscarded(job),
+    (job) => isJobForItem(job, item.id) && !isBeingDiscarded(job),
   );
 
   const replacePhoto = useAsyncAction(async (photoUri: string) => {

@@ -7,30 +7,36 @@ import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
 import { useStartAiJob } from '../useStartAiJob';
 
-interface SubmissionListeners {
+interface SubmissionCallbacks {
   /** Called just before the screen is replaced. */
-  onSubmitted: () => void;
-  onUnreadablePhoto: () => void;
+  allowLeave: () => void;
+  /** Called when the screen stays, but its photos were sent or cannot be opened. */
+  clearPhotos: () => void;
 }
 
 /** Sends the photos to AI and replaces the screen with their job or batch, if the gate allows it. */
 export function usePhotoSubmission({
-  onSubmitted,
-  onUnreadablePhoto,
-}: SubmissionListeners): AsyncAction<[Photo[]]> {
+  allowLeave,
+  clearPhotos,
+}: SubmissionCallbacks): AsyncAction<[Photo[]]> {
   const session = useSession();
   const navigation = useAppNavigation();
   const checkAiAction = useAiGate();
   const startJob = useStartAiJob();
 
+  const finishSubmission = (replaceScreen: () => void): void => {
+    // The user has opened another screen meanwhile, and must not find the photos to send again.
+    if (!navigation.isFocused()) return clearPhotos();
+    allowLeave();
+    replaceScreen();
+  };
+
   const submitPhoto = async ({ uri }: Photo): Promise<void> => {
     try {
       const jobId = await startJob({ context: { kind: 'cutout' }, photoUri: uri });
-      if (!jobId) return;
-      onSubmitted();
-      if (navigation.isFocused()) navigation.replace('CutoutJob', { jobId });
+      if (jobId) finishSubmission(() => navigation.replace('CutoutJob', { jobId }));
     } catch (error) {
-      if (getErrorCode(error) === 'unsupportedImage') onUnreadablePhoto();
+      if (getErrorCode(error) === 'unsupportedImage') clearPhotos();
       throw error;
     }
   };
@@ -38,8 +44,7 @@ export function usePhotoSubmission({
   const submitBatch = async (photos: Photo[]): Promise<void> => {
     if (!(await checkAiAction('cutout'))) return;
     await addBatchPhotos(session, photos);
-    onSubmitted();
-    if (navigation.isFocused()) navigation.replace('Batch');
+    finishSubmission(() => navigation.replace('Batch'));
   };
 
   return useAsyncAction(

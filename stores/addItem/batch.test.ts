@@ -4,11 +4,17 @@ import { buildFailureSnapshot } from '../../tests/support/app/builders';
 import { createTestPhone } from '../../tests/support/app/createTestPhone';
 import { installCutoutServer } from '../../tests/support/app/fakeCutoutServer';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
-import { listBatchEntries } from '../../utils/addItem/batchEntries';
+import { isEntryRetryable, listBatchEntries } from '../../utils/addItem/batchEntries';
 import { listSelections } from '../../utils/addItem/candidateDrafts';
 import { createAiJobProgressStore } from '../aiJobs/aiJobStores';
 import { resumeAiJobs } from '../aiJobs/resumeAiJobs';
-import { addBatchPhotos, discardBatch, keepBatchItems, retryFailedEntry } from './editBatch';
+import {
+  addBatchPhotos,
+  discardBatch,
+  discardBatchCandidates,
+  keepBatchItems,
+  retryFailedEntries,
+} from './editBatch';
 import { runBatch } from './runBatch';
 
 const neverReply = () => new Promise<never>(() => undefined);
@@ -34,7 +40,10 @@ function createBatchPhone(permanentTokens = 100) {
     getSession: () => session,
     listStatuses: () => listEntries().map(({ status }) => status),
     async addPhotos(...contents: string[]) {
-      await addBatchPhotos(session, contents.map((content) => addFakePhoto(phone.disk, content)));
+      await addBatchPhotos(
+        session,
+        contents.map((content) => addFakePhoto(phone.disk, content)),
+      );
       await jest.runAllTimersAsync();
     },
     async restart() {
@@ -127,7 +136,7 @@ describe('a batch', () => {
     await phone.addPhotos('tee');
     phone.server.installHandlers();
 
-    await retryFailedEntry(phone.getSession(), phone.listEntries()[0].id);
+    await retryFailedEntries(phone.getSession(), [phone.listEntries()[0].id]);
     await jest.runAllTimersAsync();
 
     expect(phone.listStatuses()).toEqual(['ready']);
@@ -158,6 +167,21 @@ describe('a batch', () => {
     expect([...phone.disk.files.keys()]).toEqual([]);
   });
 
+  it('refunds candidates that were discarded offline, after a restart', async () => {
+    const phone = createBatchPhone(20);
+    await phone.addPhotos('tee', 'tee');
+    const jobIds = phone.listEntries().map(({ id }) => id);
+    phone.services.connectivity.setOnline(false);
+
+    await discardBatchCandidates(phone.getSession(), jobIds);
+    phone.getSession().end();
+    phone.services.connectivity.setOnline(true);
+    await phone.restart();
+
+    expect(phone.server.getBalance()).toBe(20);
+    expect(phone.listEntries()).toEqual([]);
+  });
+
   it('takes none of the photos when the disk fills up', async () => {
     const phone = createBatchPhone();
     const { fileStore } = phone.services;
@@ -170,5 +194,52 @@ describe('a batch', () => {
     await expect(phone.addPhotos('tee', 'tee')).rejects.toMatchObject({ code: 'diskFull' });
 
     expect(phone.listEntries()).toEqual([]);
+  });
+});
+
+describe('a batch of 30 photos', () => {
+  const photoContents = Array<string>(30).fill('tee');
+
+  it('becomes 30 items for 300 tokens, and leaves only their files', async () => {
+    const phone = createBatchPhone(300);
+    await phone.addPhotos(...photoContents);
+    const jobs = phone
+      .listEntries()
+      .map(({ id, drafts }) => ({ jobId: id, selections: listSelections(drafts) }));
+
+    await keepBatchItems(phone.getSession(), jobs);
+
+    expect(phone.listRecords('items')).toHaveLength(30);
+    expect(phone.server.getBalance()).toBe(0);
+    expect([...phone.disk.files.keys()].filter((path) => !path.includes('/items/'))).toEqual([]);
+  });
+
+  it('reads only the two running photos into memory', async () => {
+    const phone = createBatchPhone(300);
+    phone.services.functions.handle(startAiJobCallable, neverReply);
+    const readBase64 = jest.spyOn(phone.services.fileStore, 'readBase64');
+
+    await phone.addPhotos(...photoContents);
+
+    expect(readBase64).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps every photo that the daily limit refused, for one retry of all', async () => {
+    const phone = createBatchPhone(300);
+    phone.services.functions.handle(startAiJobCallable, () => {
+      throw new AppError('tooManyRefundedDetections', '50 detections refunded in 24 hours');
+    });
+    await phone.addPhotos(...photoContents);
+    const entryIds = phone
+      .listEntries()
+      .filter(isEntryRetryable)
+      .map(({ id }) => id);
+    phone.server.installHandlers();
+
+    await retryFailedEntries(phone.getSession(), entryIds);
+    await jest.runAllTimersAsync();
+
+    expect(phone.listStatuses()).toEqual(Array(30).fill('ready'));
+    expect(phone.services.functions.listRequests(startAiJobCallable)).toHaveLength(60);
   });
 });

@@ -9,6 +9,7 @@ import {
   createBatchPhotoStore,
   enqueueBatchTask,
   readBatchJobs,
+  type BatchJob,
 } from './batchStores';
 import { requeueJob } from './runBatch';
 
@@ -56,10 +57,24 @@ export function addBatchPhotos(session: UserSession, photos: Photo[]): Promise<v
   });
 }
 
+async function deleteUnreadablePhotos(session: UserSession): Promise<void> {
+  const photoStore = session.getStore(createBatchPhotoStore);
+  for (const { id, errorCode } of await photoStore.readRecords()) {
+    if (errorCode === 'unsupportedImage') await photoStore.deleteRecord(id);
+  }
+}
+
+/** `runBatch` requests the refund of each marked job once it has an outcome and the phone is online. */
+async function markJobsDiscarded(session: UserSession, jobs: BatchJob[]): Promise<void> {
+  const jobStore = session.getStore(createAiJobStore);
+  for (const { id, batch } of jobs) {
+    await jobStore.updateRecord(id, { batch: { ...batch, isDiscarded: true } });
+  }
+}
+
 /** Settles each job, then removes the photos that could not be opened. */
 export async function keepBatchItems(session: UserSession, jobs: JobSelections[]): Promise<void> {
   const keepStore = session.getStore(createBatchKeepStore);
-  const photoStore = session.getStore(createBatchPhotoStore);
   // Refunds come first, because the later settlements may need those tokens.
   const sortedJobs = [...jobs].sort((a, b) => a.selections.length - b.selections.length);
   keepStore.setState({ isKeeping: true });
@@ -68,20 +83,31 @@ export async function keepBatchItems(session: UserSession, jobs: JobSelections[]
       for (const { jobId, selections } of sortedJobs) {
         await settleCutoutJob(session, jobId, selections);
       }
-      for (const { id, errorCode } of await photoStore.readRecords()) {
-        if (errorCode === 'unsupportedImage') await photoStore.deleteRecord(id);
-      }
+      await deleteUnreadablePhotos(session);
     });
   } finally {
     keepStore.setState({ isKeeping: false });
   }
 }
 
-export function retryFailedEntry(session: UserSession, entryId: string): Promise<void> {
+/** Keeps none of the candidates of `jobIds`. Unlike `keepBatchItems`, it also resolves offline. */
+export function discardBatchCandidates(session: UserSession, jobIds: string[]): Promise<void> {
   return enqueueBatchTask(session, async () => {
-    const job = (await readBatchJobs(session)).find(({ id }) => id === entryId);
-    if (job?.phase === 'failed') await requeueJob(session, job, 0);
-    else await session.getStore(createBatchPhotoStore).updateRecord(entryId, { errorCode: null });
+    const jobs = (await readBatchJobs(session)).filter(({ id }) => jobIds.includes(id));
+    await markJobsDiscarded(session, jobs);
+    await deleteUnreadablePhotos(session);
+  });
+}
+
+export function retryFailedEntries(session: UserSession, entryIds: string[]): Promise<void> {
+  const photoStore = session.getStore(createBatchPhotoStore);
+  return enqueueBatchTask(session, async () => {
+    const jobs = await readBatchJobs(session);
+    for (const entryId of entryIds) {
+      const job = jobs.find(({ id }) => id === entryId);
+      if (job?.phase === 'failed') await requeueJob(session, job, 0);
+      else await photoStore.updateRecord(entryId, { errorCode: null });
+    }
   });
 }
 
@@ -91,14 +117,11 @@ export async function deleteFailedEntry(session: UserSession, entryId: string): 
   await deleteAiJob(session, entryId);
 }
 
-/** Deletes the unsent photos and marks the jobs, which `runBatch` then has refunded. */
+/** Deletes the unsent photos and discards every job. */
 export function discardBatch(session: UserSession): Promise<void> {
   const photoStore = session.getStore(createBatchPhotoStore);
-  const jobStore = session.getStore(createAiJobStore);
   return enqueueBatchTask(session, async () => {
     for (const { id } of await photoStore.readRecords()) await photoStore.deleteRecord(id);
-    for (const { id, batch } of await readBatchJobs(session)) {
-      await jobStore.updateRecord(id, { batch: { ...batch, isDiscarded: true } });
-    }
+    await markJobsDiscarded(session, await readBatchJobs(session));
   });
 }

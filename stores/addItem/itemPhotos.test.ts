@@ -10,6 +10,7 @@ import { createItemStore } from '../recordStores';
 import { addPhotoItem, replaceItemPhoto } from './itemPhotos';
 
 const details = { name: 'Tee', category: 'top', colour: null } as const;
+const hiddenPattern = { kind: 'stripes' as const, colors: ['#000000'] };
 const pngFile = expect.stringMatching(/\.png$/);
 const jpegFile = expect.stringMatching(/\.jpg$/);
 
@@ -49,13 +50,16 @@ describe('a picked PNG', () => {
 
     await startAiJob(phone.startSession(), { context: { kind: 'cutout' }, photoUri });
 
-    expect(imageProcessor.resizeImage.mock.lastCall?.[1]).toEqual({ maxSizePx: 1228, format: 'png' });
+    expect(imageProcessor.resizeImage.mock.lastCall?.[1]).toEqual({
+      maxSizePx: 1228,
+      format: 'png',
+    });
     expect(phone.listRecords('aiJobs')).toMatchObject([{ photoPath: pngFile }]);
   });
 });
 
 describe('replacing an item’s photo', () => {
-  const item = buildItem({ notes: 'Cold wash', price: 20 });
+  const item = buildItem({ notes: 'Cold wash', price: 20, hiddenPattern });
 
   it('changes nothing but the images', async () => {
     const phone = createTestPhone({ items: [item] });
@@ -86,14 +90,14 @@ describe('removing an item’s background', () => {
   async function detectItem() {
     jest.useFakeTimers();
     const phone = createTestPhone({ items: [item] });
-    installCutoutServer(phone);
+    const server = installCutoutServer(phone);
     const session = phone.startSession();
     const jobId = await startAiJob(session, {
       context: { kind: 'cutout', itemId: item.id },
       photoUri: addFakePhoto(phone.disk, 'tee').uri,
     });
     await jest.runAllTimersAsync();
-    return { phone, session, jobId };
+    return { phone, server, session, jobId };
   }
 
   it('gives the same item its cut-out and appearance', async () => {
@@ -111,6 +115,29 @@ describe('removing an item’s background', () => {
         appearance: CUTOUT_APPEARANCE,
       },
     ]);
+  });
+
+  it('keeps a pixel look that was edited meanwhile', async () => {
+    const { phone, session, jobId } = await detectItem();
+    const look = {
+      appearance: { silhouette: 'hoodie', baseColor: '#ffffff' } as const,
+      hiddenPattern,
+    };
+    await session.getStore(createItemStore).updateRecord(item.id, look);
+
+    await settleCutoutJob(session, jobId, selections);
+
+    expect(phone.listRecords('items')).toMatchObject([{ isCutOut: true, ...look }]);
+  });
+
+  it('is refunded when the photo is replaced before the decision', async () => {
+    const { phone, server, session } = await detectItem();
+
+    await replaceItemPhoto(session, item.id, addFakePhoto(phone.disk).uri);
+    await jest.runAllTimersAsync();
+
+    expect(phone.listRecords('aiJobs')).toEqual([]);
+    expect(server.getBalance()).toBe(100);
   });
 
   it('saves the paid cut-out as a new item when the item was deleted', async () => {

@@ -1,5 +1,9 @@
 import { createItem, type ItemDetails, type ItemImage } from '../../utils/addItem/itemDetails';
+import { isJobForItem } from '../../utils/addItem/jobStates';
+import { createAiJobStore } from '../aiJobs/aiJobStores';
+import { runInBackground } from '../aiJobs/followAiJob';
 import { normalizePhoto } from '../aiJobs/normalizePhoto';
+import { settleCutoutJob } from '../aiJobs/settleCutoutJob';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
@@ -43,6 +47,13 @@ export async function addPhotoItem(
   await session.getStore(createItemStore).saveRecord(item, writeFiles);
 }
 
+/** Undecided candidates show the previous photo, and keeping one would overwrite the new one. */
+async function discardItemCandidates(session: UserSession, itemId: string): Promise<void> {
+  const jobs = await session.getStore(createAiJobStore).readRecords();
+  const itemJobs = jobs.filter((job) => isJobForItem(job, itemId));
+  await Promise.all(itemJobs.map(({ id }) => settleCutoutJob(session, id, [])));
+}
+
 /** Changes only the item's images, so its outfits, history and pixel look stay. */
 export async function replaceItemPhoto(
   session: UserSession,
@@ -51,4 +62,5 @@ export async function replaceItemPhoto(
 ): Promise<void> {
   const { image, writeFiles } = await prepareImage(session, photoUri);
   await session.getStore(createItemStore).updateRecord(itemId, image, writeFiles);
+  runInBackground(session, discardItemCandidates(session, itemId));
 }

@@ -2,6 +2,7 @@ import type { Account } from '../../common/account';
 import type { AiJobResult, Candidate } from '../../common/aiJobs';
 import type { ErrorCode } from '../../common/errors';
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
+import { PHOTO_FAILURE_TITLES } from '../../constants/aiJobTexts';
 import type { AiJobRecord, BatchPhoto, CandidateDraft } from '../../types/aiJobRecords';
 import { findAiBlocker, type AiBlocker } from '../findAiBlocker';
 import { createDrafts } from './candidateDrafts';
@@ -63,6 +64,11 @@ export function listBatchEntries(
 
 export function countEntries(entries: BatchEntry[], ...statuses: BatchEntryStatus[]): number {
   return entries.filter(({ status }) => statuses.includes(status)).length;
+}
+
+/** True for a failed entry whose photo was not the cause. */
+export function isEntryRetryable({ status, errorCode }: BatchEntry): boolean {
+  return status === 'failed' && !PHOTO_FAILURE_TITLES[errorCode ?? 'unknown'];
 }
 
 /** Returns why the batch's next photo cannot be sent, or null. */

@@ -11,6 +11,11 @@ const TRANSIENT_ERROR_CODES: (ErrorCode | null)[] = [
   'consentRequired',
 ];
 
+/** True for a job that removes the background of the item `itemId`. */
+export function isJobForItem({ context }: AiJobRecord, itemId: string): boolean {
+  return context.kind === 'cutout' && context.itemId === itemId;
+}
+
 /** True for a job that only awaits its refund. */
 export function isBeingDiscarded({ batch, phase, selections }: AiJobRecord): boolean {
   return batch?.isDiscarded === true || (phase === 'settling' && selections.length === 0);

@@ -34,7 +34,13 @@ export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photos
     <Card color="aiTint" style={styles.card}>
       <View aria-hidden style={styles.pictures}>
         {photos.slice(0, MAX_SHOWN_PHOTO_COUNT).map(({ uri }) => (
-          <Image key={uri} source={uri} style={styles.photo} />
+          <Image
+            key={uri}
+            source={uri}
+            cachePolicy="none"
+            enforceEarlyResizing
+            style={styles.photo}
+          />
         ))}
         {photos.length === 0 && (
           <>

@@ -3,11 +3,10 @@ import { AppText } from '../../../components/AppText';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
-import { PHOTO_FAILURE_TITLES } from '../../../constants/aiJobTexts';
 import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFileUri } from '../../../hooks/useRecords';
-import type { BatchEntry } from '../../../utils/addItem/batchEntries';
+import { isEntryRetryable, type BatchEntry } from '../../../utils/addItem/batchEntries';
 import { describeEntry } from './BatchPhotoCard';
 
 interface BatchFailureSheetProps {
@@ -40,7 +39,7 @@ export const BatchFailureSheet: React.FC<BatchFailureSheetProps> = ({
     <Sheet isVisible label={describeEntry(entry)} hasTitleBar onClose={onClose}>
       <AppText color="textSecondary">{`${ERROR_MESSAGES[errorCode]} This photo cost nothing.`}</AppText>
       <ListGroup color="background">
-        {!PHOTO_FAILURE_TITLES[errorCode] && (
+        {isEntryRetryable(entry) && (
           <ListRow
             icon="refresh"
             title="Try again"

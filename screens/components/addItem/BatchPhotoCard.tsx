@@ -40,6 +40,8 @@ export const BatchPhotoCard: React.FC<BatchPhotoCardProps> = ({ entry, onOpenFai
             source={getFileUri(photoPath)}
             recyclingKey={String(index)}
             cachePolicy="memory"
+            // A queued photo is the picked file, which iOS would decode at its full size.
+            enforceEarlyResizing
             style={[StyleSheet.absoluteFill, status !== 'running' && photoStyles.dimmed]}
           />
         ) : (

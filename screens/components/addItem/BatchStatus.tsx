@@ -4,10 +4,11 @@ import { AppText } from '../../../components/AppText';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { describeInterruption } from '../../../constants/aiJobTexts';
+import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import type { BatchState } from '../../../hooks/addItem/useBatch';
 import { useAiGate } from '../../../hooks/useAiGate';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { countEntries } from '../../../utils/addItem/batchEntries';
+import { countEntries, isEntryRetryable } from '../../../utils/addItem/batchEntries';
 import { formatCount } from '../../../utils/format';
 import { CELL_PADDING } from './cardStyles';
 
@@ -27,14 +28,16 @@ function describeNextStep({ entries, finishedCount, isKeeping }: BatchState): st
 
 interface BatchStatusProps {
   batch: BatchState;
+  onRetry: (entryIds: string[]) => void;
 }
 
 /** How far the batch is, and what it waits for. */
-export const BatchStatus: React.FC<BatchStatusProps> = ({ batch }) => {
+export const BatchStatus: React.FC<BatchStatusProps> = ({ batch, onRetry }) => {
   const navigation = useAppNavigation();
   const checkAiAction = useAiGate();
   const { entries, finishedCount, blocker } = batch;
   const interruptionCode = blocker === 'offline' ? 'offline' : batch.interruptionCode;
+  const retryableEntries = entries.filter(isEntryRetryable);
 
   return (
     <View style={styles.container}>
@@ -47,6 +50,17 @@ export const BatchStatus: React.FC<BatchStatusProps> = ({ batch }) => {
       )}
       {interruptionCode && (
         <InlineMessage tone="warning" message={describeInterruption(interruptionCode)} />
+      )}
+      {retryableEntries.length > 1 && !batch.isKeeping && (
+        <InlineMessage
+          tone="warning"
+          title={`${retryableEntries.length} photos didn’t work.`}
+          message={ERROR_MESSAGES[retryableEntries[0].errorCode ?? 'unknown']}
+          action={{
+            label: 'Retry all',
+            onPress: () => onRetry(retryableEntries.map(({ id }) => id)),
+          }}
+        />
       )}
       {blocker === 'balance' && (
         <InlineMessage
