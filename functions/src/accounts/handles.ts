@@ -1,19 +1,32 @@
+import { AppError } from '../../../common/errors';
 import type { ServerContext } from '../ServerContext';
-import { getHandleReference } from './accountDocuments';
+import { countRequest } from '../social/rateLimits';
+import { getUserCollection } from '../social/socialDocuments';
+import { getAccountReference, getHandleReference } from './accountDocuments';
 import { requireAuthUser } from './authUsers';
 import { createAccount, type AccountHistory } from './createAccount';
 
-/** The caller's own handle counts as available, since claiming it succeeds. */
+/** Refuses a caller with an account, who could otherwise find the handle of a user who blocked them. */
 export async function checkHandle(
   context: ServerContext,
   uid: string,
   handle: string,
 ): Promise<{ isAvailable: boolean }> {
-  const [owner] = await Promise.all([
-    getHandleReference(context.firestore, handle).get(),
-    requireAuthUser(context, uid),
-  ]);
-  return { isAvailable: !owner.exists || owner.data()?.uid === uid };
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(getAccountReference(firestore, uid))).exists) {
+      throw new AppError('invalidRequest', `uid ${uid} already has an account`);
+    }
+    await countRequest(context, transaction, uid, 'handleCheck');
+  });
+  // Account deletion removes the Auth user before the counters, so this order leaves no counter.
+  try {
+    await requireAuthUser(context, uid);
+  } catch (error) {
+    await getUserCollection(firestore, uid, 'rateLimits').doc('handleCheck').delete();
+    throw error;
+  }
+  return { isAvailable: !(await getHandleReference(firestore, handle).get()).exists };
 }
 
 export async function claimHandle(
