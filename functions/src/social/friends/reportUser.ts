@@ -1,18 +1,22 @@
 import { AppError } from '../../../../common/errors';
 import { getProfileReference } from '../../accounts/accountDocuments';
+import { runAccountTransaction } from '../../accounts/lockAccount';
 import type { ServerContext } from '../../ServerContext';
-import { enforceRateLimit } from '../rateLimits';
+import { countRequest } from '../rateLimits';
 import { getReportCollection, type ReportRecord } from '../socialDocuments';
 
-/** Stores a report for the operator to review. No client can read it. */
-export async function reportUser(
+/** Stores a report for the operator. The transaction orders it before either account's deletion. */
+export function reportUser(
   context: ServerContext,
   report: Omit<ReportRecord, 'createdAt'>,
 ): Promise<void> {
-  const { firestore, clock } = context;
-  await enforceRateLimit(context, report.reporterId, 'report');
-  if (!(await getProfileReference(firestore, report.reportedId).get()).exists) {
-    throw new AppError('notFound', `reportedId ${report.reportedId} has no profile`);
-  }
-  await getReportCollection(firestore).add({ ...report, createdAt: clock.getNowMs() });
+  const { firestore } = context;
+  const { reporterId, reportedId } = report;
+  return runAccountTransaction(context, reporterId, async ({ transaction, nowMs }) => {
+    if (!(await transaction.get(getProfileReference(firestore, reportedId))).exists) {
+      throw new AppError('notFound', `reportedId ${reportedId} has no profile`);
+    }
+    await countRequest(context, transaction, reporterId, 'report');
+    transaction.create(getReportCollection(firestore).doc(), { ...report, createdAt: nowMs });
+  });
 }
