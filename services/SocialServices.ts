@@ -25,7 +25,7 @@ export interface Push {
 }
 
 export interface AppLinks {
-  /** Delivers each link that opens the app. The last one without a listener is kept for the next. */
+  /** Delivers each link that opens the app. Links without a listener wait for the next one. */
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 

@@ -9,11 +9,12 @@ export interface LinkSource {
 /** Listens from launch, so that a link which arrives before sign-in is not lost. */
 export function createAppLinks(linkSource: LinkSource): AppLinks {
   const listeners = new Set<(url: string) => void>();
-  let undeliveredUrl: string | null = null;
+  // On Android a browser sign-in also ends with a link, which must not replace a friend link.
+  const undeliveredUrls: string[] = [];
 
   function deliverUrl(url: string | null): void {
     if (url === null) return;
-    undeliveredUrl = listeners.size === 0 ? url : null;
+    if (listeners.size === 0) undeliveredUrls.push(url);
     for (const listener of listeners) listener(url);
   }
 
@@ -23,7 +24,7 @@ export function createAppLinks(linkSource: LinkSource): AppLinks {
   return {
     subscribe(listener) {
       listeners.add(listener);
-      deliverUrl(undeliveredUrl);
+      for (const url of undeliveredUrls.splice(0)) listener(url);
       return () => void listeners.delete(listener);
     },
   };
