@@ -28,6 +28,11 @@ export function createBlockedUserStore(session: UserSession): QueryStore<Blocked
   return createQueryStore(session, query, blockedUserSchema);
 }
 
+/** A portrait with a trait from a newer app must not hide its owner, who has to stay removable. */
+const friendProfileSchema = profileSchema.extend({
+  portrait: profileSchema.shape.portrait.catch(null),
+});
+
 /** A profile is undefined while it loads, and null when it cannot be read. */
 export type ProfilesByUid = Record<string, Profile | null | undefined>;
 
@@ -39,7 +44,7 @@ export function createProfileStore(session: UserSession): StoreApi<ProfilesByUid
   const subscriptionsByUid = new Map<string, Unsubscribe>();
 
   function watchProfile(userId: string): Unsubscribe {
-    return session.services.database.watchDocument(`profiles/${userId}`, profileSchema, {
+    return session.services.database.watchDocument(`profiles/${userId}`, friendProfileSchema, {
       onValue: (profile) => store.setState({ [userId]: profile }),
       onError() {
         subscriptionsByUid.delete(userId);

@@ -1,0 +1,19 @@
+import { DEFAULT_AVATAR_TRAITS } from '../../common/sprite/defaultAvatar';
+import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import { addPerson } from '../../tests/support/app/fakeSocialServer';
+import { createProfileStore } from './friendStores';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('keeps a friend whose portrait has an unknown trait', async () => {
+  const phone = createTestPhone();
+  addPerson(phone, 'Zuri', 'accepted');
+  const portrait = { ...DEFAULT_AVATAR_TRAITS, hairStyle: 'unknown' };
+  phone.services.database.setDocument('profiles/zuri', { portrait });
+
+  const store = phone.startSession().getStore(createProfileStore);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(store.getState().zuri).toEqual({ handle: 'zuri', displayName: 'Zuri', portrait: null });
+});
