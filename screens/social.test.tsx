@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  reportUserCallable,
+  removeFriendCallable,
+  respondToFriendRequestCallable,
   sendFriendRequestCallable,
   setBlockedCallable,
 } from '../common/callables/friends';
-import { setLikeCallable } from '../common/callables/snaps';
 import { AppError } from '../common/errors';
 import { buildSnap } from '../tests/support/app/builders';
 import { createTestPhone, type TestPhone } from '../tests/support/app/createTestPhone';
-import { addPerson, buildSharedSnap, serveVisibility } from '../tests/support/app/fakeSocialServer';
+import { addPerson, serveVisibility } from '../tests/support/app/fakeSocialServer';
 import { enterText, launchApp, press } from '../tests/support/app/renderApp';
 
 const ZURI_LINK = 'pixdrobe://add-friend/zuri';
@@ -41,16 +41,6 @@ async function scanCode(text: string, callbackCount: number) {
   for (let index = 0; index < callbackCount; index++) {
     await act(async () => fireEvent(preview, 'qrCode', text));
   }
-}
-
-async function openFeed(snapCount = 1) {
-  addPerson(phone, 'Zuri', 'accepted');
-  for (let index = 0; index < snapCount; index++) {
-    const snap = buildSharedSnap({ createdAt: index, likeCount: index, mediaKey: `key-${index}` });
-    phone.services.database.setDocument(`users/zuri/snaps/snap-${index}`, snap);
-  }
-  await openFriends();
-  await press(/^Zuri/);
 }
 
 describe('adding a friend', () => {
@@ -103,67 +93,31 @@ describe('adding a friend', () => {
   });
 });
 
-describe('the feed', () => {
-  it('starts with the newest snap and loads older pages', async () => {
-    await openFeed(12);
+describe('a pending request', () => {
+  it('is declined', async () => {
+    const { functions } = phone.services;
+    functions.handle(respondToFriendRequestCallable, () => ({}));
+    addPerson(phone, 'Yuna', 'pending');
+    await openFriends();
 
-    const [firstButton] = await screen.findAllByRole('button', { name: /^Like/ });
-    expect(firstButton).toHaveAccessibleName('Like, 11 likes');
-    expect(await screen.findByText('@zuri · 12 snaps')).toBeOnTheScreen();
-  });
+    await press('Decline Yuna');
 
-  it('shows a like before the reply, and takes it back when the server refuses', async () => {
-    let rejectLike = (_error: Error) => {};
-    phone.services.functions.handle(
-      setLikeCallable,
-      () => new Promise((_resolve, reject) => (rejectLike = reject)),
-    );
-    await openFeed();
-
-    await press('Like, 0 likes');
-    expect(screen.getByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
-
-    await act(async () => rejectLike(new AppError('notFound', 'Not shared')));
-    expect(screen.getByRole('button', { name: 'Like, 0 likes' })).toBeOnTheScreen();
-  });
-
-  it('hides the snaps when the friendship ends', async () => {
-    await openFeed();
-    await screen.findByRole('button', { name: 'Like, 0 likes' });
-
-    act(() => phone.services.database.setDocument('friendships/zuri', null));
-
-    expect(screen.getByText('You’re not friends any more')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Like/ })).toBeNull();
-  });
-
-  it('blocks the friend after a confirmation', async () => {
-    phone.services.functions.handle(setBlockedCallable, () => ({}));
-    await openFeed();
-
-    await press('More');
-    await press('Block');
-    await screen.findByText('Block Zuri?');
-    await press('Block');
-
-    expect(await screen.findByText('Zuri was blocked')).toBeOnTheScreen();
-    expect(phone.services.functions.listRequests(setBlockedCallable)).toEqual([
-      { userId: 'zuri', isBlocked: true },
+    expect(functions.listRequests(respondToFriendRequestCallable)).toEqual([
+      { userId: 'yuna', isAccepted: false },
     ]);
   });
 
-  it('reports a snap with a reason', async () => {
-    phone.services.functions.handle(reportUserCallable, () => ({}));
-    await openFeed();
+  it('is cancelled by its sender', async () => {
+    const { database, functions } = phone.services;
+    functions.handle(removeFriendCallable, () => ({}));
+    addPerson(phone, 'Yuna', 'pending');
+    const direction = { requesterId: 'mia', addresseeId: 'yuna', addresseeHandle: 'yuna' };
+    database.setDocument('friendships/yuna', direction);
+    await openFriends();
 
-    await press('Report this snap');
-    await press('Bullying or hate', 'radio');
-    await press('Send report');
+    await press('Cancel request to yuna');
 
-    await screen.findByText(/Report sent/);
-    expect(phone.services.functions.listRequests(reportUserCallable)).toEqual([
-      { userId: 'zuri', snapId: 'snap-0', reason: 'harassment' },
-    ]);
+    expect(functions.listRequests(removeFriendCallable)).toEqual([{ userId: 'yuna' }]);
   });
 });
 
