@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Clients create and delete nothing, and update three fields. Cloud Functions write the rest.
-// A path without a rule (such as handles, purchases, reports and media) is closed to clients.
+// A path without a rule (docs/server.md lists them) is closed to clients.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(uid) {

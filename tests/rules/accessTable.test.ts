@@ -29,6 +29,10 @@ const READERS_BY_PATH: Record<string, string[]> = {
   'handles/owner': [],
   'inviteCodes/ABC234': [],
   'purchases/purchase': [],
+  'subscriptions/subscription': [],
+  'billingAccounts/owner': [],
+  'accountDeletions/owner': [],
+  'identityHashes/hash': [],
   'reports/report': [],
   'media/key': [],
   'media/key/chunks/0': [],
@@ -78,6 +82,9 @@ it.each([
   'users/owner/ledger/new',
   'users/owner/aiJobs/new',
   'users/owner/blockedUsers/friend',
+  'users/owner/snapRevisions/new',
+  'users/owner/uploads/new',
+  'users/owner/rateLimits/new',
   'users/owner/snaps/new',
   'users/owner/snaps/snap/likes/secondFriend',
   'profiles/stranger',
@@ -85,6 +92,10 @@ it.each([
   'handles/new',
   'inviteCodes/new',
   'purchases/new',
+  'subscriptions/new',
+  'billingAccounts/stranger',
+  'accountDeletions/stranger',
+  'identityHashes/new',
   'reports/new',
   'media/new',
 ])('%s is created by no client', async (path) => {
@@ -117,9 +128,12 @@ it("lists a member's friendships to that member only", async () => {
   expect(callers).toEqual(OWNER);
 });
 
-it('lists the snaps of all users to no client', async () => {
-  expect(await listAllowedCallers((client) => client.collectionGroup('snaps').get())).toEqual([]);
-});
+it.each(['snaps', 'likes', 'blockedUsers', 'uploads', 'chunks', 'ledger', 'aiJobs'])(
+  'lists the collection group %s to no client',
+  async (name) => {
+    expect(await listAllowedCallers((client) => client.collectionGroup(name).get())).toEqual([]);
+  },
+);
 
 it('lets a user without an account read that it is absent', async () => {
   expect((await getClient('stranger').doc('users/stranger').get()).exists).toBe(false);
