@@ -49,7 +49,7 @@ export async function exchangeGoogleCode(
 
 async function createAppleClientSecret(client: AppleClient): Promise<string> {
   const { importPKCS8, SignJWT } = await import('jose');
-  return new SignJWT()
+  return new SignJWT({})
     .setProtectedHeader({ alg: 'ES256', kid: client.keyId })
     .setIssuer(client.teamId)
     .setSubject(client.servicesId)
