@@ -43,7 +43,7 @@ const PRIVACY_PAGE: LegalPage = {
       icon: 'people-outline',
       title: 'What other people see',
       paragraphs: [
-        'Friends see your name, ID, your avatar’s face, the snaps you share and who liked them. Someone you send a request to sees your name, ID and avatar’s face.',
+        'Friends see your name, ID, your avatar’s face, the snaps you share and how many likes they have. When you like a snap, its owner sees that it was you. Someone you send a request to sees your name, ID and avatar’s face.',
         'If a snap is reported, our team may look at it.',
       ],
     },
