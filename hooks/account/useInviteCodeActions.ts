@@ -1,4 +1,4 @@
-import { useShareInviteCode } from '../billing/useInvitations';
+import { INVITE_TOKEN_COUNT } from '../../common/tokens';
 import { useAccount } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
@@ -18,6 +18,10 @@ export function useInviteCodeActions(): InviteCodeActions {
     await sharing.copyText(inviteCode);
     showToast({ message: 'Invite code copied', tone: 'success' });
   });
-  const share = useShareInviteCode();
+  const share = useAsyncAction(() =>
+    sharing.shareText(
+      `Join me on Pixdrobe! Enter my invite code ${inviteCode} and we both get ${INVITE_TOKEN_COUNT} tokens.`,
+    ),
+  );
   return { inviteCode, copyCode: copy.run, shareCode: share.run };
 }
