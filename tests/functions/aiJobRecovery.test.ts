@@ -91,7 +91,6 @@ describe('resumeAiJob', () => {
     const snapshot = await runJob(context, id);
     context.clock.advance(365 * 24 * 60 * 60 * 1000);
     await refundOverdueAiJobs(context);
-    await context.blobStore.deleteExpired(context.clock.getNowMs());
 
     expect(await resumeAiJob(context, id)).toEqual(snapshot);
   });

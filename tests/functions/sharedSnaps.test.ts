@@ -120,7 +120,7 @@ describe('an upload', () => {
 });
 
 it("does not serve the owner's other blobs, such as unpaid AI results", async () => {
-  const attributes = { ownerId: owner, contentType: 'application/json', expiresAt: null };
+  const attributes = { ownerId: owner, contentType: 'application/json' };
   await context.blobStore.put(`result-${owner}`, Buffer.from('{}'), attributes);
 
   await expect(authorizeDownload(context, owner, `result-${owner}`)).rejects.toMatchObject({

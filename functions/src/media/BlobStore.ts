@@ -1,8 +1,6 @@
 export interface BlobAttributes {
   ownerId: string;
   contentType: string;
-  /** The time from which `deleteExpired` removes the blob; null keeps it. */
-  expiresAt: number | null;
 }
 
 export interface BlobMetadata extends BlobAttributes {
@@ -27,10 +25,7 @@ export interface BlobStore {
   getMetadata(key: string): Promise<BlobMetadata | null>;
   /** Resolves to null when no blob has `key`. `range` is clipped to the blob's size. */
   read(key: string, range?: ByteRange): Promise<Buffer | null>;
-  /** Rejects when no blob has `key`. */
-  setExpiry(key: string, expiresAt: number | null): Promise<void>;
   /** Does nothing when no blob has `key`. */
   delete(key: string): Promise<void>;
   deleteByOwner(ownerId: string): Promise<void>;
-  deleteExpired(nowMs: number): Promise<void>;
 }

@@ -1,9 +1,4 @@
-import type {
-  CollectionReference,
-  DocumentReference,
-  Firestore,
-  Query,
-} from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { iterateDocuments } from '../iterateDocuments';
 import type { BlobAttributes, BlobMetadata, BlobStore, ByteRange } from './BlobStore';
 
@@ -60,8 +55,8 @@ export function createFirestoreBlobStore(firestore: Firestore): BlobStore {
   async function getMetadata(key: string): Promise<BlobMetadata | null> {
     const header = await readHeader(key);
     if (!header?.isComplete) return null;
-    const { ownerId, contentType, expiresAt, size } = header;
-    return { ownerId, contentType, expiresAt, size };
+    const { ownerId, contentType, size } = header;
+    return { ownerId, contentType, size };
   }
 
   async function readBlob(key: string, range?: ByteRange): Promise<Buffer | null> {
@@ -88,8 +83,8 @@ export function createFirestoreBlobStore(firestore: Firestore): BlobStore {
     await batch.commit();
   }
 
-  async function deleteMatches(query: Query<BlobHeader>): Promise<void> {
-    for await (const header of iterateDocuments(query)) {
+  async function deleteByOwner(ownerId: string): Promise<void> {
+    for await (const header of iterateDocuments(headers.where('ownerId', '==', ownerId))) {
       await deleteDocuments(header.id, header.data());
     }
   }
@@ -98,14 +93,10 @@ export function createFirestoreBlobStore(firestore: Firestore): BlobStore {
     put: putBlob,
     getMetadata,
     read: readBlob,
-    async setExpiry(key, expiresAt) {
-      await getHeaderReference(key).update({ expiresAt });
-    },
     async delete(key) {
       const header = await readHeader(key);
       if (header) await deleteDocuments(key, header);
     },
-    deleteByOwner: (ownerId) => deleteMatches(headers.where('ownerId', '==', ownerId)),
-    deleteExpired: (nowMs) => deleteMatches(headers.where('expiresAt', '<=', nowMs)),
+    deleteByOwner,
   };
 }

@@ -94,12 +94,8 @@ export function createSocialFunctions(
       { memory: '1GiB', concurrency: 8, timeoutSeconds: 300 },
       (request, response) => handleMediaRequest(context, request, response),
     ),
-    deleteExpiredMedia: onSchedule(
-      { schedule: 'every 60 minutes', timeoutSeconds: 300 },
-      async () => {
-        await deleteAbandonedUploads(context);
-        await context.blobStore.deleteExpired(context.clock.getNowMs());
-      },
+    deleteExpiredMedia: onSchedule({ schedule: 'every 60 minutes', timeoutSeconds: 300 }, () =>
+      deleteAbandonedUploads(context),
     ),
   };
 }

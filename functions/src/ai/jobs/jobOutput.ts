@@ -30,7 +30,7 @@ export async function writeJobOutput(
 ): Promise<JobOutput> {
   const storedOutput = jobOutputSchema.parse(output);
   const bytes = Buffer.from(JSON.stringify(storedOutput));
-  const attributes = { ownerId: id.uid, contentType: 'application/json', expiresAt: null };
+  const attributes = { ownerId: id.uid, contentType: 'application/json' };
   await blobStore.put(getResultKey(id), bytes, attributes);
   return storedOutput;
 }

@@ -27,7 +27,7 @@ export async function storeUpload(
   await getUserCollection(firestore, uid, 'uploads')
     .doc(mediaKey)
     .create({ ownerId: uid, mediaType, expiresAt });
-  await blobStore.put(mediaKey, sanitizedBytes, { ownerId: uid, contentType, expiresAt: null });
+  await blobStore.put(mediaKey, sanitizedBytes, { ownerId: uid, contentType });
   try {
     await readAccount(context, uid);
   } catch (error) {
