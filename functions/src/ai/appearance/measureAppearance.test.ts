@@ -26,11 +26,11 @@ function createImage(
 }
 
 /** The body panel spans columns 30 to 129. */
-function measureTee(getColor: (x: number, y: number) => number[]) {
+function measureTee(getColor: (x: number, y: number) => number[], highlightLightness?: number) {
   const image = createImage(160, 160, (x, y) =>
     y < 55 || (x >= 30 && x < 130) ? getColor(x, y) : null,
   );
-  return measureAppearance({ image, category: 'top', typeLabel: 't-shirt' });
+  return measureAppearance({ image, category: 'top', typeLabel: 't-shirt', highlightLightness });
 }
 
 describe('fabric', () => {
@@ -51,6 +51,11 @@ describe('fabric', () => {
     ['mid grey', [150, 150, 152], 'Grey'],
   ])('names %s correctly', async (_, color, expectedName) => {
     expect(nameColor((await measureTee(() => color)).baseColor)).toBe(expectedName);
+  });
+
+  it('keeps light grey in a photo that reaches white', async () => {
+    const { baseColor } = await measureTee(() => [190, 190, 192], 1);
+    expect(nameColor(baseColor)).toBe('Grey');
   });
 
   it('reads horizontal stripes as one digit per row', async () => {
@@ -74,6 +79,14 @@ describe('fabric', () => {
     const { pattern } = await measureTee((x, y) => (Math.hypot(x - 80, y - 65) < 20 ? RED : WHITE));
     expect(pattern).toMatchObject({ kind: 'graphic', offsetX: 0 });
     expect(pattern?.colors.map(nameColor)).toEqual(['Red']);
+  });
+
+  it('reads a busy picture with a plain margin as a graphic', async () => {
+    const { baseColor, pattern } = await measureTee((x, y) => {
+      const isInPicture = x >= 42 && x < 118 && y >= 14 && y < 146;
+      return isInPicture && Math.sin(x / 2 + y / 3) * Math.sin(y / 2 - x / 3) > -0.2 ? RED : WHITE;
+    });
+    expect([nameColor(baseColor), pattern?.kind]).toEqual(['White', 'graphic']);
   });
 
   it('reads large panels as blocks', async () => {

@@ -7,6 +7,7 @@ import { isDenimColor } from './denim';
 import { measureFlatShape } from './flatShape';
 import { createGarmentSample } from './garmentSample';
 import { measureFabric } from './measureFabric';
+import { restoreWhite } from './restoreWhite';
 import type { WornMeasurements } from './wornMeasurements';
 import { selectWornShape } from './wornShape';
 
@@ -18,6 +19,8 @@ export interface AppearanceRequest {
   typeLabel?: string;
   /** Present when the garment was cut out of a photo of its wearer. */
   worn?: WornMeasurements;
+  /** OKLab lightness of the brightest parts of the photo that `image` was cut from. */
+  highlightLightness?: number;
 }
 
 /** Reads how a garment is drawn on the avatar. The silhouette always belongs to `category`. */
@@ -26,6 +29,7 @@ export async function measureAppearance({
   category,
   typeLabel,
   worn,
+  highlightLightness,
 }: AppearanceRequest): Promise<GarmentAppearance> {
   const sample = await createGarmentSample(image);
   if (!sample) {
@@ -35,7 +39,10 @@ export async function measureAppearance({
     ? selectWornShape(sample, worn, category, typeLabel)
     : measureFlatShape(sample, category, typeLabel);
   const { silhouette } = shape;
-  const fabric = measureFabric(sample, { category, silhouette, isWorn: worn !== undefined });
+  const fabric = restoreWhite(
+    measureFabric(sample, { category, silhouette, isWorn: worn !== undefined }),
+    highlightLightness,
+  );
   const isJeans =
     silhouette === 'slimTrousers' && !fabric.pattern && isDenimColor(fabric.baseColor);
   return adaptAppearance(

@@ -5,7 +5,7 @@ import { describeGraphic, findContrastingRegions, selectGraphicPixels } from './
 import { describeColorBlocks, selectPanelDyes } from './colorBlocks';
 import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
-import type { GarmentSample } from './garmentSample';
+import type { GarmentSample, SamplePixel } from './garmentSample';
 import type { Bounds } from './geometry';
 import { formatFabricColor, getShadingDistance } from './oklab';
 import { classifyRepeat } from './repeatKind';
@@ -20,10 +20,15 @@ export interface FabricContext {
 }
 
 const MIN_ACCENT_FRACTION = 0.07;
+/** Width of the fabric along the outline, as a fraction of the torso's width. */
+const MARGIN_WIDTH = 0.13;
+/** A large graphic covers this share inside the margin, and this multiple of its share of it. */
+const MIN_LARGE_GRAPHIC_COVERAGE = 0.25;
+const MIN_COVERAGE_RATIO = 3;
 
-/** Returns the garment's colours, largest first, each including its shadows and highlights. */
-function findDyes({ fabricPixels }: GarmentSample): ColorCluster[] {
-  const colors = fabricPixels.map(({ color }) => color);
+/** Returns the colours of `pixels`, largest first, each including its shadows and highlights. */
+function findDyes(pixels: SamplePixel[]): ColorCluster[] {
+  const colors = pixels.map(({ color }) => color);
   return mergeClusters(
     clusterColors(colors, 6),
     (larger, smaller) => getShadingDistance(larger, smaller) < 1.1,
@@ -68,17 +73,42 @@ function describePlacedPattern(
     : { baseColor };
 }
 
+/** A large graphic has the texture of a print, but leaves the fabric along the outline plain. */
+function describeLargeGraphic(sample: GarmentSample, torso: Bounds): Fabric | null {
+  const isMargin = ({ edgeDistance }: SamplePixel): boolean =>
+    edgeDistance < torso.width * MARGIN_WIDTH;
+  const marginPixels = sample.fabricPixels.filter(isMargin);
+  if (marginPixels.length === 0) return null;
+  const [ground] = findDyes(marginPixels);
+  const pixels = findContrastingRegions(sample, ground.center).flat();
+  const innerPixels = pixels.filter((pixel) => !isMargin(pixel));
+  const marginCoverage = (pixels.length - innerPixels.length) / marginPixels.length;
+  const innerCoverage = innerPixels.length / (sample.fabricPixels.length - marginPixels.length);
+  const isGraphic =
+    innerCoverage > Math.max(MIN_LARGE_GRAPHIC_COVERAGE, MIN_COVERAGE_RATIO * marginCoverage);
+  if (!isGraphic) return null;
+  return {
+    baseColor: formatDye(ground),
+    pattern: describeGraphic(innerPixels, ground.center, torso),
+  };
+}
+
 export function measureFabric(sample: GarmentSample, context: FabricContext): Fabric {
-  const { category, silhouette } = context;
-  if (!supportsPattern(category)) return describeSmallItem(findDyes(sample), silhouette);
+  const { category, silhouette, isWorn } = context;
+  if (!supportsPattern(category))
+    return describeSmallItem(findDyes(sample.fabricPixels), silhouette);
 
   const torso = findTorso(sample);
   const texture = measureTexture(sample);
-  const repeatKind = classifyRepeat(texture, silhouette === 'skirt' || silhouette === 'dress');
+  const canBePleated = silhouette === 'skirt' || silhouette === 'dress';
+  const repeatKind = classifyRepeat(texture, { canBePleated, isWorn });
+  const hasMotifs = repeatKind === 'print' || repeatKind === 'checks';
+  const graphic = hasMotifs && category === 'top' && describeLargeGraphic(sample, torso);
+  if (graphic) return graphic;
   const repeat = repeatKind && describeRepeat(repeatKind, sample.fabricPixels, texture, torso);
   if (repeat) return repeat;
 
-  const dyes = findDyes(sample);
+  const dyes = findDyes(sample.fabricPixels);
   // A second colour on a bottom is far more often background between the legs than a panel.
   if (!hasSleeves(category)) return { baseColor: formatDye(dyes[0]) };
   return describePlacedPattern(sample, dyes, torso, context);

@@ -50,22 +50,19 @@ export function getShadingDistance(base: Oklab, color: Oklab): number {
   );
 }
 
-const WHITE_LIGHTNESS = 0.96;
+export const WHITE_LIGHTNESS = 0.96;
 const EXPOSURE_GAIN = 0.025;
 
-/** Returns the hex colour of the fabric itself: indoor photos show it darker, and white as grey. */
+/** Returns the hex colour of the fabric itself: indoor photos show it darker. */
 export function formatFabricColor(color: Oklab): string {
   const [lightness, a, b] = color;
   const chroma = getChroma(color);
-  const whiteWeight = normalizeValue(lightness, 0.73, 0.79) * normalizeValue(chroma, 0.022, 0.012);
-  const raisedLightness = Math.min(lightness + EXPOSURE_GAIN, WHITE_LIGHTNESS);
   // A faint tint is a colour cast; a slightly stronger one is a dye that the camera has muted.
   const tintGain = 0.6 + 0.6 * normalizeValue(chroma, 0.006, 0.02);
-  const chromaGain =
-    (tintGain - 0.16 * normalizeValue(chroma, 0.02, 0.08)) * (1 - 0.7 * whiteWeight);
+  const chromaGain = tintGain - 0.16 * normalizeValue(chroma, 0.02, 0.08);
   return formatHex({
     mode: 'oklab',
-    l: raisedLightness + (WHITE_LIGHTNESS - raisedLightness) * whiteWeight,
+    l: Math.min(lightness + EXPOSURE_GAIN, WHITE_LIGHTNESS),
     a: a * chromaGain,
     b: b * chromaGain,
   });

@@ -2,13 +2,14 @@ import type { TextureMetrics } from './textureMetrics';
 
 export type RepeatKind = 'horizontalStripes' | 'verticalStripes' | 'checks' | 'print';
 
-function hasHorizontalStripes({
-  verticality,
-  contrast,
-  horizontal,
-  vertical,
-}: TextureMetrics): boolean {
+/** Thin stripes can lack a measurable period, but no fold is as fine. */
+const MAX_THIN_STRIPE_COARSENESS = 0.36;
+
+function hasHorizontalStripes(texture: TextureMetrics): boolean {
+  const { verticality, contrast, coarseness, horizontal, vertical } = texture;
   if (verticality > -0.3) return false;
+  if (verticality < -0.68 && coarseness < MAX_THIN_STRIPE_COARSENESS && contrast > 0.055)
+    return true;
   if (vertical.prominence > 0.75) return contrast > 0.065;
   return contrast > 0.14 && (horizontal.continuity > 0.4 || vertical.prominence > 0.5);
 }
@@ -16,10 +17,11 @@ function hasHorizontalStripes({
 /** Drape is vertical and often periodic too, but coarser and softer. */
 function hasVerticalStripes(texture: TextureMetrics, canBePleated: boolean): boolean {
   const { verticality, contrast, chromaContrast, coarseness, horizontal } = texture;
-  if (verticality < 0.5 || horizontal.prominence < 0.4) return false;
+  const minProminence = verticality > 0.85 && coarseness < MAX_THIN_STRIPE_COARSENESS ? 0.25 : 0.4;
+  if (verticality < 0.5 || horizontal.prominence < minProminence) return false;
   if (texture.crossContrast > contrast * 0.25) return false;
   if (canBePleated && chromaContrast < 0.012 && contrast < 0.3) return false;
-  return contrast > (coarseness < 0.4 ? 0.11 : 0.25);
+  return contrast > (coarseness < 0.4 ? 0.1 : 0.25);
 }
 
 /** Folds are locally parallel, coarse and of one dye. Each difference lowers the contrast needed. */
@@ -41,11 +43,22 @@ function hasBands({ horizontal, vertical }: TextureMetrics): boolean {
   );
 }
 
+/** Drape breaks up the horizontal bands of a check, and leaves its closely spaced vertical ones. */
+function hasDrapedBands({ verticality, horizontal }: TextureMetrics): boolean {
+  return verticality > 0.25 && horizontal.period > 0 && horizontal.period < 15;
+}
+
 /** Returns null for fabric without an all-over pattern. */
-export function classifyRepeat(texture: TextureMetrics, canBePleated: boolean): RepeatKind | null {
+export function classifyRepeat(
+  texture: TextureMetrics,
+  { canBePleated, isWorn }: { canBePleated: boolean; isWorn: boolean },
+): RepeatKind | null {
   if (hasHorizontalStripes(texture)) return 'horizontalStripes';
   if (hasVerticalStripes(texture, canBePleated)) return 'verticalStripes';
-  if (hasMotifs(texture)) return hasBands(texture) ? 'checks' : 'print';
+  if (hasMotifs(texture)) {
+    // On a wearer, the folds of a print resemble draped bands.
+    return hasBands(texture) || (!isWorn && hasDrapedBands(texture)) ? 'checks' : 'print';
+  }
   // A faint check has little contrast, but folds do not cross at right angles.
   const isFaintCheck =
     hasBands(texture) && texture.parallelism < 0.42 && texture.crossContrast > 0.028;

@@ -16,11 +16,12 @@ async function convertToExtractedGarment({
   category,
   label,
   worn,
+  highlightLightness,
   box,
 }: DetectedGarment): Promise<ExtractedGarment> {
   const [png, appearance] = await Promise.all([
     encodePng(image),
-    measureAppearance({ image, category, typeLabel: label, worn }),
+    measureAppearance({ image, category, typeLabel: label, worn, highlightLightness }),
   ]);
   return { ...nameGarment(category, appearance), category, box, appearance, image: png };
 }

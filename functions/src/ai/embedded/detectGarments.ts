@@ -1,23 +1,34 @@
+import { range } from 'd3-array';
 import { MAX_CANDIDATE_COUNT, UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
 import type { Category } from '../../../../common/category';
 import type { WornMeasurements } from '../appearance/wornMeasurements';
 import { createCutout, type Cutout } from './cutouts';
+import { measureColor } from './faceColors';
 import { findFlatLayGarments } from './findFlatLayGarments';
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
 import { findWornGarments } from './findWornGarments';
 import { CATEGORY_BY_LABEL, type GarmentLabel } from './modelClasses';
-import { decodePhoto, limitSize, openRgbImage, readRgbImage } from './rgbImage';
+import { decodePhoto, limitSize, openRgbImage, readRgbImage, type RgbImage } from './rgbImage';
 import { predictForeground } from './runModels';
 import type { VisionModels } from './visionModels';
 
 /** A subject that is more likely furniture or a plant does not decide the kind of photo. */
 const MAX_OTHER_PROBABILITY = 0.5;
+const HIGHLIGHT_QUANTILE = 0.97;
+const HIGHLIGHT_SAMPLE_STRIDE = 53;
 
 export interface DetectedGarment extends Cutout {
   label: GarmentLabel;
   category: Category;
   /** Present when the photo shows the garment on a person. */
   worn?: WornMeasurements;
+  /** OKLab lightness of the photo's brightest parts. */
+  highlightLightness: number;
+}
+
+function measureHighlightLightness(image: RgbImage): number {
+  const samples = range(0, image.width * image.height, HIGHLIGHT_SAMPLE_STRIDE);
+  return measureColor(image, samples, HIGHLIGHT_QUANTILE).l;
 }
 
 /** Cuts out the garments that lie, hang or are worn in `photo`. Empty when it shows none. */
@@ -36,9 +47,11 @@ export async function detectGarments(
     mainSubject && isPerson(mainSubject)
       ? await findWornGarments(models, image, mainSubject.region)
       : await findFlatLayGarments(models, image, foreground);
+  const highlightLightness = measureHighlightLightness(image);
   return Promise.all(
     garments.slice(0, MAX_CANDIDATE_COUNT).map(async ({ region, ...garment }) => ({
       ...garment,
+      highlightLightness,
       category: CATEGORY_BY_LABEL[garment.label],
       ...(await createCutout(fullImage, image, region)),
     })),

@@ -8,8 +8,14 @@ import {
 } from './findSubjects';
 import type { Size } from './geometry';
 import type { Mask, Region } from './masks';
-import { FLAT_LAY_LABELS, selectBestLabel, type FlatLayLabel } from './modelClasses';
+import {
+  CLASSIFIER_LABELS,
+  FLAT_LAY_LABELS,
+  selectBestLabel,
+  type FlatLayLabel,
+} from './modelClasses';
 import { refineForeground } from './refineForeground';
+import { removeHangerHook } from './removeHangerHook';
 import { openRgbImage, type RgbImage } from './rgbImage';
 import { predictProbabilities, type Probabilities } from './runModels';
 import type { VisionModels } from './visionModels';
@@ -25,6 +31,15 @@ const MIN_PAIR_COLOR_OVERLAP = 0.5;
 /** A smaller foreground in a photo that as a whole shows a garment is only a detail of it. */
 const MAX_DETAIL_FRACTION = 0.05;
 const CENTER_MARGIN = 0.04;
+/** A photo's only subject must cover this share of it for the whole photo to be a view of it. */
+const MIN_SOLE_SUBJECT_FRACTION = 0.1;
+/** The photo is one view, and the subject's crop and its mirror image are two. */
+const PHOTO_VIEW_WEIGHT = 1 / 3;
+/** Limits of the probability of 'other' over all views. Household objects resemble small items. */
+const MAX_SOLE_OTHER = { smallItem: 0.22, garment: 0.28 };
+const SMALL_ITEM_LABELS: FlatLayLabel[] = ['hat', 'shoes', 'bag'];
+/** The classifier spreads a dress's probability over the tops and the skirt that it resembles. */
+const DRESS_WEIGHT = 1.6;
 
 export interface FlatLayGarment {
   label: FlatLayLabel;
@@ -32,7 +47,10 @@ export interface FlatLayGarment {
 }
 
 function selectLabel(probabilities: Probabilities): FlatLayLabel {
-  return selectBestLabel(probabilities, FLAT_LAY_LABELS);
+  return selectBestLabel(
+    { ...probabilities, dress: probabilities.dress * DRESS_WEIGHT },
+    FLAT_LAY_LABELS,
+  );
 }
 
 function getConfidence(probabilities: Probabilities): number {
@@ -45,6 +63,31 @@ function isGarment(subject: Subject, photoProbabilities: Probabilities): boolean
   if (isPerson(subject) || probabilities.other > LIKELY_OTHER) return false;
   if (probabilities.other > SUSPECTED_OTHER) return photoProbabilities.other <= SUSPECTED_OTHER;
   return photoProbabilities.other <= LIKELY_OTHER || getConfidence(probabilities) >= LIKELY_GARMENT;
+}
+
+/** Adds the whole photo as a view of its only subject. Empty when the views suggest no garment. */
+function confirmSoleGarment(subject: Subject, photoProbabilities: Probabilities): Subject[] {
+  const probabilities = { ...subject.probabilities };
+  for (const label of CLASSIFIER_LABELS) {
+    probabilities[label] += PHOTO_VIEW_WEIGHT * (photoProbabilities[label] - probabilities[label]);
+  }
+  const kind = SMALL_ITEM_LABELS.includes(selectLabel(probabilities)) ? 'smallItem' : 'garment';
+  const isDoubtful = getConfidence(subject.probabilities) < CONFIDENT_GARMENT;
+  return isDoubtful && probabilities.other > MAX_SOLE_OTHER[kind]
+    ? []
+    : [{ ...subject, probabilities }];
+}
+
+function hasSoleSubject({ width, height }: Size, subjects: Subject[]): boolean {
+  return (
+    subjects.length === 1 && subjects[0].region.length >= MIN_SOLE_SUBJECT_FRACTION * width * height
+  );
+}
+
+function createGarment(size: Size, { region, probabilities }: Subject): FlatLayGarment {
+  const label = selectLabel(probabilities);
+  if (SMALL_ITEM_LABELS.includes(label)) return { label, region };
+  return { label, region: removeHangerHook(size, region) };
 }
 
 function isShoe({ probabilities }: Subject): boolean {
@@ -116,9 +159,11 @@ export async function findFlatLayGarments(
 ): Promise<FlatLayGarment[]> {
   const photoProbabilities = await predictProbabilities(models, [openRgbImage(image)]);
   const subjects = await findSubjects(models, image, await refineForeground(image, foreground));
+  const isSole = hasSoleSubject(image, subjects);
   const garments = (await mergePairs(models, image, subjects))
     .filter((subject) => isGarment(subject, photoProbabilities))
-    .map(({ region, probabilities }) => ({ region, label: selectLabel(probabilities) }));
+    .flatMap((subject) => (isSole ? confirmSoleGarment(subject, photoProbabilities) : subject))
+    .map((subject) => createGarment(image, subject));
 
   const photoLabel = selectLabel(photoProbabilities);
   const foregroundArea = subjects.reduce((area, { region }) => area + region.length, 0);

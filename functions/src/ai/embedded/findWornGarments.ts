@@ -18,7 +18,10 @@ const WORN_GARMENTS = [
   { label: 'hat', minFraction: 0.01 },
 ] as const;
 const MIN_DRESS_COLOR_OVERLAP = 0.7;
-const MIN_JACKET_COLOR_OVERLAP = 0.8;
+const MIN_JACKET_COLOR_OVERLAP = 0.6;
+/** An outer layer with less than this share of the dress's area is a fragment, such as a shoulder. */
+const MAX_FRAGMENT_RATIO = 0.15;
+const MIN_DRESS_LAYER_COLOR_OVERLAP = { fragment: 0.5, layer: 0.75 };
 
 export interface WornGarmentRegion {
   label: (typeof WORN_GARMENTS)[number]['label'];
@@ -32,10 +35,21 @@ export function joinSplitDress(image: RgbImage, parts: PersonParts): PersonParts
   return { ...parts, top: [], skirt: [], dress: parts.top.concat(parts.skirt) };
 }
 
-/** The parser can label part of a jacket as a top, so a top of the jacket's fabric belongs to it. */
+/** The parser can split a jacket or a shirt into both layers, so the larger takes their fabric. */
 export function joinSplitJacket(image: RgbImage, parts: PersonParts): PersonParts {
   if (compareColors(image, parts.top, parts.outer) < MIN_JACKET_COLOR_OVERLAP) return parts;
-  return { ...parts, top: [], outer: parts.outer.concat(parts.top) };
+  const region = parts.outer.concat(parts.top);
+  return parts.top.length > parts.outer.length
+    ? { ...parts, top: region, outer: [] }
+    : { ...parts, top: [], outer: region };
+}
+
+/** The parser can label the bodice of a dress as an outer layer, which then has the dress's fabric. */
+export function joinDressLayers(image: RgbImage, parts: PersonParts): PersonParts {
+  const kind = parts.outer.length < MAX_FRAGMENT_RATIO * parts.dress.length ? 'fragment' : 'layer';
+  const overlap = compareColors(image, parts.dress, parts.outer);
+  if (overlap < MIN_DRESS_LAYER_COLOR_OVERLAP[kind]) return parts;
+  return { ...parts, outer: [], dress: parts.dress.concat(parts.outer) };
 }
 
 /** Finds the garments on `person`, a foreground region of `image`. */
@@ -46,7 +60,7 @@ export async function findWornGarments(
 ): Promise<WornGarmentRegion[]> {
   const { width, height } = image;
   const parsedParts = await parsePerson(models, image, person);
-  const parts = joinSplitJacket(image, joinSplitDress(image, parsedParts));
+  const parts = joinDressLayers(image, joinSplitJacket(image, joinSplitDress(image, parsedParts)));
   const labels = new Uint8Array(width * height);
   PARSER_LABELS.forEach((label, labelIndex) => {
     for (const index of parts[label]) labels[index] = labelIndex;

@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { SKIN_COLORS } from '../../../../common/sprite/palettes';
 import { selectHairColor, selectSkinColor } from './faceColors';
-import { joinSplitDress, joinSplitJacket } from './findWornGarments';
-import { findComponents, type Region } from './masks';
+import { joinDressLayers, joinSplitDress, joinSplitJacket } from './findWornGarments';
+import { findComponents, getBoundingRectangle, type Region } from './masks';
 import { PARSER_LABELS } from './modelClasses';
 import type { PersonParts } from './parsePerson';
 import { refineForeground } from './refineForeground';
+import { removeHangerHook } from './removeHangerHook';
 import type { RgbImage } from './rgbImage';
 
 function createImage(
@@ -86,6 +87,25 @@ describe('split garments', () => {
     });
   });
 
+  it('joins a small outer layer to a top of the same colour', () => {
+    const image = createImage(1, 3, () => '#c8b48c');
+
+    const joinedParts = joinSplitJacket(image, { ...parts, top: [0, 1], skirt: [], outer: [2] });
+
+    expect(joinedParts).toMatchObject({ top: [2, 0, 1], outer: [] });
+  });
+
+  it.each([
+    ['the same', '#aa2233', []],
+    ['another', '#ffffff', [0]],
+  ])('resolves an outer layer of %s colour over a dress', (_, outerColor, expectedOuter) => {
+    const image = createImage(1, 2, (_, y) => (y === 0 ? outerColor : '#aa2233'));
+
+    const { outer } = joinDressLayers(image, { ...parts, outer: [0], dress: [1] });
+
+    expect(outer).toEqual(expectedOuter);
+  });
+
   it('keeps a top and a skirt of different colours', () => {
     const image = createImage(1, 2, (_, y) => (y === 0 ? '#ffffff' : '#aa2233'));
 
@@ -104,9 +124,9 @@ describe('refineForeground', () => {
   };
 
   /** Draws a navy square on white, with a white band 10 px wide from `top` to `bottom`. */
-  function drawGarment(top: number, bottom: number) {
+  function drawGarment(top: number, bottom: number, left = 95) {
     return createImage(200, 200, (x, y) => {
-      const isInBand = x >= 95 && x < 105 && y >= top && y < bottom;
+      const isInBand = x >= left && x < left + 10 && y >= top && y < bottom;
       return isInSquare(x, y) && !isInBand ? '#223355' : '#ffffff';
     });
   }
@@ -117,9 +137,32 @@ describe('refineForeground', () => {
     expect([data[140 * 200 + 100], data[140 * 200 + 60]]).toEqual([0, 255]);
   });
 
+  it('removes the enclosed background between a sleeve and the body', async () => {
+    const { data } = await refineForeground(drawGarment(100, 160, 40), foreground);
+
+    expect(data[140 * 200 + 45]).toBe(0);
+  });
+
   it("keeps an enclosed print in the background's colour", async () => {
     const { data } = await refineForeground(drawGarment(100, 160), foreground);
 
     expect(data[140 * 200 + 100]).toBe(255);
+  });
+});
+
+describe('removeHangerHook', () => {
+  const size = { width: 100, height: 100 };
+
+  it.each([
+    ['removes a hook', (x: number) => x >= 48 && x < 52, 15],
+    ['keeps a roll neck', (x: number) => x >= 40 && x < 60, 0],
+    ['keeps two straps', (x: number) => x === 25 || x === 75, 0],
+  ])('%s', (_, isInUpperPart, expectedTop) => {
+    const [region] = findComponents(
+      size,
+      (index) => index >= 15 * 100 || isInUpperPart(index % 100),
+    );
+
+    expect(getBoundingRectangle(size, removeHangerHook(size, region)).top).toBe(expectedTop);
   });
 });

@@ -64,7 +64,7 @@ export function dropFragments(components: Region[], minFraction: number): Region
   return components.filter(({ length }) => length >= minFraction * components[0].length);
 }
 
-/** `region` must not be empty. */
+/** The result is meaningless when `region` is empty. */
 export function getBoundingRectangle({ width, height }: Size, region: Region): Rectangle {
   let left = width;
   let top = height;

@@ -1,6 +1,14 @@
 import { clampValue } from '../../../../common/sprite/interpolation';
 import { createColorHistogram, getColorBin } from './colorHistogram';
-import { findComponents, openMask, readMask, type Mask, type Region } from './masks';
+import type { Rectangle, Size } from './geometry';
+import {
+  findComponents,
+  getBoundingRectangle,
+  openMask,
+  readMask,
+  type Mask,
+  type Region,
+} from './masks';
 import type { RgbImage } from './rgbImage';
 
 const BITS_PER_CHANNEL = 4;
@@ -12,6 +20,8 @@ const FOREGROUND_ODDS = { min: 0.02, max: 15 };
 const BORDER_FRACTION = 0.1;
 /** In pixels. Removes thin lines, such as tile joints and hanger hooks. */
 const SMOOTHING_SIGMA = 2.5;
+/** The height and the offset from the middle are fractions of the garment's size. */
+const SLEEVE_GAP = { minAspectRatio: 2, minHeight: 0.1, minOffset: 0.22 };
 
 function isNearBorder({ width, height }: Mask, index: number): boolean {
   const x = (index % width) / width;
@@ -19,7 +29,12 @@ function isNearBorder({ width, height }: Mask, index: number): boolean {
   return Math.min(x, 1 - x, y, 1 - y) < BORDER_FRACTION;
 }
 
-function samplePixels(foreground: Mask): { inside: Region; outside: Region } {
+interface PixelSamples {
+  inside: Region;
+  outside: Region;
+}
+
+function samplePixels(foreground: Mask): PixelSamples {
   const inside: Region = [];
   const outside: Region = [];
   foreground.data.forEach((value, index) => {
@@ -30,8 +45,11 @@ function samplePixels(foreground: Mask): { inside: Region; outside: Region } {
 }
 
 /** Multiplies the odds of `foreground` by the likelihood ratio of each pixel's colour. */
-function classifyPixels(image: RgbImage, foreground: Mask): Mask {
-  const { inside, outside } = samplePixels(foreground);
+function classifyPixels(
+  image: RgbImage,
+  foreground: Mask,
+  { inside, outside }: PixelSamples,
+): Mask {
   const outsideHistogram = createColorHistogram(image, outside, BITS_PER_CHANNEL);
   const likelihoodRatios = createColorHistogram(image, inside, BITS_PER_CHANNEL).map(
     (share, bin) => (share + HISTOGRAM_SMOOTHING) / (outsideHistogram[bin] + HISTOGRAM_SMOOTHING),
@@ -43,18 +61,32 @@ function classifyPixels(image: RgbImage, foreground: Mask): Mask {
   return { ...foreground, data };
 }
 
+/** A tall, narrow gap to one side of the garment's middle lies between a sleeve and the body. */
+function isSleeveGap(size: Size, gap: Region, garment: Rectangle): boolean {
+  const { left, width, height } = getBoundingRectangle(size, gap);
+  const position = (left + width / 2 - garment.left) / garment.width;
+  return (
+    height > SLEEVE_GAP.minAspectRatio * width &&
+    height > SLEEVE_GAP.minHeight * garment.height &&
+    Math.abs(position - 0.5) > SLEEVE_GAP.minOffset
+  );
+}
+
 /**
  * Corrects the probabilities of `foreground` with the colours of `image`, and returns a binary
  * mask. It drops the floor between legs and sleeves, and restores parts that the model doubted.
  */
 export async function refineForeground(image: RgbImage, foreground: Mask): Promise<Mask> {
+  const samples = samplePixels(foreground);
+  const garment = getBoundingRectangle(image, samples.inside);
   const smoothMask = await readMask(
-    openMask(classifyPixels(image, foreground)).blur(SMOOTHING_SIGMA),
+    openMask(classifyPixels(image, foreground, samples)).blur(SMOOTHING_SIGMA),
   );
   const data = new Uint8Array(smoothMask.data.length).fill(255);
   for (const gap of findComponents(image, (index) => smoothMask.data[index] <= 127)) {
     // A gap that lies wholly in the model's foreground is a print in the background's colour.
-    if (gap.every((index) => foreground.data[index] > 127)) continue;
+    const isEnclosed = gap.every((index) => foreground.data[index] > 127);
+    if (isEnclosed && !isSleeveGap(image, gap, garment)) continue;
     for (const index of gap) data[index] = 0;
   }
   return { ...foreground, data };

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Sharp } from 'sharp';
 import type { Rectangle, Size } from './geometry';
 import { openMask, readMask, type Mask } from './masks';
@@ -30,8 +31,9 @@ function convertToPlanar(
   const pixelCount = pixels.length / 3;
   const planes = new Float32Array(pixels.length);
   for (let channel = 0; channel < 3; channel++) {
+    const valuesByByte = new Float32Array(256).map((_, byte) => normalizeValue(byte, channel));
     for (let index = 0; index < pixelCount; index++) {
-      planes[channel * pixelCount + index] = normalizeValue(pixels[index * 3 + channel], channel);
+      planes[channel * pixelCount + index] = valuesByByte[pixels[index * 3 + channel]];
     }
   }
   return planes;
@@ -88,6 +90,46 @@ export async function predictProbabilities(
   return Object.fromEntries(entries) as Probabilities;
 }
 
+/** Resolves to the parser's output for `crop`: one letterboxed plane of probabilities per label. */
+export function runParser(
+  models: VisionModels,
+  image: RgbImage,
+  crop: Rectangle,
+): Promise<Float32Array> {
+  return runLetterboxed(models.parser, openRgbImage(image).extract(crop), PARSER_INPUT_SIZE);
+}
+
+function getPlane(parserOutput: Float32Array, label: ParserLabel): Float32Array {
+  const planeLength = PARSER_OUTPUT_SIZE.width * PARSER_OUTPUT_SIZE.height;
+  const start = PARSER_LABELS.indexOf(label) * planeLength;
+  return parserOutput.subarray(start, start + planeLength);
+}
+
+/** Returns an upper bound of the summed score (0 to 255) of `labels` at any pixel of the output. */
+export function getMaxPartScore(
+  parserOutput: Float32Array,
+  labels: readonly ParserLabel[],
+): number {
+  return sum(labels, (label) => 255 * Math.max(...getPlane(parserOutput, label)));
+}
+
+/** Resolves to the scores of `labels` in `parserOutput`, for each pixel of the crop of `cropSize`. */
+export async function resizePartScores<Label extends ParserLabel>(
+  parserOutput: Float32Array,
+  cropSize: Size,
+  labels: readonly Label[],
+): Promise<PartScores<Label>> {
+  const entries = labels.map(async (label) => {
+    const plane = openProbabilities(getPlane(parserOutput, label), PARSER_OUTPUT_SIZE);
+    // 'cover' crops the letterbox away.
+    const { data } = await readMask(
+      plane.resize(cropSize.width, cropSize.height, { fit: 'cover' }),
+    );
+    return [label, data] as const;
+  });
+  return Object.fromEntries(await Promise.all(entries)) as PartScores<Label>;
+}
+
 /** Resolves to the parser's scores of `labels` for the pixels of `crop`. */
 export async function predictPartScores<Label extends ParserLabel>(
   models: VisionModels,
@@ -95,19 +137,5 @@ export async function predictPartScores<Label extends ParserLabel>(
   crop: Rectangle,
   labels: readonly Label[],
 ): Promise<PartScores<Label>> {
-  const view = openRgbImage(image).extract(crop);
-  const output = await runLetterboxed(models.parser, view, PARSER_INPUT_SIZE);
-  const planeLength = PARSER_OUTPUT_SIZE.width * PARSER_OUTPUT_SIZE.height;
-  const entries = labels.map(async (label) => {
-    const labelIndex = PARSER_LABELS.indexOf(label);
-    const plane = output.subarray(labelIndex * planeLength, (labelIndex + 1) * planeLength);
-    // 'cover' crops the letterbox away.
-    const { data } = await readMask(
-      openProbabilities(plane, PARSER_OUTPUT_SIZE).resize(crop.width, crop.height, {
-        fit: 'cover',
-      }),
-    );
-    return [label, data] as const;
-  });
-  return Object.fromEntries(await Promise.all(entries)) as PartScores<Label>;
+  return resizePartScores(await runParser(models, image, crop), crop, labels);
 }

@@ -2,15 +2,17 @@ import { classifyRegion, findSubjects, isPerson } from './findSubjects';
 import { expandRectangle, type Rectangle, type Size } from './geometry';
 import { findComponents, getBoundingRectangle, getImageIndex, type Region } from './masks';
 import { decodePhoto, type RgbImage } from './rgbImage';
-import { predictForeground, predictPartScores } from './runModels';
+import { getMaxPartScore, predictForeground, resizePartScores, runParser } from './runModels';
 import { listScanWindows } from './scanWindows';
 import type { VisionModels } from './visionModels';
 
 const SEGMENTATION_SIZE_PX = 512;
 const CROP_MARGIN = 0.05;
-const SCANNED_LABELS = ['background', 'face', 'glasses', 'hair'] as const;
+const HEAD_LABELS = ['face', 'glasses', 'hair'] as const;
 const MAX_BACKGROUND_SCORE = 0.5 * 255;
 const MIN_PART_SCORE = 0.4 * 255;
+/** Cubic interpolation raises no score by this factor, so a window below it cannot hold a head. */
+const MAX_INTERPOLATION_GAIN = 1.5;
 const MIN_HEAD_PIXEL_COUNT = 20;
 /** A head with this share inside the person mask belongs to a person who was already found. */
 const KNOWN_HEAD_FRACTION = 0.8;
@@ -50,7 +52,9 @@ async function findCandidates(
   image: RgbImage,
   crop: Rectangle,
 ): Promise<PersonCandidate[]> {
-  const scores = await predictPartScores(models, image, crop, SCANNED_LABELS);
+  const output = await runParser(models, image, crop);
+  if (getMaxPartScore(output, HEAD_LABELS) * MAX_INTERPOLATION_GAIN < MIN_PART_SCORE) return [];
+  const scores = await resizePartScores(output, crop, ['background', ...HEAD_LABELS]);
   const getFaceScore = (index: number): number => scores.face[index] + scores.glasses[index];
   const isHead = (index: number): boolean =>
     getFaceScore(index) + scores.hair[index] > MIN_PART_SCORE;

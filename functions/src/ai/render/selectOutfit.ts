@@ -1,4 +1,5 @@
 import type { Category } from '../../../../common/category';
+import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
 import type { WornGarment } from '../../../../common/sprite/schemas';
 import type { ExtractedGarment } from '../AiProvider';
 
@@ -8,6 +9,22 @@ function listLayers(category: Category): Category[] {
 
 function getBoxArea({ box }: ExtractedGarment): number {
   return box.width * box.height;
+}
+
+/**
+ * The avatar wears every outer garment open, which would reveal its default clothes. When the photo
+ * shows no top, the outer garment is closed, so its own fabric fills the opening.
+ */
+function listHiddenGarments(outfit: WornGarment[], occupiedLayers: Category[]): WornGarment[] {
+  const outer = outfit.find(({ category }) => category === 'outer');
+  if (!outer || occupiedLayers.includes('top')) return [];
+  const { silhouette, baseColor, pattern, hemLength } = outer.appearance;
+  const hidesBottom = silhouette === 'coat' && !occupiedLayers.includes('bottom');
+  const category = hidesBottom ? 'dress' : 'top';
+  const shape = hidesBottom
+    ? ({ silhouette: 'straightDress', sleeveLength: 'none', hemLength } as const)
+    : ({ silhouette: 'sleevelessTop' } as const);
+  return [{ category, appearance: adaptAppearance({ ...shape, baseColor, pattern }, category) }];
 }
 
 /** Keeps the largest of `garments` on each layer. A dress takes the top and the bottom layer. */
@@ -23,5 +40,5 @@ export function selectOutfit(garments: ExtractedGarment[]): WornGarment[] {
     occupiedLayers.push(...layers);
     outfit.push({ category, appearance });
   }
-  return outfit;
+  return [...outfit, ...listHiddenGarments(outfit, occupiedLayers)];
 }

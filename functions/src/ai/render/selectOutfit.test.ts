@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import type { Category } from '../../../../common/category';
+import type { GarmentAppearance } from '../../../../common/sprite/schemas';
+import type { ExtractedGarment } from '../AiProvider';
+import { selectOutfit } from './selectOutfit';
+
+function createGarment(category: Category, appearance: GarmentAppearance): ExtractedGarment {
+  const box = { x: 0, y: 0, width: 0.5, height: 0.5 };
+  return { name: category, colour: 'Black', category, appearance, box, image: Buffer.alloc(0) };
+}
+
+const COAT = createGarment('outer', {
+  silhouette: 'coat',
+  baseColor: '#aa7744',
+  hemLength: 'knee',
+});
+const JEANS = createGarment('bottom', { silhouette: 'jeans', baseColor: '#334466' });
+const TEE = createGarment('top', { silhouette: 'tee', baseColor: '#cc2233' });
+
+it("fills the opening of a closed coat with a top of the coat's colour", () => {
+  expect(selectOutfit([COAT, JEANS]).at(-1)).toMatchObject({
+    category: 'top',
+    appearance: { baseColor: '#aa7744' },
+  });
+});
+
+it('fills it down to the hem when the coat also hides the bottom', () => {
+  expect(selectOutfit([COAT]).at(-1)).toMatchObject({
+    category: 'dress',
+    appearance: { baseColor: '#aa7744', hemLength: 'knee' },
+  });
+});
+
+it('adds nothing under an open coat', () => {
+  expect(selectOutfit([COAT, TEE]).map(({ category }) => category)).toEqual(['outer', 'top']);
+});
