@@ -17,7 +17,7 @@ import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../types/navigation';
 import type { Snap } from '../types/records';
 import { formatDateTitle } from '../utils/diary/diaryFormats';
-import { getSnapMimeType, isOutfitRender } from '../utils/diary/snapMedia';
+import { getSnapMimeType, isTransparentSnap } from '../utils/diary/snapMedia';
 import { SnapMedia } from './components/diary/SnapMedia';
 import { SnapOutfitCard } from './components/diary/SnapOutfitCard';
 import { SnapThumbnail } from './components/diary/SnapThumbnail';
@@ -95,7 +95,7 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
         mediaType={snap.mediaType}
         durationMs={snap.durationMs}
         contentFit="contain"
-        tileColor={isOutfitRender(snap) ? getTileColor(snap.outfitId ?? snap.id) : undefined}
+        tileColor={isTransparentSnap(snap) ? getTileColor(snap.outfitId ?? snap.id) : undefined}
         style={{ width: '100%', aspectRatio: getFrameAspectRatio(snap) }}
       />
       <SnapSharingPanel snap={snap}>

@@ -1,10 +1,12 @@
+import sharp from 'sharp';
 import { AppError } from '../../common/errors';
 import { buildItem, buildOutfit, encodeBase64 } from '../../tests/support/app/builders';
 import { createTestPhone, type TestPhone } from '../../tests/support/app/createTestPhone';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { runInTimeZone } from '../../tests/support/app/runInTimeZone';
 import { formatFullDate } from '../../utils/diary/diaryFormats';
-import { NO_WORN_OUTFIT } from '../../utils/diary/wornOutfits';
+import { describeMediaKind } from '../../utils/diary/snapMedia';
+import { createWornOutfit, NO_WORN_OUTFIT } from '../../utils/diary/wornOutfits';
 import { createItemStore, createOutfitStore, createSnapStore } from '../recordStores';
 import { saveCaptureSnap, saveFilmSnap, saveOutfitSnap } from './saveSnaps';
 
@@ -14,6 +16,20 @@ const outfit = buildOutfit({ itemIds: [item.id] });
 
 function createPhotoCapture(phone: TestPhone) {
   return { mediaType: 'photo' as const, ...addFakePhoto(phone.disk) };
+}
+
+async function createPngCapture(phone: TestPhone, alpha: number) {
+  const background = { r: 255, g: 0, b: 0, alpha };
+  const png = await sharp({ create: { width: 1, height: 1, channels: 4, background } })
+    .png()
+    .toBuffer();
+  const uri = 'file:///cache/picked.png';
+  phone.disk.externalFiles.set(uri, new Uint8Array(png));
+  phone.services.imageProcessor.resizeImage.mockImplementation(async (_uri, { format }) => ({
+    ...addFakePhoto(phone.disk, png),
+    mimeType: `image/${format}`,
+  }));
+  return { ...createPhotoCapture(phone), uri, mimeType: 'image/png' };
 }
 
 function listSnapFiles(phone: TestPhone) {
@@ -32,6 +48,19 @@ describe('saveCaptureSnap', () => {
       format: 'jpeg',
     });
     expect(listSnapFiles(phone)).toEqual(['snap-1.jpg', 'snap-1-thumbnail.jpg']);
+  });
+
+  it.each([
+    [0.5, 'png'],
+    [1, 'jpg'],
+  ])('stores a PNG of alpha %d as a .%s photo', async (alpha, extension) => {
+    const phone = createTestPhone();
+    const capture = await createPngCapture(phone, alpha);
+
+    await saveCaptureSnap(phone.startSession(), { ...draft, ...createWornOutfit(outfit) }, capture);
+
+    expect(listSnapFiles(phone)).toEqual([`snap-1.${extension}`, `snap-1-thumbnail.${extension}`]);
+    expect(phone.listRecords('snaps').map(describeMediaKind)).toEqual(['Photo']);
   });
 
   it('stores an iPhone video as .mov, with its duration and a thumbnail', async () => {
@@ -84,6 +113,7 @@ describe('saveOutfitSnap', () => {
     expect(phone.listRecords('snaps')).toMatchObject([
       { visibility: 'private', outfitId: 'outfit-1', itemIds: ['item-1'] },
     ]);
+    expect(phone.listRecords('snaps').map(describeMediaKind)).toEqual(['Outfit']);
   });
 
   it('records an outfit once a day', async () => {

@@ -1,14 +1,20 @@
 import { RENDER_SCALE } from '../../common/aiJobs';
-import { SPRITE_HEIGHT, SPRITE_WIDTH } from '../../common/sprite/schemas';
+import { SPRITE_HEIGHT } from '../../common/sprite/schemas';
 import type { Photo } from '../../types/media';
 import type { Outfit, Snap, WornOutfit } from '../../types/records';
 import { getMonth, getTodayDate } from '../../utils/diary/calendarDates';
-import { getFileExtension, type SnapCapture } from '../../utils/diary/snapMedia';
+import {
+  getFileExtension,
+  SPRITE_ASPECT_RATIO,
+  type SnapCapture,
+} from '../../utils/diary/snapMedia';
 import { createWornOutfit } from '../../utils/diary/wornOutfits';
+import { normalizePhoto } from '../aiJobs/normalizePhoto';
 import { createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 import { setCalendarMonth } from './calendarMonthStore';
 
+const CAMERA_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 const PHOTO_SIZE_PX = 2048;
 const THUMBNAIL_SIZE_PX = 480;
 const FILM_ASPECT_RATIO = 3 / 4;
@@ -54,10 +60,16 @@ async function encodeCapture(
     const thumbnail = await services.video.createThumbnail(capture.uri, THUMBNAIL_SIZE_PX);
     return { file: capture, thumbnail };
   }
-  const encodeJpeg = (uri: string, maxSizePx: number): Promise<Photo> =>
-    services.imageProcessor.resizeImage(uri, { maxSizePx, format: 'jpeg' });
-  const file = await encodeJpeg(capture.uri, PHOTO_SIZE_PX);
-  return { file, thumbnail: await encodeJpeg(file.uri, THUMBNAIL_SIZE_PX) };
+  const { imageProcessor } = services;
+  // Any other format can have transparency, which Android fills with black in a JPEG.
+  const file = CAMERA_MIME_TYPES.includes(capture.mimeType)
+    ? await imageProcessor.resizeImage(capture.uri, { maxSizePx: PHOTO_SIZE_PX, format: 'jpeg' })
+    : await normalizePhoto(services, capture.uri);
+  const thumbnail = await imageProcessor.resizeImage(file.uri, {
+    maxSizePx: THUMBNAIL_SIZE_PX,
+    format: file.mimeType === 'image/png' ? 'png' : 'jpeg',
+  });
+  return { file, thumbnail };
 }
 
 /** Saves a photo, upright and without its metadata, or a video as a private snap. */
@@ -71,7 +83,7 @@ export async function saveCaptureSnap(
     mode: 'normal',
     mediaType: capture.mediaType,
     mediaPath: `snaps/${draft.id}.${getFileExtension(file.mimeType)}`,
-    thumbnailPath: `snaps/${draft.id}-thumbnail.jpg`,
+    thumbnailPath: `snaps/${draft.id}-thumbnail.${getFileExtension(thumbnail.mimeType)}`,
     aspectRatio: thumbnail.width / thumbnail.height,
     durationMs: capture.mediaType === 'video' ? capture.durationMs : null,
   };
@@ -138,7 +150,7 @@ export async function saveOutfitSnap(
   const draft = { id: services.createId(), date, ...createWornOutfit(outfit) };
   await savePixelArtSnap(session, draft, {
     mode: 'normal',
-    aspectRatio: SPRITE_WIDTH / SPRITE_HEIGHT,
+    aspectRatio: SPRITE_ASPECT_RATIO,
     thumbnailSizePx: SPRITE_THUMBNAIL_SIZE_PX,
     writePng: (path) => files.copyFile(files.getUri(outfit.renderPath), path),
   });

@@ -1,7 +1,9 @@
+import { SPRITE_HEIGHT, SPRITE_WIDTH } from '../../common/sprite/schemas';
 import type { Photo, RecordedVideo } from '../../types/media';
 import type { Snap } from '../../types/records';
 
 export const MAX_VIDEO_DURATION_MS = 15_000;
+export const SPRITE_ASPECT_RATIO = SPRITE_WIDTH / SPRITE_HEIGHT;
 
 /** What the camera or the gallery produced, before it is saved. */
 export type SnapCapture =
@@ -25,9 +27,16 @@ export function getSnapMimeType({ mediaPath }: Snap): string {
   return MIME_TYPES_BY_EXTENSION[mediaPath.slice(mediaPath.lastIndexOf('.') + 1)];
 }
 
+/** A Normal snap is stored as a PNG only if its image has transparency. */
+export function isTransparentSnap(snap: Snap): boolean {
+  return snap.mode === 'normal' && getSnapMimeType(snap) === 'image/png';
+}
+
 /** True for a snap from "Wear today", whose image is a sprite on a transparent background. */
 export function isOutfitRender(snap: Snap): boolean {
-  return snap.mode === 'normal' && getSnapMimeType(snap) === 'image/png';
+  return (
+    isTransparentSnap(snap) && snap.outfitId !== null && snap.aspectRatio === SPRITE_ASPECT_RATIO
+  );
 }
 
 export function describeMediaKind(snap: Snap): string {

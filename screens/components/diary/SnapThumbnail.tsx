@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { getTileColor } from '../../../components/OutfitTile';
 import { useFileUri } from '../../../hooks/useRecords';
 import type { Snap } from '../../../types/records';
-import { isOutfitRender } from '../../../utils/diary/snapMedia';
+import { isTransparentSnap } from '../../../utils/diary/snapMedia';
 import { useTheme } from '../../../utils/theme';
 
 interface SnapThumbnailProps {
@@ -18,7 +18,7 @@ interface SnapThumbnailProps {
 
 function getImageStyle(snap: Snap): StyleProp<ImageStyle> {
   if (snap.mode === 'aiFilm') return styles.filmImage;
-  return isOutfitRender(snap) ? styles.spriteImage : StyleSheet.absoluteFill;
+  return isTransparentSnap(snap) ? styles.transparentImage : StyleSheet.absoluteFill;
 }
 
 export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, children }) => {
@@ -36,7 +36,7 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
           source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
-          contentFit={isOutfitRender(snap) ? 'contain' : 'cover'}
+          contentFit={isTransparentSnap(snap) ? 'contain' : 'cover'}
           cachePolicy="memory"
           onError={() => setFailedUri(uri)}
           style={getImageStyle(snap)}
@@ -49,7 +49,7 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-  spriteImage: { position: 'absolute', inset: 4 },
+  transparentImage: { position: 'absolute', inset: 4 },
   // A film is enlarged towards its lower middle, where the avatar usually stands.
   filmImage: { position: 'absolute', top: '-24%', bottom: '-2%', left: '-12%', right: '-12%' },
 });
