@@ -14,6 +14,8 @@ interface CameraFrameProps {
   /** A centred column under the preview. */
   bottomControls: React.ReactNode;
   hint?: string;
+  /** The last row, under the hint. */
+  shutterRow: React.ReactNode;
 }
 
 /** The camera's geometry. It and its slots use the dark theme in both color schemes. */
@@ -23,6 +25,7 @@ export const CameraFrame: React.FC<CameraFrameProps> = ({
   topControls,
   bottomControls,
   hint,
+  shutterRow,
 }) => (
   <ThemeProvider colorScheme="dark">
     <Screen isPadded={false}>
@@ -43,6 +46,7 @@ export const CameraFrame: React.FC<CameraFrameProps> = ({
             {hint}
           </AppText>
         ) : null}
+        {shutterRow}
       </View>
     </Screen>
   </ThemeProvider>

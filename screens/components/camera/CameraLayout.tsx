@@ -161,13 +161,9 @@ export const CameraLayout: React.FC<CameraLayoutProps> = ({
           </>
         }
         topControls={topControls}
-        bottomControls={
-          <>
-            {children}
-            {shutterRow}
-          </>
-        }
+        bottomControls={children}
         hint={hint}
+        shutterRow={shutterRow}
       />
     </>
   );
