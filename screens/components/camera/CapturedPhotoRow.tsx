@@ -28,7 +28,9 @@ export const CapturedPhotoRow: React.FC<CapturedPhotoRowProps> = ({
   const latestPhoto = photos.at(-1);
   return (
     <View style={styles.row}>
-      {latestPhoto && <Image source={latestPhoto.uri} alt="" style={styles.thumbnail} />}
+      {latestPhoto && (
+        <Image enforceEarlyResizing source={latestPhoto.uri} alt="" style={styles.thumbnail} />
+      )}
       <AppText role="status" aria-live="polite" variant="label" style={styles.count}>
         {latestPhoto ? `${photos.length} of` : 'Take up to'} {formatCount(maxPhotoCount, 'photo')}
       </AppText>

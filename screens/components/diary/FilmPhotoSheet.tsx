@@ -52,7 +52,13 @@ export const FilmPhotoSheet: React.FC<FilmPhotoSheetProps> = ({
         />
       }
     >
-      <Image source={photoUri} accessibilityLabel="" contentFit="cover" style={styles.photo} />
+      <Image
+        enforceEarlyResizing
+        source={photoUri}
+        accessibilityLabel=""
+        contentFit="cover"
+        style={styles.photo}
+      />
       <AppText color="textSecondary" align="center">
         The scene becomes pixel art, with your avatar in your place. The photo itself isn’t kept.
       </AppText>

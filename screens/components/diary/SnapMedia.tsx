@@ -5,14 +5,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
 import type { Theme, TileColor } from '../../../constants/theme';
 import { useIsAppInForeground } from '../../../hooks/useIsAppInForeground';
-import { useServices } from '../../../hooks/useServices';
 import type { Snap } from '../../../types/records';
 import { formatDuration } from '../../../utils/diary/diaryFormats';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
+import { VideoWithControls } from './VideoWithControls';
 
 interface SnapVideoProps {
   uri: string;
@@ -21,36 +20,18 @@ interface SnapVideoProps {
 }
 
 const SnapVideo: React.FC<SnapVideoProps> = ({ uri, durationMs, onError }) => {
-  const { video } = useServices();
   const styles = useThemedStyles(createStyles);
   const isFocused = useIsFocused();
   const isAppInForeground = useIsAppInForeground();
-  const [isPaused, setIsPaused] = useState(false);
-  const [isMuted, setIsMuted] = useState(true);
 
   return (
     <>
-      <video.Player
+      <VideoWithControls
         source={{ uri }}
-        isPlaying={isFocused && isAppInForeground && !isPaused}
-        isMuted={isMuted}
+        isOnScreen={isFocused && isAppInForeground}
         onError={onError}
-        style={StyleSheet.absoluteFill}
+        controlsStyle={styles.videoControls}
       />
-      <View style={styles.videoControls}>
-        <IconButton
-          variant="overlay"
-          icon={isPaused ? 'play' : 'pause'}
-          label={isPaused ? 'Play' : 'Pause'}
-          onPress={() => setIsPaused(!isPaused)}
-        />
-        <IconButton
-          variant="overlay"
-          icon={isMuted ? 'volume-mute' : 'volume-high'}
-          label={isMuted ? 'Turn sound on' : 'Turn sound off'}
-          onPress={() => setIsMuted(!isMuted)}
-        />
-      </View>
       <Badge
         tone="overlay"
         icon="videocam"
@@ -65,7 +46,7 @@ interface SnapMediaProps extends Pick<Snap, 'mode' | 'mediaType' | 'durationMs'>
   uri: string;
   /** Applies to a photo. A video always covers the frame. */
   contentFit: ImageContentFit;
-  /** The color behind a transparent sprite, which also gets a margin. */
+  /** The color behind a transparent image, which also gets a margin. */
   tileColor?: TileColor;
   /** Sets the frame's size. */
   style: StyleProp<ViewStyle>;
@@ -95,7 +76,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
     ) : (
       <View
         {...getImageAccessibilityProps(isFilm ? 'Your film' : 'Your photo')}
-        style={tileColor ? styles.sprite : StyleSheet.absoluteFill}
+        style={tileColor ? styles.transparentImage : StyleSheet.absoluteFill}
       >
         <Image
           source={{ uri }}
@@ -103,6 +84,8 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
           contentFit={contentFit}
           contentPosition={isFilm ? 'bottom' : 'center'}
           cachePolicy="memory"
+          // iOS otherwise decodes a 48 MP original at full size.
+          enforceEarlyResizing={!isFilm && !tileColor}
           onError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}
         />
@@ -136,14 +119,8 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     frame: { overflow: 'hidden', justifyContent: 'center', borderRadius: radii.card },
-    sprite: { position: 'absolute', inset: spacing.xxl },
+    transparentImage: { position: 'absolute', inset: spacing.xxl },
     failure: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
-    videoControls: {
-      position: 'absolute',
-      top: spacing.md,
-      left: spacing.md,
-      flexDirection: 'row',
-      gap: spacing.sm,
-    },
+    videoControls: { top: spacing.md, left: spacing.md },
     cornerBadge: { position: 'absolute', top: spacing.md, right: spacing.md },
   });
