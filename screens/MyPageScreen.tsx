@@ -10,10 +10,11 @@ import type { Theme } from '../constants/theme';
 import { useSnapsByDate } from '../hooks/diary/useSnapsByDate';
 import { useTodayDate } from '../hooks/diary/useTodayDate';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useItemLookup } from '../hooks/useRecords';
+import { useItemLookup, useSnaps } from '../hooks/useRecords';
 import { formatMonth, formatRelativeDate } from '../utils/diary/diaryFormats';
 import { listDiaryRows, type DiaryRow } from '../utils/diary/snapLists';
 import { useThemedStyles } from '../utils/theme';
+import { UnreadableNotice } from './components/closet/ClosetStates';
 import { DiaryEmptyState } from './components/diary/DiaryEmptyState';
 import { DiaryOverview, type DiaryLayout } from './components/diary/DiaryOverview';
 import { ProfileCard } from './components/diary/ProfileCard';
@@ -25,6 +26,7 @@ export const MyPageScreen: React.FC = () => {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const snapsByDate = useSnapsByDate();
+  const { unreadableCount } = useSnaps();
   const findItems = useItemLookup();
   const todayDate = useTodayDate();
   const [layout, setLayout] = useState<DiaryLayout>('calendar');
@@ -63,6 +65,7 @@ export const MyPageScreen: React.FC = () => {
       }
       banner={<TabBanner offlineMessage="Your diary still works." />}
     >
+      <UnreadableNotice unreadableCount={unreadableCount} recordName="snap" />
       <FlashList
         ref={listRef}
         data={rows}

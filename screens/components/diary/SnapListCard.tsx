@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ItemTile } from '../../../components/ItemTile';
 import type { Theme } from '../../../constants/theme';
+import { useSharingStatus, type SharingStatus } from '../../../hooks/social/useSharingStatus';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFileUri } from '../../../hooks/useRecords';
 import type { Item, Snap } from '../../../types/records';
@@ -21,6 +22,13 @@ const MAX_ITEM_TILE_COUNT = 4;
 /** "Wednesday" still fits on one line beside the thumbnail at a window width of 320. */
 const TITLE_FONT_SCALE_LIMIT = 1.6;
 
+/** The accessible text of the visibility badge and the like count. */
+function describeSharing({ visibility, phase }: SharingStatus, likeCount: number): string {
+  if (visibility === 'private') return phase === 'confirmed' ? 'Private' : 'Still visible';
+  if (phase === 'confirmed') return `Friends, ${formatCount(likeCount, 'like')}`;
+  return phase === 'sending' ? 'Friends, sharing' : 'Friends, waiting';
+}
+
 interface SnapListCardProps {
   snap: Snap;
   title: string;
@@ -33,8 +41,9 @@ export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, items }
   const navigation = useAppNavigation();
   const getFileUri = useFileUri();
   const mediaKind = describeMediaKind(snap);
-  const isShared = snap.visibility === 'friends';
-  const sharingLabel = isShared ? `Friends, ${formatCount(snap.likeCount, 'like')}` : 'Private';
+  const sharingStatus = useSharingStatus(snap);
+  const isShared = sharingStatus.visibility === 'friends';
+  const sharingLabel = describeSharing(sharingStatus, snap.likeCount);
 
   return (
     <Card
