@@ -114,7 +114,6 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
       <ItemPhotoActions item={item} />
       {!item.isArchived && (
         <ListGroup>
-          {' '}
           <ListRow
             title="Archive"
             subtitle="Hide it, and keep its history"

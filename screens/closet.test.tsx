@@ -37,6 +37,32 @@ describe('the Closet', () => {
     expect(await screen.findByText('1 item can’t be read.')).toBeOnTheScreen();
   });
 
+  it('opens the camera for the first item', async () => {
+    await renderApp();
+
+    await press('Take a photo');
+
+    expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  });
+
+  it('looks for the first item in a picked photo', async () => {
+    const phone = await renderApp();
+
+    await press('Pick from photos');
+
+    await waitFor(() =>
+      expect(phone.listRecords('aiJobs')).toMatchObject([{ context: { kind: 'cutout' } }]),
+    );
+  });
+
+  it('opens the Stickers segment', async () => {
+    await renderApp();
+
+    await press('Stickers', 'radio');
+
+    expect(await screen.findByText('No stickers yet')).toBeOnTheScreen();
+  });
+
   it('filters by color', async () => {
     await renderApp({ items: [TEE, JEANS] });
 
@@ -94,6 +120,48 @@ describe('the Closet', () => {
 });
 
 describe('Item Detail', () => {
+  it('saves the category, color and notes', async () => {
+    const phone = await renderApp({ items: [TEE] });
+    await press(/^Yellow tee/);
+
+    await press(/^Category/);
+    await press('Outer', 'radio');
+    await press(/^Colour/);
+    await press('Navy', 'radio');
+    await press('Edit Notes');
+    await userEvent.type(screen.getByLabelText('Notes'), ' Wash\ncold ', { skipBlur: true });
+    await press('Save Notes');
+
+    await screen.findByRole('button', { name: /^Edit Notes: / });
+    expect(phone.listRecords('items')).toMatchObject([
+      { category: 'outer', colour: 'Navy', notes: 'Wash\ncold' },
+    ]);
+  });
+
+  it('undoes archiving', async () => {
+    const phone = await renderApp({ items: [TEE] });
+    await press(/^Yellow tee/);
+    await press(/^Archive/);
+    await screen.findByRole('button', { name: 'Restore to closet' });
+
+    await press('Undo');
+
+    await screen.findByRole('button', { name: 'Dress up with this' });
+    expect(phone.listRecords('items')).toEqual([TEE]);
+  });
+
+  it.each([
+    [/^Pixel look/, 'Pixel look'],
+    [/^Make sticker/, 'Sticker Maker'],
+  ])('opens the screen of %s', async (rowName, heading) => {
+    await renderApp({ items: [TEE] });
+    await press(/^Yellow tee/);
+
+    await press(rowName);
+
+    expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
+  });
+
   it('shows the cost per wear of a typed price', async () => {
     const snaps = [
       buildSnap({ id: 'first', date: '2026-03-01', itemIds: ['tee'] }),
@@ -134,6 +202,16 @@ describe('Item Detail', () => {
 });
 
 describe('the outfit screen', () => {
+  it('opens the Sticker Maker', async () => {
+    await renderApp({ outfits: [OUTFIT] });
+    await press('Outfits', 'radio');
+    await press(/^Gallery day/);
+
+    await press('Make sticker');
+
+    expect(await screen.findByRole('heading', { name: 'Sticker Maker' })).toBeOnTheScreen();
+  });
+
   it('skips an item that an interrupted deletion left in the outfit', async () => {
     await renderApp({ items: [TEE], outfits: [OUTFIT] });
     await press('Outfits', 'radio');

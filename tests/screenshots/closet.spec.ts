@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { editField } from '../acceptance/support/closetSteps';
 import { expect, test } from '../acceptance/support/fixtures';
+import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -99,16 +100,7 @@ for (const [name, listKeysBehavior, expectedRole] of [
 ] as const) {
   test(`closet: ${name}`, async ({ page, device, server }) => {
     await device.launch();
-    await page.evaluate((behavior) => {
-      const { keyValueStore } = window.devEnvironment!.services;
-      const { listKeys } = keyValueStore;
-      keyValueStore.listKeys = (prefix) => {
-        if (!prefix.endsWith('/items/')) return listKeys(prefix);
-        return behavior === 'stall'
-          ? new Promise(() => undefined)
-          : Promise.reject(new Error('Unreadable'));
-      };
-    }, listKeysBehavior);
+    await breakCollection(page, 'items', listKeysBehavior);
     await device.signIn(await server.createUser({}));
     await expect(page.getByRole(expectedRole)).toBeVisible();
     await captureScreen(page, `closet-${name}`);

@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
+import { getTodayDate } from '../../utils/diary/calendarDates';
+import { buildSnap } from '../support/app/builders';
 import {
   chooseOption,
   holdShutter,
@@ -9,6 +12,7 @@ import {
 } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
+import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
 
 async function captureWithHeading(page: Page, heading: string | RegExp, name: string) {
@@ -75,7 +79,7 @@ test('diary: the camera and the review', async ({ page, openApp }) => {
   await chooseOption(page, 'List');
   await captureWithHeading(page, 'My Page', 'video-list');
   await pressButton(page, /^Today, Video/);
-  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pause video' })).toBeVisible();
   await captureScreen(page, 'diary-video-detail');
 });
 
@@ -135,4 +139,44 @@ test('diary: an empty diary, offline, with the longest names', async ({
   await device.setOffline(true);
   await openMyPage(page);
   await captureWithHeading(page, 'Start your outfit diary', 'empty');
+});
+
+for (const [name, listKeysBehavior, expectedRole] of [
+  ['loading', 'stall', 'progressbar'],
+  ['failed', 'reject', 'alert'],
+] as const) {
+  test(`diary: ${name}`, async ({ page, device, server }) => {
+    await device.launch();
+    await breakCollection(page, 'snaps', listKeysBehavior);
+    await device.signIn(await server.createUser({}));
+    await openMyPage(page);
+    await expect(page.getByRole(expectedRole)).toBeVisible();
+    await captureScreen(page, `diary-${name}`);
+  });
+}
+
+test('diary: damaged snaps, and a denied gallery', async ({ page, openApp, device }) => {
+  const { uid } = await openApp({ permissions: { galleryWrite: 'denied' } });
+  const snapWithoutFiles = buildSnap({ date: getTodayDate() });
+  await page.evaluate(
+    async ([keyPrefix, snapJson]) => {
+      const { keyValueStore } = window.devEnvironment!.services;
+      await keyValueStore.writeValue(`${keyPrefix}snap-1`, snapJson);
+      await keyValueStore.writeValue(`${keyPrefix}corrupt`, '{');
+    },
+    [`${getUserKeyPrefix(uid)}snaps/`, JSON.stringify(snapWithoutFiles)],
+  );
+  await device.restart();
+  await openMyPage(page);
+  await expect(page.getByText('1 snap can’t be read.')).toBeVisible();
+  await captureScreen(page, 'diary-unreadable');
+
+  await pressButton(page, /, 1 snap$/);
+  await expect(page.getByText('It may be damaged.')).toBeVisible();
+  await captureScreen(page, 'diary-damaged');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Make a poster');
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await captureScreen(page, 'diary-poster-denied');
 });
