@@ -30,6 +30,23 @@ test('check 2: two kept garments appear without backgrounds and cost 20 tokens',
   expect(await server.readBalance(user.uid)).toBe(20);
 });
 
+test('two merged candidates become one cut-out for 10 tokens', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ planTokens: 100 });
+  await pickPhotosForAi(device, [TWO_GARMENTS]);
+  await pressButton(page, /^Edit Navy striped tee/);
+  await pressButton(page, /^Merge with Blue jeans/);
+
+  await pressButton(page, 'Keep 1 item, 10 tokens');
+
+  expect(await isCardImageOpaque(getClosetCard(page, 'Navy dress'))).toBe(false);
+  expect(await server.readBalance(user.uid)).toBe(90);
+});
+
 test('the edited candidates survive a visit to the Plan screen', async ({
   page,
   device,
