@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { UPLOAD_PHOTO_SIZE_PX } from '../../common/aiJobs';
+import { normalizePhoto } from '../../stores/aiJobs/normalizePhoto';
 import { useAsyncAction } from '../useAsyncAction';
 import { usePhotoSource, type PhotoGuide } from '../usePhotoSource';
 import { useServices } from '../useServices';
@@ -12,7 +12,7 @@ export interface PhotoChoice {
 
 /** One photo from the camera or the gallery. A cancelled or unreadable choice keeps the last one. */
 export function usePhotoChoice(guide: PhotoGuide): PhotoChoice {
-  const { imageProcessor } = useServices();
+  const services = useServices();
   const { takePhotos, pickPhotos } = usePhotoSource();
   const [photoUri, setPhotoUri] = useState<string | null>(null);
 
@@ -20,11 +20,7 @@ export function usePhotoChoice(guide: PhotoGuide): PhotoChoice {
     const photo = (await (source === 'camera' ? takePhotos(guide) : pickPhotos())).at(0);
     if (!photo) return;
     // Decoding now reports a damaged file before the preview shows it.
-    const resizedPhoto = await imageProcessor.resizeImage(photo.uri, {
-      maxSizePx: UPLOAD_PHOTO_SIZE_PX,
-      format: 'jpeg',
-    });
-    setPhotoUri(resizedPhoto.uri);
+    setPhotoUri((await normalizePhoto(services, photo.uri)).uri);
   });
 
   return {

@@ -42,18 +42,20 @@ export async function keepAvatar(
   bodyShape: BodyShape,
 ): Promise<void> {
   const { files } = session;
+  const { photoPath } = job;
+  if (!photoPath) throw new Error(`photoPath of avatar job ${job.id} is null`);
   const avatarStore = session.getStore(createAvatarStore);
   const avatar: Avatar = {
     id: job.id,
     traits,
     bodyShape,
-    facePhotoPath: `avatars/${job.id}-face.jpg`,
+    facePhotoPath: photoPath.replace(/^jobs\//, 'avatars/'),
     isCurrent: true,
     createdAt: Date.now(),
   };
-  await avatarStore.saveRecord(avatar, async () => {
-    if (job.photoPath) await files.copyFile(files.getUri(job.photoPath), avatar.facePhotoPath);
-  });
+  await avatarStore.saveRecord(avatar, () =>
+    files.copyFile(files.getUri(photoPath), avatar.facePhotoPath),
+  );
   for (const { id } of await avatarStore.readRecords()) {
     if (id !== avatar.id) await avatarStore.deleteRecord(id);
   }

@@ -18,12 +18,12 @@ export async function saveOutfit(
 ): Promise<void> {
   const { files } = session;
   const items = await session.getStore(createItemStore).readRecords();
-  const sourcePhotoPath = `outfits/${job.id}-source.jpg`;
+  const sourcePhotoPath = job.photoPath && job.photoPath.replace(/^jobs\//, 'outfits/');
   const outfit: Outfit = {
     id: job.id,
     name,
     itemIds: getJobItemIds(job).filter((id) => items.some((item) => item.id === id)),
-    sourcePhotoPath: job.photoPath && sourcePhotoPath,
+    sourcePhotoPath,
     renderPath: `outfits/${job.id}.png`,
     spriteConfig: result.spriteConfig,
     isFavorite: false,
@@ -31,7 +31,9 @@ export async function saveOutfit(
   };
   await session.getStore(createOutfitStore).saveRecord(outfit, async () => {
     await files.writeBase64(outfit.renderPath, result.render);
-    if (job.photoPath) await files.copyFile(files.getUri(job.photoPath), sourcePhotoPath);
+    if (job.photoPath && sourcePhotoPath) {
+      await files.copyFile(files.getUri(job.photoPath), sourcePhotoPath);
+    }
   });
   await deleteAiJob(session, job.id);
 }
