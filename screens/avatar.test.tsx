@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import type { AiJobSnapshot } from '../common/aiJobs';
 import { startAiJobCallable } from '../common/callables/aiJobs';
 import { DEFAULT_AVATAR_TRAITS } from '../common/sprite/defaultAvatar';
 import type { HairStyle } from '../common/sprite/schemas';
@@ -11,6 +12,7 @@ import {
   SPRITE_CONFIG,
 } from '../tests/support/app/builders';
 import { enterText, press, renderApp } from '../tests/support/app/renderApp';
+import { stubTransparentPick } from '../tests/support/app/stubTransparentPick';
 
 function buildAvatarSnapshot(hairStyle: HairStyle) {
   return buildResultSnapshot({
@@ -20,16 +22,25 @@ function buildAvatarSnapshot(hairStyle: HairStyle) {
   });
 }
 
-/** Opens the builder with a face photo. The server replies with `snapshots`, in order. */
-async function openBuilder(...snapshots: ReturnType<typeof buildResultSnapshot>[]) {
+/** The server replies with `snapshots`, in order. */
+async function openEmptyBuilder(...snapshots: AiJobSnapshot[]) {
   const phone = await renderApp({
     account: { planTier: 'pro', planRenewsAt: Number.MAX_SAFE_INTEGER },
   });
   phone.services.functions.handle(startAiJobCallable, () => snapshots.shift()!);
   await press('Dress-Up', 'tab');
   await press('Make it you');
+  return phone;
+}
+
+async function pickFacePhoto() {
   await press('Pick from photos');
   await screen.findByRole('button', { name: 'Retake the selfie' });
+}
+
+async function openBuilder(...snapshots: AiJobSnapshot[]) {
+  const phone = await openEmptyBuilder(...snapshots);
+  await pickFacePhoto();
   return phone;
 }
 
@@ -44,6 +55,37 @@ describe('the Avatar Builder', () => {
 
     expect(await screen.findByText('Enter a height from 100 to 220 cm.')).toBeOnTheScreen();
     expect(services.functions.listRequests(startAiJobCallable)).toEqual([]);
+  });
+
+  it('asks before it drops a typed value', async () => {
+    await openEmptyBuilder();
+    await enterText('Weight', '71');
+
+    await press('Back');
+    await press('Keep editing');
+
+    expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('71');
+  });
+
+  it('returns to the tabs after Keep without asking', async () => {
+    await openBuilder(buildAvatarSnapshot('bun'));
+    await press('Make my avatar, 10 tokens');
+
+    await press('Keep');
+
+    expect(await screen.findByRole('button', { name: 'Shuffle' })).toBeOnTheScreen();
+  });
+
+  it('keeps a transparent face photo as a PNG', async () => {
+    const phone = await openEmptyBuilder(buildAvatarSnapshot('bun'));
+    await stubTransparentPick(phone);
+    await pickFacePhoto();
+    await press('Make my avatar, 10 tokens');
+
+    await press('Keep');
+
+    await waitFor(() => expect(phone.listRecords('aiJobs')).toEqual([]));
+    expect(phone.listRecords('avatars')[0].facePhotoPath).toMatch(/^avatars\/.+\.png$/);
   });
 
   it('sends every declined result with a Retry and stores only the newest', async () => {

@@ -7,6 +7,7 @@ import {
   SPRITE_CONFIG,
 } from '../tests/support/app/builders';
 import { enterText, press, renderApp } from '../tests/support/app/renderApp';
+import { stubTransparentPick } from '../tests/support/app/stubTransparentPick';
 
 const items = [
   buildItem({ id: 'tee' }),
@@ -86,6 +87,29 @@ describe('Dress-Up', () => {
     expect(phone.listRecords('outfits')).toMatchObject([
       { name: 'Gallery day', itemIds: ['tee', 'jeans'] },
     ]);
+  });
+
+  it('saves a transparent outfit photo as a PNG', async () => {
+    const phone = await openDressUp();
+    await stubTransparentPick(phone);
+    await press('From photo', 'radio');
+    await press('Pick one');
+    await screen.findByRole('button', { name: 'Pick another photo' });
+    await press('Generate, 10 tokens');
+
+    await press('Save');
+
+    await waitFor(() => expect(phone.listRecords('aiJobs')).toEqual([]));
+    expect(phone.listRecords('outfits')[0].sourcePhotoPath).toMatch(/^outfits\/.+-photo\.png$/);
+  });
+
+  it('saves the result and opens it in the Sticker Maker', async () => {
+    await generateOutfit();
+
+    await press('Make sticker');
+
+    await screen.findByRole('heading', { name: 'Sticker Maker' });
+    expect(await screen.findByRole('radio', { name: 'Yellow tee look' })).toBeChecked();
   });
 
   it('keeps the result until the user confirms discarding it', async () => {

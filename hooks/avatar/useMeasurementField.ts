@@ -11,6 +11,8 @@ export interface MeasurementField {
   /** The typed value while it is valid, otherwise the last committed one. */
   value: number;
   text: string;
+  /** True when `value` differs from the initial value, or the typed text is invalid. */
+  isChanged: boolean;
   /** Set once invalid text has been committed. */
   errorMessage: string | null;
   setValue: (value: number) => void;
@@ -35,6 +37,7 @@ export function useMeasurementField(
   const [draft, setDraft] = useState<Draft | null>(null);
   const typedValue = draft && parseValidValue(measurement, draft.text, draft.unitSystem);
   const value = typedValue ?? committedValue;
+  const isInvalid = draft !== null && typedValue === null;
   const { label, rangeTexts, formatValue } = measurement;
 
   const setValue = (newValue: number): void => {
@@ -48,13 +51,13 @@ export function useMeasurementField(
     unitSystem,
     value,
     text: draft?.text ?? formatValue(value, unitSystem),
+    isChanged: isInvalid || value !== initialValue,
     errorMessage: draft?.isErrorVisible
       ? `Enter a ${label.toLowerCase()} from ${rangeTexts[unitSystem]}.`
       : null,
     setValue,
     setText: (text) => setDraft({ text, unitSystem, isErrorVisible: false }),
     commitText() {
-      const isInvalid = draft !== null && typedValue === null;
       if (isInvalid) setDraft({ ...draft, isErrorVisible: true });
       else setValue(value);
       return !isInvalid;

@@ -25,6 +25,10 @@ test('dress-up: from items', async ({ page, openApp }) => {
   await getButton(page, 'Generate, 10 tokens').click();
   await expect(page.getByRole('heading', { name: 'Looking good!' })).toBeVisible();
   await captureScreen(page, 'dress-up-result');
+
+  await getButton(page, 'Make sticker').click();
+  await expect(getButton(page, 'Save sticker')).toBeEnabled();
+  await captureScreen(page, 'dress-up-sticker');
 });
 
 test('dress-up: an empty closet offline, then from a photo', async ({ page, device, openApp }) => {
@@ -48,6 +52,15 @@ test('dress-up: an empty closet offline, then from a photo', async ({ page, devi
   await getButton(page, 'Generate, 10 tokens').click();
   await expect(page.getByRole('heading', { name: 'Looking good!' })).toBeVisible();
   await captureScreen(page, 'dress-up-photo-result');
+});
+
+test('avatar: the builder without a plan', async ({ page, openApp }) => {
+  await openApp({ planTier: 'none' });
+  await page.getByRole('tab', { name: 'Dress-Up' }).click();
+  await getButton(page, 'Make it you').click();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'See plans')).toBeVisible();
+  await captureScreen(page, 'avatar-builder-no-plan');
 });
 
 test('avatar: builder and result', async ({ page, device, openApp }) => {
@@ -83,6 +96,10 @@ test('avatar: later touch-up and an invalid height', async ({ page, openApp }) =
   await getButton(page, 'Make my avatar, 10 tokens').click();
   await expect(page.getByText('Enter a height from 3′4″ to 7′2″.')).toBeVisible();
   await captureScreen(page, 'avatar-builder-errors');
+
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
+  await captureScreen(page, 'avatar-builder-discard');
 });
 
 test('pixel look, then dressing up with the item', async ({ page, openApp }) => {

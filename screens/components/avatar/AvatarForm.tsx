@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
@@ -9,6 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { Theme } from '../../../constants/theme';
 import { useMeasurementField } from '../../../hooks/avatar/useMeasurementField';
+import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
 import { usePhotoChoice } from '../../../hooks/dressUp/usePhotoChoice';
 import { useCurrentAvatar } from '../../../hooks/useCurrentAvatar';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -17,6 +19,7 @@ import { useToast } from '../../../hooks/useToast';
 import { HEIGHT, WEIGHT, type UnitSystem } from '../../../utils/avatar/measurements';
 import { useThemedStyles } from '../../../utils/theme';
 import { BodyTypePicker } from './BodyTypePicker';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { FacePhotoCard } from './FacePhotoCard';
 import { MeasurementInput } from './MeasurementInput';
 
@@ -44,6 +47,10 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const bodyShape = { heightCm: height.value, weightKg: weight.value, bodyType };
   const { photoUri } = photoChoice;
+  const isBodyChanged =
+    height.isChanged || weight.isChanged || bodyType !== currentBodyShape.bodyType;
+  // Keep removes this screen from under the result screen, which must not ask.
+  const guard = useLeaveGuard(useIsFocused() && (photoUri !== null || isBodyChanged));
 
   const handleSubmit = (): void => {
     setIsSubmitted(true);
@@ -102,6 +109,7 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
           Your current avatar stays until you keep the new one.
         </AppText>
       )}
+      <DiscardChangesSheet guard={guard} />
     </Screen>
   );
 };

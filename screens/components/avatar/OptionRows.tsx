@@ -13,7 +13,7 @@ import { useThemedStyles } from '../../../utils/theme';
 
 /** How far from the start of its row the selected option first appears. */
 const SELECTION_INSET = 100;
-const TITLE_WIDTH = 64;
+const TITLE_WIDTH = 68;
 
 interface OptionRowProps {
   title: string;
@@ -137,7 +137,7 @@ export const ColorRow: React.FC<ColorRowProps> = ({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
-    title: { flexShrink: 0, paddingRight: spacing.xs },
+    title: { flexShrink: 0, paddingRight: spacing.sm },
     scrollContent: { paddingRight: spacing.lg },
     options: { flexDirection: 'row', gap: 6 },
     labelledTile: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm },
