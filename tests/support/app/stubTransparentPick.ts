@@ -4,7 +4,12 @@ import { addFakePhoto } from './fakeDevice';
 
 /** Makes the gallery return a transparent PNG, which loses its alpha when it is encoded as JPEG. */
 export async function stubTransparentPick({ disk, services }: TestPhone) {
-  const photo = { uri: 'file:///cache/transparent.png', width: 1, height: 1 };
+  const photo = {
+    uri: 'file:///cache/transparent.png',
+    width: 1,
+    height: 1,
+    mimeType: 'image/png',
+  };
   const image = sharp({ create: { width: 1, height: 1, channels: 4, background: 'transparent' } });
   disk.externalFiles.set(photo.uri, new Uint8Array(await image.png().toBuffer()));
   services.gallery.pickPhotos.mockResolvedValue([photo]);
