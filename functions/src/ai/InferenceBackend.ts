@@ -12,14 +12,27 @@ export interface PixelScene {
   standingPoint: { x: number; y: number };
 }
 
+export type GarmentDetection = Pick<ExtractedGarment, 'category' | 'box' | 'appearance'>;
+
 /** Reads photos. `createAiProvider` turns what a backend reads into pictures. */
 export interface InferenceBackend {
   /** Resolves to an empty list when the photo shows no clothing. */
   extractGarments(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]>;
+  /** `extractGarments` without the cut-outs, for a backend on which they take extra requests. */
+  detectGarments?(photo: Buffer, signal: AbortSignal): Promise<GarmentDetection[]>;
   /** Resolves to one appearance per entry of `garments`, in order. Images may have a background. */
   describeGarments(garments: GarmentImage[], signal: AbortSignal): Promise<GarmentAppearance[]>;
   /** Resolves to null when the photo shows no face. */
   describeFace(photo: Buffer, signal: AbortSignal): Promise<AvatarTraits | null>;
   /** Resolves to null when the people cannot be removed; the provider then uses a drawn scene. */
   stylizeScene(photo: Buffer, signal: AbortSignal): Promise<PixelScene | null>;
+}
+
+/** Finds the garments of `photo` with the cheapest method that `backend` has. */
+export function detectGarments(
+  backend: InferenceBackend,
+  photo: Buffer,
+  signal: AbortSignal,
+): Promise<GarmentDetection[]> {
+  return backend.detectGarments?.(photo, signal) ?? backend.extractGarments(photo, signal);
 }

@@ -12,7 +12,7 @@ import type {
   RenderOutput,
 } from './AiProvider';
 import { loadDrawnScene } from './film/loadDrawnScene';
-import type { InferenceBackend } from './InferenceBackend';
+import { detectGarments, type InferenceBackend } from './InferenceBackend';
 import { renderFilmPng } from './render/renderFilmPng';
 import { renderSpritePng } from './render/renderSpritePng';
 import { selectOutfit } from './render/selectOutfit';
@@ -25,6 +25,11 @@ export interface AiProviderOptions {
 
 function isGarmentImage(item: ProviderItem): item is GarmentImage {
   return 'image' in item;
+}
+
+function requireGarments<Garment>(garments: Garment[]): Garment[] {
+  if (garments.length === 0) throw new AppError('noClothingFound', 'photo contains 0 garments');
+  return garments;
 }
 
 async function renderAvatar(spriteConfig: SpriteConfig): Promise<RenderOutput> {
@@ -45,9 +50,7 @@ export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions
   }
 
   async function extractGarments(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]> {
-    const garments = await backend.extractGarments(photo, signal);
-    if (garments.length === 0) throw new AppError('noClothingFound', 'photo contains 0 garments');
-    return garments;
+    return requireGarments(await backend.extractGarments(photo, signal));
   }
 
   async function generateAvatar(
@@ -72,7 +75,7 @@ export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions
     const garments =
       'items' in source
         ? await resolveItems(source.items, signal)
-        : selectOutfit(await extractGarments(source.photo, signal));
+        : selectOutfit(requireGarments(await detectGarments(backend, source.photo, signal)));
     return renderAvatar({ ...figure, garments });
   }
 

@@ -1,4 +1,4 @@
-import type { InferenceBackend } from './InferenceBackend';
+import { detectGarments, type InferenceBackend } from './InferenceBackend';
 import { parseAiServiceSettings, type Environment } from './remote/aiServiceSettings';
 
 export interface ConfiguredBackendOptions {
@@ -32,6 +32,7 @@ export function createConfiguredBackend(options: ConfiguredBackendOptions): Infe
   const getBackend = (): Promise<InferenceBackend> => (backendPromise ??= loadBackend(options));
   return {
     extractGarments: async (...request) => (await getBackend()).extractGarments(...request),
+    detectGarments: async (...request) => detectGarments(await getBackend(), ...request),
     describeGarments: async (...request) => (await getBackend()).describeGarments(...request),
     describeFace: async (...request) => (await getBackend()).describeFace(...request),
     stylizeScene: async (...request) => (await getBackend()).stylizeScene(...request),

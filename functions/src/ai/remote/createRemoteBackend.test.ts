@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { assert, describe, expect, it } from 'vitest';
-import { DEFAULT_BODY_SHAPE } from '../../../../common/sprite/defaultAvatar';
+import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../../../common/sprite/defaultAvatar';
 import { FACE_TRAITS } from '../../../../tests/support/aiService/defaultReplies';
 import {
   createCompletionReply,
@@ -15,6 +15,24 @@ import { segmentPeople } from '../embedded/segmentPeople';
 import { createVisionModels } from '../embedded/visionModels';
 
 const SIGNAL = new AbortController().signal;
+
+describe('detectGarments', () => {
+  it('dresses the avatar from a photo without an image edit', async () => {
+    const { aiProvider, server } = await startRemoteProvider();
+    const figure = {
+      avatarTraits: DEFAULT_AVATAR_TRAITS,
+      bodyShape: DEFAULT_BODY_SHAPE,
+      pose: 'stand',
+      expression: 'smile',
+    } as const;
+    const source = { photo: await readDemoPhoto('full-body.jpg') };
+
+    const { spriteConfig } = await aiProvider.dressUp({ figure, source }, SIGNAL);
+
+    expect(spriteConfig.garments).toMatchObject([{ appearance: { silhouette: 'tee' } }]);
+    expect(server.requests.map(({ endpoint }) => endpoint)).toEqual(['chat/completions']);
+  });
+});
 
 describe('describeGarments', () => {
   async function createGarments() {

@@ -6,9 +6,11 @@ import { nameGarment } from '../appearance/nameGarment';
 import type { Size } from '../embedded/geometry';
 import { removeBackground } from '../embedded/removeBackground';
 import { bindAbortSignal } from '../embedded/visionModels';
+import type { GarmentDetection } from '../InferenceBackend';
+import type { AiServiceSettings } from './aiServiceSettings';
 import { createCutoutPrompt, DETECTION_PROMPT } from './prompts';
 import type { RemoteBackendOptions } from './RemoteBackendOptions';
-import { detectionsReplySchema, type Detection } from './replySchemas';
+import { detectionsReplySchema } from './replySchemas';
 import { requestCompletion } from './requestCompletion';
 import { requestImageEdit } from './requestImageEdit';
 import { encodeCropUpload, encodePhotoUpload } from './uploadImages';
@@ -32,11 +34,10 @@ function fitCutoutToBox(cutout: Buffer, photoSize: Size, box: Box): Promise<Buff
 async function cutOutGarment(
   { settings, models }: RemoteBackendOptions,
   photo: Buffer,
-  { category, box, appearance: detectedAppearance }: Detection,
+  { category, box, appearance }: GarmentDetection,
   signal: AbortSignal,
 ): Promise<ExtractedGarment> {
   const { autoOrient: photoSize } = await sharp(photo).metadata();
-  const appearance = adaptAppearance(detectedAppearance, category);
   const { image, isOpaque } = await requestImageEdit(
     settings,
     {
@@ -57,14 +58,13 @@ async function cutOutGarment(
   };
 }
 
-/** Detects the garments of `photo` with one completion, then cuts them out in parallel. */
-export async function extractRemoteGarments(
-  options: RemoteBackendOptions,
+export async function detectRemoteGarments(
+  settings: AiServiceSettings,
   photo: Buffer,
   signal: AbortSignal,
-): Promise<ExtractedGarment[]> {
+): Promise<GarmentDetection[]> {
   const { garments } = await requestCompletion(
-    options.settings,
+    settings,
     {
       schemaName: 'garment_detections',
       schema: detectionsReplySchema,
@@ -73,13 +73,25 @@ export async function extractRemoteGarments(
     },
     signal,
   );
+  return garments.slice(0, MAX_CANDIDATE_COUNT).map(({ category, box, appearance }) => ({
+    category,
+    box,
+    appearance: adaptAppearance(appearance, category),
+  }));
+}
+
+/** Detects the garments of `photo` with one completion, then cuts them out in parallel. */
+export async function extractRemoteGarments(
+  options: RemoteBackendOptions,
+  photo: Buffer,
+  signal: AbortSignal,
+): Promise<ExtractedGarment[]> {
+  const detections = await detectRemoteGarments(options.settings, photo, signal);
   const editsController = new AbortController();
   const editsSignal = AbortSignal.any([signal, editsController.signal]);
   try {
     return await Promise.all(
-      garments
-        .slice(0, MAX_CANDIDATE_COUNT)
-        .map((detection) => cutOutGarment(options, photo, detection, editsSignal)),
+      detections.map((detection) => cutOutGarment(options, photo, detection, editsSignal)),
     );
   } finally {
     // One failed edit fails the job, which makes the edits still in flight useless.

@@ -28,7 +28,6 @@ const photoBoxSchema = boxSchema
   .refine(({ width, height }) => Math.min(width, height) >= MIN_BOX_SIDE);
 
 const detectionSchema = wornGarmentSchema.extend({ box: photoBoxSchema });
-export type Detection = z.infer<typeof detectionSchema>;
 
 export const detectionsReplySchema = z.object({ garments: z.array(detectionSchema) });
 

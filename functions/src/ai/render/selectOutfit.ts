@@ -1,13 +1,13 @@
 import type { Category } from '../../../../common/category';
 import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
 import type { WornGarment } from '../../../../common/sprite/schemas';
-import type { ExtractedGarment } from '../AiProvider';
+import type { GarmentDetection } from '../InferenceBackend';
 
 function listLayers(category: Category): Category[] {
   return category === 'dress' ? ['top', 'bottom'] : [category];
 }
 
-function getBoxArea({ box }: ExtractedGarment): number {
+function getBoxArea({ box }: GarmentDetection): number {
   return box.width * box.height;
 }
 
@@ -28,7 +28,7 @@ function listHiddenGarments(outfit: WornGarment[], occupiedLayers: Category[]): 
 }
 
 /** Keeps the largest of `garments` on each layer. A dress takes the top and the bottom layer. */
-export function selectOutfit(garments: ExtractedGarment[]): WornGarment[] {
+export function selectOutfit(garments: GarmentDetection[]): WornGarment[] {
   const largestFirst = [...garments].sort(
     (first, second) => getBoxArea(second) - getBoxArea(first),
   );
