@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import type { Clock } from '../../functions/src/Clock';
 import { createServerContext, type ServerContext } from '../../functions/src/ServerContext';
 import { DEV_PROJECT_ID } from '../ports';
+import { retryLostLocks } from './retryLostLocks';
 
 /** Connects the Admin SDK to the emulators, for scripts and tests that call domain functions. */
 export function createEmulatorContext(projectId = DEV_PROJECT_ID, clock?: Clock): ServerContext {
@@ -12,5 +13,7 @@ export function createEmulatorContext(projectId = DEV_PROJECT_ID, clock?: Clock)
       throw new Error(`${variableName} is unset; run through scripts/with-emulators.ts`);
     }
   }
-  return createServerContext(initializeApp({ projectId }, randomUUID()), clock);
+  const context = createServerContext(initializeApp({ projectId }, randomUUID()), clock);
+  retryLostLocks(context.firestore);
+  return context;
 }

@@ -7,9 +7,11 @@ import { createDevBillingDependencies, createDevBillingFunctions } from './devBi
 import { createDevSocialDependencies } from './devSocial';
 import { devUpdateAccountCallable } from './devCallables';
 import { loadDevAiProvider } from './loadDevAiProvider';
+import { retryLostLocks } from './retryLostLocks';
 import { updateDevAccount } from './updateDevAccount';
 
 const context = createServerContext(initializeApp());
+retryLostLocks(context.firestore);
 
 export = {
   ...createFunctions({
