@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { exportAccountDataCallable } from '../../common/callables/accountData';
+import { AppError } from '../../common/errors';
 import {
   createControls,
   createFullPhone,
@@ -49,6 +50,17 @@ describe('export', () => {
   it('leaves out the server’s data while offline', async () => {
     const phone = createFullPhone();
     phone.services.connectivity.setOnline(false);
+
+    const backup = await writeBackupArchive(phone.startSession(), createControls());
+
+    expect(backup.hasServerData).toBe(false);
+  });
+
+  it('leaves out the server’s data when the server is unreachable', async () => {
+    const phone = createFullPhone();
+    phone.services.functions.handle(exportAccountDataCallable, () => {
+      throw new AppError('serverUnreachable', 'Test outage');
+    });
 
     const backup = await writeBackupArchive(phone.startSession(), createControls());
 

@@ -77,25 +77,29 @@ async function readDeviceContents(session: UserSession): Promise<BackupContents>
   return { jsonEntries, files };
 }
 
-/** A callable cannot be aborted, so a cancelled export only stops waiting for its reply. */
-function fetchServerData({ services }: UserSession, signal: AbortSignal): Promise<object> {
+/** Resolves to null offline or when the call fails, since the device's data is the only copy. */
+function fetchServerData({ services }: UserSession, signal: AbortSignal): Promise<object | null> {
+  if (!services.connectivity.isOnline()) return Promise.resolve(null);
   return new Promise((resolve, reject) => {
+    // A callable cannot be aborted, so a cancelled export only stops waiting for its reply.
     signal.addEventListener('abort', () => reject(new Error('The task was cancelled')));
-    services.functions.callFunction(exportAccountDataCallable, {}).then(resolve, reject);
+    services.functions
+      .callFunction(exportAccountDataCallable, {})
+      .then(resolve, () => resolve(null));
   });
 }
 
 /**
  * Writes everything of the user to a ZIP in the cache directory, one chunk at a time, in place of
- * earlier exports. Offline, it leaves out the server's data. Rejects with 'backupTooLarge'.
+ * earlier exports. Rejects with 'backupTooLarge'.
  */
 export async function writeBackupArchive(
   session: UserSession,
   controls: TaskControls,
 ): Promise<ExportedBackup> {
-  const { archiveFiles, connectivity, fileStore } = session.services;
-  const hasServerData = connectivity.isOnline();
-  const serverData = hasServerData && (await fetchServerData(session, controls.signal));
+  const { archiveFiles, fileStore } = session.services;
+  const serverData = await fetchServerData(session, controls.signal);
+  const hasServerData = serverData !== null;
   const { jsonEntries, files } = await readDeviceContents(session);
   if (serverData) jsonEntries.set(SERVER_DATA_ENTRY_NAME, serverData);
   const jsonFiles = [...jsonEntries].map(([name, value]) => ({
