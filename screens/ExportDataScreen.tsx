@@ -13,12 +13,13 @@ import { BackupTaskFrame } from './components/account/BackupTaskFrame';
 
 export const ExportDataScreen: React.FC<ScreenProps<'ExportData'>> = ({ navigation }) => {
   const isOnline = useIsOnline();
-  const { share, ...task } = useBackupExport();
+  const { share, hasShared, ...task } = useBackupExport();
   const recordSummary = formatRecordCounts(useRecordCounts());
   return (
     <BackupTaskFrame
       title="Export all data"
       task={task}
+      hasUnsavedResult={task.result !== null && !hasShared}
       startLabel="Make a backup"
       startIcon="download-outline"
       progressTitle="Packing your closet"
@@ -35,7 +36,7 @@ export const ExportDataScreen: React.FC<ScreenProps<'ExportData'>> = ({ navigati
             {!hasServerData && (
               <InlineMessage
                 tone="warning"
-                message="You were offline, so it has your closet but not your account details."
+                message="We couldn’t reach our server, so it has your closet but not your account details."
               />
             )}
             <ListGroup>

@@ -88,6 +88,47 @@ it('warns about an unsent change before signing out', async () => {
   expect(await screen.findByText(/1 change hasn’t been sent/)).toBeOnTheScreen();
 });
 
+it('opens the list of blocked people', async () => {
+  await openSettings();
+
+  await press('Blocked people');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
+it('opens the plans from the profile', async () => {
+  await openSettings();
+  await press('Profile: Mia');
+
+  await press(/^Plan/);
+
+  expect(await screen.findByRole('heading', { name: 'Plan and Tokens' })).toBeOnTheScreen();
+});
+
+it('opens an email to the contact address, and copies it without a mail app', async () => {
+  const { sharing } = (await openSettings()).services;
+  sharing.openUrl.mockRejectedValue(new Error('No handler for mailto'));
+  await press('Help, terms and privacy');
+
+  await press(/Contact us/);
+
+  expect(sharing.openUrl).toHaveBeenCalledWith('mailto:help@pixdrobe.test');
+  await waitFor(() => expect(sharing.copyText).toHaveBeenCalledWith('help@pixdrobe.test'));
+});
+
+it('asks before leaving a backup, until it has been shared', async () => {
+  await openSettings(createFullPhone());
+  await press('Export all data');
+  await press('Make a backup');
+
+  await press('Done');
+  await press('Stay');
+  await press('Save or share');
+  await press('Done');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
 it('names the cause when a picked file is no backup', async () => {
   const { disk, services } = await openSettings();
   disk.externalFiles.set(PICKED_URI, Buffer.from('A shopping list'));

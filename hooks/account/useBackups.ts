@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { writeBackupArchive, type ExportedBackup } from '../../stores/account/writeBackupArchive';
 import { restoreBackup, type RestoreSummary } from '../../stores/account/restoreBackup';
 import { createAvatarStore } from '../../stores/recordStores';
@@ -14,16 +15,24 @@ const PICKED_MIME_TYPES = [
   'application/octet-stream',
 ];
 
-export function useBackupExport(): BackupTask<ExportedBackup> & { share: AsyncAction<[string]> } {
+interface BackupExport extends BackupTask<ExportedBackup> {
+  share: AsyncAction<[string]>;
+  /** True once the share sheet has opened. It does not report whether the user saved the file. */
+  hasShared: boolean;
+}
+
+export function useBackupExport(): BackupExport {
   const session = useSession();
+  const [hasShared, setHasShared] = useState(false);
   const task = useBackupTask((controls) => {
     controls.onProgress(0);
     return writeBackupArchive(session, controls);
   });
-  const share = useAsyncAction((uri: string) =>
-    session.services.sharing.shareFile(uri, ZIP_MIME_TYPE),
-  );
-  return { ...task, share };
+  const share = useAsyncAction(async (uri: string) => {
+    await session.services.sharing.shareFile(uri, ZIP_MIME_TYPE);
+    setHasShared(true);
+  });
+  return { ...task, share, hasShared };
 }
 
 export function useBackupRestore(): BackupTask<RestoreSummary> {

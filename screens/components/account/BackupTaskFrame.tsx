@@ -13,9 +13,24 @@ import type { BackupTask } from '../../../hooks/account/useBackupTask';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
 
+const RUNNING_TASK_PROMPT = {
+  title: 'Stop and leave?',
+  message: 'You can start again any time.',
+  confirmLabel: 'Stop',
+  cancelLabel: 'Keep going',
+};
+const UNSAVED_RESULT_PROMPT = {
+  title: 'Leave without saving?',
+  message: 'Your backup isn’t saved anywhere yet. Tap Save or share to keep it.',
+  confirmLabel: 'Leave anyway',
+  cancelLabel: 'Stay',
+};
+
 interface BackupTaskFrameProps<Result> {
   title: string;
   task: BackupTask<Result>;
+  /** True while leaving would lose the result. */
+  hasUnsavedResult?: boolean;
   startLabel: string;
   startIcon: IconName;
   progressTitle: string;
@@ -30,8 +45,9 @@ interface BackupTaskFrameProps<Result> {
 export function BackupTaskFrame<Result>(props: BackupTaskFrameProps<Result>): React.ReactElement {
   const { title, task, startLabel, startIcon, progressTitle, banner, renderResult, children } =
     props;
+  const { hasUnsavedResult = false } = props;
   const navigation = useAppNavigation();
-  const leaveGuard = useLeaveGuard(task.progress !== null);
+  const leaveGuard = useLeaveGuard(task.progress !== null || hasUnsavedResult);
 
   function renderStep(): { content: React.ReactNode; actions: React.ReactNode } {
     if (task.result) return renderResult(task.result);
@@ -78,11 +94,8 @@ export function BackupTaskFrame<Result>(props: BackupTaskFrameProps<Result>): Re
     >
       {content}
       <ConfirmationSheet
+        {...(hasUnsavedResult ? UNSAVED_RESULT_PROMPT : RUNNING_TASK_PROMPT)}
         isVisible={leaveGuard.isConfirming}
-        title="Stop and leave?"
-        message="You can start again any time."
-        confirmLabel="Stop"
-        cancelLabel="Keep going"
         onConfirm={leaveGuard.confirmLeave}
         onCancel={leaveGuard.cancelLeave}
       />
