@@ -8,6 +8,7 @@ import {
 import { exportAccountData } from '../../functions/src/accountData/exportAccountData';
 import { readIdentityHistory } from '../../functions/src/accountData/identityHistory';
 import { createAccount } from '../../functions/src/accounts/createAccount';
+import { checkHandle } from '../../functions/src/accounts/handles';
 import { readAccount } from '../../functions/src/accounts/lockAccount';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
 import { redeemInvite } from '../../functions/src/billing/redeemInvite';
@@ -42,6 +43,7 @@ async function createUser(
   email = `${createUniqueId()}@example.com`,
 ) {
   const { uid } = await context.auth.createUser({ email });
+  await checkHandle(context, uid, createUniqueId());
   return createTestAccount(context, { permanentTokens: 50, ...state }, uid);
 }
 
@@ -134,6 +136,17 @@ it('refuses a sign-in older than five minutes, and keeps the account', async () 
 
   await expect(deletion).rejects.toMatchObject({ code: 'recentSignInRequired' });
   expect(await checkAccountDeletion(context, uid)).toBe(false);
+});
+
+it('keeps no rate limit counter of a handle check after the deletion', async () => {
+  const context = createTestContext();
+  const uid = await createUser(context);
+  await deleteUser(context, uid);
+
+  const handleCheck = checkHandle(context, uid, createUniqueId());
+
+  await expect(handleCheck).rejects.toMatchObject({ code: 'accountNotFound' });
+  expect(await findDocumentsContaining(context.firestore, uid)).toEqual([]);
 });
 
 it('deletes the account although Apple’s revocation fails', async () => {
