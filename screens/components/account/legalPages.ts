@@ -56,7 +56,7 @@ const PRIVACY_PAGE: LegalPage = {
       icon: 'bug-outline',
       title: 'Crash reports',
       paragraphs: [
-        'When the app hits an error, Sentry receives the kind of error, where in our code it happened, the app’s version and whether it runs on iOS or Android. A report holds no photos, file names, body data or account details. We show no ads and don’t sell your data.',
+        'When the app hits an error, Sentry receives the kind of error, where in our code it happened, the app’s version and whether it runs on iOS or Android. Sentry also sees the internet address that it comes from. A report holds no photos, file names, body data or account details. We show no ads and don’t sell your data.',
       ],
     },
     {
@@ -64,7 +64,7 @@ const PRIVACY_PAGE: LegalPage = {
       title: 'Taking it or deleting it',
       paragraphs: [
         'In Settings you can export everything, or delete your account with all its data.',
-        'After that we keep only a one-way code made from your email and sign-in, so that the free week and the invite reward can’t be claimed twice. Receipts stay marked as used, with no link to you.',
+        'After that we keep only a one-way code made from your email and sign-in, so that the free week and the invite reward can’t be claimed twice. Receipts stay marked as used, with no link to you. The server’s logs expire on their own.',
       ],
     },
   ],
