@@ -90,7 +90,7 @@ describe('the Plan screen', () => {
   it("lists the token history in the user's words", async () => {
     const { database } = await openPlanScreen();
     const entry = { kind: 'plan', delta: -10, reason: 'aiSpend', refId: null, createdAt: 0 };
-    database.setDocument('users/mia/ledger/1', entry);
+    await act(async () => database.setDocument('users/mia/ledger/1', entry));
 
     await press('Token history');
 
@@ -100,7 +100,7 @@ describe('the Plan screen', () => {
 });
 
 it.each([
-  [' abc 234 ', /each got 30 tokens/],
+  [' abc 234 ', /You got 30 tokens/],
   ['WRONG1', /invite code didn’t work/],
   ['not a code!', /invite code didn’t work/],
 ])('completes the sign-up with the invite code "%s"', async (typedCode, message) => {

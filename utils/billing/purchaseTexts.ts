@@ -9,8 +9,8 @@ import { INVITE_TOKEN_COUNT } from '../../common/tokens';
 import { formatCount, formatTokenCount } from '../format';
 import { TIER_NAMES } from './planTexts';
 
-export const INVITE_HINT = `You’ll both get ${INVITE_TOKEN_COUNT} tokens that never expire.`;
-export const INVITE_REDEEMED_MESSAGE = `You and your friend each got ${INVITE_TOKEN_COUNT} tokens.`;
+export const INVITE_HINT = `You’ll get ${INVITE_TOKEN_COUNT} tokens that never expire.`;
+export const INVITE_REDEEMED_MESSAGE = `Code accepted. You got ${INVITE_TOKEN_COUNT} tokens!`;
 
 export const LEDGER_REASON_TEXTS: Record<LedgerEntry['reason'], string> = {
   planGrant: 'Monthly tokens',

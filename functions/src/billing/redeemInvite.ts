@@ -2,12 +2,26 @@ import { AppError } from '../../../common/errors';
 import { MAX_INVITE_REWARD_COUNT } from '../../../common/invitations';
 import { INVITE_TOKEN_COUNT } from '../../../common/tokens';
 import { getAccountReference, getInviteCodeReference } from '../accounts/accountDocuments';
-import { createLockedAccount, runAccountTransaction, updateAccount } from '../accounts/lockAccount';
+import {
+  createLockedAccount,
+  runAccountTransaction,
+  updateAccount,
+  type LockedAccount,
+} from '../accounts/lockAccount';
 import type { ServerContext } from '../ServerContext';
 import { appendLedgerEntries } from '../tokens/ledger';
 import { getBillingAccounts } from './billingDocuments';
 
-/** Rewards `uid` and the owner of `inviteCode`, which has passed `inviteCodeSchema`. */
+function grantInviteReward(account: LockedAccount): void {
+  appendLedgerEntries(account, [
+    { kind: 'permanent', delta: INVITE_TOKEN_COUNT, reason: 'invite', refId: null },
+  ]);
+}
+
+/**
+ * Rewards `uid`, and the owner of `inviteCode` up to `MAX_INVITE_REWARD_COUNT` times. `inviteCode`
+ * has passed `inviteCodeSchema`.
+ */
 export function redeemInvite(
   context: ServerContext,
   uid: string,
@@ -33,18 +47,14 @@ export function redeemInvite(
     if (inviterBilling?.inviterUid === uid) {
       throw new AppError('mutualInvite', `uid ${uid} invited uid ${inviterUid}`);
     }
-    const inviteRewardCount = (inviterBilling?.inviteRewardCount ?? 0) + 1;
-    if (inviteRewardCount > MAX_INVITE_REWARD_COUNT) {
-      throw new AppError('inviteLimitReached', `uid ${inviterUid} has had every invite reward`);
-    }
 
     transaction.set(billingAccounts.doc(uid), { inviterUid }, { merge: true });
-    transaction.set(billingAccounts.doc(inviterUid), { inviteRewardCount }, { merge: true });
     updateAccount(invitee, { hasRedeemedInvite: true });
-    for (const account of [invitee, createLockedAccount(context, transaction, snapshot)]) {
-      appendLedgerEntries(account, [
-        { kind: 'permanent', delta: INVITE_TOKEN_COUNT, reason: 'invite', refId: null },
-      ]);
-    }
+    grantInviteReward(invitee);
+
+    const inviteRewardCount = (inviterBilling?.inviteRewardCount ?? 0) + 1;
+    if (inviteRewardCount > MAX_INVITE_REWARD_COUNT) return;
+    transaction.set(billingAccounts.doc(inviterUid), { inviteRewardCount }, { merge: true });
+    grantInviteReward(createLockedAccount(context, transaction, snapshot));
   });
 }
