@@ -3,10 +3,11 @@ import { AppError } from '../../common/errors';
 import { TRIAL_DURATION_MS } from '../../common/tokens';
 import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStore/fakePurchases';
 import { updateDevAccount } from '../../dev/functions/updateDevAccount';
-import { readAccount } from '../../functions/src/accounts/lockAccount';
+import { readAccount, runAccountTransaction } from '../../functions/src/accounts/lockAccount';
 import { startTrial } from '../../functions/src/accounts/startTrial';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
 import { DAY_MS } from '../../functions/src/billing/checkSchedule';
+import { spendTokens } from '../../functions/src/tokens/spending';
 import { createTestAccount, readLedgerRows } from '../support/server/testContext';
 import { createTestStore } from '../support/stores/createTestStore';
 
@@ -135,6 +136,20 @@ describe('a renewal', () => {
     await checkPlansAfter(FAKE_PERIOD_MS);
 
     await expectAccount({ renewalTier: 'pro', planTokens: 0 });
+  });
+
+  it('after a reverted cancellation is granted although a spend ended the plan first', async () => {
+    await store.buy(uid, 'tokens_100');
+    const receipt = await store.buy(uid, 'pro_monthly');
+    await store.updatePurchase(receipt, { renewalProductId: null });
+    await checkPlansAfter(FAKE_PERIOD_MS - 1);
+    store.context.clock.advance(1);
+    await store.renew(receipt);
+    await runAccountTransaction(store.context, uid, (account) => spendTokens(account, 10, 'job'));
+
+    await store.checkPlans();
+
+    await expectAccount({ planTier: 'pro', planTokens: 300 });
   });
 
   it('is not stopped by another account that fails', async () => {

@@ -34,15 +34,10 @@ export function startPlanPeriod(account: LockedAccount, period: PlanPeriod): voi
   });
 }
 
-/** Ends the plan now and expires its tokens. */
+/** Ends the plan now and expires its tokens. `planCheckAt` stays, because the store may still renew. */
 export function endPlan(account: LockedAccount): void {
   expirePlanTokens(account);
-  updateAccount(account, {
-    planTier: 'none',
-    planRenewsAt: null,
-    planCheckAt: null,
-    renewalTier: null,
-  });
+  updateAccount(account, { planTier: 'none', planRenewsAt: null, renewalTier: null });
 }
 
 /**
