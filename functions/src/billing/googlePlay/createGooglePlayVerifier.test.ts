@@ -68,6 +68,12 @@ describe('a pack', () => {
     await expect(verify('tokens_1200', token)).rejects.toMatchObject({ code: 'invalidReceipt' });
   });
 
+  it('is refused if the store names another product', async () => {
+    const { verify } = await startGooglePlay({ productId: 'tokens_300' });
+
+    await expect(verify('tokens_100')).rejects.toMatchObject({ code: 'invalidReceipt' });
+  });
+
   it("refuses a tester's free purchase", async () => {
     const { verify } = await startGooglePlay({ purchaseType: 0 });
 
@@ -113,11 +119,34 @@ describe('a subscription', () => {
     expect(await verifySubscription({ subscriptionState })).toMatchObject(expected);
   });
 
-  it('reports a free trial', async () => {
-    const lineItems = [{ ...LINE_ITEM, offerPhase: { freeTrial: {} } }];
+  it.each([{ freeTrial: {} }, { prorationPeriod: { originalOfferPhaseType: 'FREE_TRIAL' } }])(
+    'reports a free trial in offerPhase %j',
+    async (offerPhase) => {
+      const lineItems = [{ ...LINE_ITEM, offerPhase }];
 
-    expect(await verifySubscription({ lineItems })).toMatchObject({ isTrial: true });
-  });
+      expect(await verifySubscription({ lineItems })).toMatchObject({ isTrial: true });
+    },
+  );
+
+  it.each([
+    ['pro_monthly', 'WITH_TIME_PRORATION', 'prorationPeriod', 0],
+    ['pro_monthly', 'WITHOUT_PRORATION', 'prorationPeriod', 0],
+    ['pro_monthly', 'WITHOUT_PRORATION', 'basePrice', EXPIRY_MS],
+    ['pro_monthly', 'CHARGE_FULL_PRICE', 'prorationPeriod', EXPIRY_MS],
+    ['pro_plus_monthly', 'WITHOUT_PRORATION', 'prorationPeriod', EXPIRY_MS],
+  ])(
+    'to Pro Plus that replaced %s in mode %s has, in phase %s, expiresAt %i',
+    async (productId, replacementMode, phase, expiresAt) => {
+      const item = {
+        ...LINE_ITEM,
+        productId: 'pro_plus_monthly',
+        itemReplacement: { productId, replacementMode },
+        offerPhase: { [phase]: {} },
+      };
+
+      expect(await verifySubscription({ lineItems: [item] })).toMatchObject({ expiresAt });
+    },
+  );
 
   it('keeps the running product during a deferred downgrade', async () => {
     const deferredItemReplacement = { productId: 'pro_monthly' };

@@ -14,12 +14,15 @@ import {
   productPurchaseSchema,
   subscriptionPurchaseSchema,
   voidedPurchasesSchema,
+  type LineItem,
 } from './googlePlaySchemas';
 
 const STATUS_BY_PURCHASE_STATE = ['purchased', 'revoked', 'pending'] as const;
 /** The states in which `expiryTime` is the end of a period that was paid for. */
 const ENTITLED_STATES = ['ACTIVE', 'CANCELED'];
 const RENEWABLE_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'ON_HOLD', 'PAUSED'];
+/** The replacement modes that start another product without charging its full price. */
+const PRORATED_MODES = ['WITH_TIME_PRORATION', 'CHARGE_PRORATED_PRICE', 'WITHOUT_PRORATION'];
 /** The list has a daily quota, so the checks of one scheduled run share one download. */
 const VOIDED_LIST_LIFETIME_MS = 4 * 60 * 1000;
 
@@ -35,6 +38,22 @@ export interface GooglePlayOptions {
 function encodeToken(token: string): string {
   if (/^\.+$/.test(token)) throw new AppError('invalidReceipt', 'token consists of dots');
   return encodeURIComponent(token);
+}
+
+function isFreeTrial({ offerPhase }: LineItem): boolean {
+  return (
+    offerPhase?.freeTrial !== undefined ||
+    offerPhase?.prorationPeriod?.originalOfferPhaseType === 'FREE_TRIAL'
+  );
+}
+
+/** The client chooses the replacement mode, so it could get a period's tokens for a part of the price. */
+function isProratedPlanChange({ productId, itemReplacement, offerPhase }: LineItem): boolean {
+  if (!itemReplacement || !offerPhase?.prorationPeriod) return false;
+  return (
+    itemReplacement.productId !== productId &&
+    PRORATED_MODES.includes(itemReplacement.replacementMode)
+  );
 }
 
 export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVerifier {
@@ -57,6 +76,9 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVer
     const path = `products/${productId}/tokens/${encodeToken(token)}`;
     const purchase = await requestPath(path, productPurchaseSchema);
     assertAccepted(purchase.purchaseType === 0);
+    if (purchase.productId && purchase.productId !== productId) {
+      throw new AppError('invalidReceipt', `productId ${purchase.productId} is not ${productId}`);
+    }
     return {
       kind: 'pack',
       store: 'googlePlay',
@@ -82,6 +104,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVer
     const renewalProductId =
       item.deferredItemReplacement?.productId ??
       (item.autoRenewingPlan?.autoRenewEnabled ? item.productId : null);
+    const isEntitled = ENTITLED_STATES.includes(state) && !isProratedPlanChange(item);
     const hasStarted = state !== 'PENDING_PURCHASE_CANCELED';
     return {
       kind: 'plan',
@@ -94,8 +117,8 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVer
       isAcknowledged: purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
       subscriptionKey: token,
       replacedSubscriptionKey: hasStarted ? (purchase.linkedPurchaseToken ?? null) : null,
-      expiresAt: orderId && ENTITLED_STATES.includes(state) ? item.expiryTime : 0,
-      isTrial: item.offerPhase?.freeTrial !== undefined,
+      expiresAt: orderId && isEntitled ? item.expiryTime : 0,
+      isTrial: isFreeTrial(item),
       renewalProductId: RENEWABLE_STATES.includes(state) ? renewalProductId : null,
     };
   }

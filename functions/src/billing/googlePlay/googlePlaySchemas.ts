@@ -5,6 +5,7 @@ export const productPurchaseSchema = z.object({
   /** 0 is purchased, 1 cancelled and 2 pending. */
   purchaseState: z.literal([0, 1, 2]),
   consumptionState: z.number(),
+  productId: z.string().optional(),
   quantity: z.number().int().positive().default(1),
   /** 0 is a licence tester's free purchase. */
   purchaseType: z.number().optional(),
@@ -17,8 +18,17 @@ const lineItemSchema = z.object({
   latestSuccessfulOrderId: z.string().optional(),
   autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
   deferredItemReplacement: z.object({ productId: planProductIdSchema }).optional(),
-  offerPhase: z.object({ freeTrial: z.object({}).optional() }).optional(),
+  itemReplacement: z
+    .object({ productId: z.string().optional(), replacementMode: z.string().default('') })
+    .optional(),
+  offerPhase: z
+    .object({
+      freeTrial: z.object({}).optional(),
+      prorationPeriod: z.object({ originalOfferPhaseType: z.string().optional() }).optional(),
+    })
+    .optional(),
 });
+export type LineItem = z.infer<typeof lineItemSchema>;
 
 export const subscriptionPurchaseSchema = z.object({
   subscriptionState: z.string().transform((state) => state.replace('SUBSCRIPTION_STATE_', '')),
