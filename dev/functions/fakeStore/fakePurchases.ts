@@ -41,15 +41,21 @@ export async function listFakePurchases(
     .sort((first, second) => second.createdAt - first.createdAt);
 }
 
+/** Finds the running subscription of `uid`. One that an upgrade replaced has ended. */
 export async function findFakeSubscription(
   context: ServerContext,
   uid: string,
 ): Promise<FakeSubscription | undefined> {
-  return (await listFakePurchases(context, uid))
+  const subscriptions = (await listFakePurchases(context, uid))
     .filter((purchase) => purchase.kind === 'plan')
-    .find(
-      ({ status, expiresAt }) => status === 'purchased' && expiresAt > context.clock.getNowMs(),
-    );
+    .filter(({ status }) => status !== 'pending');
+  const replacedKeys = subscriptions.map(({ replacedSubscriptionKey }) => replacedSubscriptionKey);
+  return subscriptions.find(
+    ({ status, expiresAt, subscriptionKey }) =>
+      status === 'purchased' &&
+      expiresAt > context.clock.getNowMs() &&
+      !replacedKeys.includes(subscriptionKey),
+  );
 }
 
 export async function saveFakePurchase(
