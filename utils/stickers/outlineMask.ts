@@ -50,22 +50,40 @@ function fillHoles(mask: Uint8Array, width: number): void {
   mask.set(filledMask);
 }
 
-/** Returns a disc as index offsets in an image of `width` columns, with the alpha of each. */
-function createDiscKernel(
-  width: number,
-  { radiusPx, isAntialiased }: OutlineOptions,
-): { offsets: number[]; alphas: number[] } {
-  const offsets: number[] = [];
-  const alphas: number[] = [];
-  for (let y = -radiusPx; y <= radiusPx; y++) {
-    for (let x = -radiusPx; x <= radiusPx; x++) {
+/** Returns the alphas of a disc's quadrant, indexed by vertical and then horizontal distance. */
+function createQuadrantKernel({ radiusPx, isAntialiased }: OutlineOptions): Uint8Array[] {
+  const length = radiusPx + 1;
+  return Array.from({ length }, (_row, y) =>
+    Uint8Array.from({ length }, (_column, x) => {
       const coverage = Math.min(1, radiusPx + 0.5 - Math.hypot(x, y));
-      if (coverage <= 0) continue;
-      offsets.push(y * width + x);
-      alphas.push(isAntialiased ? Math.round(coverage * OPAQUE_ALPHA) : OPAQUE_ALPHA);
+      if (coverage <= 0) return 0;
+      return isAntialiased ? Math.round(coverage * OPAQUE_ALPHA) : OPAQUE_ALPHA;
+    }),
+  );
+}
+
+function dilateMask(subjectMask: Uint8Array, width: number, options: OutlineOptions): Uint8Array {
+  const { radiusPx } = options;
+  const kernel = createQuadrantKernel(options);
+  const mask = subjectMask.slice();
+  for (let index = 0; index < mask.length; index++) {
+    if (!subjectMask[index]) continue;
+    // On a side with a neighbor in the subject, that neighbor is nearer to every pixel.
+    const left = subjectMask[index - 1] ? 0 : -radiusPx;
+    const right = subjectMask[index + 1] ? 0 : radiusPx;
+    const top = subjectMask[index - width] ? 0 : -radiusPx;
+    const bottom = subjectMask[index + width] ? 0 : radiusPx;
+    if (left === right && top === bottom) continue;
+    for (let y = top; y <= bottom; y++) {
+      const alphas = kernel[Math.abs(y)];
+      for (let x = left; x <= right; x++) {
+        const targetIndex = index + y * width + x;
+        const alpha = alphas[x < 0 ? -x : x];
+        if (mask[targetIndex] < alpha) mask[targetIndex] = alpha;
+      }
     }
   }
-  return { offsets, alphas };
+  return mask;
 }
 
 /**
@@ -78,24 +96,7 @@ export function createOutlineMask(image: RgbaImage, options: OutlineOptions): Ui
   for (let index = 0; index < subjectMask.length; index++) {
     if (data[index * 4 + 3] >= SOLID_ALPHA) subjectMask[index] = OPAQUE_ALPHA;
   }
-  // Without this, every hole of a lace or mesh would add edge pixels to dilate.
-  fillHoles(subjectMask, width);
-
-  const mask = subjectMask.slice();
-  const { offsets, alphas } = createDiscKernel(width, options);
-  for (let index = 0; index < mask.length; index++) {
-    if (!subjectMask[index]) continue;
-    const isInterior =
-      subjectMask[index - 1] &&
-      subjectMask[index + 1] &&
-      subjectMask[index - width] &&
-      subjectMask[index + width];
-    if (isInterior) continue;
-    for (let kernelIndex = 0; kernelIndex < offsets.length; kernelIndex++) {
-      const targetIndex = index + offsets[kernelIndex];
-      if (mask[targetIndex] < alphas[kernelIndex]) mask[targetIndex] = alphas[kernelIndex];
-    }
-  }
+  const mask = dilateMask(subjectMask, width, options);
   fillHoles(mask, width);
   return mask;
 }

@@ -8,6 +8,7 @@ import {
   createPhotoArtwork,
   createSpriteArtwork,
   encodeSticker,
+  traceOutlinePath,
 } from './stickerArtwork';
 
 const RED = [255, 0, 0, 255];
@@ -90,6 +91,15 @@ describe('photo stickers', () => {
     const sticker = composeSticker(createPhotoArtwork(photo, 'uri'), '#FFFFFF');
 
     expect([getPixel(sticker, 0, 0)[3], getPixel(sticker, 107, 107)[3]]).toEqual([0, 0]);
+  });
+
+  it('traces the outline as one rectangle per row', () => {
+    const artwork = createPhotoArtwork(
+      createImage(2, 1, () => RED),
+      'uri',
+    );
+
+    expect(traceOutlinePath(artwork)).toBe('M2 1h2v1h-2zM1 2h4v1h-4zM2 3h2v1h-2z');
   });
 
   it('refuses a fully transparent image', () => {

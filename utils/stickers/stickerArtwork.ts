@@ -2,7 +2,6 @@ import type { RgbaImage } from '../../common/rgbaImage';
 import { parseRgb } from '../../common/sprite/colorRamps';
 import { createDrawContext } from '../../common/sprite/drawContext';
 import { drawBackHair, drawHead } from '../../common/sprite/drawHead';
-import { convertToPixelPaths } from '../../common/sprite/pixelPaths';
 import { renderSprite } from '../../common/sprite/renderSprite';
 import { resolvePixels } from '../../common/sprite/resolvePixels';
 import type { SpriteConfig } from '../../common/sprite/schemas';
@@ -109,11 +108,17 @@ export function composeSticker(
 
 /** Returns the die-cut shape as SVG path data, in the pixels of `image`. */
 export function traceOutlinePath({ image, outlineMask }: StickerArtwork): string {
-  const data = new Uint8Array(image.data.length);
+  const { width } = image;
+  let path = '';
   for (let index = 0; index < outlineMask.length; index++) {
-    if (outlineMask[index] >= SOLID_ALPHA) data[index * 4 + 3] = 255;
+    const runStart = index;
+    // A run ends within its row, because the border pixels are all transparent.
+    while (outlineMask[index] >= SOLID_ALPHA) index++;
+    if (index === runStart) continue;
+    const runLength = index - runStart;
+    path += `M${runStart % width} ${Math.floor(runStart / width)}h${runLength}v1h-${runLength}z`;
   }
-  return convertToPixelPaths({ ...image, data })[0].path;
+  return path;
 }
 
 /** Repeats each pixel `scale` times in both directions. */
