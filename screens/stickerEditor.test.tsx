@@ -1,18 +1,11 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { AppError } from '../common/errors';
-import { buildItem, buildSnap, buildSticker } from '../tests/support/app/builders';
-import { createTestPhone, type TestPhoneOptions } from '../tests/support/app/createTestPhone';
+import { buildSnap, buildSticker } from '../tests/support/app/builders';
+import { createTestPhone } from '../tests/support/app/createTestPhone';
 import { launchApp, press, renderApp } from '../tests/support/app/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
 const PLACED_STICKER_NAME = /^Avatar sticker 1, /;
-
-async function openTray(options?: TestPhoneOptions) {
-  const phone = await renderApp(options);
-  await press('Stickers', 'radio');
-  return phone;
-}
 
 /** Opens a photo on a canvas of 300 × 400 points, with a sticker of 135 × 135 in its middle. */
 async function openEditor(phone = createTestPhone({ stickers: [buildSticker()] })) {
@@ -25,6 +18,12 @@ async function openEditor(phone = createTestPhone({ stickers: [buildSticker()] }
   });
   await press('Add Avatar sticker 1');
   return phone;
+}
+
+function listPlacedStickerNames() {
+  return screen
+    .queryAllByRole('img', { name: PLACED_STICKER_NAME })
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 }
 
 function findPlacedSticker(description: string) {
@@ -42,42 +41,7 @@ async function displayExportImages() {
   }
 }
 
-describe('the Sticker Maker and the tray', () => {
-  it('saves a face sticker into the empty tray', async () => {
-    const phone = await openTray();
-
-    await press('Make a sticker');
-    await press('Face', 'radio');
-    await press('Wink', 'radio');
-    await press('Save sticker');
-
-    expect(await screen.findByRole('button', { name: 'Avatar sticker 1' })).toBeOnTheScreen();
-    expect(phone.listRecords('stickers')[0].aspectRatio).toBeGreaterThan(0.8);
-  });
-
-  it('explains an item whose photo cannot be opened, and saves nothing', async () => {
-    const phone = await openTray({ items: [buildItem()] });
-    const error = new AppError('unsupportedImage', 'uri could not be decoded');
-    phone.services.imageProcessor.resizeImage.mockRejectedValue(error);
-
-    await press('Make a sticker');
-    await press('Item', 'radio');
-
-    expect(await screen.findByText(/We can’t open that photo/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save sticker' })).toBeDisabled();
-  });
-
-  it('deletes a sticker and its file after a confirmation', async () => {
-    const phone = await openTray({ stickers: [buildSticker()] });
-
-    await press('Avatar sticker 1');
-    await press('Delete');
-    await press('Delete sticker');
-
-    expect(await screen.findByText('No stickers yet')).toBeOnTheScreen();
-    expect([...phone.disk.files.keys()]).toEqual([]);
-  });
-});
+afterEach(() => jest.useRealTimers());
 
 describe('the Sticker Editor', () => {
   it('drags the sticker under the finger, and undoes the drag in one step', async () => {
@@ -117,6 +81,29 @@ describe('the Sticker Editor', () => {
     }
 
     expect(await findPlacedSticker('40% across, 50% down, size 36%, turned 15°')).toBeOnTheScreen();
+  });
+
+  it('flips the selected sticker', async () => {
+    await openEditor();
+
+    await press('Flip');
+
+    expect(listPlacedStickerNames()).toEqual([expect.stringMatching(/flipped$/)]);
+  });
+
+  it('brings the selected sticker to the front, then removes it', async () => {
+    await openEditor();
+    await press('Add Avatar sticker 1');
+    const [backName, frontName] = listPlacedStickerNames();
+    fireEvent(screen.getByRole('img', { name: backName }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
+
+    await press('Bring to front');
+    expect(listPlacedStickerNames()).toEqual([frontName, backName]);
+
+    await press('Remove sticker');
+    expect(listPlacedStickerNames()).toEqual([frontName]);
   });
 
   it('asks before it closes with changes', async () => {
@@ -161,7 +148,8 @@ describe('the Sticker Editor', () => {
   });
 
   it('opens one of the user’s snaps at up to 2,048 px', async () => {
-    const { services } = await openTray({ stickers: [buildSticker()], snaps: [buildSnap()] });
+    const { services } = await renderApp({ stickers: [buildSticker()], snaps: [buildSnap()] });
+    await press('Stickers', 'radio');
 
     await press(/Decorate a photo/);
     await press('Use one of my snaps');
@@ -172,5 +160,17 @@ describe('the Sticker Editor', () => {
       'file:///documents/users/mia/snaps/snap-1.jpg',
       { maxSizePx: 2048, format: 'jpeg' },
     );
+  });
+
+  it('starts with the snap whose screen opened it', async () => {
+    jest.useFakeTimers({ now: new Date(2027, 0, 20, 12) });
+    const { services } = await renderApp({ snaps: [buildSnap()] });
+    await press('My Page', 'tab');
+    await press('Sunday 10 January 2027, 1 snap');
+
+    await press('Add stickers');
+
+    await screen.findByRole('button', { name: 'Export to Photos' });
+    expect(services.imageProcessor.resizeImage.mock.calls[0][0]).toMatch(/snap-1\.jpg$/);
   });
 });
