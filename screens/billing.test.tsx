@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { claimHandleCallable, startTrialCallable } from '../common/callables/accounts';
 import {
   preparePurchaseCallable,
@@ -22,6 +22,12 @@ async function openPlanScreen(phone = createTestPhone()) {
   return phone.services;
 }
 
+/** Presses a button in one act() scope with the updates that the server's reply causes. */
+async function pressWithinAct(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 describe('the Plan screen', () => {
   it("starts the free week with the release entry's unavailable store", async () => {
     const phone = createTestPhone();
@@ -29,16 +35,14 @@ describe('the Plan screen', () => {
     Object.assign(phone.services, createBillingServices({} as FeatureContext));
     functions.handle(startTrialCallable, () => {
       const planRenewsAt = Date.now() + 7 * 24 * 60 * 60 * 1000;
-      act(() =>
-        database.setDocument('users/mia', { planTier: 'trial', planRenewsAt, trialUsed: true }),
-      );
+      database.setDocument('users/mia', { planTier: 'trial', planRenewsAt, trialUsed: true });
       return {};
     });
     await openPlanScreen(phone);
     expect(await screen.findByText('The store isn’t available')).toBeOnTheScreen();
     expect(screen.getByText(/simply ends after 7 days, with no charge/)).toBeOnTheScreen();
 
-    await press('Start my free week');
+    await pressWithinAct('Start my free week');
 
     expect(await screen.findByRole('heading', { name: '7 free days left' })).toBeOnTheScreen();
   });
@@ -106,10 +110,8 @@ it.each([
 ])('completes the sign-up with the invite code "%s"', async (typedCode, message) => {
   const { functions, database } = (await renderApp({ account: null })).services;
   functions.handle(claimHandleCallable, ({ handle }) => {
-    act(() => {
-      database.setDocument('users/mia', buildAccount());
-      database.setDocument('profiles/mia', { handle, displayName: handle, portrait: null });
-    });
+    database.setDocument('users/mia', buildAccount());
+    database.setDocument('profiles/mia', { handle, displayName: handle, portrait: null });
     return { handle };
   });
   functions.handle(redeemInviteCallable, ({ inviteCode }) => {
@@ -119,7 +121,7 @@ it.each([
   await enterText('Your ID', 'mia');
   await enterText('Invite code', typedCode);
 
-  await press('Open my closet');
+  await pressWithinAct('Open my closet');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Closet' })).toBeOnTheScreen();
