@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import type { Receipt } from '../../common/callables/billing';
 import { AppError } from '../../common/errors';
 import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStore/fakePurchases';
 import { readAccount, runAccountTransaction } from '../../functions/src/accounts/lockAccount';
@@ -20,6 +21,14 @@ const readLedger = (accountUid = uid) => readLedgerRows(store.context, accountUi
 const spend = (tokenCost: number) =>
   runAccountTransaction(store.context, uid, (account) => spendTokens(account, tokenCost, 'job'));
 
+/** The SDK retries a transaction that lost its lock, but does not recognise the emulator's message. */
+function verifyUnderContention(receipt: Receipt) {
+  return store.verify(uid, receipt).catch((error) => {
+    if (!String(error).includes('Transaction is invalid or closed')) throw error;
+    return store.verify(uid, receipt);
+  });
+}
+
 describe.each([
   ['tokens_300', ['pack', 'permanent', 300]],
   ['pro_monthly', ['planGrant', 'plan', 300]],
@@ -34,7 +43,7 @@ describe.each([
   it('grants once in parallel', async () => {
     const receipt = await store.pay(uid, productId);
 
-    await Promise.all([store.verify(uid, receipt), store.verify(uid, receipt)]);
+    await Promise.all([verifyUnderContention(receipt), verifyUnderContention(receipt)]);
 
     expect(await readLedger()).toEqual([grantRow]);
   });
@@ -115,7 +124,7 @@ it("does not reset a newer balance for an older period's state", async () => {
 });
 
 describe('a refund by the store', () => {
-  async function refund(receipt: Parameters<typeof store.updatePurchase>[0]) {
+  async function refund(receipt: Receipt) {
     await store.updatePurchase(receipt, { status: 'revoked' });
     store.context.clock.advance(DAY_MS);
     await store.checkRefunds();
