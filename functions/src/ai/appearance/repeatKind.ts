@@ -48,6 +48,11 @@ function hasDrapedBands({ verticality, horizontal }: TextureMetrics): boolean {
   return verticality > 0.25 && horizontal.period > 0 && horizontal.period < 15;
 }
 
+/** On a wearer, tweed, fur and creases have the edges of faint motifs, but only one dye. */
+function isTexturedSolid({ crossContrast, chromaContrast, parallelism }: TextureMetrics): boolean {
+  return crossContrast < 0.08 && chromaContrast < 0.0125 && parallelism > 0.23;
+}
+
 /** Returns null for fabric without an all-over pattern. */
 export function classifyRepeat(
   texture: TextureMetrics,
@@ -55,6 +60,7 @@ export function classifyRepeat(
 ): RepeatKind | null {
   if (hasHorizontalStripes(texture)) return 'horizontalStripes';
   if (hasVerticalStripes(texture, canBePleated)) return 'verticalStripes';
+  if (isWorn && isTexturedSolid(texture)) return null;
   if (hasMotifs(texture)) {
     // On a wearer, the folds of a print resemble draped bands.
     return hasBands(texture) || (!isWorn && hasDrapedBands(texture)) ? 'checks' : 'print';
