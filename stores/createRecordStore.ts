@@ -48,14 +48,16 @@ export function createRecordStore<Value extends StoredRecord>(
     unreadableCount: 0,
   }));
 
-  const findRecord = (id: string): Value | undefined =>
-    store.getState().records.find((record) => record.id === id);
-  const listOtherRecords = (id: string): Value[] =>
-    store.getState().records.filter((record) => record.id !== id);
+  // Indexes the state's `records`, so that a write runs no callback per record.
+  let recordsById = new Map<string, Value>();
+
+  const findRecord = (id: string): Value | undefined => recordsById.get(id);
+  const publishRecords = (): void => store.setState({ records: Array.from(recordsById.values()) });
 
   async function loadRecords(): Promise<void> {
     try {
       const { records, unreadableKeys } = await repository.readAll();
+      recordsById = new Map(records.map((record) => [record.id, record]));
       store.setState({ status: 'ready', records, unreadableCount: unreadableKeys.length });
       if (unreadableKeys.length > 0) {
         reportError(new Error(`${unreadableKeys.length} ${collection.name} records do not parse`));
@@ -80,10 +82,12 @@ export function createRecordStore<Value extends StoredRecord>(
 
   async function deleteUnusedFiles(record: Value): Promise<void> {
     const { records } = store.getState();
+    const storedRecord = findRecord(record.id);
     for (const path of collection.getFilePaths(record)) {
-      if (path && !records.some((other) => collection.getFilePaths(other).includes(path))) {
-        await session.files.deleteFile(path).catch(reportError);
-      }
+      const usesPath = (other: Value): boolean => collection.getFilePaths(other).includes(path);
+      // An edit usually keeps its files, which spares the scan of the other records.
+      if (!path || (storedRecord && usesPath(storedRecord)) || records.some(usesPath)) continue;
+      await session.files.deleteFile(path).catch(reportError);
     }
   }
 
@@ -96,7 +100,8 @@ export function createRecordStore<Value extends StoredRecord>(
       await deleteUnusedFiles(record);
       throw error;
     }
-    store.setState({ records: [...listOtherRecords(record.id), record] });
+    recordsById.set(record.id, record);
+    publishRecords();
     if (previousRecord) await deleteUnusedFiles(previousRecord);
   }
 
@@ -120,7 +125,8 @@ export function createRecordStore<Value extends StoredRecord>(
         const record = findRecord(id);
         if (!record) return;
         await repository.deleteRecord(id);
-        store.setState({ records: listOtherRecords(id) });
+        recordsById.delete(id);
+        publishRecords();
         await deleteUnusedFiles(record);
       }),
   };
