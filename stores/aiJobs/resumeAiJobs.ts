@@ -11,8 +11,10 @@ import { finishSettlement } from './settleCutoutJob';
 async function resumeAiJob(session: UserSession, job: AiJobRecord): Promise<void> {
   const { resultPath } = job;
   if (resultPath) {
-    const json = await retryJobStep(session, job.id, () => session.files.readText(resultPath));
-    setJobProgress(session, job.id, { result: aiJobResultSchema.parse(JSON.parse(json)) });
+    const result = await retryJobStep(session, job.id, async () =>
+      aiJobResultSchema.parse(JSON.parse(await session.files.readText(resultPath))),
+    );
+    setJobProgress(session, job.id, { result });
   }
   if (job.phase === 'running') await followAiJob(session, job, null);
   if (job.phase === 'settling') await finishSettlement(session, job);

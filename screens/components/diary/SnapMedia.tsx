@@ -11,7 +11,7 @@ import { useIsAppInForeground } from '../../../hooks/useIsAppInForeground';
 import type { Snap } from '../../../types/records';
 import { formatDuration } from '../../../utils/diary/diaryFormats';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
-import { VideoWithControls } from './VideoWithControls';
+import { VideoWithControls } from '../shared/VideoWithControls';
 
 interface SnapVideoProps {
   uri: string;

@@ -6,12 +6,11 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
 import { getTileColor } from '../../../components/OutfitTile';
 import type { Theme } from '../../../constants/theme';
 import { useMediaSource } from '../../../hooks/social/useMediaSource';
-import { useServices } from '../../../hooks/useServices';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
+import { VideoWithControls } from '../shared/VideoWithControls';
 
 const MIN_ASPECT_RATIO = 9 / 16;
 const MAX_ASPECT_RATIO = 16 / 9;
@@ -28,11 +27,8 @@ interface SharedMediaProps {
 export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScreen }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { video } = useServices();
   const { source, hasFailed, markFailed, retry } = useMediaSource(snap.mediaKey);
   const [isPhotoLoaded, setIsPhotoLoaded] = useState(false);
-  const [isPaused, setIsPaused] = useState(false);
-  const [isMuted, setIsMuted] = useState(true);
   const tileColor = colors[getTileColor(snap.mediaKey)];
   const aspectRatio = Math.min(Math.max(snap.aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
 
@@ -65,29 +61,12 @@ export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScree
         />
       )}
       {source && snap.mediaType === 'video' && (
-        <>
-          <video.Player
-            source={source}
-            isPlaying={isOnScreen && !isPaused}
-            isMuted={isMuted}
-            onError={markFailed}
-            style={StyleSheet.absoluteFill}
-          />
-          <View style={styles.videoControls}>
-            <IconButton
-              variant="overlay"
-              icon={isPaused ? 'play' : 'pause'}
-              label={isPaused ? 'Play video' : 'Pause video'}
-              onPress={() => setIsPaused(!isPaused)}
-            />
-            <IconButton
-              variant="overlay"
-              icon={isMuted ? 'volume-mute' : 'volume-high'}
-              label={isMuted ? 'Turn sound on' : 'Turn sound off'}
-              onPress={() => setIsMuted(!isMuted)}
-            />
-          </View>
-        </>
+        <VideoWithControls
+          source={source}
+          isOnScreen={isOnScreen}
+          onError={markFailed}
+          controlsStyle={styles.videoControls}
+        />
       )}
       {snap.mode === 'aiFilm' && (
         <Badge tone="ai" icon="sparkles" label="AI Film" style={styles.filmBadge} />
@@ -108,12 +87,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderTopRightRadius: radii.card,
       backgroundColor: colors.surfaceMuted,
     },
-    videoControls: {
-      position: 'absolute',
-      right: spacing.md,
-      bottom: spacing.md,
-      flexDirection: 'row',
-      gap: spacing.sm,
-    },
+    videoControls: { right: spacing.md, bottom: spacing.md },
     filmBadge: { position: 'absolute', top: spacing.md, right: spacing.md },
   });
