@@ -32,7 +32,6 @@ export const errorCodeSchema = z.enum([
   'inviteAlreadyRedeemed',
   'ownInviteCode',
   'mutualInvite',
-  'inviteLimitReached',
   // AI jobs
   'consentRequired',
   'tooManyRunningJobs',
@@ -59,7 +58,6 @@ export const errorCodeSchema = z.enum([
   'mediaTooLarge',
   'staleRevision',
   // Device
-  'cameraPermissionDenied',
   'galleryPermissionDenied',
   'cameraFailed',
   'diskFull',

@@ -30,7 +30,6 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   inviteAlreadyRedeemed: 'You’ve already used an invite code.',
   ownInviteCode: 'That’s your own code. Share it with a friend instead.',
   mutualInvite: 'You invited this friend, so their code won’t work for you.',
-  inviteLimitReached: 'That code has been used too many times.',
 
   consentRequired: 'AI features are off until you agree to them.',
   tooManyRunningJobs: 'Three pictures are already being made. Try again when one is ready.',
@@ -57,7 +56,6 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   mediaTooLarge: 'That snap is too big to share. The limit is 12 MB.',
   staleRevision: 'This snap changed while it was being shared. Try again.',
 
-  cameraPermissionDenied: 'Allow the camera in your phone’s Settings.',
   galleryPermissionDenied: 'Allow Pixdrobe to add photos in your phone’s Settings.',
   cameraFailed: 'The camera didn’t respond. Try again.',
   diskFull: 'Your phone is out of space. Free some up and try again.',

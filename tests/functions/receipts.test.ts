@@ -21,14 +21,6 @@ const readLedger = (accountUid = uid) => readLedgerRows(store.context, accountUi
 const spend = (tokenCost: number) =>
   runAccountTransaction(store.context, uid, (account) => spendTokens(account, tokenCost, 'job'));
 
-/** The SDK retries a transaction that lost its lock, but does not recognise the emulator's message. */
-function verifyUnderContention(receipt: Receipt) {
-  return store.verify(uid, receipt).catch((error) => {
-    if (!String(error).includes('Transaction is invalid or closed')) throw error;
-    return store.verify(uid, receipt);
-  });
-}
-
 describe.each([
   ['tokens_300', ['pack', 'permanent', 300]],
   ['pro_monthly', ['planGrant', 'plan', 300]],
@@ -43,7 +35,7 @@ describe.each([
   it('grants once in parallel', async () => {
     const receipt = await store.pay(uid, productId);
 
-    await Promise.all([verifyUnderContention(receipt), verifyUnderContention(receipt)]);
+    await Promise.all([store.verify(uid, receipt), store.verify(uid, receipt)]);
 
     expect(await readLedger()).toEqual([grantRow]);
   });
