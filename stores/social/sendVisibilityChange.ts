@@ -1,3 +1,4 @@
+import { UPLOAD_PHOTO_SIZE_PX } from '../../common/aiJobs';
 import { getSnapStateCallable, setVisibilityCallable } from '../../common/callables/snaps';
 import { AppError } from '../../common/errors';
 import { snapDescriptionSchema, type SharedSnap } from '../../common/social';
@@ -6,6 +7,14 @@ import { createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 import { setSharingAttempt, type VisibilityChange } from './sharingStores';
 import { updateChange } from './visibilityChanges';
+
+/** Resolves to the URI to upload. Only a JPEG snap can be stored larger than the upload size. */
+async function prepareUpload(session: UserSession, mediaPath: string): Promise<string> {
+  const uri = session.files.getUri(mediaPath);
+  if (!mediaPath.endsWith('.jpg')) return uri;
+  const resizeOptions = { maxSizePx: UPLOAD_PHOTO_SIZE_PX, format: 'jpeg' } as const;
+  return (await session.services.imageProcessor.resizeImage(uri, resizeOptions)).uri;
+}
 
 /** `signal` aborts when a later choice replaces `change` or the session ends. */
 async function publishSnap(
@@ -28,9 +37,10 @@ async function publishSnap(
     throw new AppError('staleRevision', `revision ${revision} is not ${state.revision}`);
   }
   await updateChange(session, change, { revision });
+  const uploadUri = await prepareUpload(session, snap.mediaPath);
   assertNotAborted();
 
-  const mediaKey = await mediaStore.put(session.files.getUri(snap.mediaPath), {
+  const mediaKey = await mediaStore.put(uploadUri, {
     signal,
     onProgress(uploadProgress) {
       if (!signal.aborted) setSharingAttempt(session, snapId, { phase: 'sending', uploadProgress });

@@ -55,6 +55,17 @@ async function setUp(options: TestPhoneOptions = {}) {
 }
 
 describe('choosing Friends', () => {
+  it('uploads a copy of the photo of at most 1,536 px', async () => {
+    const { session, imageProcessor, mediaStore } = await setUp();
+
+    await setSnapVisibility(session, 'private', 'friends');
+    await runPendingWork();
+
+    expect(imageProcessor.resizeImage.mock.calls[0][1].maxSizePx).toBe(1536);
+    const resizedPhoto = await imageProcessor.resizeImage.mock.results[0].value;
+    expect(mediaStore.put).toHaveBeenCalledWith(resizedPhoto.uri, expect.anything());
+  });
+
   it('uploads and publishes the snap', async () => {
     const { session, server, readSnap, phone } = await setUp();
 
