@@ -9,7 +9,7 @@ import { Screen } from '../components/Screen';
 import { MAX_BATCH_PHOTO_COUNT, useAddItemActions } from '../hooks/addItem/useAddItemActions';
 import { useGarmentPhotoPicker } from '../hooks/addItem/useGarmentPhotoPicker';
 import { usePhotoSubmission } from '../hooks/addItem/usePhotoSubmission';
-import { useLeaveGuard } from '../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { Photo } from '../types/media';
 import type { ScreenProps } from '../types/navigation';

@@ -7,7 +7,7 @@ import { ItemTile } from '../components/ItemTile';
 import { Screen } from '../components/Screen';
 import { useAddPhotoItem } from '../hooks/addItem/useAddPhotoItem';
 import { useReturnToCloset } from '../hooks/addItem/useReturnToCloset';
-import { useLeaveGuard } from '../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import type { ScreenProps } from '../types/navigation';
 import type { ItemDetails } from '../utils/addItem/itemDetails';
 import { ItemDetailsFields } from './components/addItem/ItemDetailsFields';

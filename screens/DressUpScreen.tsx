@@ -22,7 +22,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useOpenAiJob } from '../hooks/useOpenAiJob';
 import { useItems } from '../hooks/useRecords';
 import { useToast } from '../hooks/useToast';
-import { ButtonRow } from './components/dressUp/ButtonRow';
+import { ButtonRow } from '../components/ButtonRow';
 import { FigurePickers } from './components/dressUp/FigurePickers';
 import { OutfitComposer } from './components/dressUp/OutfitComposer';
 import { OutfitPhotoPanel } from './components/dressUp/OutfitPhotoPanel';

@@ -23,7 +23,7 @@ import { MissingRecordPage } from './components/closet/MissingRecordPage';
 import { OutfitSpriteTile } from './components/closet/OutfitSpriteTile';
 import { ItemTileGrid } from './components/closet/RecordTileGrids';
 import { WearFigures } from './components/closet/WearFigures';
-import { ButtonRow } from './components/dressUp/ButtonRow';
+import { ButtonRow } from '../components/ButtonRow';
 
 /** Below this window height the stage is one scale step smaller. */
 const SHORT_WINDOW_HEIGHT = 700;

@@ -6,7 +6,7 @@ import { IconButton } from '../components/IconButton';
 import { useOutfitOfDay } from '../hooks/diary/useOutfitOfDay';
 import { useSaveCapture, type SnapChoices } from '../hooks/diary/useSaveSnap';
 import { useStartFilm } from '../hooks/diary/useStartFilm';
-import { useLeaveGuard } from '../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useOutfits } from '../hooks/useRecords';
 import type { ScreenProps } from '../types/navigation';
 import {

@@ -12,7 +12,7 @@ import { useStickerDraftActions } from '../hooks/stickers/useStickerDraftActions
 import { useStickerSource, type SourceType } from '../hooks/stickers/useStickerSource';
 import type { ScreenProps } from '../types/navigation';
 import { OUTLINE_COLORS } from '../utils/stickers/stickerOptions';
-import { ButtonRow } from './components/dressUp/ButtonRow';
+import { ButtonRow } from '../components/ButtonRow';
 import { MakerPreview } from './components/stickers/MakerPreview';
 import { NoSourceState } from './components/stickers/NoSourceState';
 import { SourceStrip } from './components/stickers/SourceStrip';

@@ -3,7 +3,7 @@ import { saveCaptureSnap, saveFilmSnap, type SnapDraft } from '../../stores/diar
 import { createSnapStore } from '../../stores/recordStores';
 import type { Visibility, WornOutfit } from '../../types/records';
 import type { SnapCapture } from '../../utils/diary/snapMedia';
-import type { LeaveGuard } from '../dressUp/useLeaveGuard';
+import type { LeaveGuard } from '../useLeaveGuard';
 import { useSnapSharing } from '../social/useSnapSharing';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';

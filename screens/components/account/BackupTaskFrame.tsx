@@ -11,7 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { StateView } from '../../../components/StateView';
 import type { BackupTask } from '../../../hooks/account/useBackupTask';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 
 const RUNNING_TASK_PROMPT = {
   title: 'Stop and leave?',

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { describeInterruption } from '../../../constants/aiJobTexts';
 import { useCandidateReview } from '../../../hooks/addItem/useCandidateReview';
 import { useCardLayout } from '../../../hooks/addItem/useCardLayout';
-import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { findDressHalves, getDraftKey, mergeDrafts } from '../../../utils/addItem/candidateDrafts';
 import { formatCount } from '../../../utils/format';

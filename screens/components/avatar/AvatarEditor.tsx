@@ -4,15 +4,15 @@ import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { SpriteView } from '../../../components/SpriteView';
 import { useSaveTraits } from '../../../hooks/avatar/useSaveTraits';
-import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToast } from '../../../hooks/useToast';
 import type { Avatar } from '../../../types/records';
 import { hasSameTraits } from '../../../utils/avatar/hasSameTraits';
-import { ButtonRow } from '../dressUp/ButtonRow';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { FittedStage } from '../dressUp/FittedStage';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { DiscardChangesSheet } from '../shared/DiscardChangesSheet';
 import { TouchUpPanel } from './TouchUpPanel';
 
 interface AvatarEditorProps {

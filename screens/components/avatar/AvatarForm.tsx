@@ -10,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { Theme } from '../../../constants/theme';
 import { useMeasurementField } from '../../../hooks/avatar/useMeasurementField';
-import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { usePhotoChoice } from '../../../hooks/dressUp/usePhotoChoice';
 import { useCurrentAvatar } from '../../../hooks/useCurrentAvatar';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -19,7 +19,7 @@ import { useToast } from '../../../hooks/useToast';
 import { HEIGHT, WEIGHT, type UnitSystem } from '../../../utils/avatar/measurements';
 import { useThemedStyles } from '../../../utils/theme';
 import { BodyTypePicker } from './BodyTypePicker';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { DiscardChangesSheet } from '../shared/DiscardChangesSheet';
 import { FacePhotoCard } from './FacePhotoCard';
 import { MeasurementInput } from './MeasurementInput';
 

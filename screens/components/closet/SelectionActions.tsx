@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { useSetArchived } from '../../../hooks/closet/useItemActions';
 import type { ItemSelection } from '../../../hooks/closet/useItemSelection';
 import type { Item } from '../../../types/records';
-import { ButtonRow } from '../dressUp/ButtonRow';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { DeleteItemsSheet } from './DeleteItemsSheet';
 
 interface SelectionActionsProps {

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { FadeInView } from '../../../components/FadeInView';
 import { useSaveFilm, type SnapChoices } from '../../../hooks/diary/useSaveSnap';
-import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { WornOutfit } from '../../../types/records';

@@ -9,7 +9,7 @@ import {
   isWornOutfitEmpty,
   NO_WORN_OUTFIT,
 } from '../../../utils/diary/wornOutfits';
-import { ButtonRow } from '../dressUp/ButtonRow';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { ItemPickerGrid } from './ItemPickerGrid';
 import { OutfitPickerGrid } from './OutfitPickerGrid';
 

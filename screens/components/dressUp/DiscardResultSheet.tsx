@@ -1,7 +1,7 @@
 import React from 'react';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
-import type { LeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import type { LeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 
 interface DiscardResultSheetProps {

@@ -8,7 +8,7 @@ import { Illustration } from '../../../components/Illustration';
 import type { Theme } from '../../../constants/theme';
 import type { PhotoChoice } from '../../../hooks/dressUp/usePhotoChoice';
 import { useThemedStyles } from '../../../utils/theme';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../../components/ButtonRow';
 
 /** Below this window height the illustration is drawn at 1×. */
 const SHORT_WINDOW_HEIGHT = 700;

@@ -10,7 +10,7 @@ import { Icon } from '../../../components/Icon';
 import { ItemTile } from '../../../components/ItemTile';
 import { Screen } from '../../../components/Screen';
 import type { Theme } from '../../../constants/theme';
-import { useLeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useOutfitResult } from '../../../hooks/dressUp/useOutfitResult';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -20,7 +20,7 @@ import { MAX_NAME_LENGTH } from '../../../types/records';
 import { useThemedStyles } from '../../../utils/theme';
 import type { FinishedAiJob } from '../ai/AiJobFrame';
 import { BalanceButton } from '../shared/BalanceButton';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { DiscardResultSheet } from './DiscardResultSheet';
 import { ResultStage } from './ResultStage';
 

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useAppNavigation } from '../useAppNavigation';
+import { useAppNavigation } from './useAppNavigation';
 
 export interface LeaveGuard {
   /** True while an attempt to leave awaits the user's answer. */

@@ -1,6 +1,6 @@
 import React from 'react';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
-import type { LeaveGuard } from '../../../hooks/dressUp/useLeaveGuard';
+import type { LeaveGuard } from '../../../hooks/useLeaveGuard';
 
 interface DiscardChangesSheetProps {
   guard: LeaveGuard;
