@@ -16,6 +16,8 @@ export interface ArchiveFiles {
   deletePickedCopy(uri: string): Promise<void>;
   /** Deletes the files of `FileStore.openTemporaryWriter`. */
   deleteExports(): Promise<void>;
+  /** Deletes the copies that the camera, the pickers and the image processor leave in the cache. */
+  deleteCachedMedia(): Promise<void>;
 }
 
 export interface AppInfo {

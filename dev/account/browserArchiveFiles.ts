@@ -7,6 +7,7 @@ export const browserArchiveFiles: ArchiveFiles = {
     return new Uint8Array(await blob.arrayBuffer());
   },
   deletePickedCopy: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
-  // A browser's exports are blobs in memory, which end with the page.
+  // A browser's exports and photos are blobs in memory, which end with the page.
   deleteExports: () => Promise.resolve(),
+  deleteCachedMedia: () => Promise.resolve(),
 };

@@ -20,6 +20,7 @@ export function createDevAccountServices({ baseServices }: DevFeatureContext): A
       readRange: async (...range) => (await archiveFilesPromise).readRange(...range),
       deletePickedCopy: async (uri) => (await archiveFilesPromise).deletePickedCopy(uri),
       deleteExports: async () => (await archiveFilesPromise).deleteExports(),
+      deleteCachedMedia: async () => (await archiveFilesPromise).deleteCachedMedia(),
     },
     deviceSignIn: createFakeDeviceSignIn(baseServices),
     // react-native-web has no Appearance.setColorScheme.

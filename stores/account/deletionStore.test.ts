@@ -47,6 +47,15 @@ it('erases the records, files and exports, and signs out', async () => {
   expect(phone.services.auth.signOut).toHaveBeenCalled();
 });
 
+it('erases the cached copies of photos', async () => {
+  const phone = createFullPhone();
+  phone.services.functions.handle(deleteAccountCallable, () => ({}));
+
+  await (await launchStore(phone)).deleteAccount('mia');
+
+  expect(phone.services.archiveFiles.deleteCachedMedia).toHaveBeenCalledTimes(1);
+});
+
 it('leaves a second account on the phone untouched', async () => {
   const phone = createFullPhone();
   phone.disk.values.set('pixdrobe/v1/mia2/items/a', '"record"');

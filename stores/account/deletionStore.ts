@@ -67,6 +67,7 @@ export function createDeletionStore(services: Services): DeletionStore {
     if (signedInUid === uid) await auth.signOut();
     await fileStore.deleteDirectory(getUserDirectoryPath(uid));
     await archiveFiles.deleteExports();
+    await archiveFiles.deleteCachedMedia();
     await keyValueStore.deleteKeys(await keyValueStore.listKeys(getUserKeyPrefix(uid)));
     store.setState({ hasFinished: signedInUid === undefined });
     await deleteMarker(uid);

@@ -16,6 +16,7 @@ export function createFakeAccountServices(disk: FakeDisk) {
       readRange: async (uri, offset, byteCount) =>
         disk.externalFiles.get(uri)!.slice(offset, offset + byteCount),
       deletePickedCopy: async (uri) => void disk.externalFiles.delete(uri),
+      deleteCachedMedia: jest.fn(async () => undefined),
       async deleteExports() {
         for (const uri of disk.externalFiles.keys()) {
           if (uri.startsWith('file:///cache/')) disk.externalFiles.delete(uri);
