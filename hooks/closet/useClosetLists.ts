@@ -28,9 +28,12 @@ export function useClosetItems(): ClosetItemList {
   const items = useDeferredValue(useItems());
   const loadState = useSharedReload(items);
   const { records } = items;
-  const wearTallies = useWearIndex()?.byItemId;
+  const wearIndex = useWearIndex();
   const queryState = useClosetQuery(records.length);
   const { query } = queryState;
+  // In any other order, a new snap must not sort the items again.
+  const isSortedByWears = query.sortOrder === 'mostWorn' || query.sortOrder === 'leastWorn';
+  const wearTallies = isSortedByWears ? wearIndex?.byItemId : null;
 
   const allRecords = useMemo(
     () =>

@@ -41,8 +41,8 @@ async function storeSnap(
   writeFiles: () => Promise<void>,
 ): Promise<void> {
   const snapStore = session.getStore(createSnapStore);
-  const snaps = await snapStore.readRecords();
-  if (snaps.some(({ id }) => id === draft.id)) {
+  await snapStore.readRecords();
+  if (snapStore.findRecord(draft.id)) {
     await snapStore.updateRecord(draft.id, draft);
   } else {
     const sharing = { visibility: 'private', remoteKey: null, likeCount: 0 } as const;

@@ -76,7 +76,8 @@ export function filterOutfits(
 }
 
 function compareKeys<Key extends string | number>(first: Key, second: Key): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /** Ties are ordered newest first, then by ID, so that an edit never reorders them. */

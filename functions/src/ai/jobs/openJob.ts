@@ -27,7 +27,7 @@ function checkEligibility({ data, nowMs }: LockedAccount, kind: AiJobKind): void
 
 async function checkRunningJobCount(context: ServerContext, account: LockedAccount): Promise<void> {
   const jobs = getJobCollection(context.firestore, account.reference.id);
-  const { docs } = await account.transaction.get(jobs.where('status', '==', 'running'));
+  const { docs } = await jobs.where('status', '==', 'running').get();
   const runningJobCount = docs.filter((job) => !isOverdue(job.data(), account.nowMs)).length;
   if (runningJobCount >= MAX_RUNNING_JOB_COUNT) {
     throw new AppError('tooManyRunningJobs', `runningJobCount is ${runningJobCount}`);
@@ -41,7 +41,7 @@ async function checkRefundedDetectionCount(
   const refundedDetections = getJobCollection(context.firestore, account.reference.id)
     .where('kind', '==', 'cutout')
     .where('refundedAt', '>', account.nowMs - REFUNDED_DETECTION_WINDOW_MS);
-  const { count } = (await account.transaction.get(refundedDetections.count())).data();
+  const { count } = (await refundedDetections.count().get()).data();
   if (count >= MAX_REFUNDED_DETECTION_COUNT) {
     throw new AppError('tooManyRefundedDetections', `${count} detections refunded in 24 hours`);
   }
@@ -59,6 +59,8 @@ export async function openJob(
     if (existingJob) return refundIfOverdue(account, id.jobId, existingJob);
 
     checkEligibility(account, kind);
+    // These queries take no lock. Opening or refunding a job writes the account, which this
+    // transaction has read, so neither count can grow before the commit.
     await checkRunningJobCount(context, account);
     if (kind === 'cutout') await checkRefundedDetectionCount(context, account);
     return {
