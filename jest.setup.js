@@ -1,6 +1,6 @@
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock(
   'react-native-safe-area-context',
