@@ -50,6 +50,19 @@ describe('a record store', () => {
     expect(phone.listRecords('items')).toMatchObject([{ name: 'Sunny tee', notes: 'Cold wash' }]);
   });
 
+  it('notifies once for an update of several records', async () => {
+    const phone = createTestPhone({ items: [buildItem({ id: 'tee' }), buildItem({ id: 'hat' })] });
+    const itemStore = phone.startSession().getStore(createItemStore);
+    await itemStore.readRecords();
+    const listener = jest.fn();
+    itemStore.subscribe(listener);
+
+    await itemStore.updateRecords(['tee', 'hat'], { isArchived: true });
+
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(phone.listRecords('items')).toMatchObject([{ isArchived: true }, { isArchived: true }]);
+  });
+
   it('leaves an unreadable record in storage and counts it', async () => {
     const phone = createTestPhone({ items: [buildItem()] });
     phone.disk.values.set('pixdrobe/v1/mia/items/broken', '{"id":');

@@ -33,6 +33,10 @@ export interface RecordStore<Value> extends StoreApi<RecordState<Value>> {
   ): Promise<void>;
   /** Deletes the record, then those of its files that no other record of the collection uses. */
   deleteRecord(id: string): Promise<void>;
+  /** `updateRecord` for each of `ids`, with one change of the state. `changes` names no file. */
+  updateRecords(ids: string[], changes: Partial<Value>): Promise<void>;
+  /** `deleteRecord` for each of `ids`, with one change of the state. */
+  deleteRecords(ids: string[]): Promise<void>;
 }
 
 export function createRecordStore<Value extends StoredRecord>(
@@ -105,6 +109,32 @@ export function createRecordStore<Value extends StoredRecord>(
     if (previousRecord) await deleteUnusedFiles(previousRecord);
   }
 
+  async function updateRecords(ids: string[], changes: Partial<Value>): Promise<void> {
+    try {
+      for (const record of ids.flatMap((id) => findRecord(id) ?? [])) {
+        const changedRecord = { ...record, ...changes };
+        await repository.writeRecord(changedRecord);
+        recordsById.set(record.id, changedRecord);
+      }
+    } finally {
+      publishRecords();
+    }
+  }
+
+  async function deleteRecords(ids: string[]): Promise<void> {
+    const deletedRecords: Value[] = [];
+    try {
+      for (const record of ids.flatMap((id) => findRecord(id) ?? [])) {
+        await repository.deleteRecord(record.id);
+        recordsById.delete(record.id);
+        deletedRecords.push(record);
+      }
+    } finally {
+      if (deletedRecords.length > 0) publishRecords();
+      for (const record of deletedRecords) await deleteUnusedFiles(record);
+    }
+  }
+
   void enqueue(loadRecords);
 
   return {
@@ -120,14 +150,8 @@ export function createRecordStore<Value extends StoredRecord>(
         const changedFields = typeof changes === 'function' ? changes(record) : changes;
         await writeRecord({ ...record, ...changedFields }, writeFiles);
       }),
-    deleteRecord: (id) =>
-      enqueueLoaded(async () => {
-        const record = findRecord(id);
-        if (!record) return;
-        await repository.deleteRecord(id);
-        recordsById.delete(id);
-        publishRecords();
-        await deleteUnusedFiles(record);
-      }),
+    deleteRecord: (id) => enqueueLoaded(() => deleteRecords([id])),
+    updateRecords: (ids, changes) => enqueueLoaded(() => updateRecords(ids, changes)),
+    deleteRecords: (ids) => enqueueLoaded(() => deleteRecords(ids)),
   };
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Item, Outfit } from '../../types/records';
 import { filterItems, filterOutfits, sortRecords } from '../../utils/closet/closetQuery';
 import { useWearIndex } from '../statistics/useWearIndex';
@@ -24,8 +24,9 @@ function useSharedReload(loadState: LoadState): LoadState {
 }
 
 export function useClosetItems(): ClosetItemList {
-  // Deferred, so that archiving many items does not wait for a sort after each one.
-  const items = useDeferredValue(useItems());
+  // Never defer this value: FlashList updates its layout while it renders, so a deferred render that
+  // React discards leaves the layout out of step with the data, and the next render throws.
+  const items = useItems();
   const loadState = useSharedReload(items);
   const { records } = items;
   const wearIndex = useWearIndex();

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import {
   calculateStatistics,
   type ClosetStatistics,
@@ -9,8 +9,7 @@ import { useItems, useOutfits, useSnaps } from '../useRecords';
 
 /** `statistics` is complete only once `loadState` is ready. */
 export function useStatistics(): { loadState: LoadState; statistics: ClosetStatistics } {
-  // Deferred, so that archiving many items does not wait for a recalculation after each one.
-  const items = useDeferredValue(useItems());
+  const items = useItems();
   const outfits = useOutfits();
   const snaps = useSnaps();
   const todayDate = useTodayDate();

@@ -19,13 +19,12 @@ export function updateItem(
   }));
 }
 
-export async function setItemsArchived(
+export function setItemsArchived(
   session: UserSession,
   itemIds: string[],
   isArchived: boolean,
 ): Promise<void> {
-  const itemStore = session.getStore(createItemStore);
-  for (const itemId of itemIds) await itemStore.updateRecord(itemId, { isArchived });
+  return session.getStore(createItemStore).updateRecords(itemIds, { isArchived });
 }
 
 /**
@@ -37,12 +36,11 @@ export async function deleteItems(session: UserSession, itemIds: string[]): Prom
   const itemStore = session.getStore(createItemStore);
   const outfitStore = session.getStore(createOutfitStore);
   const outfits = await outfitStore.readRecords();
-  for (const itemId of itemIds) {
-    await itemStore.deleteRecord(itemId);
-    for (const { id: outfitId } of listOutfitsWithItems(outfits, [itemId])) {
-      await outfitStore.updateRecord(outfitId, (outfit) => ({
-        itemIds: outfit.itemIds.filter((id) => id !== itemId),
-      }));
-    }
+  await itemStore.deleteRecords(itemIds);
+  const deletedIds = new Set(itemIds);
+  for (const { id: outfitId } of listOutfitsWithItems(outfits, itemIds)) {
+    await outfitStore.updateRecord(outfitId, (outfit) => ({
+      itemIds: outfit.itemIds.filter((id) => !deletedIds.has(id)),
+    }));
   }
 }
