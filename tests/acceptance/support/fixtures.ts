@@ -24,10 +24,16 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
   server: [({}, provide) => provide(new TestServer()), { scope: 'worker' }],
 
   pageErrors: [
-    async ({ page }, provide) => {
+    async ({ page }, provide, testInfo) => {
       const pageErrors: Error[] = [];
       page.on('pageerror', (error) => pageErrors.push(error));
+      const loggedErrors: string[] = [];
+      page.on('console', (message) => {
+        if (message.type() === 'error') loggedErrors.push(message.text());
+      });
       await provide(pageErrors);
+      // The error boundary catches a render error, which then appears only in the console.
+      if (testInfo.status !== testInfo.expectedStatus) console.error(loggedErrors.join('\n'));
       expect(
         pageErrors.map((error) => error.stack),
         'uncaught page errors',
