@@ -3,7 +3,7 @@ import { Button } from '../components/Button';
 import { useItems } from '../hooks/useRecords';
 import type { ScreenProps } from '../types/navigation';
 import { sortRecords } from '../utils/closet/closetQuery';
-import { ScrollableState } from './components/closet/ClosetStates';
+import { ScrollableState } from './components/shared/ScrollableState';
 import { ItemListPage } from './components/closet/ItemListPage';
 
 export const ArchiveScreen: React.FC<ScreenProps<'Archive'>> = ({ navigation }) => {

@@ -14,7 +14,7 @@ import { useItemLookup, useSnaps } from '../hooks/useRecords';
 import { formatMonth, formatRelativeDate } from '../utils/diary/diaryFormats';
 import { listDiaryRows, type DiaryRow } from '../utils/diary/snapLists';
 import { useThemedStyles } from '../utils/theme';
-import { UnreadableNotice } from './components/closet/ClosetStates';
+import { UnreadableNotice } from './components/shared/UnreadableNotice';
 import { DiaryEmptyState } from './components/diary/DiaryEmptyState';
 import { DiaryOverview, type DiaryLayout } from './components/diary/DiaryOverview';
 import { ProfileCard } from './components/diary/ProfileCard';

@@ -2,7 +2,7 @@ import React from 'react';
 import { Button } from '../components/Button';
 import { useStatistics } from '../hooks/statistics/useStatistics';
 import type { ScreenProps } from '../types/navigation';
-import { ScrollableState } from './components/closet/ClosetStates';
+import { ScrollableState } from './components/shared/ScrollableState';
 import { ItemListPage } from './components/closet/ItemListPage';
 
 export const NeverWornScreen: React.FC<ScreenProps<'NeverWorn'>> = ({ navigation }) => {

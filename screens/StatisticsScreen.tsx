@@ -5,11 +5,9 @@ import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { useStatistics } from '../hooks/statistics/useStatistics';
 import type { ScreenProps } from '../types/navigation';
-import {
-  LoadFailureState,
-  ScrollableState,
-  UnreadableNotice,
-} from './components/closet/ClosetStates';
+import { LoadFailureState } from './components/shared/LoadFailureState';
+import { ScrollableState } from './components/shared/ScrollableState';
+import { UnreadableNotice } from './components/shared/UnreadableNotice';
 import { ColorsCard } from './components/statistics/ColorsCard';
 import { CostPerWearCard } from './components/statistics/CostPerWearCard';
 import { MostWornCard } from './components/statistics/MostWornCard';

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../types/navigation';
 import { groupSnapsByDate } from '../utils/diary/snapLists';
 import { INITIAL_EDITOR_STATE, reduceEditorState } from '../utils/stickers/editorState';
 import { DiscardChangesSheet } from './components/shared/DiscardChangesSheet';
-import { ScrollableState } from './components/closet/ClosetStates';
+import { ScrollableState } from './components/shared/ScrollableState';
 import { EditorCanvas } from './components/stickers/EditorCanvas';
 import { EditorToolbar } from './components/stickers/EditorToolbar';
 import { ExportView } from './components/stickers/ExportView';

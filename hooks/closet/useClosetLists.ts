@@ -3,7 +3,7 @@ import type { Item, Outfit } from '../../types/records';
 import { filterItems, filterOutfits, sortRecords } from '../../utils/closet/closetQuery';
 import { useWearIndex } from '../statistics/useWearIndex';
 import { useItemLookup, useItems, useOutfits, useSnaps } from '../useRecords';
-import { combineLoadStates, type LoadState } from './combineLoadStates';
+import { combineLoadStates, type LoadState } from '../combineLoadStates';
 import { useClosetQuery, type ClosetQueryState } from './useClosetQuery';
 
 export interface ClosetList<Value> extends ClosetQueryState {

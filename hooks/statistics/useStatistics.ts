@@ -3,7 +3,7 @@ import {
   calculateStatistics,
   type ClosetStatistics,
 } from '../../utils/statistics/closetStatistics';
-import { combineLoadStates, type LoadState } from '../closet/combineLoadStates';
+import { combineLoadStates, type LoadState } from '../combineLoadStates';
 import { useTodayDate } from '../diary/useTodayDate';
 import { useItems, useOutfits, useSnaps } from '../useRecords';
 

@@ -4,7 +4,7 @@ import type { Item } from '../../types/records';
 import type { StickerRouteParams } from '../../types/routes/stickers';
 import type { SpriteFraming } from '../../utils/stickers/stickerArtwork';
 import { AVATAR_PRESETS } from '../../utils/stickers/stickerOptions';
-import type { LoadState } from '../closet/combineLoadStates';
+import type { LoadState } from '../combineLoadStates';
 import { useCurrentAvatar } from '../useCurrentAvatar';
 import { useItems, useOutfits } from '../useRecords';
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { openSettings, pressButton, saveBackup } from './support/accountSteps';
+import { openSettings, saveBackup } from './support/accountSteps';
+import { pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
 import { openSignIn, signUp, submitHandle } from './support/onboardingSteps';
 import { createUniqueSuffix } from './support/TestServer';

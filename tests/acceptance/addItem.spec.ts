@@ -8,7 +8,7 @@ import {
   restartWithJobReplies,
   withholdJobReplies,
 } from './support/addItemSteps';
-import { chooseOption, pressButton } from './support/diarySteps';
+import { chooseOption, pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
 
 const TWO_GARMENTS = readDemoPhoto('two-garments.jpg');

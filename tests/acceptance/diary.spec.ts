@@ -1,14 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import {
-  chooseOption,
-  holdShutter,
-  openMyPage,
-  openSnapCamera,
-  pressButton,
-  saveSnap,
-} from './support/diarySteps';
+import { chooseOption, pressButton } from './support/controlSteps';
+import { holdShutter, openMyPage, openSnapCamera, saveSnap } from './support/diarySteps';
 import { expect, test } from './support/fixtures';
 
 async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {

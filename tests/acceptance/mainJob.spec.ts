@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getClosetCard, isCardImageOpaque } from './support/addItemSteps';
-import { chooseOption, pressButton } from './support/diarySteps';
+import { chooseOption, pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
 import { signUp, submitHandle } from './support/onboardingSteps';
 import { createUniqueSuffix } from './support/TestServer';

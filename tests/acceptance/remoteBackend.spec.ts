@@ -8,7 +8,7 @@ import {
   pickPhotosForAi,
   readDemoPhoto,
 } from './support/addItemSteps';
-import { pressButton } from './support/diarySteps';
+import { pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
 
 let aiService: AiServiceServer;

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createFriendLink } from '../../utils/social/friendLinks';
 import { createFriendship, readLikes } from '../support/server/socialFixtures';
-import { chooseOption, openSnapCamera, pressButton, saveSnap } from './support/diarySteps';
+import { chooseOption, pressButton } from './support/controlSteps';
+import { openSnapCamera, saveSnap } from './support/diarySteps';
 import { expect, test as baseTest } from './support/fixtures';
 import {
   openFriends,

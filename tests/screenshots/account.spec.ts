@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { FakeDeviceSignIn } from '../../dev/account/fakeDeviceSignIn';
-import { openSettings, pressButton, saveBackup } from '../acceptance/support/accountSteps';
+import { openSettings, saveBackup } from '../acceptance/support/accountSteps';
+import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { openSignIn } from '../acceptance/support/onboardingSteps';
 import { captureScreen } from './support/captureScreen';

@@ -5,7 +5,7 @@ import {
   readDemoPhoto,
   withholdJobReplies,
 } from '../acceptance/support/addItemSteps';
-import { pressButton } from '../acceptance/support/diarySteps';
+import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 

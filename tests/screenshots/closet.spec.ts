@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { editField } from '../acceptance/support/closetSteps';
+import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openStatistics(page: Page) {
   await page.getByRole('tab', { name: 'My Page' }).click();

@@ -2,12 +2,11 @@ import type { Page } from '@playwright/test';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { getTodayDate } from '../../utils/diary/calendarDates';
 import { buildSnap } from '../support/app/builders';
+import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import {
-  chooseOption,
   holdShutter,
   openMyPage,
   openSnapCamera,
-  pressButton,
   saveSnap,
 } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';

@@ -3,7 +3,8 @@ import type { DevUser } from '../../dev/demo/demoAccounts';
 import { DEMO_FRIENDS } from '../../dev/social/demoFriends';
 import { setLike } from '../../functions/src/social/snaps/likes';
 import { createFriendLink } from '../../utils/social/friendLinks';
-import { chooseOption, openMyPage, pressButton } from '../acceptance/support/diarySteps';
+import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
+import { openMyPage } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import {
   openFriends,

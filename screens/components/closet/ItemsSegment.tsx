@@ -6,12 +6,10 @@ import type { ItemSelection } from '../../../hooks/closet/useItemSelection';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { EMPTY_FILTER } from '../../../utils/closet/closetQuery';
 import { formatCount } from '../../../utils/format';
-import {
-  LoadFailureState,
-  NoMatchesState,
-  ScrollableState,
-  UnreadableNotice,
-} from './ClosetStates';
+import { LoadFailureState } from '../shared/LoadFailureState';
+import { NoMatchesState } from './NoMatchesState';
+import { ScrollableState } from '../shared/ScrollableState';
+import { UnreadableNotice } from '../shared/UnreadableNotice';
 import { GridSkeleton } from './GridSkeleton';
 import { ItemFilterChips } from './ItemFilterChips';
 import { ItemGrid } from './ItemGrid';

@@ -5,9 +5,10 @@ import { DelayedReveal } from '../../../components/DelayedReveal';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
-import type { LoadState } from '../../../hooks/closet/combineLoadStates';
+import type { LoadState } from '../../../hooks/combineLoadStates';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { LoadFailureState, ScrollableState } from './ClosetStates';
+import { LoadFailureState } from '../shared/LoadFailureState';
+import { ScrollableState } from '../shared/ScrollableState';
 
 interface MissingRecordPageProps {
   recordName: 'item' | 'outfit';

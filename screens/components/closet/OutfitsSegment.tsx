@@ -11,12 +11,10 @@ import type { Outfit } from '../../../types/records';
 import { EMPTY_FILTER } from '../../../utils/closet/closetQuery';
 import { formatRecentWear, formatWearCount } from '../../../utils/closet/closetTexts';
 import { ClosetGrid } from './ClosetGrid';
-import {
-  LoadFailureState,
-  NoMatchesState,
-  ScrollableState,
-  UnreadableNotice,
-} from './ClosetStates';
+import { LoadFailureState } from '../shared/LoadFailureState';
+import { NoMatchesState } from './NoMatchesState';
+import { ScrollableState } from '../shared/ScrollableState';
+import { UnreadableNotice } from '../shared/UnreadableNotice';
 import { OUTFIT_TILE_ASPECT_RATIO } from './GridCard';
 import { GridSkeleton } from './GridSkeleton';
 import { OutfitCard } from './OutfitCard';

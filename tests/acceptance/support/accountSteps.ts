@@ -1,8 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).click();
-}
+import { pressButton } from './controlSteps';
 
 export async function openSettings(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'My Page' }).click();

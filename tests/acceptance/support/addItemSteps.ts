@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { pressButton } from './diarySteps';
 import { getDemoPhotoPath, type TestDevice } from './TestDevice';
+import { pressButton } from './controlSteps';
 
 export const CORRUPT_PHOTO = {
   name: 'corrupt.jpg',

@@ -1,12 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function chooseOption(page: Page, name: string): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
+import { pressButton } from './controlSteps';
 
 export async function openSnapCamera(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Snap' }).click();

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { openMyPage, openSnapCamera, pressButton, saveSnap } from './diarySteps';
+import { pressButton } from './controlSteps';
+import { openMyPage, openSnapCamera, saveSnap } from './diarySteps';
 
 export async function openFriends(page: Page): Promise<void> {
   await openMyPage(page);

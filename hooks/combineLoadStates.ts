@@ -1,4 +1,4 @@
-import type { RecordList } from '../useRecords';
+import type { RecordList } from './useRecords';
 
 export type LoadState = Pick<RecordList<unknown>, 'status' | 'unreadableCount' | 'reload'>;
 

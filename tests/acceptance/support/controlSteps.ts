@@ -1,0 +1,9 @@
+import type { Page } from '@playwright/test';
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function chooseOption(page: Page, name: string): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
