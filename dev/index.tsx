@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import React from 'react';
 import { Platform } from 'react-native';
+import { installFontScaleControl } from './browser/installFontScaleControl';
 import { createDevEnvironment } from './createDevEnvironment';
 import { DevApp } from './DevApp';
 import { DesktopPage, ENVIRONMENT_READY_EVENT } from './panel/DesktopPage';
@@ -13,6 +14,7 @@ function createBrowserRoot(): React.ReactElement {
     new URLSearchParams(window.location.search).get('panel') === 'hidden';
   if (!isPanelHidden && window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopPage />;
 
+  installFontScaleControl();
   const environmentPromise = createDevEnvironment().then((environment) => {
     window.devEnvironment = environment;
     window.frameElement?.dispatchEvent(new Event(ENVIRONMENT_READY_EVENT));

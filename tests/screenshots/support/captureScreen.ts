@@ -1,10 +1,12 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { listSmallTargets } from './listSmallTargets';
 import { writeContactSheet } from './writeContactSheet';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LARGE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_FONT_SCALE = 2;
 const SETTLE_FRAME_COUNT = 10;
 const BROWSER_ONLY_RULES = [
   // A phone treats an unlabelled image as decorative, and expo-image drops `alt` in a browser.
@@ -49,9 +51,18 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
+async function captureLargeText(page: Page, name: string): Promise<Buffer> {
+  await page.evaluate((fontScale) => window.setFontScale(fontScale), LARGE_FONT_SCALE);
+  await waitUntilRendered(page);
+  const screenshot = await page.screenshot({ path: `screenshots/${name}.large-text.png` });
+  await page.evaluate(() => window.setFontScale(1));
+  return screenshot;
+}
+
 /**
- * Writes `screenshots/<name>.<light|dark>.<390|320>.png`, and all four side by side as
- * `screenshots/<name>.sheet.png`. A serious accessibility violation fails the test at its end.
+ * Writes `screenshots/<name>.<light|dark>.<390|320>.png`, `screenshots/<name>.large-text.png` (200%
+ * text), and all five side by side as `screenshots/<name>.sheet.png`. A serious accessibility
+ * violation or a touch target under 44 points fails the test at its end.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const screenshots: Buffer[] = [];
@@ -70,5 +81,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   await page.setViewportSize(LARGE_VIEWPORT);
   await page.emulateMedia({ colorScheme: 'light' });
+  screenshots.push(await captureLargeText(page, name));
+  await waitUntilRendered(page);
+  expect.soft(await listSmallTargets(page), `small touch targets of ${name}`).toEqual([]);
   await writeContactSheet(screenshots, `screenshots/${name}.sheet.png`);
 }
