@@ -7,11 +7,13 @@ import { readAccount, runAccountTransaction } from '../../functions/src/accounts
 import { startTrial } from '../../functions/src/accounts/startTrial';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
 import { DAY_MS } from '../../functions/src/billing/checkSchedule';
+import { MAX_REJECTION_DURATION_MS } from '../../functions/src/billing/recordRejection';
 import { spendTokens } from '../../functions/src/tokens/spending';
 import { createTestAccount, readLedgerRows } from '../support/server/testContext';
 import { createTestStore } from '../support/stores/createTestStore';
 
 const OUTAGE = new AppError('storeUnavailable', 'Outage');
+const REJECTION = new AppError('invalidReceipt', 'Status 410');
 
 let store: ReturnType<typeof createTestStore>;
 let uid: string;
@@ -173,6 +175,47 @@ describe('a renewal', () => {
 
     await expectAccount({ planTier: 'pro', planTokens: 300 }, otherUid);
     await expectAccount({ planTier: 'none' });
+  });
+});
+
+describe('a subscription that the store rejects', () => {
+  beforeEach(() => {
+    vi.spyOn(store.verifier, 'fetchPurchase').mockRejectedValue(REJECTION);
+  });
+
+  it('keeps its paid period', async () => {
+    await store.buy(uid, 'pro_monthly');
+
+    await checkPlansAfter(DAY_MS);
+
+    await expectAccount({ planTier: 'pro', renewalTier: 'pro', planTokens: 300 });
+  });
+
+  it('ends the plan after the paid period', async () => {
+    await store.buy(uid, 'pro_monthly');
+
+    await checkPlansAfter(FAKE_PERIOD_MS);
+
+    await expectAccount({ planTier: 'none', renewalTier: null, planTokens: 0 });
+  });
+
+  it('renews when the store accepts it again', async () => {
+    await prepareRenewal();
+    await store.checkPlans();
+    vi.mocked(store.verifier.fetchPurchase).mockRestore();
+
+    await checkPlansAfter(DAY_MS);
+
+    await expectAccount({ planTier: 'pro', planTokens: 300 });
+  });
+
+  it('is no longer polled after MAX_REJECTION_DURATION_MS', async () => {
+    await store.buy(uid, 'pro_monthly');
+    await checkPlansAfter(FAKE_PERIOD_MS);
+
+    await checkPlansAfter(MAX_REJECTION_DURATION_MS);
+
+    await expectAccount({ planCheckAt: null });
   });
 });
 

@@ -35,6 +35,8 @@ export interface SubscriptionRecord extends PurchaseReference {
   renewalTier: PaidTier | null;
   /** Only an 'open' subscription is polled. A 'replaced' one never grants again. */
   status: 'open' | 'closed' | 'replaced';
+  /** The time since which the store has rejected each poll. Absent after a successful one. */
+  firstRejectedAt?: number;
 }
 
 export function getBillingAccounts(

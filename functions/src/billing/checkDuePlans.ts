@@ -1,3 +1,4 @@
+import { getErrorCode } from '../../../common/errors';
 import { runAccountTransaction } from '../accounts/lockAccount';
 import { logError } from '../logError';
 import type { ServerContext } from '../ServerContext';
@@ -5,6 +6,7 @@ import { findBuyerUid } from './accountTokens';
 import type { SubscriptionRecord } from './billingDocuments';
 import { processDueDocuments } from './processDueDocuments';
 import type { ReceiptVerifierLoader } from './ReceiptVerifier';
+import { recordRejection } from './recordRejection';
 import { queryOpenSubscriptions, updateRenewalState } from './renewalState';
 import { applyPurchase } from './verifyReceipt';
 
@@ -32,9 +34,14 @@ export async function checkPlan(
 ): Promise<void> {
   const openSubscriptions = queryOpenSubscriptions(context.firestore, uid);
   for (const subscription of (await openSubscriptions.get()).docs) {
-    await pollSubscription(context, loadReceiptVerifier, uid, subscription.data()).catch((error) =>
-      logError(`Poll of subscription ${subscription.id} failed`, error),
-    );
+    try {
+      await pollSubscription(context, loadReceiptVerifier, uid, subscription.data());
+    } catch (error) {
+      logError(`Poll of subscription ${subscription.id} failed`, error);
+      if (getErrorCode(error) === 'invalidReceipt') {
+        await recordRejection(context, uid, subscription.ref);
+      }
+    }
   }
   await runAccountTransaction(context, uid, async (account) => {
     const { docs } = await account.transaction.get(openSubscriptions);
