@@ -15,6 +15,7 @@ import { useHandleAvailability } from '../hooks/useHandleAvailability';
 import { useServerForm } from '../hooks/useServerForm';
 import { useSession } from '../hooks/useSession';
 import { InviteCodeField } from './components/billing/InviteCodeField';
+import { DeleteAccountPrompt } from './components/onboarding/DeleteAccountPrompt';
 import { HandlePreview } from './components/onboarding/HandlePreview';
 import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
 import { FormTextField } from './components/shared/FormTextField';
@@ -78,6 +79,7 @@ export const ChooseIdScreen: React.FC = () => {
         onSubmitEditing={submit}
       />
       {formError && <InlineMessage tone="error" message={formError} />}
+      <DeleteAccountPrompt />
     </Screen>
   );
 };

@@ -10,23 +10,16 @@ import { Screen } from '../components/Screen';
 import { useRecordCounts } from '../hooks/account/useBackups';
 import { useAccount } from '../hooks/useAccount';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../types/navigation';
 import { formatRecordCounts } from '../utils/account/describeBackup';
 import { formatCount } from '../utils/format';
-import {
-  DeviceSignInDeletionSheet,
-  PasswordDeletionSheet,
-} from './components/account/DeletionSheets';
+import { DeletionSheet } from './components/account/DeletionSheet';
 
 export const DeleteAccountScreen: React.FC<ScreenProps<'DeleteAccount'>> = ({ navigation }) => {
-  const { auth, deviceSignIn } = useServices();
   const { account, totalTokens } = useAccount();
   const isOnline = useIsOnline();
   const recordSummary = formatRecordCounts(useRecordCounts());
   const [isConfirming, setIsConfirming] = useState(false);
-  const [hasDeviceSignIn] = useState(() => auth.hasProvider(deviceSignIn.provider));
-  const DeletionSheet = hasDeviceSignIn ? DeviceSignInDeletionSheet : PasswordDeletionSheet;
 
   return (
     <Screen
@@ -97,7 +90,11 @@ export const DeleteAccountScreen: React.FC<ScreenProps<'DeleteAccount'>> = ({ na
         We can’t reach backups you saved, or Pixdrobe’s files on your other phones. Uninstall the
         app there to remove them.
       </AppText>
-      <DeletionSheet isVisible={isConfirming} onCancel={() => setIsConfirming(false)} />
+      <DeletionSheet
+        isVisible={isConfirming}
+        title="Delete everything?"
+        onCancel={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 };

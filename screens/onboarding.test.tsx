@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { deleteAccountCallable } from '../common/callables/accountData';
 import { checkHandleCallable, claimHandleCallable } from '../common/callables/accounts';
 import { AppError } from '../common/errors';
 import { createTestPhone } from '../tests/support/app/createTestPhone';
@@ -85,6 +86,25 @@ describe('signing up', () => {
 
     expect(await screen.findByText('That ID is taken. Try another.')).toBeOnTheScreen();
   });
+
+  it('deletes a user who has not claimed a handle', async () => {
+    const { services } = await renderApp({ account: null });
+    services.functions.handle(deleteAccountCallable, () => ({}));
+    await press('Delete my account');
+
+    await enterText('Password', 'correct horse');
+    await press('Delete forever');
+
+    expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
+  });
+});
+
+it('opens the privacy policy while signed out', async () => {
+  await renderApp({ isSignedIn: false });
+
+  await press('Privacy Policy', 'link');
+
+  expect(await screen.findByRole('heading', { name: 'On our server' })).toBeOnTheScreen();
 });
 
 describe('launching offline', () => {

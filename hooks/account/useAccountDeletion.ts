@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import type { DeletionState } from '../../stores/account/deletionStore';
+import { createAccountStore } from '../../stores/accountStore';
 import { assertOnline } from '../../stores/connection';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useServerForm, type ServerForm } from '../useServerForm';
-import { useSession } from '../useSession';
+import { useSession, useSessionState } from '../useSession';
 import { useAppStores } from './useAppStores';
 
 const passwordFormSchema = z.object({ password: z.string().min(1, 'Enter your password.') });
@@ -49,4 +50,12 @@ export function useDeletionStatus(): DeletionStatus {
     resume: useAsyncAction(() => deletion.resumeDeletions()),
     dismissNotice: () => deletion.setState({ hasFinished: false }),
   };
+}
+
+/** True while this phone deletes the user's account. False for a user who never claimed a handle. */
+export function useIsDeletingAccount(): boolean {
+  const { uid } = useSession().user;
+  const { account } = useSessionState(createAccountStore);
+  const { pendingUids } = useDeletionStatus();
+  return account !== null && pendingUids.includes(uid);
 }

@@ -138,6 +138,17 @@ it('refuses a sign-in older than five minutes, and keeps the account', async () 
   expect(await checkAccountDeletion(context, uid)).toBe(false);
 });
 
+it('deletes a user who never claimed a handle', async () => {
+  const context = createTestContext();
+  const { uid } = await context.auth.createUser({ email: `${createUniqueId()}@example.com` });
+  await checkHandle(context, uid, createUniqueId());
+
+  await deleteUser(context, uid);
+
+  expect(await findDocumentsContaining(context.firestore, uid)).toEqual([]);
+  await expect(context.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+});
+
 it('keeps no rate limit counter of a handle check after the deletion', async () => {
   const context = createTestContext();
   const uid = await createUser(context);

@@ -9,7 +9,7 @@ interface AlternativePromptProps {
   onPress: () => void;
 }
 
-/** The link between sign-in and sign-up, at the bottom of the screen. */
+/** A link to the alternative of an onboarding step, at the bottom of the screen. */
 export const AlternativePrompt: React.FC<AlternativePromptProps> = ({
   question,
   actionLabel,

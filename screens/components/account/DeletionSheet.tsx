@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import {
   useDeviceSignInDeletion,
@@ -9,7 +9,6 @@ import { PROVIDER_LABELS } from '../../../utils/account/providerLabels';
 import { FormTextField } from '../shared/FormTextField';
 
 const SHEET_PROPS = {
-  title: 'Delete everything?',
   confirmLabel: 'Delete forever',
   cancelLabel: 'Keep my account',
   isDestructive: true,
@@ -17,10 +16,11 @@ const SHEET_PROPS = {
 
 interface DeletionSheetProps {
   isVisible: boolean;
+  title: string;
   onCancel: () => void;
 }
 
-export const PasswordDeletionSheet: React.FC<DeletionSheetProps> = ({ isVisible, onCancel }) => {
+const PasswordDeletionSheet: React.FC<DeletionSheetProps> = ({ onCancel, ...sheetProps }) => {
   const { form, submit, isSubmitting, formError } = usePasswordDeletion();
   const handleCancel = (): void => {
     form.reset();
@@ -29,7 +29,7 @@ export const PasswordDeletionSheet: React.FC<DeletionSheetProps> = ({ isVisible,
   return (
     <ConfirmationSheet
       {...SHEET_PROPS}
-      isVisible={isVisible}
+      {...sheetProps}
       message="This can’t be undone. Enter your password to confirm it’s you."
       isBusy={isSubmitting}
       error={formError}
@@ -48,17 +48,26 @@ export const PasswordDeletionSheet: React.FC<DeletionSheetProps> = ({ isVisible,
   );
 };
 
-export const DeviceSignInDeletionSheet: React.FC<DeletionSheetProps> = (props) => {
+const DeviceSignInDeletionSheet: React.FC<DeletionSheetProps> = (sheetProps) => {
   const { name } = PROVIDER_LABELS[useServices().deviceSignIn.provider];
   const deletion = useDeviceSignInDeletion();
   return (
     <ConfirmationSheet
       {...SHEET_PROPS}
-      {...props}
+      {...sheetProps}
       message={`This can’t be undone. ${name} will ask you to confirm it’s you.`}
       isBusy={deletion.isRunning}
       error={deletion.errorMessage}
       onConfirm={deletion.run}
     />
   );
+};
+
+/** Reauthenticates the user with the provider that they signed up with, then deletes the account. */
+export const DeletionSheet: React.FC<DeletionSheetProps> = (sheetProps) => {
+  const { auth, deviceSignIn } = useServices();
+  // Read once, because the deletion signs the user out while the sheet is mounted.
+  const [hasDeviceSignIn] = useState(() => auth.hasProvider(deviceSignIn.provider));
+  const ProviderSheet = hasDeviceSignIn ? DeviceSignInDeletionSheet : PasswordDeletionSheet;
+  return <ProviderSheet {...sheetProps} />;
 };
