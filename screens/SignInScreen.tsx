@@ -10,9 +10,8 @@ import type { OnboardingScreenProps } from '../types/navigation';
 import { signInFormSchema } from '../utils/credentialSchemas';
 import { DeviceSignInButton } from './components/account/DeviceSignInButton';
 import { AlternativePrompt } from './components/onboarding/AlternativePrompt';
-import { EMAIL_INPUT_PROPS } from './components/onboarding/emailInputProps';
+import { CredentialFields } from './components/onboarding/CredentialFields';
 import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
-import { FormTextField } from './components/shared/FormTextField';
 
 export const SignInScreen: React.FC<OnboardingScreenProps<'SignIn'>> = ({ navigation }) => {
   const { auth } = useServices();
@@ -26,23 +25,7 @@ export const SignInScreen: React.FC<OnboardingScreenProps<'SignIn'>> = ({ naviga
   return (
     <Screen isScrollable header={<Header onBack={() => navigation.goBack()} />}>
       <OnboardingHeading title="Welcome back" subtitle="Your closet missed you." />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        isPassword
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <CredentialFields form={form} onSubmit={submit} />
       <Button
         variant="text"
         label="Forgot your password?"

@@ -6,12 +6,11 @@ import { Screen } from '../components/Screen';
 import { useServerForm } from '../hooks/useServerForm';
 import { useServices } from '../hooks/useServices';
 import type { OnboardingScreenProps } from '../types/navigation';
-import { MIN_PASSWORD_LENGTH, signUpFormSchema } from '../utils/credentialSchemas';
+import { signUpFormSchema } from '../utils/credentialSchemas';
 import { DeviceSignInButton } from './components/account/DeviceSignInButton';
 import { AlternativePrompt } from './components/onboarding/AlternativePrompt';
-import { EMAIL_INPUT_PROPS } from './components/onboarding/emailInputProps';
+import { CredentialFields } from './components/onboarding/CredentialFields';
 import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
-import { FormTextField } from './components/shared/FormTextField';
 
 export const SignUpScreen: React.FC<OnboardingScreenProps<'SignUp'>> = ({ navigation }) => {
   const { auth } = useServices();
@@ -25,24 +24,7 @@ export const SignUpScreen: React.FC<OnboardingScreenProps<'SignUp'>> = ({ naviga
   return (
     <Screen isScrollable header={<Header title="Step 1 of 2" onBack={() => navigation.goBack()} />}>
       <OnboardingHeading title="Create your account" subtitle="Your closet is a minute away." />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        isPassword
-        autoComplete="new-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <CredentialFields form={form} isNewPassword onSubmit={submit} />
       {formError && <InlineMessage tone="error" message={formError} />}
       <Button label="Create account" onPress={submit} isBusy={isSubmitting} />
       <DeviceSignInButton />

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Illustration } from '../../../components/Illustration';
 import { Stage } from '../../../components/Stage';
 import { SAMPLE_IMAGES } from '../../../constants/illustrations';
@@ -8,7 +9,7 @@ import { THEMES, type Theme } from '../../../constants/theme';
 import { useThemedStyles } from '../../../utils/theme';
 
 /** The height of the wordmark and the buttons under the stage. */
-const RESERVED_HEIGHT = 320;
+const RESERVED_HEIGHT = 310;
 const STAGE_ROW_COUNT = 124;
 
 const GARMENT_CARDS = [
@@ -22,9 +23,10 @@ const GARMENT_CARDS = [
 export const WelcomeStage: React.FC = () => {
   const styles = useThemedStyles(createStyles);
   const windowSize = useWindowDimensions();
-  const fittingScale = Math.floor((windowSize.height - RESERVED_HEIGHT) / STAGE_ROW_COUNT);
+  const availableHeight = windowSize.height - useSafeAreaInsets().bottom - RESERVED_HEIGHT;
+  const fittingScale = Math.floor(availableHeight / STAGE_ROW_COUNT);
   const scale = Math.min(4, Math.max(2, fittingScale));
-  const height = Math.min(160 * scale, windowSize.height - RESERVED_HEIGHT);
+  const height = Math.min(160 * scale, availableHeight);
   const cardSize = Math.min(88, windowSize.width * 0.22);
 
   return (
