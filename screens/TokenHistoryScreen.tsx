@@ -7,28 +7,36 @@ import { Header } from '../components/Header';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
-import { StateView } from '../components/StateView';
+import type { Theme } from '../constants/theme';
 import { useTokenHistory } from '../hooks/billing/useTokenHistory';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { ScreenProps } from '../types/navigation';
+import { useThemedStyles } from '../utils/theme';
 import { BalanceSummary } from './components/billing/BalanceSummary';
 import { LedgerRow } from './components/billing/LedgerRow';
+import { ScrollableState } from './components/shared/ScrollableState';
 
 export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navigation }) => {
+  const styles = useThemedStyles(createStyles);
   const { entries, hasFailed, loadMore, retry } = useTokenHistory();
   const isOnline = useIsOnline();
 
   const renderContent = (): React.ReactNode => {
     if (hasFailed) {
       return (
-        <StateView illustration="state-offline" title="We couldn’t load your history">
-          <Button label="Try again" onPress={retry} />
-        </StateView>
+        <ScrollableState
+          isAlert
+          illustration="state-offline"
+          title="We couldn’t load your history"
+          message="Your tokens are safe."
+        >
+          <Button variant="secondary" icon="refresh" label="Try again" onPress={retry} />
+        </ScrollableState>
       );
     }
     if (!entries && !isOnline) {
       return (
-        <StateView
+        <ScrollableState
           illustration="state-offline"
           title="You’re offline"
           message="Your history will appear when you reconnect."
@@ -46,13 +54,13 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
     }
     if (entries.length === 0) {
       return (
-        <StateView
+        <ScrollableState
           illustration="state-insufficient-tokens"
           title="No tokens yet"
           message="Tokens you get or spend show up here."
         >
           <Button label="Get tokens" onPress={() => navigation.goBack()} />
-        </StateView>
+        </ScrollableState>
       );
     }
     return (
@@ -62,7 +70,6 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
         renderItem={({ item }) => <LedgerRow entry={item} />}
         ListHeaderComponent={BalanceSummary}
         onEndReached={loadMore}
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.list}
       />
     );
@@ -70,6 +77,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
 
   return (
     <Screen
+      isPadded={false}
       header={<Header title="Token history" onBack={() => navigation.goBack()} />}
       banner={!isOnline && entries && <OfflineBanner message="This list may be out of date." />}
     >
@@ -78,7 +86,8 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
   );
 };
 
-const styles = StyleSheet.create({
-  skeletons: { gap: 8 },
-  list: { paddingBottom: 16 },
-});
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    skeletons: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+    list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  });

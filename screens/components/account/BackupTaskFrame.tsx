@@ -26,6 +26,11 @@ const UNSAVED_RESULT_PROMPT = {
   cancelLabel: 'Stay',
 };
 
+interface BackupStep {
+  content: React.ReactNode;
+  actions: React.ReactNode;
+}
+
 interface BackupTaskFrameProps<Result> {
   title: string;
   task: BackupTask<Result>;
@@ -36,25 +41,33 @@ interface BackupTaskFrameProps<Result> {
   progressTitle: string;
   /** Shown until the task starts. */
   banner?: React.ReactNode;
-  renderResult: (result: Result) => { content: React.ReactNode; actions: React.ReactNode };
+  renderResult: (result: Result) => BackupStep;
   /** The introduction. */
   children: React.ReactNode;
 }
 
 /** The three steps of an export or a restore: introduction, progress and result. */
-export function BackupTaskFrame<Result>(props: BackupTaskFrameProps<Result>): React.ReactElement {
-  const { title, task, startLabel, startIcon, progressTitle, banner, renderResult, children } =
-    props;
-  const { hasUnsavedResult = false } = props;
+export function BackupTaskFrame<Result>({
+  title,
+  task,
+  hasUnsavedResult = false,
+  startLabel,
+  startIcon,
+  progressTitle,
+  banner,
+  renderResult,
+  children,
+}: BackupTaskFrameProps<Result>): React.ReactElement {
   const navigation = useAppNavigation();
   const leaveGuard = useLeaveGuard(task.progress !== null || hasUnsavedResult);
 
-  function renderStep(): { content: React.ReactNode; actions: React.ReactNode } {
+  function renderStep(): BackupStep {
     if (task.result) return renderResult(task.result);
     if (task.progress !== null) {
       return {
         content: (
           <StateView
+            isAlert
             illustration="empty-closet"
             title={progressTitle}
             message="Keep Pixdrobe open until it’s done."
