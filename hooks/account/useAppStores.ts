@@ -21,8 +21,8 @@ export function useCreatedAppStores(services: Services): AppStores {
     [services],
   );
   useEffect(() => {
-    void stores.appearance.load();
-    return stores.deletion.start();
+    void stores.appearance.loadAppearance();
+    return stores.deletion.watchDeletions();
   }, [stores]);
   return stores;
 }

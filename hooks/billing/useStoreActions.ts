@@ -14,6 +14,7 @@ export function useStoreActions(): Record<'restore' | 'manageSubscription', Asyn
   const showToast = useToast();
   return {
     restore: useAsyncAction(async () => {
+      // The copy restarts the toast's timer when the outcome repeats.
       showToast({ ...RESTORE_TOASTS[await restorePurchases(session)] });
     }),
     manageSubscription: useAsyncAction(() => session.services.billing.openSubscriptionSettings()),

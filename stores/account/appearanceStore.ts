@@ -13,7 +13,7 @@ interface AppearanceState {
 }
 
 export interface AppearanceStore extends StoreApi<AppearanceState> {
-  load(): Promise<void>;
+  loadAppearance(): Promise<void>;
   saveAppearance(appearance: Appearance): Promise<void>;
 }
 
@@ -29,7 +29,7 @@ export function createAppearanceStore(services: Services): AppearanceStore {
 
   return {
     ...store,
-    async load() {
+    async loadAppearance() {
       const values = await keyValueStore.readValues([STORAGE_KEY]).catch(reportError);
       applyAppearance(appearanceSchema.parse(values?.[0]));
     },

@@ -12,7 +12,7 @@ const EMPTY_DISK = { values: {}, files: {} };
 
 async function launchStore(phone: TestPhone) {
   const store = createDeletionStore(phone.services);
-  store.start();
+  store.watchDeletions();
   await store.resumeDeletions().catch(() => undefined);
   return store;
 }
@@ -23,7 +23,7 @@ function failDeletion({ services }: TestPhone, code: ErrorCode) {
   });
 }
 
-function answerCheck({ services }: TestPhone, isDeleted: boolean) {
+function mockDeletionCheck({ services }: TestPhone, isDeleted: boolean) {
   services.functions.handle(checkAccountDeletionCallable, () => ({ isDeleted }));
 }
 
@@ -84,7 +84,7 @@ it('changes nothing when the server refuses', async () => {
 it('finishes when only the reply was lost', async () => {
   const phone = createFullPhone();
   failDeletion(phone, 'serverUnreachable');
-  answerCheck(phone, true);
+  mockDeletionCheck(phone, true);
 
   await (await launchStore(phone)).deleteAccount('mia');
 
@@ -94,7 +94,7 @@ it('finishes when only the reply was lost', async () => {
 it('keeps the data when the request never arrived', async () => {
   const phone = createFullPhone();
   await interruptDeletion(phone);
-  answerCheck(phone, false);
+  mockDeletionCheck(phone, false);
 
   await launchStore(phone);
 
@@ -105,7 +105,7 @@ it('finishes at the next launch, also after the sign-in expired', async () => {
   const phone = createFullPhone();
   await interruptDeletion(phone);
   await phone.services.auth.signOut();
-  answerCheck(phone, true);
+  mockDeletionCheck(phone, true);
 
   await launchStore(phone);
 
@@ -116,7 +116,7 @@ it('finishes on reconnection', async () => {
   const phone = createFullPhone();
   const store = await interruptDeletion(phone);
   phone.services.connectivity.setOnline(false);
-  answerCheck(phone, true);
+  mockDeletionCheck(phone, true);
 
   phone.services.connectivity.setOnline(true);
 
@@ -127,7 +127,7 @@ it('does not sign out a user who signed in meanwhile', async () => {
   const phone = createFullPhone();
   const store = await interruptDeletion(phone);
   await phone.services.auth.signIn('noor@example.com', 'password');
-  answerCheck(phone, true);
+  mockDeletionCheck(phone, true);
 
   await store.resumeDeletions();
 

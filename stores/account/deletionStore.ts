@@ -33,7 +33,7 @@ export interface DeletionStore extends StoreApi<DeletionState> {
   /** Finishes each interrupted deletion that the server carried out. */
   resumeDeletions(): Promise<void>;
   /** Resumes deletions at launch, on each change of user and on each reconnection. */
-  start(): Unsubscribe;
+  watchDeletions(): Unsubscribe;
 }
 
 /** Outlives the user's session. Local data is erased only after the server confirms the deletion. */
@@ -48,7 +48,7 @@ export function createDeletionStore(services: Services): DeletionStore {
   const enqueue = createTaskQueue();
   let signedInUid: string | undefined;
 
-  const runInTurn = (task: () => Promise<void>): Promise<void> =>
+  const runSerially = (task: () => Promise<void>): Promise<void> =>
     enqueue(() => {
       store.setState({ isRunning: true });
       return task().finally(() => store.setState({ isRunning: false, isErasing: false }));
@@ -108,14 +108,14 @@ export function createDeletionStore(services: Services): DeletionStore {
 
   function resumeInBackground(): void {
     // The marker stays after a failure, so the next launch or reconnection tries again.
-    runInTurn(resumeDeletions).catch(() => undefined);
+    runSerially(resumeDeletions).catch(() => undefined);
   }
 
   return {
     ...store,
-    deleteAccount: (uid, authorization) => runInTurn(() => deleteAccount(uid, authorization)),
-    resumeDeletions: () => runInTurn(resumeDeletions),
-    start() {
+    deleteAccount: (uid, authorization) => runSerially(() => deleteAccount(uid, authorization)),
+    resumeDeletions: () => runSerially(resumeDeletions),
+    watchDeletions() {
       const unwatchUser = auth.watchUser((user) => {
         signedInUid = user?.uid;
         if (user) store.setState({ hasFinished: false });

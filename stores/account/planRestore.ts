@@ -19,7 +19,7 @@ export interface RestorePlan {
   /** Every file of the archive's records. */
   archivePaths: string[];
   /** The files of `archivePaths` that the phone lacks and will use. */
-  neededPaths: Set<string>;
+  requiredPaths: Set<string>;
   jobResultsById: Map<string, AiJobResult>;
 }
 
@@ -83,7 +83,7 @@ export async function planRestore(
   }
 
   for (const path of archive.manifest.missingPaths) archivePaths.delete(path);
-  const neededPaths = new Set([...archivePaths].filter((path) => collectionsByPath.has(path)));
-  for (const { path } of await listUserFiles(session)) neededPaths.delete(path);
-  return { additions, archivePaths: [...archivePaths], neededPaths, jobResultsById };
+  const requiredPaths = new Set([...archivePaths].filter((path) => collectionsByPath.has(path)));
+  for (const { path } of await listUserFiles(session)) requiredPaths.delete(path);
+  return { additions, archivePaths: [...archivePaths], requiredPaths, jobResultsById };
 }

@@ -18,11 +18,11 @@ function getStagingPath(session: UserSession): string {
   return `${getUserDirectoryPath(session.user.uid)}/${STAGING_DIRECTORY_NAME}`;
 }
 
-/** Verifies every file of `plan`, and unpacks the needed ones into the staging directory. */
+/** Verifies every file of `plan`, and unpacks the required ones into the staging directory. */
 async function stageFiles(
   session: UserSession,
   archive: BackupArchive,
-  { archivePaths, neededPaths }: RestorePlan,
+  { archivePaths, requiredPaths }: RestorePlan,
   controls: TaskControls,
 ): Promise<void> {
   const sizes = archivePaths.map((path) => archive.getByteCount(getFileEntryName(path)));
@@ -31,7 +31,7 @@ async function stageFiles(
     controls,
   );
   for (const path of archivePaths) {
-    const writer = neededPaths.has(path)
+    const writer = requiredPaths.has(path)
       ? await session.services.fileStore.openWriter(`${getStagingPath(session)}/${path}`)
       : null;
     try {
@@ -51,7 +51,7 @@ async function stageFiles(
 async function applyPlan(session: UserSession, plan: RestorePlan): Promise<void> {
   const { fileStore, keyValueStore } = session.services;
   const { uid } = session.user;
-  for (const path of plan.neededPaths) {
+  for (const path of plan.requiredPaths) {
     const destinationPath = `${getUserDirectoryPath(uid)}/${path}`;
     await fileStore.moveFile(`${getStagingPath(session)}/${path}`, destinationPath);
   }
@@ -92,6 +92,6 @@ export async function restoreBackup(
     recordCounts: Object.fromEntries(
       plan.additions.map(({ collection, records }) => [collection.name, records.length]),
     ),
-    fileCount: plan.neededPaths.size,
+    fileCount: plan.requiredPaths.size,
   };
 }

@@ -10,7 +10,7 @@ export interface PurchaseState {
 
 export interface PurchaseStore extends StoreApi<PurchaseState> {
   /** The tokens of the receipts that are being verified in the background. */
-  queuedTokens: Set<string>;
+  queuedReceiptTokens: Set<string>;
   setStatus(productId: ProductId, status: OpenPurchaseStatus | undefined): void;
 }
 
@@ -19,7 +19,7 @@ export function createPurchaseStore(): PurchaseStore {
   const store = createStore<PurchaseState>(() => ({ openPurchases: {} }));
   return {
     ...store,
-    queuedTokens: new Set(),
+    queuedReceiptTokens: new Set(),
     setStatus: (productId, status) =>
       store.setState(({ openPurchases }) => ({
         openPurchases: { ...openPurchases, [productId]: status },

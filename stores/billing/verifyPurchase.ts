@@ -43,9 +43,9 @@ export async function verifyInBackground(
   receipt: Receipt,
   onGranted: GrantListener,
 ): Promise<void> {
-  const { queuedTokens } = session.getStore(createPurchaseStore);
-  if (queuedTokens.has(receipt.token)) return;
-  queuedTokens.add(receipt.token);
+  const { queuedReceiptTokens } = session.getStore(createPurchaseStore);
+  if (queuedReceiptTokens.has(receipt.token)) return;
+  queuedReceiptTokens.add(receipt.token);
   let delayMs = FIRST_RETRY_DELAY_MS;
   while (!session.hasEnded()) {
     try {
@@ -58,7 +58,7 @@ export async function verifyInBackground(
       delayMs = Math.min(2 * delayMs, MAX_RETRY_DELAY_MS);
     }
   }
-  queuedTokens.delete(receipt.token);
+  queuedReceiptTokens.delete(receipt.token);
 }
 
 /** Verifies the purchases that an earlier launch left unfinished, and those that arrive later. */

@@ -100,9 +100,9 @@ export function describeOffer(
   const name = TIER_NAMES[tier];
   const price = `${product.price} a month.`;
   const subscribedTier = getSubscribedTier(account, isPlanActive);
-  const createOffer = (actionLabel: string | null, opening: string): PlanOffer => ({
+  const createOffer = (actionLabel: string | null, priceTerms: string): PlanOffer => ({
     actionLabel,
-    terms: `${opening} ${RENEWAL_TERMS}`,
+    terms: `${priceTerms} ${RENEWAL_TERMS}`,
   });
 
   if (account.renewalTier === tier) return createOffer(null, price);
