@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import type { AppError } from '../../common/errors';
+import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { openPlanScreen, setStoreMode, simulateStoreEvent } from '../acceptance/support/storeSteps';
 import { captureScreen } from './support/captureScreen';
@@ -54,4 +56,40 @@ test('billing: a subscriber', async ({ page, device, openApp }) => {
 
   await device.setOffline(true);
   await captureWithText(page, 'Your plan has ended', 'billing-lapsed-offline');
+});
+
+test('billing: loading prices while a renewal is overdue', async ({ page, server, openApp }) => {
+  const { uid } = await openApp();
+  await server.context.firestore.doc(`users/${uid}`).update({ planRenewsAt: Date.now() });
+  await page.evaluate(() => {
+    window.devEnvironment!.services.billing.getProducts = () => new Promise(() => undefined);
+  });
+  await openPlanScreen(page);
+  await expect(page.getByLabel('Loading prices')).toBeVisible();
+  await captureWithText(page, 'Waiting for your renewal', 'billing-renewal-loading');
+});
+
+test('billing: a history that does not load', async ({ page, device, openApp }) => {
+  await openApp();
+  await openPlanScreen(page);
+  await page.evaluate(() => {
+    let hasFailed = false;
+    // The first ledger listener fails, and later ones never deliver.
+    window.devEnvironment!.services.database.watchCollection = ({ path }, _schema, observer) => {
+      if (path.endsWith('/ledger') && !hasFailed) {
+        hasFailed = true;
+        observer.onError(new Error('Test failure') as AppError);
+      }
+      return () => undefined;
+    };
+  });
+  await pressButton(page, 'Token history');
+  await captureWithText(page, 'We couldn’t load your history', 'billing-history-failed');
+
+  await pressButton(page, 'Try again');
+  await expect(page.getByLabel('Loading your history')).toBeVisible();
+  await captureScreen(page, 'billing-history-loading');
+
+  await device.setOffline(true);
+  await captureWithText(page, 'Your history will appear', 'billing-history-offline');
 });

@@ -1,3 +1,5 @@
+import { DEV_PASSWORD } from '../../dev/demo/demoAccounts';
+import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { openSignIn, signUp, submitCredentials } from '../acceptance/support/onboardingSteps';
 import { captureScreen } from './support/captureScreen';
@@ -11,13 +13,37 @@ test('onboarding: welcome and sign-up', async ({ page }) => {
   await page.getByRole('button', { name: 'Get started' }).click();
   await expect(page.getByRole('heading', { name: 'Create your account' })).toBeVisible();
   await captureScreen(page, 'onboarding-sign-up');
+
+  await submitCredentials(page, 'Create account', 'mia@', 'short');
+  await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
+  await captureScreen(page, 'onboarding-sign-up-error');
 });
 
 test('onboarding: choosing an ID', async ({ page }) => {
   await signUp(page);
-  await page.getByRole('textbox', { name: 'Your ID' }).fill('mia_wears');
+  await page.getByRole('textbox', { name: 'Your ID' }).fill('maximiliana_wears_26');
   await expect(page.getByText('Available')).toBeVisible();
   await captureScreen(page, 'onboarding-choose-id');
+
+  await pressButton(page, 'Delete my account');
+  await page.getByRole('textbox', { name: 'Password' }).fill(DEV_PASSWORD);
+  await captureScreen(page, 'onboarding-delete');
+  await pressButton(page, 'Delete forever');
+  await expect(page.getByRole('heading', { name: 'Your data is deleted' })).toBeVisible();
+});
+
+test('onboarding: an account that does not load', async ({ page, device, server }) => {
+  const user = await server.createUser();
+  await page.evaluate((login) => {
+    window.devEnvironment!.services.database.watchDocument = () => () => undefined;
+    return window.devEnvironment!.signIn(login);
+  }, user);
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await captureScreen(page, 'onboarding-account-loading');
+
+  await device.setOffline(true);
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await captureScreen(page, 'onboarding-account-offline');
 });
 
 test('onboarding: sign-in and password reset', async ({ page }) => {
