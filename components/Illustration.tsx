@@ -1,7 +1,7 @@
 import React from 'react';
-import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ILLUSTRATIONS, type IllustrationName } from '../constants/illustrations';
+import { AppImage } from './AppImage';
 
 interface IllustrationProps {
   name: IllustrationName;
@@ -15,12 +15,7 @@ export const Illustration: React.FC<IllustrationProps> = ({ name, scale = 1, sty
   const { source, width, height } = ILLUSTRATIONS[name];
   return (
     <View aria-hidden style={[{ width: width * scale, height: height * scale }, style]}>
-      <Image
-        source={source}
-        accessibilityLabel=""
-        contentFit="fill"
-        style={StyleSheet.absoluteFill}
-      />
+      <AppImage source={source} contentFit="fill" style={StyleSheet.absoluteFill} />
     </View>
   );
 };

@@ -1,9 +1,9 @@
 import React, { useState } from 'react';
-import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IllustrationName } from '../constants/illustrations';
 import type { TileColor } from '../constants/theme';
 import { useTheme } from '../utils/theme';
+import { AppImage } from './AppImage';
 import { Illustration } from './Illustration';
 import { getImageAccessibilityProps } from './imageAccessibility';
 
@@ -62,13 +62,11 @@ export const ImageTile: React.FC<ImageTileProps> = ({
         style={[styles.picture, { top: inset, right: inset, bottom: inset, left: inset }]}
       >
         {imageUri && imageUri !== failedUri ? (
-          <Image
+          <AppImage
             testID="tile-image"
             source={{ uri: imageUri }}
             recyclingKey={imageUri}
-            accessibilityLabel=""
             contentFit="contain"
-            cachePolicy="memory"
             enforceEarlyResizing
             onError={() => setFailedUri(imageUri)}
             style={StyleSheet.absoluteFill}

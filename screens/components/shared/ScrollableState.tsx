@@ -4,7 +4,11 @@ import { StateView } from '../../../components/StateView';
 
 /** A `StateView` for an unpadded screen that does not scroll. */
 export const ScrollableState: React.FC<React.ComponentProps<typeof StateView>> = (stateProps) => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+  <ScrollView
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.content}
+  >
     <StateView {...stateProps} />
   </ScrollView>
 );

@@ -8,12 +8,6 @@ const LARGE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_FONT_SCALE = 2;
 const SETTLE_FRAME_COUNT = 10;
-const BROWSER_ONLY_RULES = [
-  // A phone treats an unlabelled image as decorative, and expo-image drops `alt` in a browser.
-  'image-alt',
-  // A phone scrolls by touch, without keyboard focus.
-  'scrollable-region-focusable',
-];
 
 /** Waits for the layout passes that follow a resize, then for fonts, images and transitions. */
 async function waitUntilRendered(page: Page): Promise<void> {
@@ -42,7 +36,6 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .disableRules(BROWSER_ONLY_RULES)
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
