@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { getErrorCode } from '../common/errors';
 import { getErrorMessage } from '../constants/errorMessages';
+import { playHaptic } from '../utils/haptics';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
@@ -31,6 +32,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     if (getErrorCode(error) === 'unknown') reportError(error);
     setErrorMessage(getErrorMessage(error));
     if (errorDisplay === 'toast') showToast({ message: getErrorMessage(error), tone: 'error' });
+    else playHaptic('error');
   };
 
   const run = (...actionArguments: Arguments): void => {

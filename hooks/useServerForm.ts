@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { getErrorCode, type ErrorCode } from '../common/errors';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { assertOnline } from '../stores/connection';
+import { playHaptic } from '../utils/haptics';
 import { useAsyncAction } from './useAsyncAction';
 import { useServices } from './useServices';
 
@@ -42,9 +43,13 @@ export function useServerForm<Values extends TextValues>(
       const fieldName = fieldsByErrorCode[errorCode];
       if (!fieldName) throw error;
       form.setError(fieldName, { message: ERROR_MESSAGES[errorCode] });
+      playHaptic('error');
     }
   };
-  const submission = useAsyncAction(() => form.handleSubmit(sendValidValues)(), 'inline');
+  const submission = useAsyncAction(
+    () => form.handleSubmit(sendValidValues, () => playHaptic('error'))(),
+    'inline',
+  );
 
   return {
     form,

@@ -29,9 +29,7 @@ export function useBackupTask<Result>(
       setResult(outcome);
       if (outcome) playHaptic('success');
     } catch (error) {
-      if (signal.aborted) return;
-      playHaptic('error');
-      throw error;
+      if (!signal.aborted) throw error;
     } finally {
       setProgress(null);
     }
