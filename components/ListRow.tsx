@@ -1,6 +1,6 @@
 import React from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { ColorToken, Theme } from '../constants/theme';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { COMPACT_FONT_SCALE_LIMIT, type ColorToken, type Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -46,6 +46,7 @@ export const ListRow: React.FC<ListRowProps> = ({
 }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
   const isSwitch = switchValue !== undefined;
   const rowStyle = [
     styles.row,
@@ -56,25 +57,27 @@ export const ListRow: React.FC<ListRowProps> = ({
     <>
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : iconColor} />}
       {leading}
-      <View style={styles.texts}>
-        <AppText
-          variant={isTitleStrong ? 'label' : 'body'}
-          color={isDestructive ? 'error' : 'text'}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="footnote" color="textSecondary">
-            {subtitle}
+      <View style={[styles.body, isTextLarge && styles.wrappingBody]}>
+        <View style={[styles.texts, isTextLarge && styles.wideTexts]}>
+          <AppText
+            variant={isTitleStrong ? 'label' : 'body'}
+            color={isDestructive ? 'error' : 'text'}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="footnote" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText color="textSecondary" style={!isTextLarge && styles.value}>
+            {value}
           </AppText>
         ) : null}
+        {trailing}
       </View>
-      {value ? (
-        <AppText color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
       {isBusy && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
       {isSwitch && <SwitchIndicator isOn={switchValue} />}
       {hasChevron && !isBusy && <Icon name="chevron-forward" size={18} color="textSecondary" />}
@@ -111,6 +114,10 @@ const createStyles = ({ spacing }: Theme) =>
     },
     twoLineRow: { minHeight: 64 },
     disabled: { opacity: 0.5 },
+    body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+    // With large text, a value or trailing content moves under the title unless it is narrow.
+    wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
     texts: { flex: 1, gap: 2 },
-    value: { maxWidth: '50%' },
+    wideTexts: { minWidth: '70%' },
+    value: { maxWidth: '55%', textAlign: 'right' },
   });

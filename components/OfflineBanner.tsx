@@ -15,7 +15,7 @@ export const OfflineBanner: React.FC<OfflineBannerProps> = ({
     <InlineMessage
       tone="warning"
       icon="cloud-offline"
-      title="You're offline."
+      title="You’re offline."
       message={message}
       style={{ marginBottom: spacing.sm }}
     />

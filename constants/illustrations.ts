@@ -19,6 +19,7 @@ import stageDark from '../assets/illustrations/stage-dark.png';
 import stageLilac from '../assets/illustrations/stage-lilac.png';
 import stagePink from '../assets/illustrations/stage-pink.png';
 import stageProps from '../assets/illustrations/stage-props.png';
+import stateFailed from '../assets/illustrations/state-failed.png';
 import stateInsufficientTokens from '../assets/illustrations/state-insufficient-tokens.png';
 import stateNoClothingFound from '../assets/illustrations/state-no-clothing-found.png';
 import stateOffline from '../assets/illustrations/state-offline.png';
@@ -59,6 +60,7 @@ export const ILLUSTRATIONS = {
   'stage-lilac': { source: stageLilac, width: 200, height: 160 },
   'stage-pink': { source: stagePink, width: 200, height: 160 },
   'stage-props': { source: stageProps, width: 120, height: 160 },
+  'state-failed': { source: stateFailed, width: 96, height: 72 },
   'state-insufficient-tokens': { source: stateInsufficientTokens, width: 96, height: 72 },
   'state-no-clothing-found': { source: stateNoClothingFound, width: 96, height: 72 },
   'state-offline': { source: stateOffline, width: 96, height: 72 },

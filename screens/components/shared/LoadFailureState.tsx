@@ -11,7 +11,7 @@ interface LoadFailureStateProps {
 export const LoadFailureState: React.FC<LoadFailureStateProps> = ({ subject, onRetry }) => (
   <ScrollableState
     isAlert
-    illustration="state-no-clothing-found"
+    illustration="state-failed"
     title={`We couldn’t open ${subject}`}
     message="This phone’s storage didn’t respond. Nothing has been deleted."
   >
