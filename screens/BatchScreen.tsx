@@ -21,6 +21,7 @@ import { CandidateCard, type DraftList } from './components/addItem/CandidateCar
 import { CandidateSheet } from './components/addItem/CandidateSheet';
 import { CELL_PADDING } from './components/addItem/cardStyles';
 import { KeepFooter } from './components/addItem/KeepFooter';
+import { ListCell } from './components/closet/ListCell';
 import { BalanceButton } from './components/shared/BalanceButton';
 
 /** A card of the grid: one of an entry's drafts, or its photo while it has none. */
@@ -119,6 +120,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
         keyExtractor={({ entry, draft }) => `${entry.index}-${draft ? getDraftKey(draft) : 0}`}
         getItemType={({ draft }) => (draft ? 'candidate' : 'photo')}
         renderItem={({ item }) => renderCell(item)}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<BatchStatus batch={batch} onRetry={actions.retryEntries.run} />}

@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import React, { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ListCell } from './ListCell';
 
 export const GRID_GAP = 12;
 /** FlashList otherwise keeps the first visible card in view, which hides cards added before it. */
@@ -37,11 +38,12 @@ export function ClosetGrid<Value extends { id: string }>({
       numColumns={2}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.section}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
