@@ -31,6 +31,8 @@ const LOGIC_TESTS = [
 module.exports = {
   // On a cold cache, the first render also transforms the modules that React Native loads lazily.
   testTimeout: 180_000,
+  // The default leaves one core idle, which on two cores doubles the duration.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', [...RENDER_TESTS, ...LOGIC_TESTS]),
     createProject('android', RENDER_TESTS),
