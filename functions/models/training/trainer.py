@@ -8,6 +8,7 @@ from collections.abc import Callable, Sequence
 from pathlib import Path
 
 import numpy as np
+import onnx
 import torch
 from PIL.Image import Image
 from torch import Tensor, nn
@@ -72,6 +73,15 @@ def train_model(
             print(f"step {step}, progress {progress:.0%}, loss {loss.item():.3f}", flush=True)
 
 
+def remove_empty_pad_inputs(model_path: Path) -> None:
+    """ONNX Runtime fuses a Pad into the next Conv only when its constant_value input is absent."""
+    model = onnx.load(model_path)
+    for node in model.graph.node:
+        if node.op_type == "Pad" and node.input[-1] == "":
+            del node.input[-1]
+    onnx.save(model, model_path)
+
+
 def export_model(model: nn.Module, input_size: tuple[int, int], output_path: Path) -> None:
     """Write model with a softmax output. input_size is (width, height)."""
     width, height = input_size
@@ -84,3 +94,4 @@ def export_model(model: nn.Module, input_size: tuple[int, int], output_path: Pat
         opset_version=17,
         dynamo=False,
     )
+    remove_empty_pad_inputs(output_path)
