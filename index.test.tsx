@@ -1,6 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { File, Paths } from 'expo-file-system';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () =>
@@ -32,6 +33,8 @@ Object.assign(process.env, {
   EXPO_PUBLIC_SENTRY_DSN: SENTRY_DSN,
   EXPO_PUBLIC_CONTACT_EMAIL: 'help@pixdrobe.test',
 });
+const cachedPhoto = new File(Paths.cache, 'Camera', 'photo.jpg');
+cachedPhoto.create({ intermediates: true });
 // The entry reads process.env when it loads, so an import statement would run it too early.
 jest.requireActual('./index');
 
@@ -43,6 +46,10 @@ it('shows the Welcome screen without a network request', async () => {
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   expect(sendRequest).not.toHaveBeenCalled();
   expect(Sentry.captureException).not.toHaveBeenCalled();
+});
+
+it('deletes the camera files of the previous launch', () => {
+  expect(cachedPhoto.exists).toBe(false);
 });
 
 it('starts Sentry with the configured DSN and an event filter', () => {

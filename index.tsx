@@ -40,6 +40,9 @@ const services: Services = {
   reportError: (error) => void Sentry.captureException(error),
 };
 
+// No stored record refers to the cache, so at launch its photos and videos are unused copies.
+services.archiveFiles.deleteCachedMedia().catch(services.reportError);
+
 const ReleaseRoot: React.FC = () => <App services={services} />;
 
 registerRootComponent(ReleaseRoot);

@@ -1,11 +1,12 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { deleteCachedMedia, STAGING_DIRECTORY_NAME } from './cacheDirectories';
 import { deviceFileStore as fileStore } from './deviceFileStore';
 
 // jest-expo backs expo-file-system with an in-memory file system.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const readText = (path: string) => fileStore.readText(fileStore.getUri(path));
-const listPartialFiles = () => Paths.cache.list().filter(({ name }) => name.endsWith('.partial'));
+const listPartialFiles = () => new Directory(Paths.cache, STAGING_DIRECTORY_NAME).list();
 
 function failWrites(message: string) {
   const writeBytes = () => {
@@ -77,6 +78,15 @@ it('deletes what an aborted writer wrote', async () => {
   await writer.abort();
 
   expect(listPartialFiles()).toEqual([]);
+});
+
+it('writes after deleteCachedMedia has removed the staging directory', async () => {
+  await fileStore.writeText('users/a.txt', 'first');
+  await deleteCachedMedia();
+
+  await fileStore.writeText('users/a.txt', 'second');
+
+  expect(await readText('users/a.txt')).toBe('second');
 });
 
 it('copies a temporary file into the document directory', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileEntry, FileStore, FileWriter } from '../FileStore';
+import { EXPORT_DIRECTORY_NAME, STAGING_DIRECTORY_NAME } from './cacheDirectories';
 import { runStorageOperation } from './runStorageOperation';
 import { waitForDelay } from './timers';
 
@@ -12,7 +13,9 @@ function getDocumentFile(path: string): File {
 
 /** Content is written here and then moved, so a failure or crash leaves no partial document. */
 function getStagingFile(): File {
-  return new File(Paths.cache, `${randomUUID()}.partial`);
+  const directory = new Directory(Paths.cache, STAGING_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return new File(directory, randomUUID());
 }
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -66,7 +69,7 @@ async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
 }
 
 async function copyFile(sourceUri: string, path: string): Promise<void> {
-  const stagingFile = getStagingFile();
+  const stagingFile = await runStorageOperation('copyFile', getStagingFile);
   try {
     await runStorageOperation('copyFile', async () => {
       await new File(sourceUri).copy(stagingFile);
@@ -112,7 +115,7 @@ export const deviceFileStore: FileStore = {
   openWriter,
   openTemporaryWriter: (fileName) =>
     runStorageOperation('openTemporaryWriter', () =>
-      openStagedWriter(new File(Paths.cache, 'exports', fileName)),
+      openStagedWriter(new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName)),
     ),
   readBytes: (uri) => runStorageOperation('readBytes', () => new File(uri).bytes()),
   readBase64: (uri) => runStorageOperation('readBase64', () => new File(uri).base64()),
