@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createDeviceConnectivity } from './createDeviceConnectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 function emitConnection(isConnected: boolean | null) {
@@ -23,6 +25,14 @@ it('treats an unknown connection as online', () => {
   emitConnection(null);
 
   expect(connectivity.isOnline()).toBe(true);
+});
+
+it('reads the connection again when the app returns to the foreground', () => {
+  createDeviceConnectivity();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it('notifies once when the connection is lost', () => {

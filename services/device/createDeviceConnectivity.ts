@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Connectivity } from '../Connectivity';
 
@@ -9,6 +10,10 @@ export function createDeviceConnectivity(): Connectivity {
   const onlineStore = createStore(() => true);
   // isConnected is null while the connection type is unknown.
   NetInfo.addEventListener(({ isConnected }) => onlineStore.setState(isConnected !== false));
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
+  });
 
   return { isOnline: onlineStore.getState, subscribe: onlineStore.subscribe };
 }
