@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
@@ -11,6 +11,9 @@ import { PressableScale } from './PressableScale';
 const BAR_HEIGHT = 49;
 const CENTER_BUTTON_SIZE = 56;
 const CENTER_BUTTON_RISE = 12;
+// iOS has no trait for the roles `tab` and `tablist`, and Android rejects `tabbar`.
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export interface TabItem {
   label: string;
@@ -48,6 +51,8 @@ export const TabBar: React.FC<TabBarProps> = ({ tabs, addLabel, onAddPress }) =>
         role="tab"
         aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
         aria-selected={isSelected}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={label}
         haptic="selection"
         onPress={onPress}
         style={styles.tab}
@@ -71,7 +76,7 @@ export const TabBar: React.FC<TabBarProps> = ({ tabs, addLabel, onAddPress }) =>
 
   return (
     <View style={styles.container}>
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View {...BAR_ROLE_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View style={styles.half}>{tabs.slice(0, leftTabCount).map(renderTab)}</View>
         <View style={styles.half}>{tabs.slice(leftTabCount).map(renderTab)}</View>
       </View>

@@ -7,7 +7,11 @@ import type { RootStackParams } from '../types/navigation';
 export const RootStack = createNativeStackNavigator<RootStackParams>();
 
 /** For a screen with a close button. A native modal would cover the sheets, so it stays a card. */
-export const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
+export const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  // From iOS 26, a rightward drag anywhere would close the screen, even during a recording.
+  fullScreenGestureEnabled: false,
+};
 
 /** For a job's screen, which handles leaving itself. */
 export const JOB_SCREEN_OPTIONS: NativeStackNavigationOptions = {
