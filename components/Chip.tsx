@@ -1,7 +1,8 @@
 import React from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 import type { IllustrationName } from '../constants/illustrations';
-import { MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
+import { MIN_TOUCH_TARGET, SELECTION_TRANSITION, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -39,13 +40,13 @@ export const Chip: React.FC<ChipProps> = ({
       onPress={onPress}
       style={[styles.target, style]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <Animated.View style={[styles.chip, SELECTION_TRANSITION, isSelected && styles.selected]}>
         {illustration && <Illustration name={illustration} />}
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="footnoteStrong" color={color} style={styles.label}>
           {label}
         </AppText>
-      </View>
+      </Animated.View>
     </PressableScale>
   );
 };

@@ -1,9 +1,10 @@
 import React from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_TARGET, TONE_COLORS, type Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FadeInView } from './FadeInView';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -44,7 +45,7 @@ export const InlineMessage: React.FC<InlineMessageProps> = ({
   useAnnouncement(title ? `${title} ${message}` : message);
 
   return (
-    <View
+    <FadeInView
       style={[styles.row, !isPlain && [styles.box, { backgroundColor: colors[background] }], style]}
     >
       <Icon name={icon ?? toneIcon} size={isPlain ? 16 : 20} color={foreground} />
@@ -64,7 +65,7 @@ export const InlineMessage: React.FC<InlineMessageProps> = ({
         {message}
       </AppText>
       {action && <Button variant="text" {...action} style={styles.action} />}
-    </View>
+    </FadeInView>
   );
 };
 

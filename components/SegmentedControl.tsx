@@ -1,7 +1,12 @@
 import React from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  MIN_TOUCH_TARGET,
+  SELECTION_TRANSITION,
+  type Theme,
+} from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,8 +30,6 @@ interface SegmentedControlProps<Value extends string> {
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
-
-const FILL_TRANSITION = { transitionProperty: 'backgroundColor', transitionDuration: 150 } as const;
 
 /** Each segment has the role `radio`. */
 export function SegmentedControl<Value extends string>({
@@ -65,7 +68,7 @@ export function SegmentedControl<Value extends string>({
             }}
             style={[styles.target, isIconOnly ? styles.iconTarget : styles.labelTarget]}
           >
-            <Animated.View style={[styles.segment, FILL_TRANSITION, { backgroundColor }]}>
+            <Animated.View style={[styles.segment, SELECTION_TRANSITION, { backgroundColor }]}>
               {option.icon && <Icon name={option.icon} size={isIconOnly ? 20 : 16} color={color} />}
               {!isIconOnly && (
                 <AppText

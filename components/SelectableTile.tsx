@@ -1,6 +1,12 @@
 import React from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  MIN_TOUCH_TARGET,
+  SELECTION_TRANSITION,
+  type Theme,
+} from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { CheckIndicator } from './CheckIndicator';
@@ -56,7 +62,9 @@ export const SelectableTile: React.FC<SelectableTileProps> = ({
           {label}
         </AppText>
       )}
-      <View style={[styles.outline, isSelected && styles.selectedOutline]} />
+      <Animated.View
+        style={[styles.outline, SELECTION_TRANSITION, isSelected && styles.selectedOutline]}
+      />
       {hasCheckMark && (isSelected || role === 'checkbox') && (
         <CheckIndicator isChecked={isSelected} style={styles.checkMark} />
       )}

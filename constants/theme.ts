@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -116,6 +116,12 @@ const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 const RADII = { thumbnail: 8, tile: 12, card: 16, sheet: 24, pill: 999 } as const;
 const SHADOW = { boxShadow: '0 2px 4px rgba(27, 39, 64, 0.08)' } as const;
 const FLOATING_SHADOW = { boxShadow: '0 6px 20px rgba(17, 20, 27, 0.18)' } as const;
+
+/** The Reanimated style of a view whose fill or outline shows a selection. */
+export const SELECTION_TRANSITION = {
+  transitionProperty: ['backgroundColor', 'borderColor'] satisfies (keyof ViewStyle)[],
+  transitionDuration: 150,
+};
 
 export const MIN_TOUCH_TARGET = 44;
 

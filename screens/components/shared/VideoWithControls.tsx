@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { IconButton } from '../../../components/IconButton';
 import type { Theme } from '../../../constants/theme';
 import { useServices } from '../../../hooks/useServices';
@@ -15,7 +16,7 @@ interface VideoWithControlsProps {
   controlsStyle: StyleProp<ViewStyle>;
 }
 
-/** A looping video that covers its parent and starts muted. */
+/** A looping video that covers its parent and starts muted. Under Reduce Motion it starts paused. */
 export const VideoWithControls: React.FC<VideoWithControlsProps> = ({
   source,
   isOnScreen,
@@ -24,7 +25,8 @@ export const VideoWithControls: React.FC<VideoWithControlsProps> = ({
 }) => {
   const { video } = useServices();
   const styles = useThemedStyles(createStyles);
-  const [isPaused, setIsPaused] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const [isPaused, setIsPaused] = useState(isMotionReduced);
   const [isMuted, setIsMuted] = useState(true);
 
   return (
