@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { Header } from '../components/Header';
+import { ListCell } from '../components/ListCell';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
 import { useBatch } from '../hooks/addItem/useBatch';
@@ -21,7 +22,6 @@ import { CandidateCard, type DraftList } from './components/addItem/CandidateCar
 import { CandidateSheet } from './components/addItem/CandidateSheet';
 import { CELL_PADDING } from './components/addItem/cardStyles';
 import { KeepFooter } from './components/addItem/KeepFooter';
-import { ListCell } from './components/closet/ListCell';
 import { BalanceButton } from './components/shared/BalanceButton';
 
 /** A card of the grid: one of an entry's drafts, or its photo while it has none. */

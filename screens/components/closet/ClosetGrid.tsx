@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import React, { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ListCell } from './ListCell';
+import { ListCell } from '../../../components/ListCell';
 
 export const GRID_GAP = 12;
 /** FlashList otherwise keeps the first visible card in view, which hides cards added before it. */
