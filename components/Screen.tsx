@@ -1,7 +1,6 @@
 import React from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -10,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken, Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   header?: React.ReactNode;
@@ -75,14 +75,12 @@ export const Screen: React.FC<ScreenProps> = ({
       {header}
       {banner ? <View style={styles.banner}>{banner}</View> : null}
       {isScrollable ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           style={styles.fill}
           contentContainerStyle={[styles.scrollContent, contentStyles]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, contentStyles]}>{children}</View>
       )}

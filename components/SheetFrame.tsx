@@ -4,7 +4,6 @@ import {
   KeyboardAvoidingView,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -19,9 +18,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -163,7 +163,12 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
               <View style={[styles.handle, !isDismissible && styles.hidden]} />
               {hasTitleBar && (
                 <View style={styles.titleBar}>
-                  <AppText role="heading" variant="title" style={styles.fill}>
+                  <AppText
+                    role="heading"
+                    variant="title"
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                    style={styles.fill}
+                  >
                     {label}
                   </AppText>
                   <IconButton
@@ -179,14 +184,9 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
           {layout === 'list' ? (
             <View style={[styles.fill, styles.content]}>{children}</View>
           ) : (
-            <ScrollView
-              tabIndex={0}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
