@@ -20,6 +20,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { TokenAmount } from './TokenAmount';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** Below this window width, labels are smaller and a cost pill replaces the icon. */
 const NARROW_WINDOW_WIDTH = 375;
@@ -84,7 +85,8 @@ export const Button: React.FC<ButtonProps> = ({
   const isFilled = foreground === 'onFill';
   const isSmall = size === 'small' || !background;
   const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const hasIconSpace = !isNarrowWindow || tokenCost === undefined;
+  const isTextLarge = useIsTextLarge();
+  const hasIconSpace = !isTextLarge && (!isNarrowWindow || tokenCost === undefined);
 
   return (
     <PressableScale
@@ -101,6 +103,7 @@ export const Button: React.FC<ButtonProps> = ({
         styles.button,
         isSmall && styles.small,
         isNarrowWindow && styles.narrow,
+        isTextLarge && styles.tall,
         background ? { backgroundColor: colors[background] } : styles.link,
         variant === 'outline' && styles.outline,
         style,
@@ -145,6 +148,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     small: { minHeight: MIN_TOUCH_TARGET },
     narrow: { paddingHorizontal: spacing.md },
+    tall: { paddingVertical: spacing.sm },
     link: { paddingHorizontal: spacing.sm },
     outline: { borderWidth: 1, borderColor: colors.border },
     content: {

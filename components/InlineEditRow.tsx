@@ -4,11 +4,11 @@ import type { Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
-import { createFieldRowStyles } from './fieldRowStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InlineMessage } from './InlineMessage';
 import { PressableScale } from './PressableScale';
+import { useFieldRowStyles } from './useFieldRowStyles';
 
 interface InlineEditRowProps {
   label: string;
@@ -41,7 +41,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
   isTitle = false,
 }) => {
   const styles = useThemedStyles(createStyles);
-  const rowStyles = useThemedStyles(createFieldRowStyles);
+  const rowStyles = useFieldRowStyles();
   const [draft, setDraft] = useState<string | null>(null);
   const validationError = draft === null ? null : getValidationError?.(draft.trim());
   const errorMessage = validationError ?? error;

@@ -1,11 +1,12 @@
 import React from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COMPACT_FONT_SCALE_LIMIT, type ColorToken, type Theme } from '../constants/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ColorToken, Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { SwitchIndicator } from './SwitchIndicator';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ListRowProps {
   title: string;
@@ -46,7 +47,7 @@ export const ListRow: React.FC<ListRowProps> = ({
 }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isTextLarge = useIsTextLarge();
   const isSwitch = switchValue !== undefined;
   const rowStyle = [
     styles.row,

@@ -1,9 +1,8 @@
 import React from 'react';
-import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
-import { createFieldRowStyles } from './fieldRowStyles';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+import { useFieldRowStyles } from './useFieldRowStyles';
 
 interface SelectRowProps {
   label: string;
@@ -15,7 +14,7 @@ interface SelectRowProps {
 
 /** A row that opens a picker. Its columns align with those of an `InlineEditRow`. */
 export const SelectRow: React.FC<SelectRowProps> = ({ label, value, leading, onPress }) => {
-  const styles = useThemedStyles(createFieldRowStyles);
+  const styles = useFieldRowStyles();
   return (
     <PressableScale aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
       <AppText color="textSecondary" style={styles.label}>

@@ -58,12 +58,13 @@ export const TabBanner: React.FC<TabBannerProps> = ({ offlineMessage }) => {
 
   if (isOnline && !pendingJob && !hasBatch) return null;
   return (
-    <View style={styles.container}>
+    <View>
       {!isOnline && <OfflineBanner message={offlineMessage} />}
       {pendingJob && (
         <InlineMessage
           {...describeJob(pendingJob)}
           icon="sparkles"
+          style={styles.notice}
           action={{
             label: 'View',
             onPress: () =>
@@ -77,6 +78,7 @@ export const TabBanner: React.FC<TabBannerProps> = ({ offlineMessage }) => {
         <InlineMessage
           {...describeBatch(batch)}
           icon="images"
+          style={styles.notice}
           action={{ label: 'View', onPress: () => navigation.navigate('Batch') }}
         />
       )}
@@ -84,4 +86,4 @@ export const TabBanner: React.FC<TabBannerProps> = ({ offlineMessage }) => {
   );
 };
 
-const styles = StyleSheet.create({ container: { gap: 8, paddingBottom: 8 } });
+const styles = StyleSheet.create({ notice: { marginBottom: 8 } });
