@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import React, { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { AppError } from '../../common/errors';
+import { AppImage } from '../../components/AppImage';
 import type { CameraPreviewProps } from '../../services/Camera';
 import type { Photo } from '../../types/media';
 import { fetchBlob } from './blobs';
@@ -55,14 +55,14 @@ export const FakeCameraPreview: React.FC<CameraPreviewProps> = ({
 
   return (
     <View style={[styles.container, style]}>
-      <Image source={shownPhoto?.uri} alt="" blurRadius={40} style={styles.backdrop} />
-      <Image
+      <AppImage source={shownPhoto?.uri} blurRadius={40} style={styles.backdrop} />
+      <AppImage
         source={shownPhoto?.uri}
-        alt=""
+
         contentFit={isPortrait ? 'cover' : 'contain'}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.strip}>
+      <View testID="sample-photos" style={styles.strip}>
         {Object.entries(photosByName).map(([name, photo]) => (
           <Pressable
             key={name}
@@ -71,7 +71,7 @@ export const FakeCameraPreview: React.FC<CameraPreviewProps> = ({
             onPress={() => showPhoto(photo)}
             style={[styles.option, photo === shownPhoto && styles.selectedOption]}
           >
-            <Image source={photo.uri} alt="" style={StyleSheet.absoluteFill} />
+            <AppImage source={photo.uri} style={StyleSheet.absoluteFill} />
           </Pressable>
         ))}
         <Pressable
@@ -80,7 +80,9 @@ export const FakeCameraPreview: React.FC<CameraPreviewProps> = ({
           onPress={handleFilePress}
           style={styles.option}
         >
-          <Text style={styles.fileLabel}>File</Text>
+          <Text allowFontScaling={false} style={styles.fileLabel}>
+            File
+          </Text>
         </Pressable>
       </View>
     </View>

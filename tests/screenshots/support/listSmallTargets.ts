@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
-// A checkbox `input` is the platform's own switch, which has a fixed size.
-const CONTROL_SELECTOR = `:is(${CONTROL_ROLES.map((role) => `[role=${role}]`).join()}, input, textarea):not([type=checkbox], [type=file])`;
+// The fake camera's buttons are no part of the app.
+const CONTROL_SELECTOR = `:is(${CONTROL_ROLES.map((role) => `[role=${role}]`).join()}, input, textarea):not([data-testid=sample-photos] *)`;
 
 /** Describes each enabled, rendered control whose box is under 44 points wide or high. */
 export function listSmallTargets(page: Page): Promise<string[]> {
