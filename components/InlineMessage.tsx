@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { FadeInView } from './FadeInView';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export const MESSAGE_TONES = {
   error: { icon: 'alert-circle', ...TONE_COLORS.error },
@@ -42,18 +43,24 @@ export const InlineMessage: React.FC<InlineMessageProps> = ({
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { icon: toneIcon, foreground, background } = MESSAGE_TONES[tone];
+  const canActionWrap = useIsTextLarge() && action !== undefined;
   useAnnouncement(title ? `${title} ${message}` : message);
 
   return (
     <FadeInView
-      style={[styles.row, !isPlain && [styles.box, { backgroundColor: colors[background] }], style]}
+      style={[
+        styles.row,
+        canActionWrap && styles.wrappingRow,
+        !isPlain && [styles.box, { backgroundColor: colors[background] }],
+        style,
+      ]}
     >
       <Icon name={icon ?? toneIcon} size={isPlain ? 16 : 20} color={foreground} />
       <AppText
         role={tone === 'error' ? 'alert' : 'status'}
         variant="footnote"
         color={foreground}
-        style={[styles.text, !isPlain && styles.boxText]}
+        style={[styles.text, !isPlain && styles.boxText, canActionWrap && styles.wideText]}
       >
         {title ? (
           <>
@@ -64,7 +71,13 @@ export const InlineMessage: React.FC<InlineMessageProps> = ({
         ) : null}
         {message}
       </AppText>
-      {action && <Button variant="text" {...action} style={styles.action} />}
+      {action && (
+        <Button
+          variant="text"
+          {...action}
+          style={canActionWrap ? styles.wrappingAction : styles.action}
+        />
+      )}
     </FadeInView>
   );
 };
@@ -78,7 +91,10 @@ const createStyles = ({ radii, spacing }: Theme) =>
       paddingHorizontal: spacing.md,
       borderRadius: radii.tile,
     },
+    wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
     text: { flex: 1 },
     boxText: { paddingVertical: spacing.sm },
+    wideText: { minWidth: '60%' },
     action: { maxWidth: '45%' },
+    wrappingAction: { maxWidth: '100%', marginLeft: 'auto' },
   });
