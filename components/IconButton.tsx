@@ -2,7 +2,6 @@ import React from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_TARGET, TONE_COLORS, type ColorToken } from '../constants/theme';
 import { useTheme } from '../utils/theme';
-import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
@@ -21,7 +20,6 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   color?: ColorToken;
-  badgeCount?: number;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -32,7 +30,6 @@ export const IconButton: React.FC<IconButtonProps> = ({
   onPress,
   variant = 'plain',
   color,
-  badgeCount = 0,
   isDisabled,
   style,
 }) => {
@@ -40,7 +37,7 @@ export const IconButton: React.FC<IconButtonProps> = ({
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <PressableScale
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-label={label}
       onPress={onPress}
       isDisabled={isDisabled}
       style={[
@@ -51,7 +48,6 @@ export const IconButton: React.FC<IconButtonProps> = ({
       ]}
     >
       <Icon name={icon} color={color ?? foreground} />
-      <CountBadge count={badgeCount} style={styles.badge} />
     </PressableScale>
   );
 };
@@ -65,5 +61,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   disabled: { opacity: 0.35 },
-  badge: { position: 'absolute', top: 2, right: 0 },
 });

@@ -22,7 +22,6 @@ interface SelectableTileProps {
   isLabelVisible?: boolean;
   /** Shows a check mark in the corner of a selected tile, and an empty circle on a checkbox. */
   hasCheckMark?: boolean;
-  isDisabled?: boolean;
   /** Sets the size. The content is centred and clipped. */
   style?: StyleProp<ViewStyle>;
   children?: React.ReactNode;
@@ -35,7 +34,6 @@ export const SelectableTile: React.FC<SelectableTileProps> = ({
   role = 'radio',
   isLabelVisible = false,
   hasCheckMark = false,
-  isDisabled,
   style,
   children,
 }) => {
@@ -46,9 +44,8 @@ export const SelectableTile: React.FC<SelectableTileProps> = ({
       aria-label={label}
       aria-checked={isSelected}
       haptic="selection"
-      isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile, isDisabled && styles.disabled, style]}
+      style={[styles.tile, isSelected && styles.selectedTile, style]}
     >
       {children}
       {isLabelVisible && (
@@ -86,7 +83,6 @@ const createStyles = ({ colors, colorScheme, radii, spacing }: Theme) => {
       backgroundColor: isDark ? colors.border : colors.surface,
     },
     selectedTile: { backgroundColor: colors.primaryTint },
-    disabled: { opacity: 0.5 },
     label: { paddingVertical: spacing.xs },
     outline: {
       ...StyleSheet.absoluteFill,

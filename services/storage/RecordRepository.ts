@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { KeyValueStore } from '../KeyValueStore';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export interface StoredRecord {
   id: string;
