@@ -1,8 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import React, { useMemo } from 'react';
-import { useDeletionStatus } from '../hooks/account/useAccountDeletion';
+import { useDeletionStatus, useIsDeletingAccount } from '../hooks/account/useAccountDeletion';
 import { useAccountStatus } from '../hooks/useAccount';
-import { useSession } from '../hooks/useSession';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
 import { ChooseIdScreen } from '../screens/ChooseIdScreen';
 import { DeletionStatusScreen } from '../screens/DeletionStatusScreen';
@@ -14,11 +13,10 @@ const DOCUMENT_TITLE = { formatter: () => 'Pixdrobe' };
 
 const SignedInNavigator: React.FC = () => {
   const { status } = useAccountStatus();
-  const { uid } = useSession().user;
-  const { pendingUids } = useDeletionStatus();
+  const isDeletingAccount = useIsDeletingAccount();
   if (status === 'ready') return <MainNavigator />;
   if (status !== 'missing') return <AccountLoadingScreen />;
-  return pendingUids.includes(uid) ? <DeletionStatusScreen /> : <ChooseIdScreen />;
+  return isDeletingAccount ? <DeletionStatusScreen /> : <ChooseIdScreen />;
 };
 
 const SignedOutNavigator: React.FC = () => {

@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { deleteAccountCallable } from '../common/callables/accountData';
+import {
+  checkAccountDeletionCallable,
+  deleteAccountCallable,
+} from '../common/callables/accountData';
 import { checkHandleCallable, claimHandleCallable } from '../common/callables/accounts';
 import { AppError } from '../common/errors';
 import { createTestPhone } from '../tests/support/app/createTestPhone';
@@ -96,6 +99,20 @@ describe('signing up', () => {
     await press('Delete forever');
 
     expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
+  });
+
+  it('shows in the sheet that the deletion did not reach the server', async () => {
+    const { functions } = (await renderApp({ account: null })).services;
+    functions.handle(deleteAccountCallable, () => {
+      throw new AppError('serverUnreachable', 'Test outage');
+    });
+    functions.handle(checkAccountDeletionCallable, () => ({ isDeleted: false }));
+    await press('Delete my account');
+
+    await enterText('Password', 'correct horse');
+    await press('Delete forever');
+
+    expect(await screen.findByText(/We can’t reach Pixdrobe/)).toBeOnTheScreen();
   });
 });
 
