@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { DelayedReveal } from '../components/DelayedReveal';
@@ -11,6 +11,9 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../utils/theme';
 
+/** A normal load ends sooner, so it does not flash the sign-out button. */
+const SIGN_OUT_BUTTON_DELAY_MS = 3000;
+
 /** Shown from sign-in until the account arrives, on a phone that has no cached copy of it. */
 export const AccountLoadingScreen: React.FC = () => {
   const { colors } = useTheme();
@@ -19,14 +22,19 @@ export const AccountLoadingScreen: React.FC = () => {
   const isOnline = useIsOnline();
   const signOut = useAsyncAction(() => auth.signOut());
   const signOutButton = <Button variant="text" label="Sign out" onPress={signOut.run} />;
+  const [isLoadSlow, setIsLoadSlow] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsLoadSlow(true), SIGN_OUT_BUTTON_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   if (status === 'loading' && isOnline) {
     return (
-      <Screen>
+      <Screen footer={isLoadSlow && signOutButton}>
         <DelayedReveal label="Opening your closet" style={styles.loading}>
           <Wordmark />
           <ActivityIndicator aria-hidden color={colors.primaryText} />
-          {signOutButton}
         </DelayedReveal>
       </Screen>
     );
@@ -35,7 +43,7 @@ export const AccountLoadingScreen: React.FC = () => {
     <Screen isScrollable footer={signOutButton}>
       <StateView
         isAlert
-        illustration="state-offline"
+        illustration={isOnline ? 'state-failed' : 'state-offline'}
         title={isOnline ? 'We couldn’t open your account' : 'You’re offline'}
         message="Pixdrobe needs a connection the first time you sign in on a phone."
       >

@@ -8,7 +8,9 @@ import { Button } from '../components/Button';
 import { Header } from '../components/Header';
 import { InlineMessage } from '../components/InlineMessage';
 import { Screen } from '../components/Screen';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
+import { useHasSpaceAboveKeyboard } from '../hooks/account/useHasSpaceAboveKeyboard';
 import { useSignUpInvite } from '../hooks/billing/useInvitations';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useHandleAvailability } from '../hooks/useHandleAvailability';
@@ -40,6 +42,8 @@ export const ChooseIdScreen: React.FC = () => {
   const typedHandle = useWatch({ control: form.control, name: 'handle' });
   const handle = handleSchema.safeParse(typedHandle).data ?? null;
   const isAvailable = useHandleAvailability(handle);
+  const hasPreviewSpace = useHasSpaceAboveKeyboard();
+  useAnnouncement(isAvailable ? `@${handle} is available` : undefined);
 
   return (
     <Screen
@@ -56,7 +60,7 @@ export const ChooseIdScreen: React.FC = () => {
         subtitle="It’s how friends will find you."
         hasAppIcon={false}
       />
-      <HandlePreview handle={handle ?? 'you'} />
+      {hasPreviewSpace && <HandlePreview handle={handle ?? 'you'} />}
       <FormTextField
         control={form.control}
         name="handle"

@@ -20,7 +20,7 @@ export const CrashScreen: React.FC<CrashScreenProps> = ({ onRestart }) => {
     <Screen isScrollable footer={contactLine}>
       <StateView
         isAlert
-        illustration="state-no-clothing-found"
+        illustration="state-failed"
         title="Something came unstitched"
         message="Pixdrobe hit a problem. Everything you saved is still on this phone."
       >

@@ -65,7 +65,7 @@ export const ExportDataScreen: React.FC<ScreenProps<'ExportData'>> = ({ navigati
         size="section"
         illustration="empty-closet"
         title="Take it all with you"
-        message="One ZIP file, up to 4 GB, to keep safe or to open on a new phone."
+        message="One ZIP file, up to 4&nbsp;GB, to keep safe or to open on a new phone."
       />
       <ListGroup>
         <ListRow

@@ -48,7 +48,7 @@ export const RestoreBackupScreen: React.FC<ScreenProps<'RestoreBackup'>> = ({ na
         size="section"
         illustration="empty-closet"
         title="Bring your closet back"
-        message="Choose a ZIP file that you exported from Pixdrobe, up to 4 GB."
+        message="Choose a ZIP file that you exported from Pixdrobe, up to 4&nbsp;GB."
       />
       <ListGroup>
         <ListRow

@@ -2,11 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
-import { DelayedReveal } from '../components/DelayedReveal';
 import { Header } from '../components/Header';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { Screen } from '../components/Screen';
-import { Skeleton } from '../components/Skeleton';
 import type { Theme } from '../constants/theme';
 import { useTokenHistory } from '../hooks/billing/useTokenHistory';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -14,6 +12,7 @@ import type { ScreenProps } from '../types/navigation';
 import { useThemedStyles } from '../utils/theme';
 import { BalanceSummary } from './components/billing/BalanceSummary';
 import { LedgerRow } from './components/billing/LedgerRow';
+import { LedgerSkeleton } from './components/billing/LedgerSkeleton';
 import { ScrollableState } from './components/shared/ScrollableState';
 
 export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navigation }) => {
@@ -26,7 +25,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
       return (
         <ScrollableState
           isAlert
-          illustration="state-offline"
+          illustration="state-failed"
           title="We couldn’t load your history"
           message="Your tokens are safe."
         >
@@ -43,15 +42,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
         />
       );
     }
-    if (!entries) {
-      return (
-        <DelayedReveal label="Loading your history" style={styles.skeletons}>
-          {[0, 1, 2, 3].map((index) => (
-            <Skeleton key={index} height={56} radius="tile" />
-          ))}
-        </DelayedReveal>
-      );
-    }
+    if (!entries) return <LedgerSkeleton />;
     if (entries.length === 0) {
       return (
         <ScrollableState
@@ -65,6 +56,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
     }
     return (
       <FlashList
+        tabIndex={0}
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LedgerRow entry={item} />}
@@ -88,6 +80,5 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    skeletons: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
     list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   });

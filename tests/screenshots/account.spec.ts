@@ -43,7 +43,7 @@ test('account: settings', async ({ page, device, openApp }) => {
   await captureHeading(page, 'Appearance', 'appearance');
   await pressButton(page, 'Close');
   await device.setOffline(true);
-  await page.getByRole('button', { name: 'Delete all data' }).scrollIntoViewIfNeeded();
+  await expect(page.getByText('Backups still work.')).toBeVisible();
   await captureScreen(page, 'account-settings-offline');
   await pressButton(page, 'Sign out');
   await captureHeading(page, 'Sign out?', 'sign-out');

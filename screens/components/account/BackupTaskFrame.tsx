@@ -24,6 +24,7 @@ const UNSAVED_RESULT_PROMPT = {
   message: 'Your backup isn’t saved anywhere yet. Tap Save or share to keep it.',
   confirmLabel: 'Leave anyway',
   cancelLabel: 'Stay',
+  isDestructive: true,
 };
 
 interface BackupStep {

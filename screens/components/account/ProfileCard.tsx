@@ -34,10 +34,15 @@ export const ProfileCard: React.FC<ProfileCardProps> = ({ onPress }) => {
         <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
           {email ?? `@${profile.handle}`}
         </AppText>
+        {isPlanActive && (
+          <Badge
+            tone="ai"
+            icon="diamond"
+            label={PLAN_NAMES[account.planTier]}
+            style={styles.badge}
+          />
+        )}
       </View>
-      {isPlanActive && (
-        <Badge tone="ai" icon="diamond" label={PLAN_NAMES[account.planTier]} style={styles.badge} />
-      )}
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Card>
   );
@@ -47,5 +52,5 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.lg },
     texts: { flex: 1, gap: 2, marginLeft: spacing.xs },
-    badge: { alignSelf: 'center' },
+    badge: { alignSelf: 'flex-start', marginTop: spacing.xs },
   });

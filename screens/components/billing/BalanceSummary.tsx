@@ -11,8 +11,9 @@ export const BalanceSummary: React.FC = () => {
   return (
     <Card color="warningTint" padding={12} style={styles.card}>
       <TokenAmount variant="footnoteStrong">Your tokens</TokenAmount>
+      {/* No-break spaces keep each count with its kind. */}
       <AppText variant="footnote" color="warning">
-        {`${formatTokenCount(planTokens)} plan · ${formatTokenCount(permanentTokens)} permanent`}
+        {`${formatTokenCount(planTokens)}\u00A0plan · ${formatTokenCount(permanentTokens)}\u00A0permanent`}
       </AppText>
     </Card>
   );

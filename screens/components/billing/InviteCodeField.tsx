@@ -20,7 +20,7 @@ export function InviteCodeField<Values extends Record<string, string>>(
       {...props}
       label="Invite code"
       icon="gift-outline"
-      placeholder="Enter a friend’s code"
+      placeholder="A friend’s code"
       hint={
         <TokenAmount variant="footnote" color="textSecondary">
           {INVITE_HINT}

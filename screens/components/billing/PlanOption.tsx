@@ -1,11 +1,11 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PaidTier } from '../../../common/products';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { CheckIndicator } from '../../../components/CheckIndicator';
 import { PressableScale } from '../../../components/PressableScale';
-import type { Theme } from '../../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
 import { formatTierTokens, TIER_NAMES } from '../../../utils/billing/planTexts';
 import { useThemedStyles } from '../../../utils/theme';
 
@@ -25,6 +25,7 @@ export const PlanOption: React.FC<PlanOptionProps> = ({
   onSelect,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
   const name = TIER_NAMES[tier];
   const allowance = `${formatTierTokens(tier)} a month`;
   return (
@@ -37,18 +38,18 @@ export const PlanOption: React.FC<PlanOptionProps> = ({
       style={[styles.option, isSelected && styles.selected]}
     >
       <CheckIndicator isChecked={isSelected} />
-      <View style={styles.texts}>
-        <View style={styles.row}>
+      <View style={[styles.content, !isStacked && styles.row]}>
+        <View style={[styles.description, !isStacked && styles.fill]}>
           <View style={styles.name}>
             <AppText variant="headline">{name}</AppText>
             {isSubscribed && <Badge label="Yours" tone="success" />}
           </View>
-          <AppText variant="headline">{price}</AppText>
-        </View>
-        <View style={styles.row}>
-          <AppText variant="footnote" color="textSecondary" style={styles.allowance}>
+          <AppText variant="footnote" color="textSecondary">
             {allowance}
           </AppText>
+        </View>
+        <View style={isStacked ? styles.inlinePrice : styles.trailingPrice}>
+          <AppText variant="headline">{price}</AppText>
           <AppText variant="footnote" color="textSecondary">
             a month
           </AppText>
@@ -71,14 +72,16 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       backgroundColor: colors.surface,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-    texts: { flex: 1, gap: 2 },
-    row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-    name: {
-      flex: 1,
+    fill: { flex: 1 },
+    content: { flex: 1, columnGap: spacing.sm },
+    row: { flexDirection: 'row' },
+    description: { gap: 2 },
+    name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+    inlinePrice: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'center',
+      alignItems: 'baseline',
       columnGap: spacing.sm,
     },
-    allowance: { flex: 1 },
+    trailingPrice: { alignItems: 'flex-end', justifyContent: 'space-between' },
   });

@@ -1,13 +1,11 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
-import { DelayedReveal } from '../../../components/DelayedReveal';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { Skeleton } from '../../../components/Skeleton';
 import type { PurchaseControls } from '../../../hooks/billing/usePurchase';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { StoreProduct } from '../../../types/billing';
 import { PlanChooser } from './PlanChooser';
+import { StoreSkeleton } from './StoreSkeleton';
 import { TokenPacks } from './TokenPacks';
 
 interface StoreSectionProps {
@@ -23,15 +21,7 @@ export const StoreSection: React.FC<StoreSectionProps> = ({
   isTrialOffered,
 }) => {
   const isOnline = useIsOnline();
-  if (!products) {
-    return (
-      <DelayedReveal label="Loading prices" style={styles.skeletons}>
-        <Skeleton height={70} radius="card" />
-        <Skeleton height={70} radius="card" />
-        <Skeleton height={130} radius="card" />
-      </DelayedReveal>
-    );
-  }
+  if (!products) return <StoreSkeleton />;
   if (products.length === 0) {
     return (
       <ListGroup>
@@ -53,5 +43,3 @@ export const StoreSection: React.FC<StoreSectionProps> = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({ skeletons: { gap: 8 } });

@@ -26,7 +26,7 @@ export const HandlePreview: React.FC<HandlePreviewProps> = ({ handle }) => {
       </View>
       <View style={styles.greeting}>
         <AppText color="onTile">Hello, I’m</AppText>
-        <AppText variant="title" color="onTile" style={{ fontSize }}>
+        <AppText variant="title" color="onTile" allowFontScaling={false} style={{ fontSize }}>
           @{handle}
         </AppText>
       </View>

@@ -1,13 +1,11 @@
-import { Image } from 'expo-image';
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { APP_ICON_IMAGE } from '../../../constants/illustrations';
 import type { Theme } from '../../../constants/theme';
+import { useHasSpaceAboveKeyboard } from '../../../hooks/account/useHasSpaceAboveKeyboard';
 import { useThemedStyles } from '../../../utils/theme';
-
-/** Below this window height, the icon would push the password field behind the keyboard. */
-const MIN_ICON_WINDOW_HEIGHT = 700;
 
 interface OnboardingHeadingProps {
   title: string;
@@ -21,10 +19,10 @@ export const OnboardingHeading: React.FC<OnboardingHeadingProps> = ({
   hasAppIcon = true,
 }) => {
   const styles = useThemedStyles(createStyles);
-  const isIconVisible = useWindowDimensions().height >= MIN_ICON_WINDOW_HEIGHT && hasAppIcon;
+  const isIconVisible = useHasSpaceAboveKeyboard() && hasAppIcon;
   return (
     <View style={styles.container}>
-      {isIconVisible && <Image source={APP_ICON_IMAGE} alt="Pixdrobe" style={styles.appIcon} />}
+      {isIconVisible && <AppImage source={APP_ICON_IMAGE} style={styles.appIcon} />}
       <AppText role="heading" variant="display">
         {title}
       </AppText>

@@ -1,15 +1,16 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppImage } from '../../../components/AppImage';
 import { Illustration } from '../../../components/Illustration';
 import { Stage } from '../../../components/Stage';
 import { SAMPLE_IMAGES } from '../../../constants/illustrations';
 import { THEMES, type Theme } from '../../../constants/theme';
 import { useThemedStyles } from '../../../utils/theme';
 
-/** The height of the wordmark and the buttons under the stage. */
-const RESERVED_HEIGHT = 310;
+/** The height under the stage has a fixed part and a part that grows with the font scale. */
+const RESERVED_FIXED_HEIGHT = 150;
+const RESERVED_TEXT_HEIGHT = 160;
 const STAGE_ROW_COUNT = 124;
 
 const GARMENT_CARDS = [
@@ -23,10 +24,11 @@ const GARMENT_CARDS = [
 export const WelcomeStage: React.FC = () => {
   const styles = useThemedStyles(createStyles);
   const windowSize = useWindowDimensions();
-  const availableHeight = windowSize.height - useSafeAreaInsets().bottom - RESERVED_HEIGHT;
+  const reservedHeight = RESERVED_FIXED_HEIGHT + RESERVED_TEXT_HEIGHT * windowSize.fontScale;
+  const availableHeight = windowSize.height - useSafeAreaInsets().bottom - reservedHeight;
   const fittingScale = Math.floor(availableHeight / STAGE_ROW_COUNT);
   const scale = Math.min(4, Math.max(2, fittingScale));
-  const height = Math.min(160 * scale, availableHeight);
+  const height = Math.min(160 * scale, Math.max(STAGE_ROW_COUNT * scale, availableHeight));
   const cardSize = Math.min(88, windowSize.width * 0.22);
 
   return (
@@ -41,7 +43,7 @@ export const WelcomeStage: React.FC = () => {
           aria-hidden
           style={[styles.card, position, { width: cardSize, transform: [{ rotate }] }]}
         >
-          <Image source={source} contentFit="contain" alt="" style={styles.garment} />
+          <AppImage source={source} contentFit="contain" style={styles.garment} />
         </View>
       ))}
     </Stage>
