@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Header } from '../components/Header';
 import { OfflineBanner } from '../components/OfflineBanner';
+import { RecyclingList } from '../components/RecyclingList';
 import { Screen } from '../components/Screen';
 import type { Theme } from '../constants/theme';
 import { useTokenHistory } from '../hooks/billing/useTokenHistory';
@@ -55,7 +55,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
       );
     }
     return (
-      <FlashList
+      <RecyclingList
         tabIndex={0}
         data={entries}
         keyExtractor={({ id }) => id}

@@ -1,8 +1,9 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Illustration } from '../../../components/Illustration';
-import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import type { Theme } from '../../../constants/theme';
 import type { PlanSummary } from '../../../utils/billing/planTexts';
 import { useThemedStyles } from '../../../utils/theme';
 
@@ -11,7 +12,7 @@ const MASCOT_HEIGHT = 136;
 
 export const PlanHero: React.FC<PlanSummary> = ({ title, message, illustration }) => {
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.card}>
       <View style={styles.texts}>
@@ -22,7 +23,7 @@ export const PlanHero: React.FC<PlanSummary> = ({ title, message, illustration }
           {message}
         </AppText>
       </View>
-      {fontScale <= COMPACT_FONT_SCALE_LIMIT && (
+      {!isTextLarge && (
         <View style={styles.mascot}>
           <Illustration name={illustration} scale={2} />
         </View>

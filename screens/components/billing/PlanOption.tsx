@@ -1,11 +1,12 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PaidTier } from '../../../common/products';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { CheckIndicator } from '../../../components/CheckIndicator';
 import { PressableScale } from '../../../components/PressableScale';
-import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import type { Theme } from '../../../constants/theme';
 import { formatTierTokens, TIER_NAMES } from '../../../utils/billing/planTexts';
 import { useThemedStyles } from '../../../utils/theme';
 
@@ -25,7 +26,7 @@ export const PlanOption: React.FC<PlanOptionProps> = ({
   onSelect,
 }) => {
   const styles = useThemedStyles(createStyles);
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isStacked = useIsTextLarge();
   const name = TIER_NAMES[tier];
   const allowance = `${formatTierTokens(tier)} a month`;
   return (

@@ -1,5 +1,5 @@
 import React from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   PACK_TOKEN_COUNTS,
   packProductIdSchema,
@@ -9,8 +9,9 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Illustration } from '../../../components/Illustration';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import type { IllustrationName } from '../../../constants/illustrations';
-import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import type { Theme } from '../../../constants/theme';
 import type { PurchaseControls } from '../../../hooks/billing/usePurchase';
 import type { StoreProduct } from '../../../types/billing';
 import { formatTokenCount } from '../../../utils/format';
@@ -31,7 +32,7 @@ interface TokenPacksProps {
 export const TokenPacks: React.FC<TokenPacksProps> = ({ products, purchase, isDisabled }) => {
   const { colors, spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isStacked = useIsTextLarge();
 
   const renderPack = (id: PackProductId): React.ReactNode => {
     const product = products.find((candidate) => candidate.id === id);
