@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as updateCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
@@ -24,13 +25,16 @@ export function createZipWriter(writeOutput: WriteChunk): ZipWriter {
 
   return {
     async addEntry(name, writeContent) {
-      const entry = new ZipPassThrough(name);
+      // ZipPassThrough does the same, but its CRC-32 takes over twice as long without a JIT.
+      const entry: ZipInputFile = { filename: name, compression: 0, size: 0, crc: 0 };
       zip.add(entry);
       await writeContent((chunk) => {
-        entry.push(chunk);
+        entry.size += chunk.length;
+        entry.crc = updateCrc32(chunk, entry.crc);
+        entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
         return flushOutputs();
       });
-      entry.push(new Uint8Array(0), true);
+      entry.ondata?.(null, new Uint8Array(0), true);
       await flushOutputs();
     },
     finish() {

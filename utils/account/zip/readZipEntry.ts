@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { buf as updateCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
 import { AppError } from '../../../common/errors';
 import type { ZipEntry } from './listZipEntries';
 import { createView, readExactRange, type ZipSource } from './ZipSource';
@@ -55,12 +56,12 @@ export async function readZipEntry(
     const message = `compressionMethod is ${compressionMethod}, isEncrypted is ${isEncrypted}`;
     throw new AppError('backupEncrypted', message);
   }
-  // fflate exposes its CRC-32 only through this stream.
-  const checksum = new ZipPassThrough(entry.name);
-  checksum.ondata = () => undefined;
+  let byteCount = 0;
+  let crc32 = 0;
   const handleContent: ChunkHandler = (chunk) => {
-    checksum.push(chunk);
-    if (checksum.size > entry.byteCount) {
+    byteCount += chunk.length;
+    crc32 = updateCrc32(chunk, crc32);
+    if (byteCount > entry.byteCount) {
       throw new AppError('backupTruncated', `The entry exceeds its ${entry.byteCount} bytes`);
     }
     return onChunk(chunk);
@@ -72,8 +73,7 @@ export async function readZipEntry(
     entry,
     isStored ? handleContent : createInflatingHandler(handleContent),
   );
-  checksum.push(new Uint8Array(0), true);
-  if (checksum.size !== entry.byteCount || checksum.crc >>> 0 !== entry.crc32) {
+  if (byteCount !== entry.byteCount || crc32 >>> 0 !== entry.crc32) {
     throw new AppError('backupTruncated', `The entry at offset ${entry.headerOffset} is corrupt`);
   }
 }
