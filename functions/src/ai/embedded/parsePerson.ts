@@ -8,9 +8,9 @@ import {
   type Region,
 } from './masks';
 import { PARSER_LABELS, type ParserLabel } from './modelClasses';
-import { resolveOutfit } from './resolveOutfit';
+import { resolveOutfit, type PartScores } from './resolveOutfit';
 import type { RgbImage } from './rgbImage';
-import { predictPartScores, type PartScores } from './runModels';
+import { readScores, runParser, type ParserOutput } from './runModels';
 import type { VisionModels } from './visionModels';
 
 const CROP_MARGIN = 0.05;
@@ -19,6 +19,11 @@ const MIN_FRAGMENT_FRACTION = 0.1;
 
 /** The pixels of each part of one person. `background` is empty. */
 export type PersonParts = Record<ParserLabel, Region>;
+
+async function readPartScores(output: ParserOutput): Promise<PartScores> {
+  const entries = PARSER_LABELS.map(async (label) => [label, await readScores(output, [label])]);
+  return Object.fromEntries(await Promise.all(entries)) as PartScores;
+}
 
 /** Moves `background` towards the outline of `person`, which is sharper than the parser's. */
 function blendOutline(
@@ -56,7 +61,7 @@ export async function parsePerson(
   person: Region,
 ): Promise<PersonParts> {
   const crop = expandRectangle(getBoundingRectangle(image, person), CROP_MARGIN, image);
-  const scores = await predictPartScores(models, image, crop, PARSER_LABELS);
+  const scores = await readPartScores(await runParser(models, image, crop));
   blendOutline(scores.background, image, crop, person);
   resolveOutfit(scores);
   const labelIndices = selectLabels(scores);

@@ -1,7 +1,9 @@
 import type { ParserLabel } from './modelClasses';
-import type { PartScores } from './runModels';
 
 const MIN_OUTER_TO_TOP_RATIO = 0.6;
+
+/** For each label, the probability (0 to 255) at each pixel of a crop. */
+export type PartScores = Record<ParserLabel, Uint8Array>;
 
 function sumScores(scores: PartScores, labels: ParserLabel[]): number {
   let total = 0;

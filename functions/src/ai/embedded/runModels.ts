@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import type { Sharp } from 'sharp';
 import type { Rectangle, Size } from './geometry';
 import { openMask, readMask, type Mask } from './masks';
@@ -21,8 +20,11 @@ const LETTERBOX_COLOR = '#808080';
 
 export type Probabilities = Record<ClassifierLabel, number>;
 
-/** For each label, the probability (0 to 255) at each pixel of a crop. */
-export type PartScores<Label extends ParserLabel = ParserLabel> = Record<Label, Uint8Array>;
+/** The parser's result for one crop: a letterboxed plane of probabilities per label. */
+export interface ParserOutput {
+  planes: Float32Array;
+  cropSize: Size;
+}
 
 function convertToPlanar(
   pixels: Uint8Array,
@@ -40,7 +42,8 @@ function convertToPlanar(
 }
 
 function openProbabilities(probabilities: Float32Array, size: Size): Sharp {
-  const bytes = new Uint8ClampedArray(probabilities.map((value) => value * 255));
+  const bytes = new Uint8ClampedArray(probabilities.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = probabilities[index] * 255;
   return openMask({ ...size, data: new Uint8Array(bytes.buffer) });
 }
 
@@ -90,52 +93,36 @@ export async function predictProbabilities(
   return Object.fromEntries(entries) as Probabilities;
 }
 
-/** Resolves to the parser's output for `crop`: one letterboxed plane of probabilities per label. */
-export function runParser(
+export async function runParser(
   models: VisionModels,
   image: RgbImage,
   crop: Rectangle,
-): Promise<Float32Array> {
-  return runLetterboxed(models.parser, openRgbImage(image).extract(crop), PARSER_INPUT_SIZE);
+): Promise<ParserOutput> {
+  const view = openRgbImage(image).extract(crop);
+  return { planes: await runLetterboxed(models.parser, view, PARSER_INPUT_SIZE), cropSize: crop };
 }
 
-function getPlane(parserOutput: Float32Array, label: ParserLabel): Float32Array {
-  const planeLength = PARSER_OUTPUT_SIZE.width * PARSER_OUTPUT_SIZE.height;
-  const start = PARSER_LABELS.indexOf(label) * planeLength;
-  return parserOutput.subarray(start, start + planeLength);
+function sumPlanes({ planes }: ParserOutput, labels: readonly ParserLabel[]): Float32Array {
+  const sums = new Float32Array(PARSER_OUTPUT_SIZE.width * PARSER_OUTPUT_SIZE.height);
+  for (const label of labels) {
+    const start = PARSER_LABELS.indexOf(label) * sums.length;
+    for (let index = 0; index < sums.length; index++) sums[index] += planes[start + index];
+  }
+  return sums;
 }
 
-/** Returns an upper bound of the summed score (0 to 255) of `labels` at any pixel of the output. */
-export function getMaxPartScore(
-  parserOutput: Float32Array,
+/** Returns the highest summed probability (0 to 255) of `labels` at the parser's resolution. */
+export function getMaxScore(output: ParserOutput, labels: readonly ParserLabel[]): number {
+  return 255 * Math.max(...sumPlanes(output, labels));
+}
+
+/** Resolves to the summed probability (0 to 255) of `labels` at each pixel of the crop. */
+export async function readScores(
+  output: ParserOutput,
   labels: readonly ParserLabel[],
-): number {
-  return sum(labels, (label) => 255 * Math.max(...getPlane(parserOutput, label)));
-}
-
-/** Resolves to the scores of `labels` in `parserOutput`, for each pixel of the crop of `cropSize`. */
-export async function resizePartScores<Label extends ParserLabel>(
-  parserOutput: Float32Array,
-  cropSize: Size,
-  labels: readonly Label[],
-): Promise<PartScores<Label>> {
-  const entries = labels.map(async (label) => {
-    const plane = openProbabilities(getPlane(parserOutput, label), PARSER_OUTPUT_SIZE);
-    // 'cover' crops the letterbox away.
-    const { data } = await readMask(
-      plane.resize(cropSize.width, cropSize.height, { fit: 'cover' }),
-    );
-    return [label, data] as const;
-  });
-  return Object.fromEntries(await Promise.all(entries)) as PartScores<Label>;
-}
-
-/** Resolves to the parser's scores of `labels` for the pixels of `crop`. */
-export async function predictPartScores<Label extends ParserLabel>(
-  models: VisionModels,
-  image: RgbImage,
-  crop: Rectangle,
-  labels: readonly Label[],
-): Promise<PartScores<Label>> {
-  return resizePartScores(await runParser(models, image, crop), crop, labels);
+): Promise<Uint8Array> {
+  const { width, height } = output.cropSize;
+  const plane = openProbabilities(sumPlanes(output, labels), PARSER_OUTPUT_SIZE);
+  // 'cover' crops the letterbox away.
+  return (await readMask(plane.resize(width, height, { fit: 'cover' }))).data;
 }

@@ -2,13 +2,14 @@ import { classifyRegion, findSubjects, isPerson } from './findSubjects';
 import { expandRectangle, type Rectangle, type Size } from './geometry';
 import { findComponents, getBoundingRectangle, getImageIndex, type Region } from './masks';
 import { decodePhoto, type RgbImage } from './rgbImage';
-import { getMaxPartScore, predictForeground, resizePartScores, runParser } from './runModels';
+import { getMaxScore, predictForeground, readScores, runParser } from './runModels';
 import { listScanWindows } from './scanWindows';
 import type { VisionModels } from './visionModels';
 
 const SEGMENTATION_SIZE_PX = 512;
 const CROP_MARGIN = 0.05;
-const HEAD_LABELS = ['face', 'glasses', 'hair'] as const;
+export const FACE_LABELS = ['face', 'glasses'] as const;
+const HEAD_LABELS = [...FACE_LABELS, 'hair'] as const;
 const MAX_BACKGROUND_SCORE = 0.5 * 255;
 const MIN_PART_SCORE = 0.4 * 255;
 /** Cubic interpolation raises no score by this factor, so a window below it cannot hold a head. */
@@ -25,11 +26,12 @@ export interface PeopleSegmentation extends Size {
   faceMask: Uint8Array;
 }
 
-/** Regions of the whole image. `body` includes `head`, which includes `face`. */
+/** Regions of the whole image. The body includes `head`, which includes `face`. */
 interface PersonCandidate {
-  body: Region;
   head: Region;
   face: Region;
+  /** Lazy, because most heads belong to a person whose body is already marked. */
+  findBody: () => Promise<Region>;
 }
 
 function selectWithinBodyExtent(size: Size, pixels: Region, head: Region): Region {
@@ -53,27 +55,31 @@ async function findCandidates(
   crop: Rectangle,
 ): Promise<PersonCandidate[]> {
   const output = await runParser(models, image, crop);
-  if (getMaxPartScore(output, HEAD_LABELS) * MAX_INTERPOLATION_GAIN < MIN_PART_SCORE) return [];
-  const scores = await resizePartScores(output, crop, ['background', ...HEAD_LABELS]);
-  const getFaceScore = (index: number): number => scores.face[index] + scores.glasses[index];
-  const isHead = (index: number): boolean =>
-    getFaceScore(index) + scores.hair[index] > MIN_PART_SCORE;
+  if (getMaxScore(output, HEAD_LABELS) * MAX_INTERPOLATION_GAIN < MIN_PART_SCORE) return [];
+  const headScores = await readScores(output, HEAD_LABELS);
+  const isHead = (index: number): boolean => headScores[index] > MIN_PART_SCORE;
+  const heads = findComponents(crop, isHead).filter(({ length }) => length >= MIN_HEAD_PIXEL_COUNT);
+  if (heads.length === 0) return [];
+
   const convertRegion = (region: Region): Region =>
     region.map((index) => getImageIndex(image, crop, index));
 
-  const heads = findComponents(crop, isHead).filter(({ length }) => length >= MIN_HEAD_PIXEL_COUNT);
-  const bodies = findComponents(
-    crop,
-    (index) => scores.background[index] < MAX_BACKGROUND_SCORE || isHead(index),
-  );
-  return heads.map((head) => {
+  async function findBody(head: Region): Promise<Region> {
+    const backgroundScores = await readScores(output, ['background']);
+    const bodies = findComponents(
+      crop,
+      (index) => backgroundScores[index] < MAX_BACKGROUND_SCORE || isHead(index),
+    );
     const body = bodies.find((component) => component.includes(head[0])) ?? head;
-    return {
-      body: convertRegion(selectWithinBodyExtent(crop, body, head)),
-      head: convertRegion(head),
-      face: convertRegion(head.filter((index) => getFaceScore(index) > MIN_PART_SCORE)),
-    };
-  });
+    return convertRegion(selectWithinBodyExtent(crop, body, head));
+  }
+
+  const faceScores = await readScores(output, FACE_LABELS);
+  return heads.map((head) => ({
+    head: convertRegion(head),
+    face: convertRegion(head.filter((index) => faceScores[index] > MIN_PART_SCORE)),
+    findBody: () => findBody(head),
+  }));
 }
 
 function markRegion(mask: Uint8Array, region: Region): void {
@@ -98,18 +104,19 @@ export async function segmentPeople(
   for (const { region } of subjects.filter(isPerson)) {
     markRegion(personMask, region);
     const crop = expandRectangle(getBoundingRectangle(image, region), CROP_MARGIN, image);
-    for (const { body, face } of await findCandidates(models, image, crop)) {
-      markRegion(personMask, body);
+    for (const { face, findBody } of await findCandidates(models, image, crop)) {
+      markRegion(personMask, await findBody());
       markRegion(faceMask, face);
     }
   }
 
   for (const window of listScanWindows(image)) {
-    for (const { body, head, face } of await findCandidates(models, image, window)) {
+    for (const { head, face, findBody } of await findCandidates(models, image, window)) {
       const knownPixelCount = head.filter((index) => personMask[index] > 0).length;
       const isKnown = knownPixelCount >= KNOWN_HEAD_FRACTION * head.length;
-      if (isKnown || isPerson(await classifyRegion(models, image, body))) {
-        markRegion(personMask, isKnown ? head : body);
+      const region = isKnown ? head : await findBody();
+      if (isKnown || isPerson(await classifyRegion(models, image, region))) {
+        markRegion(personMask, region);
         markRegion(faceMask, face);
       }
     }

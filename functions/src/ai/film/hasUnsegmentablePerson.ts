@@ -1,5 +1,6 @@
 import { decodePhoto, openRgbImage, type RgbImage } from '../embedded/rgbImage';
-import { predictPartScores, predictProbabilities } from '../embedded/runModels';
+import { predictProbabilities, readScores, runParser } from '../embedded/runModels';
+import { FACE_LABELS } from '../embedded/segmentPeople';
 import type { VisionModels } from '../embedded/visionModels';
 
 const INSPECTION_SIZE_PX = 256;
@@ -28,9 +29,9 @@ async function hasRotatedPerson(models: VisionModels, image: RgbImage): Promise<
 
 async function isCloseUp(models: VisionModels, image: RgbImage): Promise<boolean> {
   const wholeImage = { left: 0, top: 0, width: image.width, height: image.height };
-  const { face, glasses } = await predictPartScores(models, image, wholeImage, ['face', 'glasses']);
-  const facePixels = face.filter((score, index) => score + glasses[index] > MIN_FACE_SCORE);
-  return facePixels.length > MIN_CLOSE_UP_FRACTION * face.length;
+  const scores = await readScores(await runParser(models, image, wholeImage), FACE_LABELS);
+  const facePixelCount = scores.filter((score) => score > MIN_FACE_SCORE).length;
+  return facePixelCount > MIN_CLOSE_UP_FRACTION * scores.length;
 }
 
 /**

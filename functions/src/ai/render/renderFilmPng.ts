@@ -3,7 +3,7 @@ import { renderSprite } from '../../../../common/sprite/renderSprite';
 import type { SpriteConfig } from '../../../../common/sprite/schemas';
 import type { Point } from '../film/standingPoint';
 import type { PixelScene } from '../InferenceBackend';
-import { encodePixelArt } from './encodePixelArt';
+import { enlargePixelArt } from './enlargePixelArt';
 
 const FILM_SCALE = 8;
 const SHADOW_COLOR = [0x3a, 0x24, 0x50];
@@ -49,10 +49,13 @@ function drawSprite(image: RgbaImage, sprite: RgbaImage, standingPoint: Point): 
   }
 }
 
-/** Draws the avatar of `spriteConfig` and its shadow into `scene`, as a 960x1280 palette PNG. */
+/**
+ * Draws the avatar of `spriteConfig` and its shadow into `scene`, as a 960x1280 RGB PNG. A palette
+ * would save about 8 kB and take three times as long to encode.
+ */
 export function renderFilmPng(scene: PixelScene, spriteConfig: SpriteConfig): Promise<Buffer> {
   const image = { ...scene.image, data: new Uint8Array(scene.image.data) };
   drawContactShadow(image, scene.standingPoint);
   drawSprite(image, renderSprite(spriteConfig), scene.standingPoint);
-  return encodePixelArt(image, FILM_SCALE);
+  return enlargePixelArt(image, FILM_SCALE).removeAlpha().png({ compressionLevel: 9 }).toBuffer();
 }

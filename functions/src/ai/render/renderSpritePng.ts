@@ -1,7 +1,7 @@
 import { RENDER_SCALE } from '../../../../common/aiJobs';
 import { renderSprite } from '../../../../common/sprite/renderSprite';
 import type { SpriteConfig } from '../../../../common/sprite/schemas';
-import { enlargePixelArt } from './encodePixelArt';
+import { enlargePixelArt } from './enlargePixelArt';
 
 /**
  * Draws `spriteConfig` as an RGBA PNG, enlarged `RENDER_SCALE` times. A palette would save about
