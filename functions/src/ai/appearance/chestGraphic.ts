@@ -1,9 +1,10 @@
 import { clampValue } from '../../../../common/sprite/interpolation';
 import type { Pattern } from '../../../../common/sprite/schemas';
+import type { Rectangle } from '../embedded/geometry';
 import { clusterColors, findMajorityIndex, getCoreColor, mergeClusters } from './colorClusters';
 import { SPRITE_TORSO_WIDTH } from './fabric';
 import type { GarmentSample, SamplePixel } from './garmentSample';
-import { getBounds, splitIntoCells, type Bounds } from './geometry';
+import { getBounds, splitIntoCells } from './geometry';
 import {
   formatFabricColor,
   getColorDistance,
@@ -41,7 +42,7 @@ export function findContrastingRegions(sample: GarmentSample, base: Oklab): Samp
   );
 }
 
-function isOnChest(region: SamplePixel[], torso: Bounds): boolean {
+function isOnChest(region: SamplePixel[], torso: Rectangle): boolean {
   const outlineFraction = getMean(region.map(({ edgeDistance }) => Number(edgeDistance < 5)));
   const centerX = (getMean(region.map(({ x }) => x)) - torso.left) / torso.width;
   const centerY = (getMean(region.map(({ y }) => y)) - torso.top) / torso.height;
@@ -51,7 +52,7 @@ function isOnChest(region: SamplePixel[], torso: Bounds): boolean {
 }
 
 /** Tall thin regions are zips, cords or gaps beside a sleeve; thin dark ones are folds. */
-function isConstructionDetail(region: SamplePixel[], base: Oklab, torso: Bounds): boolean {
+function isConstructionDetail(region: SamplePixel[], base: Oklab, torso: Rectangle): boolean {
   const { width, height } = getBounds(region);
   if (height > torso.height * 0.12 && height > width * 3) return true;
   const thickness = region.length / Math.max(width, height);
@@ -63,7 +64,7 @@ function isConstructionDetail(region: SamplePixel[], base: Oklab, torso: Bounds)
 export function selectGraphicPixels(
   regions: SamplePixel[][],
   base: Oklab,
-  torso: Bounds,
+  torso: Rectangle,
 ): SamplePixel[] {
   const pixels = regions
     .filter((region) => isOnChest(region, torso) && !isConstructionDetail(region, base, torso))
@@ -74,7 +75,7 @@ export function selectGraphicPixels(
 }
 
 /** Reduces `pixels` to a small grid. Graphics are enlarged, so that they stay visible. */
-export function describeGraphic(pixels: SamplePixel[], base: Oklab, torso: Bounds): Pattern {
+export function describeGraphic(pixels: SamplePixel[], base: Oklab, torso: Rectangle): Pattern {
   const bounds = getBounds(pixels, 0.02);
   const spriteScale = SPRITE_TORSO_WIDTH / torso.width;
   const columnCount = clampValue(Math.round(bounds.width * spriteScale * 1.3), 2, MAX_GRAPHIC_SIZE);

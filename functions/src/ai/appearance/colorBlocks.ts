@@ -1,7 +1,8 @@
+import type { Rectangle } from '../embedded/geometry';
 import { findMajorityIndex, getLitColor, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
 import type { SamplePixel } from './garmentSample';
-import { splitIntoCells, type Bounds } from './geometry';
+import { splitIntoCells } from './geometry';
 import { formatFabricColor, getShadingDistance } from './oklab';
 
 const GRID_SIZE = 16;
@@ -25,7 +26,7 @@ export function selectPanelDyes(
 export function describeColorBlocks(
   pixels: SamplePixel[],
   dyes: ColorCluster[],
-  torso: Bounds,
+  torso: Rectangle,
 ): Fabric {
   const centers = dyes.map(({ center }) => center);
   const palette = dyes.map((dye) => formatFabricColor(getLitColor(dye)));

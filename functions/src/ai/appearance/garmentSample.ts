@@ -2,7 +2,8 @@ import { convertLrgbToOklab, convertRgbToLrgb } from 'culori';
 import { range } from 'd3-array';
 import sharp from 'sharp';
 import type { RgbaImage } from '../../../../common/rgbaImage';
-import type { Bounds, Point } from './geometry';
+import type { Rectangle } from '../embedded/geometry';
+import type { Point } from './geometry';
 import type { Oklab } from './oklab';
 
 export interface SamplePixel extends Point {
@@ -28,7 +29,7 @@ const OUTLINE_WIDTH = 2;
 const MIN_FABRIC_PIXEL_COUNT = 30;
 const LINEAR_BY_BYTE = range(256).map((byte) => convertRgbToLrgb({ r: byte / 255, g: 0, b: 0 }).r);
 
-function findOpaqueBounds({ width, height, data }: RgbaImage): Bounds | null {
+function findOpaqueBounds({ width, height, data }: RgbaImage): Rectangle | null {
   let [left, top, right, bottom] = [width, height, -1, -1];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
@@ -42,7 +43,7 @@ function findOpaqueBounds({ width, height, data }: RgbaImage): Bounds | null {
   return right < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
-async function reduceImage(image: RgbaImage, bounds: Bounds): Promise<RgbaImage> {
+async function reduceImage(image: RgbaImage, bounds: Rectangle): Promise<RgbaImage> {
   const scale = Math.min(1, MAX_SAMPLE_SIZE / Math.max(bounds.width, bounds.height));
   const width = Math.max(1, Math.round(bounds.width * scale));
   const height = Math.max(1, Math.round(bounds.height * scale));

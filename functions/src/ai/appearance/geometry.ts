@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import type { Rectangle } from '../embedded/geometry';
 import { getQuantile } from './statistics';
 
 export interface Point {
@@ -6,15 +7,8 @@ export interface Point {
   y: number;
 }
 
-export interface Bounds {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
 /** `trimFraction` of the points may lie beyond each side, which excludes outliers. */
-export function getBounds(points: Point[], trimFraction = 0): Bounds {
+export function getBounds(points: Point[], trimFraction = 0): Rectangle {
   const columns = points.map(({ x }) => x);
   const rows = points.map(({ y }) => y);
   const left = getQuantile(columns, trimFraction);
@@ -30,7 +24,7 @@ export function getBounds(points: Point[], trimFraction = 0): Bounds {
 /** Distributes the points inside `bounds` over a grid, indexed by row and then by column. */
 export function splitIntoCells<Member extends Point>(
   points: Member[],
-  bounds: Bounds,
+  bounds: Rectangle,
   columnCount: number,
   rowCount: number,
 ): Member[][][] {

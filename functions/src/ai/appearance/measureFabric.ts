@@ -1,12 +1,12 @@
 import type { Category } from '../../../../common/category';
 import { hasSleeves, supportsPattern } from '../../../../common/sprite/appearanceOptions';
 import type { Silhouette } from '../../../../common/sprite/schemas';
+import type { Rectangle } from '../embedded/geometry';
 import { describeGraphic, findContrastingRegions, selectGraphicPixels } from './chestGraphic';
 import { describeColorBlocks, selectPanelDyes } from './colorBlocks';
 import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
 import type { GarmentSample, SamplePixel } from './garmentSample';
-import type { Bounds } from './geometry';
 import { formatFabricColor, getShadingDistance } from './oklab';
 import { classifyRepeat } from './repeatKind';
 import { describeRepeat } from './repeatPattern';
@@ -56,7 +56,7 @@ function getMinGraphicFraction({ category, silhouette, isWorn }: FabricContext):
 function describePlacedPattern(
   sample: GarmentSample,
   dyes: ColorCluster[],
-  torso: Bounds,
+  torso: Rectangle,
   context: FabricContext,
 ): Fabric {
   const pixels = sample.fabricPixels;
@@ -74,7 +74,7 @@ function describePlacedPattern(
 }
 
 /** A large graphic has the texture of a print, but leaves the fabric along the outline plain. */
-function describeLargeGraphic(sample: GarmentSample, torso: Bounds): Fabric | null {
+function describeLargeGraphic(sample: GarmentSample, torso: Rectangle): Fabric | null {
   const isMargin = ({ edgeDistance }: SamplePixel): boolean =>
     edgeDistance < torso.width * MARGIN_WIDTH;
   const marginPixels = sample.fabricPixels.filter(isMargin);

@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array';
 import { clampValue } from '../../../../common/sprite/interpolation';
 import type { Pattern, Texture } from '../../../../common/sprite/schemas';
+import type { Rectangle } from '../embedded/geometry';
 import {
   clusterColors,
   findMajorityIndex,
@@ -11,7 +12,7 @@ import {
 } from './colorClusters';
 import { SPRITE_TORSO_WIDTH, type Fabric } from './fabric';
 import type { SamplePixel } from './garmentSample';
-import { splitIntoCells, type Bounds } from './geometry';
+import { splitIntoCells } from './geometry';
 import {
   formatFabricColor,
   getChroma,
@@ -28,7 +29,7 @@ interface Repeat {
   pixels: SamplePixel[];
   colors: Oklab[];
   texture: TextureMetrics;
-  torso: Bounds;
+  torso: Rectangle;
   /** Two or three dyes; the first covers the largest area. */
   palette: Oklab[];
   /** Share of the fabric that is not of the first dye. */
@@ -173,7 +174,7 @@ export function describeRepeat(
   kind: RepeatKind,
   pixels: SamplePixel[],
   texture: TextureMetrics,
-  torso: Bounds,
+  torso: Rectangle,
 ): Fabric | null {
   const colors = pixels.map(({ color }) => color);
   const palette = findPalette(colors, texture.contrast);

@@ -1,6 +1,7 @@
 import { groups } from 'd3-array';
+import type { Rectangle } from '../embedded/geometry';
 import type { GarmentSample } from './garmentSample';
-import type { Bounds, Point } from './geometry';
+import type { Point } from './geometry';
 import { getQuantile } from './statistics';
 import { createWidthProfile } from './widthProfile';
 
@@ -8,7 +9,7 @@ import { createWidthProfile } from './widthProfile';
  * Returns the body panel, without sleeves or a hanger's hook. Its sides are those of the narrower
  * rows in the lower half, which sleeves seldom reach.
  */
-export function findTorso({ pixels, height }: GarmentSample): Bounds {
+export function findTorso({ pixels, height }: GarmentSample): Rectangle {
   const lowerPixels = pixels.filter(({ y }) => y >= (height - 1) * 0.55);
   const rows = groups(lowerPixels.length > 0 ? lowerPixels : pixels, ({ y }) => y);
   const getColumns = (getEnd: (row: Point[]) => Point): number[] =>
