@@ -1,24 +1,32 @@
 import type { Region } from './masks';
 import type { RgbImage } from './rgbImage';
 
-/** Returns the share of `region` in each of the bins of `getColorBin`. */
+/** Returns the share of `region` in each bin of `getColorBin`, averaged over brightness `gains`. */
 export function createColorHistogram(
   image: RgbImage,
   region: Region,
   bitsPerChannel: number,
+  gains = [1],
 ): Float32Array {
   const histogram = new Float32Array(1 << (3 * bitsPerChannel));
-  for (const index of region) {
-    histogram[getColorBin(image, index, bitsPerChannel)] += 1 / region.length;
+  const weight = 1 / (region.length * gains.length);
+  for (const gain of gains) {
+    for (const index of region)
+      histogram[getColorBin(image, index, bitsPerChannel, gain)] += weight;
   }
   return histogram;
 }
 
-export function getColorBin({ data }: RgbImage, index: number, bitsPerChannel: number): number {
+export function getColorBin(
+  { data }: RgbImage,
+  index: number,
+  bitsPerChannel: number,
+  gain = 1,
+): number {
   const shift = 8 - bitsPerChannel;
-  const red = data[index * 3] >> shift;
-  const green = data[index * 3 + 1] >> shift;
-  const blue = data[index * 3 + 2] >> shift;
+  const red = Math.min(255, gain * data[index * 3]) >> shift;
+  const green = Math.min(255, gain * data[index * 3 + 1]) >> shift;
+  const blue = Math.min(255, gain * data[index * 3 + 2]) >> shift;
   return (((red << bitsPerChannel) | green) << bitsPerChannel) | blue;
 }
 

@@ -2,12 +2,15 @@ import { range } from 'd3-array';
 import { MAX_CANDIDATE_COUNT, UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
 import type { Category } from '../../../../common/category';
 import type { WornMeasurements } from '../appearance/wornMeasurements';
+import { confirmForeground } from './confirmForeground';
 import { createCutout, type Cutout } from './cutouts';
 import { measureColor } from './faceColors';
-import { findFlatLayGarments } from './findFlatLayGarments';
+import { findFlatLayGarments, type FlatLayGarment } from './findFlatLayGarments';
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
 import { findWornGarments } from './findWornGarments';
+import type { Mask } from './masks';
 import { CATEGORY_BY_LABEL, type GarmentLabel } from './modelClasses';
+import { removeClipHanger } from './removeClipHanger';
 import { decodePhoto, limitSize, openRgbImage, readRgbImage, type RgbImage } from './rgbImage';
 import { predictForeground } from './runModels';
 import type { VisionModels } from './visionModels';
@@ -31,6 +34,19 @@ function measureHighlightLightness(image: RgbImage): number {
   return measureColor(image, samples, HIGHLIGHT_QUANTILE).l;
 }
 
+async function findUnwornGarments(
+  models: VisionModels,
+  image: RgbImage,
+  foreground: Mask,
+): Promise<FlatLayGarment[]> {
+  const confirmedForeground = await confirmForeground(models, image, foreground);
+  const garments = await findFlatLayGarments(models, image, confirmedForeground);
+  return garments.map(({ label, region }) => ({
+    label,
+    region: CATEGORY_BY_LABEL[label] === 'bottom' ? removeClipHanger(image, region) : region,
+  }));
+}
+
 /** Cuts out the garments that lie, hang or are worn in `photo`. Empty when it shows none. */
 export async function detectGarments(
   models: VisionModels,
@@ -46,7 +62,7 @@ export async function detectGarments(
   const garments =
     mainSubject && isPerson(mainSubject)
       ? await findWornGarments(models, image, mainSubject.region)
-      : await findFlatLayGarments(models, image, foreground);
+      : await findUnwornGarments(models, image, foreground);
   const highlightLightness = measureHighlightLightness(image);
   return Promise.all(
     garments.slice(0, MAX_CANDIDATE_COUNT).map(async ({ region, ...garment }) => ({

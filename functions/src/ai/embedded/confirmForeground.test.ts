@@ -1,0 +1,37 @@
+import { describe, expect, it, vi } from 'vitest';
+import { confirmForeground } from './confirmForeground';
+import { createTestImage } from './createTestImage';
+
+describe('confirmForeground', () => {
+  const image = createTestImage(10, 10, () => '#223355');
+  const createUniformMask = (value: number) => ({
+    width: 10,
+    height: 10,
+    data: new Uint8Array(100).fill(value),
+  });
+  const createModels = (paddedProbability: number) => ({
+    foreground: vi.fn(async () => new Float32Array(320 * 320).fill(paddedProbability)),
+    classifier: vi.fn(),
+    parser: vi.fn(),
+  });
+
+  it('does not run the model again for a clear mask', async () => {
+    const models = createModels(1);
+
+    await confirmForeground(models, image, createUniformMask(255));
+
+    expect(models.foreground).not.toHaveBeenCalled();
+  });
+
+  it('replaces an undecided mask with a clear padded view', async () => {
+    const { data } = await confirmForeground(createModels(1), image, createUniformMask(60));
+
+    expect(new Set(data)).toEqual(new Set([255]));
+  });
+
+  it('blends two undecided masks', async () => {
+    const { data } = await confirmForeground(createModels(0.6), image, createUniformMask(60));
+
+    expect(new Set(data)).toEqual(new Set([91]));
+  });
+});

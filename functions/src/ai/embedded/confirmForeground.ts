@@ -1,0 +1,57 @@
+import { interpolateLinear } from '../../../../common/sprite/interpolation';
+import { openMask, readMask, type Mask } from './masks';
+import { openRgbImage, readRgbImage, type RgbImage } from './rgbImage';
+import { predictForeground } from './runModels';
+import type { VisionModels } from './visionModels';
+
+/** Probabilities (0 to 255) in this range are undecided. */
+const UNDECIDED_RANGE = { min: 12, max: 243 };
+/** The outline of a clear mask amounts to about half of this. */
+const MAX_UNCERTAINTY = 0.16;
+/** Added to each side, as a fraction of the image's size. */
+const PADDING_FRACTION = 0.2;
+/** The padded view replaces the first when its uncertainty is below this share of the first's. */
+const DECISIVE_UNCERTAINTY_RATIO = 0.7;
+const PADDED_VIEW_WEIGHT = 1 / 3;
+
+/** Returns the undecided share of the pixels that are not clearly background. */
+function measureUncertainty({ data }: Mask): number {
+  let candidateCount = 0;
+  let undecidedCount = 0;
+  for (let index = 0; index < data.length; index++) {
+    if (data[index] <= UNDECIDED_RANGE.min) continue;
+    candidateCount++;
+    if (data[index] < UNDECIDED_RANGE.max) undecidedCount++;
+  }
+  return candidateCount === 0 ? 1 : undecidedCount / candidateCount;
+}
+
+async function predictPaddedForeground(models: VisionModels, image: RgbImage): Promise<Mask> {
+  const { width, height } = image;
+  const left = Math.round(width * PADDING_FRACTION);
+  const top = Math.round(height * PADDING_FRACTION);
+  const paddedImage = await readRgbImage(
+    openRgbImage(image).extend({ left, right: left, top, bottom: top, extendWith: 'copy' }),
+  );
+  const foreground = await predictForeground(models, paddedImage);
+  return readMask(openMask(foreground).extract({ left, top, width, height }));
+}
+
+/**
+ * Resolves to `foreground` when it is clear. Otherwise runs the model again on a padded `image`:
+ * it often takes a garment that fills the frame for the background of its own print.
+ */
+export async function confirmForeground(
+  models: VisionModels,
+  image: RgbImage,
+  foreground: Mask,
+): Promise<Mask> {
+  const uncertainty = measureUncertainty(foreground);
+  if (uncertainty <= MAX_UNCERTAINTY) return foreground;
+  const paddedView = await predictPaddedForeground(models, image);
+  if (measureUncertainty(paddedView) < DECISIVE_UNCERTAINTY_RATIO * uncertainty) return paddedView;
+  const data = foreground.data.map((value, index) =>
+    interpolateLinear(value, paddedView.data[index], PADDED_VIEW_WEIGHT),
+  );
+  return { ...foreground, data };
+}
