@@ -7,6 +7,7 @@ import {
 import type { Snap, Visibility } from '../../types/records';
 import { useIsOnline } from '../useIsOnline';
 import { useSession } from '../useSession';
+import { useSharedSnapUpdates } from './useSharedSnapUpdates';
 
 export interface SharingStatus {
   /** The owner's latest choice. */
@@ -22,6 +23,7 @@ export interface SharingStatus {
 export function useSharingStatus(snap: Pick<Snap, 'id' | 'visibility'>): SharingStatus {
   const session = useSession();
   const isOnline = useIsOnline();
+  useSharedSnapUpdates(snap.id);
   const change = useStore(session.getStore(createVisibilityChangeStore), ({ records }) =>
     records.find(({ id }) => id === snap.id),
   );

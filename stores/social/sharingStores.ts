@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ErrorCode } from '../../common/errors';
-import { sharedSnapSchema, type SharedSnap } from '../../common/social';
 import { visibilitySchema } from '../../types/records';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
-import { createQueryStore, type QueryStore } from './createQueryStore';
 
 /** The owner's latest choice for the snap `id`, until the server confirms it. */
 const visibilityChangeSchema = z.object({
@@ -26,12 +24,6 @@ export function createVisibilityChangeStore(session: UserSession): RecordStore<V
     schema: visibilityChangeSchema,
     getFilePaths: () => [],
   });
-}
-
-/** The user's own snaps on the server, newest first. */
-export function createSharedSnapStore(session: UserSession): QueryStore<SharedSnap> {
-  const query = { path: `users/${session.user.uid}/snaps`, descendingField: 'createdAt' };
-  return createQueryStore(session, query, sharedSnapSchema);
 }
 
 /** The state of the last attempt to send a snap's change. */

@@ -1,7 +1,8 @@
 import type { Snap } from '../../types/records';
 import { createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
-import { createSharedSnapStore, createVisibilityChangeStore } from './sharingStores';
+import { createSharedSnapStore } from './sharedSnapStore';
+import { createVisibilityChangeStore } from './sharingStores';
 import { getSharingFields } from './visibilityChanges';
 
 /** Copies the server's visibility, media key and like count into each snap without a queued change. */

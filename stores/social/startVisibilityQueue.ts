@@ -2,8 +2,8 @@ import { getErrorCode } from '../../common/errors';
 import { isOutcomeUnknown, waitBeforeRetry } from '../connection';
 import type { UserSession } from '../UserSession';
 import { sendVisibilityChange } from './sendVisibilityChange';
+import { createSharedSnapStore } from './sharedSnapStore';
 import {
-  createSharedSnapStore,
   createVisibilityChangeStore,
   setSharingAttempt,
   type VisibilityChange,

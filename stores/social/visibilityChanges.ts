@@ -3,8 +3,8 @@ import type { Snap, Visibility } from '../../types/records';
 import { createTaskQueue, type TaskQueue } from '../../utils/createTaskQueue';
 import { createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
+import { createSharedSnapStore } from './sharedSnapStore';
 import {
-  createSharedSnapStore,
   createVisibilityChangeStore,
   setSharingAttempt,
   type VisibilityChange,
@@ -95,9 +95,10 @@ export function completeChange(
     const { id } = change;
     // The listener can lag behind the reply, and its old state would be mirrored into the snap.
     session.getStore(createSharedSnapStore).setState(({ documents }) => {
-      if (!sharedSnap) return { documents: documents.filter((document) => document.id !== id) };
-      const isListed = documents.some((document) => document.id === id);
-      return isListed ? {} : { documents: [{ ...sharedSnap, id }, ...documents] };
+      const otherDocuments = documents.filter((document) => document.id !== id);
+      if (!sharedSnap) return { documents: otherDocuments };
+      const isListed = documents.some(({ mediaKey }) => mediaKey === sharedSnap.mediaKey);
+      return isListed ? {} : { documents: [{ ...sharedSnap, id }, ...otherDocuments] };
     });
     await session.getStore(createSnapStore).updateRecord(id, getSharingFields(sharedSnap));
     await session.getStore(createVisibilityChangeStore).deleteRecord(id);

@@ -68,7 +68,7 @@ export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, items }
             <AppText variant="headline" maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}>
               {title}
             </AppText>
-            <SnapVisibilityBadge snap={snap} />
+            <SnapVisibilityBadge status={sharingStatus} />
           </View>
           <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
             {snap.outfitName ?? mediaKind}

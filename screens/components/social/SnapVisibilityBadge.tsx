@@ -1,14 +1,13 @@
 import React from 'react';
 import { Badge } from '../../../components/Badge';
-import { useSharingStatus } from '../../../hooks/social/useSharingStatus';
-import type { Snap } from '../../../types/records';
+import type { SharingStatus } from '../../../hooks/social/useSharingStatus';
 
 interface SnapVisibilityBadgeProps {
-  snap: Pick<Snap, 'id' | 'visibility'>;
+  status: SharingStatus;
 }
 
-export const SnapVisibilityBadge: React.FC<SnapVisibilityBadgeProps> = ({ snap }) => {
-  const { visibility, phase } = useSharingStatus(snap);
+export const SnapVisibilityBadge: React.FC<SnapVisibilityBadgeProps> = ({ status }) => {
+  const { visibility, phase } = status;
   if (visibility === 'private') {
     return phase === 'confirmed' ? (
       <Badge icon="lock-closed" label="Private" />

@@ -10,8 +10,7 @@ interface WithdrawButtonProps {
 
 /** Becomes a badge while the withdrawal of the shared snap `snapId` is queued. */
 export const WithdrawButton: React.FC<WithdrawButtonProps> = ({ snapId, onPress }) => {
-  const snap = { id: snapId, visibility: 'friends' } as const;
-  const { visibility } = useSharingStatus(snap);
-  if (visibility === 'private') return <SnapVisibilityBadge snap={snap} />;
+  const status = useSharingStatus({ id: snapId, visibility: 'friends' });
+  if (status.visibility === 'private') return <SnapVisibilityBadge status={status} />;
   return <Button size="small" variant="secondary" label="Stop sharing" onPress={onPress} />;
 };
