@@ -20,7 +20,7 @@ import { DiaryOverview, type DiaryLayout } from './components/diary/DiaryOvervie
 import { ProfileCard } from './components/diary/ProfileCard';
 import { SnapListCard } from './components/diary/SnapListCard';
 import { TabBanner } from './components/shared/TabBanner';
-import { ServerOnlySnaps } from './components/social/ServerOnlySnaps';
+import { ServerOnlySnapsLink } from './components/social/ServerOnlySnapsLink';
 
 export const MyPageScreen: React.FC = () => {
   const styles = useThemedStyles(createStyles);
@@ -77,7 +77,7 @@ export const MyPageScreen: React.FC = () => {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <ProfileCard />
-            <ServerOnlySnaps />
+            <ServerOnlySnapsLink />
             {snapsByDate.size === 0 ? (
               <DiaryEmptyState />
             ) : (

@@ -44,7 +44,7 @@ describe('My Page', () => {
     phone.disk.isUnreadable = true;
     await launchApp(phone);
     await press('My Page', 'tab');
-    await screen.findByText('Your diary didn’t open');
+    await screen.findByText('We couldn’t open your diary');
     phone.disk.isUnreadable = false;
 
     await press('Try again');
@@ -75,6 +75,7 @@ describe('My Page', () => {
 
     await press('Private', 'radio');
     await press('Make private');
+    await screen.findByText(/You’re offline.*Friends can still see/);
     await press('Back');
 
     expect(
@@ -91,6 +92,20 @@ describe('My Page', () => {
 
     await screen.findByRole('button', { name: 'Monday 12 April 2027, 1 snap' });
     expect(phone.listRecords('snaps').map(({ date }) => date)).toContain('2027-04-12');
+  });
+
+  it('lists a day’s snaps, newest first', async () => {
+    const snaps = [9, 18].map((hour) => ({
+      ...snap,
+      id: `snap-${hour}`,
+      createdAt: new Date(2027, 3, 27, hour).getTime(),
+    }));
+    await openMyPage({ snaps });
+
+    await press('Tuesday 27 April 2027, 2 snaps');
+
+    const [firstCard] = await screen.findAllByRole('button', { name: /, Photo, Private$/ });
+    expect(firstCard).toHaveAccessibleName('18:00, Photo, Private');
   });
 
   it('shows a snap that is dated tomorrow, as after a flight west', async () => {

@@ -4,6 +4,7 @@ import type { Photo } from '../../types/media';
 import type { Outfit, Snap, WornOutfit } from '../../types/records';
 import { getMonth, getTodayDate } from '../../utils/diary/calendarDates';
 import {
+  FILM_ASPECT_RATIO,
   getFileExtension,
   SPRITE_ASPECT_RATIO,
   type SnapCapture,
@@ -17,7 +18,6 @@ import { setCalendarMonth } from './calendarMonthStore';
 const CAMERA_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 const PHOTO_SIZE_PX = 2048;
 const THUMBNAIL_SIZE_PX = 480;
-const FILM_ASPECT_RATIO = 3 / 4;
 // Pixel art is halved exactly, so each art pixel still covers whole pixels and its edges stay sharp.
 const FILM_THUMBNAIL_SIZE_PX = 640;
 const SPRITE_THUMBNAIL_SIZE_PX = (SPRITE_HEIGHT * RENDER_SCALE) / 2;

@@ -33,8 +33,8 @@ async function setUp(options: TestPhoneOptions = {}) {
     return session;
   }
 
-  /** Holds the next upload, ignoring its signal, until the returned function is called. */
-  function holdUpload() {
+  /** Blocks the next upload, ignoring its signal, until the returned function is called. */
+  function blockUpload() {
     let finishUpload = () => {};
     phone.services.mediaStore.put.mockImplementationOnce(
       () => new Promise((resolve) => (finishUpload = () => resolve('slow-media'))),
@@ -49,7 +49,7 @@ async function setUp(options: TestPhoneOptions = {}) {
     server,
     session: await launch(),
     launch,
-    holdUpload,
+    blockUpload,
     readSnap,
   };
 }
@@ -120,8 +120,8 @@ describe('a slow upload', () => {
     ['Private', (session: any) => setSnapVisibility(session, 'private', 'private')],
     ['deletion', (session: any) => deleteSnap(session, 'private')],
   ])('does not overtake a later %s', async (_description, withdraw) => {
-    const { session, server, mediaStore, holdUpload } = await setUp();
-    const finishUpload = holdUpload();
+    const { session, server, mediaStore, blockUpload } = await setUp();
+    const finishUpload = blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
 
@@ -134,8 +134,8 @@ describe('a slow upload', () => {
   });
 
   it('does not delay the withdrawal of another snap', async () => {
-    const { session, server, holdUpload } = await setUp();
-    holdUpload();
+    const { session, server, blockUpload } = await setUp();
+    blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
 
     await setSnapVisibility(session, 'shared', 'private');
@@ -145,8 +145,8 @@ describe('a slow upload', () => {
   });
 
   it("does not overtake another phone's withdrawal after a restart", async () => {
-    const { session, server, holdUpload, launch, readSnap } = await setUp();
-    holdUpload();
+    const { session, server, blockUpload, launch, readSnap } = await setUp();
+    blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
     session.end();

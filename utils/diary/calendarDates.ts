@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 /** The calendar day in the phone's current time zone. */
 export function getTodayDate(): string {

@@ -34,7 +34,7 @@ export function formatDuration(durationMs: number): string {
 }
 
 /** Formats the time when the snap was saved as "09:41", or as "Added 3 May" on another day. */
-export function formatSnapTime({ date, createdAt }: Snap): string {
+export function formatSnapTime({ date, createdAt }: Pick<Snap, 'date' | 'createdAt'>): string {
   const savedAt = dayjs(createdAt);
   return savedAt.format(savedAt.isSame(date, 'day') ? 'HH:mm' : '[Added] D MMM');
 }

@@ -3,6 +3,7 @@ import type { Photo, RecordedVideo } from '../../types/media';
 import type { Snap } from '../../types/records';
 
 export const MAX_VIDEO_DURATION_MS = 15_000;
+export const FILM_ASPECT_RATIO = 3 / 4;
 export const SPRITE_ASPECT_RATIO = SPRITE_WIDTH / SPRITE_HEIGHT;
 
 /** What the camera or the gallery produced, before it is saved. */

@@ -82,7 +82,7 @@ export const DateSheet: React.FC<DateSheetProps> = ({
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     stepper: { justifyContent: 'space-between', marginHorizontal: -spacing.sm },
-    grid: { minHeight: GRID_HEIGHT, marginHorizontal: -spacing.md },
+    grid: { minHeight: GRID_HEIGHT, marginHorizontal: -spacing.lg },
     target: { height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
     day: {
       width: 40,

@@ -8,6 +8,8 @@ import { getDayOfMonth } from '../../../utils/diary/calendarDates';
 import { useThemedStyles } from '../../../utils/theme';
 import { SnapThumbnail } from './SnapThumbnail';
 
+export const DAY_TILE_MARGIN = 2.5;
+
 interface DayTileProps {
   date: string;
   /** The day's snaps, newest first. */
@@ -70,7 +72,7 @@ const createStyles = ({ colors, radii, shadow }: Theme) =>
   StyleSheet.create({
     tile: {
       flex: 1,
-      margin: 2.5,
+      margin: DAY_TILE_MARGIN,
       overflow: 'hidden',
       borderRadius: radii.thumbnail,
       backgroundColor: colors.surfaceMuted,

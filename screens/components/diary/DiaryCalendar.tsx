@@ -1,16 +1,17 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { PressableScale } from '../../../components/PressableScale';
 import { AppText } from '../../../components/AppText';
-import type { Theme } from '../../../constants/theme';
+import { MIN_TOUCH_TARGET, type Theme } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Snap } from '../../../types/records';
+import { DAYS_PER_WEEK } from '../../../utils/diary/calendarDates';
 import { formatFullDate } from '../../../utils/diary/diaryFormats';
 import { countDaysInMonth } from '../../../utils/diary/snapLists';
 import { formatCount } from '../../../utils/format';
-import { useThemedStyles } from '../../../utils/theme';
-import { DayTile } from './DayTile';
+import { useTheme, useThemedStyles } from '../../../utils/theme';
+import { DAY_TILE_MARGIN, DayTile } from './DayTile';
 import { MonthGrid } from './MonthGrid';
 
 interface DiaryCalendarProps {
@@ -22,7 +23,13 @@ interface DiaryCalendarProps {
 /** A day opens its snaps. An empty day that is not in the future opens the camera for that day. */
 export const DiaryCalendar: React.FC<DiaryCalendarProps> = ({ month, todayDate, snapsByDate }) => {
   const styles = useThemedStyles(createStyles);
+  const { spacing } = useTheme();
   const navigation = useAppNavigation();
+  // On a narrow phone the grid extends into the screen margin, so that a day stays a full target.
+  const gridWidth = Math.max(
+    useWindowDimensions().width - 2 * (spacing.lg - DAY_TILE_MARGIN),
+    DAYS_PER_WEEK * MIN_TOUCH_TARGET,
+  );
 
   const openDay = (date: string, snaps: Snap[]): void => {
     if (snaps.length > 1) navigation.navigate('SnapDay', { date });
@@ -54,7 +61,7 @@ export const DiaryCalendar: React.FC<DiaryCalendarProps> = ({ month, todayDate, 
 
   return (
     <View style={styles.calendar}>
-      <View style={styles.grid}>
+      <View style={[styles.grid, { width: gridWidth }]}>
         <MonthGrid month={month} renderDay={renderDay} />
       </View>
       {countDaysInMonth(snapsByDate, month) > 0 ? (
@@ -76,6 +83,6 @@ export const DiaryCalendar: React.FC<DiaryCalendarProps> = ({ month, todayDate, 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     calendar: { gap: spacing.md },
-    grid: { marginHorizontal: -2.5 },
+    grid: { alignSelf: 'center' },
     day: { width: '100%', aspectRatio: 52 / 80 },
   });

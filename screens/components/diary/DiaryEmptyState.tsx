@@ -4,14 +4,14 @@ import { Button } from '../../../components/Button';
 import { DelayedReveal } from '../../../components/DelayedReveal';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
-import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSnaps } from '../../../hooks/useRecords';
 import { useTheme } from '../../../utils/theme';
+import { LoadFailureState } from '../shared/LoadFailureState';
 
 const SKELETON_WEEK_COUNT = 4;
 
-/** Stands in for the calendar while the snaps load, when they fail to, and when there are none. */
+/** Replaces the calendar while the snaps load, when they fail to, and when there are none. */
 export const DiaryEmptyState: React.FC = () => {
   const { spacing } = useTheme();
   const navigation = useAppNavigation();
@@ -29,19 +29,7 @@ export const DiaryEmptyState: React.FC = () => {
       </DelayedReveal>
     );
   }
-  if (status === 'failed') {
-    return (
-      <StateView
-        isAlert
-        size="section"
-        illustration="state-offline"
-        title="Your diary didn’t open"
-        message={ERROR_MESSAGES.storageFailed}
-      >
-        <Button icon="refresh" label="Try again" onPress={reload} />
-      </StateView>
-    );
-  }
+  if (status === 'failed') return <LoadFailureState subject="your diary" onRetry={reload} />;
   return (
     <StateView
       size="section"

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Theme, TileColor } from '../../../constants/theme';
 import { useIsAppInForeground } from '../../../hooks/useIsAppInForeground';
 import type { Snap } from '../../../types/records';
@@ -50,8 +51,6 @@ interface SnapMediaProps extends Pick<Snap, 'mode' | 'mediaType' | 'durationMs'>
   tileColor?: TileColor;
   /** Sets the frame's size. */
   style: StyleProp<ViewStyle>;
-  /** Overlays, such as buttons. */
-  children?: React.ReactNode;
 }
 
 /** A snap's photo, film or playing video at full size. */
@@ -63,12 +62,13 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
   contentFit,
   tileColor,
   style,
-  children,
 }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const [hasFailed, setHasFailed] = useState(false);
   const isFilm = mode === 'aiFilm';
+  const failureMessage = `We can’t open this ${mediaType}. It may be damaged.`;
+  useAnnouncement(hasFailed ? failureMessage : undefined);
 
   const media =
     mediaType === 'video' ? (
@@ -104,14 +104,13 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
         <View role="alert" style={styles.failure}>
           <Icon name="image-outline" size={40} color="textSecondary" />
           <AppText color="textSecondary" align="center">
-            {`We can’t open this ${mediaType}. It may be damaged.`}
+            {failureMessage}
           </AppText>
         </View>
       ) : (
         media
       )}
       {isFilm && <Badge tone="ai" icon="sparkles" label="AI Film" style={styles.cornerBadge} />}
-      {children}
     </View>
   );
 };

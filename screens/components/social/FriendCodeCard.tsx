@@ -13,10 +13,10 @@ import { createFriendLink } from '../../../utils/social/friendLinks';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
 import { Portrait } from './Portrait';
 
-/** Scanners need dark modules on a light ground, also in the dark theme. */
+/** Scanners need dark modules on a light background, also in the dark theme. */
 const CODE_COLORS = THEMES.light.colors;
 const MAX_CODE_SIZE = 132;
-const CODE_SHARE_OF_WINDOW = 0.34;
+const CODE_WINDOW_WIDTH_RATIO = 0.34;
 
 export const FriendCodeCard: React.FC = () => {
   const { spacing } = useTheme();
@@ -34,7 +34,7 @@ export const FriendCodeCard: React.FC = () => {
       <View accessible role="img" aria-label="Your friend QR code" style={styles.code}>
         <QrCode
           value={link}
-          size={Math.min(MAX_CODE_SIZE, Math.round(width * CODE_SHARE_OF_WINDOW))}
+          size={Math.min(MAX_CODE_SIZE, Math.round(width * CODE_WINDOW_WIDTH_RATIO))}
           color={CODE_COLORS.text}
           backgroundColor={CODE_COLORS.surface}
         />

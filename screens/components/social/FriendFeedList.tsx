@@ -1,18 +1,17 @@
-import dayjs from 'dayjs';
 import React, { useState } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { StateView } from '../../../components/StateView';
 import type { FriendFeed } from '../../../hooks/social/useFriendFeed';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { formatSnapTime } from '../../../utils/diary/diaryFormats';
+import { FILM_ASPECT_RATIO } from '../../../utils/diary/snapMedia';
 import type { Person } from '../../../utils/social/groupFriendships';
 import { useTheme } from '../../../utils/theme';
 import { LikeButton } from './LikeButton';
 import { ListPlaceholder } from './ListPlaceholder';
 import { ReportSheet } from './ReportSheet';
 import { SharedSnapList } from './SharedSnapList';
-
-const FILM_ASPECT_RATIO = 3 / 4;
 
 interface FriendFeedListProps {
   friend: Person;
@@ -52,7 +51,7 @@ export const FriendFeedList: React.FC<FriendFeedListProps> = ({ friend, feed }) 
     <>
       <SharedSnapList
         snaps={feed.documents}
-        getSubtitle={({ createdAt }) => dayjs(createdAt).format('HH:mm')}
+        getSubtitle={formatSnapTime}
         renderActions={({ id, likeCount }) => (
           <>
             <IconButton

@@ -4,12 +4,13 @@ import { DelayedReveal } from '../../../components/DelayedReveal';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { LoadStatus } from '../../../stores/createRecordStore';
 import { useTheme } from '../../../utils/theme';
 
 const SKELETON_KEYS = ['first', 'second', 'third'];
 
 interface ListPlaceholderProps {
-  status: 'loading' | 'ready' | 'failed';
+  status: LoadStatus;
   /** A plural that starts a sentence, such as "Your friends". */
   subject: string;
   skeletonHeight?: number;
@@ -18,7 +19,7 @@ interface ListPlaceholderProps {
   children: React.ReactNode;
 }
 
-/** Stands in for a server list without rows: loading, offline, failed or empty. */
+/** Replaces a server list without rows: loading, offline, failed or empty. */
 export const ListPlaceholder: React.FC<ListPlaceholderProps> = ({
   status,
   subject,
@@ -40,6 +41,7 @@ export const ListPlaceholder: React.FC<ListPlaceholderProps> = ({
   }
   return (
     <StateView
+      isAlert
       size="section"
       illustration="state-offline"
       title={isOnline ? 'That didn’t load' : 'You’re offline'}

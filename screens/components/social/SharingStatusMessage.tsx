@@ -3,12 +3,17 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { SharingStatus } from '../../../hooks/social/useSharingStatus';
 import { useTheme } from '../../../utils/theme';
 
 const CONFIRMED_TEXTS = {
   private: 'Only you. It stays on this phone.',
   friends: 'Your friends can see and like this snap.',
+};
+const SENDING_TEXTS = {
+  private: 'Making it private… Friends can still see this snap.',
+  friends: 'Sharing with friends…',
 };
 const QUEUED_TEXTS = {
   private: 'Friends can still see this snap until you reconnect.',
@@ -22,6 +27,7 @@ interface SharingStatusMessageProps {
 export const SharingStatusMessage: React.FC<SharingStatusMessageProps> = ({ status }) => {
   const { spacing } = useTheme();
   const { visibility, phase, uploadProgress, errorMessage } = status;
+  useAnnouncement(phase === 'sending' ? SENDING_TEXTS[visibility] : undefined);
 
   if (errorMessage) return <InlineMessage title="Not shared." message={errorMessage} />;
   if (phase === 'offline' || phase === 'retrying') {
@@ -36,14 +42,13 @@ export const SharingStatusMessage: React.FC<SharingStatusMessageProps> = ({ stat
   }
 
   const isUploading = phase === 'sending' && visibility === 'friends';
-  const sendingText = isUploading
-    ? `Sharing with friends… ${Math.round(uploadProgress * 100)}%`
-    : 'Making it private… Friends can still see this snap.';
+  const texts = phase === 'sending' ? SENDING_TEXTS : CONFIRMED_TEXTS;
   return (
     <View style={{ gap: spacing.sm }}>
       {isUploading && <ProgressBar label="Sharing with friends" progress={uploadProgress} />}
       <AppText variant="footnote" color="textSecondary">
-        {phase === 'sending' ? sendingText : CONFIRMED_TEXTS[visibility]}
+        {texts[visibility]}
+        {isUploading && ` ${Math.round(uploadProgress * 100)}%`}
       </AppText>
     </View>
   );

@@ -1,22 +1,17 @@
 import React from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useServerOnlySnaps } from '../../../hooks/social/useServerOnlySnaps';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatCount } from '../../../utils/format';
 
-interface ServerOnlySnapsProps {
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Leads to the shared snaps that are not on this phone. Renders nothing when there are none. */
-export const ServerOnlySnaps: React.FC<ServerOnlySnapsProps> = ({ style }) => {
+export const ServerOnlySnapsLink: React.FC = () => {
   const navigation = useAppNavigation();
   const snapCount = useServerOnlySnaps().length;
   if (snapCount === 0) return null;
   return (
-    <ListGroup style={style}>
+    <ListGroup>
       <ListRow
         isTitleStrong
         icon="cloud-outline"
