@@ -124,13 +124,61 @@ test('diary: Wear today, and a denied camera', async ({ page, openApp }) => {
   await captureWithHeading(page, 'The camera is off', 'camera-denied');
 });
 
+test('diary: a new user’s failed camera, empty pickers and failed film', async ({
+  page,
+  openApp,
+  device,
+}) => {
+  await openApp({ aiMode: 'fail' });
+  await page.evaluate(() => {
+    window.devEnvironment!.services.camera.Preview = ({ onError }) => {
+      queueMicrotask(() => onError?.());
+      return null;
+    };
+  });
+  await page.getByRole('tab', { name: 'Snap' }).click();
+  await captureWithHeading(page, 'The camera didn’t start', 'camera-failed');
+
+  const galleryButton = page.getByRole('button', { name: 'Pick from photos' });
+  await device.pickFiles(galleryButton, getDemoPhotoPath('full-body.jpg'));
+  await pressButton(page, 'Choose an outfit');
+  await captureWithHeading(page, 'No items yet', 'item-picker-empty');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, 'Make an AI Film');
+  await pressButton(page, 'Make film, 10 tokens');
+  await captureWithHeading(page, 'No outfits yet', 'outfit-picker-empty');
+  await pressButton(page, 'Dress on the spot');
+  await pressButton(page, 'Wear this');
+  await pressButton(page, 'Make film, 10 tokens');
+  await captureWithHeading(page, 'That didn’t work', 'film-failed');
+});
+
+test('diary: a film while offline, and in progress', async ({ page, openApp, device }) => {
+  await openApp({ hasDemoData: true, aiMode: 'stall' });
+  await openSnapCamera(page);
+  await device.setOffline(true);
+  await chooseOption(page, 'AI Film');
+  await captureWithHeading(page, 'You’re offline', 'film-offline');
+
+  await device.setOffline(false);
+  await device.restart();
+  await openSnapCamera(page);
+  await chooseOption(page, 'AI Film');
+  await pressButton(page, 'Choose an outfit');
+  await chooseOption(page, 'Gallery day');
+  await pressButton(page, 'Take film, 10 tokens');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'diary-film-progress');
+});
+
 test('diary: an empty diary, offline, with the longest names', async ({
   page,
   openApp,
   device,
 }) => {
   await openApp({
-    displayName: 'Maximiliana Wolfeschlegel',
+    displayName: 'Maximiliana Wolfeschlegelstein',
     handle: `maximiliana_${String(Date.now()).slice(-8)}`,
     planTokens: 3000,
     permanentTokens: 12_000,
@@ -154,9 +202,16 @@ for (const [name, listKeysBehavior, expectedRole] of [
   });
 }
 
-test('diary: damaged snaps, and a denied gallery', async ({ page, openApp, device }) => {
+test('diary: damaged snaps, the longest outfit name and a denied gallery', async ({
+  page,
+  openApp,
+  device,
+}) => {
   const { uid } = await openApp({ permissions: { galleryWrite: 'denied' } });
-  const snapWithoutFiles = buildSnap({ date: getTodayDate() });
+  const snapWithoutFiles = buildSnap({
+    date: getTodayDate(),
+    outfitName: 'Wednesday’s wonderfully warm woollen mix',
+  });
   await page.evaluate(
     async ([keyPrefix, snapJson]) => {
       const { keyValueStore } = window.devEnvironment!.services;

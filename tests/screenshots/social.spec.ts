@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
 import { createDemoFriendOf } from '../../dev/demo/server/seedFriends';
 import type { DevUser } from '../../dev/demo/demoAccounts';
 import { DEMO_FRIENDS } from '../../dev/social/demoFriends';
+import { removeFriend } from '../../functions/src/social/friends/endFriendship';
 import { setLike } from '../../functions/src/social/snaps/likes';
 import { createFriendLink } from '../../utils/social/friendLinks';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
@@ -14,7 +16,7 @@ import {
 } from '../acceptance/support/socialSteps';
 import { createUniqueSuffix, type TestServer } from '../acceptance/support/TestServer';
 import { createJpegWithLocation } from '../support/server/mediaFixtures';
-import { sendRequestTo, shareSnap } from '../support/server/socialFixtures';
+import { createFriendship, sendRequestTo, shareSnap } from '../support/server/socialFixtures';
 import { captureScreen } from './support/captureScreen';
 
 const LONGEST_NAME = 'Wilhelmina Featherstonehaugh-W';
@@ -30,6 +32,22 @@ async function addDemoFriends(server: TestServer, user: DevUser) {
   }));
   await Promise.all(friends.map((friend) => createDemoFriendOf(server.context, user, friend)));
   return friends;
+}
+
+/** Makes every later listener of a collection whose path ends with `pathEnd` stall or fail. */
+function breakQuery(page: Page, pathEnd: string, behavior: 'stall' | 'reject') {
+  return page.evaluate(
+    (options) => {
+      const { database } = window.devEnvironment!.services;
+      const { watchCollection } = database;
+      database.watchCollection = (query, schema, observer) => {
+        if (!query.path.endsWith(options.pathEnd)) return watchCollection(query, schema, observer);
+        if (options.behavior === 'reject') observer.onError(new Error('Unavailable') as never);
+        return () => undefined;
+      };
+    },
+    { pathEnd, behavior },
+  );
 }
 
 test('social: friends, feed and menu', async ({ page, server, openApp }) => {
@@ -94,6 +112,8 @@ test('social: empty, long names, scanner, link and offline', async ({
   await captureScreen(page, 'social-scanner');
 
   await device.setOffline(true);
+  await expect(page.getByText('Reconnect to add a friend.')).toBeVisible();
+  await captureScreen(page, 'social-scanner-offline');
   await device.launch(`/?link=${encodeURIComponent(createFriendLink(addressee.handle))}`);
   await expect(page.getByRole('button', { name: 'Send request' })).toBeVisible();
   await captureScreen(page, 'social-link');
@@ -115,12 +135,15 @@ test('social: the owner’s side', async ({ page, device, server, openApp }) => 
   }
   await shareSnap(server.context, user.uid, 'earlier-install', await createJpegWithLocation());
 
+  await page.getByRole('button', { name: /^3 likes/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-liked-snap');
   await pressButton(page, /^3 likes/);
   await captureScreen(page, 'social-likers');
   await pressButton(page, 'Back');
 
   await device.setOffline(true);
   await chooseOption(page, 'Private');
+  await captureScreen(page, 'social-make-private');
   await pressButton(page, 'Make private');
   await page.getByText('Friends can still see this snap').scrollIntoViewIfNeeded();
   await captureScreen(page, 'social-queued');
@@ -132,3 +155,75 @@ test('social: the owner’s side', async ({ page, device, server, openApp }) => 
   await waitForSharedPhoto(page);
   await captureScreen(page, 'social-server-only');
 });
+
+test('social: an upload that is refused, and one in progress', async ({ page, openApp }) => {
+  await openApp();
+  await takeNormalSnap(page);
+  await openTodaysSnap(page);
+  await page.evaluate(() => {
+    const { mediaStore } = window.devEnvironment!.services;
+    const { put } = mediaStore;
+    mediaStore.put = (_fileUri, options) => put(URL.createObjectURL(new Blob(['text'])), options);
+  });
+  await chooseOption(page, 'Friends');
+  await page.getByText('Not shared.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-upload-refused');
+
+  await page.evaluate(() => {
+    window.devEnvironment!.services.mediaStore.put = (_fileUri, { onProgress }) =>
+      new Promise(() => onProgress(0.6));
+  });
+  await chooseOption(page, 'Friends');
+  await page.getByText('Sharing with friends… 60%').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-uploading');
+});
+
+test('social: the states of a feed', async ({ page, device, server, openApp }) => {
+  const user = await openApp();
+  const handle = `wwwwwwwwwwwwww${createUniqueSuffix()}`;
+  const friend = await server.createUser({ displayName: LONGEST_NAME, handle });
+  await createFriendship(server.context, user.uid, friend.uid);
+  await openFriends(page);
+  await pressButton(page, /^Wilhelmina/);
+  await expect(page.getByText('No snaps yet')).toBeVisible();
+  await captureScreen(page, 'social-feed-empty');
+
+  await page.evaluate(() => {
+    window.devEnvironment!.services.mediaStore.getUrl = () => Promise.reject(new Error('No token'));
+  });
+  await shareSnap(server.context, friend.uid);
+  await expect(page.getByText('This snap didn’t load.')).toBeVisible();
+  await device.setOffline(true);
+  await expect(page.getByText('Likes need a connection.')).toBeVisible();
+  await captureScreen(page, 'social-feed-offline');
+  await device.setOffline(false);
+
+  await pressButton(page, 'Back');
+  await breakQuery(page, '/snaps', 'reject');
+  await pressButton(page, /^Wilhelmina/);
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen(page, 'social-feed-failed');
+
+  await breakQuery(page, '/snaps', 'stall');
+  await pressButton(page, 'Try again');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'social-feed-loading');
+
+  await removeFriend(server.context, friend.uid, user.uid);
+  await expect(page.getByText('You’re not friends any more')).toBeVisible();
+  await captureScreen(page, 'social-feed-ended');
+});
+
+for (const [name, queryBehavior, expectedRole] of [
+  ['loading', 'stall', 'progressbar'],
+  ['failed', 'reject', 'alert'],
+] as const) {
+  test(`social: friends ${name}`, async ({ page, device, server }) => {
+    await device.launch();
+    await breakQuery(page, 'friendships', queryBehavior);
+    await device.signIn(await server.createUser({}));
+    await openFriends(page);
+    await expect(page.getByRole(expectedRole)).toBeVisible();
+    await captureScreen(page, `social-friends-${name}`);
+  });
+}
