@@ -40,12 +40,16 @@ async function launchWithFilmServer() {
   return phone;
 }
 
-async function openFilmReview() {
-  const phone = await launchWithFilmServer();
+async function takeFilm() {
   await press('AI Film', 'radio');
   await press('Choose an outfit');
   await press('Gallery day', 'radio');
   await pressShutter('Take film, 10 tokens');
+}
+
+async function openFilmReview() {
+  const phone = await launchWithFilmServer();
+  await takeFilm();
   await screen.findByRole('heading', { name: 'Today’s film' });
   return phone;
 }
@@ -170,6 +174,21 @@ describe('a film', () => {
 
     await screen.findByRole('heading', { name: 'My Page' });
     expect(phone.listRecords('snaps')).toMatchObject([{ mode: 'aiFilm' }]);
+  });
+
+  it('is not started while the avatar cannot be read', async () => {
+    const phone = createTestPhone({ outfits: [buildOutfit()] });
+    const { keyValueStore } = phone.services;
+    const { listKeys } = keyValueStore;
+    keyValueStore.listKeys = (prefix) =>
+      prefix.endsWith('/avatars/') ? Promise.reject(new Error('Unreadable')) : listKeys(prefix);
+    await launchApp(phone);
+    await press('Snap', 'tab');
+
+    await takeFilm();
+
+    await screen.findByText('We couldn’t use this phone’s storage. Try again.');
+    expect(phone.listRecords('aiJobs')).toEqual([]);
   });
 
   it('is deleted when the user confirms discarding it', async () => {
