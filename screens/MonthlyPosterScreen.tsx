@@ -41,27 +41,24 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
             isBusy={share.isRunning}
             onPress={share.run}
           />
-          {isGalleryDenied ? (
-            <InlineMessage
-              tone="warning"
-              message={ERROR_MESSAGES.galleryPermissionDenied}
-              action={{ label: 'Open Settings', onPress: galleryPermission.openSettings }}
-            />
-          ) : (
-            <Button
-              variant="text"
-              icon="download-outline"
-              label="Save to Photos"
-              isBusy={save.isRunning}
-              onPress={save.run}
-            />
-          )}
+          <Button
+            variant="text"
+            icon="download-outline"
+            label="Save to Photos"
+            isDisabled={isGalleryDenied}
+            isBusy={save.isRunning}
+            onPress={save.run}
+          />
         </>
       }
     >
-      <AppText variant="footnote" color="textSecondary" align="center">
-        Your private snaps are on it too.
-      </AppText>
+      {isGalleryDenied && (
+        <InlineMessage
+          tone="warning"
+          message={ERROR_MESSAGES.galleryPermissionDenied}
+          action={{ label: 'Open Settings', onPress: galleryPermission.openSettings }}
+        />
+      )}
       <View {...getImageAccessibilityProps(`Poster of ${formatMonth(month)}`)} style={styles.frame}>
         <MonthlyPoster
           ref={posterRef}
@@ -70,6 +67,9 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
           snapsByDate={snapsByDate}
         />
       </View>
+      <AppText variant="footnote" color="textSecondary" align="center">
+        Your private snaps are on it too.
+      </AppText>
     </Screen>
   );
 };

@@ -65,7 +65,6 @@ export const MyPageScreen: React.FC = () => {
       }
       banner={<TabBanner offlineMessage="Your diary still works." />}
     >
-      <UnreadableNotice unreadableCount={unreadableCount} recordName="snap" />
       <FlashList
         ref={listRef}
         data={rows}
@@ -75,20 +74,23 @@ export const MyPageScreen: React.FC = () => {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.listHeader}>
-            <ProfileCard />
-            <ServerOnlySnapsLink />
-            {snapsByDate.size === 0 ? (
-              <DiaryEmptyState />
-            ) : (
-              <DiaryOverview
-                snapsByDate={snapsByDate}
-                todayDate={todayDate}
-                layout={layout}
-                onLayoutChange={setLayout}
-              />
-            )}
-          </View>
+          <>
+            <UnreadableNotice unreadableCount={unreadableCount} recordName="snap" />
+            <View style={styles.listHeader}>
+              <ProfileCard />
+              <ServerOnlySnapsLink />
+              {snapsByDate.size === 0 ? (
+                <DiaryEmptyState />
+              ) : (
+                <DiaryOverview
+                  snapsByDate={snapsByDate}
+                  todayDate={todayDate}
+                  layout={layout}
+                  onLayoutChange={setLayout}
+                />
+              )}
+            </View>
+          </>
         }
       />
     </Screen>

@@ -94,7 +94,6 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
         mode={snap.mode}
         mediaType={snap.mediaType}
         durationMs={snap.durationMs}
-        contentFit="contain"
         tileColor={isTransparentSnap(snap) ? getTileColor(snap.outfitId ?? snap.id) : undefined}
         style={{ width: '100%', aspectRatio: getFrameAspectRatio(snap) }}
       />

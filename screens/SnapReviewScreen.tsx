@@ -68,7 +68,6 @@ export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigati
             mode="normal"
             mediaType={capture.mediaType}
             durationMs={isPhoto ? null : capture.durationMs}
-            contentFit={isPhoto && capture.width > capture.height ? 'contain' : 'cover'}
             style={REVIEW_MEDIA_STYLE}
           />
         }

@@ -70,6 +70,7 @@ export const CameraLayout: React.FC<CameraLayoutProps> = ({
   if (status === 'denied') {
     return (
       <CameraUnavailableView
+        illustration="state-permission"
         title="The camera is off"
         message={`Allow the camera in your phone’s Settings to ${purpose}.`}
         action={{ label: 'Open Settings', onPress: openSettings }}
@@ -85,6 +86,7 @@ export const CameraLayout: React.FC<CameraLayoutProps> = ({
     };
     return (
       <CameraUnavailableView
+        illustration="state-failed"
         title="The camera didn’t start"
         message="Another app may be using it. Close that app and try again."
         action={{ label: 'Try again', onPress: handleRetry }}

@@ -3,8 +3,10 @@ import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { StateView } from '../../../components/StateView';
+import type { IllustrationName } from '../../../constants/illustrations';
 
 interface CameraUnavailableViewProps {
+  illustration: IllustrationName;
   title: string;
   message: string;
   action: { label: string; onPress: () => void };
@@ -14,6 +16,7 @@ interface CameraUnavailableViewProps {
 
 /** Replaces the camera while its permission is denied or after it failed to start. */
 export const CameraUnavailableView: React.FC<CameraUnavailableViewProps> = ({
+  illustration,
   title,
   message,
   action,
@@ -30,6 +33,6 @@ export const CameraUnavailableView: React.FC<CameraUnavailableViewProps> = ({
       </>
     }
   >
-    <StateView isAlert illustration="state-permission" title={title} message={message} />
+    <StateView isAlert illustration={illustration} title={title} message={message} />
   </Screen>
 );

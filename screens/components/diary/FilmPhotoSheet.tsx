@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
@@ -52,13 +52,7 @@ export const FilmPhotoSheet: React.FC<FilmPhotoSheetProps> = ({
         />
       }
     >
-      <Image
-        enforceEarlyResizing
-        source={photoUri}
-        accessibilityLabel=""
-        contentFit="cover"
-        style={styles.photo}
-      />
+      <AppImage enforceEarlyResizing source={photoUri} contentFit="cover" style={styles.photo} />
       <AppText color="textSecondary" align="center">
         The scene becomes pixel art, with your avatar in your place. The photo itself isn’t kept.
       </AppText>

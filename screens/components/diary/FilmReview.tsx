@@ -53,7 +53,6 @@ export const FilmReview: React.FC<FilmReviewProps> = ({ date, wornOutfit, ...fil
               mode="aiFilm"
               mediaType="photo"
               durationMs={null}
-              contentFit="cover"
               style={REVIEW_MEDIA_STYLE}
             />
           </FadeInView>

@@ -32,6 +32,7 @@ export const OutfitPickerGrid: React.FC<OutfitPickerGridProps> = ({
   return (
     <View style={pickerGridStyles.grid}>
       <FlashList
+        tabIndex={0}
         data={outfits}
         numColumns={PICKER_COLUMN_COUNT}
         keyExtractor={({ id }) => id}

@@ -15,6 +15,8 @@ import { useThemedStyles } from '../../../utils/theme';
 import { ProfileLinks } from './ProfileLinks';
 
 const PORTRAIT_SIZE = 88;
+/** A longer name is set smaller, so that it fits beside the portrait at a window width of 320. */
+const MAX_TITLE_NAME_LENGTH = 12;
 
 const TokenTile: React.FC<{ label: string; tokenCount: number }> = ({ label, tokenCount }) => {
   const styles = useThemedStyles(createStyles);
@@ -65,14 +67,19 @@ export const ProfileCard: React.FC = () => {
         <View style={styles.details}>
           <View style={styles.names}>
             <AppText
-              variant="title"
+              variant={profile.displayName.length > MAX_TITLE_NAME_LENGTH ? 'headline' : 'title'}
               numberOfLines={2}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               style={styles.name}
             >
               {profile.displayName}
             </AppText>
-            <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
+            <AppText
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              style={styles.name}
+            >
               {`@${profile.handle}`}
             </AppText>
           </View>

@@ -70,7 +70,12 @@ export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, items }
             </AppText>
             <SnapVisibilityBadge status={sharingStatus} />
           </View>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}
+          >
             {snap.outfitName ?? mediaKind}
           </AppText>
         </View>

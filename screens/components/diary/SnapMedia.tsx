@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Image, type ImageContentFit } from 'expo-image';
 import React, { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
@@ -13,6 +13,8 @@ import type { Snap } from '../../../types/records';
 import { formatDuration } from '../../../utils/diary/diaryFormats';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
 import { VideoWithControls } from '../shared/VideoWithControls';
+
+const BACKDROP_BLUR_RADIUS = 40;
 
 interface SnapVideoProps {
   uri: string;
@@ -45,21 +47,18 @@ const SnapVideo: React.FC<SnapVideoProps> = ({ uri, durationMs, onError }) => {
 
 interface SnapMediaProps extends Pick<Snap, 'mode' | 'mediaType' | 'durationMs'> {
   uri: string;
-  /** Applies to a photo. A video always covers the frame. */
-  contentFit: ImageContentFit;
   /** The color behind a transparent image, which also gets a margin. */
   tileColor?: TileColor;
   /** Sets the frame's size. */
   style: StyleProp<ViewStyle>;
 }
 
-/** A snap's photo, film or playing video at full size. */
+/** A film or playing video covers the frame. A photo is shown uncropped, as friends would see it. */
 export const SnapMedia: React.FC<SnapMediaProps> = ({
   uri,
   mode,
   mediaType,
   durationMs,
-  contentFit,
   tileColor,
   style,
 }) => {
@@ -67,6 +66,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
   const styles = useThemedStyles(createStyles);
   const [hasFailed, setHasFailed] = useState(false);
   const isFilm = mode === 'aiFilm';
+  const isOpaquePhoto = !isFilm && !tileColor;
   const failureMessage = `We can’t open this ${mediaType}. It may be damaged.`;
   useAnnouncement(hasFailed ? failureMessage : undefined);
 
@@ -78,14 +78,20 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
         {...getImageAccessibilityProps(isFilm ? 'Your film' : 'Your photo')}
         style={tileColor ? styles.transparentImage : StyleSheet.absoluteFill}
       >
-        <Image
+        {isOpaquePhoto && (
+          <AppImage
+            enforceEarlyResizing
+            source={{ uri }}
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            style={styles.backdrop}
+          />
+        )}
+        <AppImage
           source={{ uri }}
-          accessibilityLabel=""
-          contentFit={contentFit}
+          contentFit={isFilm ? 'cover' : 'contain'}
           contentPosition={isFilm ? 'bottom' : 'center'}
-          cachePolicy="memory"
           // iOS otherwise decodes a 48 MP original at full size.
-          enforceEarlyResizing={!isFilm && !tileColor}
+          enforceEarlyResizing={isOpaquePhoto}
           onError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}
         />
@@ -118,6 +124,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     frame: { overflow: 'hidden', justifyContent: 'center', borderRadius: radii.card },
+    backdrop: { position: 'absolute', inset: -BACKDROP_BLUR_RADIUS, opacity: 0.6 },
     transparentImage: { position: 'absolute', inset: spacing.xxl },
     failure: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
     videoControls: { top: spacing.md, left: spacing.md },

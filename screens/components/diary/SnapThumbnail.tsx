@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import React, { useState } from 'react';
 import { StyleSheet, View, type ImageStyle, type StyleProp, type ViewStyle } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { Icon } from '../../../components/Icon';
 import { getTileColor } from '../../../components/OutfitTile';
 import { useFileUri } from '../../../hooks/useRecords';
@@ -32,12 +32,10 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
       {uri === failedUri ? (
         <Icon name="image-outline" color="onTile" />
       ) : (
-        <Image
+        <AppImage
           source={{ uri }}
           recyclingKey={uri}
-          accessibilityLabel=""
           contentFit={isTransparentSnap(snap) ? 'contain' : 'cover'}
-          cachePolicy="memory"
           onError={() => setFailedUri(uri)}
           style={getImageStyle(snap)}
         />

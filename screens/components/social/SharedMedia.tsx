@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import React, { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { SharedSnap } from '../../../common/social';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -48,12 +48,9 @@ export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScree
       {/* A video covers the spinner with its first frame. */}
       {!isPhotoLoaded && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
       {source && snap.mediaType === 'photo' && (
-        <Image
-          accessible
-          accessibilityLabel={label}
+        <AppImage
+          label={label}
           source={source}
-          // A copy on disk would outlive the friend's permission.
-          cachePolicy="memory"
           transition={FADE_DURATION_MS}
           onLoad={() => setIsPhotoLoaded(true)}
           onError={markFailed}
