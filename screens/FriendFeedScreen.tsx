@@ -33,7 +33,11 @@ export const FriendFeedScreen: React.FC<ScreenProps<'FriendFeed'>> = ({ navigati
 
   const titleContent = currentFriend && (
     <View style={styles.title}>
-      <PersonLabel person={currentFriend} subtitle={formatSubtitle(currentFriend.handle, feed)} />
+      <PersonLabel
+        isTitle
+        person={currentFriend}
+        subtitle={formatSubtitle(currentFriend.handle, feed)}
+      />
     </View>
   );
   // The menu stays after the friendship ends, so that the person can still be blocked or reported.
@@ -63,11 +67,11 @@ export const FriendFeedScreen: React.FC<ScreenProps<'FriendFeed'>> = ({ navigati
       ) : (
         <Screen isScrollable header={header}>
           <StateView
-            illustration="empty-friends"
+            illustration="state-permission"
             title="You’re not friends any more"
             message="Only friends can see each other’s snaps."
           >
-            <Button variant="secondary" label="Back to Friends" onPress={goBack} />
+            <Button variant="secondary" label="Go back" onPress={goBack} />
           </StateView>
         </Screen>
       )}
@@ -85,5 +89,5 @@ export const FriendFeedScreen: React.FC<ScreenProps<'FriendFeed'>> = ({ navigati
 };
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row' },
+  title: { flexDirection: 'row', paddingVertical: 2 },
 });

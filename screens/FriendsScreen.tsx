@@ -46,7 +46,7 @@ export const FriendsScreen: React.FC<ScreenProps<'Friends'>> = ({ navigation }) 
         header={listHeader}
         renderRow={(friend) => <FriendRow friend={friend} />}
         emptyView={
-          <ListPlaceholder status={status} subject="Your friends" onRetry={reload}>
+          <ListPlaceholder size="section" status={status} subject="Your friends" onRetry={reload}>
             <StateView
               size="section"
               illustration="empty-friends"

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import React, { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
+import { RecyclingList } from '../components/RecyclingList';
 import { Screen } from '../components/Screen';
 import type { Theme } from '../constants/theme';
 import { useSnapsByDate } from '../hooks/diary/useSnapsByDate';
@@ -65,7 +66,7 @@ export const MyPageScreen: React.FC = () => {
       }
       banner={<TabBanner offlineMessage="Your diary still works." />}
     >
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={({ key }) => key}

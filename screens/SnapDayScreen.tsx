@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Header } from '../components/Header';
+import { RecyclingList } from '../components/RecyclingList';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
 import { useSnapsByDate } from '../hooks/diary/useSnapsByDate';
@@ -32,7 +32,7 @@ export const SnapDayScreen: React.FC<ScreenProps<'SnapDay'>> = ({ navigation, ro
         />
       }
     >
-      <FlashList
+      <RecyclingList
         data={snaps}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.content}

@@ -141,6 +141,7 @@ test('diary: a new user’s failed camera, empty pickers and failed film', async
 
   const galleryButton = page.getByRole('button', { name: 'Pick from photos' });
   await device.pickFiles(galleryButton, getDemoPhotoPath('full-body.jpg'));
+  await captureWithHeading(page, 'Today’s snap', 'review-portrait');
   await pressButton(page, 'Choose an outfit');
   await captureWithHeading(page, 'No items yet', 'item-picker-empty');
   await pressButton(page, 'Done');

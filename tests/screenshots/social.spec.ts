@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createDemoFriendOf } from '../../dev/demo/server/seedFriends';
 import type { DevUser } from '../../dev/demo/demoAccounts';
@@ -14,8 +15,8 @@ import {
   takeNormalSnap,
   waitForSharedPhoto,
 } from '../acceptance/support/socialSteps';
+import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
 import { createUniqueSuffix, type TestServer } from '../acceptance/support/TestServer';
-import { createJpegWithLocation } from '../support/server/mediaFixtures';
 import { createFriendship, sendRequestTo, shareSnap } from '../support/server/socialFixtures';
 import { captureScreen } from './support/captureScreen';
 
@@ -133,7 +134,8 @@ test('social: the owner’s side', async ({ page, device, server, openApp }) => 
   for (const { uid } of friends.filter(({ isAccepted }) => isAccepted)) {
     await setLike(server.context, uid, { ownerId: user.uid, snapId: snap.id, isLiked: true });
   }
-  await shareSnap(server.context, user.uid, 'earlier-install', await createJpegWithLocation());
+  const photoBytes = await readFile(getDemoPhotoPath('full-body.jpg'));
+  await shareSnap(server.context, user.uid, 'earlier-install', photoBytes);
 
   await page.getByRole('button', { name: /^3 likes/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'social-liked-snap');

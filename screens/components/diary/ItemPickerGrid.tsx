@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES, type Category } from '../../../common/category';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { ItemTile } from '../../../components/ItemTile';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SelectableTile } from '../../../components/SelectableTile';
 import { StateView } from '../../../components/StateView';
 import { CATEGORY_DETAILS } from '../../../constants/categories';
@@ -53,7 +53,7 @@ export const ItemPickerGrid: React.FC<ItemPickerGridProps> = ({ selectedItemIds,
         </ChipRow>
       )}
       <View style={pickerGridStyles.grid}>
-        <FlashList
+        <RecyclingList
           key={selectedCategory}
           tabIndex={0}
           data={items.filter(({ category }) => !selectedCategory || category === selectedCategory)}

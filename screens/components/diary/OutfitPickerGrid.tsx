@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { getTileColor, OutfitTile } from '../../../components/OutfitTile';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SelectableTile } from '../../../components/SelectableTile';
 import { StateView } from '../../../components/StateView';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
@@ -31,7 +31,7 @@ export const OutfitPickerGrid: React.FC<OutfitPickerGridProps> = ({
 
   return (
     <View style={pickerGridStyles.grid}>
-      <FlashList
+      <RecyclingList
         tabIndex={0}
         data={outfits}
         numColumns={PICKER_COLUMN_COUNT}

@@ -5,7 +5,12 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
-import { MIN_TOUCH_TARGET, THEMES, type Theme } from '../../../constants/theme';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  MIN_TOUCH_TARGET,
+  THEMES,
+  type Theme,
+} from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
@@ -21,7 +26,8 @@ const CODE_WINDOW_WIDTH_RATIO = 0.34;
 export const FriendCodeCard: React.FC = () => {
   const { spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = fontScale > COMPACT_FONT_SCALE_LIMIT;
   const { user, services } = useSession();
   const { profile } = useAccount();
   const link = createFriendLink(profile.handle);
@@ -30,7 +36,7 @@ export const FriendCodeCard: React.FC = () => {
   );
 
   return (
-    <Card color="primaryTint" padding={spacing.md} style={styles.card}>
+    <Card color="primaryTint" padding={spacing.md} style={[styles.card, !isStacked && styles.row]}>
       <View accessible role="img" aria-label="Your friend QR code" style={styles.code}>
         <QrCode
           value={link}
@@ -39,8 +45,8 @@ export const FriendCodeCard: React.FC = () => {
           backgroundColor={CODE_COLORS.surface}
         />
       </View>
-      <View style={styles.identity}>
-        <Portrait person={{ ...profile, uid: user.uid }} scale={2} />
+      <View style={[styles.identity, !isStacked && styles.fill]}>
+        {!isStacked && <Portrait person={{ ...profile, uid: user.uid }} scale={2} />}
         <AppText selectable variant="label" align="center" style={styles.handle}>
           @{profile.handle}
         </AppText>
@@ -57,9 +63,11 @@ export const FriendCodeCard: React.FC = () => {
 
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    card: { alignItems: 'center', gap: spacing.sm },
+    row: { flexDirection: 'row' },
+    fill: { flex: 1 },
     code: { padding: spacing.lg, borderRadius: radii.tile, backgroundColor: CODE_COLORS.surface },
-    identity: { flex: 1, alignItems: 'center' },
+    identity: { maxWidth: '100%', alignItems: 'center' },
     handle: { maxWidth: '100%', marginTop: spacing.xs },
     share: {
       minHeight: MIN_TOUCH_TARGET,

@@ -13,6 +13,8 @@ interface ListPlaceholderProps {
   status: LoadStatus;
   /** A plural that starts a sentence, such as "Your friends". */
   subject: string;
+  /** The size of the offline and failed states. */
+  size?: 'screen' | 'section';
   skeletonHeight?: number;
   onRetry: () => void;
   /** The empty state. */
@@ -23,6 +25,7 @@ interface ListPlaceholderProps {
 export const ListPlaceholder: React.FC<ListPlaceholderProps> = ({
   status,
   subject,
+  size,
   skeletonHeight = 64,
   onRetry,
   children,
@@ -42,8 +45,8 @@ export const ListPlaceholder: React.FC<ListPlaceholderProps> = ({
   return (
     <StateView
       isAlert
-      size="section"
-      illustration="state-offline"
+      size={size}
+      illustration={isOnline ? 'state-failed' : 'state-offline'}
       title={isOnline ? 'That didn’t load' : 'You’re offline'}
       message={
         isOnline

@@ -1,6 +1,7 @@
 import React from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { Person } from '../../../utils/social/groupFriendships';
 import { useThemedStyles } from '../../../utils/theme';
@@ -24,10 +25,11 @@ export const PersonActionRow: React.FC<PersonActionRowProps> = ({
   onAction,
 }) => {
   const styles = useThemedStyles(createPersonRowStyles);
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
   const action = useAsyncAction(async () => void (await onAction()));
   return (
     <View style={styles.wrappingRow}>
-      <View style={styles.wrappingLabel}>
+      <View style={[styles.wrappingLabel, isStacked && { flexBasis: '100%' }]}>
         <PersonLabel person={person} subtitle={subtitle} />
       </View>
       <Button

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RecyclingList } from '../../../components/RecyclingList';
 import type { Theme } from '../../../constants/theme';
 import type { Person } from '../../../utils/social/groupFriendships';
 import { useThemedStyles } from '../../../utils/theme';
@@ -17,7 +17,8 @@ interface PersonListProps {
 export const PersonList: React.FC<PersonListProps> = ({ people, renderRow, header, emptyView }) => {
   const styles = useThemedStyles(createStyles);
   return (
-    <FlashList
+    <RecyclingList
+      tabIndex={0}
       data={people}
       keyExtractor={({ uid }) => uid}
       keyboardShouldPersistTaps="handled"

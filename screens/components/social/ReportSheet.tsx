@@ -87,6 +87,7 @@ const createStyles = ({ spacing }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
+      paddingVertical: spacing.xs,
     },
     label: { flex: 1 },
   });

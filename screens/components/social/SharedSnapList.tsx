@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type ViewToken } from '@shopify/flash-list';
+import type { ViewToken } from '@shopify/flash-list';
 import React, { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedSnap } from '../../../common/social';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { RecyclingList } from '../../../components/RecyclingList';
 import type { Theme } from '../../../constants/theme';
 import { useTodayDate } from '../../../hooks/diary/useTodayDate';
 import { useIsAppInForeground } from '../../../hooks/useIsAppInForeground';
@@ -73,7 +74,8 @@ export const SharedSnapList: React.FC<SharedSnapListProps> = ({
   );
 
   return (
-    <FlashList
+    <RecyclingList
+      tabIndex={0}
       data={snaps}
       keyExtractor={({ id }) => id}
       renderItem={renderSnap}
