@@ -131,7 +131,7 @@ test('diary: a new user’s failed camera, empty pickers and failed film', async
 }) => {
   await openApp({ aiMode: 'fail' });
   await page.evaluate(() => {
-    window.devEnvironment!.services.camera.Preview = ({ onError }) => {
+    window.devEnvironment!.services.camera.Preview = function FailingPreview({ onError }) {
       queueMicrotask(() => onError?.());
       return null;
     };

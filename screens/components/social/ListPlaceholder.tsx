@@ -4,13 +4,12 @@ import { DelayedReveal } from '../../../components/DelayedReveal';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import type { LoadStatus } from '../../../stores/createRecordStore';
 import { useTheme } from '../../../utils/theme';
 
 const SKELETON_KEYS = ['first', 'second', 'third'];
 
 interface ListPlaceholderProps {
-  status: LoadStatus;
+  status: 'loading' | 'ready' | 'failed';
   /** A plural that starts a sentence, such as "Your friends". */
   subject: string;
   /** The size of the offline and failed states. */
