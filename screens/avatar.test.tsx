@@ -103,6 +103,21 @@ describe('the Avatar Builder', () => {
     await waitFor(() => expect(phone.listRecords('aiJobs')).toHaveLength(1));
   });
 
+  it('declines a discarded result in the next job', async () => {
+    const { services } = await openBuilder(buildAvatarSnapshot('bun'), buildAvatarSnapshot('afro'));
+    await press('Make my avatar, 10 tokens');
+    await waitForHairStyle('Bun');
+    await press('Back');
+    await press('Discard avatar');
+
+    await press('Make my avatar, 10 tokens');
+
+    await waitForHairStyle('Afro');
+    expect(services.functions.listRequests(startAiJobCallable).at(-1)).toMatchObject({
+      input: { rejectedTraits: [{ hairStyle: 'bun' }] },
+    });
+  });
+
   it('can keep the touched-up result after its Retry fails', async () => {
     const phone = await openBuilder(buildAvatarSnapshot('bun'), buildFailureSnapshot('aiFailed'));
     await enterText('Weight', '58,5');

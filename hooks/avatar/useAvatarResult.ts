@@ -4,6 +4,7 @@ import type { AvatarTraits } from '../../common/sprite/schemas';
 import {
   createTouchUpStore,
   deleteDeclinedJobs,
+  deleteFinishedJob,
   getRejectedTraits,
   keepAvatar,
   listDeclinedJobs,
@@ -18,6 +19,7 @@ interface AvatarResult {
   traits: AvatarTraits;
   setTraits: (traits: AvatarTraits) => void;
   keepAvatar: () => Promise<void>;
+  discardAvatar: () => Promise<void>;
   /** Resolves to the new job's ID, or to null when the AI gate blocked it. */
   startRetry: () => Promise<string | null>;
 }
@@ -46,7 +48,8 @@ export function useAvatarResult(job: AiJobRecord, result: AiJobResultOf<'avatar'
     traits,
     setTraits: (changedTraits) =>
       session.getStore(createTouchUpStore).setState({ [job.id]: changedTraits }),
-    keepAvatar: () => keepAvatar(session, job, traits, bodyShape),
+    keepAvatar: () => keepAvatar(session, job, result.spriteConfig, traits),
+    discardAvatar: () => deleteFinishedJob(session, job, result.spriteConfig),
     startRetry,
   };
 }

@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { AvatarTraits, BodyShape } from '../../common/sprite/schemas';
+import type { AvatarTraits, SpriteConfig } from '../../common/sprite/schemas';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Avatar } from '../../types/records';
 import { hasSameTraits } from '../../utils/avatar/hasSameTraits';
 import { createAiJobProgressStore, createAiJobStore, deleteAiJob } from '../aiJobs/aiJobStores';
 import { createAvatarStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
+import { saveAvatarHistory } from './avatarHistory';
 
 /** The touched-up traits of unsaved results by job ID. They outlive a Retry that fails. */
 export function createTouchUpStore(): StoreApi<Record<string, AvatarTraits | undefined>> {
@@ -34,12 +35,25 @@ export async function deleteDeclinedJobs(session: UserSession, job: AiJobRecord)
   for (const { id } of listDeclinedJobs(session, job)) await deleteAiJob(session, id);
 }
 
+/** Deletes the job, and records its result and the declined ones in the history. */
+export async function deleteFinishedJob(
+  session: UserSession,
+  job: AiJobRecord,
+  { avatarTraits, bodyShape }: SpriteConfig,
+): Promise<void> {
+  await deleteAiJob(session, job.id);
+  // A full disk must not keep the user on the screen of a deleted job.
+  await saveAvatarHistory(session, bodyShape, [...getRejectedTraits(job), avatarTraits]).catch(
+    session.services.reportError,
+  );
+}
+
 /** Stores the avatar with the job's ID, then deletes the earlier avatars and the job. */
 export async function keepAvatar(
   session: UserSession,
   job: AiJobRecord,
+  resultConfig: SpriteConfig,
   traits: AvatarTraits,
-  bodyShape: BodyShape,
 ): Promise<void> {
   const { files } = session;
   const { photoPath } = job;
@@ -48,7 +62,7 @@ export async function keepAvatar(
   const avatar: Avatar = {
     id: job.id,
     traits,
-    bodyShape,
+    bodyShape: resultConfig.bodyShape,
     facePhotoPath: photoPath.replace(/^jobs\//, 'avatars/'),
     isCurrent: true,
     createdAt: Date.now(),
@@ -59,5 +73,5 @@ export async function keepAvatar(
   for (const { id } of await avatarStore.readRecords()) {
     if (id !== avatar.id) await avatarStore.deleteRecord(id);
   }
-  await deleteAiJob(session, job.id);
+  await deleteFinishedJob(session, job, resultConfig);
 }

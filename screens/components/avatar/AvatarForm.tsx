@@ -10,6 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { Theme } from '../../../constants/theme';
 import { useMeasurementField } from '../../../hooks/avatar/useMeasurementField';
+import { usePaidTraits } from '../../../hooks/avatar/usePaidTraits';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { usePhotoChoice } from '../../../hooks/dressUp/usePhotoChoice';
 import { useCurrentAvatar } from '../../../hooks/useCurrentAvatar';
@@ -46,6 +47,7 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
   const [bodyType, setBodyType] = useState(currentBodyShape.bodyType);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const bodyShape = { heightCm: height.value, weightKg: weight.value, bodyType };
+  const rejectedTraits = usePaidTraits(bodyShape);
   const { photoUri } = photoChoice;
   const isBodyChanged =
     height.isChanged || weight.isChanged || bodyType !== currentBodyShape.bodyType;
@@ -57,11 +59,11 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
     const invalidField = [height, weight].filter((field) => !field.commitText()).at(0);
     // The toast covers a field that is scrolled out of view.
     if (!photoUri || invalidField) {
-      const fieldName = invalidField?.measurement.label.toLowerCase() ?? 'face photo';
+      const fieldName = photoUri ? invalidField?.measurement.label.toLowerCase() : 'face photo';
       showToast({ message: `Check your ${fieldName} first.`, tone: 'error' });
       return;
     }
-    openJob.run({ context: { kind: 'avatar', bodyShape, rejectedTraits: [] }, photoUri });
+    openJob.run({ context: { kind: 'avatar', bodyShape, rejectedTraits }, photoUri });
   };
 
   return (

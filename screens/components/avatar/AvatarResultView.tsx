@@ -2,6 +2,7 @@ import React from 'react';
 import { StyleSheet } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { useAvatarResult } from '../../../hooks/avatar/useAvatarResult';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToast } from '../../../hooks/useToast';
 import type { FinishedAiJob } from '../ai/AiJobFrame';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { DiscardResultSheet } from '../dressUp/DiscardResultSheet';
 import { ResultStage } from '../dressUp/ResultStage';
 import { BalanceButton } from '../shared/BalanceButton';
@@ -21,11 +21,11 @@ interface AvatarResultViewProps {
 }
 
 export const AvatarResultView: React.FC<AvatarResultViewProps> = ({ finishedJob }) => {
-  const { job, result, deleteJob } = finishedJob;
+  const { job, result } = finishedJob;
   const navigation = useAppNavigation();
   const showToast = useToast();
   const guard = useLeaveGuard(true);
-  const { traits, setTraits, keepAvatar, startRetry } = useAvatarResult(job, result);
+  const { traits, setTraits, keepAvatar, discardAvatar, startRetry } = useAvatarResult(job, result);
 
   const keep = useAsyncAction(async () => {
     await keepAvatar();
@@ -78,7 +78,7 @@ export const AvatarResultView: React.FC<AvatarResultViewProps> = ({ finishedJob 
         originalTraits={result.spriteConfig.avatarTraits}
         onChange={setTraits}
       />
-      <DiscardResultSheet subject="avatar" guard={guard} deleteResult={deleteJob} />
+      <DiscardResultSheet subject="avatar" guard={guard} deleteResult={discardAvatar} />
     </Screen>
   );
 };

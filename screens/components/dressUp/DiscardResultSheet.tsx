@@ -26,7 +26,7 @@ export const DiscardResultSheet: React.FC<DiscardResultSheetProps> = ({
       isDestructive
       isVisible={guard.isConfirming}
       title={`Discard this ${subject}?`}
-      message={`It isn’t saved yet. Making it again costs ${TOKENS_PER_IMAGE} tokens.`}
+      message={`It isn’t saved yet. A new one costs ${TOKENS_PER_IMAGE} tokens.`}
       confirmLabel={`Discard ${subject}`}
       cancelLabel="Go back"
       isBusy={discard.isRunning}

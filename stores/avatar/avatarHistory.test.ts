@@ -1,0 +1,20 @@
+import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../common/sprite/defaultAvatar';
+import type { BodyShape } from '../../common/sprite/schemas';
+import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import { createAvatarHistoryStore, listPaidTraits, saveAvatarHistory } from './avatarHistory';
+
+/** Saves one result for `DEFAULT_BODY_SHAPE`, then queries `bodyShape` in a new session. */
+async function listPaidTraitsAfterRestart(bodyShape: BodyShape) {
+  const phone = createTestPhone();
+  await saveAvatarHistory(phone.startSession(), DEFAULT_BODY_SHAPE, [DEFAULT_AVATAR_TRAITS]);
+  const histories = await phone.startSession().getStore(createAvatarHistoryStore).readRecords();
+  return listPaidTraits(histories, bodyShape);
+}
+
+it('lists a paid result for the same body shape', async () => {
+  expect(await listPaidTraitsAfterRestart(DEFAULT_BODY_SHAPE)).toEqual([DEFAULT_AVATAR_TRAITS]);
+});
+
+it('lists no result for another body shape', async () => {
+  expect(await listPaidTraitsAfterRestart({ ...DEFAULT_BODY_SHAPE, heightCm: 199 })).toEqual([]);
+});
