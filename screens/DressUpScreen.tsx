@@ -2,14 +2,13 @@ import React, { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../common/tokens';
 import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
 import { Chip } from '../components/Chip';
-import { DelayedReveal } from '../components/DelayedReveal';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { Skeleton } from '../components/Skeleton';
-import { StateView } from '../components/StateView';
-import { ERROR_MESSAGES } from '../constants/errorMessages';
+import { useAvatarLoadState } from '../hooks/avatar/useAvatarLoadState';
+import { combineLoadStates } from '../hooks/combineLoadStates';
 import { useOutfitSlots } from '../hooks/dressUp/useOutfitSlots';
 import { usePhotoChoice } from '../hooks/dressUp/usePhotoChoice';
 import { useRequestedItem } from '../hooks/dressUp/useRequestedItem';
@@ -22,11 +21,12 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useOpenAiJob } from '../hooks/useOpenAiJob';
 import { useItems } from '../hooks/useRecords';
 import { useToast } from '../hooks/useToast';
-import { ButtonRow } from '../components/ButtonRow';
+import { DressUpSkeleton } from './components/dressUp/DressUpSkeleton';
 import { FigurePickers } from './components/dressUp/FigurePickers';
 import { OutfitComposer } from './components/dressUp/OutfitComposer';
 import { OutfitPhotoPanel } from './components/dressUp/OutfitPhotoPanel';
 import { BalanceButton } from './components/shared/BalanceButton';
+import { LoadFailureState } from './components/shared/LoadFailureState';
 import { TabBanner } from './components/shared/TabBanner';
 
 const SOURCE_OPTIONS = [
@@ -40,8 +40,9 @@ export const DressUpScreen: React.FC = () => {
   const isTextLarge = useWindowDimensions().fontScale > 1;
   const isOnline = useIsOnline();
   const { totalTokens } = useAccount();
-  const { avatar, isLoading: isAvatarLoading } = useCurrentAvatar();
-  const { status: itemStatus, reload: reloadItems } = useItems();
+  const { avatar } = useCurrentAvatar();
+  const itemList = useItems();
+  const { status, reload } = combineLoadStates([itemList, useAvatarLoadState()]);
   const [source, setSource] = useState<'items' | 'photo'>('items');
   const slots = useOutfitSlots();
   const shuffle = useShuffle(slots);
@@ -49,7 +50,6 @@ export const DressUpScreen: React.FC = () => {
   const photoChoice = usePhotoChoice('body');
   const openJob = useOpenAiJob('navigate');
   const isFromItems = source === 'items';
-  const isLoading = isAvatarLoading || itemStatus === 'loading';
 
   useRequestedItem((item) => {
     setSource('items');
@@ -69,32 +69,12 @@ export const DressUpScreen: React.FC = () => {
   };
 
   const renderContent = (): React.ReactNode => {
-    if (isLoading) {
-      return (
-        <DelayedReveal style={styles.skeletons}>
-          <Skeleton radius="card" style={styles.stageSkeleton} />
-          <Skeleton height={64} />
-          <Skeleton height={48} />
-        </DelayedReveal>
-      );
-    }
     if (!isFromItems) {
       return (
         <>
           <OutfitPhotoPanel photoChoice={photoChoice} />
           <FigurePickers slots={slots} />
         </>
-      );
-    }
-    if (itemStatus === 'failed') {
-      return (
-        <StateView
-          illustration="state-offline"
-          title="We can’t open your closet"
-          message={ERROR_MESSAGES.storageFailed}
-        >
-          <Button label="Try again" onPress={reloadItems} />
-        </StateView>
       );
     }
     const avatarInvitation = !avatar && (
@@ -138,20 +118,35 @@ export const DressUpScreen: React.FC = () => {
       />
     </ButtonRow>
   );
-  const hasFooter = !isLoading && !(isFromItems && itemStatus === 'failed');
+  const screenProps = {
+    isTabScreen: true,
+    header: (
+      <Header variant="large" title="Dress-Up">
+        <BalanceButton />
+      </Header>
+    ),
+    banner: <TabBanner />,
+  };
 
+  if (status === 'loading') {
+    return (
+      <Screen {...screenProps} isScrollable>
+        <DressUpSkeleton />
+      </Screen>
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Screen {...screenProps} isPadded={false}>
+        <LoadFailureState
+          subject={itemList.status === 'failed' ? 'your closet' : 'your avatar'}
+          onRetry={reload}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      isTabScreen
-      isScrollable
-      header={
-        <Header variant="large" title="Dress-Up">
-          <BalanceButton />
-        </Header>
-      }
-      banner={<TabBanner />}
-      footer={hasFooter && footer}
-    >
+    <Screen {...screenProps} isScrollable footer={footer}>
       <SegmentedControl
         label="Dress from"
         options={SOURCE_OPTIONS}
@@ -164,7 +159,5 @@ export const DressUpScreen: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  skeletons: { flex: 1, gap: 12 },
-  stageSkeleton: { flex: 1 },
   avatarInvitation: { alignSelf: 'center' },
 });

@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
 import { Card } from '../components/Card';
 import { ColorSwatchPicker } from '../components/ColorSwatchPicker';
 import { Header } from '../components/Header';
@@ -12,7 +13,6 @@ import { useStickerDraftActions } from '../hooks/stickers/useStickerDraftActions
 import { useStickerSource, type SourceType } from '../hooks/stickers/useStickerSource';
 import type { ScreenProps } from '../types/navigation';
 import { OUTLINE_COLORS } from '../utils/stickers/stickerOptions';
-import { ButtonRow } from '../components/ButtonRow';
 import { MakerPreview } from './components/stickers/MakerPreview';
 import { NoSourceState } from './components/stickers/NoSourceState';
 import { SourceStrip } from './components/stickers/SourceStrip';
@@ -29,9 +29,7 @@ export const StickerMakerScreen: React.FC<ScreenProps<'StickerMaker'>> = ({
 }) => {
   const source = useStickerSource(route.params);
   const { sourceType, selectedOption, status } = source;
-  const { artwork, errorMessage } = useStickerArtwork(
-    status === 'ready' ? selectedOption : undefined,
-  );
+  const { artwork, errorMessage } = useStickerArtwork(selectedOption);
   const [outlineColor, setOutlineColor] = useState(OUTLINE_COLORS[0].value);
   const { save, share } = useStickerDraftActions();
   const sourceId = selectedOption?.sourceId ?? null;

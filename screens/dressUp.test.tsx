@@ -6,7 +6,8 @@ import {
   encodeBase64,
   SPRITE_CONFIG,
 } from '../tests/support/app/builders';
-import { enterText, press, renderApp } from '../tests/support/app/renderApp';
+import { createTestPhone } from '../tests/support/app/createTestPhone';
+import { enterText, launchApp, press, renderApp } from '../tests/support/app/renderApp';
 import { stubTransparentPick } from '../tests/support/app/stubTransparentPick';
 
 const items = [
@@ -44,6 +45,20 @@ describe('Dress-Up', () => {
 
     expect(await screen.findByRole('radio', { name: 'Yellow tee' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Old tee' })).toBeNull();
+  });
+
+  it('offers no Generate while the avatar cannot be read', async () => {
+    const phone = createTestPhone({ items });
+    const { keyValueStore } = phone.services;
+    const { listKeys } = keyValueStore;
+    keyValueStore.listKeys = (prefix) =>
+      prefix.endsWith('/avatars/') ? Promise.reject(new Error('Unreadable')) : listKeys(prefix);
+    await launchApp(phone);
+
+    await press('Dress-Up', 'tab');
+
+    expect(await screen.findByText('We couldn’t open your avatar')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Generate, 10 tokens' })).toBeNull();
   });
 
   it('searches a picker with many items', async () => {

@@ -4,6 +4,7 @@ import type { Item } from '../../types/records';
 import type { StickerRouteParams } from '../../types/routes/stickers';
 import type { SpriteFraming } from '../../utils/stickers/stickerArtwork';
 import { AVATAR_PRESETS } from '../../utils/stickers/stickerOptions';
+import { useAvatarLoadState } from '../avatar/useAvatarLoadState';
 import type { LoadState } from '../combineLoadStates';
 import { useCurrentAvatar } from '../useCurrentAvatar';
 import { useItems, useOutfits } from '../useRecords';
@@ -20,6 +21,7 @@ export interface StickerSource extends Pick<LoadState, 'status' | 'reload'> {
   /** Applies to the avatar only. */
   framing: SpriteFraming;
   setFraming: (framing: SpriteFraming) => void;
+  /** Empty until `status` is 'ready'. */
   options: SourceOption[];
   /** Undefined while `options` is empty. */
   selectedOption: SourceOption | undefined;
@@ -40,15 +42,19 @@ function sortSources<Value extends { id: string; createdAt: number }>(
 
 /** What the Sticker Maker can make a sticker of, and the user's choice for each source type. */
 export function useStickerSource(params: StickerRouteParams['StickerMaker']): StickerSource {
-  const { avatar, avatarTraits, bodyShape, isLoading } = useCurrentAvatar();
+  const { avatar, avatarTraits, bodyShape } = useCurrentAvatar();
+  const avatarLoadState = useAvatarLoadState();
   const outfitList = useOutfits();
   const itemList = useItems();
   const [sourceType, setSourceType] = useState<SourceType>(params?.sourceType ?? 'avatar');
   const [framing, setFraming] = useState<SpriteFraming>('figure');
   const [selectedIds, setSelectedIds] = useState<Partial<Record<SourceType, string>>>({});
   const requestedId = params?.sourceId;
+  const loadStates = { avatar: avatarLoadState, outfit: outfitList, item: itemList };
+  const { status, reload } = loadStates[sourceType];
 
   const options = useMemo((): SourceOption[] => {
+    if (status !== 'ready') return [];
     switch (sourceType) {
       case 'avatar':
         return AVATAR_PRESETS.map(({ id, name, pose }) => ({
@@ -71,13 +77,21 @@ export function useStickerSource(params: StickerRouteParams['StickerMaker']): St
           .filter(({ id, isArchived }) => !isArchived || id === requestedId)
           .map((item) => ({ id: item.id, name: item.name, sourceId: item.id, item }));
     }
-  }, [sourceType, framing, avatar, avatarTraits, bodyShape, outfitList, itemList, requestedId]);
+  }, [
+    status,
+    sourceType,
+    framing,
+    avatar,
+    avatarTraits,
+    bodyShape,
+    outfitList,
+    itemList,
+    requestedId,
+  ]);
 
-  const recordList = sourceType === 'outfit' ? outfitList : itemList;
-  const avatarStatus = isLoading ? 'loading' : 'ready';
   return {
-    status: sourceType === 'avatar' ? avatarStatus : recordList.status,
-    reload: recordList.reload,
+    status,
+    reload,
     sourceType,
     setSourceType,
     framing,

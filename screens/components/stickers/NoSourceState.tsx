@@ -3,19 +3,21 @@ import { Button } from '../../../components/Button';
 import { StateView } from '../../../components/StateView';
 import type { StickerSource } from '../../../hooks/stickers/useStickerSource';
 
+const SOURCE_NAMES = { avatar: 'avatar', outfit: 'outfits', item: 'items' };
+
 interface NoSourceStateProps {
   source: StickerSource;
 }
 
-/** For outfits or items that are absent or failed to load. */
+/** For a source type whose records are absent or failed to load. */
 export const NoSourceState: React.FC<NoSourceStateProps> = ({ source }) => {
   const isOutfit = source.sourceType === 'outfit';
   if (source.status === 'failed') {
     return (
       <StateView
         isAlert
-        illustration="state-no-clothing-found"
-        title={`We couldn’t open your ${source.sourceType}s`}
+        illustration="state-failed"
+        title={`We couldn’t open your ${SOURCE_NAMES[source.sourceType]}`}
         message="Nothing has been deleted."
       >
         <Button label="Try again" icon="refresh" variant="secondary" onPress={source.reload} />
@@ -25,7 +27,7 @@ export const NoSourceState: React.FC<NoSourceStateProps> = ({ source }) => {
   return (
     <StateView
       illustration={isOutfit ? 'empty-outfits' : 'empty-closet'}
-      title={`No ${source.sourceType}s yet`}
+      title={`No ${SOURCE_NAMES[source.sourceType]} yet`}
       message={isOutfit ? 'Save a look in Dress-Up first.' : 'Add a piece to your closet first.'}
     >
       <Button

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DelayedReveal } from '../../../components/DelayedReveal';
 import { ItemTile } from '../../../components/ItemTile';
 import { SelectableTile } from '../../../components/SelectableTile';
+import { Skeleton } from '../../../components/Skeleton';
 import { SpriteView } from '../../../components/SpriteView';
 import type { Theme } from '../../../constants/theme';
 import type { SourceOption, StickerSource } from '../../../hooks/stickers/useStickerSource';
@@ -11,6 +13,7 @@ import { useThemedStyles } from '../../../utils/theme';
 
 const TILE_WIDTH = 72;
 const TILE_HEIGHT = 104;
+const SKELETON_TILE_COUNT = 5;
 
 interface SourceStripProps {
   source: StickerSource;
@@ -50,6 +53,17 @@ export const SourceStrip: React.FC<SourceStripProps> = ({ source }) => {
     </SelectableTile>
   );
 
+  if (source.status === 'loading') {
+    return (
+      <View style={styles.strip}>
+        <DelayedReveal style={[styles.content, styles.skeletons]}>
+          {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+            <Skeleton key={index} style={styles.tile} />
+          ))}
+        </DelayedReveal>
+      </View>
+    );
+  }
   return (
     <View role="radiogroup" aria-label={`Choose ${source.sourceType}`} style={styles.strip}>
       <FlashList
@@ -69,5 +83,6 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     strip: { height: TILE_HEIGHT, marginHorizontal: -spacing.lg },
     content: { paddingHorizontal: spacing.lg - spacing.xs },
+    skeletons: { flexDirection: 'row', overflow: 'hidden' },
     tile: { width: TILE_WIDTH, height: TILE_HEIGHT, marginHorizontal: spacing.xs },
   });
