@@ -6,6 +6,9 @@ import { DressUpJobScreen } from '../../screens/DressUpJobScreen';
 import { PixelLookScreen } from '../../screens/PixelLookScreen';
 import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack } from '../rootStack';
 
+// From iOS 26 a rightward drag anywhere goes back, which would compete with the builder's sliders.
+const BUILDER_OPTIONS = { fullScreenGestureEnabled: false };
+
 export const dressUpRoutes = (
   <>
     <RootStack.Screen
@@ -14,8 +17,12 @@ export const dressUpRoutes = (
       options={JOB_SCREEN_OPTIONS}
       getId={getJobScreenId}
     />
-    <RootStack.Screen name="Avatar" component={AvatarScreen} />
-    <RootStack.Screen name="AvatarBuilder" component={AvatarBuilderScreen} />
+    <RootStack.Screen name="Avatar" component={AvatarScreen} options={BUILDER_OPTIONS} />
+    <RootStack.Screen
+      name="AvatarBuilder"
+      component={AvatarBuilderScreen}
+      options={BUILDER_OPTIONS}
+    />
     <RootStack.Screen
       name="AvatarJob"
       component={AvatarJobScreen}

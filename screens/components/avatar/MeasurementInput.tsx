@@ -21,6 +21,7 @@ export const MeasurementInput: React.FC<MeasurementInputProps> = ({ field }) => 
   const { measurement, unitSystem, value, text, errorMessage } = field;
   const { label, range, units, formatValue } = measurement;
   const unit = units[unitSystem];
+  const valueText = `${formatValue(value, unitSystem)} ${unit}`;
 
   return (
     <View>
@@ -57,11 +58,13 @@ export const MeasurementInput: React.FC<MeasurementInputProps> = ({ field }) => 
       </View>
       {errorMessage ? <InlineMessage isPlain message={errorMessage} style={styles.error} /> : null}
       <Slider
-        aria-label={`${label} slider`}
+        // The native slider is no `View`, so it ignores `aria-*` props.
+        accessibilityLabel={`${label} slider`}
+        accessibilityValue={{ text: valueText }}
         aria-valuemin={range.min}
         aria-valuemax={range.max}
         aria-valuenow={Math.round(value)}
-        aria-valuetext={`${formatValue(value, unitSystem)} ${unit}`}
+        aria-valuetext={valueText}
         minimumValue={range.min}
         maximumValue={range.max}
         step={1}
