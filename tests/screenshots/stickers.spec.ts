@@ -1,52 +1,49 @@
-import type { Page } from '@playwright/test';
+import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
+import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
-
-function press(page: Page, name: string | RegExp, role: 'button' | 'radio' = 'button') {
-  return page.getByRole(role, { name, exact: true }).click();
-}
 
 test('the tray and the Sticker Maker of a new user', async ({ page, openApp }) => {
   await openApp();
-  await press(page, 'Stickers', 'radio');
+  await chooseOption(page, 'Stickers');
   await captureScreen(page, 'stickers-empty');
-  await press(page, 'Add one from a friend');
+  await pressButton(page, 'Add one from a friend');
   await captureScreen(page, 'stickers-import');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
-  await press(page, 'Make a sticker');
+  await pressButton(page, 'Make a sticker');
   await captureScreen(page, 'sticker-maker-avatar');
-  await press(page, 'Face', 'radio');
-  await press(page, 'Laugh', 'radio');
+  await chooseOption(page, 'Face');
+  await chooseOption(page, 'Laugh');
   await captureScreen(page, 'sticker-maker-face');
-  await press(page, 'Outfit', 'radio');
+  await chooseOption(page, 'Outfit');
   await captureScreen(page, 'sticker-maker-no-outfits');
 });
 
 test('the tray, the Sticker Maker and the Sticker Editor', async ({ page, device, openApp }) => {
   await openApp({ hasDemoData: true, permissions: { galleryWrite: 'granted' } });
-  await press(page, 'Stickers', 'radio');
-  await press(page, 'New sticker');
-  await press(page, 'Outfit', 'radio');
+  await chooseOption(page, 'Stickers');
+  await pressButton(page, 'New sticker');
+  await chooseOption(page, 'Outfit');
   await captureScreen(page, 'sticker-maker-outfit');
-  await press(page, 'Item', 'radio');
+  await chooseOption(page, 'Item');
   await expect(page.getByRole('button', { name: 'Save sticker' })).toBeEnabled();
   await captureScreen(page, 'sticker-maker-item');
-  await press(page, 'Save sticker');
+  await pressButton(page, 'Save sticker');
   await expect(page.getByText('Saved to Stickers')).toBeVisible();
   await expect(page.getByText('Saved to Stickers')).toBeHidden();
   await captureScreen(page, 'stickers-tray');
-  await press(page, 'Item sticker 5');
+  await pressButton(page, 'Item sticker 5');
   await captureScreen(page, 'stickers-sheet');
-  await press(page, 'Delete');
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'stickers-delete');
-  await press(page, 'Keep it');
+  await pressButton(page, 'Keep it');
   await page.getByRole('dialog', { name: 'Your sticker' }).getByLabel('Close').click();
 
-  await press(page, /Decorate a photo/);
+  await pressButton(page, /Decorate a photo/);
   await captureScreen(page, 'sticker-editor-no-photo');
-  await press(page, 'Use one of my snaps');
+  await pressButton(page, 'Use one of my snaps');
   await captureScreen(page, 'sticker-editor-snaps');
   await device.pickFiles(
     page.getByRole('dialog').getByRole('button', { name: /Pick from Photos/ }),
@@ -54,15 +51,50 @@ test('the tray, the Sticker Maker and the Sticker Editor', async ({ page, device
   );
   await expect(page.getByText('Tap one to add it')).toBeVisible();
   await captureScreen(page, 'sticker-editor-photo');
-  await press(page, 'Add Item sticker 5');
-  await press(page, 'Add Avatar sticker 3');
-  await press(page, 'Add Outfit sticker 4');
+  await pressButton(page, 'Add Item sticker 5');
+  await pressButton(page, 'Add Avatar sticker 3');
+  await pressButton(page, 'Add Outfit sticker 4');
   await captureScreen(page, 'sticker-editor');
 
   await device.setPermissions({ galleryWrite: 'denied' });
-  await press(page, 'Export to Photos');
+  await pressButton(page, 'Export to Photos');
   await expect(page.getByRole('button', { name: 'Export to Photos' })).toBeDisabled();
   await captureScreen(page, 'sticker-editor-denied');
-  await press(page, 'Close');
-  await captureScreen(page, 'sticker-editor-discard');
+});
+
+for (const [name, listKeysBehavior, expectedRole] of [
+  ['loading', 'stall', 'progressbar'],
+  ['failed', 'reject', 'alert'],
+] as const) {
+  test(`the tray: ${name}`, async ({ page, device, server }) => {
+    await device.launch();
+    await breakCollection(page, 'stickers', listKeysBehavior);
+    await device.signIn(await server.createUser());
+    await chooseOption(page, 'Stickers');
+    await expect(page.getByRole(expectedRole)).toBeVisible();
+    await captureScreen(page, `stickers-${name}`);
+  });
+
+  test(`the Sticker Maker: ${name}`, async ({ page, device, server }) => {
+    await device.launch();
+    await breakCollection(page, 'avatars', listKeysBehavior);
+    await device.signIn(await server.createUser());
+    await chooseOption(page, 'Stickers');
+    await pressButton(page, 'Make a sticker');
+    await expect(page.getByRole(expectedRole).first()).toBeVisible();
+    await captureScreen(page, `sticker-maker-${name}`);
+  });
+}
+
+test('the Sticker Editor: loading', async ({ page, device, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await chooseOption(page, 'Stickers');
+  await pressButton(page, /Decorate a photo/);
+  await page.evaluate(() => {
+    window.devEnvironment!.services.imageProcessor.resizeImage = () => new Promise(() => undefined);
+  });
+  const pickButton = page.getByRole('button', { name: 'Pick from Photos' });
+  await device.pickFiles(pickButton, getDemoPhotoPath('four-garments.jpg'));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'sticker-editor-loading');
 });
