@@ -72,6 +72,7 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
           tone="warning"
           message="Export needs access to add photos."
           action={{ label: 'Settings', onPress: permission.openSettings }}
+          style={styles.permissionMessage}
         />
       )}
       <Button
@@ -99,8 +100,10 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
           </View>
         )}
         {!photo && isLoading && (
-          <DelayedReveal label="Opening your photo" style={styles.editor}>
-            <Skeleton radius="card" style={styles.skeleton} />
+          <DelayedReveal label="Opening your photo" style={[styles.editor, styles.skeletons]}>
+            <Skeleton radius="card" style={styles.fill} />
+            <Skeleton height={84} />
+            <Skeleton radius="pill" height={52} />
           </DelayedReveal>
         )}
         {!photo && !isLoading && (
@@ -131,5 +134,6 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   editor: { flex: 1, paddingHorizontal: 16, paddingTop: 4 },
-  skeleton: { aspectRatio: 3 / 4 },
+  skeletons: { gap: 12, paddingBottom: 12 },
+  permissionMessage: { marginBottom: 4 },
 });

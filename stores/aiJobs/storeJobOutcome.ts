@@ -8,7 +8,7 @@ import { createAiJobStore, deleteAiJob, setJobProgress } from './aiJobStores';
 import { queueConfirmation, sendConfirmations } from './confirmations';
 import { saveCutoutItems } from './saveCutoutItems';
 
-export function storeJobFailure(
+function storeJobFailure(
   session: UserSession,
   jobId: string,
   errorCode: ErrorCode,
@@ -67,8 +67,9 @@ export async function storeJobOutcome(
   { result, errorCode, refundedTokens }: AiJobSnapshot,
 ): Promise<void> {
   if (!result) return storeJobFailure(session, job.id, errorCode ?? 'notFound', refundedTokens);
-  if (result.kind === 'candidates')
+  if (result.kind === 'candidates') {
     return storeResult(session, job.id, 'awaitingSelection', result);
+  }
 
   await queueConfirmation(session, job.id);
   if (result.kind === 'cutout') {

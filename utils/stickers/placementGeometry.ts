@@ -31,7 +31,7 @@ const MAX_SIZE = 1.6;
 /** Half of the smallest touch target, in points. */
 const MIN_HIT_RADIUS = 22;
 
-export function clampValue(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(max, Math.max(min, value));
 }
@@ -51,7 +51,7 @@ export function transformPlacement(
   };
 }
 
-export function getPlacementCenter({ x, y }: Placement, canvas: ImageSize): Point {
+function getPlacementCenter({ x, y }: Placement, canvas: ImageSize): Point {
   'worklet';
   return { x: x * canvas.width, y: y * canvas.height };
 }

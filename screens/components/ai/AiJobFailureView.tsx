@@ -67,7 +67,7 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
     >
       <StateView
         isAlert
-        illustration={photoFailureTitle ? 'state-no-clothing-found' : 'state-offline'}
+        illustration={errorCode === 'noClothingFound' ? 'state-no-clothing-found' : 'state-failed'}
         title={photoFailureTitle ?? 'That didn’t work'}
         message={ERROR_MESSAGES[errorCode]}
       >

@@ -46,6 +46,7 @@ export const AiJobProgressView: React.FC<AiJobProgressViewProps> = ({ title, job
   return (
     <Screen
       isScrollable
+      hasFooterBar
       header={
         <Header title={title} onClose={isDismissible ? () => navigation.goBack() : undefined}>
           <TokenBalancePill tokenCount={totalTokens} />
@@ -68,9 +69,11 @@ export const AiJobProgressView: React.FC<AiJobProgressViewProps> = ({ title, job
         <AppText role="heading" variant="title" align="center">
           {progressTitle}
         </AppText>
-        <AppText color="textSecondary" align="center">
-          This takes 90 seconds at most.
-        </AppText>
+        {!interruptionCode && (
+          <AppText color="textSecondary" align="center">
+            This takes 90 seconds at most.
+          </AppText>
+        )}
       </View>
       <ProgressBar label={progressTitle} progress={(activeIndex + 0.6) / steps.length} color="ai" />
       <ProgressSteps steps={steps} activeIndex={activeIndex} />

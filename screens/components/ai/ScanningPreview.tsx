@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import React, { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -8,7 +7,9 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { clampValue } from '../../../common/sprite/interpolation';
 import type { Figure } from '../../../common/sprite/schemas';
+import { AppImage } from '../../../components/AppImage';
 import { Illustration } from '../../../components/Illustration';
 import { SpriteView } from '../../../components/SpriteView';
 import { Stage } from '../../../components/Stage';
@@ -18,6 +19,8 @@ import { useThemedStyles } from '../../../utils/theme';
 const SWEEP_DURATION_MS = 1600;
 const MAX_HEIGHT = 268;
 const STAGE_SCALE = 2;
+/** Fits the tallest sprite and its podium. */
+const MIN_STAGE_HEIGHT = 106 * STAGE_SCALE;
 
 interface ScanningPreviewProps {
   photoUri: string | null;
@@ -28,7 +31,8 @@ interface ScanningPreviewProps {
 /** The job's input under a sweeping scan line. With Reduce Motion the line stands still. */
 export const ScanningPreview: React.FC<ScanningPreviewProps> = ({ photoUri, figure }) => {
   const styles = useThemedStyles(createStyles);
-  const height = Math.min(MAX_HEIGHT, Math.round(useWindowDimensions().height * 0.32));
+  const preferredHeight = Math.round(useWindowDimensions().height * 0.32);
+  const height = clampValue(preferredHeight, photoUri ? 0 : MIN_STAGE_HEIGHT, MAX_HEIGHT);
   const scannedFraction = useSharedValue(0.1);
 
   useEffect(() => {
@@ -43,7 +47,7 @@ export const ScanningPreview: React.FC<ScanningPreviewProps> = ({ photoUri, figu
 
   return (
     <View aria-hidden style={[styles.container, { height }]}>
-      {photoUri && <Image source={photoUri} alt="" style={StyleSheet.absoluteFill} />}
+      {photoUri && <AppImage source={photoUri} style={StyleSheet.absoluteFill} />}
       {!photoUri && figure && (
         <Stage
           scale={STAGE_SCALE}

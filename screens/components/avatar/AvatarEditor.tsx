@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { SpriteView } from '../../../components/SpriteView';
@@ -10,7 +11,6 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToast } from '../../../hooks/useToast';
 import type { Avatar } from '../../../types/records';
 import { hasSameTraits } from '../../../utils/avatar/hasSameTraits';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { FittedStage } from '../dressUp/FittedStage';
 import { DiscardChangesSheet } from '../shared/DiscardChangesSheet';
 import { TouchUpPanel } from './TouchUpPanel';

@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -24,9 +24,9 @@ export const FacePhotoCard: React.FC<FacePhotoCardProps> = ({ photoChoice, error
       <View style={styles.row}>
         <View style={styles.frame}>
           {photoUri ? (
-            <Image
+            <AppImage
               source={{ uri: photoUri }}
-              alt="Your face photo"
+              label="Your face photo"
               style={StyleSheet.absoluteFill}
             />
           ) : (

@@ -11,7 +11,9 @@ import { SpriteView } from '../../../components/SpriteView';
 import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
 import { useThemedStyles } from '../../../utils/theme';
 
-/** How far from the start of its row the selected option first appears. */
+/** A selected option up to this offset is visible on the narrowest phone without scrolling. */
+const MAX_VISIBLE_OFFSET = 150;
+/** How far from the start of its row a later option first appears. */
 const SELECTION_INSET = 100;
 const TITLE_WIDTH = 68;
 
@@ -30,7 +32,8 @@ const OptionRow: React.FC<OptionRowProps> = ({ title, selectedPosition, children
   const scrollViewRef = useRef<ScrollView>(null);
 
   const revealSelection = (contentWidth: number): void => {
-    const x = Math.max(0, contentWidth * selectedPosition - SELECTION_INSET);
+    const offset = contentWidth * selectedPosition;
+    const x = offset > MAX_VISIBLE_OFFSET ? offset - SELECTION_INSET : 0;
     scrollViewRef.current?.scrollTo({ x, animated: false });
   };
 

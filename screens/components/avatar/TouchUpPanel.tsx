@@ -13,7 +13,9 @@ import {
   type HairStyle,
   type SpriteConfig,
 } from '../../../common/sprite/schemas';
+import { AppText } from '../../../components/AppText';
 import { TRAIT_LABELS } from '../../../utils/avatar/traitLabels';
+import { useTheme } from '../../../utils/theme';
 import { EditorPanel } from './EditorPanel';
 import { ChoiceRow, ColorRow } from './OptionRows';
 
@@ -34,6 +36,7 @@ interface TouchUpPanelProps {
 }
 
 export const TouchUpPanel: React.FC<TouchUpPanelProps> = ({ traits, originalTraits, onChange }) => {
+  const { spacing } = useTheme();
   const hairAccessoryTitle = HAIR_ACCESSORY_TITLES[traits.hairStyle];
 
   function bindTrait<Name extends keyof AvatarTraits>(name: Name) {
@@ -63,10 +66,7 @@ export const TouchUpPanel: React.FC<TouchUpPanelProps> = ({ traits, originalTrai
   });
 
   return (
-    <EditorPanel
-      title="Touch up"
-      note="Friends see your name and pixel portrait, never your photo or measurements."
-    >
+    <EditorPanel title="Touch up">
       <ChoiceRow
         title="Hair"
         options={hairStyle.options}
@@ -111,6 +111,9 @@ export const TouchUpPanel: React.FC<TouchUpPanelProps> = ({ traits, originalTrai
         value={traits.hasEarrings ? 'on' : 'off'}
         onChange={(value) => onChange({ ...traits, hasEarrings: value === 'on' })}
       />
+      <AppText variant="footnote" color="textSecondary" style={{ marginHorizontal: spacing.lg }}>
+        Friends see your name and pixel portrait, never your photo or measurements.
+      </AppText>
     </EditorPanel>
   );
 };

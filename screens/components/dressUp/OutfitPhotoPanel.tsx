@@ -1,14 +1,14 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
 import { Illustration } from '../../../components/Illustration';
 import type { Theme } from '../../../constants/theme';
 import type { PhotoChoice } from '../../../hooks/dressUp/usePhotoChoice';
 import { useThemedStyles } from '../../../utils/theme';
-import { ButtonRow } from '../../../components/ButtonRow';
 
 /** Below this window height the illustration is drawn at 1×. */
 const SHORT_WINDOW_HEIGHT = 700;
@@ -26,9 +26,9 @@ export const OutfitPhotoPanel: React.FC<OutfitPhotoPanelProps> = ({ photoChoice 
   if (photoUri) {
     return (
       <View style={[styles.panel, styles.filledPanel]}>
-        <Image
+        <AppImage
           source={{ uri: photoUri }}
-          alt="Your outfit photo"
+          label="Your outfit photo"
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />

@@ -1,9 +1,10 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { AppTextInput } from '../../../components/AppTextInput';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
@@ -20,7 +21,6 @@ import { MAX_NAME_LENGTH } from '../../../types/records';
 import { useThemedStyles } from '../../../utils/theme';
 import type { FinishedAiJob } from '../ai/AiJobFrame';
 import { BalanceButton } from '../shared/BalanceButton';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { DiscardResultSheet } from './DiscardResultSheet';
 import { ResultStage } from './ResultStage';
 
@@ -108,7 +108,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
           ))}
           {photoUri && (
             <>
-              <Image source={{ uri: photoUri }} alt="Your photo" style={styles.photo} />
+              <AppImage source={{ uri: photoUri }} label="Your photo" style={styles.photo} />
               <AppText color="textSecondary" style={styles.photoCaption}>
                 Drawn from your photo
               </AppText>

@@ -4,6 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { SpriteConfig } from '../../../common/sprite/schemas';
 import { Illustration } from '../../../components/Illustration';
 import { SpriteView } from '../../../components/SpriteView';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { playHaptic } from '../../../utils/haptics';
 import { FittedStage } from './FittedStage';
 
@@ -33,6 +34,7 @@ interface ResultStageProps {
 /** Reveals a paid result: the sprite fades in and hops, and the sparkles blink. */
 export const ResultStage: React.FC<ResultStageProps> = ({ variant, label, config }) => {
   const isMotionReduced = useReducedMotion();
+  useAnnouncement(label);
   useEffect(() => playHaptic('success'), []);
 
   const renderSprite = (scale: number): React.ReactNode => {

@@ -92,7 +92,7 @@ export const SlotPicker: React.FC<SlotPickerProps> = ({
 
   return (
     <>
-      {slot === 'top' && (
+      {slot === 'top' && slotItems.length > 0 && (
         <ChipRow label="Category" parentPadding={spacing.xl}>
           {TOP_SLOT_CATEGORIES.map((option) => (
             <Chip

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import React, { useMemo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { convertToPixelPaths } from '../../../common/sprite/pixelPaths';
+import { AppImage } from '../../../components/AppImage';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
 import { PixelPathsView } from '../../../components/PixelPathsView';
 import {
@@ -61,7 +61,7 @@ const PhotoArtworkView: React.FC<ArtworkViewProps & NonNullable<StickerArtwork['
       <Svg {...size} viewBox={`0 0 ${width} ${height}`}>
         <Path d={outlinePath} fill={outlineColor} />
       </Svg>
-      <Image key={uri} source={{ uri }} cachePolicy="none" style={[styles.photo, photoLayout]} />
+      <AppImage key={uri} source={{ uri }} cachePolicy="none" style={[styles.photo, photoLayout]} />
     </View>
   );
 };

@@ -1,15 +1,15 @@
-import { Image, type ImageProps } from 'expo-image';
 import React from 'react';
 import { StyleSheet } from 'react-native';
+import { AppImage, type AppImageProps } from '../../../components/AppImage';
 import { THEMES } from '../../../constants/theme';
 
-interface CanvasPhotoProps extends Pick<ImageProps, 'onDisplay' | 'onError'> {
+interface CanvasPhotoProps extends Pick<AppImageProps, 'onDisplay' | 'onError'> {
   uri: string;
 }
 
 /** Fills its parent. A transparent photo has the same background in both themes and the export. */
 export const CanvasPhoto: React.FC<CanvasPhotoProps> = ({ uri, ...imageProps }) => (
-  <Image
+  <AppImage
     {...imageProps}
     testID="canvas-image"
     source={{ uri }}

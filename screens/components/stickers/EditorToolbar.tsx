@@ -31,8 +31,12 @@ export const EditorToolbar: React.FC<EditorToolbarProps> = ({ state, dispatch })
   const getFileUri = useFileUri();
   const { status, records: stickers, reload } = useStickerList();
   const cells = useMemo(() => [null, ...stickers], [stickers]);
-  const height = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 60 : 84;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = windowHeight < SHORT_WINDOW_HEIGHT ? 60 : 84;
   const selectedId = state.placements.find(({ id }) => id === state.selectedId)?.id;
+  // In large text the hint would wrap, and selecting a sticker would then resize the canvas.
+  const hasHint = status === 'ready' && fontScale <= 1;
+  const hint = stickers.length > 0 ? 'Tap one to add it' : 'Make your first one';
 
   const addSticker = ({ label, pngPath, aspectRatio }: LabeledSticker): void =>
     dispatch({
@@ -86,7 +90,7 @@ export const EditorToolbar: React.FC<EditorToolbarProps> = ({ state, dispatch })
           <SectionHeader
             variant="label"
             title="Your stickers"
-            detail={stickers.length > 0 ? 'Tap one to add it' : 'Make your first one'}
+            detail={hasHint ? hint : undefined}
           />
         )}
       </View>

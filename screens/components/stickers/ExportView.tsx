@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import type { ExportRequest } from '../../../hooks/stickers/useStickerExport';
 import { getPlacementSize, getViewTransform } from '../../../utils/stickers/placementGeometry';
 import { CanvasPhoto } from './CanvasPhoto';
@@ -30,7 +30,7 @@ export const ExportView: React.FC<ExportRequest> = ({
           const transform = getViewTransform(placement, size, canvas);
           return (
             <View key={placement.id} style={[styles.sticker, size, { transform }]}>
-              <Image
+              <AppImage
                 testID="canvas-image"
                 source={{ uri: placement.uri }}
                 contentFit="fill"

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { PressableScale } from '../../../components/PressableScale';
@@ -38,11 +38,10 @@ export const PhotoChoiceSheet: React.FC<PhotoChoiceSheetProps> = ({
       }}
       style={styles.cell}
     >
-      <Image
+      <AppImage
         source={{ uri: getFileUri(snap.thumbnailPath) }}
         recyclingKey={snap.id}
         contentFit={isOutfitRender(snap) ? 'contain' : 'cover'}
-        cachePolicy="memory"
         style={styles.thumbnail}
       />
     </PressableScale>

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import React, { type Dispatch } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { AppImage } from '../../../components/AppImage';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
 import type { ImageSize } from '../../../utils/fitImageSize';
 import type { EditorAction } from '../../../utils/stickers/editorState';
@@ -51,12 +51,7 @@ export const PlacedSticker: React.FC<LivePlacementProps> = ({
       onAccessibilityAction={handleAccessibilityAction}
       style={[styles.sticker, viewSize, animatedStyle]}
     >
-      <Image
-        source={{ uri: placement.uri }}
-        contentFit="fill"
-        cachePolicy="memory"
-        style={styles.image}
-      />
+      <AppImage source={{ uri: placement.uri }} contentFit="fill" style={styles.image} />
     </Animated.View>
   );
 };

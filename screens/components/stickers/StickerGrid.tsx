@@ -8,7 +8,7 @@ import type { LabeledSticker } from '../../../utils/stickers/labelStickers';
 import { NewStickerTile, StickerTile } from './StickerTile';
 
 const COLUMN_COUNT = 3;
-const SKELETON_TILE_COUNT = 9;
+const SKELETON_TILE_COUNT = 6;
 
 interface StickerGridProps {
   stickers: LabeledSticker[];
@@ -60,6 +60,10 @@ export const StickerGrid: React.FC<StickerGridProps> = ({
 
 export const StickerGridSkeleton: React.FC = () => (
   <DelayedReveal style={[styles.content, styles.skeleton]}>
+    <View style={[styles.header, styles.skeletonHeader]}>
+      <Skeleton radius="card" height={88} />
+      <Skeleton radius="pill" width={96} height={16} />
+    </View>
     {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
       <View key={index} style={[styles.cell, styles.skeletonCell]}>
         <Skeleton style={styles.tile} />
@@ -74,5 +78,6 @@ const styles = StyleSheet.create({
   cell: { padding: 4 },
   tile: { aspectRatio: 5 / 6 },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonHeader: { width: '100%', gap: 16, paddingBottom: 12 },
   skeletonCell: { width: '33.3%' },
 });

@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import React, { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { Button } from '../../../components/Button';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
@@ -24,10 +24,9 @@ export const StickerSheet: React.FC<StickerSheetProps> = ({ sticker, onClose }) 
 
   const renderPreview = (height: number): React.ReactElement => (
     <CheckeredPanel {...getImageAccessibilityProps(sticker.label)} style={styles.preview}>
-      <Image
+      <AppImage
         source={{ uri: getFileUri(sticker.pngPath) }}
         contentFit="contain"
-        cachePolicy="memory"
         style={{ height }}
       />
     </CheckeredPanel>
