@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Category } from '../../../common/category';
@@ -8,6 +7,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { Icon } from '../../../components/Icon';
 import { ItemTile } from '../../../components/ItemTile';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SearchField } from '../../../components/SearchField';
 import { SelectableTile } from '../../../components/SelectableTile';
 import { StateView } from '../../../components/StateView';
@@ -110,7 +110,7 @@ export const SlotPicker: React.FC<SlotPickerProps> = ({
       )}
       {matchingItems.length > 0 ? (
         <View style={styles.grid}>
-          <FlashList
+          <RecyclingList
             key={category}
             data={[null, ...matchingItems]}
             numColumns={3}

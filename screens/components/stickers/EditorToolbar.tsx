@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useMemo, type Dispatch } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { InlineMessage } from '../../../components/InlineMessage';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { MIN_TOUCH_TARGET, type Theme } from '../../../constants/theme';
 import { useStickerList } from '../../../hooks/stickers/useStickerList';
@@ -95,7 +95,7 @@ export const EditorToolbar: React.FC<EditorToolbarProps> = ({ state, dispatch })
         )}
       </View>
       <View style={[styles.strip, { height }]}>
-        <FlashList
+        <RecyclingList
           horizontal
           data={cells}
           keyExtractor={(sticker) => sticker?.id ?? 'new'}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppImage } from '../../../components/AppImage';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { PressableScale } from '../../../components/PressableScale';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
 import type { Theme } from '../../../constants/theme';
@@ -67,7 +67,7 @@ export const PhotoChoiceSheet: React.FC<PhotoChoiceSheetProps> = ({
   return (
     <Sheet isVisible hasTitleBar layout="list" label="Choose a photo" onClose={onClose}>
       <View style={styles.grid}>
-        <FlashList
+        <RecyclingList
           data={snaps}
           numColumns={3}
           keyExtractor={({ id }) => id}

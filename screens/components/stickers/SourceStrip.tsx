@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DelayedReveal } from '../../../components/DelayedReveal';
 import { ItemTile } from '../../../components/ItemTile';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SelectableTile } from '../../../components/SelectableTile';
 import { Skeleton } from '../../../components/Skeleton';
 import { SpriteView } from '../../../components/SpriteView';
@@ -66,7 +66,7 @@ export const SourceStrip: React.FC<SourceStripProps> = ({ source }) => {
   }
   return (
     <View role="radiogroup" aria-label={`Choose ${source.sourceType}`} style={styles.strip}>
-      <FlashList
+      <RecyclingList
         key={source.sourceType}
         horizontal
         data={source.options}

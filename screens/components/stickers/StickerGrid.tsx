@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import React, { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DelayedReveal } from '../../../components/DelayedReveal';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Skeleton } from '../../../components/Skeleton';
 import type { LabeledSticker } from '../../../utils/stickers/labelStickers';
 import { NewStickerTile, StickerTile } from './StickerTile';
@@ -43,7 +44,7 @@ export const StickerGrid: React.FC<StickerGridProps> = ({
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={cells}
       numColumns={COLUMN_COUNT}
