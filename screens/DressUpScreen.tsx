@@ -113,7 +113,7 @@ export const DressUpScreen: React.FC = () => {
         label="Generate"
         tokenCost={TOKENS_PER_IMAGE}
         isBusy={openJob.isRunning}
-        isDisabled={!isFromItems && !photoChoice.photoUri}
+        isDisabled={!isFromItems && (!photoChoice.photoUri || photoChoice.isDecoding)}
         onPress={handleGenerate}
       />
     </ButtonRow>

@@ -57,6 +57,17 @@ describe('the Avatar Builder', () => {
     expect(services.functions.listRequests(startAiJobCallable)).toEqual([]);
   });
 
+  it('starts no job with the previous photo while a new one is decoded', async () => {
+    const { services } = await openBuilder();
+    services.imageProcessor.resizeImage.mockReturnValue(new Promise(() => undefined));
+
+    await press('Pick from photos');
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Make my avatar, 10 tokens' })).toBeDisabled(),
+    );
+  });
+
   it('asks before it drops a typed value', async () => {
     await openEmptyBuilder();
     await enterText('Weight', '71');

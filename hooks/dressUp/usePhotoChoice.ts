@@ -6,6 +6,8 @@ import { useServices } from '../useServices';
 
 export interface PhotoChoice {
   photoUri: string | null;
+  /** True while a chosen photo is decoded. `photoUri` is still the previous one. */
+  isDecoding: boolean;
   takePhoto: () => void;
   pickPhoto: () => void;
 }
@@ -15,16 +17,23 @@ export function usePhotoChoice(guide: PhotoGuide): PhotoChoice {
   const services = useServices();
   const { takePhotos, pickPhotos } = usePhotoSource();
   const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const [isDecoding, setIsDecoding] = useState(false);
 
   const choosePhoto = useAsyncAction(async (source: 'camera' | 'gallery') => {
     const photo = (await (source === 'camera' ? takePhotos(guide) : pickPhotos())).at(0);
     if (!photo) return;
-    // Decoding now reports a damaged file before the preview shows it.
-    setPhotoUri((await normalizePhoto(services, photo.uri)).uri);
+    setIsDecoding(true);
+    try {
+      // Decoding now reports a damaged file before the preview shows it.
+      setPhotoUri((await normalizePhoto(services, photo.uri)).uri);
+    } finally {
+      setIsDecoding(false);
+    }
   });
 
   return {
     photoUri,
+    isDecoding,
     takePhoto: () => choosePhoto.run('camera'),
     pickPhoto: () => choosePhoto.run('gallery'),
   };

@@ -78,6 +78,7 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
           label="Make my avatar"
           tokenCost={TOKENS_PER_IMAGE}
           isBusy={openJob.isRunning}
+          isDisabled={photoChoice.isDecoding}
           onPress={handleSubmit}
         />
       }

@@ -18,7 +18,7 @@ interface FacePhotoCardProps {
 
 export const FacePhotoCard: React.FC<FacePhotoCardProps> = ({ photoChoice, errorMessage }) => {
   const styles = useThemedStyles(createStyles);
-  const { photoUri, takePhoto, pickPhoto } = photoChoice;
+  const { photoUri, isDecoding, takePhoto, pickPhoto } = photoChoice;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -48,6 +48,7 @@ export const FacePhotoCard: React.FC<FacePhotoCardProps> = ({ photoChoice, error
               icon="camera-outline"
               label={photoUri ? 'Retake' : 'Selfie'}
               accessibilityLabel={photoUri ? 'Retake the selfie' : 'Take a selfie'}
+              isBusy={isDecoding}
               onPress={takePhoto}
               style={styles.cameraButton}
             />

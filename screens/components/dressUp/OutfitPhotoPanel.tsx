@@ -4,8 +4,10 @@ import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { DelayedReveal } from '../../../components/DelayedReveal';
 import { IconButton } from '../../../components/IconButton';
 import { Illustration } from '../../../components/Illustration';
+import { Skeleton } from '../../../components/Skeleton';
 import type { Theme } from '../../../constants/theme';
 import type { PhotoChoice } from '../../../hooks/dressUp/usePhotoChoice';
 import { useThemedStyles } from '../../../utils/theme';
@@ -21,8 +23,17 @@ interface OutfitPhotoPanelProps {
 export const OutfitPhotoPanel: React.FC<OutfitPhotoPanelProps> = ({ photoChoice }) => {
   const styles = useThemedStyles(createStyles);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const { photoUri, takePhoto, pickPhoto } = photoChoice;
+  const { photoUri, isDecoding, takePhoto, pickPhoto } = photoChoice;
 
+  if (isDecoding) {
+    return (
+      <View style={styles.panel}>
+        <DelayedReveal label="Opening your photo" style={StyleSheet.absoluteFill}>
+          <Skeleton radius="card" style={StyleSheet.absoluteFill} />
+        </DelayedReveal>
+      </View>
+    );
+  }
   if (photoUri) {
     return (
       <View style={[styles.panel, styles.filledPanel]}>
