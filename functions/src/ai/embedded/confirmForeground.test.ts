@@ -23,6 +23,16 @@ describe('confirmForeground', () => {
     expect(models.foreground).not.toHaveBeenCalled();
   });
 
+  it("runs the model again when the garment's colour continues outside a clear mask", async () => {
+    const models = createModels(1);
+    const garmentImage = createTestImage(20, 20, (_, y) => (y < 7 ? '#223355' : '#cc2211'));
+    const data = new Uint8Array(20 * 20).fill(255, 0, 5 * 20);
+
+    await confirmForeground(models, garmentImage, { width: 20, height: 20, data });
+
+    expect(models.foreground).toHaveBeenCalledOnce();
+  });
+
   it('replaces an undecided mask with a clear padded view', async () => {
     const { data } = await confirmForeground(createModels(1), image, createUniformMask(60));
 

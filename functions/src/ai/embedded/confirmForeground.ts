@@ -1,5 +1,7 @@
+import { sum } from 'd3-array';
 import { interpolateLinear } from '../../../../common/sprite/interpolation';
-import { openMask, readMask, type Mask } from './masks';
+import { createColorHistogram } from './colorHistogram';
+import { openMask, readMask, type Mask, type Region } from './masks';
 import { openRgbImage, readRgbImage, type RgbImage } from './rgbImage';
 import { predictForeground } from './runModels';
 import type { VisionModels } from './visionModels';
@@ -8,6 +10,12 @@ import type { VisionModels } from './visionModels';
 const UNDECIDED_RANGE = { min: 12, max: 243 };
 /** The outline of a clear mask amounts to about half of this. */
 const MAX_UNCERTAINTY = 0.16;
+/** Background in the garment's colours, above this share of its area, suggests a missed sleeve. */
+const MAX_STRAY_FABRIC_RATIO = 0.055;
+/** A colour of the garment is this many times as frequent in it as in the background. */
+const MIN_FABRIC_FREQUENCY_RATIO = 3;
+const BITS_PER_CHANNEL = 3;
+const SAMPLE_STRIDE = 7;
 /** Added to each side, as a fraction of the image's size. */
 const PADDING_FRACTION = 0.2;
 /** The padded view replaces the first when its uncertainty is below this share of the first's. */
@@ -26,6 +34,20 @@ function measureUncertainty({ data }: Mask): number {
   return candidateCount === 0 ? 1 : undecidedCount / candidateCount;
 }
 
+function hasStrayFabric(image: RgbImage, { data }: Mask): boolean {
+  const inside: Region = [];
+  const outside: Region = [];
+  for (let index = 0; index < data.length; index += SAMPLE_STRIDE) {
+    if (data[index] > 127) inside.push(index);
+    else if (data[index] <= UNDECIDED_RANGE.min) outside.push(index);
+  }
+  const insideHistogram = createColorHistogram(image, inside, BITS_PER_CHANNEL);
+  const fabricShare = sum(createColorHistogram(image, outside, BITS_PER_CHANNEL), (share, bin) =>
+    insideHistogram[bin] > MIN_FABRIC_FREQUENCY_RATIO * share ? share : 0,
+  );
+  return fabricShare * outside.length > MAX_STRAY_FABRIC_RATIO * inside.length;
+}
+
 async function predictPaddedForeground(models: VisionModels, image: RgbImage): Promise<Mask> {
   const { width, height } = image;
   const left = Math.round(width * PADDING_FRACTION);
@@ -38,8 +60,8 @@ async function predictPaddedForeground(models: VisionModels, image: RgbImage): P
 }
 
 /**
- * Resolves to `foreground` when it is clear. Otherwise runs the model again on a padded `image`:
- * it often takes a garment that fills the frame for the background of its own print.
+ * Resolves to `foreground` when it is clear and complete. Otherwise runs the model again on a
+ * padded `image`, since it often misses the parts of a garment that are near the frame.
  */
 export async function confirmForeground(
   models: VisionModels,
@@ -47,7 +69,7 @@ export async function confirmForeground(
   foreground: Mask,
 ): Promise<Mask> {
   const uncertainty = measureUncertainty(foreground);
-  if (uncertainty <= MAX_UNCERTAINTY) return foreground;
+  if (uncertainty <= MAX_UNCERTAINTY && !hasStrayFabric(image, foreground)) return foreground;
   const paddedView = await predictPaddedForeground(models, image);
   if (measureUncertainty(paddedView) < DECISIVE_UNCERTAINTY_RATIO * uncertainty) return paddedView;
   const data = foreground.data.map((value, index) =>

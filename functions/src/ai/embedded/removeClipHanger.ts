@@ -8,14 +8,14 @@ import type { RgbImage } from './rgbImage';
 const MAX_CLIP_RADIUS = 0.06;
 const WAIST_SMOOTHING_RADIUS = 0.2;
 /** A taller bump is a strap, as on dungarees. */
-const CLIP_HEIGHT = { min: 0.025, max: 0.18 };
+const CLIP_HEIGHT = { min: 0.04, max: 0.18 };
 const MAX_CLIP_OFFSET = 0.05;
 const MAX_BAR_HEIGHT = 0.08;
 /** Longer than a bar is thick, since a dark bar has the colour of dark fabric. */
 const FABRIC_RUN_LENGTH = 0.07;
 
 /** The share of the columns that the clips and the hook's socket cover at least. */
-const MIN_CLIP_COLUMN_FRACTION = 0.07;
+const MIN_CLIP_COLUMN_FRACTION = 0.05;
 /** Share of the garment's height, from its top, that can hold a hanger. */
 const MAX_HANGER_HEIGHT = 0.25;
 const BITS_PER_CHANNEL = 4;
