@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
-import React, { useEffect, useRef, useState } from 'react';
+import React, { useRef, useState } from 'react';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { usePhotoResponse } from '../hooks/usePhotoResponse';
 import { usePhotoSource, type PhotoGuide } from '../hooks/usePhotoSource';
 import type { CameraHandle } from '../services/Camera';
@@ -16,7 +16,7 @@ import { Shutter } from './components/camera/Shutter';
 
 const GUIDE_TEXTS: Record<PhotoGuide, { hint: string; purpose: string }> = {
   garments: {
-    hint: 'Lay clothes flat or hang them, with space around each piece',
+    hint: 'Lay or hang your clothes, with gaps between them',
     purpose: 'photograph your clothes',
   },
   face: { hint: 'Look straight at the camera, in good light', purpose: 'take your selfie' },
@@ -29,19 +29,15 @@ export const PhotoCameraScreen: React.FC<ScreenProps<'PhotoCamera'>> = ({ naviga
   const setResponse = usePhotoResponse();
   const cameraRef = useRef<CameraHandle>(null);
   const [photos, setPhotos] = useState<Photo[]>([]);
-  const [isClosing, setIsClosing] = useState(false);
-  const [isDiscardSheetVisible, setIsDiscardSheetVisible] = useState(false);
-
-  usePreventRemove(photos.length > 0 && !isClosing, () => setIsDiscardSheetVisible(true));
-  // Going back waits for the render that lifts usePreventRemove.
-  useEffect(() => {
-    if (isClosing) navigation.goBack();
-  }, [isClosing, navigation]);
+  const leaveGuard = useLeaveGuard(photos.length > 0);
 
   const closeWithPhotos = (resultPhotos: Photo[]): void => {
+    // The user can close the camera while a photo is being taken.
+    if (!navigation.isFocused()) return;
     setResponse(resultPhotos);
-    setIsDiscardSheetVisible(false);
-    setIsClosing(true);
+    leaveGuard.cancelLeave();
+    leaveGuard.allowLeave();
+    navigation.goBack();
   };
 
   const capture = useAsyncAction(async () => {
@@ -87,14 +83,14 @@ export const PhotoCameraScreen: React.FC<ScreenProps<'PhotoCamera'>> = ({ naviga
         )}
       </CameraLayout>
       <ConfirmationSheet
-        isVisible={isDiscardSheetVisible}
+        isVisible={leaveGuard.isConfirming}
         title={`Discard ${formatCount(photos.length, 'photo')}?`}
         message="Tap Done in the camera to use what you took."
         isDestructive
         confirmLabel="Discard"
         cancelLabel="Keep shooting"
-        onConfirm={() => closeWithPhotos([])}
-        onCancel={() => setIsDiscardSheetVisible(false)}
+        onConfirm={leaveGuard.confirmLeave}
+        onCancel={leaveGuard.cancelLeave}
       />
     </>
   );
