@@ -96,3 +96,57 @@ test('add item: batch', async ({ page, device, openApp, server }) => {
   await expect(page.getByText('Your batch is ready to pick.')).toBeVisible();
   await captureScreen(page, 'add-item-batch-banner');
 });
+
+test('add item: running batch', async ({ page, device, openApp }) => {
+  await openApp();
+  await withholdJobReplies(page);
+  await pickPhotosForAi(device, [TWO_GARMENTS, FOUR_GARMENTS, ONE_GARMENT]);
+  await expect(page.getByText('Cutting out…')).toHaveCount(2);
+  await captureScreen(page, 'add-item-batch-running');
+
+  await pressButton(page, 'Discard batch');
+  await captureScreen(page, 'add-item-batch-discard');
+});
+
+test('add item: unreadable photos, then empty batch', async ({ page, device, openApp }) => {
+  await openApp();
+  await pickPhotosForAi(device, [CORRUPT_PHOTO]);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'add-item-unreadable-photo');
+
+  await device.pickFiles(page.getByRole('button', { name: 'Pick photos' }), [
+    CORRUPT_PHOTO,
+    CORRUPT_PHOTO,
+  ]);
+  for (const photoNumber of [1, 2]) {
+    await pressButton(page, `Photo ${photoNumber}: That photo won’t open`);
+    await pressButton(page, 'Remove photo');
+  }
+  await expect(page.getByText('No photos are left in this batch.')).toBeVisible();
+  await captureScreen(page, 'add-item-batch-empty');
+});
+
+test('add item: offline', async ({ page, device, openApp }) => {
+  await openApp();
+  await device.setOffline(true);
+  await pressButton(page, 'Add item');
+  await captureScreen(page, 'add-item-offline');
+
+  await pressButton(page, /^Add without AI/);
+  await captureScreen(page, 'add-item-photo-source');
+});
+
+test('add item: camera', async ({ page, openApp }) => {
+  await openApp();
+  await pressButton(page, 'Take a photo');
+  await pressButton(page, 'Take photo');
+  await expect(page.getByText('1 of 30 photos')).toBeVisible();
+  await captureScreen(page, 'add-item-camera');
+});
+
+test('add item: camera denied', async ({ page, openApp }) => {
+  await openApp({ permissions: { camera: 'denied' } });
+  await pressButton(page, 'Take a photo');
+  await expect(page.getByText('The camera is off')).toBeVisible();
+  await captureScreen(page, 'add-item-camera-denied');
+});

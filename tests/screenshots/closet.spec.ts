@@ -1,15 +1,18 @@
 import type { Page } from '@playwright/test';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
+import { MAX_NOTES_LENGTH } from '../../types/records';
 import { editField } from '../acceptance/support/closetSteps';
-import { pressButton } from '../acceptance/support/controlSteps';
+import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
 
+const LONGEST_NAME = 'Cherry satin bomber from Granny Winifred';
+
 async function openStatistics(page: Page) {
   await page.getByRole('tab', { name: 'My Page' }).click();
   await pressButton(page, 'Stats');
-  await expect(page.getByRole('heading', { name: 'Stats' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Stats', exact: true })).toBeVisible();
 }
 
 test('closet: empty', async ({ page, openApp }) => {
@@ -17,7 +20,7 @@ test('closet: empty', async ({ page, openApp }) => {
   await expect(page.getByText('Add your first item')).toBeVisible();
   await captureScreen(page, 'closet-empty');
 
-  await page.getByRole('radio', { name: 'Outfits' }).click();
+  await chooseOption(page, 'Outfits');
   await captureScreen(page, 'closet-outfits-empty');
 });
 
@@ -27,7 +30,7 @@ test('closet: items', async ({ page, openApp }) => {
   await captureScreen(page, 'closet-items');
 
   await pressButton(page, 'Organise');
-  await page.getByRole('radio', { name: 'Red', exact: true }).click();
+  await chooseOption(page, 'Red');
   await captureScreen(page, 'closet-organize');
 
   await pressButton(page, /^Show \d+ item/);
@@ -44,6 +47,10 @@ test('closet: selection and archive', async ({ page, openApp }) => {
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'closet-selection');
 
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'closet-selection-delete');
+
+  await pressButton(page, 'Keep them');
   await pressButton(page, 'Archive');
   await pressButton(page, 'Organise');
   await pressButton(page, /^Archive/);
@@ -53,15 +60,50 @@ test('closet: selection and archive', async ({ page, openApp }) => {
   await captureScreen(page, 'closet-item-archived');
 });
 
+test('closet: empty archive', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await pressButton(page, 'Organise');
+  await pressButton(page, /^Archive/);
+  await captureScreen(page, 'closet-archive-empty');
+});
+
+test('closet: longest names', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await pressButton(page, /^Striped tee/);
+  await editField(page, 'Name', LONGEST_NAME);
+  await editField(page, 'Price', '99999999');
+  await editField(page, 'Notes', 'Cold wash, inside out. '.repeat(9).slice(0, MAX_NOTES_LENGTH));
+  await captureScreen(page, 'closet-item-longest');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'closet-items-longest');
+
+  await chooseOption(page, 'Outfits');
+  await pressButton(page, /^Gallery day/);
+  await editField(page, 'Name', LONGEST_NAME);
+  await captureScreen(page, 'closet-outfit-longest');
+
+  await pressButton(page, 'Back');
+  await openStatistics(page);
+  await page.getByText('Worth wearing more').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'statistics-longest');
+});
+
 test('closet: Item Detail', async ({ page, openApp }) => {
   await openApp({ hasDemoData: true });
   await pressButton(page, /^Cherry bomber/);
   await captureScreen(page, 'closet-item');
 
-  await editField(page, 'Name', 'Cherry satin bomber from Granny Winifred');
+  await pressButton(page, /^Colour/);
+  await captureScreen(page, 'closet-item-color');
+  await chooseOption(page, 'Red');
+
+  await editField(page, 'Name', LONGEST_NAME);
   await editField(page, 'Price', '1.200');
-  await page.getByText('Replace photo').scrollIntoViewIfNeeded();
   await captureScreen(page, 'closet-item-editing');
+
+  await page.getByText('Hide it, and keep its history').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'closet-item-end');
 
   await pressButton(page, 'Delete');
   await captureScreen(page, 'closet-item-delete');
@@ -69,7 +111,7 @@ test('closet: Item Detail', async ({ page, openApp }) => {
 
 test('closet: outfits', async ({ page, openApp }) => {
   await openApp({ hasDemoData: true });
-  await page.getByRole('radio', { name: 'Outfits' }).click();
+  await chooseOption(page, 'Outfits');
   await captureScreen(page, 'closet-outfits');
 
   await pressButton(page, /^Gallery day/);
@@ -101,6 +143,10 @@ for (const [name, listKeysBehavior, expectedRole] of [
     await device.signIn(await server.createUser({}));
     await expect(page.getByRole(expectedRole)).toBeVisible();
     await captureScreen(page, `closet-${name}`);
+
+    await openStatistics(page);
+    await expect(page.getByRole(expectedRole)).toBeVisible();
+    await captureScreen(page, `statistics-${name}`);
   });
 }
 
@@ -120,4 +166,21 @@ test('statistics: full', async ({ page, openApp }) => {
     .last()
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'statistics-end');
+});
+
+test('statistics: no snaps', async ({ page, device, openApp }) => {
+  const { uid } = await openApp({ hasDemoData: true });
+  await page.evaluate(
+    async (prefix) => {
+      const { keyValueStore } = window.devEnvironment!.services;
+      await keyValueStore.deleteKeys(await keyValueStore.listKeys(prefix));
+    },
+    `${getUserKeyPrefix(uid)}snaps/`,
+  );
+  await device.restart();
+  await openStatistics(page);
+  await captureScreen(page, 'statistics-no-snaps');
+
+  await pressButton(page, /^See all/);
+  await captureScreen(page, 'statistics-never-worn');
 });
