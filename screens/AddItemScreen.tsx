@@ -50,6 +50,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
           <BalanceButton />
         </Header>
       }
+      banner={submission.errorMessage && <InlineMessage message={submission.errorMessage} />}
       footer={
         hasPhotos && (
           <Button
@@ -63,7 +64,6 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
       }
     >
       {!isOnline && <OfflineBanner message="You can still add without AI." />}
-      {submission.errorMessage && <InlineMessage message={submission.errorMessage} />}
       <AddItemIntroduction photos={photos} />
       <OptionCard
         icon="camera"

@@ -31,25 +31,25 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
   const hasSeveralPhotos = photoUris.length > 1;
   const goBack = (): void => navigation.goBack();
 
-  const finish = (itemCount: number): void => {
+  const leaveScreen = (itemCount: number): void => {
     leaveGuard.cancelLeave();
     leaveGuard.allowLeave();
     if (itemCount === 0 || batchEntryId) goBack();
     else returnToCloset(itemCount);
   };
 
-  const advance = (itemCount: number): void => {
-    if (remainingCount === 1) return finish(itemCount);
+  const finishPhoto = (itemCount: number): void => {
+    if (remainingCount === 1) return leaveScreen(itemCount);
     setSavedCount(itemCount);
     setPhotoIndex(photoIndex + 1);
     // Similar pieces tend to be photographed together, so the category carries over.
     setDetails({ name: '', category: details.category, colour: null });
   };
 
-  const save = useAddPhotoItem(batchEntryId, () => advance(savedCount + 1));
+  const save = useAddPhotoItem(batchEntryId, () => finishPhoto(savedCount + 1));
   const skipPhoto = (): void => {
     save.clearError();
-    advance(savedCount);
+    finishPhoto(savedCount);
   };
 
   return (
@@ -98,9 +98,9 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
         onChange={(changes) => setDetails((previous) => ({ ...previous, ...changes }))}
       />
       <LeavePhotosSheet
-        isVisible={leaveGuard.isConfirming}
+        isVisible={leaveGuard.isConfirming && !save.isRunning}
         photoCount={remainingCount}
-        onConfirm={() => finish(savedCount)}
+        onConfirm={() => leaveScreen(savedCount)}
         onCancel={leaveGuard.cancelLeave}
       />
     </Screen>

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { Header } from '../components/Header';
-import { ListCell } from '../components/ListCell';
+import { RecyclingList } from '../components/RecyclingList';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
 import { useBatch } from '../hooks/addItem/useBatch';
@@ -42,10 +41,10 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
   const [openCell, setOpenCell] = useState<BatchCell | null>(null);
   const [isDiscardSheetVisible, setIsDiscardSheetVisible] = useState(false);
   const cells = entries.flatMap(listCells);
-  const pieceCount = cells.filter(({ draft }) => draft).length;
+  const draftCount = cells.filter(({ draft }) => draft).length;
   const openEntry = entries.find(({ id }) => id === openCell?.entry.id);
   const isProcessing = finishedCount < entries.length && !blocker;
-  const isReviewable = pieceCount > 0 && !isProcessing && !isKeeping;
+  const isReviewable = draftCount > 0 && !isProcessing && !isKeeping;
   const closeSheet = (): void => setOpenCell(null);
 
   const getDraftList = ({ id, candidates, drafts }: BatchEntry): DraftList => ({
@@ -72,7 +71,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
 
   const header = (
     <Header
-      title={isReviewable ? `We found ${formatCount(pieceCount, 'piece')}` : 'Your batch'}
+      title={isReviewable ? `We found ${formatCount(draftCount, 'piece')}` : 'Your batch'}
       onClose={() => navigation.goBack()}
     >
       <BalanceButton />
@@ -99,7 +98,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
       hasFooterBar
       header={header}
       footer={
-        pieceCount > 0 &&
+        draftCount > 0 &&
         (isKeeping ? (
           <Button variant="ai" label="Saving" isBusy onPress={() => actions.keep.run()} />
         ) : (
@@ -114,13 +113,12 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
         ))
       }
     >
-      <FlashList
+      <RecyclingList
         data={cells}
         numColumns={columnCount}
         keyExtractor={({ entry, draft }) => `${entry.index}-${draft ? getDraftKey(draft) : 0}`}
         getItemType={({ draft }) => (draft ? 'candidate' : 'photo')}
         renderItem={({ item }) => renderCell(item)}
-        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<BatchStatus batch={batch} onRetry={actions.retryEntries.run} />}

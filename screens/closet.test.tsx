@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { getUserKeyPrefix } from '../services/storage/RecordRepository';
 import { buildItem, buildOutfit, buildSnap } from '../tests/support/app/builders';
 import { createTestPhone, TEST_USER } from '../tests/support/app/createTestPhone';
@@ -45,7 +46,7 @@ describe('the Closet', () => {
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });
 
-  it('looks for the first item in a picked photo', async () => {
+  it('starts a cut-out job for a picked photo', async () => {
     const phone = await renderApp();
 
     await press('Pick from photos');
@@ -83,6 +84,20 @@ describe('the Closet', () => {
 
     expect(await screen.findByText('Yellow tee')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    it('closes the search on the back button', async () => {
+      await renderApp({ items: [TEE] });
+      const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+      await press('Search');
+      await enterText('Search items', 'tee');
+      const [[, handleBackPress]] = addBackListener.mock.calls;
+
+      act(() => void handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+      expect(screen.getByRole('heading', { name: 'Closet' })).toBeOnTheScreen();
+    });
+  }
 
   it('archives the selected items', async () => {
     await renderApp({ items: [TEE, JEANS, buildItem({ id: 'cap', name: 'Cap' })] });
@@ -198,6 +213,19 @@ describe('Item Detail', () => {
     expect(await screen.findByText(/It will come out of this outfit/)).toBeOnTheScreen();
     expect(screen.getByText('Gallery day')).toBeOnTheScreen();
     expect(screen.queryByText('Gig night')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Stats', () => {
+  it('opens the list of never worn items', async () => {
+    const unwornItems = ['a', 'b', 'c', 'd', 'e'].map((id) => buildItem({ id, name: `Cap ${id}` }));
+    await renderApp({ items: [TEE, ...unwornItems], snaps: [buildSnap({ itemIds: ['tee'] })] });
+    await press('My Page', 'tab');
+    await press('Stats');
+
+    await press('See all 5');
+
+    expect(await screen.findByRole('button', { name: 'Cap e, Not worn yet' })).toBeOnTheScreen();
   });
 });
 

@@ -33,7 +33,7 @@ interface CandidateReviewState {
   keptCount: number;
   keep: AsyncAction<[]>;
   /** Requests the refund, which is sent later if the phone is offline. */
-  discard: () => void;
+  discardCandidates: () => void;
 }
 
 /** The decision about one photo's candidates. It leaves the screen once the items are saved. */
@@ -76,7 +76,7 @@ export function useCandidateReview(
     if (await checkAiAction('cutout', cost)) await settleCutoutJob(session, job.id, selections);
   });
 
-  const discard = (): void => {
+  const discardCandidates = (): void => {
     setIsDiscarded(true);
     runInBackground(session, settleCutoutJob(session, job.id, []));
     showToast({
@@ -92,6 +92,6 @@ export function useCandidateReview(
     isUndecided: storedJob?.phase === 'awaitingSelection',
     keptCount: selections.length,
     keep,
-    discard,
+    discardCandidates,
   };
 }

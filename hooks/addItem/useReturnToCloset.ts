@@ -1,14 +1,12 @@
 import { formatCount } from '../../utils/format';
-import { playHaptic } from '../../utils/haptics';
 import { useAppNavigation } from '../useAppNavigation';
 import { useToast } from '../useToast';
 
-/** Returns a function that confirms the new items, and shows them unless the user has moved on. */
+/** Returns a function that confirms the new items, and shows them if the screen is still focused. */
 export function useReturnToCloset(): (addedItemCount: number) => void {
   const navigation = useAppNavigation();
   const showToast = useToast();
   return (addedItemCount) => {
-    playHaptic('success');
     showToast({ message: `${formatCount(addedItemCount, 'item')} added`, tone: 'success' });
     if (!navigation.isFocused()) return;
     navigation.popTo('Tabs', { screen: 'Closet', params: { segment: 'items' } });

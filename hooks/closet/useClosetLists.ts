@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import type { Item, Outfit } from '../../types/records';
-import { filterItems, filterOutfits, sortRecords } from '../../utils/closet/closetQuery';
+import {
+  filterItems,
+  filterOutfits,
+  isWearOrder,
+  sortRecords,
+} from '../../utils/closet/closetQuery';
 import { useWearIndex } from '../statistics/useWearIndex';
 import { useItemLookup, useItems, useOutfits, useSnaps } from '../useRecords';
 import { combineLoadStates, type LoadState } from '../combineLoadStates';
@@ -24,8 +29,6 @@ function useSharedReload(loadState: LoadState): LoadState {
 }
 
 export function useClosetItems(): ClosetItemList {
-  // Never defer this value: FlashList updates its layout while it renders, so a deferred render that
-  // React discards leaves the layout out of step with the data, and the next render throws.
   const items = useItems();
   const loadState = useSharedReload(items);
   const { records } = items;
@@ -33,8 +36,7 @@ export function useClosetItems(): ClosetItemList {
   const queryState = useClosetQuery(records.length);
   const { query } = queryState;
   // In any other order, a new snap must not sort the items again.
-  const isSortedByWears = query.sortOrder === 'mostWorn' || query.sortOrder === 'leastWorn';
-  const wearTallies = isSortedByWears ? wearIndex?.byItemId : null;
+  const wearTallies = isWearOrder(query.sortOrder) ? wearIndex?.byItemId : null;
 
   const allRecords = useMemo(
     () =>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { EMPTY_FILTER, type ClosetQuery } from '../../utils/closet/closetQuery';
 
 export interface ClosetQueryState {
@@ -13,8 +13,9 @@ export function useClosetQuery(recordCount: number): ClosetQueryState {
   const [query, setQuery] = useState<ClosetQuery>({ ...EMPTY_FILTER, sortOrder: 'newest' });
   const [previousRecordCount, setPreviousRecordCount] = useState(recordCount);
   const [additionCount, setAdditionCount] = useState(0);
-  const updateQuery = (changes: Partial<ClosetQuery>): void =>
+  const updateQuery = useCallback((changes: Partial<ClosetQuery>) => {
     setQuery((currentQuery) => ({ ...currentQuery, ...changes }));
+  }, []);
 
   if (recordCount !== previousRecordCount) {
     setPreviousRecordCount(recordCount);

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import type { Item } from '../../types/records';
+import { useBackButton } from './useBackButton';
 
 export interface ItemSelection {
   /** Null outside selection mode. */
@@ -17,7 +17,6 @@ export interface ItemSelection {
 /** Multiple selection among `items`. Android's back button and leaving the screen end it. */
 export function useItemSelection(items: Item[]): ItemSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = selectedIds !== null;
   const endSelection = useCallback(() => setSelectedIds(null), []);
   const toggleItem = useCallback((itemId: string) => {
     setSelectedIds((currentIds) => {
@@ -28,16 +27,7 @@ export function useItemSelection(items: Item[]): ItemSelection {
   }, []);
 
   useFocusEffect(useCallback(() => endSelection, [endSelection]));
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, endSelection]),
-  );
+  useBackButton(selectedIds ? endSelection : null);
 
   return {
     selectedIds,

@@ -60,7 +60,7 @@ function createBatchPhone(permanentTokens = 100) {
 beforeEach(() => jest.useFakeTimers());
 
 describe('a batch', () => {
-  it('goes on after a photo without clothing', async () => {
+  it('continues after a photo without clothing', async () => {
     const phone = createBatchPhone();
 
     await phone.addPhotos('tee', 'teapot', 'tee');
@@ -68,7 +68,7 @@ describe('a batch', () => {
     expect(phone.listStatuses()).toEqual(['ready', 'failed', 'ready']);
   });
 
-  it('goes on after a photo that cannot be decoded', async () => {
+  it('continues after a photo that cannot be decoded', async () => {
     const phone = createBatchPhone();
     const decodeError = new AppError('unsupportedImage', 'source could not be decoded');
     phone.services.imageProcessor.resizeImage.mockRejectedValueOnce(decodeError);
@@ -182,7 +182,7 @@ describe('a batch', () => {
     expect(phone.listEntries()).toEqual([]);
   });
 
-  it('takes none of the photos when the disk fills up', async () => {
+  it('queues none of the photos when the disk fills up', async () => {
     const phone = createBatchPhone();
     const { fileStore } = phone.services;
     const { copyFile } = fileStore;

@@ -76,7 +76,9 @@ async function markJobsDiscarded(session: UserSession, jobs: BatchJob[]): Promis
 export async function keepBatchItems(session: UserSession, jobs: JobSelections[]): Promise<void> {
   const keepStore = session.getStore(createBatchKeepStore);
   // Refunds come first, because the later settlements may need those tokens.
-  const sortedJobs = [...jobs].sort((a, b) => a.selections.length - b.selections.length);
+  const sortedJobs = [...jobs].sort(
+    (first, second) => first.selections.length - second.selections.length,
+  );
   keepStore.setState({ isKeeping: true });
   try {
     await enqueueBatchTask(session, async () => {

@@ -10,7 +10,7 @@ function createDraft(selection: CutoutSelection): CandidateDraft {
   return { ...selection, isKept: true, parts: [] };
 }
 
-function toSelection(draft: CandidateDraft): CutoutSelection {
+function createSelection(draft: CandidateDraft): CutoutSelection {
   const { candidateIndexes, category, colour } = draft;
   return { candidateIndexes, name: resolveName(draft), category, colour };
 }
@@ -63,7 +63,7 @@ export function mergeDrafts(
 ): CandidateDraft[] {
   const pair = [target, source];
   const parts = pair.flatMap((draft) =>
-    draft.parts.length > 0 ? draft.parts : toSelection(draft),
+    draft.parts.length > 0 ? draft.parts : createSelection(draft),
   );
   const isDress =
     pair
@@ -74,7 +74,9 @@ export function mergeDrafts(
   const mergedDraft: CandidateDraft = {
     ...target,
     ...(isDress && { ...dress, name: getDefaultName(dress) }),
-    candidateIndexes: parts.flatMap((part) => part.candidateIndexes).sort((a, b) => a - b),
+    candidateIndexes: parts
+      .flatMap((part) => part.candidateIndexes)
+      .sort((first, second) => first - second),
     isKept: true,
     parts,
   };
@@ -117,7 +119,7 @@ export function findDressHalves(
 }
 
 export function listSelections(drafts: CandidateDraft[]): CutoutSelection[] {
-  return drafts.filter(({ isKept }) => isKept).map(toSelection);
+  return drafts.filter(({ isKept }) => isKept).map(createSelection);
 }
 
 /** Combines the kept drafts into the one selection that replaces the image of `item`. */

@@ -25,6 +25,10 @@ export const EMPTY_FILTER: ClosetFilter = {
   isFavoriteOnly: false,
 };
 
+export function isWearOrder(sortOrder: SortOrder): boolean {
+  return sortOrder === 'mostWorn' || sortOrder === 'leastWorn';
+}
+
 /** Records are immutable, so their text is normalized once and not on every keystroke or write. */
 function cacheByRecord<Value extends object>(
   getText: (record: Value) => string,

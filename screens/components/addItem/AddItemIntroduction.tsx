@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -34,7 +34,7 @@ export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photos
     <Card color="aiTint" style={styles.card}>
       <View aria-hidden style={styles.pictures}>
         {photos.slice(0, MAX_SHOWN_PHOTO_COUNT).map(({ uri }) => (
-          <Image
+          <AppImage
             key={uri}
             source={uri}
             cachePolicy="none"
@@ -44,11 +44,11 @@ export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photos
         ))}
         {photos.length === 0 && (
           <>
-            <Image source={SAMPLE_IMAGES.fourGarments} style={styles.photo} />
+            <AppImage source={SAMPLE_IMAGES.fourGarments} style={styles.photo} />
             <Icon name="arrow-forward" size={20} color="aiText" />
             {SAMPLE_CUTOUTS.map((source, index) => (
               <View key={index} style={styles.cutoutTile}>
-                <Image source={source} contentFit="contain" style={styles.cutout} />
+                <AppImage source={source} contentFit="contain" style={styles.cutout} />
               </View>
             ))}
           </>

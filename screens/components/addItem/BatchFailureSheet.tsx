@@ -28,12 +28,12 @@ export const BatchFailureSheet: React.FC<BatchFailureSheetProps> = ({
   const { id, photoPath } = entry;
   const errorCode = entry.errorCode ?? 'unknown';
 
-  const closeAndRun = (action: (entryId: string) => void) => (): void => {
+  const closeAndRun = (action: () => void) => (): void => {
     onClose();
-    action(id);
+    action();
   };
-  const addWithoutAi = (photoUri: string) => (batchEntryId: string) =>
-    navigation.navigate('AddWithoutAi', { photoUris: [photoUri], batchEntryId });
+  const addWithoutAi = (path: string): void =>
+    navigation.navigate('AddWithoutAi', { photoUris: [getFileUri(path)], batchEntryId: id });
 
   return (
     <Sheet isVisible label={describeEntry(entry)} hasTitleBar onClose={onClose}>
@@ -44,21 +44,21 @@ export const BatchFailureSheet: React.FC<BatchFailureSheetProps> = ({
             icon="refresh"
             title="Try again"
             hasChevron={false}
-            onPress={closeAndRun(onRetry)}
+            onPress={closeAndRun(() => onRetry(id))}
           />
         )}
         {photoPath && errorCode !== 'unsupportedImage' && (
           <ListRow
             icon="create-outline"
             title="Add without AI"
-            onPress={closeAndRun(addWithoutAi(getFileUri(photoPath)))}
+            onPress={closeAndRun(() => addWithoutAi(photoPath))}
           />
         )}
         <ListRow
           icon="trash-outline"
           title="Remove photo"
           isDestructive
-          onPress={closeAndRun(onDelete)}
+          onPress={closeAndRun(() => onDelete(id))}
         />
       </ListGroup>
     </Sheet>

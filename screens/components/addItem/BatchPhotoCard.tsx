@@ -1,10 +1,11 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { PHOTO_FAILURE_TITLES } from '../../../constants/aiJobTexts';
+import { useCardLayout } from '../../../hooks/addItem/useCardLayout';
 import { useFileUri } from '../../../hooks/useRecords';
 import type { BatchEntry } from '../../../utils/addItem/batchEntries';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
@@ -27,6 +28,7 @@ export const BatchPhotoCard: React.FC<BatchPhotoCardProps> = ({ entry, onOpenFai
   const styles = useThemedStyles(createCardStyles);
   const { colors } = useTheme();
   const getFileUri = useFileUri();
+  const { columnCount } = useCardLayout();
   const { index, status, photoPath, errorCode } = entry;
   const isFailed = status === 'failed';
   const description = describeEntry(entry);
@@ -34,12 +36,18 @@ export const BatchPhotoCard: React.FC<BatchPhotoCardProps> = ({ entry, onOpenFai
 
   const content = (
     <>
-      <View style={[styles.picture, photoStyles.frame, { backgroundColor: colors.surfaceMuted }]}>
+      <View
+        style={[
+          styles.picture,
+          columnCount === 1 && styles.largePicture,
+          photoStyles.frame,
+          { backgroundColor: colors.surfaceMuted },
+        ]}
+      >
         {photoPath && errorCode !== 'unsupportedImage' ? (
-          <Image
+          <AppImage
             source={getFileUri(photoPath)}
             recyclingKey={String(index)}
-            cachePolicy="memory"
             // A queued photo is the picked file, which iOS would decode at its full size.
             enforceEarlyResizing
             style={[StyleSheet.absoluteFill, status !== 'running' && photoStyles.dimmed]}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { describeInterruption } from '../../../constants/aiJobTexts';
 import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import type { BatchState } from '../../../hooks/addItem/useBatch';
@@ -38,10 +39,12 @@ export const BatchStatus: React.FC<BatchStatusProps> = ({ batch, onRetry }) => {
   const { entries, finishedCount, blocker } = batch;
   const interruptionCode = blocker === 'offline' ? 'offline' : batch.interruptionCode;
   const retryableEntries = entries.filter(isEntryRetryable);
+  const progressText = describeProgress(batch);
+  useAnnouncement(progressText);
 
   return (
     <View style={styles.container}>
-      <AppText variant="headline">{describeProgress(batch)}</AppText>
+      <AppText variant="headline">{progressText}</AppText>
       <ProgressBar label="Photos done" progress={finishedCount / entries.length} color="ai" />
       {!blocker && !interruptionCode && (
         <AppText variant="footnote" color="textSecondary">

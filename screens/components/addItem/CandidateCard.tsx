@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { Candidate } from '../../../common/aiJobs';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { CheckIndicator } from '../../../components/CheckIndicator';
 import { Icon } from '../../../components/Icon';
 import { Illustration } from '../../../components/Illustration';
 import { PressableScale } from '../../../components/PressableScale';
@@ -13,6 +12,7 @@ import type { CandidateDraft } from '../../../types/aiJobRecords';
 import { getDraftKey, splitDraft, updateDraft } from '../../../utils/addItem/candidateDrafts';
 import { resolveName } from '../../../utils/addItem/itemDetails';
 import { useThemedStyles } from '../../../utils/theme';
+import { TileCheckIndicator } from '../closet/TileCheckIndicator';
 import { CandidatePreview } from './CandidatePreview';
 import { createCardStyles } from './cardStyles';
 import { NumberTag } from './NumberTag';
@@ -66,7 +66,7 @@ export const CandidateCard: React.FC<CandidateCardProps> = ({
           style={[styles.picture, isLarge && styles.largePicture]}
         />
         <NumberTag index={tagIndex} style={styles.tag} />
-        <CheckIndicator isChecked={isKept} style={styles.indicator} />
+        <TileCheckIndicator isChecked={isKept} style={styles.indicator} />
       </PressableScale>
       {onEdit && (
         <PressableScale

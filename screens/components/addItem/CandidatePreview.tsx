@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Candidate } from '../../../common/aiJobs';
+import { AppImage } from '../../../components/AppImage';
 import { CATEGORY_DETAILS } from '../../../constants/categories';
 import { THEMES } from '../../../constants/theme';
 import type { CandidateDraft } from '../../../types/aiJobRecords';
@@ -9,7 +9,7 @@ import type { CandidateDraft } from '../../../types/aiJobRecords';
 /** The previews are opaque on white and are multiplied with the tile, so a darker tile would tint them. */
 const { colors, radii } = THEMES.light;
 
-function getSpread(values: number[]): number {
+function calculateRange(values: number[]): number {
   return Math.max(...values) - Math.min(...values);
 }
 
@@ -24,8 +24,8 @@ interface CandidatePreviewProps {
 export const CandidatePreview: React.FC<CandidatePreviewProps> = ({ draft, candidates, style }) => {
   const parts = draft.candidateIndexes.map((index) => ({ index, ...candidates[index] }));
   const isRow =
-    getSpread(parts.map(({ box }) => box.x + box.width / 2)) >
-    getSpread(parts.map(({ box }) => box.y + box.height / 2));
+    calculateRange(parts.map(({ box }) => box.x + box.width / 2)) >
+    calculateRange(parts.map(({ box }) => box.y + box.height / 2));
   parts.sort((first, second) => (isRow ? first.box.x - second.box.x : first.box.y - second.box.y));
   const backgroundColor =
     colors[draft.isKept ? CATEGORY_DETAILS[draft.category].tileColor : 'surfaceMuted'];
@@ -34,11 +34,11 @@ export const CandidatePreview: React.FC<CandidatePreviewProps> = ({ draft, candi
     <View aria-hidden style={[styles.tile, { backgroundColor }, style]}>
       <View style={[styles.parts, isRow && styles.row]}>
         {parts.map(({ index, box, preview }) => (
-          <Image
+          <AppImage
             key={index}
             source={{ uri: `data:image/jpeg;base64,${preview}` }}
+            recyclingKey={preview}
             contentFit="contain"
-            cachePolicy="memory"
             style={{ flex: 100 * (isRow ? box.width : box.height) }}
           />
         ))}

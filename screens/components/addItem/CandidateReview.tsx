@@ -6,6 +6,7 @@ import { FadeInView } from '../../../components/FadeInView';
 import { Header } from '../../../components/Header';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { Screen } from '../../../components/Screen';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { describeInterruption } from '../../../constants/aiJobTexts';
 import { useCandidateReview } from '../../../hooks/addItem/useCandidateReview';
 import { useCardLayout } from '../../../hooks/addItem/useCardLayout';
@@ -49,12 +50,14 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
   const isSingleColumn = useCardLayout().columnCount === 1 || drafts.length === 1;
   const draftList = { candidates, drafts, onChange: setDrafts };
   const dressHalves = targetItem || isBusy ? null : findDressHalves(drafts, candidates);
+  const resultText = `We found ${formatCount(drafts.length, 'piece')}`;
 
+  useAnnouncement(resultText);
   useEffect(() => playHaptic('success'), []);
 
   const goBack = (): void => navigation.goBack();
   const discardAndLeave = (): void => {
-    review.discard();
+    review.discardCandidates();
     leaveGuard.cancelLeave();
     leaveGuard.allowLeave();
     goBack();
@@ -65,10 +68,7 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
       isScrollable
       hasFooterBar
       header={
-        <Header
-          title={targetItem?.name ?? `We found ${formatCount(drafts.length, 'piece')}`}
-          onClose={goBack}
-        >
+        <Header title={targetItem?.name ?? resultText} onClose={goBack}>
           <BalanceButton />
         </Header>
       }

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
 import type { Candidate } from '../../../common/aiJobs';
+import { AppImage } from '../../../components/AppImage';
 import { CATEGORY_DETAILS } from '../../../constants/categories';
 import type { Theme } from '../../../constants/theme';
 import type { CandidateDraft } from '../../../types/aiJobRecords';
@@ -73,9 +73,9 @@ export const DetectionPhoto: React.FC<DetectionPhotoProps> = ({
       aria-label={`Your photo, with ${formatCount(drafts.length, 'piece')} marked`}
       style={styles.frame}
     >
-      <Image source={photoUri} blurRadius={24} style={styles.backdrop} />
+      <AppImage source={photoUri} blurRadius={24} style={styles.backdrop} />
       <View style={{ width, height }}>
-        <Image source={photoUri} contentFit="fill" style={StyleSheet.absoluteFill} />
+        <AppImage source={photoUri} contentFit="fill" style={StyleSheet.absoluteFill} />
         {drafts.flatMap((draft, tagIndex) =>
           draft.candidateIndexes.map((index) => renderBox(draft, tagIndex, index)),
         )}

@@ -20,9 +20,9 @@ export const PhotoSourceSheet: React.FC<PhotoSourceSheetProps> = ({
   photoPicker,
   onClose,
 }) => {
-  const closeAndOpen = (openSource: () => void) => (): void => {
+  const closeAndRun = (action: () => void) => (): void => {
     onClose();
-    openSource();
+    action();
   };
   return (
     <Sheet isVisible={isVisible} label={title} hasTitleBar onClose={onClose}>
@@ -31,12 +31,12 @@ export const PhotoSourceSheet: React.FC<PhotoSourceSheetProps> = ({
         <ListRow
           icon="camera-outline"
           title="Take a photo"
-          onPress={closeAndOpen(photoPicker.takePhotos)}
+          onPress={closeAndRun(photoPicker.takePhotos)}
         />
         <ListRow
           icon="images-outline"
           title="Pick from photos"
-          onPress={closeAndOpen(photoPicker.pickPhotos)}
+          onPress={closeAndRun(photoPicker.pickPhotos)}
         />
       </ListGroup>
     </Sheet>

@@ -1,8 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import React, { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ListCell } from '../../../components/ListCell';
+import { RecyclingList } from '../../../components/RecyclingList';
 
 export const GRID_GAP = 12;
 /** FlashList otherwise keeps the first visible card in view, which hides cards added before it. */
@@ -32,13 +32,12 @@ export function ClosetGrid<Value extends { id: string }>({
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={records}
       numColumns={2}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
-      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.section}
       ListFooterComponent={footer}

@@ -1,11 +1,38 @@
-import React from 'react';
+import React, { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
+import { useBackButton } from '../../../hooks/closet/useBackButton';
 import type { ClosetQueryState } from '../../../hooks/closet/useClosetQuery';
 import { BalanceButton } from '../shared/BalanceButton';
+
+interface SearchRowProps {
+  queryState: ClosetQueryState;
+  label: string;
+  sortButton: React.ReactNode;
+}
+
+const SearchRow: React.FC<SearchRowProps> = ({ queryState, label, sortButton }) => {
+  const { query, updateQuery } = queryState;
+  const closeSearch = useCallback(() => updateQuery({ searchText: null }), [updateQuery]);
+  useBackButton(closeSearch);
+
+  return (
+    <View style={styles.searchRow}>
+      <SearchField
+        autoFocus={query.searchText === ''}
+        label={label}
+        value={query.searchText ?? ''}
+        onChangeText={(searchText) => updateQuery({ searchText })}
+        style={styles.searchField}
+      />
+      {sortButton}
+      <Button label="Cancel" variant="text" onPress={closeSearch} />
+    </View>
+  );
+};
 
 interface ClosetHeaderProps {
   /** Null for a segment with nothing to search or sort. */
@@ -52,17 +79,7 @@ export const ClosetHeader: React.FC<ClosetHeaderProps> = ({
       <BalanceButton />
     </Header>
   ) : (
-    <View style={styles.searchRow}>
-      <SearchField
-        autoFocus={query.searchText === ''}
-        label={searchLabel}
-        value={query.searchText}
-        onChangeText={(searchText) => updateQuery({ searchText })}
-        style={styles.searchField}
-      />
-      {sortButton}
-      <Button label="Cancel" variant="text" onPress={() => updateQuery({ searchText: null })} />
-    </View>
+    <SearchRow queryState={queryState} label={searchLabel} sortButton={sortButton} />
   );
 };
 

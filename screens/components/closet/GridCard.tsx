@@ -1,11 +1,12 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { CheckIndicator } from '../../../components/CheckIndicator';
 import { PressableScale } from '../../../components/PressableScale';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import type { Theme } from '../../../constants/theme';
 import { playHaptic } from '../../../utils/haptics';
-import { ThemeProvider, useThemedStyles } from '../../../utils/theme';
+import { useThemedStyles } from '../../../utils/theme';
+import { TileCheckIndicator } from './TileCheckIndicator';
 
 export const ITEM_TILE_ASPECT_RATIO = 165 / 152;
 export const OUTFIT_TILE_ASPECT_RATIO = 165 / 204;
@@ -33,6 +34,7 @@ export const GridCard: React.FC<GridCardProps> = ({
   children,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const isCheckbox = isSelected !== undefined;
   const handleLongPress = (): void => {
     playHaptic('medium');
@@ -51,19 +53,14 @@ export const GridCard: React.FC<GridCardProps> = ({
     >
       {children}
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={isTextLarge ? 4 : 2}>
           {title}
         </AppText>
         <AppText variant="footnote" color="textSecondary">
           {subtitle}
         </AppText>
       </View>
-      {isCheckbox && (
-        // The tile under the indicator is light in both themes.
-        <ThemeProvider colorScheme="light">
-          <CheckIndicator isChecked={isSelected} style={styles.indicator} />
-        </ThemeProvider>
-      )}
+      {isCheckbox && <TileCheckIndicator isChecked={isSelected} style={styles.indicator} />}
     </PressableScale>
   );
 };

@@ -19,7 +19,7 @@ export const ItemOutfits: React.FC<ItemOutfitsProps> = ({ outfits }) => {
   return (
     <View style={styles.section}>
       <SectionHeader
-        title="In these outfits"
+        title={outfits.length === 1 ? 'In this outfit' : 'In these outfits'}
         action={visibleOutfits.length < outfits.length ? expandAction : undefined}
       />
       <OutfitTileGrid

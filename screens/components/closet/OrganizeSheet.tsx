@@ -30,7 +30,7 @@ export const OrganizeSheet: React.FC<OrganizeSheetProps> = ({
   const { colors } = useTheme();
   const { allRecords, matchingRecords, archivedCount, query, updateQuery } = itemList;
   const colorCounts = useMemo(() => countColors(allRecords), [allRecords]);
-  const closeThen = (action: () => void) => (): void => {
+  const closeAndRun = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -77,13 +77,13 @@ export const OrganizeSheet: React.FC<OrganizeSheetProps> = ({
         <ListRow
           title="Select items"
           icon="checkmark-circle-outline"
-          onPress={closeThen(onStartSelection)}
+          onPress={closeAndRun(onStartSelection)}
         />
         <ListRow
           title="Archive"
           icon="archive-outline"
           value={archivedCount > 0 ? formatCount(archivedCount, 'item') : undefined}
-          onPress={closeThen(() => navigation.navigate('Archive'))}
+          onPress={closeAndRun(() => navigation.navigate('Archive'))}
         />
       </ListGroup>
     </Sheet>

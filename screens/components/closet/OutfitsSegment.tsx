@@ -8,7 +8,7 @@ import { useWearIndex } from '../../../hooks/statistics/useWearIndex';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useItemLookup } from '../../../hooks/useRecords';
 import type { Outfit } from '../../../types/records';
-import { EMPTY_FILTER } from '../../../utils/closet/closetQuery';
+import { EMPTY_FILTER, isWearOrder } from '../../../utils/closet/closetQuery';
 import { formatRecentWear, formatWearCount } from '../../../utils/closet/closetTexts';
 import { ClosetGrid } from './ClosetGrid';
 import { LoadFailureState } from '../shared/LoadFailureState';
@@ -61,8 +61,9 @@ export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) =>
   const getSubtitle = (outfit: Outfit): string => {
     if (!wearIndex) return 'Outfit';
     const wearTally = wearIndex.byOutfitId.get(outfit.id);
-    const isSortedByWears = query.sortOrder === 'mostWorn' || query.sortOrder === 'leastWorn';
-    return isSortedByWears ? formatWearCount(wearTally) : formatRecentWear(wearTally, todayDate);
+    return isWearOrder(query.sortOrder)
+      ? formatWearCount(wearTally)
+      : formatRecentWear(wearTally, todayDate);
   };
 
   return (

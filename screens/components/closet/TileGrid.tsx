@@ -1,10 +1,10 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 
 const GAP = 8;
-const LARGE_FONT_SCALE = 1.4;
 const LARGE_TEXT_COLUMN_COUNT = 2;
 
 interface TileGridProps<Value> {
@@ -28,7 +28,7 @@ export function TileGrid<Value extends { id: string; name: string }>({
   getDetail,
   onPress,
 }: TileGridProps<Value>): React.ReactElement {
-  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const cellsPerRow = isTextLarge ? LARGE_TEXT_COLUMN_COUNT : columnCount;
   // Rounding down keeps the cells of a row from exceeding its width and wrapping.
   const cellStyle = [styles.cell, { width: `${Math.floor(1000 / cellsPerRow) / 10}%` } as const];

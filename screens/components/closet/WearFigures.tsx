@@ -46,7 +46,12 @@ export const WearFigures: React.FC<WearFiguresProps> = ({
           >
             {value ?? UNKNOWN_VALUE}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="center">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             {label}
           </AppText>
         </View>
@@ -58,6 +63,6 @@ export const WearFigures: React.FC<WearFiguresProps> = ({
 const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', paddingTop: spacing.md, paddingBottom: spacing.sm },
-    figure: { flex: 1 },
+    figure: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
     divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
   });

@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import type { Theme } from '../../../constants/theme';
 import { findSwatch, type ColorCount } from '../../../utils/closet/itemColors';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
@@ -14,6 +15,7 @@ interface ColorsCardProps {
 export const ColorsCard: React.FC<ColorsCardProps> = ({ colorCounts }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   return (
     <StatisticCard title="Your colours">
       <View aria-hidden style={styles.bar}>
@@ -29,7 +31,7 @@ export const ColorsCard: React.FC<ColorsCardProps> = ({ colorCounts }) => {
       </View>
       <View style={styles.legend}>
         {colorCounts.map(({ colorName, itemCount }) => (
-          <View key={colorName} accessible style={styles.entry}>
+          <View key={colorName} accessible style={[styles.entry, isTextLarge && styles.wideEntry]}>
             <ColorDot colorName={colorName} size={12} />
             <AppText variant="footnote">{colorName}</AppText>
             <AppText variant="footnote" color="textSecondary">
@@ -62,4 +64,5 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       gap: 5,
       paddingRight: spacing.xs,
     },
+    wideEntry: { minWidth: '50%' },
   });
