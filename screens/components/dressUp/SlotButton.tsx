@@ -81,7 +81,7 @@ export const SlotButton: React.FC<SlotButtonProps> = ({
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={isCompact ? 1 : 1.2}
+        maxFontSizeMultiplier={1.2}
       >
         {label}
       </AppText>
