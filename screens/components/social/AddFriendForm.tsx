@@ -1,11 +1,12 @@
 import React from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sendFriendRequestCallable } from '../../../common/callables/friends';
 import { Button } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { TextField } from '../../../components/TextField';
-import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import type { Theme } from '../../../constants/theme';
 import { useFriendActions } from '../../../hooks/social/useFriendActions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServerForm } from '../../../hooks/useServerForm';
@@ -14,7 +15,7 @@ import { useThemedStyles } from '../../../utils/theme';
 /** The Scan button becomes Add while the field has text. */
 export const AddFriendForm: React.FC = () => {
   const styles = useThemedStyles(createStyles);
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isStacked = useIsTextLarge();
   const navigation = useAppNavigation();
   const { sendRequest } = useFriendActions();
   const { form, submit, isSubmitting, formError } = useServerForm({

@@ -5,12 +5,8 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
-import {
-  COMPACT_FONT_SCALE_LIMIT,
-  MIN_TOUCH_TARGET,
-  THEMES,
-  type Theme,
-} from '../../../constants/theme';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import { MIN_TOUCH_TARGET, THEMES, type Theme } from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
@@ -26,8 +22,8 @@ const CODE_WINDOW_WIDTH_RATIO = 0.34;
 export const FriendCodeCard: React.FC = () => {
   const { spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const { width } = useWindowDimensions();
+  const isStacked = useIsTextLarge();
   const { user, services } = useSession();
   const { profile } = useAccount();
   const link = createFriendLink(profile.handle);

@@ -1,7 +1,7 @@
 import React from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { Person } from '../../../utils/social/groupFriendships';
 import { useThemedStyles } from '../../../utils/theme';
@@ -25,7 +25,7 @@ export const PersonActionRow: React.FC<PersonActionRowProps> = ({
   onAction,
 }) => {
   const styles = useThemedStyles(createPersonRowStyles);
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isStacked = useIsTextLarge();
   const action = useAsyncAction(async () => void (await onAction()));
   return (
     <View style={styles.wrappingRow}>
