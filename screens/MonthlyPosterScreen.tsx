@@ -59,6 +59,9 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
           action={{ label: 'Open Settings', onPress: galleryPermission.openSettings }}
         />
       )}
+      <AppText variant="footnote" color="textSecondary" align="center">
+        Your private snaps are on it too.
+      </AppText>
       <View {...getImageAccessibilityProps(`Poster of ${formatMonth(month)}`)} style={styles.frame}>
         <MonthlyPoster
           ref={posterRef}
@@ -67,9 +70,6 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
           snapsByDate={snapsByDate}
         />
       </View>
-      <AppText variant="footnote" color="textSecondary" align="center">
-        Your private snaps are on it too.
-      </AppText>
     </Screen>
   );
 };

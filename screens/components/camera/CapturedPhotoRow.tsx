@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -29,7 +29,7 @@ export const CapturedPhotoRow: React.FC<CapturedPhotoRowProps> = ({
   return (
     <View style={styles.row}>
       {latestPhoto && (
-        <Image enforceEarlyResizing source={latestPhoto.uri} alt="" style={styles.thumbnail} />
+        <AppImage enforceEarlyResizing source={latestPhoto.uri} style={styles.thumbnail} />
       )}
       <AppText role="status" aria-live="polite" variant="label" style={styles.count}>
         {latestPhoto ? `${photos.length} of` : 'Take up to'} {formatCount(maxPhotoCount, 'photo')}
