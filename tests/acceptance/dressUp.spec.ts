@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
+import { chooseOption, getButton, pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
 import { getDemoPhotoPath } from './support/TestDevice';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openDressUp(page: Page) {
   await page.getByRole('tab', { name: 'Dress-Up' }).click();
@@ -18,10 +15,10 @@ test('check 3: a low balance blocks Generate and offers the Plan screen', async 
   const user = await openApp({ planTier: 'none', permanentTokens: 5 });
   await openDressUp(page);
 
-  await getButton(page, 'Generate, 10 tokens').click();
+  await pressButton(page, 'Generate, 10 tokens');
 
   await expect(page.getByRole('heading', { name: 'You need 5 more tokens' })).toBeVisible();
-  await getButton(page, 'See plans and packs').click();
+  await pressButton(page, 'See plans and packs');
   await expect(getButton(page, 'Start my free week')).toBeVisible();
   expect(await server.readBalance(user.uid)).toBe(5);
 });
@@ -30,7 +27,7 @@ test('check 4: the Avatar Builder needs a plan', async ({ page, openApp, server 
   const user = await openApp({ planTier: 'none', permanentTokens: 100 });
   await openDressUp(page);
 
-  await getButton(page, 'Make it you').click();
+  await pressButton(page, 'Make it you');
 
   await expect(page.getByText('You need a plan to make your avatar.')).toBeVisible();
   await expect(getButton(page, 'Make my avatar, 10 tokens')).toHaveCount(0);
@@ -40,9 +37,9 @@ test('check 4: the Avatar Builder needs a plan', async ({ page, openApp, server 
 test('check 7: a failed dress-up is refunded', async ({ page, openApp, server }) => {
   const user = await openApp({ hasDemoData: true, aiMode: 'fail', planTokens: 100 });
   await openDressUp(page);
-  await getButton(page, 'Shuffle').click();
+  await pressButton(page, 'Shuffle');
 
-  await getButton(page, 'Generate, 10 tokens').click();
+  await pressButton(page, 'Generate, 10 tokens');
 
   await expect(page.getByRole('heading', { name: 'That didn’t work' })).toBeVisible();
   await expect(page.getByText('Your 10 tokens are back')).toBeVisible();
@@ -58,8 +55,8 @@ test('avatar journey: trial, face photo, touch-up, Keep, From photo, Save', asyn
 }) => {
   const user = await openApp({ planTier: 'none', aiConsentVersion: null, aiMode: 'real' });
   await openDressUp(page);
-  await getButton(page, 'Make it you').click();
-  await getButton(page, 'Start my free week').click();
+  await pressButton(page, 'Make it you');
+  await pressButton(page, 'Start my free week');
 
   await device.pickFiles(getButton(page, 'Pick from photos'), getDemoPhotoPath('face.jpg'));
   await expect(getButton(page, 'Retake the selfie')).toBeVisible();
@@ -68,24 +65,24 @@ test('avatar journey: trial, face photo, touch-up, Keep, From photo, Save', asyn
   const weightInput = page.getByRole('textbox', { name: 'Weight' });
   await weightInput.clear();
   await weightInput.pressSequentially('62,5');
-  await page.getByRole('radio', { name: 'Curvy' }).click();
+  await chooseOption(page, 'Curvy');
   await expect(heightInput).toHaveValue('170');
   await expect(weightInput).toHaveValue('62.5');
-  await getButton(page, 'Make my avatar, 10 tokens').click();
-  await getButton(page, 'Agree').click();
-  await page.getByRole('radio', { name: 'Braids' }).click();
-  await getButton(page, 'Keep').click();
+  await pressButton(page, 'Make my avatar, 10 tokens');
+  await pressButton(page, 'Agree');
+  await chooseOption(page, 'Braids');
+  await pressButton(page, 'Keep');
 
-  await page.getByRole('radio', { name: 'From photo' }).click();
+  await chooseOption(page, 'From photo');
   await device.pickFiles(getButton(page, 'Pick one'), getDemoPhotoPath('full-body.jpg'));
-  await getButton(page, 'Generate, 10 tokens').click();
+  await pressButton(page, 'Generate, 10 tokens');
   await page.getByRole('textbox', { name: 'Outfit name' }).fill('First look');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'First look' }).first()).toBeVisible();
   expect(await server.readBalance(user.uid)).toBe(80);
   await device.restart();
   await page.getByRole('tab', { name: 'My Page' }).click();
-  await getButton(page, 'Edit your avatar').click();
+  await pressButton(page, 'Edit your avatar');
   await expect(page.getByRole('radio', { name: 'Braids' })).toBeChecked();
 });

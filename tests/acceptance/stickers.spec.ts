@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
+import { chooseOption, getButton, pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
 
 interface Point {
@@ -62,11 +63,9 @@ async function measurePlacement(sticker: Locator) {
 test.use({ hasTouch: true });
 
 test('sticker journey', async ({ page, device, openApp }) => {
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
-  const choose = (name: string) => page.getByRole('radio', { name, exact: true }).click();
   await openApp({ hasDemoData: true });
   await device.setOffline(true);
-  await choose('Stickers');
+  await chooseOption(page, 'Stickers');
 
   await test.step('makes a sticker from each source', async () => {
     const choices = [
@@ -75,16 +74,16 @@ test('sticker journey', async ({ page, device, openApp }) => {
       ['Outfit sticker 7', 'Outfit', 'Weekend errands', 'Yellow'],
     ];
     for (const [stickerName, ...optionNames] of choices) {
-      await getButton('New sticker').click();
-      for (const optionName of optionNames) await choose(optionName);
-      await getButton('Save sticker').click();
-      await expect(getButton(stickerName)).toBeVisible();
+      await pressButton(page, 'New sticker');
+      for (const optionName of optionNames) await chooseOption(page, optionName);
+      await pressButton(page, 'Save sticker');
+      await expect(getButton(page, stickerName)).toBeVisible();
     }
   });
 
   const sticker = await test.step('shares a PNG with transparent corners', async () => {
-    await getButton('Outfit sticker 7').click();
-    const image = await decodeDownload(page, getButton('Share'));
+    await pressButton(page, 'Outfit sticker 7');
+    const image = await decodeDownload(page, getButton(page, 'Share'));
     const [right, bottom] = [image.width - 1, image.height - 1];
     const corners = [
       image.getPixel(0, 0),
@@ -99,25 +98,25 @@ test('sticker journey', async ({ page, device, openApp }) => {
   });
 
   await test.step('adds the shared file to the tray, as its recipient would', async () => {
-    await getButton('Add from a friend').click();
+    await pressButton(page, 'Add from a friend');
     await device.pickFiles(page.getByRole('button', { name: /From Files/ }), {
       name: 'sticker.png',
       mimeType: 'image/png',
       buffer: sticker.bytes,
     });
-    await expect(getButton('Received sticker 8')).toBeVisible();
+    await expect(getButton(page, 'Received sticker 8')).toBeVisible();
   });
 
   const placedSticker = page.getByRole('img', { name: /^Outfit sticker 7, / });
   await test.step('places it on a large photo that is stored sideways', async () => {
     const photo = sharp({ create: { width: 4000, height: 3000, channels: 3, background: 'lime' } });
     await page.getByRole('button', { name: /Decorate a photo/ }).click();
-    await device.pickFiles(getButton('Pick from Photos'), {
+    await device.pickFiles(getButton(page, 'Pick from Photos'), {
       name: 'photo.jpg',
       mimeType: 'image/jpeg',
       buffer: await photo.withMetadata({ orientation: 6 }).jpeg().toBuffer(),
     });
-    await getButton('Add Outfit sticker 7').click();
+    await pressButton(page, 'Add Outfit sticker 7');
   });
 
   await test.step('drags, pinches and rotates at once, as one undo step', async () => {
@@ -138,7 +137,7 @@ test('sticker journey', async ({ page, device, openApp }) => {
     expect(placement.size).toBeGreaterThan(0.55);
     expect(placement.rotation).toBeGreaterThan(0.35);
 
-    await getButton('Undo').click();
+    await pressButton(page, 'Undo');
     await expect(placedSticker).toHaveAccessibleName(/50% across, 50% down, size 45%, turned 0°/);
   });
 
@@ -168,7 +167,7 @@ test('sticker journey', async ({ page, device, openApp }) => {
     expect([x, y, size]).toEqual([0.4, 0.3, 0.675].map((value) => expect.closeTo(value, 1)));
     expect(Math.abs(rotation - Math.PI / 2)).toBeLessThan(0.15);
 
-    const exported = await decodeDownload(page, getButton('Export to Photos'));
+    const exported = await decodeDownload(page, getButton(page, 'Export to Photos'));
     expect([exported.width, exported.height]).toEqual([1536, 2048]);
 
     const scale = (size * exported.width) / sticker.height;
@@ -191,6 +190,6 @@ test('sticker journey', async ({ page, device, openApp }) => {
     expect(matches.filter(Boolean).length / matches.length).toBeGreaterThan(0.9);
   });
 
-  await getButton('Close').click();
-  await expect(getButton('New sticker')).toBeVisible();
+  await pressButton(page, 'Close');
+  await expect(getButton(page, 'New sticker')).toBeVisible();
 });
