@@ -42,6 +42,14 @@ function restrictImports(files, directories, packages = []) {
   };
 }
 
+/** Forbids importing `componentName` from `packageName`, which `wrapperName` wraps. */
+function restrictComponent(packageName, componentName, wrapperName) {
+  return {
+    selector: `ImportDeclaration[source.value='${packageName}'] > ImportSpecifier[imported.name='${componentName}']`,
+    message: `Use components/${wrapperName} in place of ${componentName}.`,
+  };
+}
+
 module.exports = defineConfig([
   { ignores: ['**/lib/', '**/dist/', '**/.expo/', 'test-results/'] },
   expoConfig,
@@ -66,6 +74,16 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  {
+    ignores: ['components/RecyclingList.tsx', 'components/AppImage.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        restrictComponent('@shopify/flash-list', 'FlashList', 'RecyclingList'),
+        restrictComponent('expo-image', 'Image', 'AppImage'),
+      ],
+    },
+  },
   restrictImports(['index.tsx'], ['functions']),
   restrictImports(
     ['App.tsx', 'navigation/**'],
