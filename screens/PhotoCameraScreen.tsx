@@ -16,7 +16,7 @@ import { Shutter } from './components/camera/Shutter';
 
 const GUIDE_TEXTS: Record<PhotoGuide, { hint: string; purpose: string }> = {
   garments: {
-    hint: 'Lay or hang your clothes, with gaps between them',
+    hint: 'Lay or hang your clothes, well apart',
     purpose: 'photograph your clothes',
   },
   face: { hint: 'Look straight at the camera, in good light', purpose: 'take your selfie' },

@@ -99,9 +99,9 @@ test('add item: batch', async ({ page, device, openApp, server }) => {
 
 test('add item: running batch', async ({ page, device, openApp }) => {
   await openApp();
-  await withholdJobReplies(page);
+  const countWithheldReplies = await withholdJobReplies(page);
   await pickPhotosForAi(device, [TWO_GARMENTS, FOUR_GARMENTS, ONE_GARMENT]);
-  await expect(page.getByText('Cutting out…')).toHaveCount(2);
+  await expect.poll(countWithheldReplies).toBe(2);
   await captureScreen(page, 'add-item-batch-running');
 
   await pressButton(page, 'Discard batch');

@@ -31,14 +31,22 @@ export const WearFigures: React.FC<WearFiguresProps> = ({
   const wearCount = wearTally?.wearCount ?? 0;
   const figures = [
     { value: wearTallies && wearCount, label: wearCount === 1 ? 'time worn' : 'times worn' },
-    { value: wearTallies && formatLastWorn(wearTally, todayDate), label: 'last worn' },
+    {
+      value: wearTallies && formatLastWorn(wearTally, todayDate),
+      label: 'last worn',
+      isWide: true,
+    },
     { value: relatedCount, label: relatedCount === 1 ? relatedName : `${relatedName}s` },
   ];
 
   return (
     <View style={styles.row}>
-      {figures.map(({ value, label }, index) => (
-        <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
+      {figures.map(({ value, label, isWide }, index) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.figure, isWide && styles.wideFigure, index > 0 && styles.divided]}
+        >
           <AppText
             variant="headline"
             align="center"
@@ -63,6 +71,7 @@ export const WearFigures: React.FC<WearFiguresProps> = ({
 const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', paddingTop: spacing.md, paddingBottom: spacing.sm },
-    figure: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+    figure: { flex: 1 },
+    wideFigure: { flex: 1.2 },
     divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
   });
