@@ -1,4 +1,5 @@
 import React, { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { Header } from '../components/Header';
@@ -50,7 +51,11 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
           <BalanceButton />
         </Header>
       }
-      banner={submission.errorMessage && <InlineMessage message={submission.errorMessage} />}
+      banner={
+        submission.errorMessage && (
+          <InlineMessage message={submission.errorMessage} style={styles.error} />
+        )
+      }
       footer={
         hasPhotos && (
           <Button
@@ -109,3 +114,5 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ error: { marginBottom: 8 } });
