@@ -1,20 +1,12 @@
 import React from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IllustrationName } from '../constants/illustrations';
 import type { Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Illustration } from './Illustration';
 import { useAnnouncement } from './useAnnouncement';
-
-/** Below this window height the illustration is one scale step smaller. */
-const SHORT_WINDOW_HEIGHT = 700;
+import { useIsWindowShort } from './useIsWindowShort';
 
 interface StateViewProps {
   illustration: IllustrationName;
@@ -40,7 +32,7 @@ export const StateView: React.FC<StateViewProps> = ({
   children,
 }) => {
   const styles = useThemedStyles(createStyles);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsWindowShort();
   const scale = (size === 'screen' ? 3 : 2) - (isShortWindow ? 1 : 0);
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
 

@@ -10,7 +10,6 @@ import { InlineMessage } from '../components/InlineMessage';
 import { Screen } from '../components/Screen';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
-import { useHasSpaceAboveKeyboard } from '../hooks/account/useHasSpaceAboveKeyboard';
 import { useSignUpInvite } from '../hooks/billing/useInvitations';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useHandleAvailability } from '../hooks/useHandleAvailability';
@@ -20,6 +19,7 @@ import { InviteCodeField } from './components/billing/InviteCodeField';
 import { DeleteAccountPrompt } from './components/onboarding/DeleteAccountPrompt';
 import { HandlePreview } from './components/onboarding/HandlePreview';
 import { OnboardingHeading } from './components/onboarding/OnboardingHeading';
+import { useHasSpaceAboveKeyboard } from './components/onboarding/useHasSpaceAboveKeyboard';
 import { FormTextField } from './components/shared/FormTextField';
 
 // A wrong invite code must not block the sign-up, so the form accepts any text for it.

@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -10,6 +10,7 @@ import { InlineEditRow } from '../components/InlineEditRow';
 import { Screen } from '../components/Screen';
 import { SpriteView } from '../components/SpriteView';
 import { Stage } from '../components/Stage';
+import { useIsWindowShort } from '../components/useIsWindowShort';
 import { useDetailRecord, type DeletionFlow } from '../hooks/closet/useDetailRecord';
 import { useOutfitActions } from '../hooks/closet/useOutfitActions';
 import { useWearToday } from '../hooks/diary/useWearToday';
@@ -24,9 +25,6 @@ import { OutfitSpriteTile } from './components/closet/OutfitSpriteTile';
 import { ItemTileGrid } from './components/closet/RecordTileGrids';
 import { WearFigures } from './components/closet/WearFigures';
 import { ButtonRow } from '../components/ButtonRow';
-
-/** Below this window height the stage is one scale step smaller. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface OutfitPageProps {
   outfit: Outfit;
@@ -43,7 +41,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
     outfit,
     deletion.finishDeletion,
   );
-  const scale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 2 : 3;
+  const scale = useIsWindowShort() ? 2 : 3;
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -8,12 +8,10 @@ import { DelayedReveal } from '../../../components/DelayedReveal';
 import { IconButton } from '../../../components/IconButton';
 import { Illustration } from '../../../components/Illustration';
 import { Skeleton } from '../../../components/Skeleton';
+import { useIsWindowShort } from '../../../components/useIsWindowShort';
 import type { Theme } from '../../../constants/theme';
 import type { PhotoChoice } from '../../../hooks/dressUp/usePhotoChoice';
 import { useThemedStyles } from '../../../utils/theme';
-
-/** Below this window height the illustration is drawn at 1×. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface OutfitPhotoPanelProps {
   photoChoice: PhotoChoice;
@@ -22,7 +20,7 @@ interface OutfitPhotoPanelProps {
 /** Asks for a full-body photo, then shows it. */
 export const OutfitPhotoPanel: React.FC<OutfitPhotoPanelProps> = ({ photoChoice }) => {
   const styles = useThemedStyles(createStyles);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsWindowShort();
   const { photoUri, isDecoding, takePhoto, pickPhoto } = photoChoice;
 
   if (isDecoding) {

@@ -4,8 +4,8 @@ import { AppImage } from '../../../components/AppImage';
 import { AppText } from '../../../components/AppText';
 import { APP_ICON_IMAGE } from '../../../constants/illustrations';
 import type { Theme } from '../../../constants/theme';
-import { useHasSpaceAboveKeyboard } from '../../../hooks/account/useHasSpaceAboveKeyboard';
 import { useThemedStyles } from '../../../utils/theme';
+import { useHasSpaceAboveKeyboard } from './useHasSpaceAboveKeyboard';
 
 interface OnboardingHeadingProps {
   title: string;

@@ -5,6 +5,7 @@ import { ChipRow } from '../../../components/ChipRow';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useIsWindowShort } from '../../../components/useIsWindowShort';
 import { MIN_TOUCH_TARGET, type Theme } from '../../../constants/theme';
 import { useStickerList } from '../../../hooks/stickers/useStickerList';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -14,9 +15,6 @@ import type { EditorAction, EditorState } from '../../../utils/stickers/editorSt
 import type { LabeledSticker } from '../../../utils/stickers/labelStickers';
 import { useThemedStyles } from '../../../utils/theme';
 import { NewStickerTile, StickerTile } from './StickerTile';
-
-/** Below this window height the tiles are shorter, which leaves more room for the photo. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EditorToolbarProps {
   state: EditorState;
@@ -31,8 +29,8 @@ export const EditorToolbar: React.FC<EditorToolbarProps> = ({ state, dispatch })
   const getFileUri = useFileUri();
   const { status, records: stickers, reload } = useStickerList();
   const cells = useMemo(() => [null, ...stickers], [stickers]);
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const height = windowHeight < SHORT_WINDOW_HEIGHT ? 60 : 84;
+  const { fontScale } = useWindowDimensions();
+  const height = useIsWindowShort() ? 60 : 84;
   const selectedId = state.placements.find(({ id }) => id === state.selectedId)?.id;
   // In large text the hint would wrap, and selecting a sticker would then resize the canvas.
   const hasHint = status === 'ready' && fontScale <= 1;

@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
-
-const MIN_WINDOW_HEIGHT = 700;
+import { SHORT_WINDOW_HEIGHT } from '../../../components/useIsWindowShort';
 
 /** False when a picture above a form would push its fields behind the keyboard. */
 export function useHasSpaceAboveKeyboard(): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return height / fontScale >= MIN_WINDOW_HEIGHT;
+  return height / fontScale >= SHORT_WINDOW_HEIGHT;
 }
