@@ -45,7 +45,11 @@ export const AccountLoadingScreen: React.FC = () => {
         isAlert
         illustration={isOnline ? 'state-failed' : 'state-offline'}
         title={isOnline ? 'We couldn’t open your account' : 'You’re offline'}
-        message="Pixdrobe needs a connection the first time you sign in on a phone."
+        message={
+          isOnline
+            ? 'Please try again in a moment.'
+            : 'Pixdrobe needs a connection the first time you sign in on a phone.'
+        }
       >
         <Button variant="secondary" icon="refresh" label="Try again" onPress={reconnect} />
       </StateView>

@@ -150,7 +150,7 @@ it('deletes nothing after a wrong password', async () => {
   await enterText('Password', 'wrong-password');
   await press('Delete forever');
 
-  expect(await screen.findByText(/don’t match/)).toBeOnTheScreen();
+  expect(await screen.findByText('That’s not your password. Try again.')).toBeOnTheScreen();
   expect(phone.services.functions.listRequests(deleteAccountCallable)).toEqual([]);
 });
 

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { useStore } from 'zustand';
+import { getErrorCode } from '../../common/errors';
 import type { DeletionState } from '../../stores/account/deletionStore';
 import { createAccountStore } from '../../stores/accountStore';
 import { assertOnline } from '../../stores/connection';
+import { playHaptic } from '../../utils/haptics';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useServerForm, type ServerForm } from '../useServerForm';
 import { useSession, useSessionState } from '../useSession';
@@ -14,15 +16,22 @@ const passwordFormSchema = z.object({ password: z.string().min(1, 'Enter your pa
 export function usePasswordDeletion(): ServerForm<{ password: string }> {
   const { services, user } = useSession();
   const { deletion } = useAppStores();
-  return useServerForm({
+  const serverForm: ServerForm<{ password: string }> = useServerForm({
     schema: passwordFormSchema,
     defaultValues: { password: '' },
     async sendValues({ password }) {
-      await services.auth.reauthenticate({ password });
+      try {
+        await services.auth.reauthenticate({ password });
+      } catch (error) {
+        if (getErrorCode(error) !== 'invalidCredentials') throw error;
+        // The code's default message names an email field, which this form lacks.
+        serverForm.form.setError('password', { message: 'That’s not your password. Try again.' });
+        return playHaptic('error');
+      }
       await deletion.deleteAccount(user.uid);
     },
-    fieldsByErrorCode: { invalidCredentials: 'password' },
   });
+  return serverForm;
 }
 
 /** Deletes the account of a user who confirms with Apple or Google. Cancelling there is silent. */
