@@ -1,8 +1,10 @@
 import type { AvatarTraits, BodyShape } from '../../common/sprite/schemas';
 import { createAvatarHistoryStore, listPaidTraits } from '../../stores/avatar/avatarHistory';
+import { useCurrentAvatar } from '../useCurrentAvatar';
 import { useRecords } from '../useRecords';
 
 /** The earlier results that a new avatar of `bodyShape` must differ from. */
 export function usePaidTraits(bodyShape: BodyShape): AvatarTraits[] {
-  return listPaidTraits(useRecords(createAvatarHistoryStore).records, bodyShape);
+  const { records: histories } = useRecords(createAvatarHistoryStore);
+  return listPaidTraits(histories, useCurrentAvatar().avatar, bodyShape);
 }

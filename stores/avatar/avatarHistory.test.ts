@@ -1,5 +1,6 @@
 import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../common/sprite/defaultAvatar';
 import type { BodyShape } from '../../common/sprite/schemas';
+import { buildAvatar } from '../../tests/support/app/builders';
 import { createTestPhone } from '../../tests/support/app/createTestPhone';
 import { createAvatarHistoryStore, listPaidTraits, saveAvatarHistory } from './avatarHistory';
 
@@ -8,7 +9,7 @@ async function listPaidTraitsAfterRestart(bodyShape: BodyShape) {
   const phone = createTestPhone();
   await saveAvatarHistory(phone.startSession(), DEFAULT_BODY_SHAPE, [DEFAULT_AVATAR_TRAITS]);
   const histories = await phone.startSession().getStore(createAvatarHistoryStore).readRecords();
-  return listPaidTraits(histories, bodyShape);
+  return listPaidTraits(histories, null, bodyShape);
 }
 
 it('lists a paid result for the same body shape', async () => {
@@ -17,4 +18,8 @@ it('lists a paid result for the same body shape', async () => {
 
 it('lists no result for another body shape', async () => {
   expect(await listPaidTraitsAfterRestart({ ...DEFAULT_BODY_SHAPE, heightCm: 199 })).toEqual([]);
+});
+
+it('lists the current avatar of a phone without a history', () => {
+  expect(listPaidTraits([], buildAvatar(), DEFAULT_BODY_SHAPE)).toEqual([DEFAULT_AVATAR_TRAITS]);
 });

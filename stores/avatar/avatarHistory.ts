@@ -5,6 +5,9 @@ import {
   type AvatarTraits,
   type BodyShape,
 } from '../../common/sprite/schemas';
+import type { Avatar } from '../../types/records';
+import { hasSameBodyShape } from '../../utils/avatar/hasSameBodyShape';
+import { hasSameTraits } from '../../utils/avatar/hasSameTraits';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
 
@@ -40,12 +43,17 @@ export function saveAvatarHistory(
 }
 
 /** Returns the traits with which a new avatar of `bodyShape` would repeat a paid picture. */
-export function listPaidTraits(histories: AvatarHistory[], bodyShape: BodyShape): AvatarTraits[] {
-  const history = histories.find(
-    ({ bodyShape: { heightCm, weightKg, bodyType } }) =>
-      heightCm === bodyShape.heightCm &&
-      weightKg === bodyShape.weightKg &&
-      bodyType === bodyShape.bodyType,
-  );
-  return history?.paidTraits ?? [];
+export function listPaidTraits(
+  histories: AvatarHistory[],
+  currentAvatar: Avatar | null,
+  bodyShape: BodyShape,
+): AvatarTraits[] {
+  const paidTraits =
+    histories.find((history) => hasSameBodyShape(history.bodyShape, bodyShape))?.paidTraits ?? [];
+  // The history lacks an avatar that was touched up or restored from a backup.
+  const isAvatarUnlisted =
+    currentAvatar !== null &&
+    hasSameBodyShape(currentAvatar.bodyShape, bodyShape) &&
+    !paidTraits.some((traits) => hasSameTraits(traits, currentAvatar.traits));
+  return isAvatarUnlisted ? [...paidTraits, currentAvatar.traits] : paidTraits;
 }

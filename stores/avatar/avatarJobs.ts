@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AvatarTraits, SpriteConfig } from '../../common/sprite/schemas';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Avatar } from '../../types/records';
+import { hasSameBodyShape } from '../../utils/avatar/hasSameBodyShape';
 import { hasSameTraits } from '../../utils/avatar/hasSameTraits';
 import { createAiJobProgressStore, createAiJobStore, deleteAiJob } from '../aiJobs/aiJobStores';
 import { createAvatarStore } from '../recordStores';
@@ -19,15 +20,20 @@ export function getRejectedTraits({ context }: AiJobRecord): AvatarTraits[] {
 
 /** Returns the stored, finished jobs whose result `job` is a Retry of. */
 export function listDeclinedJobs(session: UserSession, job: AiJobRecord): AiJobRecord[] {
+  if (job.context.kind !== 'avatar') return [];
+  const { bodyShape, rejectedTraits } = job.context;
   const progressById = session.getStore(createAiJobProgressStore).getState();
   return session
     .getStore(createAiJobStore)
     .getState()
-    .records.filter(({ id }) => {
+    .records.filter(({ id, context }) => {
       const result = progressById[id]?.result;
-      if (id === job.id || result?.kind !== 'avatar') return false;
+      if (id === job.id || context.kind !== 'avatar' || result?.kind !== 'avatar') return false;
       const { avatarTraits } = result.spriteConfig;
-      return getRejectedTraits(job).some((traits) => hasSameTraits(traits, avatarTraits));
+      return (
+        hasSameBodyShape(context.bodyShape, bodyShape) &&
+        rejectedTraits.some((traits) => hasSameTraits(traits, avatarTraits))
+      );
     });
 }
 
