@@ -3,7 +3,7 @@ import type { FakeDeviceSignIn } from '../../dev/account/fakeDeviceSignIn';
 import { openSettings, saveBackup } from '../acceptance/support/accountSteps';
 import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
-import { openSignIn } from '../acceptance/support/onboardingSteps';
+import { openSignIn, submitHandle } from '../acceptance/support/onboardingSteps';
 import { createUniqueSuffix } from '../acceptance/support/TestServer';
 import { captureScreen } from './support/captureScreen';
 
@@ -99,7 +99,7 @@ test('account: deletion', async ({ page, openApp }) => {
   await pressButton(page, 'Delete my account');
   await page.getByRole('textbox', { name: 'Password' }).fill('wrong-password');
   await pressButton(page, 'Delete forever');
-  await expect(page.getByText('don’t match')).toBeVisible();
+  await expect(page.getByText('That’s not your password.')).toBeVisible();
   await captureScreen(page, 'account-delete-confirm');
 
   await page.route('**/checkAccountDeletion', (route) => route.abort());
@@ -113,6 +113,34 @@ test('account: deletion', async ({ page, openApp }) => {
   await page.unroute('**/checkAccountDeletion');
   await pressButton(page, 'Try again');
   await captureHeading(page, 'Your data is deleted', 'delete-done');
+});
+
+test('account: a restore in progress', async ({ page, device, openApp }) => {
+  await openApp();
+  await openSettings(page);
+  await pressButton(page, 'Restore from a backup');
+  await page.evaluate(() => {
+    window.devEnvironment!.services.archiveFiles.readRange = () => new Promise(() => undefined);
+  });
+  await device.pickFiles(page.getByRole('button', { name: 'Choose a backup' }), 'assets/icon.png');
+  await captureHeading(page, 'Unpacking your closet', 'restore-progress');
+});
+
+test('account: deletion of an Apple user', async ({ page, device }) => {
+  await device.launch();
+  await openSignIn(page);
+  await pressButton(page, 'Continue with Apple');
+  await submitHandle(page, `kai_${createUniqueSuffix()}`);
+  await openSettings(page);
+  await pressButton(page, 'Delete all data');
+  await pressButton(page, 'Delete my account');
+  await captureHeading(page, 'Delete everything?', 'delete-confirm-apple');
+
+  await page.evaluate(() => {
+    window.devEnvironment!.services.fileStore.deleteDirectory = () => new Promise(() => undefined);
+  });
+  await pressButton(page, 'Delete forever');
+  await captureHeading(page, 'Deleting your data', 'delete-progress');
 });
 
 test('account: crash screen', async ({ page, openApp }) => {

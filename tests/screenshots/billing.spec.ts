@@ -58,6 +58,14 @@ test('billing: a subscriber', async ({ page, device, openApp }) => {
   await captureWithText(page, 'Your plan has ended', 'billing-lapsed-offline');
 });
 
+test('billing: a purchase that awaits verification', async ({ page, openApp }) => {
+  await openApp();
+  await openPlanScreen(page);
+  await page.route('**/verifyReceipt', (route) => route.abort());
+  await page.getByRole('button', { name: 'Buy 100 tokens' }).click();
+  await captureWithText(page, 'Your purchase is safe.', 'billing-unverified');
+});
+
 test('billing: loading prices while a renewal is overdue', async ({ page, server, openApp }) => {
   const { uid } = await openApp();
   await server.context.firestore.doc(`users/${uid}`).update({ planRenewsAt: Date.now() });

@@ -1,4 +1,5 @@
 import type { Page, Route } from '@playwright/test';
+import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
@@ -66,6 +67,41 @@ test('dress-up: an empty closet offline, then from a photo', async ({ page, devi
   await pressButton(page, 'Generate, 10 tokens');
   await waitForHeading(page, 'Looking good!');
   await captureScreen(page, 'dress-up-photo-result');
+});
+
+test('dress-up: a search without matches', async ({ page, device, openApp }) => {
+  const { uid } = await openApp({ hasDemoData: true });
+  // The picker has a search field from 12 items on, so each item gets two copies.
+  await page.evaluate(
+    async (keyPrefix) => {
+      const { createId, keyValueStore } = window.devEnvironment!.services;
+      const values = await keyValueStore.readValues(await keyValueStore.listKeys(keyPrefix));
+      for (const json of [...values, ...values]) {
+        const item = { ...(JSON.parse(json!) as object), id: createId() };
+        await keyValueStore.writeValue(keyPrefix + item.id, JSON.stringify(item));
+      }
+    },
+    `${getUserKeyPrefix(uid)}items/`,
+  );
+  await device.restart();
+  await openDressUp(page);
+  await pressButton(page, 'Top: empty');
+  await page.getByRole('dialog').getByLabel('Search your closet').fill('tuxedo');
+  await waitForHeading(page, 'No matches');
+  await captureScreen(page, 'dress-up-picker-no-matches');
+});
+
+test('dress-up: a photo that is being decoded', async ({ page, device, openApp }) => {
+  await openApp();
+  await openDressUp(page);
+  await chooseOption(page, 'From photo');
+  await page.evaluate(() => {
+    window.devEnvironment!.services.imageProcessor.resizeImage = () => new Promise(() => undefined);
+  });
+  const pickButton = page.getByRole('button', { name: 'Pick one' });
+  await device.pickFiles(pickButton, getDemoPhotoPath('full-body.jpg'));
+  await expect(page.getByLabel('Opening your photo')).toBeVisible();
+  await captureScreen(page, 'dress-up-photo-decoding');
 });
 
 for (const [name, listKeysBehavior, expectedRole] of [

@@ -1,3 +1,4 @@
+import type { AppError } from '../../common/errors';
 import { DEV_PASSWORD } from '../../dev/demo/demoAccounts';
 import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
@@ -44,6 +45,19 @@ test('onboarding: an account that does not load', async ({ page, device, server 
   await device.setOffline(true);
   await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   await captureScreen(page, 'onboarding-account-offline');
+});
+
+test('onboarding: an account whose listener fails', async ({ page, server }) => {
+  const user = await server.createUser();
+  await page.evaluate((login) => {
+    window.devEnvironment!.services.database.watchDocument = (_path, _schema, observer) => {
+      observer.onError(new Error('Test failure') as AppError);
+      return () => undefined;
+    };
+    return window.devEnvironment!.signIn(login);
+  }, user);
+  await expect(page.getByRole('heading', { name: 'We couldn’t open your account' })).toBeVisible();
+  await captureScreen(page, 'onboarding-account-failed');
 });
 
 test('onboarding: sign-in and password reset', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
+import { openSnapCamera, saveSnap } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
 import { breakCollection } from './support/breakCollection';
@@ -97,4 +98,19 @@ test('the Sticker Editor: loading', async ({ page, device, openApp }) => {
   await device.pickFiles(pickButton, getDemoPhotoPath('four-garments.jpg'));
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'sticker-editor-loading');
+});
+
+test('the Sticker Editor: unreadable stickers', async ({ page, device, server }) => {
+  await device.launch();
+  await breakCollection(page, 'stickers', 'reject');
+  await device.signIn(await server.createUser());
+  await openSnapCamera(page);
+  await pressButton(page, 'Take snap');
+  await saveSnap(page);
+  await chooseOption(page, 'List');
+  await pressButton(page, /^Today, /);
+  await pressButton(page, 'Add stickers');
+  await expect(page.getByText('We couldn’t open your stickers.')).toBeVisible();
+  await expect(page.getByText('Saved to your diary')).toBeHidden();
+  await captureScreen(page, 'sticker-editor-failed');
 });
