@@ -26,7 +26,7 @@ import { SnapSharingPanel } from './components/social/SnapSharingPanel';
 const MIN_FRAME_ASPECT_RATIO = 3 / 4;
 const MAX_FRAME_ASPECT_RATIO = 16 / 9;
 
-/** A photo is fitted into a frame of ordinary proportions. A video keeps its own, since it covers it. */
+/** A photo is fitted into a frame of ordinary proportions. A video, which has no backdrop, keeps its own. */
 function getFrameAspectRatio({ mediaType, aspectRatio }: Snap): number {
   if (mediaType === 'video') return aspectRatio;
   return Math.min(Math.max(aspectRatio, MIN_FRAME_ASPECT_RATIO), MAX_FRAME_ASPECT_RATIO);

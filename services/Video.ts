@@ -17,7 +17,7 @@ export interface VideoPlayerProps {
 }
 
 export interface Video {
-  /** Loops, covers its bounds and shows no controls. */
+  /** Loops, fits uncropped within its bounds and shows no controls. */
   Player: React.ComponentType<VideoPlayerProps>;
   /** Writes the video's first frame to a temporary JPEG. */
   createThumbnail(videoUri: string, maxSizePx: number): Promise<Photo>;

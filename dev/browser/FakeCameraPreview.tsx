@@ -58,7 +58,6 @@ export const FakeCameraPreview: React.FC<CameraPreviewProps> = ({
       <AppImage source={shownPhoto?.uri} blurRadius={40} style={styles.backdrop} />
       <AppImage
         source={shownPhoto?.uri}
-
         contentFit={isPortrait ? 'cover' : 'contain'}
         style={StyleSheet.absoluteFill}
       />

@@ -52,7 +52,7 @@ const BrowserVideoPlayer: React.FC<VideoPlayerProps> = ({
         loop
         playsInline
         onError={() => onError?.()}
-        style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+        style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { useVideoPlayer } from 'expo-video';
+import { useVideoPlayer, VideoView } from 'expo-video';
 import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
@@ -22,6 +22,12 @@ it('passes the source with its headers', () => {
   renderPlayer();
 
   expect(jest.mocked(useVideoPlayer).mock.lastCall?.[0]).toEqual(source);
+});
+
+it('shows the video uncropped', () => {
+  renderPlayer();
+
+  expect(screen.UNSAFE_getByType(VideoView).props.contentFit).toBe('contain');
 });
 
 it('follows isPlaying and isMuted', () => {

@@ -31,10 +31,10 @@ export const DeviceVideoPlayer: React.FC<VideoPlayerProps> = ({
   return (
     <VideoView
       player={player}
-      contentFit="cover"
+      contentFit="contain"
       nativeControls={false}
       allowsVideoFrameAnalysis={false}
-      // Android's default SurfaceView ignores rounded corners and overflows with 'cover'.
+      // Android's default SurfaceView ignores rounded corners.
       surfaceType="textureView"
       style={style}
     />

@@ -53,7 +53,7 @@ interface SnapMediaProps extends Pick<Snap, 'mode' | 'mediaType' | 'durationMs'>
   style: StyleProp<ViewStyle>;
 }
 
-/** A film or playing video covers the frame. A photo is shown uncropped, as friends would see it. */
+/** Shows the media uncropped, so that the user sees everything that friends would. */
 export const SnapMedia: React.FC<SnapMediaProps> = ({
   uri,
   mode,
@@ -66,7 +66,6 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
   const styles = useThemedStyles(createStyles);
   const [hasFailed, setHasFailed] = useState(false);
   const isFilm = mode === 'aiFilm';
-  const isOpaquePhoto = !isFilm && !tileColor;
   const failureMessage = `We can’t open this ${mediaType}. It may be damaged.`;
   useAnnouncement(hasFailed ? failureMessage : undefined);
 
@@ -78,7 +77,7 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
         {...getImageAccessibilityProps(isFilm ? 'Your film' : 'Your photo')}
         style={tileColor ? styles.transparentImage : StyleSheet.absoluteFill}
       >
-        {isOpaquePhoto && (
+        {!tileColor && (
           <AppImage
             enforceEarlyResizing
             source={{ uri }}
@@ -88,10 +87,9 @@ export const SnapMedia: React.FC<SnapMediaProps> = ({
         )}
         <AppImage
           source={{ uri }}
-          contentFit={isFilm ? 'cover' : 'contain'}
-          contentPosition={isFilm ? 'bottom' : 'center'}
+          contentFit="contain"
           // iOS otherwise decodes a 48 MP original at full size.
-          enforceEarlyResizing={isOpaquePhoto}
+          enforceEarlyResizing={!isFilm && !tileColor}
           onError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}
         />

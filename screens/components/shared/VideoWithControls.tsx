@@ -16,7 +16,7 @@ interface VideoWithControlsProps {
   controlsStyle: StyleProp<ViewStyle>;
 }
 
-/** A looping video that covers its parent and starts muted. Under Reduce Motion it starts paused. */
+/** A looping video that fits its parent and starts muted. Under Reduce Motion it starts paused. */
 export const VideoWithControls: React.FC<VideoWithControlsProps> = ({
   source,
   isOnScreen,
