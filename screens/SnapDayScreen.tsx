@@ -4,13 +4,13 @@ import { Button } from '../components/Button';
 import { Header } from '../components/Header';
 import { RecyclingList } from '../components/RecyclingList';
 import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
 import { useSnapsByDate } from '../hooks/diary/useSnapsByDate';
 import { useTodayDate } from '../hooks/diary/useTodayDate';
 import { useItemLookup } from '../hooks/useRecords';
 import type { ScreenProps } from '../types/navigation';
 import { formatDateTitle, formatSnapTime } from '../utils/diary/diaryFormats';
 import { SnapListCard } from './components/diary/SnapListCard';
+import { ScrollableState } from './components/shared/ScrollableState';
 
 export const SnapDayScreen: React.FC<ScreenProps<'SnapDay'>> = ({ navigation, route }) => {
   const { date } = route.params;
@@ -32,22 +32,26 @@ export const SnapDayScreen: React.FC<ScreenProps<'SnapDay'>> = ({ navigation, ro
         />
       }
     >
-      <RecyclingList
-        data={snaps}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.content}
-        renderItem={({ item: snap }) => (
-          <SnapListCard snap={snap} title={formatSnapTime(snap)} items={findItems(snap.itemIds)} />
-        )}
-        ListEmptyComponent={
-          <StateView
-            size="section"
-            illustration="empty-snaps"
-            title="No snaps on this day"
-            message="Take a photo, or pick one from your gallery."
-          />
-        }
-      />
+      {snaps ? (
+        <RecyclingList
+          data={snaps}
+          keyExtractor={({ id }) => id}
+          contentContainerStyle={styles.content}
+          renderItem={({ item: snap }) => (
+            <SnapListCard
+              snap={snap}
+              title={formatSnapTime(snap)}
+              items={findItems(snap.itemIds)}
+            />
+          )}
+        />
+      ) : (
+        <ScrollableState
+          illustration="empty-snaps"
+          title="No snaps on this day"
+          message="Take a photo, or pick one from your gallery."
+        />
+      )}
     </Screen>
   );
 };

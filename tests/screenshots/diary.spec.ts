@@ -19,6 +19,16 @@ async function captureWithHeading(page: Page, heading: string | RegExp, name: st
   await captureScreen(page, `diary-${name}`);
 }
 
+async function openDayWithTwoSnaps(page: Page) {
+  await chooseOption(page, 'Calendar');
+  const previousMonthButton = page.getByRole('button', { name: 'Previous month' });
+  const dayWithTwoSnaps = page.getByRole('button', { name: /, 2 snaps$/ });
+  await expect(previousMonthButton).toBeVisible();
+  if (!(await dayWithTwoSnaps.isVisible())) await previousMonthButton.click();
+  await dayWithTwoSnaps.click();
+  await expect(page.getByRole('button', { name: 'Add a snap', exact: true })).toBeVisible();
+}
+
 test('diary: My Page, a day, a snap and the poster', async ({ page, openApp }) => {
   await openApp({ hasDemoData: true, planTokens: 170, permanentTokens: 50 });
   await openMyPage(page);
@@ -34,11 +44,7 @@ test('diary: My Page, a day, a snap and the poster', async ({ page, openApp }) =
   await pressButton(page, 'Keep it');
   await pressButton(page, 'Back');
 
-  await chooseOption(page, 'Calendar');
-  const dayWithTwoSnaps = page.getByRole('button', { name: /, 2 snaps$/ });
-  if (!(await dayWithTwoSnaps.isVisible())) await pressButton(page, 'Previous month');
-  await dayWithTwoSnaps.click();
-  await expect(page.getByRole('button', { name: 'Add a snap', exact: true })).toBeVisible();
+  await openDayWithTwoSnaps(page);
   await captureScreen(page, 'diary-day');
   await pressButton(page, 'Back');
 
@@ -48,6 +54,20 @@ test('diary: My Page, a day, a snap and the poster', async ({ page, openApp }) =
   const download = page.waitForEvent('download');
   await pressButton(page, 'Share poster');
   await (await download).saveAs('screenshots/diary-poster-export.png');
+});
+
+test('diary: a day whose snaps are all deleted', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await openMyPage(page);
+  await openDayWithTwoSnaps(page);
+  const snapCards = page.getByRole('button', { name: /^(\d\d:\d\d|Added)/ });
+  for (const snapCount of [2, 1]) {
+    await expect(snapCards).toHaveCount(snapCount);
+    await snapCards.first().click();
+    await pressButton(page, 'Delete');
+    await pressButton(page, 'Delete snap');
+  }
+  await captureWithHeading(page, 'No snaps on this day', 'day-empty');
 });
 
 test('diary: the camera and the review', async ({ page, openApp }) => {

@@ -35,6 +35,16 @@ async function addDemoFriends(server: TestServer, user: DevUser) {
   return friends;
 }
 
+/** Takes and shares the first snap of `user`, and resolves to its ID with its screen open. */
+async function shareNormalSnap(page: Page, server: TestServer, user: DevUser) {
+  await takeNormalSnap(page);
+  await openTodaysSnap(page);
+  await chooseOption(page, 'Friends');
+  await expect(page.getByText('No likes yet')).toBeVisible();
+  const [snap] = (await server.context.firestore.collection(`users/${user.uid}/snaps`).get()).docs;
+  return snap.id;
+}
+
 /** Makes every later listener of a collection whose path ends with `pathEnd` stall or fail. */
 function breakQuery(page: Page, pathEnd: string, behavior: 'stall' | 'reject') {
   return page.evaluate(
@@ -126,13 +136,9 @@ test('social: empty, long names, scanner, link and offline', async ({
 test('social: the owner’s side', async ({ page, device, server, openApp }) => {
   const user = await openApp();
   const friends = await addDemoFriends(server, user);
-  await takeNormalSnap(page);
-  await openTodaysSnap(page);
-  await chooseOption(page, 'Friends');
-  await expect(page.getByText('No likes yet')).toBeVisible();
-  const [snap] = (await server.context.firestore.collection(`users/${user.uid}/snaps`).get()).docs;
+  const snapId = await shareNormalSnap(page, server, user);
   for (const { uid } of friends.filter(({ isAccepted }) => isAccepted)) {
-    await setLike(server.context, uid, { ownerId: user.uid, snapId: snap.id, isLiked: true });
+    await setLike(server.context, uid, { ownerId: user.uid, snapId, isLiked: true });
   }
   const photoBytes = await readFile(getDemoPhotoPath('full-body.jpg'));
   await shareSnap(server.context, user.uid, 'earlier-install', photoBytes);
@@ -156,6 +162,28 @@ test('social: the owner’s side', async ({ page, device, server, openApp }) => 
   await pressButton(page, /^1 shared snap not on this phone/);
   await waitForSharedPhoto(page);
   await captureScreen(page, 'social-server-only');
+});
+
+test('social: the likers after the only like is removed', async ({ page, server, openApp }) => {
+  const user = await openApp();
+  const friend = await server.createUser({});
+  await createFriendship(server.context, user.uid, friend.uid);
+  const snapId = await shareNormalSnap(page, server, user);
+  await setLike(server.context, friend.uid, { ownerId: user.uid, snapId, isLiked: true });
+  await pressButton(page, /^1 like/);
+  await setLike(server.context, friend.uid, { ownerId: user.uid, snapId, isLiked: false });
+  await expect(page.getByRole('heading', { name: 'No likes yet' })).toBeVisible();
+  await captureScreen(page, 'social-likers-empty');
+});
+
+test('social: a scanned code that is refused', async ({ page, device, openApp }) => {
+  await openApp();
+  await openFriends(page);
+  const ownCode = { name: 'screen.png', mimeType: 'image/png', buffer: await page.screenshot() };
+  await pressButton(page, 'Scan');
+  await device.pickFiles(page.getByLabel('Sample photo: from a file'), ownCode);
+  await expect(page.getByRole('button', { name: 'Scan again' })).toBeVisible();
+  await captureScreen(page, 'social-scanner-failed');
 });
 
 test('social: an upload that is refused, and one in progress', async ({ page, openApp }) => {
