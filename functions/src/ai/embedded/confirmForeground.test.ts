@@ -39,6 +39,19 @@ describe('confirmForeground', () => {
     expect(new Set(data)).toEqual(new Set([255]));
   });
 
+  it('keeps a garment that the padded view overlooks', async () => {
+    const foreground = createUniformMask(200);
+
+    expect(await confirmForeground(createModels(0), image, foreground)).toBe(foreground);
+  });
+
+  it('discards a padded view that covers the clear background', async () => {
+    const foreground = createUniformMask(0);
+    foreground.data.fill(200, 0, 30);
+
+    expect(await confirmForeground(createModels(1), image, foreground)).toBe(foreground);
+  });
+
   it('blends two undecided masks', async () => {
     const { data } = await confirmForeground(createModels(0.6), image, createUniformMask(60));
 

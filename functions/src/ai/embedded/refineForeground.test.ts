@@ -38,6 +38,16 @@ describe('refineForeground', () => {
     expect(data[140 * 200 + 100]).toBe(255);
   });
 
+  it("keeps a sleeve in the background's colour", async () => {
+    const image = createTestImage(200, 200, (x, y) =>
+      isInSquare(x, y) && (x >= 40 || y < 60 || y >= 120) ? '#223355' : '#ffffff',
+    );
+
+    const { data } = await refineForeground(image, foreground);
+
+    expect([data[90 * 200 + 25], data[90 * 200 + 15]]).toEqual([255, 0]);
+  });
+
   it('removes a wide gap of floor that is brighter than the floor at the border', async () => {
     const image = createTestImage(200, 200, (x, y) => {
       if (x >= 85 && x < 115 && y >= 100) return '#c89664';

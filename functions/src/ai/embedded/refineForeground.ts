@@ -15,6 +15,7 @@ import {
   type Mask,
   type Region,
 } from './masks';
+import { restoreSleeves } from './restoreSleeves';
 import type { RgbImage } from './rgbImage';
 import { smoothWithinEdges, type SmoothingOptions } from './smoothWithinEdges';
 
@@ -111,5 +112,5 @@ export async function refineForeground(image: RgbImage, foreground: Mask): Promi
     if (isPrint(foreground, gap, garment)) continue;
     for (const index of gap) data[index] = 0;
   }
-  return { ...foreground, data };
+  return restoreSleeves({ ...foreground, data }, foreground);
 }
