@@ -14,21 +14,31 @@ export type GarmentExtractor = Pick<InferenceBackend, 'extractGarments'>;
 /** Resolves to the lines of a report on the JPEG photos under `directory`. */
 export type Evaluation = (backend: GarmentExtractor, directory: string) => Promise<string[]>;
 
-interface Extraction {
-  photoPath: string;
-  garments: ExtractedGarment[];
+interface ScoredPhotos<Row> {
+  rows: Row[];
+  /** One line of the report for each photo that has no row. */
+  failureLines: string[];
 }
 
-async function* extractPhotos(
+async function scorePhotos<Row>(
   backend: GarmentExtractor,
   directory: string,
-): AsyncGenerator<Extraction> {
+  scorePhoto: (garments: ExtractedGarment[], photoPath: string) => Row | Promise<Row>,
+): Promise<ScoredPhotos<Row>> {
+  const rows: Row[] = [];
+  const failureLines: string[] = [];
   const names = await readdir(directory, { recursive: true });
   for (const name of names.filter((name) => name.endsWith('.jpg')).sort()) {
     const photoPath = path.join(directory, name);
     const signal = AbortSignal.timeout(AI_PROVIDER_TIMEOUT_MS);
-    yield { photoPath, garments: await backend.extractGarments(await readFile(photoPath), signal) };
+    try {
+      const garments = await backend.extractGarments(await readFile(photoPath), signal);
+      rows.push(await scorePhoto(garments, photoPath));
+    } catch (error) {
+      failureLines.push(`Excluded from these rates: ${name} failed with ${String(error)}`);
+    }
   }
+  return { rows, failureLines };
 }
 
 function formatRate<Row>(rows: Row[], isCounted: (row: Row) => boolean): string {
@@ -43,12 +53,11 @@ function getLargestCategory(garments: ExtractedGarment[]): Category | undefined 
 
 /** The name of each photo's directory is its classifier label. A rejection counts as an error. */
 export const evaluateGarments: Evaluation = async (backend, directory) => {
-  const rows: { expected: Category; isCorrect: boolean; candidateCount: number }[] = [];
-  for await (const { photoPath, garments } of extractPhotos(backend, directory)) {
+  const { rows, failureLines } = await scorePhotos(backend, directory, (garments, photoPath) => {
     const expected = CATEGORY_BY_LABEL[path.basename(path.dirname(photoPath)) as GarmentLabel];
     const isCorrect = garments.length > 0 && getLargestCategory(garments) === expected;
-    rows.push({ expected, isCorrect, candidateCount: garments.length });
-  }
+    return { expected, isCorrect, candidateCount: garments.length };
+  });
   const categoryLines = CATEGORIES.flatMap((category) => {
     const categoryRows = rows.filter(({ expected }) => expected === category);
     if (categoryRows.length === 0) return [];
@@ -59,15 +68,16 @@ export const evaluateGarments: Evaluation = async (backend, directory) => {
     ...categoryLines,
     `Garments rejected: ${formatRate(rows, (row) => row.candidateCount === 0)}`,
     `Garments with extra candidates: ${formatRate(rows, (row) => row.candidateCount > 1)}`,
+    ...failureLines,
   ];
 };
 
 export const evaluateRejection: Evaluation = async (backend, directory) => {
-  const candidateCounts: number[] = [];
-  for await (const { garments } of extractPhotos(backend, directory)) {
-    candidateCounts.push(garments.length);
-  }
-  return [`Non-clothing rejected: ${formatRate(candidateCounts, (count) => count === 0)}`];
+  const { rows, failureLines } = await scorePhotos(backend, directory, ({ length }) => length);
+  return [
+    `Non-clothing rejected: ${formatRate(rows, (candidateCount) => candidateCount === 0)}`,
+    ...failureLines,
+  ];
 };
 
 function formatWornScores(scores: WornScore[]): string {
@@ -79,15 +89,20 @@ function formatWornScores(scores: WornScore[]): string {
 
 /** Each `NAME.jpg` has its label map in `NAME.png`. */
 export const evaluateWorn: Evaluation = async (backend, directory) => {
-  const scores: WornScore[] = [];
-  for await (const { photoPath, garments } of extractPhotos(backend, directory)) {
-    const labels = await readMask(sharp(photoPath.replace(/\.jpg$/, '.png')).extractChannel(0));
-    scores.push(...(await scoreWornPhoto(garments, labels)));
-  }
+  const { rows, failureLines } = await scorePhotos(
+    backend,
+    directory,
+    async (garments, photoPath) => {
+      const labels = await readMask(sharp(photoPath.replace(/\.jpg$/, '.png')).extractChannel(0));
+      return scoreWornPhoto(garments, labels);
+    },
+  );
+  const scores = rows.flat();
   return [
     `Worn at IoU 0.5: ${formatWornScores(scores)}`,
     ...Object.keys(WORN_GROUPS).map(
       (group) => `  ${group}: ${formatWornScores(scores.filter((score) => score.group === group))}`,
     ),
+    ...failureLines,
   ];
 };
