@@ -1,4 +1,4 @@
-"""Random changes of colour and framing, shared by both models."""
+"""Random changes of colour and framing, shared by the parser and the classifier."""
 
 import random
 from dataclasses import dataclass

@@ -92,9 +92,9 @@ class Bottleneck(nn.Module):
         super().__init__()
         self.convolutions = nn.Sequential(
             PretrainedConvolution(layers[0], strides[0]),
-            nn.ReLU6(),
+            nn.ReLU6(inplace=True),
             PretrainedConvolution(layers[1], strides[1]),
-            nn.ReLU6(),
+            nn.ReLU6(inplace=True),
             PretrainedConvolution(layers[2]),
         )
         input_channel_count, output_channel_count = layers[0][0].shape[2], layers[2][0].shape[3]

@@ -1,4 +1,4 @@
-"""Train garment-classifier.onnx on garments/train, other/train and worn/train."""
+"""Train object-classifier.onnx on garments/train, other/train, objects/train and worn/train."""
 
 import random
 from collections import OrderedDict
@@ -11,21 +11,21 @@ from torch import Tensor, nn
 from torch.nn import functional
 from trainer import create_batch, export_model, start_run, train_model
 
-BATCH_SIZE = 24
+BATCH_SIZE = 20
 SAMPLING_WEIGHTS = {
     "dress": 6,
-    "hat": 4,
+    "hat": 5,
     "longsleeve": 9,
-    "outwear": 7,
+    "outwear": 6,
     "pants": 6,
     "shirt": 6,
-    "shoes": 7,
+    "shoes": 9,
     "shorts": 5,
     "skirt": 4,
-    "t-shirt": 9,
-    "bag": 5,
-    "person": 11,
-    "other": 23,
+    "t-shirt": 10,
+    "bag": 6,
+    "person": 12,
+    "other": 30,
 }
 
 
@@ -57,7 +57,7 @@ def main() -> None:
         classifier,
         lambda: compute_loss(classifier, training_set),
         arguments.duration_seconds,
-        backbone_learning_rate=3.5e-4,
+        backbone_learning_rate=3e-4,
         head_learning_rate=3e-3,
     )
     export_model(classifier, INPUT_SIZE, arguments.output_path)

@@ -1,4 +1,4 @@
-"""Command line, training loop and ONNX export, shared by both models."""
+"""Command line, training loop and ONNX export, shared by the parser and the classifier."""
 
 import argparse
 import itertools

@@ -12,6 +12,7 @@ describe('confirmForeground', () => {
   const createModels = (paddedProbability: number) => ({
     foreground: vi.fn(async () => new Float32Array(320 * 320).fill(paddedProbability)),
     classifier: vi.fn(),
+    objectClassifier: vi.fn(),
     parser: vi.fn(),
   });
 

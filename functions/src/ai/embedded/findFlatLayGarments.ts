@@ -1,4 +1,5 @@
 import { compareColors } from './colorHistogram';
+import { combineClassifiers } from './combineClassifiers';
 import {
   classifyRegion,
   findForegroundRegions,
@@ -21,7 +22,7 @@ import { predictProbabilities, type Probabilities } from './runModels';
 import type { VisionModels } from './visionModels';
 
 // Probabilities of the class 'other'.
-const SUSPECTED_OTHER = 0.2;
+const SUSPECTED_OTHER = 0.28;
 const LIKELY_OTHER = 0.55;
 // Probabilities of the best garment class.
 const LIKELY_GARMENT = 0.5;
@@ -31,12 +32,8 @@ const MIN_PAIR_COLOR_OVERLAP = 0.5;
 /** A smaller foreground in a photo that as a whole shows a garment is only a detail of it. */
 const MAX_DETAIL_FRACTION = 0.05;
 const CENTER_MARGIN = 0.04;
-/** A photo's only subject must cover this share of it for the whole photo to be a view of it. */
-const MIN_SOLE_SUBJECT_FRACTION = 0.1;
 /** The photo is one view, and the subject's crop and its mirror image are two. */
 const PHOTO_VIEW_WEIGHT = 1 / 3;
-/** Limits of the probability of 'other' over all views. Household objects resemble small items. */
-const MAX_SOLE_OTHER = { smallItem: 0.22, garment: 0.28 };
 const SMALL_ITEM_LABELS: FlatLayLabel[] = ['hat', 'shoes', 'bag'];
 /** The classifier spreads a dress's probability over the tops and the skirt that it resembles. */
 const DRESS_WEIGHT = 1.6;
@@ -71,23 +68,23 @@ function confirmSoleGarment(subject: Subject, photoProbabilities: Probabilities)
   for (const label of CLASSIFIER_LABELS) {
     probabilities[label] += PHOTO_VIEW_WEIGHT * (photoProbabilities[label] - probabilities[label]);
   }
-  const kind = SMALL_ITEM_LABELS.includes(selectLabel(probabilities)) ? 'smallItem' : 'garment';
   const isDoubtful = getConfidence(subject.probabilities) < CONFIDENT_GARMENT;
-  return isDoubtful && probabilities.other > MAX_SOLE_OTHER[kind]
-    ? []
-    : [{ ...subject, probabilities }];
+  return isDoubtful && probabilities.other > SUSPECTED_OTHER ? [] : [{ ...subject, probabilities }];
 }
 
+/** The whole photo is a view of its only subject, unless that is a mere detail. */
 function hasSoleSubject({ width, height }: Size, subjects: Subject[]): boolean {
-  return (
-    subjects.length === 1 && subjects[0].region.length >= MIN_SOLE_SUBJECT_FRACTION * width * height
-  );
+  return subjects.length === 1 && subjects[0].region.length >= MAX_DETAIL_FRACTION * width * height;
 }
 
 function createGarment(size: Size, { region, probabilities }: Subject): FlatLayGarment {
   const label = selectLabel(probabilities);
   if (SMALL_ITEM_LABELS.includes(label)) return { label, region };
   return { label, region: removeHangerHook(size, region) };
+}
+
+function isSmallItem({ probabilities }: Subject): boolean {
+  return SMALL_ITEM_LABELS.includes(selectLabel(probabilities));
 }
 
 function isShoe({ probabilities }: Subject): boolean {
@@ -97,8 +94,8 @@ function isShoe({ probabilities }: Subject): boolean {
 /** Two shoes of a pair, or two halves of an open jacket, have similar colours and areas. */
 function isSameItem(image: RgbImage, larger: Subject, smaller: Subject): boolean {
   const subjects = [larger, smaller];
-  // One shoe of a pair is often misread with some confidence.
-  const minConfidence = subjects.some(isShoe) ? CONFIDENT_GARMENT : LIKELY_GARMENT;
+  // One shoe of a pair, or half a jacket, is often misread as a small item with some confidence.
+  const minConfidence = subjects.some(isSmallItem) ? CONFIDENT_GARMENT : LIKELY_GARMENT;
   const hasWholeGarment = subjects.some(
     (subject) => !isShoe(subject) && getConfidence(subject.probabilities) >= minConfidence,
   );
@@ -153,10 +150,11 @@ function createCenterPrior({ width, height }: Size): Mask {
 
 /** Finds the garments that lie or hang in `image`, largest first. */
 export async function findFlatLayGarments(
-  models: VisionModels,
+  visionModels: VisionModels,
   image: RgbImage,
   foreground: Mask,
 ): Promise<FlatLayGarment[]> {
+  const models = combineClassifiers(visionModels);
   const photoProbabilities = await predictProbabilities(models, [openRgbImage(image)]);
   const subjects = await findSubjects(models, image, await refineForeground(image, foreground));
   const isSole = hasSoleSubject(image, subjects);

@@ -1,6 +1,6 @@
 import type { Category } from '../../../../common/category';
 
-/** The classifier's outputs, in order. */
+/** The outputs of both classifiers, in order. */
 export const CLASSIFIER_LABELS = [
   'dress',
   'hat',

@@ -14,12 +14,14 @@ export interface VisionModels {
   foreground: VisionModel;
   /** Names the garment in a crop, or reports a person or another object. */
   classifier: VisionModel;
+  /** Has the classes of `classifier`, and knows more bags, toys and household objects. */
+  objectClassifier: VisionModel;
   /** Labels each pixel of a crop around a person. */
   parser: VisionModel;
 }
 
 export interface VisionModelsOptions {
-  /** Holds `garment-classifier.onnx` and `person-parser.onnx`. */
+  /** Holds `garment-classifier.onnx`, `object-classifier.onnx` and `person-parser.onnx`. */
   modelsDirectory: string;
   /** Threads per model run. */
   threadCount?: number;
@@ -70,6 +72,7 @@ export function createVisionModels({
       { intraOpNumThreads: threadCount, enableMemPattern: false },
     ),
     classifier: createTrainedModel('garment-classifier.onnx'),
+    objectClassifier: createTrainedModel('object-classifier.onnx'),
     parser: createTrainedModel('person-parser.onnx'),
   };
 }
@@ -85,6 +88,7 @@ export function bindAbortSignal(models: VisionModels, signal: AbortSignal): Visi
   return {
     foreground: bindModel(models.foreground),
     classifier: bindModel(models.classifier),
+    objectClassifier: bindModel(models.objectClassifier),
     parser: bindModel(models.parser),
   };
 }
