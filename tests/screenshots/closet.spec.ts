@@ -109,6 +109,19 @@ test('closet: Item Detail', async ({ page, openApp }) => {
   await captureScreen(page, 'closet-item-delete');
 });
 
+test('closet: an item deleted on a later screen', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await pressButton(page, /^Cherry bomber/);
+  await pressButton(page, /^Gig night/);
+  await pressButton(page, 'Cherry bomber');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete item');
+  await expect(page.getByRole('heading', { name: 'Gig night' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByText('This item is gone')).toBeVisible();
+  await captureScreen(page, 'closet-item-missing');
+});
+
 test('closet: outfits', async ({ page, openApp }) => {
   await openApp({ hasDemoData: true });
   await chooseOption(page, 'Outfits');
@@ -148,6 +161,15 @@ for (const [name, listKeysBehavior, expectedRole] of [
     await expect(page.getByRole(expectedRole)).toBeVisible();
     await captureScreen(page, `statistics-${name}`);
   });
+
+  test(`closet: outfits ${name}`, async ({ page, device, server }) => {
+    await device.launch();
+    await breakCollection(page, 'outfits', listKeysBehavior);
+    await device.signIn(await server.createUser({}));
+    await chooseOption(page, 'Outfits');
+    await expect(page.getByRole(expectedRole)).toBeVisible();
+    await captureScreen(page, `closet-outfits-${name}`);
+  });
 }
 
 test('statistics: empty', async ({ page, openApp }) => {
@@ -183,4 +205,10 @@ test('statistics: no snaps', async ({ page, device, openApp }) => {
 
   await pressButton(page, /^See all/);
   await captureScreen(page, 'statistics-never-worn');
+
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Archive');
+  await expect(page.getByText('Nothing left waiting')).toBeVisible();
+  await captureScreen(page, 'statistics-never-worn-empty');
 });
