@@ -1,4 +1,4 @@
-import { mean, range, sum } from 'd3-array';
+import { mean, sum } from 'd3-array';
 import { interpolateLinear } from '../../../../common/sprite/interpolation';
 import { createColorHistogram } from './colorHistogram';
 import { findForegroundRegions } from './findSubjects';
@@ -22,8 +22,6 @@ const PADDING_FRACTION = 0.2;
 /** The padded view replaces the first when its uncertainty is below this share of the first's. */
 const DECISIVE_UNCERTAINTY_RATIO = 0.7;
 const PADDED_VIEW_WEIGHT = 1 / 3;
-/** A padded view that covers more of the first view's clear background has selected the floor. */
-const MAX_BACKGROUND_COVERAGE = 0.7;
 /** A padded view that covers less of a subject of the first view has overlooked that subject. */
 const MIN_SUBJECT_COVERAGE = 0.5;
 
@@ -64,24 +62,16 @@ async function predictPaddedForeground(models: VisionModels, image: RgbImage): P
   return readMask(openMask(foreground).extract({ left, top, width, height }));
 }
 
-function isPlausibleView({ data }: Mask, foreground: Mask): boolean {
-  const measureCoverage = (region: Region): number =>
-    mean(region, (index) => Number(data[index] > 127)) ?? 0;
-  const background = range(0, data.length, SAMPLE_STRIDE).filter(
-    (index) => foreground.data[index] <= UNDECIDED_RANGE.min,
-  );
-  return (
-    measureCoverage(background) <= MAX_BACKGROUND_COVERAGE &&
-    findForegroundRegions(foreground).every(
-      (region) => measureCoverage(region) >= MIN_SUBJECT_COVERAGE,
-    )
+function coversSubjects({ data }: Mask, foreground: Mask): boolean {
+  return findForegroundRegions(foreground).every(
+    (region) => (mean(region, (index) => Number(data[index] > 127)) ?? 0) >= MIN_SUBJECT_COVERAGE,
   );
 }
 
 /**
  * Resolves to `foreground` when it is clear and complete. Otherwise runs the model again on a
  * padded `image`, since it often misses the parts of a garment that are near the frame. A padded
- * view that loses a garment or selects the floor is discarded.
+ * view that loses a garment is discarded.
  */
 export async function confirmForeground(
   models: VisionModels,
@@ -91,7 +81,7 @@ export async function confirmForeground(
   const uncertainty = measureUncertainty(foreground);
   if (uncertainty <= MAX_UNCERTAINTY && !hasStrayFabric(image, foreground)) return foreground;
   const paddedView = await predictPaddedForeground(models, image);
-  if (!isPlausibleView(paddedView, foreground)) return foreground;
+  if (!coversSubjects(paddedView, foreground)) return foreground;
   if (measureUncertainty(paddedView) < DECISIVE_UNCERTAINTY_RATIO * uncertainty) return paddedView;
   const data = foreground.data.map((value, index) =>
     interpolateLinear(value, paddedView.data[index], PADDED_VIEW_WEIGHT),
