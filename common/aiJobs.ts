@@ -61,7 +61,6 @@ export const aiJobInputSchema = z.discriminatedUnion('kind', [
 ]);
 export type AiJobInput = z.infer<typeof aiJobInputSchema>;
 export type AiJobKind = AiJobInput['kind'];
-export type AiJobInputOf<Kind extends AiJobKind> = Extract<AiJobInput, { kind: Kind }>;
 
 /** Fractions of the upright photo. */
 export const boxSchema = z.object({

@@ -43,7 +43,7 @@ const VARIANT_COLORS = {
   textDestructive: { foreground: 'error' },
 } satisfies Record<string, ButtonColors>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
   const variantColors: ButtonColors = VARIANT_COLORS[variant];

@@ -1,6 +1,6 @@
 export const DEV_PROJECT_ID = 'demo-pixdrobe';
 
-export interface EmulatorPorts {
+interface EmulatorPorts {
   auth: number;
   firestore: number;
   functions: number;

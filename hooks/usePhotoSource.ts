@@ -8,7 +8,7 @@ import { useSession } from './useSession';
 export type PhotoGuide = RootStackParams['PhotoCamera']['guide'];
 
 /** Both methods resolve to an empty list when the user cancels. `maxPhotoCount` defaults to 1. */
-export interface PhotoSource {
+interface PhotoSource {
   /** Opens the photo camera, and resolves after it has closed. */
   takePhotos: (guide: PhotoGuide, maxPhotoCount?: number) => Promise<Photo[]>;
   pickPhotos: (maxPhotoCount?: number) => Promise<Photo[]>;

@@ -22,7 +22,7 @@ const settingsSchema = z.object({
   EXPO_PUBLIC_CONTACT_EMAIL: requiredSchema.pipe(z.email('is no email address')),
 });
 
-export type ReleaseSettings = Record<keyof z.infer<typeof settingsSchema>, unknown>;
+type ReleaseSettings = Record<keyof z.infer<typeof settingsSchema>, unknown>;
 
 /** Expo inlines a variable only where the source names it in full, so each one is listed here. */
 export function readReleaseSettings(): ReleaseSettings {

@@ -15,7 +15,7 @@ export interface AccountState {
   profile: Profile | null;
 }
 
-export interface AccountStore extends StoreApi<AccountState> {
+interface AccountStore extends StoreApi<AccountState> {
   /** Restarts the listeners now. After an error they also restart by themselves. */
   reconnect(): void;
 }

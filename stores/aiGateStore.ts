@@ -9,7 +9,7 @@ export interface AiPrompt {
   heldTokens: number;
 }
 
-export interface AiGateState {
+interface AiGateState {
   /** The latest prompt. It stays set while its sheet closes. */
   prompt: AiPrompt | null;
   /** Set while the prompt is open. `isAllowed` is true only after the user agreed to AI. */

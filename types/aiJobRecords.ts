@@ -63,7 +63,6 @@ const batchMembershipSchema = z.object({
   /** True when the user discarded the batch. The job is refunded once it has an outcome. */
   isDiscarded: z.boolean(),
 });
-export type BatchMembership = z.infer<typeof batchMembershipSchema>;
 
 /** A photo of the batch that has no job yet. Its job takes over `id`. */
 export const batchPhotoSchema = batchMembershipSchema.omit({ isDiscarded: true }).extend({

@@ -4,7 +4,7 @@ import { getTotalTokens } from '../common/tokens';
 
 export type AiBlocker = 'offline' | 'plan' | 'balance' | 'consent';
 
-export interface AiActionConditions {
+interface AiActionConditions {
   kind: AiJobKind;
   tokenCost: number;
   account: Account;

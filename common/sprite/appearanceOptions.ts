@@ -9,7 +9,7 @@ import {
   type SleeveLength,
 } from './schemas';
 
-export interface GarmentLengths {
+interface GarmentLengths {
   sleeveLength?: SleeveLength;
   hemLength?: HemLength;
 }

@@ -21,7 +21,7 @@ interface GridSymbol {
   partialCell: number;
 }
 
-export interface GridPixel extends GridSymbol {
+interface GridPixel extends GridSymbol {
   x: number;
 }
 

@@ -12,7 +12,7 @@ interface FacePreset {
   smile: MouthName;
 }
 
-export interface ExpressionPreset {
+interface ExpressionPreset {
   /** Replaces the eye shape of the avatar. */
   eyes?: EyesName;
   rightEye?: EyesName;

@@ -9,7 +9,7 @@ export const ACCENT_RAMP_INDEX = 0;
 export const BASE_RAMP_INDEX = 1;
 const DEFAULT_ACCENT_COLOR = '#f8f4ee';
 
-export type MaterialColors = Pick<GarmentAppearance, 'baseColor' | 'accentColor'>;
+type MaterialColors = Pick<GarmentAppearance, 'baseColor' | 'accentColor'>;
 
 /** What a region of the sprite is made of: skin, hair or one garment's fabric. */
 export interface Material {

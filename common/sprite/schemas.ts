@@ -4,7 +4,7 @@ import { categorySchema, type Category } from '../category';
 export const SPRITE_WIDTH = 64;
 export const SPRITE_HEIGHT = 96;
 
-export const hexColorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/);
+const hexColorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/);
 
 export const poseSchema = z.enum(['stand', 'peace', 'heart', 'wave', 'hips', 'cheer']);
 export type Pose = z.infer<typeof poseSchema>;

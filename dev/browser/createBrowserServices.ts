@@ -9,7 +9,7 @@ import { createBrowserFileStore } from './createBrowserFileStore';
 import { FakeCameraPreview } from './FakeCameraPreview';
 import { preloadSamplePhotos } from './samplePhotos';
 
-export type BrowserServices = Omit<DeviceServices, 'connectivity' | 'permissions'>;
+type BrowserServices = Omit<DeviceServices, 'connectivity' | 'permissions'>;
 
 export async function createBrowserServices(): Promise<BrowserServices> {
   const [fileStore] = await Promise.all([createBrowserFileStore(), preloadSamplePhotos()]);

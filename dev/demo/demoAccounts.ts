@@ -15,7 +15,7 @@ export interface DevUser extends DevLogin {
   accountState: DevAccountUpdate;
 }
 
-export interface DemoAccount extends DevUser {
+interface DemoAccount extends DevUser {
   /** The text of the dev panel's button. */
   label: string;
 }
@@ -39,7 +39,7 @@ export const MIA_ACCOUNT: DemoAccount = {
   },
 };
 
-export const NEW_ACCOUNT: DemoAccount = {
+const NEW_ACCOUNT: DemoAccount = {
   label: 'Sam (new account)',
   uid: 'demo-sam',
   email: 'sam@pixdrobe.test',

@@ -7,7 +7,7 @@ const demoGarmentSchema = wornGarmentSchema
   .transform((garment) => ({ ...garment, id: garment.file.replace('.webp', '') }));
 
 /** `id` is the file name without its extension, and the ID of the seeded item. */
-export type DemoGarment = z.infer<typeof demoGarmentSchema>;
+type DemoGarment = z.infer<typeof demoGarmentSchema>;
 
 export const DEMO_GARMENTS: DemoGarment[] = z.array(demoGarmentSchema).parse(garmentEntries);
 

@@ -2,7 +2,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { DevAccountUpdate } from './devCallables';
 
 /** The document `devSettings/{uid}`. The emulator's function processes share no memory. */
-export type DevSettings = Pick<DevAccountUpdate, 'aiMode' | 'aiServiceUrl'>;
+type DevSettings = Pick<DevAccountUpdate, 'aiMode' | 'aiServiceUrl'>;
 
 export function getDevSettingsReference(
   firestore: Firestore,

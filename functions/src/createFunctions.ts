@@ -9,7 +9,7 @@ import { createSocialFunctions, type SocialDependencies } from './social/createS
 import type { FunctionMap } from './FunctionMap';
 import type { ServerContext } from './ServerContext';
 
-export interface FunctionDependencies
+interface FunctionDependencies
   extends AiJobDependencies, AccountDataDependencies, BillingDependencies, SocialDependencies {
   context: ServerContext;
 }

@@ -4,7 +4,7 @@ import { createFriendshipStore, createProfileStore } from '../../stores/social/f
 import { groupFriendships, type FriendGroups } from '../../utils/social/groupFriendships';
 import { useSession, useSessionState } from '../useSession';
 
-export interface Friends extends FriendGroups {
+interface Friends extends FriendGroups {
   status: LoadStatus;
   reload: () => void;
 }

@@ -9,7 +9,7 @@ import { usePermission, type Permission } from '../usePermission';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
-export interface Composition {
+interface Composition {
   photo: Photo;
   placements: Placement[];
 }

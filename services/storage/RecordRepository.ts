@@ -14,14 +14,14 @@ export interface CollectionDefinition<Value extends StoredRecord> {
   getFilePaths(record: Value): (string | null)[];
 }
 
-export interface RecordListing<Value> {
+interface RecordListing<Value> {
   records: Value[];
   /** Keys whose values do not parse. They stay in storage untouched. */
   unreadableKeys: string[];
 }
 
 /** One user's records of one collection, under one key each. */
-export interface RecordRepository<Value extends StoredRecord> {
+interface RecordRepository<Value extends StoredRecord> {
   readAll(): Promise<RecordListing<Value>>;
   writeRecord(record: Value): Promise<void>;
   deleteRecord(id: string): Promise<void>;

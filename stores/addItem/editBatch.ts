@@ -13,7 +13,7 @@ import {
 } from './batchStores';
 import { requeueJob } from './runBatch';
 
-export interface JobSelections {
+interface JobSelections {
   jobId: string;
   selections: CutoutSelection[];
 }

@@ -28,7 +28,7 @@ export interface AiJobProgress {
   drafts?: CandidateDraft[];
 }
 
-export type AiJobProgressById = Record<string, AiJobProgress | undefined>;
+type AiJobProgressById = Record<string, AiJobProgress | undefined>;
 
 export function createAiJobProgressStore(): StoreApi<AiJobProgressById> {
   return createStore<AiJobProgressById>(() => ({}));

@@ -9,7 +9,7 @@ const JPEG_URI_PATTERN = /\.jpe?g$/i;
 const MIN_OPAQUE_ALPHA = 254;
 const PNG_SIZE_REDUCTION = 0.8;
 
-export interface NormalizedPhoto extends Photo {
+interface NormalizedPhoto extends Photo {
   /** 'png' if and only if the image has transparency. */
   format: ImageFormat;
   extension: 'jpg' | 'png';

@@ -8,7 +8,7 @@ export interface PurchaseState {
   openPurchases: Partial<Record<ProductId, OpenPurchaseStatus>>;
 }
 
-export interface PurchaseStore extends StoreApi<PurchaseState> {
+interface PurchaseStore extends StoreApi<PurchaseState> {
   /** The tokens of the receipts that are being verified in the background. */
   queuedReceiptTokens: Set<string>;
   setStatus(productId: ProductId, status: OpenPurchaseStatus | undefined): void;

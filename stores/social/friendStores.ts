@@ -34,7 +34,7 @@ const friendProfileSchema = profileSchema.extend({
 });
 
 /** A profile is undefined while it loads, and null when it cannot be read. */
-export type ProfilesByUid = Record<string, Profile | null | undefined>;
+type ProfilesByUid = Record<string, Profile | null | undefined>;
 
 /** Follows the profiles that the rules open to the user: those of friends and of requesters. */
 export function createProfileStore(session: UserSession): StoreApi<ProfilesByUid> {

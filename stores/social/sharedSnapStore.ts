@@ -26,7 +26,7 @@ interface SharedSnapState extends SharedSnapCache {
   queryStartMs: number;
 }
 
-export interface SharedSnapStore extends StoreApi<SharedSnapState> {
+interface SharedSnapStore extends StoreApi<SharedSnapState> {
   /** Follows the likes and withdrawal of `snapId`, for a snap from before `queryStartMs`. */
   watchSnap(snapId: string): Unsubscribe;
 }

@@ -27,12 +27,12 @@ export function createVisibilityChangeStore(session: UserSession): RecordStore<V
 }
 
 /** The state of the last attempt to send a snap's change. */
-export type SharingAttempt =
+type SharingAttempt =
   | { phase: 'sending'; uploadProgress: number }
   | { phase: 'retrying' }
   | { phase: 'refused'; errorCode: ErrorCode };
 
-export type SharingAttemptsBySnapId = Record<string, SharingAttempt | undefined>;
+type SharingAttemptsBySnapId = Record<string, SharingAttempt | undefined>;
 
 export function createSharingAttemptStore(): StoreApi<SharingAttemptsBySnapId> {
   return createStore<SharingAttemptsBySnapId>(() => ({}));

@@ -6,7 +6,7 @@ export const BACKUP_FORMAT_NAME = 'pixdrobe-backup';
 /** Increment when the layout changes, or when a record can hold a value that older releases reject. */
 export const BACKUP_FORMAT_VERSION = 1;
 /** Applies to the ZIP file and to the sum of its entries. `ERROR_MESSAGES.backupTooLarge` states it. */
-export const MAX_BACKUP_BYTE_COUNT = 4_000_000_000;
+const MAX_BACKUP_BYTE_COUNT = 4_000_000_000;
 
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
 export const SERVER_DATA_ENTRY_NAME = 'account.json';

@@ -6,7 +6,7 @@ import { createSortKey, normalizeText, splitSearchTerms } from './searchText';
 
 export type SortOrder = 'newest' | 'name' | 'mostWorn' | 'leastWorn';
 
-export interface ClosetFilter {
+interface ClosetFilter {
   /** Null while the search field is closed. */
   searchText: string | null;
   category: Category | null;

@@ -21,7 +21,7 @@ const AMBIGUOUS_AMOUNT_PATTERN = /^([1-9]\d{0,2})[.,](\d{3})$/;
 /** After these symbols a comma always groups thousands. */
 const GROUPING_COMMA_PATTERN = /^[$£¥₹₩]\s*\d+,/;
 
-export type PriceParseResult =
+type PriceParseResult =
   { price: number | null; errorMessage?: undefined } | { price?: undefined; errorMessage: string };
 
 /** Parses a typed price in either decimal convention. Empty `text` gives a null price. */

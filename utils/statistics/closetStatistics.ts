@@ -49,7 +49,7 @@ export function calculatePercentage(count: number, totalCount: number): number {
 }
 
 /** Lists the unarchived `items` that have no wear, oldest first. */
-export function listNeverWornItems(items: Item[], wearTallies: WearTallies): Item[] {
+function listNeverWornItems(items: Item[], wearTallies: WearTallies): Item[] {
   const neverWornItems = items.filter((item) => !item.isArchived && !wearTallies.has(item.id));
   return sortRecords(neverWornItems, 'newest').reverse();
 }

@@ -5,7 +5,7 @@ const MOVE_STEP = 0.1;
 const SCALE_STEP = 1.25;
 const ROTATION_STEP = Math.PI / 12;
 
-export interface PlacementCommand {
+interface PlacementCommand {
   label: string;
   action: EditorAction;
 }

@@ -96,7 +96,7 @@ export function findPlacementAt(
   return hits[hits.length - 1];
 }
 
-export type Corner = 'topLeft' | 'bottomRight';
+type Corner = 'topLeft' | 'bottomRight';
 
 /** Returns the centre of a corner's handle: within the canvas, and clear of a small sticker. */
 export function getHandlePosition(placement: Placement, corner: Corner, canvas: ImageSize): Point {

@@ -8,7 +8,7 @@ export const OUTLINE_COLORS = [
   { value: '#22262E', label: 'Black' },
 ];
 
-export interface AvatarPreset {
+interface AvatarPreset {
   id: Expression;
   name: string;
   pose: Pose;

@@ -4,13 +4,13 @@ import type { AppleAuthorization, GoogleCodeExchange } from '../../../common/cal
 const REQUEST_TIMEOUT_MS = 15_000;
 const APPLE_AUDIENCE = 'https://appleid.apple.com';
 
-export interface GoogleClient {
+interface GoogleClient {
   tokenUrl: string;
   clientId: string;
   clientSecret: string;
 }
 
-export interface AppleClient {
+interface AppleClient {
   /** The URL that `/token` and `/revoke` are appended to. */
   baseUrl: string;
   servicesId: string;

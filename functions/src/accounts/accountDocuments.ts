@@ -11,12 +11,12 @@ export interface AccountRecord extends Account {
 }
 
 /** The documents `handles/{handle}` and `inviteCodes/{inviteCode}`. */
-export interface OwnerRecord {
+interface OwnerRecord {
   uid: string;
 }
 
 /** The document `accountDeletions/{uid}`, which exists from the closing of an account until nothing of it is left. */
-export interface DeletionRecord {
+interface DeletionRecord {
   /** An AI job that was running can store its result until this time. */
   keepUntil: number;
 }

@@ -34,7 +34,7 @@ export function createLockedAccount(
 }
 
 /** Reads the account of `uid` in `transaction`. Rejects with 'accountNotFound'. */
-export async function lockAccount(
+async function lockAccount(
   context: ServerContext,
   transaction: Transaction,
   uid: string,

@@ -17,7 +17,7 @@ import { renderFilmPng } from './render/renderFilmPng';
 import { renderSpritePng } from './render/renderSpritePng';
 import { selectOutfit } from './render/selectOutfit';
 
-export interface AiProviderOptions {
+interface AiProviderOptions {
   backend: InferenceBackend;
   /** The path of `functions/assets`, which holds the drawn film scenes. */
   assetsDirectory: string;

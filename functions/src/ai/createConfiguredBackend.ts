@@ -1,7 +1,7 @@
 import { detectGarments, type InferenceBackend } from './InferenceBackend';
 import { parseAiServiceSettings, type Environment } from './remote/aiServiceSettings';
 
-export interface ConfiguredBackendOptions {
+interface ConfiguredBackendOptions {
   environment: Environment;
   /** The path of `functions/models`. The remote backend uses these models too. */
   modelsDirectory: string;

@@ -7,7 +7,7 @@ import {
   type SubscriptionRecord,
 } from './billingDocuments';
 
-export type BillingExport = {
+type BillingExport = {
   inviteRewardCount: number;
   purchases: Pick<GrantRecord, 'store' | 'productId' | 'tokenCount' | 'grantedAt' | 'revokedAt'>[];
   subscriptions: Pick<SubscriptionRecord, 'store' | 'productId' | 'renewalTier' | 'status'>[];

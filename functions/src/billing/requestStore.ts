@@ -6,7 +6,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** The statuses with which both stores refuse a malformed, unknown or long-expired purchase. */
 const INVALID_PURCHASE_STATUSES = [400, 404, 410];
 
-export interface StoreRequest {
+interface StoreRequest {
   url: URL;
   method?: 'GET' | 'POST';
   getBearerToken: () => Promise<string>;

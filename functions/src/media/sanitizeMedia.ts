@@ -8,7 +8,7 @@ const MAX_INPUT_PIXELS = 50_000_000;
 const MAX_PHOTO_SIZE_PX = 2048;
 const JPEG_QUALITY = 85;
 
-export interface SanitizedMedia {
+interface SanitizedMedia {
   bytes: Buffer;
   contentType: string;
   mediaType: SharedSnap['mediaType'];

@@ -21,7 +21,7 @@ interface ExportedFriendship extends Pick<Friendship, 'status' | 'createdAt'> {
   direction: 'sent' | 'received';
 }
 
-export interface SocialExport {
+interface SocialExport {
   friendships: ExportedFriendship[];
   sharedSnaps: (SharedSnap & { id: string })[];
   likesGiven: Like[];

@@ -16,7 +16,7 @@ import type {
 import { getAccountReference } from '../accounts/accountDocuments';
 
 /** The document `users/{uid}/uploads/{mediaKey}`. Its blob is deleted before it. */
-export interface UploadRecord {
+interface UploadRecord {
   ownerId: string;
   mediaType: SharedSnap['mediaType'];
   /** The time from which the upload counts as abandoned; null while a shared snap shows it. */

@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '../../../common/account';
 import { updateAccount, type LockedAccount } from '../accounts/lockAccount';
 
-export type LedgerChange = Omit<LedgerEntry, 'createdAt'>;
+type LedgerChange = Omit<LedgerEntry, 'createdAt'>;
 
 const BALANCE_FIELD_BY_KIND = { plan: 'planTokens', permanent: 'permanentTokens' } as const;
 const ENTRY_ID_LENGTH = 10;

@@ -2,7 +2,7 @@ import { hasActivePlan, type Account, type PlanTier } from '../../../common/acco
 import { updateAccount, type LockedAccount } from '../accounts/lockAccount';
 import { appendLedgerEntries } from './ledger';
 
-export interface PlanPeriod {
+interface PlanPeriod {
   planTier: Exclude<PlanTier, 'none'>;
   endsAt: number;
   renewalTier: Account['renewalTier'];

@@ -13,7 +13,7 @@ import {
 import type { AiServiceServer } from './startAiServiceServer';
 
 /** A way in which the service can fail a cut-out job. */
-export interface AiServiceFailure {
+interface AiServiceFailure {
   name: string;
   expectedCode: ErrorCode;
   applyTo(server: AiServiceServer): Promise<void> | void;

@@ -1,6 +1,6 @@
 import type { Clock } from '../../../functions/src/Clock';
 
-export const START_TIME_MS = Date.UTC(2030, 0, 1);
+const START_TIME_MS = Date.UTC(2030, 0, 1);
 
 export interface FakeClock extends Clock {
   /** Moves the time forward and aborts the timeout signals that become due. */

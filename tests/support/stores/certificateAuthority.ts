@@ -13,7 +13,7 @@ import {
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const ASN1_NULL = new Uint8Array([5, 0]);
-export const SIGNED_DATE_MS = Date.UTC(2030, 0, 1);
+const SIGNED_DATE_MS = Date.UTC(2030, 0, 1);
 
 interface Issuer {
   certificate: X509Certificate;

@@ -3,7 +3,7 @@ import { Zip, type ZipInputFile } from 'fflate';
 
 type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
-export interface ZipWriter {
+interface ZipWriter {
   /** `writeContent` passes the entry's bytes to its argument, in order. */
   addEntry(name: string, writeContent: (writeChunk: WriteChunk) => Promise<void>): Promise<void>;
   finish(): Promise<void>;

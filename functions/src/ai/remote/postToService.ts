@@ -14,7 +14,7 @@ const moderationReplySchema = z.object({
   }),
 });
 
-export interface ServiceRequest {
+interface ServiceRequest {
   path: 'chat/completions' | 'images/edits';
   /** A string is sent as JSON. */
   body: string | FormData;

@@ -17,7 +17,7 @@ const completionSchema = z.object({
     .min(1),
 });
 
-export interface CompletionRequest<Reply> {
+interface CompletionRequest<Reply> {
   schemaName: string;
   schema: z.ZodType<Reply>;
   prompt: string;

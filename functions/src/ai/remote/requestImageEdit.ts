@@ -13,7 +13,7 @@ const MIN_MEAN_ALPHA = 0.005 * 255;
 
 const imagesReplySchema = z.object({ data: z.array(z.object({ b64_json: z.string() })).min(1) });
 
-export interface ImageEditRequest {
+interface ImageEditRequest {
   prompt: string;
   jpegImage: Buffer;
   size: '1024x1024' | '1024x1536';
@@ -21,7 +21,7 @@ export interface ImageEditRequest {
   prefersTransparency: boolean;
 }
 
-export interface EditedImage {
+interface EditedImage {
   image: Buffer;
   isOpaque: boolean;
 }

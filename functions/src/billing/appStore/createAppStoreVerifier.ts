@@ -19,7 +19,7 @@ import { verifySignedData } from './verifySignedData';
 /** Active, in billing retry and in the grace period. The others are expired and revoked. */
 const RENEWABLE_STATUSES = [1, 3, 4];
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   bundleId: string;
   /** The SHA-256 of the trusted root certificate, in uppercase hexadecimal. */
   rootFingerprint: string;

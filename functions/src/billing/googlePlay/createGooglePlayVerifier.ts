@@ -26,7 +26,7 @@ const PRORATED_MODES = ['WITH_TIME_PRORATION', 'CHARGE_PRORATED_PRICE', 'WITHOUT
 /** The list has a daily quota, so the checks of one scheduled run share one download. */
 const VOIDED_LIST_LIFETIME_MS = 4 * 60 * 1000;
 
-export interface GooglePlayOptions {
+interface GooglePlayOptions {
   baseUrl: string;
   packageName: string;
   acceptsTestPurchases: boolean;
