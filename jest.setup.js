@@ -1,3 +1,6 @@
+// React's development build captures a stack per element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });

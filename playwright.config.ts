@@ -9,7 +9,7 @@ if (!chromiumPath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH i
 export default defineConfig({
   globalSetup: './tests/acceptance/support/globalSetup.ts',
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   // The emulator starts a process on the first call of each function, which is slow under load.
