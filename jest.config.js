@@ -1,4 +1,4 @@
-const ESM_PACKAGES = 'firebase|@firebase|culori|@scure';
+const ESM_PACKAGES = 'firebase|@firebase|culori|@scure|d3-array';
 
 function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
