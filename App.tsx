@@ -5,14 +5,14 @@ import React, { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_FONTS } from './components/appFonts';
 import { SheetHost } from './components/SheetHost';
-import { AppStoresContext, useCreatedAppStores } from './hooks/account/useAppStores';
 import { useAppColorScheme } from './hooks/account/useAppearance';
+import { AppStoresContext, useCreatedAppStores } from './hooks/account/useAppStores';
 import { useAuthSession } from './hooks/useAuthSession';
 import { ServicesContext } from './hooks/useServices';
 import { SessionContext } from './hooks/useSession';
 import { RootNavigator } from './navigation/RootNavigator';
-import { CrashBoundary } from './screens/components/account/CrashBoundary';
-import { ToastHost } from './screens/components/shared/ToastHost';
+import { CrashBoundary } from './screens/account/components/CrashBoundary';
+import { ToastHost } from './screens/components/ToastHost';
 import type { Services } from './services/Services';
 import { ThemeProvider } from './utils/theme';
 

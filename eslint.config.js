@@ -23,6 +23,44 @@ const ADAPTER_DIRECTORIES = ['services/firebase', 'services/device'];
 const UI_DIRECTORIES = ['navigation', 'screens', 'hooks'];
 const APP_DIRECTORIES = [...UI_DIRECTORIES, 'stores', 'services', 'components'];
 
+/** A feature may import only the features before it. A screen may compose any feature. */
+const FEATURES = [
+  'aiJobs',
+  'billing',
+  'social',
+  'addItem',
+  'closet',
+  'dressUp',
+  'diary',
+  'stickers',
+  'account',
+];
+/** A directory of functions/src/ai/ may import only the directories before it. */
+const AI_DIRECTORIES = ['image', 'models', 'appearance', 'embedded', 'film', 'render', 'remote'];
+
+/** Returns the zones that forbid each of `names` to import a later one. */
+function listOrderedZones(names, listTargets, listSources) {
+  return names.slice(0, -1).map((name, index) => ({
+    target: listTargets(name),
+    from: names.slice(index + 1).flatMap(listSources),
+    message: `${name} may import only ${JSON.stringify(names.slice(0, index))} of its siblings.`,
+  }));
+}
+
+const listLogicDirectories = (feature) =>
+  ['hooks', 'stores', 'utils'].map((layer) => `${layer}/${feature}`);
+const listAiDirectories = (name) => [`functions/src/ai/${name}`];
+
+const ORDERED_ZONES = [
+  ...listOrderedZones(
+    FEATURES,
+    (feature) => [`screens/${feature}/components`, ...listLogicDirectories(feature)],
+    (feature) => [`screens/${feature}`, ...listLogicDirectories(feature)],
+  ),
+  ...listOrderedZones(AI_DIRECTORIES, listAiDirectories, listAiDirectories),
+  { target: 'types', from: ['utils', 'constants'], message: 'types/ imports only common/.' },
+];
+
 /** Forbids `files` to import the root `directories`, the `packages`, and dev and test code. */
 function restrictImports(files, directories, packages = []) {
   const directoryPattern = [...directories, 'dev', 'tests'].join('|');
@@ -83,6 +121,10 @@ module.exports = defineConfig([
         restrictComponent('expo-image', 'Image', 'AppImage'),
       ],
     },
+  },
+  {
+    ignores: TEST_FILES,
+    rules: { 'import/no-restricted-paths': ['error', { zones: ORDERED_ZONES }] },
   },
   restrictImports(['index.tsx'], ['functions']),
   restrictImports(

@@ -1,8 +1,8 @@
 import React from 'react';
-import { AiGateSheets } from '../screens/components/ai/AiGateSheets';
-import { BillingBackground } from '../screens/components/billing/BillingBackground';
-import { SocialBackground } from '../screens/components/social/SocialBackground';
+import { AiGateSheets } from '../screens/aiJobs/components/AiGateSheets';
+import { BillingBackground } from '../screens/billing/components/BillingBackground';
 import { PhotoCameraScreen } from '../screens/PhotoCameraScreen';
+import { SocialBackground } from '../screens/social/components/SocialBackground';
 import { RootStack, SLIDE_UP_OPTIONS } from './rootStack';
 import { accountRoutes } from './routes/accountRoutes';
 import { addItemRoutes } from './routes/addItemRoutes';

@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
-import { LegalScreen } from '../screens/LegalScreen';
-import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
-import { SignInScreen } from '../screens/SignInScreen';
-import { SignUpScreen } from '../screens/SignUpScreen';
-import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { LegalScreen } from '../screens/account/LegalScreen';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import type { OnboardingParams } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<OnboardingParams>();

@@ -2,9 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import React, { useMemo } from 'react';
 import { useDeletionStatus, useIsDeletingAccount } from '../hooks/account/useAccountDeletion';
 import { useAccountStatus } from '../hooks/useAccount';
-import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
-import { ChooseIdScreen } from '../screens/ChooseIdScreen';
-import { DeletionStatusScreen } from '../screens/DeletionStatusScreen';
+import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
+import { ChooseIdScreen } from '../screens/account/ChooseIdScreen';
+import { DeletionStatusScreen } from '../screens/account/DeletionStatusScreen';
 import { useTheme } from '../utils/theme';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import React from 'react';
 import { TabBar, type TabItem } from '../components/TabBar';
-import { useFriendRequestCount } from '../hooks/useFriendRequestCount';
-import { ClosetScreen } from '../screens/ClosetScreen';
-import { DressUpScreen } from '../screens/DressUpScreen';
-import { MyPageScreen } from '../screens/MyPageScreen';
+import { useFriendRequestCount } from '../hooks/social/useFriendRequestCount';
+import { ClosetScreen } from '../screens/closet/ClosetScreen';
+import { MyPageScreen } from '../screens/diary/MyPageScreen';
+import { DressUpScreen } from '../screens/dressUp/DressUpScreen';
 import type { TabParams } from '../types/navigation';
 
 const Tabs = createBottomTabNavigator<TabParams>();

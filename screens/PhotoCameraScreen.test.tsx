@@ -10,8 +10,8 @@ import { ServicesContext } from '../hooks/useServices';
 import { SessionContext } from '../hooks/useSession';
 import { ToastContext } from '../hooks/useToast';
 import type { PermissionStatus } from '../services/Permissions';
-import { createTestPhone } from '../tests/support/app/createTestPhone';
-import { press } from '../tests/support/app/renderApp';
+import { createTestDevice } from '../tests/support/app/createTestDevice';
+import { pressControl } from '../tests/support/app/renderApp';
 import type { RootStackParams } from '../types/navigation';
 import { PhotoCameraScreen } from './PhotoCameraScreen';
 
@@ -35,7 +35,7 @@ async function renderPhotoCamera({
   maxPhotoCount = 1,
   permission = 'granted' as PermissionStatus,
 } = {}) {
-  const { services, startSession } = createTestPhone();
+  const { services, startSession } = createTestDevice();
   const { statuses, requestPermission } = services.permissions;
   statuses.camera = permission;
   if (permission === 'undetermined') requestPermission.mockResolvedValue('granted');
@@ -63,7 +63,7 @@ async function renderPhotoCamera({
       </SessionContext>
     </ServicesContext>,
   );
-  await press('Open');
+  await pressControl('Open');
 
   async function waitForPhotos() {
     await waitFor(() => expect(onPhotos).toHaveBeenCalledTimes(1));
@@ -75,7 +75,7 @@ async function renderPhotoCamera({
 
 async function takePhoto() {
   await screen.findByRole('button', { name: 'Take photo', disabled: false });
-  await press('Take photo');
+  await pressControl('Take photo');
 }
 
 describe('one photo', () => {
@@ -105,8 +105,8 @@ describe('one photo', () => {
   it('passes the flash and flip controls to the preview', async () => {
     await renderPhotoCamera();
 
-    await press('Turn flash on');
-    await press('Switch to front camera');
+    await pressControl('Turn flash on');
+    await pressControl('Switch to front camera');
 
     expect(screen.getByTestId('camera-preview').props).toMatchObject({
       isFlashOn: true,
@@ -135,7 +135,7 @@ describe('several photos', () => {
     await takePhoto();
     await takePhoto();
     expect(await screen.findByText('2 of 5 photos')).toBeOnTheScreen();
-    await press('Done');
+    await pressControl('Done');
 
     expect(await waitForPhotos()).toEqual([anyPhoto, anyPhoto]);
   });
@@ -153,7 +153,7 @@ describe('several photos', () => {
     await renderPhotoCamera({ maxPhotoCount: 5 });
     await takePhoto();
 
-    await press('Remove last photo');
+    await pressControl('Remove last photo');
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
@@ -162,7 +162,7 @@ describe('several photos', () => {
     const { services, waitForPhotos } = await renderPhotoCamera({ maxPhotoCount: 5 });
     await takePhoto();
 
-    await press('Pick from photos');
+    await pressControl('Pick from photos');
 
     expect(await waitForPhotos()).toHaveLength(2);
     expect(services.gallery.pickPhotos).toHaveBeenCalledWith(4);
@@ -172,9 +172,9 @@ describe('several photos', () => {
     const { waitForPhotos } = await renderPhotoCamera({ maxPhotoCount: 5 });
     await takePhoto();
 
-    await press('Close');
+    await pressControl('Close');
     expect(await screen.findByText('Discard 1 photo?')).toBeOnTheScreen();
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(await waitForPhotos()).toEqual([]);
   });
@@ -191,7 +191,7 @@ describe('camera availability', () => {
     const { waitForPhotos } = await renderPhotoCamera({ permission: 'denied' });
     await screen.findByText('The camera is off');
 
-    await press('Pick from photos');
+    await pressControl('Pick from photos');
 
     expect(await waitForPhotos()).toEqual([anyPhoto]);
   });
@@ -199,7 +199,7 @@ describe('camera availability', () => {
   it('shows the preview after the permission was granted in Settings', async () => {
     const { services } = await renderPhotoCamera({ permission: 'denied' });
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
     await setAppState('background');
     services.permissions.statuses.camera = 'granted';
     await setAppState('active');
@@ -222,7 +222,7 @@ describe('camera availability', () => {
     fireEvent(await screen.findByTestId('camera-preview'), 'error');
     await screen.findByText('The camera didn’t start');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import type { Receipt } from '../common/callables/billing';
 import type { ProductId } from '../common/products';
-import type { StoreProduct } from '../types/billing';
+import type { StorefrontProduct } from '../types/billing';
 import type { Unsubscribe } from '../types/subscription';
 
 export interface PurchaseOptions {
@@ -16,7 +16,7 @@ export type PurchaseResult =
 /** The phone's store. Each promise rejects with 'storeUnavailable' when it cannot be reached. */
 export interface Billing {
   /** With `isTrialUsed`, a free trial is offered only if the store applies it regardless. */
-  getProducts(options: { isTrialUsed: boolean }): Promise<StoreProduct[]>;
+  getProducts(options: { isTrialUsed: boolean }): Promise<StorefrontProduct[]>;
   /** Opens the store's payment sheet. Rejects with 'purchaseRefused' for a declined payment. */
   purchase(id: ProductId, options: PurchaseOptions): Promise<PurchaseResult>;
   /** Resolves to the running subscriptions and the unfinished purchases. */

@@ -6,7 +6,7 @@ import { createUserFiles, type UserFiles } from '../services/storage/UserFiles';
 
 export type StoreFactory<Store> = (session: UserSession) => Store;
 
-/** The lifetime of one sign-in. All user data in memory hangs off it, so none outlives it. */
+/** The lifetime of one sign-in. It owns all user data in memory, which is released when it ends. */
 export interface UserSession {
   user: AuthUser;
   services: Services;

@@ -1,24 +1,28 @@
 import { AppError } from '../common/errors';
-import { createTestPhone, TEST_USER, type TestPhone } from '../tests/support/app/createTestPhone';
+import {
+  createTestDevice,
+  TEST_USER,
+  type TestDevice,
+} from '../tests/support/app/createTestDevice';
 import { createAccountStore, LISTENER_RESTART_DELAY_MS } from './accountStore';
 
 const accountPath = `users/${TEST_USER.uid}`;
 
-async function openAccountStore(phone: TestPhone) {
-  const session = phone.startSession();
+async function openAccountStore(device: TestDevice) {
+  const session = device.startSession();
   const store = session.getStore(createAccountStore);
   await jest.advanceTimersByTimeAsync(0);
   return { session, store };
 }
 
-async function createPhoneWithCache() {
-  const phone = createTestPhone();
-  const { session } = await openAccountStore(phone);
+async function createDeviceWithCache() {
+  const device = createTestDevice();
+  const { session } = await openAccountStore(device);
   session.end();
-  return phone;
+  return device;
 }
 
-function failNextListener({ services }: TestPhone) {
+function failNextListener({ services }: TestDevice) {
   return jest
     .spyOn(services.database, 'watchDocument')
     .mockImplementationOnce((_path, _schema, { onError }) => {
@@ -30,10 +34,10 @@ function failNextListener({ services }: TestPhone) {
 beforeEach(() => jest.useFakeTimers());
 
 it('follows the balance again after its listener has failed', async () => {
-  const phone = await createPhoneWithCache();
-  failNextListener(phone);
-  const { store } = await openAccountStore(phone);
-  phone.services.database.setDocument(accountPath, { permanentTokens: 7 });
+  const device = await createDeviceWithCache();
+  failNextListener(device);
+  const { store } = await openAccountStore(device);
+  device.services.database.setDocument(accountPath, { permanentTokens: 7 });
 
   await jest.advanceTimersByTimeAsync(LISTENER_RESTART_DELAY_MS);
 
@@ -41,9 +45,9 @@ it('follows the balance again after its listener has failed', async () => {
 });
 
 it('restarts no listener after the session has ended', async () => {
-  const phone = await createPhoneWithCache();
-  const watchDocument = failNextListener(phone);
-  const { session } = await openAccountStore(phone);
+  const device = await createDeviceWithCache();
+  const watchDocument = failNextListener(device);
+  const { session } = await openAccountStore(device);
   watchDocument.mockClear();
 
   session.end();
@@ -53,10 +57,10 @@ it('restarts no listener after the session has ended', async () => {
 });
 
 it('reports a deleted account as missing while its profile still exists', async () => {
-  const phone = await createPhoneWithCache();
-  phone.services.database.setDocument(accountPath, null);
+  const device = await createDeviceWithCache();
+  device.services.database.setDocument(accountPath, null);
 
-  const { store } = await openAccountStore(phone);
+  const { store } = await openAccountStore(device);
 
   expect(store.getState().status).toBe('missing');
 });

@@ -1,9 +1,9 @@
-import type { StoreName } from '../common/callables/billing';
+import type { StorefrontName } from '../common/callables/billing';
 import type { ProductId } from '../common/products';
 
-export interface StoreProduct {
+export interface StorefrontProduct {
   id: ProductId;
-  store: StoreName;
+  store: StorefrontName;
   /** Formatted by the store, in the user's currency. */
   price: string;
   /** Whether a purchase would start with a free week. */

@@ -11,3 +11,7 @@ export interface RecordedVideo {
   durationMs: number;
   mimeType: string;
 }
+
+/** What the camera or the gallery produced, before it is saved. */
+export type SnapCapture =
+  ({ mediaType: 'photo' } & Photo) | ({ mediaType: 'video' } & RecordedVideo);

@@ -5,11 +5,12 @@ import { defineCallable, emptyObjectSchema } from './defineCallable';
 
 const MAX_RECEIPT_TOKEN_LENGTH = 20_000;
 
-export const storeNameSchema = z.enum(['appStore', 'googlePlay']);
-export type StoreName = z.infer<typeof storeNameSchema>;
+export const storefrontNameSchema = z.enum(['appStore', 'googlePlay']);
+export type StorefrontName = z.infer<typeof storefrontNameSchema>;
 
 export const receiptSchema = z.object({
-  store: storeNameSchema,
+  /** The storefront. Released apps and stored purchases use this field name. */
+  store: storefrontNameSchema,
   productId: productIdSchema,
   /** An App Store signed transaction (JWS) or a Google Play purchase token. */
   token: z.string().min(1).max(MAX_RECEIPT_TOKEN_LENGTH),
@@ -23,7 +24,7 @@ export type ReceiptOutcome = z.infer<typeof receiptOutcomeSchema>;
 /** Precedes a payment. Rejects with 'storeUnavailable' if the server could not verify its receipt. */
 export const preparePurchaseCallable = defineCallable(
   'preparePurchase',
-  z.object({ store: storeNameSchema }),
+  z.object({ store: storefrontNameSchema }),
   z.object({ accountToken: z.string() }),
 );
 

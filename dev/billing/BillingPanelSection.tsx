@@ -3,17 +3,17 @@ import { useStore } from 'zustand';
 import { PanelButton } from '../panel/PanelButton';
 import { PanelSection, type PanelSectionProps } from '../panel/PanelSection';
 import { useSignedInUser } from '../panel/useSignedInUser';
-import type { FakeBilling, FakeStoreMode } from './createDevBillingServices';
-import type { StoreEvent } from './fakeStoreCallable';
+import type { FakeBilling, FakeStorefrontMode } from './createDevBillingServices';
+import type { StorefrontEvent } from './fakeStorefrontCallable';
 
-const MODES: { mode: FakeStoreMode; label: string }[] = [
+const MODES: { mode: FakeStorefrontMode; label: string }[] = [
   { mode: 'succeed', label: 'Accept' },
   { mode: 'refuse', label: 'Refuse' },
   { mode: 'pending', label: 'Leave pending' },
   { mode: 'unavailable', label: 'No store' },
 ];
 
-const EVENTS: { event: StoreEvent; label: string }[] = [
+const EVENTS: { event: StorefrontEvent; label: string }[] = [
   { event: 'renew', label: 'Renew' },
   { event: 'cancel', label: 'Cancel' },
   { event: 'lapse', label: 'Lapse' },

@@ -7,20 +7,24 @@ import { AppError } from '../../common/errors';
 import type { Billing, BillingServices } from '../../services/BillingServices';
 import type { DevFeatureContext } from '../DevFeatureContext';
 import { listFakeProducts } from './fakeProducts';
-import { fakeStoreCallable, type FakeStoreRequest, type StoreEvent } from './fakeStoreCallable';
+import {
+  fakeStorefrontCallable,
+  type FakeStorefrontRequest,
+  type StorefrontEvent,
+} from './fakeStorefrontCallable';
 
-export type FakeStoreMode = 'succeed' | 'refuse' | 'pending' | 'unavailable';
+export type FakeStorefrontMode = 'succeed' | 'refuse' | 'pending' | 'unavailable';
 
-interface FakeStoreState {
-  mode: FakeStoreMode;
+interface FakeStorefrontState {
+  mode: FakeStorefrontMode;
   unfinishedReceipts: Receipt[];
 }
 
 /** The dev entry's `Billing`, with the controls of the dev panel and the acceptance tests. */
 export interface FakeBilling extends Billing {
   /** Persists across launches. */
-  state: StoreApi<FakeStoreState>;
-  simulateEvent(event: StoreEvent): Promise<void>;
+  state: StoreApi<FakeStorefrontState>;
+  simulateEvent(event: StorefrontEvent): Promise<void>;
 }
 
 function confirmCancellation(): Promise<boolean> {
@@ -36,8 +40,8 @@ function confirmCancellation(): Promise<boolean> {
 
 export function createDevBillingServices({ baseServices }: DevFeatureContext): BillingServices {
   const listeners = new Set<(receipt: Receipt) => void>();
-  const state = createStore<FakeStoreState>()(
-    persist((): FakeStoreState => ({ mode: 'succeed', unfinishedReceipts: [] }), {
+  const state = createStore<FakeStorefrontState>()(
+    persist((): FakeStorefrontState => ({ mode: 'succeed', unfinishedReceipts: [] }), {
       name: 'pixdrobe-dev/store',
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
@@ -52,9 +56,9 @@ export function createDevBillingServices({ baseServices }: DevFeatureContext): B
     }
   }
 
-  async function requestStore(request: FakeStoreRequest): Promise<Receipt[]> {
+  async function requestStore(request: FakeStorefrontRequest): Promise<Receipt[]> {
     await assertAvailable();
-    return (await baseServices.functions.callFunction(fakeStoreCallable, request)).receipts;
+    return (await baseServices.functions.callFunction(fakeStorefrontCallable, request)).receipts;
   }
 
   function setFinished(receipt: Receipt, isFinished: boolean): void {

@@ -1,5 +1,5 @@
 import { isPlanProductId, type ProductId } from '../../common/products';
-import type { StoreProduct } from '../../types/billing';
+import type { StorefrontProduct } from '../../types/billing';
 
 const PRICES: [ProductId, string][] = [
   ['pro_monthly', '£4.99'],
@@ -9,7 +9,7 @@ const PRICES: [ProductId, string][] = [
   ['tokens_1200', '£17.99'],
 ];
 
-export function listFakeProducts(isTrialUsed: boolean): StoreProduct[] {
+export function listFakeProducts(isTrialUsed: boolean): StorefrontProduct[] {
   return PRICES.map(([id, price]) => ({
     id,
     store: 'appStore',

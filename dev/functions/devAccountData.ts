@@ -1,4 +1,4 @@
-import type { AccountDataDependencies } from '../../functions/src/accountData/createAccountDataFunctions';
+import type { AccountDataDependencies } from '../../functions/src/accounts/createAccountDataFunctions';
 import type { ServerContext } from '../../functions/src/ServerContext';
 
 /** The dev entry's ID tokens come from the app's fake source, so no provider is ever contacted. */

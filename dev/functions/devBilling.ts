@@ -3,24 +3,27 @@ import type { BillingDependencies } from '../../functions/src/billing/createBill
 import { createCallable } from '../../functions/src/createCallable';
 import type { FunctionMap } from '../../functions/src/FunctionMap';
 import type { ServerContext } from '../../functions/src/ServerContext';
-import { fakeStoreCallable, type FakeStoreRequest } from '../billing/fakeStoreCallable';
-import { createFakeVerifier } from './fakeStore/createFakeVerifier';
+import {
+  fakeStorefrontCallable,
+  type FakeStorefrontRequest,
+} from '../billing/fakeStorefrontCallable';
+import { createFakeVerifier } from './fakeStorefront/createFakeVerifier';
 import {
   createFakePurchase,
   createFakeReceipt,
   findFakeSubscription,
-} from './fakeStore/fakePurchases';
-import { simulateStoreEvent } from './fakeStore/simulateStoreEvent';
+} from './fakeStorefront/fakePurchases';
+import { simulateStorefrontEvent } from './fakeStorefront/simulateStorefrontEvent';
 
 export function createDevBillingDependencies(context: ServerContext): BillingDependencies {
   const verifier = createFakeVerifier(context);
-  return { loadReceiptVerifier: () => Promise.resolve(verifier), storeSecretNames: [] };
+  return { loadReceiptVerifier: () => Promise.resolve(verifier), storefrontSecretNames: [] };
 }
 
-async function runStoreRequest(
+async function runStorefrontRequest(
   context: ServerContext,
   uid: string,
-  request: FakeStoreRequest,
+  request: FakeStorefrontRequest,
 ): Promise<Receipt[]> {
   if (request.action === 'purchase') return [await createFakePurchase(context, uid, request)];
   if (request.action === 'restore') {
@@ -28,13 +31,13 @@ async function runStoreRequest(
     return subscription ? [createFakeReceipt(subscription)] : [];
   }
   const loadVerifier = createDevBillingDependencies(context).loadReceiptVerifier;
-  return simulateStoreEvent({ context, loadVerifier, uid }, request.action);
+  return simulateStorefrontEvent({ context, loadVerifier, uid }, request.action);
 }
 
 export function createDevBillingFunctions(context: ServerContext): FunctionMap {
   return {
-    devFakeStore: createCallable(fakeStoreCallable, async (uid, request) => ({
-      receipts: await runStoreRequest(context, uid, request),
+    devFakeStore: createCallable(fakeStorefrontCallable, async (uid, request) => ({
+      receipts: await runStorefrontRequest(context, uid, request),
     })),
   };
 }

@@ -1,13 +1,13 @@
-import { createAccountFunctions } from './accounts/createAccountFunctions';
-import { createAiJobFunctions, type AiJobDependencies } from './ai/jobs/createAiJobFunctions';
 import {
   createAccountDataFunctions,
   type AccountDataDependencies,
-} from './accountData/createAccountDataFunctions';
+} from './accounts/createAccountDataFunctions';
+import { createAccountFunctions } from './accounts/createAccountFunctions';
+import { createAiJobFunctions, type AiJobDependencies } from './ai/jobs/createAiJobFunctions';
 import { createBillingFunctions, type BillingDependencies } from './billing/createBillingFunctions';
-import { createSocialFunctions, type SocialDependencies } from './social/createSocialFunctions';
 import type { FunctionMap } from './FunctionMap';
 import type { ServerContext } from './ServerContext';
+import { createSocialFunctions, type SocialDependencies } from './social/createSocialFunctions';
 
 interface FunctionDependencies
   extends AiJobDependencies, AccountDataDependencies, BillingDependencies, SocialDependencies {

@@ -1,12 +1,12 @@
 import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
+import { createReleaseAccountDataDependencies } from './accounts/createReleaseAccountDataDependencies';
 import { createAiProviderLoader } from './ai/createAiProviderLoader';
-import { createReleaseAccountDataDependencies } from './accountData/createReleaseAccountDataDependencies';
 import { createReleaseBillingDependencies } from './billing/createReleaseBillingDependencies';
-import { createReleaseSocialDependencies } from './social/createReleaseSocialDependencies';
 import { createFunctions } from './createFunctions';
 import { readSettings } from './readSettings';
 import { createServerContext } from './ServerContext';
+import { createReleaseSocialDependencies } from './social/createReleaseSocialDependencies';
 
 // The bundle runs from functions/lib.
 const FUNCTIONS_DIRECTORY = path.resolve(__dirname, '..');

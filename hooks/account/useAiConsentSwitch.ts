@@ -1,6 +1,6 @@
 import { hasAiConsent } from '../../common/account';
 import { setAiConsent } from '../../stores/accountStore';
-import { showAiPrompt } from '../../stores/aiGateStore';
+import { showAiPrompt } from '../../stores/aiJobs/aiGateStore';
 import { useAccount } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';

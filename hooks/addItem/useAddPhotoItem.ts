@@ -1,6 +1,6 @@
 import { deleteFailedEntry } from '../../stores/addItem/editBatch';
 import { addPhotoItem } from '../../stores/addItem/itemPhotos';
-import type { ItemDetails } from '../../utils/addItem/itemDetails';
+import type { ItemDetails } from '../../utils/itemDetails';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
 

@@ -8,9 +8,9 @@ import {
   listBatchEntries,
   type BatchEntry,
 } from '../../utils/addItem/batchEntries';
-import type { AiBlocker } from '../../utils/findAiBlocker';
+import type { AiBlocker } from '../../utils/aiJobs/findAiBlocker';
+import { useAiJobs } from '../aiJobs/useAiJob';
 import { useAccount } from '../useAccount';
-import { useAiJobs } from '../useAiJob';
 import { useIsOnline } from '../useIsOnline';
 import { useRecords } from '../useRecords';
 import { useSessionState } from '../useSession';

@@ -11,7 +11,7 @@ import { createAiJobStore } from '../../stores/aiJobs/aiJobStores';
 import type { CandidateDraft } from '../../types/aiJobRecords';
 import type { BatchEntry } from '../../utils/addItem/batchEntries';
 import { listSelections } from '../../utils/addItem/candidateDrafts';
-import { useAiGate } from '../useAiGate';
+import { useAiGate } from '../aiJobs/useAiGate';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';

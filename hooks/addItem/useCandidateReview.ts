@@ -13,8 +13,8 @@ import {
   listSelections,
   listSelectionsForItem,
 } from '../../utils/addItem/candidateDrafts';
-import { useAiGate } from '../useAiGate';
-import { useAiJobs } from '../useAiJob';
+import { useAiGate } from '../aiJobs/useAiGate';
+import { useAiJobs } from '../aiJobs/useAiJob';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useItems } from '../useRecords';

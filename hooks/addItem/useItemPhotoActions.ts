@@ -1,10 +1,10 @@
 import { replaceItemPhoto } from '../../stores/addItem/itemPhotos';
 import type { Item } from '../../types/records';
-import { isBeingDiscarded, isJobForItem } from '../../utils/addItem/jobStates';
-import { useAiJobs } from '../useAiJob';
+import { isBeingDiscarded, isJobForItem } from '../../utils/aiJobs/jobStates';
+import { useAiJobs } from '../aiJobs/useAiJob';
+import { useOpenAiJob } from '../aiJobs/useOpenAiJob';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
-import { useOpenAiJob } from '../useOpenAiJob';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 

@@ -1,11 +1,11 @@
 import { getErrorCode } from '../../common/errors';
 import { addBatchPhotos } from '../../stores/addItem/editBatch';
 import type { Photo } from '../../types/media';
-import { useAiGate } from '../useAiGate';
+import { useAiGate } from '../aiJobs/useAiGate';
+import { useStartAiJob } from '../aiJobs/useStartAiJob';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
-import { useStartAiJob } from '../useStartAiJob';
 
 interface SubmissionCallbacks {
   /** Called just before the screen is replaced. */

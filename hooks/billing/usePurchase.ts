@@ -3,14 +3,14 @@ import { AppError } from '../../common/errors';
 import { isPlanProductId, type ProductId } from '../../common/products';
 import { buyProduct } from '../../stores/billing/buyProduct';
 import { createPurchaseStore, type PurchaseState } from '../../stores/billing/purchaseStore';
-import type { StoreProduct } from '../../types/billing';
+import type { StorefrontProduct } from '../../types/billing';
 import { useAsyncAction } from '../useAsyncAction';
 import { useSession, useSessionState } from '../useSession';
 import { useToast } from '../useToast';
 import { useGrantToast } from './usePurchaseUpdates';
 
 export interface PurchaseControls extends PurchaseState {
-  buy: (product: StoreProduct) => void;
+  buyProduct: (product: StorefrontProduct) => void;
   /** The product whose payment or verification is running. */
   busyProductId: ProductId | null;
   errorMessage: string | null;
@@ -23,7 +23,7 @@ export function usePurchase(): PurchaseControls {
   const { openPurchases } = useSessionState(createPurchaseStore);
   const [lastProductId, setLastProductId] = useState<ProductId | null>(null);
 
-  const { run, isRunning, errorMessage } = useAsyncAction(async (product: StoreProduct) => {
+  const { run, isRunning, errorMessage } = useAsyncAction(async (product: StorefrontProduct) => {
     setLastProductId(product.id);
     const outcome = await buyProduct(session, product, showGrantToast);
     if (outcome === 'ended') throw new AppError('invalidReceipt', `${product.id} has ended`);
@@ -35,5 +35,10 @@ export function usePurchase(): PurchaseControls {
     }
   }, 'inline');
 
-  return { buy: run, busyProductId: isRunning ? lastProductId : null, errorMessage, openPurchases };
+  return {
+    buyProduct: run,
+    busyProductId: isRunning ? lastProductId : null,
+    errorMessage,
+    openPurchases,
+  };
 }

@@ -6,10 +6,10 @@ import {
   isWearOrder,
   sortRecords,
 } from '../../utils/closet/closetQuery';
-import { useWearIndex } from '../statistics/useWearIndex';
-import { useItemLookup, useItems, useOutfits, useSnaps } from '../useRecords';
 import { combineLoadStates, type LoadState } from '../combineLoadStates';
+import { useItemLookup, useItems, useOutfits, useSnaps } from '../useRecords';
 import { useClosetQuery, type ClosetQueryState } from './useClosetQuery';
+import { useWearIndex } from './useWearIndex';
 
 export interface ClosetList<Value> extends ClosetQueryState {
   loadState: LoadState;

@@ -1,5 +1,5 @@
 import { createCalendarMonthStore, setCalendarMonth } from '../../stores/diary/calendarMonthStore';
-import { getMonth } from '../../utils/diary/calendarDates';
+import { getMonth } from '../../utils/calendarDates';
 import { useSession, useSessionState } from '../useSession';
 
 /** The month of My Page's calendar. Saving a snap turns it to that snap's month. */

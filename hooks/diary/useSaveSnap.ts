@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { saveCaptureSnap, saveFilmSnap, type SnapDraft } from '../../stores/diary/saveSnaps';
 import { createSnapStore } from '../../stores/recordStores';
+import type { SnapCapture } from '../../types/media';
 import type { Visibility, WornOutfit } from '../../types/records';
-import type { SnapCapture } from '../../utils/diary/snapMedia';
-import type { LeaveGuard } from '../useLeaveGuard';
 import { useSnapSharing } from '../social/useSnapSharing';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import type { LeaveGuard } from '../useLeaveGuard';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 

@@ -3,7 +3,7 @@ import type { CameraView } from 'expo-camera';
 import { createElement, type ReactNode } from 'react';
 import type { CameraHandle } from '../../services/Camera';
 import { CameraController } from '../../services/device/CameraController';
-import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { ServicesContext } from '../useServices';
 import { ToastContext } from '../useToast';
 import { HOLD_DELAY_MS, useSnapShutter } from './useSnapShutter';
@@ -26,7 +26,7 @@ function createCamera() {
 }
 
 function renderShutter() {
-  const { services } = createTestPhone();
+  const { services } = createTestDevice();
   const camera = createCamera();
   const cameraRef: { current: CameraHandle | null } = { current: camera };
   const onCapture = jest.fn();

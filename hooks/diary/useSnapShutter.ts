@@ -1,7 +1,8 @@
 import { useState, type RefObject } from 'react';
 import type { CameraHandle } from '../../services/Camera';
-import { MAX_VIDEO_DURATION_MS, type SnapCapture } from '../../utils/diary/snapMedia';
+import type { SnapCapture } from '../../types/media';
 import { playHaptic } from '../../utils/haptics';
+import { MAX_VIDEO_DURATION_MS } from '../../utils/snapMedia';
 import { useAsyncAction } from '../useAsyncAction';
 
 /** A press of this duration starts a recording. */

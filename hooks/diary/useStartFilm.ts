@@ -2,8 +2,8 @@ import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../common/sprite/d
 import { createAvatarStore } from '../../stores/recordStores';
 import type { FilmOutfit } from '../../utils/diary/wornOutfits';
 import { findCurrentAvatar } from '../../utils/findCurrentAvatar';
+import { useOpenAiJob } from '../aiJobs/useOpenAiJob';
 import { useAsyncAction } from '../useAsyncAction';
-import { useOpenAiJob } from '../useOpenAiJob';
 import { useSession } from '../useSession';
 
 interface FilmStarter {

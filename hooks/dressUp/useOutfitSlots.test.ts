@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { createElement, type PropsWithChildren } from 'react';
 import { createItemStore } from '../../stores/recordStores';
 import { buildItem } from '../../tests/support/app/builders';
-import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { SessionContext } from '../useSession';
 import { useOutfitSlots } from './useOutfitSlots';
 
@@ -12,7 +12,7 @@ const dress = buildItem({ id: 'dress', category: 'dress' });
 
 /** Renders the slots with the tee and the jeans in them. */
 async function renderSlots() {
-  const session = createTestPhone({ items: [tee, jeans, dress] }).startSession();
+  const session = createTestDevice({ items: [tee, jeans, dress] }).startSession();
   const itemStore = session.getStore(createItemStore);
   const wrapper = ({ children }: PropsWithChildren) =>
     createElement(SessionContext, { value: session }, children);

@@ -1,6 +1,6 @@
-import { getTodayDate } from '../../utils/diary/calendarDates';
+import { getTodayDate } from '../../utils/calendarDates';
 import { shuffleOutfit } from '../../utils/dressUp/shuffleOutfit';
-import { useWearIndex } from '../statistics/useWearIndex';
+import { useWearIndex } from '../closet/useWearIndex';
 import { useItems } from '../useRecords';
 import { useToast } from '../useToast';
 import type { OutfitSlots } from './useOutfitSlots';

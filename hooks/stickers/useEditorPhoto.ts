@@ -2,7 +2,7 @@ import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { AppError } from '../../common/errors';
 import { createSnapStore } from '../../stores/recordStores';
 import type { Photo } from '../../types/media';
-import { getSnapMimeType } from '../../utils/diary/snapMedia';
+import { getSnapMimeType } from '../../utils/snapMedia';
 import { useAsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
 

@@ -4,8 +4,8 @@ import type { Item } from '../../types/records';
 import type { StickerRouteParams } from '../../types/routes/stickers';
 import type { SpriteFraming } from '../../utils/stickers/stickerArtwork';
 import { AVATAR_PRESETS } from '../../utils/stickers/stickerOptions';
-import { useAvatarLoadState } from '../avatar/useAvatarLoadState';
 import type { LoadState } from '../combineLoadStates';
+import { useAvatarLoadState } from '../dressUp/useAvatarLoadState';
 import { useCurrentAvatar } from '../useCurrentAvatar';
 import { useItems, useOutfits } from '../useRecords';
 

@@ -1,11 +1,11 @@
 import React from 'react';
-import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
-import { ExportDataScreen } from '../../screens/ExportDataScreen';
-import { HelpScreen } from '../../screens/HelpScreen';
-import { LegalScreen } from '../../screens/LegalScreen';
-import { ProfileScreen } from '../../screens/ProfileScreen';
-import { RestoreBackupScreen } from '../../screens/RestoreBackupScreen';
-import { SettingsScreen } from '../../screens/SettingsScreen';
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
+import { ExportDataScreen } from '../../screens/account/ExportDataScreen';
+import { HelpScreen } from '../../screens/account/HelpScreen';
+import { LegalScreen } from '../../screens/account/LegalScreen';
+import { ProfileScreen } from '../../screens/account/ProfileScreen';
+import { RestoreBackupScreen } from '../../screens/account/RestoreBackupScreen';
+import { SettingsScreen } from '../../screens/account/SettingsScreen';
 import { RootStack } from '../rootStack';
 
 export const accountRoutes = (

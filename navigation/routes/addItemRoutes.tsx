@@ -1,8 +1,8 @@
 import React from 'react';
-import { AddItemScreen } from '../../screens/AddItemScreen';
-import { AddWithoutAiScreen } from '../../screens/AddWithoutAiScreen';
-import { BatchScreen } from '../../screens/BatchScreen';
-import { CutoutJobScreen } from '../../screens/CutoutJobScreen';
+import { AddItemScreen } from '../../screens/addItem/AddItemScreen';
+import { AddWithoutAiScreen } from '../../screens/addItem/AddWithoutAiScreen';
+import { BatchScreen } from '../../screens/addItem/BatchScreen';
+import { CutoutJobScreen } from '../../screens/addItem/CutoutJobScreen';
 import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const addItemRoutes = (

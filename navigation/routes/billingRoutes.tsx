@@ -1,6 +1,6 @@
 import React from 'react';
-import { PlanScreen } from '../../screens/PlanScreen';
-import { TokenHistoryScreen } from '../../screens/TokenHistoryScreen';
+import { PlanScreen } from '../../screens/billing/PlanScreen';
+import { TokenHistoryScreen } from '../../screens/billing/TokenHistoryScreen';
 import { RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const billingRoutes = (

@@ -1,9 +1,9 @@
 import React from 'react';
-import { ArchiveScreen } from '../../screens/ArchiveScreen';
-import { ItemDetailScreen } from '../../screens/ItemDetailScreen';
-import { NeverWornScreen } from '../../screens/NeverWornScreen';
-import { OutfitDetailScreen } from '../../screens/OutfitDetailScreen';
-import { StatisticsScreen } from '../../screens/StatisticsScreen';
+import { ArchiveScreen } from '../../screens/closet/ArchiveScreen';
+import { ItemDetailScreen } from '../../screens/closet/ItemDetailScreen';
+import { NeverWornScreen } from '../../screens/closet/NeverWornScreen';
+import { OutfitDetailScreen } from '../../screens/closet/OutfitDetailScreen';
+import { StatisticsScreen } from '../../screens/closet/StatisticsScreen';
 import { RootStack } from '../rootStack';
 
 export const closetRoutes = (

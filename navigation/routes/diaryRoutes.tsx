@@ -1,10 +1,10 @@
 import React from 'react';
-import { FilmJobScreen } from '../../screens/FilmJobScreen';
-import { MonthlyPosterScreen } from '../../screens/MonthlyPosterScreen';
-import { SnapCameraScreen } from '../../screens/SnapCameraScreen';
-import { SnapDayScreen } from '../../screens/SnapDayScreen';
-import { SnapDetailScreen } from '../../screens/SnapDetailScreen';
-import { SnapReviewScreen } from '../../screens/SnapReviewScreen';
+import { FilmJobScreen } from '../../screens/diary/FilmJobScreen';
+import { MonthlyPosterScreen } from '../../screens/diary/MonthlyPosterScreen';
+import { SnapCameraScreen } from '../../screens/diary/SnapCameraScreen';
+import { SnapDayScreen } from '../../screens/diary/SnapDayScreen';
+import { SnapDetailScreen } from '../../screens/diary/SnapDetailScreen';
+import { SnapReviewScreen } from '../../screens/diary/SnapReviewScreen';
 import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const diaryRoutes = (

@@ -1,9 +1,9 @@
 import React from 'react';
-import { AvatarBuilderScreen } from '../../screens/AvatarBuilderScreen';
-import { AvatarJobScreen } from '../../screens/AvatarJobScreen';
-import { AvatarScreen } from '../../screens/AvatarScreen';
-import { DressUpJobScreen } from '../../screens/DressUpJobScreen';
-import { PixelLookScreen } from '../../screens/PixelLookScreen';
+import { AvatarBuilderScreen } from '../../screens/dressUp/AvatarBuilderScreen';
+import { AvatarJobScreen } from '../../screens/dressUp/AvatarJobScreen';
+import { AvatarScreen } from '../../screens/dressUp/AvatarScreen';
+import { DressUpJobScreen } from '../../screens/dressUp/DressUpJobScreen';
+import { PixelLookScreen } from '../../screens/dressUp/PixelLookScreen';
 import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack } from '../rootStack';
 
 // From iOS 26 a rightward drag anywhere goes back, which would compete with the builder's sliders.

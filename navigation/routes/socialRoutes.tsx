@@ -1,10 +1,10 @@
 import React from 'react';
-import { BlockedPeopleScreen } from '../../screens/BlockedPeopleScreen';
-import { FriendFeedScreen } from '../../screens/FriendFeedScreen';
-import { FriendScannerScreen } from '../../screens/FriendScannerScreen';
-import { FriendsScreen } from '../../screens/FriendsScreen';
-import { ServerOnlySnapsScreen } from '../../screens/ServerOnlySnapsScreen';
-import { SnapLikersScreen } from '../../screens/SnapLikersScreen';
+import { BlockedPeopleScreen } from '../../screens/social/BlockedPeopleScreen';
+import { FriendFeedScreen } from '../../screens/social/FriendFeedScreen';
+import { FriendScannerScreen } from '../../screens/social/FriendScannerScreen';
+import { FriendsScreen } from '../../screens/social/FriendsScreen';
+import { ServerOnlySnapsScreen } from '../../screens/social/ServerOnlySnapsScreen';
+import { SnapLikersScreen } from '../../screens/social/SnapLikersScreen';
 import { RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const socialRoutes = (

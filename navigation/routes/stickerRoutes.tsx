@@ -1,6 +1,6 @@
 import React from 'react';
-import { StickerEditorScreen } from '../../screens/StickerEditorScreen';
-import { StickerMakerScreen } from '../../screens/StickerMakerScreen';
+import { StickerEditorScreen } from '../../screens/stickers/StickerEditorScreen';
+import { StickerMakerScreen } from '../../screens/stickers/StickerMakerScreen';
 import { RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const stickerRoutes = (

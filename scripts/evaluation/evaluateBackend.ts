@@ -4,9 +4,9 @@ import sharp from 'sharp';
 import { AI_PROVIDER_TIMEOUT_MS } from '../../common/aiJobs';
 import { CATEGORIES, type Category } from '../../common/category';
 import type { ExtractedGarment } from '../../functions/src/ai/AiProvider';
-import { readMask } from '../../functions/src/ai/embedded/masks';
-import { CATEGORY_BY_LABEL, type GarmentLabel } from '../../functions/src/ai/embedded/modelClasses';
+import { readMask } from '../../functions/src/ai/image/masks';
 import type { InferenceBackend } from '../../functions/src/ai/InferenceBackend';
+import { CATEGORY_BY_LABEL, type GarmentLabel } from '../../functions/src/ai/models/modelClasses';
 import { scoreWornPhoto, WORN_GROUPS, type WornScore } from './wornScores';
 
 export type GarmentExtractor = Pick<InferenceBackend, 'extractGarments'>;

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import type { Category } from '../../common/category';
-import { PARSER_LABELS } from '../../functions/src/ai/embedded/modelClasses';
+import { PARSER_LABELS } from '../../functions/src/ai/models/modelClasses';
 import { scoreWornPhoto } from './wornScores';
 
 /** The lower half of the photo is a skirt. */

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import type { Category } from '../../common/category';
 import type { ExtractedGarment } from '../../functions/src/ai/AiProvider';
-import { scaleRectangle, type Size } from '../../functions/src/ai/embedded/geometry';
-import { getImageIndex, readMask, type Mask } from '../../functions/src/ai/embedded/masks';
-import { CATEGORY_BY_LABEL, PARSER_LABELS } from '../../functions/src/ai/embedded/modelClasses';
+import { scaleRectangle, type Size } from '../../functions/src/ai/image/geometry';
+import { getImageIndex, readMask, type Mask } from '../../functions/src/ai/image/masks';
+import { CATEGORY_BY_LABEL, PARSER_LABELS } from '../../functions/src/ai/models/modelClasses';
 
 const MIN_IOU = 0.5;
 

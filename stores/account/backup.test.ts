@@ -4,13 +4,13 @@ import { exportAccountDataCallable } from '../../common/callables/accountData';
 import { AppError } from '../../common/errors';
 import {
   createControls,
-  createFullPhone,
+  createFullDevice,
   exportBytes,
   readDisk,
   restoreBytes,
 } from '../../tests/support/app/backups';
 import { buildItem, buildSnap, FIGURE, SPRITE_CONFIG } from '../../tests/support/app/builders';
-import { createTestPhone, type TestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice, type TestDevice } from '../../tests/support/app/createTestDevice';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import { AI_JOB_COLLECTION, createAiJobProgressStore } from '../aiJobs/aiJobStores';
 import { createItemStore } from '../recordStores';
@@ -24,7 +24,7 @@ function readJsonEntry(bytes: Uint8Array, name: string) {
   return JSON.parse(strFromU8(unzipSync(bytes)[name]));
 }
 
-function addJob(phone: TestPhone, phase: AiJobRecord['phase']) {
+function addJob(device: TestDevice, phase: AiJobRecord['phase']) {
   const job: AiJobRecord = {
     id: 'job',
     context: { kind: 'dressUp', figure: FIGURE, itemIds: [] },
@@ -36,62 +36,62 @@ function addJob(phone: TestPhone, phase: AiJobRecord['phase']) {
     refundedTokens: 0,
     createdAt: 0,
   };
-  phone.addRecords(AI_JOB_COLLECTION, [job]);
-  phone.disk.files.set('users/mia/jobs/job-result.json', Buffer.from(JSON.stringify(JOB_RESULT)));
+  device.addRecords(AI_JOB_COLLECTION, [job]);
+  device.disk.files.set('users/mia/jobs/job-result.json', Buffer.from(JSON.stringify(JOB_RESULT)));
 }
 
 describe('export', () => {
   it('includes the server’s data', async () => {
-    const bytes = await exportBytes(createFullPhone());
+    const bytes = await exportBytes(createFullDevice());
 
     expect(readJsonEntry(bytes, 'account.json').account.permanentTokens).toBe(5000);
   });
 
   it('leaves out the server’s data while offline', async () => {
-    const phone = createFullPhone();
-    phone.services.connectivity.setOnline(false);
+    const device = createFullDevice();
+    device.services.connectivity.setOnline(false);
 
-    const backup = await writeBackupArchive(phone.startSession(), createControls());
+    const backup = await writeBackupArchive(device.startSession(), createControls());
 
     expect(backup.hasServerData).toBe(false);
   });
 
   it('leaves out the server’s data when the server is unreachable', async () => {
-    const phone = createFullPhone();
-    phone.services.functions.handle(exportAccountDataCallable, () => {
+    const device = createFullDevice();
+    device.services.functions.handle(exportAccountDataCallable, () => {
       throw new AppError('serverUnreachable', 'Test outage');
     });
 
-    const backup = await writeBackupArchive(phone.startSession(), createControls());
+    const backup = await writeBackupArchive(device.startSession(), createControls());
 
     expect(backup.hasServerData).toBe(false);
   });
 
   it('keeps an unreadable record as text, with its file', async () => {
-    const phone = createFullPhone();
-    phone.disk.values.set('pixdrobe/v1/mia/items/tee', '{"id":');
+    const device = createFullDevice();
+    device.disk.values.set('pixdrobe/v1/mia/items/tee', '{"id":');
 
-    const bytes = await exportBytes(phone);
+    const bytes = await exportBytes(device);
 
     expect(readJsonEntry(bytes, 'other-records.json')).toEqual({ 'items/tee': '{"id":' });
     expect(unzipSync(bytes)).toHaveProperty(['files/items/tee.png']);
   });
 
   it('holds nothing of another account on the phone', async () => {
-    const phone = createFullPhone();
-    phone.disk.values.set(
+    const device = createFullDevice();
+    device.disk.values.set(
       'pixdrobe/v1/mia2/items/a',
       JSON.stringify(buildItem({ name: 'Secret' })),
     );
-    phone.disk.files.set('users/mia2/items/a.png', Buffer.from('Secret'));
+    device.disk.files.set('users/mia2/items/a.png', Buffer.from('Secret'));
 
-    expect(Buffer.from(await exportBytes(phone)).includes('Secret')).toBe(false);
+    expect(Buffer.from(await exportBytes(device)).includes('Secret')).toBe(false);
   });
 
   it('writes each chunk of a file before it reads the next', async () => {
-    const phone = createFullPhone();
-    phone.disk.files.set(SNAP_PATH, new Uint8Array(1_000_000));
-    const { fileStore } = phone.services;
+    const device = createFullDevice();
+    device.disk.files.set(SNAP_PATH, new Uint8Array(1_000_000));
+    const { fileStore } = device.services;
     const writer = await fileStore.openTemporaryWriter('backup.zip');
     const write = jest.spyOn(writer, 'write');
     jest.spyOn(fileStore, 'openTemporaryWriter').mockResolvedValue(writer);
@@ -104,7 +104,7 @@ describe('export', () => {
       }),
     );
 
-    await exportBytes(phone);
+    await exportBytes(device);
 
     expect(new Set(writtenFlags)).toEqual(new Set([true]));
   });
@@ -112,27 +112,27 @@ describe('export', () => {
   it('reports progress up to 1', async () => {
     const controls = createControls();
 
-    await writeBackupArchive(createFullPhone().startSession(), controls);
+    await writeBackupArchive(createFullDevice().startSession(), controls);
 
     expect(controls.onProgress.mock.calls.length).toBeGreaterThan(5);
     expect(controls.onProgress).toHaveBeenLastCalledWith(1);
   });
 
   it('leaves no file when it is cancelled', async () => {
-    const phone = createFullPhone();
+    const device = createFullDevice();
     const controller = new AbortController();
     const controls = { signal: controller.signal, onProgress: () => controller.abort() };
 
-    await expect(writeBackupArchive(phone.startSession(), controls)).rejects.toThrow('cancelled');
-    expect(phone.disk.externalFiles.size).toBe(0);
+    await expect(writeBackupArchive(device.startSession(), controls)).rejects.toThrow('cancelled');
+    expect(device.disk.externalFiles.size).toBe(0);
   });
 
   it('stops waiting for the server when it is cancelled', async () => {
-    const phone = createFullPhone();
-    phone.services.functions.handle(exportAccountDataCallable, () => new Promise(() => undefined));
+    const device = createFullDevice();
+    device.services.functions.handle(exportAccountDataCallable, () => new Promise(() => undefined));
     const controller = new AbortController();
     const controls = { signal: controller.signal, onProgress: jest.fn() };
-    const backup = writeBackupArchive(phone.startSession(), controls);
+    const backup = writeBackupArchive(device.startSession(), controls);
 
     controller.abort();
 
@@ -140,109 +140,109 @@ describe('export', () => {
   });
 
   it('refuses data past the size limit', async () => {
-    const phone = createFullPhone();
+    const device = createFullDevice();
     const files = [{ path: SNAP_PATH, byteCount: 4_000_000_000 }];
-    jest.spyOn(phone.services.fileStore, 'listFiles').mockResolvedValue(files);
+    jest.spyOn(device.services.fileStore, 'listFiles').mockResolvedValue(files);
 
-    await expect(exportBytes(phone)).rejects.toMatchObject({ code: 'backupTooLarge' });
+    await expect(exportBytes(device)).rejects.toMatchObject({ code: 'backupTooLarge' });
   });
 });
 
 describe('restore', () => {
   it('gives an empty phone every record and file, and nothing else', async () => {
-    const oldPhone = createFullPhone();
-    const newPhone = createTestPhone();
+    const oldDevice = createFullDevice();
+    const newDevice = createTestDevice();
 
-    await restoreBytes(newPhone, await exportBytes(oldPhone));
+    await restoreBytes(newDevice, await exportBytes(oldDevice));
 
-    expect(readDisk(newPhone)).toEqual(readDisk(oldPhone));
+    expect(readDisk(newDevice)).toEqual(readDisk(oldDevice));
   });
 
   it('keeps a file of several chunks that contains ZIP signatures', async () => {
-    const oldPhone = createFullPhone();
+    const oldDevice = createFullDevice();
     const video = Buffer.alloc(1_200_000, 'PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06');
-    oldPhone.disk.files.set(SNAP_PATH, video);
-    const newPhone = createTestPhone();
+    oldDevice.disk.files.set(SNAP_PATH, video);
+    const newDevice = createTestDevice();
 
-    await restoreBytes(newPhone, await exportBytes(oldPhone));
+    await restoreBytes(newDevice, await exportBytes(oldDevice));
 
-    expect(video.equals(newPhone.disk.files.get(SNAP_PATH)!)).toBe(true);
+    expect(video.equals(newDevice.disk.files.get(SNAP_PATH)!)).toBe(true);
   });
 
   it('shows the records in stores that were already loaded', async () => {
-    const phone = createTestPhone();
-    const session = phone.startSession();
+    const device = createTestDevice();
+    const session = device.startSession();
     await session.getStore(createItemStore).readRecords();
 
-    await restoreBytes(phone, await exportBytes(createFullPhone()), session);
+    await restoreBytes(device, await exportBytes(createFullDevice()), session);
 
     expect(session.getStore(createItemStore).getState().records).toHaveLength(2);
   });
 
   it('adds nothing the second time', async () => {
-    const bytes = await exportBytes(createFullPhone());
-    const phone = createTestPhone();
-    await restoreBytes(phone, bytes);
-    const diskBefore = readDisk(phone);
+    const bytes = await exportBytes(createFullDevice());
+    const device = createTestDevice();
+    await restoreBytes(device, bytes);
+    const diskBefore = readDisk(device);
 
-    const { recordCounts, fileCount } = await restoreBytes(phone, bytes);
+    const { recordCounts, fileCount } = await restoreBytes(device, bytes);
 
     expect([...Object.values(recordCounts), fileCount]).toEqual([0, 0, 0, 0, 0, 0, 0]);
-    expect(readDisk(phone)).toEqual(diskBefore);
+    expect(readDisk(device)).toEqual(diskBefore);
   });
 
   it('keeps the phone’s version of a record and its file', async () => {
-    const phone = createTestPhone({ items: [buildItem({ id: 'tee', name: 'Renamed' })] });
-    phone.disk.files.set('users/mia/items/tee.png', Buffer.from('newer'));
+    const device = createTestDevice({ items: [buildItem({ id: 'tee', name: 'Renamed' })] });
+    device.disk.files.set('users/mia/items/tee.png', Buffer.from('newer'));
 
-    await restoreBytes(phone, await exportBytes(createFullPhone()));
+    await restoreBytes(device, await exportBytes(createFullDevice()));
 
-    expect(phone.listRecords('items').map(({ name }) => name)).toEqual(['Renamed', 'Yellow tee']);
-    expect(String(phone.disk.files.get('users/mia/items/tee.png'))).toBe('newer');
+    expect(device.listRecords('items').map(({ name }) => name)).toEqual(['Renamed', 'Yellow tee']);
+    expect(String(device.disk.files.get('users/mia/items/tee.png'))).toBe('newer');
   });
 
   it('brings back a file that a record has lost', async () => {
-    const phone = createFullPhone();
-    const bytes = await exportBytes(phone);
-    phone.disk.files.delete(SNAP_PATH);
+    const device = createFullDevice();
+    const bytes = await exportBytes(device);
+    device.disk.files.delete(SNAP_PATH);
 
-    await restoreBytes(phone, bytes);
+    await restoreBytes(device, bytes);
 
-    expect(phone.disk.files.has(SNAP_PATH)).toBe(true);
+    expect(device.disk.files.has(SNAP_PATH)).toBe(true);
   });
 
   it('restores a record whose file was already lost at the export', async () => {
-    const oldPhone = createFullPhone();
-    oldPhone.disk.files.delete(SNAP_PATH);
-    const newPhone = createTestPhone();
+    const oldDevice = createFullDevice();
+    oldDevice.disk.files.delete(SNAP_PATH);
+    const newDevice = createTestDevice();
 
-    await restoreBytes(newPhone, await exportBytes(oldPhone));
+    await restoreBytes(newDevice, await exportBytes(oldDevice));
 
-    expect(readDisk(newPhone)).toEqual(readDisk(oldPhone));
+    expect(readDisk(newDevice)).toEqual(readDisk(oldDevice));
   });
 
   it('completes when it is repeated after a failed write', async () => {
-    const oldPhone = createFullPhone();
-    const bytes = await exportBytes(oldPhone);
-    const newPhone = createTestPhone();
+    const oldDevice = createFullDevice();
+    const bytes = await exportBytes(oldDevice);
+    const newDevice = createTestDevice();
     jest
-      .spyOn(newPhone.services.keyValueStore, 'writeValue')
+      .spyOn(newDevice.services.keyValueStore, 'writeValue')
       .mockRejectedValueOnce(new Error('I/O'));
-    await expect(restoreBytes(newPhone, bytes)).rejects.toThrow('I/O');
+    await expect(restoreBytes(newDevice, bytes)).rejects.toThrow('I/O');
 
-    await restoreBytes(newPhone, bytes);
+    await restoreBytes(newDevice, bytes);
 
-    expect(readDisk(newPhone)).toEqual(readDisk(oldPhone));
+    expect(readDisk(newDevice)).toEqual(readDisk(oldDevice));
   });
 
   it('leaves the tokens and the plan alone', async () => {
-    const phone = createTestPhone();
-    const callFunction = jest.spyOn(phone.services.functions, 'callFunction');
+    const device = createTestDevice();
+    const callFunction = jest.spyOn(device.services.functions, 'callFunction');
 
-    await restoreBytes(phone, await exportBytes(createFullPhone()));
+    await restoreBytes(device, await exportBytes(createFullDevice()));
 
     expect(callFunction).not.toHaveBeenCalled();
-    expect(phone.services.database.documents.get('users/mia')).toMatchObject({
+    expect(device.services.database.documents.get('users/mia')).toMatchObject({
       planTier: 'none',
       permanentTokens: 100,
     });
@@ -251,18 +251,18 @@ describe('restore', () => {
   it('publishes no snap, and gives each the server’s visibility', async () => {
     const sharing = { visibility: 'friends', remoteKey: 'old', likeCount: 9 } as const;
     const snaps = [buildSnap({ id: 'withdrawn', ...sharing }), buildSnap({ id: 'shared' })];
-    const bytes = await exportBytes(createFullPhone({ snaps }));
-    const phone = createTestPhone();
+    const bytes = await exportBytes(createFullDevice({ snaps }));
+    const device = createTestDevice();
     const serverSnap = { ...snaps[1], mediaKey: 'new', likeCount: 2, publishedAt: 0 };
-    phone.services.database.setDocument('users/mia/snaps/shared', serverSnap);
-    const callFunction = jest.spyOn(phone.services.functions, 'callFunction');
-    const session = phone.startSession();
+    device.services.database.setDocument('users/mia/snaps/shared', serverSnap);
+    const callFunction = jest.spyOn(device.services.functions, 'callFunction');
+    const session = device.startSession();
     startSocialSync(session);
 
-    await restoreBytes(phone, bytes, session);
+    await restoreBytes(device, bytes, session);
 
     await waitFor(() =>
-      expect(phone.listRecords('snaps')).toMatchObject([
+      expect(device.listRecords('snaps')).toMatchObject([
         { id: 'withdrawn', visibility: 'private', remoteKey: null, likeCount: 0 },
         { id: 'shared', visibility: 'friends', remoteKey: 'new', likeCount: 2 },
       ]),
@@ -271,24 +271,24 @@ describe('restore', () => {
   });
 
   it('offers a paid AI result that was never saved', async () => {
-    const oldPhone = createFullPhone();
-    addJob(oldPhone, 'done');
-    const newPhone = createTestPhone();
-    const session = newPhone.startSession();
+    const oldDevice = createFullDevice();
+    addJob(oldDevice, 'done');
+    const newDevice = createTestDevice();
+    const session = newDevice.startSession();
 
-    await restoreBytes(newPhone, await exportBytes(oldPhone), session);
+    await restoreBytes(newDevice, await exportBytes(oldDevice), session);
 
-    expect(newPhone.listRecords('aiJobs')).toMatchObject([{ id: 'job', phase: 'done' }]);
+    expect(newDevice.listRecords('aiJobs')).toMatchObject([{ id: 'job', phase: 'done' }]);
     expect(session.getStore(createAiJobProgressStore).getState().job?.result).toEqual(JOB_RESULT);
   });
 
   it('leaves out an unfinished AI job', async () => {
-    const oldPhone = createFullPhone();
-    addJob(oldPhone, 'running');
-    const newPhone = createTestPhone();
+    const oldDevice = createFullDevice();
+    addJob(oldDevice, 'running');
+    const newDevice = createTestDevice();
 
-    await restoreBytes(newPhone, await exportBytes(oldPhone));
+    await restoreBytes(newDevice, await exportBytes(oldDevice));
 
-    expect(newPhone.listRecords('aiJobs')).toEqual([]);
+    expect(newDevice.listRecords('aiJobs')).toEqual([]);
   });
 });

@@ -1,23 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
+import { createRecordRepository } from '../../services/storage/RecordRepository';
 import {
-  createFullPhone,
+  createFullDevice,
   editArchive,
   exportBytes,
   readDisk,
   restoreBytes,
 } from '../../tests/support/app/backups';
 import { buildItem, buildSticker } from '../../tests/support/app/builders';
-import { createTestPhone } from '../../tests/support/app/createTestPhone';
-import { createRecordRepository } from '../../services/storage/RecordRepository';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { BACKUP_COLLECTIONS } from './backupCollections';
 
 const CENTRAL_HEADER = 'PK\x01\x02';
-const oldPhone = createFullPhone();
+const oldDevice = createFullDevice();
 let backup: Uint8Array;
 
 beforeAll(async () => {
-  backup = await exportBytes(oldPhone);
+  backup = await exportBytes(oldDevice);
 });
 
 function renameEntries(rename: (name: string) => string) {
@@ -68,11 +68,11 @@ describe('an archive that a desktop zipped again', () => {
         }),
     ],
   ])('restores with %s', async (_description, createArchive) => {
-    const phone = createTestPhone();
+    const device = createTestDevice();
 
-    await restoreBytes(phone, createArchive());
+    await restoreBytes(device, createArchive());
 
-    expect(readDisk(phone)).toEqual(readDisk(oldPhone));
+    expect(readDisk(device)).toEqual(readDisk(oldDevice));
   });
 });
 
@@ -127,20 +127,20 @@ describe.each<[string, string, () => Uint8Array]>([
   ],
 ])('%s', (_description, code, createArchive) => {
   it(`is refused with ${code} and changes nothing`, async () => {
-    const phone = createTestPhone({ items: [buildItem({ id: 'own' })] });
-    const diskBefore = readDisk(phone);
+    const device = createTestDevice({ items: [buildItem({ id: 'own' })] });
+    const diskBefore = readDisk(device);
 
-    await expect(restoreBytes(phone, createArchive())).rejects.toMatchObject({ code });
-    expect(readDisk(phone)).toEqual(diskBefore);
+    await expect(restoreBytes(device, createArchive())).rejects.toMatchObject({ code });
+    expect(readDisk(device)).toEqual(diskBefore);
   });
 });
 
 it('refuses a file past the size limit without reading it', async () => {
-  const phone = createTestPhone();
-  jest.spyOn(phone.services.fileStore, 'getByteCount').mockResolvedValue(4_000_000_001);
-  const readRange = jest.spyOn(phone.services.archiveFiles, 'readRange');
+  const device = createTestDevice();
+  jest.spyOn(device.services.fileStore, 'getByteCount').mockResolvedValue(4_000_000_001);
+  const readRange = jest.spyOn(device.services.archiveFiles, 'readRange');
 
-  await expect(restoreBytes(phone, backup)).rejects.toMatchObject({ code: 'backupTooLarge' });
+  await expect(restoreBytes(device, backup)).rejects.toMatchObject({ code: 'backupTooLarge' });
   expect(readRange).not.toHaveBeenCalled();
 });
 
@@ -150,12 +150,12 @@ describe('the fixtures of format version 1', () => {
 
   it('reads every device record whole', async () => {
     const { values } = readDevice();
-    const phone = createTestPhone();
-    for (const key of Object.keys(values)) phone.disk.values.set(key, JSON.stringify(values[key]));
+    const device = createTestDevice();
+    for (const key of Object.keys(values)) device.disk.values.set(key, JSON.stringify(values[key]));
 
     const listings = await Promise.all(
       BACKUP_COLLECTIONS.map((collection) =>
-        createRecordRepository(phone.services.keyValueStore, 'mia', collection).readAll(),
+        createRecordRepository(device.services.keyValueStore, 'mia', collection).readAll(),
       ),
     );
 
@@ -163,10 +163,10 @@ describe('the fixtures of format version 1', () => {
   });
 
   it.each(['backup.zip', 'backup-info-zip.zip'])('restores %s whole', async (fileName) => {
-    const phone = createTestPhone();
+    const device = createTestDevice();
 
-    await restoreBytes(phone, readFixture(fileName));
+    await restoreBytes(device, readFixture(fileName));
 
-    expect(readDisk(phone)).toMatchObject(readDevice());
+    expect(readDisk(device)).toMatchObject(readDevice());
   });
 });

@@ -4,147 +4,147 @@ import {
   deleteAccountCallable,
 } from '../../common/callables/accountData';
 import { AppError, type ErrorCode } from '../../common/errors';
-import { createFullPhone, exportBytes, readDisk } from '../../tests/support/app/backups';
-import type { TestPhone } from '../../tests/support/app/createTestPhone';
+import { createFullDevice, exportBytes, readDisk } from '../../tests/support/app/backups';
+import type { TestDevice } from '../../tests/support/app/createTestDevice';
 import { createDeletionStore } from './deletionStore';
 
 const EMPTY_DISK = { values: {}, files: {} };
 
-async function launchStore(phone: TestPhone) {
-  const store = createDeletionStore(phone.services);
+async function launchStore(device: TestDevice) {
+  const store = createDeletionStore(device.services);
   store.watchDeletions();
   await store.resumeDeletions().catch(() => undefined);
   return store;
 }
 
-function failDeletion({ services }: TestPhone, code: ErrorCode) {
+function failDeletion({ services }: TestDevice, code: ErrorCode) {
   services.functions.handle(deleteAccountCallable, () => {
     throw new AppError(code, 'Test failure');
   });
 }
 
-function mockDeletionCheck({ services }: TestPhone, isDeleted: boolean) {
+function mockDeletionCheck({ services }: TestDevice, isDeleted: boolean) {
   services.functions.handle(checkAccountDeletionCallable, () => ({ isDeleted }));
 }
 
 /** Leaves `phone` after a request whose outcome it could not learn. */
-async function interruptDeletion(phone: TestPhone) {
-  failDeletion(phone, 'serverUnreachable');
-  const store = await launchStore(phone);
+async function interruptDeletion(device: TestDevice) {
+  failDeletion(device, 'serverUnreachable');
+  const store = await launchStore(device);
   await expect(store.deleteAccount('mia')).rejects.toMatchObject({ code: 'serverUnreachable' });
   return store;
 }
 
 it('erases the records, files and exports, and signs out', async () => {
-  const phone = createFullPhone();
-  await exportBytes(phone);
-  phone.services.functions.handle(deleteAccountCallable, () => ({}));
+  const device = createFullDevice();
+  await exportBytes(device);
+  device.services.functions.handle(deleteAccountCallable, () => ({}));
 
-  await (await launchStore(phone)).deleteAccount('mia');
+  await (await launchStore(device)).deleteAccount('mia');
 
-  expect(readDisk(phone)).toEqual(EMPTY_DISK);
-  expect(phone.disk.externalFiles.size).toBe(0);
-  expect(phone.services.auth.signOut).toHaveBeenCalled();
+  expect(readDisk(device)).toEqual(EMPTY_DISK);
+  expect(device.disk.externalFiles.size).toBe(0);
+  expect(device.services.auth.signOut).toHaveBeenCalled();
 });
 
 it('erases the cached copies of photos', async () => {
-  const phone = createFullPhone();
-  phone.services.functions.handle(deleteAccountCallable, () => ({}));
+  const device = createFullDevice();
+  device.services.functions.handle(deleteAccountCallable, () => ({}));
 
-  await (await launchStore(phone)).deleteAccount('mia');
+  await (await launchStore(device)).deleteAccount('mia');
 
-  expect(phone.services.archiveFiles.deleteCachedMedia).toHaveBeenCalledTimes(1);
+  expect(device.services.archiveFiles.deleteCachedMedia).toHaveBeenCalledTimes(1);
 });
 
 it('leaves a second account on the phone untouched', async () => {
-  const phone = createFullPhone();
-  phone.disk.values.set('pixdrobe/v1/mia2/items/a', '"record"');
-  phone.disk.files.set('users/mia2/items/a.png', Buffer.from('png'));
-  phone.services.functions.handle(deleteAccountCallable, () => ({}));
+  const device = createFullDevice();
+  device.disk.values.set('pixdrobe/v1/mia2/items/a', '"record"');
+  device.disk.files.set('users/mia2/items/a.png', Buffer.from('png'));
+  device.services.functions.handle(deleteAccountCallable, () => ({}));
 
-  await (await launchStore(phone)).deleteAccount('mia');
+  await (await launchStore(device)).deleteAccount('mia');
 
-  expect(readDisk(phone)).toEqual({
+  expect(readDisk(device)).toEqual({
     values: { 'pixdrobe/v1/mia2/items/a': 'record' },
     files: { 'users/mia2/items/a.png': 'cG5n' },
   });
 });
 
 it('changes nothing when the server refuses', async () => {
-  const phone = createFullPhone();
-  const diskBefore = readDisk(phone);
-  failDeletion(phone, 'recentSignInRequired');
+  const device = createFullDevice();
+  const diskBefore = readDisk(device);
+  failDeletion(device, 'recentSignInRequired');
 
-  const deletion = (await launchStore(phone)).deleteAccount('mia');
+  const deletion = (await launchStore(device)).deleteAccount('mia');
 
   await expect(deletion).rejects.toMatchObject({ code: 'recentSignInRequired' });
-  expect(readDisk(phone)).toEqual(diskBefore);
+  expect(readDisk(device)).toEqual(diskBefore);
 });
 
 it('finishes when only the reply was lost', async () => {
-  const phone = createFullPhone();
-  failDeletion(phone, 'serverUnreachable');
-  mockDeletionCheck(phone, true);
+  const device = createFullDevice();
+  failDeletion(device, 'serverUnreachable');
+  mockDeletionCheck(device, true);
 
-  await (await launchStore(phone)).deleteAccount('mia');
+  await (await launchStore(device)).deleteAccount('mia');
 
-  expect(readDisk(phone)).toEqual(EMPTY_DISK);
+  expect(readDisk(device)).toEqual(EMPTY_DISK);
 });
 
 it('keeps the data when the request never arrived', async () => {
-  const phone = createFullPhone();
-  await interruptDeletion(phone);
-  mockDeletionCheck(phone, false);
+  const device = createFullDevice();
+  await interruptDeletion(device);
+  mockDeletionCheck(device, false);
 
-  await launchStore(phone);
+  await launchStore(device);
 
-  expect(phone.listRecords('items')).toHaveLength(2);
+  expect(device.listRecords('items')).toHaveLength(2);
 });
 
 it('finishes at the next launch, also after the sign-in expired', async () => {
-  const phone = createFullPhone();
-  await interruptDeletion(phone);
-  await phone.services.auth.signOut();
-  mockDeletionCheck(phone, true);
+  const device = createFullDevice();
+  await interruptDeletion(device);
+  await device.services.auth.signOut();
+  mockDeletionCheck(device, true);
 
-  await launchStore(phone);
+  await launchStore(device);
 
-  expect(readDisk(phone)).toEqual(EMPTY_DISK);
+  expect(readDisk(device)).toEqual(EMPTY_DISK);
 });
 
 it('finishes on reconnection', async () => {
-  const phone = createFullPhone();
-  const store = await interruptDeletion(phone);
-  phone.services.connectivity.setOnline(false);
-  mockDeletionCheck(phone, true);
+  const device = createFullDevice();
+  const store = await interruptDeletion(device);
+  device.services.connectivity.setOnline(false);
+  mockDeletionCheck(device, true);
 
-  phone.services.connectivity.setOnline(true);
+  device.services.connectivity.setOnline(true);
 
   await waitFor(() => expect(store.getState().hasFinished).toBe(true));
 });
 
 it('does not sign out a user who signed in meanwhile', async () => {
-  const phone = createFullPhone();
-  const store = await interruptDeletion(phone);
-  await phone.services.auth.signIn('noor@example.com', 'password');
-  mockDeletionCheck(phone, true);
+  const device = createFullDevice();
+  const store = await interruptDeletion(device);
+  await device.services.auth.signIn('noor@example.com', 'password');
+  mockDeletionCheck(device, true);
 
   await store.resumeDeletions();
 
-  expect(readDisk(phone)).toEqual(EMPTY_DISK);
-  expect(phone.services.auth.signOut).not.toHaveBeenCalled();
+  expect(readDisk(device)).toEqual(EMPTY_DISK);
+  expect(device.services.auth.signOut).not.toHaveBeenCalled();
 });
 
 it('finishes an interrupted erasure without a connection', async () => {
-  const phone = createFullPhone();
-  phone.services.functions.handle(deleteAccountCallable, () => ({}));
-  const store = await launchStore(phone);
-  phone.disk.isUnreadable = true;
+  const device = createFullDevice();
+  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  const store = await launchStore(device);
+  device.disk.isUnreadable = true;
   await expect(store.deleteAccount('mia')).rejects.toMatchObject({ code: 'storageFailed' });
-  phone.services.connectivity.setOnline(false);
-  phone.disk.isUnreadable = false;
+  device.services.connectivity.setOnline(false);
+  device.disk.isUnreadable = false;
 
-  await launchStore(phone);
+  await launchStore(device);
 
-  expect(readDisk(phone)).toEqual(EMPTY_DISK);
+  expect(readDisk(device)).toEqual(EMPTY_DISK);
 });

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../../common/aiJobs';
 import { buildItem } from '../../tests/support/app/builders';
-import { createTestPhone, type TestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice, type TestDevice } from '../../tests/support/app/createTestDevice';
 import { CUTOUT_APPEARANCE, installCutoutServer } from '../../tests/support/app/fakeCutoutServer';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { settleCutoutJob } from '../aiJobs/settleCutoutJob';
@@ -14,47 +14,47 @@ const hiddenPattern = { kind: 'stripes' as const, colors: ['#000000'] };
 const pngFile = expect.stringMatching(/\.png$/);
 const jpegFile = expect.stringMatching(/\.jpg$/);
 
-async function addPngPhoto(phone: TestPhone, alpha: number) {
+async function addPngPhoto(device: TestDevice, alpha: number) {
   const background = { r: 255, g: 0, b: 0, alpha };
   const png = sharp({ create: { width: 1, height: 1, channels: 4, background } }).png();
   const uri = 'file:///cache/picked.png';
-  phone.disk.externalFiles.set(uri, new Uint8Array(await png.toBuffer()));
+  device.disk.externalFiles.set(uri, new Uint8Array(await png.toBuffer()));
   return uri;
 }
 
 describe('a picked PNG', () => {
   it('keeps its alpha as an item, and counts as cut out', async () => {
-    const phone = createTestPhone();
+    const device = createTestDevice();
 
-    await addPhotoItem(phone.startSession(), await addPngPhoto(phone, 0.5), details);
+    await addPhotoItem(device.startSession(), await addPngPhoto(device, 0.5), details);
 
-    expect(phone.listRecords('items')).toMatchObject([
+    expect(device.listRecords('items')).toMatchObject([
       { imagePath: pngFile, thumbnailPath: pngFile, isCutOut: true },
     ]);
   });
 
   it('is an ordinary photo when its alpha channel is opaque', async () => {
-    const phone = createTestPhone();
+    const device = createTestDevice();
 
-    await addPhotoItem(phone.startSession(), await addPngPhoto(phone, 1), details);
+    await addPhotoItem(device.startSession(), await addPngPhoto(device, 1), details);
 
-    expect(phone.listRecords('items')).toMatchObject([{ imagePath: jpegFile, isCutOut: false }]);
+    expect(device.listRecords('items')).toMatchObject([{ imagePath: jpegFile, isCutOut: false }]);
   });
 
   it('is uploaded as a PNG, and shrunk until the server accepts its size', async () => {
-    const phone = createTestPhone();
-    const { fileStore, imageProcessor } = phone.services;
-    installCutoutServer(phone);
+    const device = createTestDevice();
+    const { fileStore, imageProcessor } = device.services;
+    installCutoutServer(device);
     jest.spyOn(fileStore, 'getByteCount').mockResolvedValueOnce(MAX_PHOTO_BYTES + 1);
-    const photoUri = await addPngPhoto(phone, 0.5);
+    const photoUri = await addPngPhoto(device, 0.5);
 
-    await startAiJob(phone.startSession(), { context: { kind: 'cutout' }, photoUri });
+    await startAiJob(device.startSession(), { context: { kind: 'cutout' }, photoUri });
 
     expect(imageProcessor.resizeImage.mock.lastCall?.[1]).toEqual({
       maxSizePx: 1228,
       format: 'png',
     });
-    expect(phone.listRecords('aiJobs')).toMatchObject([{ photoPath: pngFile }]);
+    expect(device.listRecords('aiJobs')).toMatchObject([{ photoPath: pngFile }]);
   });
 });
 
@@ -62,24 +62,28 @@ describe('replacing an item’s photo', () => {
   const item = buildItem({ notes: 'Cold wash', price: 20, hiddenPattern });
 
   it('changes nothing but the images', async () => {
-    const phone = createTestPhone({ items: [item] });
+    const device = createTestDevice({ items: [item] });
 
-    await replaceItemPhoto(phone.startSession(), item.id, addFakePhoto(phone.disk).uri);
+    await replaceItemPhoto(device.startSession(), item.id, addFakePhoto(device.disk).uri);
 
-    expect(phone.listRecords('items')).toEqual([
+    expect(device.listRecords('items')).toEqual([
       { ...item, imagePath: jpegFile, thumbnailPath: jpegFile, isCutOut: false },
     ]);
-    expect([...phone.disk.files.keys()]).toEqual([jpegFile, jpegFile]);
+    expect([...device.disk.files.keys()]).toEqual([jpegFile, jpegFile]);
   });
 
   it('keeps the old images when the disk is full', async () => {
-    const phone = createTestPhone({ items: [item] });
-    phone.disk.isFull = true;
+    const device = createTestDevice({ items: [item] });
+    device.disk.isFull = true;
 
-    const replacing = replaceItemPhoto(phone.startSession(), item.id, addFakePhoto(phone.disk).uri);
+    const replacing = replaceItemPhoto(
+      device.startSession(),
+      item.id,
+      addFakePhoto(device.disk).uri,
+    );
 
     await expect(replacing).rejects.toMatchObject({ code: 'diskFull' });
-    expect([...phone.disk.files.keys()]).toEqual([pngFile, pngFile]);
+    expect([...device.disk.files.keys()]).toEqual([pngFile, pngFile]);
   });
 });
 
@@ -89,23 +93,23 @@ describe('removing an item’s background', () => {
 
   async function detectItem() {
     jest.useFakeTimers();
-    const phone = createTestPhone({ items: [item] });
-    const server = installCutoutServer(phone);
-    const session = phone.startSession();
+    const device = createTestDevice({ items: [item] });
+    const server = installCutoutServer(device);
+    const session = device.startSession();
     const jobId = await startAiJob(session, {
       context: { kind: 'cutout', itemId: item.id },
-      photoUri: addFakePhoto(phone.disk, 'tee').uri,
+      photoUri: addFakePhoto(device.disk, 'tee').uri,
     });
     await jest.runAllTimersAsync();
-    return { phone, server, session, jobId };
+    return { device, server, session, jobId };
   }
 
   it('gives the same item its cut-out and appearance', async () => {
-    const { phone, session, jobId } = await detectItem();
+    const { device, session, jobId } = await detectItem();
 
     await settleCutoutJob(session, jobId, selections);
 
-    expect(phone.listRecords('items')).toEqual([
+    expect(device.listRecords('items')).toEqual([
       {
         ...item,
         imagePath: `items/${jobId}-0.png`,
@@ -118,7 +122,7 @@ describe('removing an item’s background', () => {
   });
 
   it('keeps a pixel look that was edited meanwhile', async () => {
-    const { phone, session, jobId } = await detectItem();
+    const { device, session, jobId } = await detectItem();
     const look = {
       appearance: { silhouette: 'hoodie', baseColor: '#ffffff' } as const,
       hiddenPattern,
@@ -127,25 +131,25 @@ describe('removing an item’s background', () => {
 
     await settleCutoutJob(session, jobId, selections);
 
-    expect(phone.listRecords('items')).toMatchObject([{ isCutOut: true, ...look }]);
+    expect(device.listRecords('items')).toMatchObject([{ isCutOut: true, ...look }]);
   });
 
   it('is refunded when the photo is replaced before the decision', async () => {
-    const { phone, server, session } = await detectItem();
+    const { device, server, session } = await detectItem();
 
-    await replaceItemPhoto(session, item.id, addFakePhoto(phone.disk).uri);
+    await replaceItemPhoto(session, item.id, addFakePhoto(device.disk).uri);
     await jest.runAllTimersAsync();
 
-    expect(phone.listRecords('aiJobs')).toEqual([]);
+    expect(device.listRecords('aiJobs')).toEqual([]);
     expect(server.getBalance()).toBe(100);
   });
 
   it('saves the paid cut-out as a new item when the item was deleted', async () => {
-    const { phone, session, jobId } = await detectItem();
+    const { device, session, jobId } = await detectItem();
     await session.getStore(createItemStore).deleteRecord(item.id);
 
     await settleCutoutJob(session, jobId, selections);
 
-    expect(phone.listRecords('items')).toMatchObject([{ id: `${jobId}-0`, isCutOut: true }]);
+    expect(device.listRecords('items')).toMatchObject([{ id: `${jobId}-0`, isCutOut: true }]);
   });
 });

@@ -1,5 +1,5 @@
-import { createItem, type ItemDetails, type ItemImage } from '../../utils/addItem/itemDetails';
-import { isJobForItem } from '../../utils/addItem/jobStates';
+import { isJobForItem } from '../../utils/aiJobs/jobStates';
+import { createItem, type ItemDetails, type ItemImage } from '../../utils/itemDetails';
 import { createAiJobStore } from '../aiJobs/aiJobStores';
 import { runInBackground } from '../aiJobs/followAiJob';
 import { normalizePhoto } from '../aiJobs/normalizePhoto';

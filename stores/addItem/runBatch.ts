@@ -2,7 +2,7 @@ import { MAX_RUNNING_JOB_COUNT } from '../../common/aiJobs';
 import { getErrorCode } from '../../common/errors';
 import type { BatchPhoto } from '../../types/aiJobRecords';
 import { findBatchBlocker } from '../../utils/addItem/batchEntries';
-import { isAwaitingRequeue } from '../../utils/addItem/jobStates';
+import { isAwaitingRequeue } from '../../utils/aiJobs/jobStates';
 import { createAccountStore } from '../accountStore';
 import { createAiJobStore, deleteAiJob } from '../aiJobs/aiJobStores';
 import { runInBackground } from '../aiJobs/followAiJob';
@@ -21,7 +21,7 @@ import {
 /** Leaves one of the server's slots for whatever the user does in the meantime. */
 const MAX_CONCURRENT_JOB_COUNT = MAX_RUNNING_JOB_COUNT - 1;
 
-/** Turns a failed job back into a queued photo. It needs a new ID: the server retires the old one. */
+/** Turns a failed job back into a queued photo. It needs a new ID: the server never reuses one. */
 export async function requeueJob(
   session: UserSession,
   { id: jobId, batch, photoPath: jobPhotoPath }: BatchJob,

@@ -13,7 +13,7 @@ import {
   FIGURE,
   SPRITE_CONFIG,
 } from '../../tests/support/app/builders';
-import { createTestPhone, type TestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice, type TestDevice } from '../../tests/support/app/createTestDevice';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { createAiJobProgressStore } from './aiJobStores';
 import { resumeAiJobs } from './resumeAiJobs';
@@ -34,28 +34,28 @@ const dressUpRequest: AiJobRequest = {
 };
 const neverReply = () => new Promise<never>(() => undefined);
 
-function waitForPhase(phone: TestPhone, phase: string) {
-  return waitFor(() => expect(phone.listRecords('aiJobs')).toMatchObject([{ phase }]));
+function waitForPhase(device: TestDevice, phase: string) {
+  return waitFor(() => expect(device.listRecords('aiJobs')).toMatchObject([{ phase }]));
 }
 
 beforeEach(() => jest.useFakeTimers());
 
 describe('an AI job', () => {
   it('confirms the result to the server once it is stored', async () => {
-    const phone = createTestPhone();
-    const { functions } = phone.services;
+    const device = createTestDevice();
+    const { functions } = device.services;
     functions.handle(startAiJobCallable, () => dressUpSnapshot);
 
-    const jobId = await startAiJob(phone.startSession(), dressUpRequest);
+    const jobId = await startAiJob(device.startSession(), dressUpRequest);
 
     await waitFor(() => expect(functions.listRequests(confirmAiJobCallable)).toEqual([{ jobId }]));
-    expect(phone.listRecords('aiJobs')).toMatchObject([{ phase: 'done' }]);
+    expect(device.listRecords('aiJobs')).toMatchObject([{ phase: 'done' }]);
   });
 
   it('is found again by a repeated request', async () => {
-    const phone = createTestPhone();
-    phone.services.functions.handle(startAiJobCallable, neverReply);
-    const session = phone.startSession();
+    const device = createTestDevice();
+    device.services.functions.handle(startAiJobCallable, neverReply);
+    const session = device.startSession();
 
     const jobId = await startAiJob(session, dressUpRequest);
 
@@ -63,65 +63,65 @@ describe('an AI job', () => {
   });
 
   it('fails without a refund when the server refuses it', async () => {
-    const phone = createTestPhone();
-    phone.services.functions.handle(startAiJobCallable, () => {
+    const device = createTestDevice();
+    device.services.functions.handle(startAiJobCallable, () => {
       throw new AppError('tooManyRunningJobs', 'runningJobCount 3');
     });
 
-    await startAiJob(phone.startSession(), dressUpRequest);
+    await startAiJob(device.startSession(), dressUpRequest);
 
-    await waitForPhase(phone, 'failed');
-    expect(phone.listRecords('aiJobs')).toMatchObject([
+    await waitForPhase(device, 'failed');
+    expect(device.listRecords('aiJobs')).toMatchObject([
       { errorCode: 'tooManyRunningJobs', refundedTokens: 0 },
     ]);
   });
 
   it('gets its result after the reply was lost', async () => {
-    const phone = createTestPhone();
-    phone.services.functions.handle(startAiJobCallable, () => {
+    const device = createTestDevice();
+    device.services.functions.handle(startAiJobCallable, () => {
       throw new AppError('serverUnreachable', 'Connection reset');
     });
-    phone.services.functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
+    device.services.functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
 
-    await startAiJob(phone.startSession(), dressUpRequest);
+    await startAiJob(device.startSession(), dressUpRequest);
 
-    await waitForPhase(phone, 'done');
+    await waitForPhase(device, 'done');
   });
 
   it('reports a repeated unexpected error once', async () => {
-    const phone = createTestPhone();
+    const device = createTestDevice();
     const throwUnknownError = jest.fn((): never => {
       throw new AppError('unknown', 'Response does not match responseSchema');
     });
-    phone.services.functions.handle(startAiJobCallable, throwUnknownError);
-    phone.services.functions.handle(resumeAiJobCallable, throwUnknownError);
+    device.services.functions.handle(startAiJobCallable, throwUnknownError);
+    device.services.functions.handle(resumeAiJobCallable, throwUnknownError);
 
-    await startAiJob(phone.startSession(), dressUpRequest);
+    await startAiJob(device.startSession(), dressUpRequest);
     await jest.advanceTimersByTimeAsync(2 * JOB_RETRY_DELAY_MS);
 
     expect(throwUnknownError).toHaveBeenCalledTimes(4);
-    expect(phone.services.reportError).toHaveBeenCalledTimes(1);
+    expect(device.services.reportError).toHaveBeenCalledTimes(1);
   });
 
   it('gets its result after the app was killed, without a second start', async () => {
-    const phone = createTestPhone();
-    const { functions } = phone.services;
+    const device = createTestDevice();
+    const { functions } = device.services;
     functions.handle(startAiJobCallable, neverReply);
     functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
-    const killedSession = phone.startSession();
+    const killedSession = device.startSession();
     await startAiJob(killedSession, dressUpRequest);
     killedSession.end();
 
-    await resumeAiJobs(phone.startSession());
+    await resumeAiJobs(device.startSession());
 
-    await waitForPhase(phone, 'done');
+    await waitForPhase(device, 'done');
     expect(functions.listRequests(startAiJobCallable)).toHaveLength(1);
   });
 
   it('makes no call after its user has signed out', async () => {
-    const phone = createTestPhone();
-    const { functions } = phone.services;
-    const session = phone.startSession();
+    const device = createTestDevice();
+    const { functions } = device.services;
+    const session = device.startSession();
     functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
     functions.handle(startAiJobCallable, () => {
       session.end();
@@ -135,37 +135,37 @@ describe('an AI job', () => {
   });
 
   it('leaves the result on the server until a full disk has space', async () => {
-    const phone = createTestPhone();
-    const { functions } = phone.services;
+    const device = createTestDevice();
+    const { functions } = device.services;
     functions.handle(startAiJobCallable, () => {
-      phone.disk.isFull = true;
+      device.disk.isFull = true;
       return dressUpSnapshot;
     });
-    const session = phone.startSession();
+    const session = device.startSession();
     const jobId = await startAiJob(session, dressUpRequest);
     const getProgress = () => session.getStore(createAiJobProgressStore).getState()[jobId];
     await waitFor(() => expect(getProgress()?.interruptionCode).toBe('diskFull'));
     expect(functions.listRequests(confirmAiJobCallable)).toEqual([]);
 
-    phone.disk.isFull = false;
+    device.disk.isFull = false;
 
-    await waitForPhase(phone, 'done');
+    await waitForPhase(device, 'done');
   });
 
   it('stores the appearance that the server read from an item’s image', async () => {
-    const phone = createTestPhone({ items: [buildItem({ id: 'tee', appearance: null })] });
+    const device = createTestDevice({ items: [buildItem({ id: 'tee', appearance: null })] });
     const spriteConfig = { ...FIGURE, garments: [{ category: 'top' as const, appearance }] };
-    phone.services.functions.handle(startAiJobCallable, () =>
+    device.services.functions.handle(startAiJobCallable, () =>
       buildResultSnapshot({ kind: 'dressUp', render, spriteConfig }),
     );
 
-    await startAiJob(phone.startSession(), {
+    await startAiJob(device.startSession(), {
       context: { kind: 'dressUp', figure: FIGURE, itemIds: ['tee'] },
       photoUri: null,
     });
 
-    await waitForPhase(phone, 'done');
-    expect(phone.listRecords('items')).toMatchObject([{ appearance }]);
+    await waitForPhase(device, 'done');
+    expect(device.listRecords('items')).toMatchObject([{ appearance }]);
   });
 });
 
@@ -182,60 +182,60 @@ describe('settling a cut-out job', () => {
   });
 
   async function startCutoutJob() {
-    const phone = createTestPhone();
-    phone.services.functions.handle(startAiJobCallable, () =>
+    const device = createTestDevice();
+    device.services.functions.handle(startAiJobCallable, () =>
       buildResultSnapshot({ kind: 'candidates', candidates: [] }),
     );
-    const session = phone.startSession();
-    const photoUri = addFakePhoto(phone.disk).uri;
+    const session = device.startSession();
+    const photoUri = addFakePhoto(device.disk).uri;
     const jobId = await startAiJob(session, { context: { kind: 'cutout' }, photoUri });
-    await waitForPhase(phone, 'awaitingSelection');
-    return { phone, session, jobId };
+    await waitForPhase(device, 'awaitingSelection');
+    return { device, session, jobId };
   }
 
   it('replaces the job with the kept items', async () => {
-    const { phone, session, jobId } = await startCutoutJob();
-    phone.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
+    const { device, session, jobId } = await startCutoutJob();
+    device.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
 
     await settleCutoutJob(session, jobId, [selection]);
 
-    expect(phone.listRecords('items')).toMatchObject([{ name: 'Navy tee', appearance }]);
-    expect(phone.listRecords('aiJobs')).toEqual([]);
+    expect(device.listRecords('items')).toMatchObject([{ name: 'Navy tee', appearance }]);
+    expect(device.listRecords('aiJobs')).toEqual([]);
   });
 
   it('keeps the candidates when the tokens do not suffice', async () => {
-    const { phone, session, jobId } = await startCutoutJob();
-    phone.services.functions.handle(settleCutoutJobCallable, () => {
+    const { device, session, jobId } = await startCutoutJob();
+    device.services.functions.handle(settleCutoutJobCallable, () => {
       throw new AppError('insufficientTokens', 'tokenCost 10 exceeds totalTokens 0');
     });
 
     const settling = settleCutoutJob(session, jobId, [selection]);
 
     await expect(settling).rejects.toMatchObject({ code: 'insufficientTokens' });
-    expect(phone.listRecords('aiJobs')).toMatchObject([{ phase: 'awaitingSelection' }]);
+    expect(device.listRecords('aiJobs')).toMatchObject([{ phase: 'awaitingSelection' }]);
   });
 
   it('deletes a discarded job that the server does not know', async () => {
-    const { phone, session, jobId } = await startCutoutJob();
-    phone.services.functions.handle(settleCutoutJobCallable, () => {
+    const { device, session, jobId } = await startCutoutJob();
+    device.services.functions.handle(settleCutoutJobCallable, () => {
       throw new AppError('notFound', 'jobId is not a cut-out job');
     });
 
     await settleCutoutJob(session, jobId, []);
 
-    expect(phone.listRecords('aiJobs')).toEqual([]);
+    expect(device.listRecords('aiJobs')).toEqual([]);
   });
 
   it('saves the paid items at the launch after a kill', async () => {
-    const { phone, session, jobId } = await startCutoutJob();
-    phone.services.functions.handle(settleCutoutJobCallable, neverReply);
+    const { device, session, jobId } = await startCutoutJob();
+    device.services.functions.handle(settleCutoutJobCallable, neverReply);
     void settleCutoutJob(session, jobId, [selection]);
-    await waitForPhase(phone, 'settling');
+    await waitForPhase(device, 'settling');
     session.end();
-    phone.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
+    device.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
 
-    await resumeAiJobs(phone.startSession());
+    await resumeAiJobs(device.startSession());
 
-    await waitFor(() => expect(phone.listRecords('items')).toMatchObject([{ name: 'Navy tee' }]));
+    await waitFor(() => expect(device.listRecords('items')).toMatchObject([{ name: 'Navy tee' }]));
   });
 });

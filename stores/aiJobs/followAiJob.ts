@@ -14,7 +14,7 @@ function isRunning({ status }: AiJobSnapshot): boolean {
   return status === 'queued' || status === 'running';
 }
 
-function watchReceipt(session: UserSession, jobId: string): Unsubscribe {
+function watchJobReceived(session: UserSession, jobId: string): Unsubscribe {
   const jobPath = `users/${session.user.uid}/aiJobs/${jobId}`;
   return session.services.database.watchDocument(jobPath, z.object({}), {
     onValue: (jobDocument) => setJobProgress(session, jobId, { isReceived: jobDocument !== null }),
@@ -29,7 +29,7 @@ async function sendJob(
   jobId: string,
   input: AiJobInput,
 ): Promise<AiJobSnapshot | null> {
-  const stopWatching = watchReceipt(session, jobId);
+  const stopWatching = watchJobReceived(session, jobId);
   try {
     return await session.services.functions.callFunction(
       startAiJobCallable,

@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES, UPLOAD_PHOTO_SIZE_PX } from '../../common/aiJobs';
 import type { ImageFormat } from '../../services/ImageProcessor';
 import type { Services } from '../../services/Services';
 import type { Photo } from '../../types/media';
-import { readFirstPixelAlpha } from '../../utils/addItem/readFirstPixelAlpha';
+import { readFirstPixelAlpha } from '../../utils/aiJobs/readFirstPixelAlpha';
 
 const JPEG_URI_PATTERN = /\.jpe?g$/i;
 /** Resampling can round the alpha of an opaque image down by one. */

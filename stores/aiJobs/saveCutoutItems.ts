@@ -2,7 +2,7 @@ import type { Cutout } from '../../common/aiJobs';
 import { adaptAppearance } from '../../common/sprite/appearanceOptions';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Item } from '../../types/records';
-import { createItem, type ItemImage } from '../../utils/addItem/itemDetails';
+import { createItem, type ItemImage } from '../../utils/itemDetails';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 

@@ -1,5 +1,5 @@
 import type { AiJobContext, AiJobRecord } from '../../types/aiJobRecords';
-import { isBeingDiscarded } from '../../utils/addItem/jobStates';
+import { isBeingDiscarded } from '../../utils/aiJobs/jobStates';
 import type { UserSession } from '../UserSession';
 import { createAiJobStore } from './aiJobStores';
 import { buildJobInput } from './buildJobInput';

@@ -1,5 +1,5 @@
 import { preparePurchaseCallable, type ReceiptOutcome } from '../../common/callables/billing';
-import type { StoreProduct } from '../../types/billing';
+import type { StorefrontProduct } from '../../types/billing';
 import { assertOnline } from '../connection';
 import type { UserSession } from '../UserSession';
 import { createPurchaseStore } from './purchaseStore';
@@ -13,7 +13,7 @@ import {
 /** After 'unverified' the verification continues in the background and calls `onGranted`. */
 export async function buyProduct(
   session: UserSession,
-  { id, store, hasFreeTrial }: StoreProduct,
+  { id, store, hasFreeTrial }: StorefrontProduct,
   onGranted: GrantListener,
 ): Promise<ReceiptOutcome | 'cancelled' | 'unverified'> {
   const { billing, functions } = session.services;

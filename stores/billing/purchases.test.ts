@@ -4,14 +4,14 @@ import {
   type ReceiptOutcome,
 } from '../../common/callables/billing';
 import { AppError, type ErrorCode } from '../../common/errors';
-import { createTestPhone } from '../../tests/support/app/createTestPhone';
-import type { StoreProduct } from '../../types/billing';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
+import type { StorefrontProduct } from '../../types/billing';
 import { buyProduct } from './buyProduct';
 import { createPurchaseStore } from './purchaseStore';
 import { restorePurchases } from './restorePurchases';
 import { watchPurchases } from './verifyPurchase';
 
-const PACK: StoreProduct = {
+const PACK: StorefrontProduct = {
   id: 'tokens_100',
   store: 'appStore',
   price: '£1',
@@ -22,16 +22,16 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function createBuyer() {
-  const phone = createTestPhone();
-  const { functions, billing } = phone.services;
+  const device = createTestDevice();
+  const { functions, billing } = device.services;
   const answerWith = (outcome: ReceiptOutcome) =>
     functions.handle(verifyReceiptCallable, () => ({ outcome }));
   const failWith = (code: ErrorCode) =>
     functions.handle(verifyReceiptCallable, () => Promise.reject(new AppError(code, code)));
   functions.handle(preparePurchaseCallable, () => ({ accountToken: 'uuid' }));
   answerWith('granted');
-  const session = phone.startSession();
-  return { phone, billing, session, answerWith, failWith, onGranted: jest.fn() };
+  const session = device.startSession();
+  return { device, billing, session, answerWith, failWith, onGranted: jest.fn() };
 }
 
 it('binds a purchase to the account and finishes it after the grant', async () => {
@@ -44,8 +44,8 @@ it('binds a purchase to the account and finishes it after the grant', async () =
 });
 
 it('takes no payment that the server could not verify', async () => {
-  const { phone, billing, session, onGranted } = createBuyer();
-  phone.services.functions.handle(preparePurchaseCallable, () =>
+  const { device, billing, session, onGranted } = createBuyer();
+  device.services.functions.handle(preparePurchaseCallable, () =>
     Promise.reject(new AppError('storeUnavailable', 'No settings')),
   );
 
@@ -56,15 +56,15 @@ it('takes no payment that the server could not verify', async () => {
 });
 
 it('grants at the next launch when the app dies between payment and verification', async () => {
-  const { phone, billing, session, onGranted } = createBuyer();
+  const { device, billing, session, onGranted } = createBuyer();
   billing.purchase.mockImplementationOnce(async (productId, options) => {
     session.end();
     return billing.purchase(productId, options);
   });
   await buyProduct(session, PACK, onGranted);
-  expect(phone.services.functions.listRequests(verifyReceiptCallable)).toEqual([]);
+  expect(device.services.functions.listRequests(verifyReceiptCallable)).toEqual([]);
 
-  watchPurchases(phone.startSession(), onGranted);
+  watchPurchases(device.startSession(), onGranted);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(onGranted.mock.calls).toEqual([['tokens_100']]);
@@ -85,14 +85,14 @@ it('retries a paid purchase until a store outage ends', async () => {
 });
 
 it("leaves another account's purchase unfinished without retrying it", async () => {
-  const { phone, billing, session, failWith, onGranted } = createBuyer();
+  const { device, billing, session, failWith, onGranted } = createBuyer();
   failWith('receiptOwnedByOtherAccount');
   watchPurchases(session, onGranted);
 
   billing.deliverPurchase('tokens_100');
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(phone.services.functions.listRequests(verifyReceiptCallable)).toHaveLength(1);
+  expect(device.services.functions.listRequests(verifyReceiptCallable)).toHaveLength(1);
   expect(billing.unfinishedReceipts.size).toBe(1);
 });
 

@@ -1,9 +1,9 @@
 import { buildItem, buildOutfit, buildSnap } from '../../tests/support/app/builders';
-import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { deleteItems, setItemsArchived, updateItem } from './editItems';
 
-function createPhoneWithOutfit() {
-  return createTestPhone({
+function createDeviceWithOutfit() {
+  return createTestDevice({
     items: [buildItem({ id: 'tee' }), buildItem({ id: 'jeans' }), buildItem({ id: 'cap' })],
     outfits: [buildOutfit({ itemIds: ['tee', 'jeans', 'cap'] })],
     snaps: [buildSnap({ itemIds: ['tee', 'jeans'] })],
@@ -12,75 +12,79 @@ function createPhoneWithOutfit() {
 
 describe('updateItem', () => {
   it('adapts the appearance to a new category', async () => {
-    const phone = createTestPhone({ items: [buildItem({ id: 'tee' })] });
+    const device = createTestDevice({ items: [buildItem({ id: 'tee' })] });
 
-    await updateItem(phone.startSession(), 'tee', { category: 'shoes' });
+    await updateItem(device.startSession(), 'tee', { category: 'shoes' });
 
-    expect(phone.listRecords('items')[0].appearance).toEqual({
+    expect(device.listRecords('items')[0].appearance).toEqual({
       silhouette: 'sneaker',
       baseColor: '#f0c636',
     });
   });
 
   it('keeps both of two concurrent edits', async () => {
-    const phone = createTestPhone({ items: [buildItem({ id: 'tee' })] });
-    const session = phone.startSession();
+    const device = createTestDevice({ items: [buildItem({ id: 'tee' })] });
+    const session = device.startSession();
 
     await Promise.all([
       updateItem(session, 'tee', { name: 'Sun tee' }),
       updateItem(session, 'tee', { price: 12 }),
     ]);
 
-    expect(phone.listRecords('items')).toMatchObject([{ name: 'Sun tee', price: 12 }]);
+    expect(device.listRecords('items')).toMatchObject([{ name: 'Sun tee', price: 12 }]);
   });
 });
 
 describe('setItemsArchived', () => {
   it('leaves an archived item in its outfits', async () => {
-    const phone = createPhoneWithOutfit();
+    const device = createDeviceWithOutfit();
 
-    await setItemsArchived(phone.startSession(), ['tee'], true);
+    await setItemsArchived(device.startSession(), ['tee'], true);
 
-    expect(phone.listRecords('items').map((item) => item.isArchived)).toEqual([true, false, false]);
-    expect(phone.listRecords('outfits')[0].itemIds).toEqual(['tee', 'jeans', 'cap']);
+    expect(device.listRecords('items').map((item) => item.isArchived)).toEqual([
+      true,
+      false,
+      false,
+    ]);
+    expect(device.listRecords('outfits')[0].itemIds).toEqual(['tee', 'jeans', 'cap']);
   });
 });
 
 describe('deleteItems', () => {
   it('removes the items from their outfits', async () => {
-    const phone = createPhoneWithOutfit();
+    const device = createDeviceWithOutfit();
 
-    await deleteItems(phone.startSession(), ['tee', 'cap']);
+    await deleteItems(device.startSession(), ['tee', 'cap']);
 
-    expect(phone.listRecords('items').map((item) => item.id)).toEqual(['jeans']);
-    expect(phone.listRecords('outfits')[0].itemIds).toEqual(['jeans']);
+    expect(device.listRecords('items').map((item) => item.id)).toEqual(['jeans']);
+    expect(device.listRecords('outfits')[0].itemIds).toEqual(['jeans']);
   });
 
   it('leaves the snaps unchanged', async () => {
-    const phone = createPhoneWithOutfit();
+    const device = createDeviceWithOutfit();
 
-    await deleteItems(phone.startSession(), ['tee']);
+    await deleteItems(device.startSession(), ['tee']);
 
-    expect(phone.listRecords('snaps')).toEqual([buildSnap({ itemIds: ['tee', 'jeans'] })]);
+    expect(device.listRecords('snaps')).toEqual([buildSnap({ itemIds: ['tee', 'jeans'] })]);
   });
 
   it('keeps an item in its outfits when its deletion fails', async () => {
-    const phone = createPhoneWithOutfit();
-    jest.spyOn(phone.services.keyValueStore, 'deleteKeys').mockRejectedValue(new Error('Locked'));
+    const device = createDeviceWithOutfit();
+    jest.spyOn(device.services.keyValueStore, 'deleteKeys').mockRejectedValue(new Error('Locked'));
 
-    await expect(deleteItems(phone.startSession(), ['tee'])).rejects.toThrow('Locked');
+    await expect(deleteItems(device.startSession(), ['tee'])).rejects.toThrow('Locked');
 
-    expect(phone.listRecords('outfits')[0].itemIds).toEqual(['tee', 'jeans', 'cap']);
+    expect(device.listRecords('outfits')[0].itemIds).toEqual(['tee', 'jeans', 'cap']);
   });
 
   it('completes an interrupted deletion when it is repeated', async () => {
-    const phone = createPhoneWithOutfit();
-    phone.disk.isFull = true;
-    await expect(deleteItems(phone.startSession(), ['tee'])).rejects.toThrow('full');
-    phone.disk.isFull = false;
+    const device = createDeviceWithOutfit();
+    device.disk.isFull = true;
+    await expect(deleteItems(device.startSession(), ['tee'])).rejects.toThrow('full');
+    device.disk.isFull = false;
 
-    await deleteItems(phone.startSession(), ['tee']);
+    await deleteItems(device.startSession(), ['tee']);
 
-    expect(phone.listRecords('outfits')[0].itemIds).toEqual(['jeans', 'cap']);
+    expect(device.listRecords('outfits')[0].itemIds).toEqual(['jeans', 'cap']);
   });
 });

@@ -1,15 +1,10 @@
 import { RENDER_SCALE } from '../../common/aiJobs';
 import { SPRITE_HEIGHT } from '../../common/sprite/schemas';
-import type { Photo } from '../../types/media';
+import type { Photo, SnapCapture } from '../../types/media';
 import type { Outfit, Snap, WornOutfit } from '../../types/records';
-import { getMonth, getTodayDate } from '../../utils/diary/calendarDates';
-import {
-  FILM_ASPECT_RATIO,
-  getFileExtension,
-  SPRITE_ASPECT_RATIO,
-  type SnapCapture,
-} from '../../utils/diary/snapMedia';
+import { getMonth, getTodayDate } from '../../utils/calendarDates';
 import { createWornOutfit } from '../../utils/diary/wornOutfits';
+import { FILM_ASPECT_RATIO, getFileExtension, SPRITE_ASPECT_RATIO } from '../../utils/snapMedia';
 import { normalizePhoto } from '../aiJobs/normalizePhoto';
 import { createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';

@@ -1,5 +1,5 @@
 import { DEFAULT_AVATAR_TRAITS } from '../../common/sprite/defaultAvatar';
-import { createTestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { addPerson } from '../../tests/support/app/fakeSocialServer';
 import { createProfileStore } from './friendStores';
 
@@ -7,12 +7,12 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('keeps a friend whose portrait has an unknown trait', async () => {
-  const phone = createTestPhone();
-  addPerson(phone, 'Zuri', 'accepted');
+  const device = createTestDevice();
+  addPerson(device, 'Zuri', 'accepted');
   const portrait = { ...DEFAULT_AVATAR_TRAITS, hairStyle: 'unknown' };
-  phone.services.database.setDocument('profiles/zuri', { portrait });
+  device.services.database.setDocument('profiles/zuri', { portrait });
 
-  const store = phone.startSession().getStore(createProfileStore);
+  const store = device.startSession().getStore(createProfileStore);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(store.getState().zuri).toEqual({ handle: 'zuri', displayName: 'Zuri', portrait: null });

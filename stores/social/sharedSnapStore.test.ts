@@ -1,5 +1,5 @@
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
-import { createTestPhone, TEST_USER } from '../../tests/support/app/createTestPhone';
+import { createTestDevice, TEST_USER } from '../../tests/support/app/createTestDevice';
 import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
 import { createSharedSnapStore, PUBLISH_OVERLAP_MS } from './sharedSnapStore';
 
@@ -12,26 +12,26 @@ const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 
 /** Creates a phone whose previous session cached the shared snaps "old" and "latest". */
 async function setUp() {
-  const phone = createTestPhone();
-  const server = serveVisibility(phone);
+  const device = createTestDevice();
+  const server = serveVisibility(device);
   server.setSnap('old', { publishedAt: 1 });
   server.setSnap('latest', { publishedAt: LATEST_TIME_MS });
 
-  async function launch() {
-    const session = phone.startSession();
+  async function launchApp() {
+    const session = device.startSession();
     const store = session.getStore(createSharedSnapStore);
     await runPendingWork();
     const listSnapIds = () => store.getState().documents.map(({ id }) => id);
     return { session, store, listSnapIds };
   }
 
-  (await launch()).session.end();
-  return { phone, server, launch };
+  (await launchApp()).session.end();
+  return { device, server, launchApp };
 }
 
 it('reads no old snap at a later launch', async () => {
-  const { phone, launch } = await setUp();
-  const { database } = phone.services;
+  const { device, launchApp } = await setUp();
+  const { database } = device.services;
   const { watchCollection } = database;
   const deliveredIds: string[] = [];
   database.watchCollection = (query, schema, observer) =>
@@ -40,7 +40,7 @@ it('reads no old snap at a later launch', async () => {
       onValue: (documents) => deliveredIds.push(...documents.map(({ id }) => id)),
     });
 
-  await launch();
+  await launchApp();
 
   expect(deliveredIds).toEqual(['latest']);
 });
@@ -49,19 +49,19 @@ it.each([
   ['later', LATEST_TIME_MS + 1],
   ['slightly earlier, but committed later', LATEST_TIME_MS - 1000],
 ])('adds a snap that another phone published %s', async (_description, publishedAt) => {
-  const { server, launch } = await setUp();
+  const { server, launchApp } = await setUp();
   server.setSnap('new', { publishedAt });
 
-  const { listSnapIds } = await launch();
+  const { listSnapIds } = await launchApp();
 
   expect(listSnapIds().sort()).toEqual(['latest', 'new', 'old']);
 });
 
 it('replaces an old snap that another phone published again', async () => {
-  const { server, launch } = await setUp();
+  const { server, launchApp } = await setUp();
   server.setSnap('old', { publishedAt: LATEST_TIME_MS + 1, mediaKey: 'second-upload' });
 
-  const { store } = await launch();
+  const { store } = await launchApp();
 
   expect(store.getState().documents).toMatchObject([
     { id: 'old', mediaKey: 'second-upload' },
@@ -70,9 +70,9 @@ it('replaces an old snap that another phone published again', async () => {
 });
 
 it('removes a withdrawn old snap once it is watched', async () => {
-  const { server, launch } = await setUp();
+  const { server, launchApp } = await setUp();
   server.withdrawSnap('old');
-  const { store, listSnapIds } = await launch();
+  const { store, listSnapIds } = await launchApp();
 
   store.watchSnap('old');
   await runPendingWork();
@@ -81,10 +81,10 @@ it('removes a withdrawn old snap once it is watched', async () => {
 });
 
 it('reads every snap when the cache does not parse', async () => {
-  const { phone, launch } = await setUp();
-  phone.disk.values.set(`${getUserKeyPrefix(TEST_USER.uid)}cache/sharedSnaps`, '{');
+  const { device, launchApp } = await setUp();
+  device.disk.values.set(`${getUserKeyPrefix(TEST_USER.uid)}cache/sharedSnaps`, '{');
 
-  const { listSnapIds } = await launch();
+  const { listSnapIds } = await launchApp();
 
   expect(listSnapIds()).toEqual(['latest', 'old']);
 });

@@ -11,7 +11,7 @@ const visibilityChangeSchema = z.object({
   /** Distinguishes this choice from earlier and later ones for the same snap. */
   changeId: z.string(),
   visibility: visibilitySchema,
-  /** The revision that a publish read first. Retries keep it, so they overtake no withdrawal. */
+  /** The revision that a publish read first. Retries keep it, so a later withdrawal always wins. */
   revision: z.number().nullable(),
   /** True when the server has, or may have, a copy that friends can see. */
   isExposed: z.boolean(),

@@ -1,7 +1,7 @@
 import { setVisibilityCallable } from '../../common/callables/snaps';
 import { AppError } from '../../common/errors';
 import { buildAvatar, buildSnap } from '../../tests/support/app/builders';
-import { createTestPhone, type TestPhoneOptions } from '../../tests/support/app/createTestPhone';
+import { createTestDevice, type TestDeviceOptions } from '../../tests/support/app/createTestDevice';
 import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
 import { createAvatarStore, createSnapStore } from '../recordStores';
 import { createSharingAttemptStore } from './sharingStores';
@@ -17,17 +17,17 @@ afterEach(() => jest.useRealTimers());
 const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 
 /** Starts a session with the local snaps "private" and "shared", the second of them on the server. */
-async function setUp(options: TestPhoneOptions = {}) {
+async function setUp(options: TestDeviceOptions = {}) {
   const snaps = [
     buildSnap({ id: 'private', outfitName: 'Red knit', itemIds: ['knit'] }),
     buildSnap({ id: 'shared', visibility: 'friends', remoteKey: 'media-0' }),
   ];
-  const phone = createTestPhone({ snaps, ...options });
-  const server = serveVisibility(phone);
+  const device = createTestDevice({ snaps, ...options });
+  const server = serveVisibility(device);
   server.setSnap('shared');
 
-  async function launch() {
-    const session = phone.startSession();
+  async function launchApp() {
+    const session = device.startSession();
     startSocialSync(session);
     await runPendingWork();
     return session;
@@ -36,19 +36,19 @@ async function setUp(options: TestPhoneOptions = {}) {
   /** Blocks the next upload, ignoring its signal, until the returned function is called. */
   function blockUpload() {
     let finishUpload = () => {};
-    phone.services.mediaStore.put.mockImplementationOnce(
+    device.services.mediaStore.put.mockImplementationOnce(
       () => new Promise((resolve) => (finishUpload = () => resolve('slow-media'))),
     );
     return () => finishUpload();
   }
 
-  const readSnap = (id: string) => phone.listRecords('snaps').find((snap) => snap.id === id);
+  const readSnap = (id: string) => device.listRecords('snaps').find((snap) => snap.id === id);
   return {
-    ...phone.services,
-    phone,
+    ...device.services,
+    device,
     server,
-    session: await launch(),
-    launch,
+    session: await launchApp(),
+    launchApp,
     blockUpload,
     readSnap,
   };
@@ -67,14 +67,14 @@ describe('choosing Friends', () => {
   });
 
   it('uploads and publishes the snap', async () => {
-    const { session, server, readSnap, phone } = await setUp();
+    const { session, server, readSnap, device } = await setUp();
 
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
 
     expect(server.findSnap('private')?.mediaKey).toBe('media-1');
     expect(readSnap('private')).toMatchObject({ visibility: 'friends', remoteKey: 'media-1' });
-    expect(phone.listRecords('visibilityChanges')).toEqual([]);
+    expect(device.listRecords('visibilityChanges')).toEqual([]);
   });
 
   it('sends neither the outfit nor the items', async () => {
@@ -119,7 +119,7 @@ describe('a slow upload', () => {
   it.each([
     ['Private', (session: any) => setSnapVisibility(session, 'private', 'private')],
     ['deletion', (session: any) => deleteSnap(session, 'private')],
-  ])('does not overtake a later %s', async (_description, withdraw) => {
+  ])('does not undo a later %s', async (_description, withdraw) => {
     const { session, server, mediaStore, blockUpload } = await setUp();
     const finishUpload = blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
@@ -144,15 +144,15 @@ describe('a slow upload', () => {
     expect(server.findSnap('shared')).toBeNull();
   });
 
-  it("does not overtake another phone's withdrawal after a restart", async () => {
-    const { session, server, blockUpload, launch, readSnap } = await setUp();
+  it("does not undo another phone's withdrawal after a restart", async () => {
+    const { session, server, blockUpload, launchApp, readSnap } = await setUp();
     blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
     session.end();
 
     server.withdrawSnap('private');
-    await launch();
+    await launchApp();
 
     expect(server.findSnap('private')).toBeNull();
     expect(readSnap('private')).toMatchObject(PRIVATE_FIELDS);
@@ -161,11 +161,11 @@ describe('a slow upload', () => {
 
 describe('while offline', () => {
   it('queues a deletion across a restart and sends it on reconnection', async () => {
-    const { session, server, connectivity, launch, readSnap } = await setUp();
+    const { session, server, connectivity, launchApp, readSnap } = await setUp();
     connectivity.setOnline(false);
     await deleteSnap(session, 'shared');
     session.end();
-    await launch();
+    await launchApp();
     expect(server.findSnap('shared')).not.toBeNull();
 
     connectivity.setOnline(true);
@@ -246,10 +246,10 @@ describe('the portrait', () => {
   });
 
   it('is left alone by a phone without an avatar', async () => {
-    const { database, launch } = await setUp();
+    const { database, launchApp } = await setUp();
     database.setDocument('profiles/mia', { portrait: buildAvatar().traits });
 
-    await launch();
+    await launchApp();
 
     expect(database.documents.get('profiles/mia')?.portrait).toEqual(buildAvatar().traits);
   });

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { AppError } from '../../common/errors';
 import { buildItem, SPRITE_CONFIG } from '../../tests/support/app/builders';
-import { createTestPhone, type TestPhone } from '../../tests/support/app/createTestPhone';
+import { createTestDevice, type TestDevice } from '../../tests/support/app/createTestDevice';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { createSpriteArtwork } from '../../utils/stickers/stickerArtwork';
 import { createItemStore } from '../recordStores';
@@ -23,7 +23,7 @@ const AVATAR_DRAFT: StickerDraft = {
 
 const TRANSPARENT_PNG = { mimeType: 'image/png', format: 'png', cornerAlphas: [0, 0, 0, 0] };
 
-async function inspectSharedFile({ services }: TestPhone) {
+async function inspectSharedFile({ services }: TestDevice) {
   const [uri, mimeType] = services.sharing.shareFile.mock.calls[0];
   const image = sharp(Buffer.from(await services.fileStore.readBytes(uri)));
   const { format, width } = await image.metadata();
@@ -33,11 +33,11 @@ async function inspectSharedFile({ services }: TestPhone) {
 }
 
 it('shares a draft as a PNG with transparent corners', async () => {
-  const phone = createTestPhone();
+  const device = createTestDevice();
 
-  await shareStickerDraft(phone.startSession(), AVATAR_DRAFT);
+  await shareStickerDraft(device.startSession(), AVATAR_DRAFT);
 
-  expect(await inspectSharedFile(phone)).toEqual({
+  expect(await inspectSharedFile(device)).toEqual({
     ...TRANSPARENT_PNG,
     uri: expect.stringMatching(/\.png$/),
   });
@@ -45,50 +45,50 @@ it('shares a draft as a PNG with transparent corners', async () => {
 
 it('still shares a sticker after its item is deleted', async () => {
   const item = buildItem({ isCutOut: false });
-  const phone = createTestPhone({ items: [item] });
-  const session = phone.startSession();
+  const device = createTestDevice({ items: [item] });
+  const session = device.startSession();
   const photo = sharp({ create: { width: 40, height: 30, channels: 3, background: 'red' } });
   await session.files.writeBytes(item.imagePath, await photo.png().toBuffer());
   const artwork = await loadItemArtwork(session, item);
   await saveSticker(session, { ...AVATAR_DRAFT, sourceType: 'item', sourceId: item.id, artwork });
 
   await session.getStore(createItemStore).deleteRecord(item.id);
-  await shareSticker(session, phone.listRecords('stickers')[0]);
+  await shareSticker(session, device.listRecords('stickers')[0]);
 
-  expect(await inspectSharedFile(phone)).toMatchObject(TRANSPARENT_PNG);
+  expect(await inspectSharedFile(device)).toMatchObject(TRANSPARENT_PNG);
 });
 
 it('stores no record when the disk is full', async () => {
-  const phone = createTestPhone();
-  phone.disk.isFull = true;
+  const device = createTestDevice();
+  device.disk.isFull = true;
 
-  const saving = saveSticker(phone.startSession(), AVATAR_DRAFT);
+  const saving = saveSticker(device.startSession(), AVATAR_DRAFT);
 
   await expect(saving).rejects.toMatchObject({ code: 'diskFull' });
-  expect(phone.listRecords('stickers')).toEqual([]);
+  expect(device.listRecords('stickers')).toEqual([]);
 });
 
 it('stores a received image as a PNG of at most 1,024 px', async () => {
-  const phone = createTestPhone();
-  const { uri } = addFakePhoto(phone.disk);
+  const device = createTestDevice();
+  const { uri } = addFakePhoto(device.disk);
 
-  await saveReceivedSticker(phone.startSession(), uri);
+  await saveReceivedSticker(device.startSession(), uri);
 
-  expect(phone.services.imageProcessor.resizeImage).toHaveBeenCalledWith(uri, {
+  expect(device.services.imageProcessor.resizeImage).toHaveBeenCalledWith(uri, {
     maxSizePx: 1024,
     format: 'png',
   });
-  expect(phone.listRecords('stickers')).toMatchObject([
+  expect(device.listRecords('stickers')).toMatchObject([
     { sourceType: 'received', aspectRatio: 0.75 },
   ]);
 });
 
 it('stores nothing for a received file that is not an image', async () => {
-  const phone = createTestPhone();
+  const device = createTestDevice();
   const error = new AppError('unsupportedImage', 'uri could not be decoded');
-  phone.services.imageProcessor.resizeImage.mockRejectedValue(error);
+  device.services.imageProcessor.resizeImage.mockRejectedValue(error);
 
-  await expect(saveReceivedSticker(phone.startSession(), 'file:///a.png')).rejects.toBe(error);
+  await expect(saveReceivedSticker(device.startSession(), 'file:///a.png')).rejects.toBe(error);
 
-  expect(phone.listRecords('stickers')).toEqual([]);
+  expect(device.listRecords('stickers')).toEqual([]);
 });

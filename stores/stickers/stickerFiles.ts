@@ -1,5 +1,5 @@
 import type { Item, Sticker } from '../../types/records';
-import { decodePng } from '../../utils/stickers/png';
+import { decodePng } from '../../utils/png';
 import {
   createPhotoArtwork,
   encodeSticker,

@@ -60,7 +60,7 @@ test('backup journey: export, delete all data, new account, restore', async ({
 });
 
 test('device sign-in creates an account, and confirms its deletion', async ({ page, device }) => {
-  await device.launch();
+  await device.launchApp();
   await openSignIn(page);
   await pressButton(page, 'Continue with Apple');
   await submitHandle(page, `kai_${createUniqueSuffix()}`);

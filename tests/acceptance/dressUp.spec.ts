@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getDemoPhotoPath } from './support/BrowserDevice';
 import { chooseOption, getButton, pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
-import { getDemoPhotoPath } from './support/TestDevice';
 
 async function openDressUp(page: Page) {
   await page.getByRole('tab', { name: 'Dress-Up' }).click();

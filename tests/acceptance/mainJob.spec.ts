@@ -18,7 +18,7 @@ test('main job: from sign-up to an outfit of photographed clothes', async ({
   device,
   server,
 }) => {
-  await device.launch();
+  await device.launchApp();
   const email = await signUp(page);
   await submitHandle(page, `mia_${createUniqueSuffix()}`);
 

@@ -6,7 +6,7 @@ import { createUniqueSuffix } from './support/TestServer';
 
 const AUTH_EMULATOR_URL = `http://127.0.0.1:${getEmulatorPorts(APP_PORT).auth}`;
 
-test.beforeEach(({ device }) => device.launch());
+test.beforeEach(({ device }) => device.launchApp());
 
 test('sign-up stores the normalised ID and opens the Closet', async ({ page, server }) => {
   const suffix = createUniqueSuffix();

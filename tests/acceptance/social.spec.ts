@@ -122,7 +122,7 @@ test('a friend link opened before sign-in asks, then sends the request', async (
   server,
 }) => {
   const [mia, zuri] = await Promise.all([server.createUser(), server.createUser()]);
-  await device.launch(`/?link=${encodeURIComponent(createFriendLink(zuri.handle))}`);
+  await device.launchApp(`/?link=${encodeURIComponent(createFriendLink(zuri.handle))}`);
 
   await page.evaluate((login) => window.devEnvironment!.signIn(login), mia);
   await pressButton(page, 'Send request');

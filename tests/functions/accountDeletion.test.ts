@@ -1,14 +1,14 @@
 import { describe, expect, it, vi } from 'vitest';
 import { AI_FUNCTION_TIMEOUT_MS } from '../../common/aiJobs';
+import { createAccount } from '../../functions/src/accounts/createAccount';
 import {
   checkAccountDeletion,
   deleteAccount,
   resumeAccountDeletions,
-} from '../../functions/src/accountData/deleteAccount';
-import { exportAccountData } from '../../functions/src/accountData/exportAccountData';
-import { readIdentityHistory } from '../../functions/src/accountData/identityHistory';
-import { createAccount } from '../../functions/src/accounts/createAccount';
+} from '../../functions/src/accounts/deleteAccount';
+import { exportAccountData } from '../../functions/src/accounts/exportAccountData';
 import { checkHandle } from '../../functions/src/accounts/handles';
+import { readIdentityHistory } from '../../functions/src/accounts/identityHistory';
 import { readAccount } from '../../functions/src/accounts/lockAccount';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
 import { redeemInvite } from '../../functions/src/billing/redeemInvite';
@@ -32,7 +32,7 @@ import {
   readBalance,
   type TestContext,
 } from '../support/server/testContext';
-import { createTestStore } from '../support/stores/createTestStore';
+import { createTestStorefront } from '../support/storefronts/createTestStorefront';
 
 const HASH_KEY = 'test-key';
 const APPLE_AUTHORIZATION = { code: 'code', redirectUri: 'https://relay.test' };
@@ -58,8 +58,8 @@ function deleteUser(context: TestContext, uid: string, request = {}, revokeApple
 
 /** Creates a user who has used every feature that the server stores. */
 async function createActiveUser() {
-  const store = createTestStore();
-  const { context } = store;
+  const storefront = createTestStorefront();
+  const { context } = storefront;
   const uid = await createUser(context);
   const friendId = await createFriendOf(context, uid);
   const [inviterId, inviteeId, requesterId] = await Promise.all(
@@ -68,8 +68,8 @@ async function createActiveUser() {
   await redeemInvite(context, uid, (await readAccount(context, inviterId)).inviteCode);
   await redeemInvite(context, inviteeId, (await readAccount(context, uid)).inviteCode);
   const accountToken = await issueAccountToken(context, uid);
-  await store.buy(uid, 'tokens_100', { accountToken });
-  await store.buy(uid, 'pro_monthly', { accountToken });
+  await storefront.buyProduct(uid, 'tokens_100', { accountToken });
+  await storefront.buyProduct(uid, 'pro_monthly', { accountToken });
   await runJob(context, createJobId(uid));
   for (const [ownerId, likerId] of [
     [uid, friendId],
@@ -217,7 +217,7 @@ it('removes the result of a job that finishes after the deletion', async () => {
   const uid = await createUser(context);
   const job = await startPendingJob(context, uid);
   await deleteUser(context, uid);
-  await expect(job.succeed()).rejects.toMatchObject({ code: 'accountNotFound' });
+  await expect(job.resolveProvider()).rejects.toMatchObject({ code: 'accountNotFound' });
   context.clock.advance(AI_FUNCTION_TIMEOUT_MS);
 
   await resumeAccountDeletions(context);
@@ -227,29 +227,29 @@ it('removes the result of a job that finishes after the deletion', async () => {
 
 describe('a new account after a deletion', () => {
   it('cannot use a pack’s receipt again', async () => {
-    const { context, buy, verify } = createTestStore();
+    const { context, buyProduct, verifyReceipt } = createTestStorefront();
     const uid = await createUser(context);
-    const receipt = await buy(uid, 'tokens_100', {
+    const receipt = await buyProduct(uid, 'tokens_100', {
       accountToken: await issueAccountToken(context, uid),
     });
     await deleteUser(context, uid);
     const newUid = await createTestAccount(context);
 
-    await Promise.allSettled([verify(newUid, receipt)]);
+    await Promise.allSettled([verifyReceipt(newUid, receipt)]);
 
     expect(await readBalance(context, newUid)).toEqual({ planTokens: 0, permanentTokens: 0 });
   });
 
   it('can restore a running subscription', async () => {
-    const { context, buy, verify } = createTestStore();
+    const { context, buyProduct, verifyReceipt } = createTestStorefront();
     const uid = await createUser(context);
-    const receipt = await buy(uid, 'pro_monthly', {
+    const receipt = await buyProduct(uid, 'pro_monthly', {
       accountToken: await issueAccountToken(context, uid),
     });
     await deleteUser(context, uid);
     const newUid = await createTestAccount(context);
 
-    await verify(newUid, receipt);
+    await verifyReceipt(newUid, receipt);
 
     expect((await readAccount(context, newUid)).planTier).toBe('pro');
   });

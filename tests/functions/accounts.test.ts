@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { deleteAccount } from '../../functions/src/accountData/deleteAccount';
+import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { checkHandle, claimHandle } from '../../functions/src/accounts/handles';
 import { readAccount } from '../../functions/src/accounts/lockAccount';
 import { startTrial } from '../../functions/src/accounts/startTrial';

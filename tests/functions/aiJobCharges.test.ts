@@ -78,7 +78,7 @@ describe('a failed job', () => {
     const uid = await createTestAccount(context, { permanentTokens: 10 });
     const job = await startPendingJob(context, uid);
 
-    expect(await job.fail(error)).toEqual({
+    expect(await job.rejectProvider(error)).toEqual({
       status: 'failed',
       errorCode,
       refundedTokens: 10,
@@ -101,7 +101,7 @@ describe('a failed job', () => {
     const uid = await createTestAccount(context, state);
     const job = await startPendingJob(context, uid);
 
-    await job.fail();
+    await job.rejectProvider();
 
     expect(await readBalance(context, uid)).toEqual({ planTokens: 4, permanentTokens: 50 });
   });
@@ -112,7 +112,7 @@ describe('a failed job', () => {
     const job = await startPendingJob(context, uid);
     context.clock.advance(1);
 
-    await job.fail();
+    await job.rejectProvider();
 
     expect(await readLedgerRows(context, uid)).toEqual([
       ['trialGrant', 'plan', 10],
@@ -127,7 +127,7 @@ describe('a failed job', () => {
     const job = await startPendingJob(context, uid);
     await updateDevAccount(context, uid, { planTier: 'pro', planTokens: 300 });
 
-    await job.fail();
+    await job.rejectProvider();
 
     expect(await readBalance(context, uid)).toEqual({ planTokens: 300, permanentTokens: 0 });
   });

@@ -37,7 +37,7 @@ describe('the 90 s deadline', () => {
     context.clock.advance(80_000);
     await refundOverdueAiJobs(context);
 
-    expect(await job.succeed()).toMatchObject({ status: 'done', refundedTokens: 0 });
+    expect(await job.resolveProvider()).toMatchObject({ status: 'done', refundedTokens: 0 });
   });
 
   it('fails a job whose provider never settles', async () => {
@@ -74,7 +74,7 @@ describe('the 90 s deadline', () => {
     context.clock.advance(91_000);
     await refundOverdueAiJobs(context);
 
-    expect(await job.succeed()).toMatchObject({ status: 'failed', result: null });
+    expect(await job.resolveProvider()).toMatchObject({ status: 'failed', result: null });
     expect(await countBlobs(context, uid)).toBe(0);
   });
 });
@@ -143,7 +143,7 @@ it('deletes a result once it is confirmed', async () => {
   expect(await countBlobs(context, id.uid)).toBe(0);
 });
 
-it.each(['succeed', 'fail'] as const)(
+it.each(['resolveProvider', 'rejectProvider'] as const)(
   'leaves nothing behind when the provider is to %s after the account was deleted',
   async (outcome) => {
     const uid = await createFundedAccount();

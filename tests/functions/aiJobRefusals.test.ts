@@ -116,7 +116,7 @@ describe('the limit of three running jobs', () => {
 
     await expectRefusal(uid, DRESS_UP_INPUT, 'tooManyRunningJobs');
 
-    for (const job of jobs) await job.succeed();
+    for (const job of jobs) await job.resolveProvider();
   });
 
   it('does not count cut-outs that await their selection', async () => {
@@ -135,7 +135,7 @@ describe('the limit of refunded detections', () => {
   async function createAccountWithRefunds(refundCount: number) {
     const uid = await createTestAccount(context, { permanentTokens: 10 });
     const job = await startPendingJob(context, uid, CUTOUT_INPUT);
-    await job.fail();
+    await job.rejectProvider();
     const jobs = getJobCollection(context.firestore, uid);
     const refundedJob = (await jobs.doc(job.id.jobId).get()).data()!;
     const batch = context.firestore.batch();

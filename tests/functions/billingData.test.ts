@@ -1,32 +1,32 @@
 import { beforeEach, expect, it } from 'vitest';
-import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStore/fakePurchases';
+import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStorefront/fakePurchases';
 import { readAccount } from '../../functions/src/accounts/lockAccount';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
 import { deleteBillingData } from '../../functions/src/billing/deleteBillingData';
 import { exportBillingData } from '../../functions/src/billing/exportBillingData';
 import { redeemInvite } from '../../functions/src/billing/redeemInvite';
 import { createTestAccount, readLedgerRows } from '../support/server/testContext';
-import { createTestStore } from '../support/stores/createTestStore';
+import { createTestStorefront } from '../support/storefronts/createTestStorefront';
 
-let store: ReturnType<typeof createTestStore>;
+let storefront: ReturnType<typeof createTestStorefront>;
 let uid: string;
 let otherUid: string;
 
 beforeEach(async () => {
-  store = createTestStore();
-  uid = await createTestAccount(store.context);
-  otherUid = await createTestAccount(store.context);
+  storefront = createTestStorefront();
+  uid = await createTestAccount(storefront.context);
+  otherUid = await createTestAccount(storefront.context);
 });
 
 async function deleteAccount() {
-  await store.context.firestore.doc(`users/${uid}`).delete();
-  await deleteBillingData(store.context, uid);
+  await storefront.context.firestore.doc(`users/${uid}`).delete();
+  await deleteBillingData(storefront.context, uid);
 }
 
 it('leaves the uid in no billing document, also when repeated', async () => {
-  const { context } = store;
-  await store.buy(uid, 'tokens_100');
-  await store.buy(uid, 'pro_monthly');
+  const { context } = storefront;
+  await storefront.buyProduct(uid, 'tokens_100');
+  await storefront.buyProduct(uid, 'pro_monthly');
   await redeemInvite(context, otherUid, (await readAccount(context, uid)).inviteCode);
 
   await deleteAccount();
@@ -47,37 +47,37 @@ it('leaves the uid in no billing document, also when repeated', async () => {
 });
 
 it("keeps a deleted account's pack used", async () => {
-  const receipt = await store.buy(uid, 'tokens_100');
+  const receipt = await storefront.buyProduct(uid, 'tokens_100');
   await deleteAccount();
 
-  await store.verify(otherUid, receipt);
+  await storefront.verifyReceipt(otherUid, receipt);
 
-  expect(await readLedgerRows(store.context, otherUid)).toEqual([]);
+  expect(await readLedgerRows(storefront.context, otherUid)).toEqual([]);
 });
 
 it("restores a deleted account's subscription, with tokens from the next period", async () => {
-  const accountToken = await issueAccountToken(store.context, uid);
-  const receipt = await store.buy(uid, 'pro_monthly', { accountToken });
+  const accountToken = await issueAccountToken(storefront.context, uid);
+  const receipt = await storefront.buyProduct(uid, 'pro_monthly', { accountToken });
   await deleteAccount();
 
-  await store.verify(otherUid, receipt);
-  expect(await readAccount(store.context, otherUid)).toMatchObject({
+  await storefront.verifyReceipt(otherUid, receipt);
+  expect(await readAccount(storefront.context, otherUid)).toMatchObject({
     planTier: 'pro',
     planTokens: 0,
   });
 
-  store.context.clock.advance(FAKE_PERIOD_MS);
-  await store.renew(receipt);
-  await store.checkPlans();
-  expect(await readLedgerRows(store.context, otherUid)).toEqual([['planGrant', 'plan', 300]]);
+  storefront.context.clock.advance(FAKE_PERIOD_MS);
+  await storefront.renewSubscription(receipt);
+  await storefront.checkPlans();
+  expect(await readLedgerRows(storefront.context, otherUid)).toEqual([['planGrant', 'plan', 300]]);
 });
 
 it('exports purchases without their store tokens', async () => {
-  await store.buy(uid, 'pro_monthly');
+  await storefront.buyProduct(uid, 'pro_monthly');
   const product = { store: 'appStore', productId: 'pro_monthly' };
-  const grantedAt = store.context.clock.getNowMs();
+  const grantedAt = storefront.context.clock.getNowMs();
 
-  expect(await exportBillingData(store.context, uid)).toEqual({
+  expect(await exportBillingData(storefront.context, uid)).toEqual({
     inviteRewardCount: 0,
     purchases: [{ ...product, tokenCount: 300, grantedAt, revokedAt: null }],
     subscriptions: [{ ...product, renewalTier: 'pro', status: 'open' }],

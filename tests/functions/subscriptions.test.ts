@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { AppError } from '../../common/errors';
 import { TRIAL_DURATION_MS } from '../../common/tokens';
-import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStore/fakePurchases';
+import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStorefront/fakePurchases';
 import { updateDevAccount } from '../../dev/functions/updateDevAccount';
 import { readAccount, runAccountTransaction } from '../../functions/src/accounts/lockAccount';
 import { startTrial } from '../../functions/src/accounts/startTrial';
@@ -10,40 +10,40 @@ import { DAY_MS } from '../../functions/src/billing/checkSchedule';
 import { MAX_REJECTION_DURATION_MS } from '../../functions/src/billing/recordRejection';
 import { spendTokens } from '../../functions/src/tokens/spending';
 import { createTestAccount, readLedgerRows } from '../support/server/testContext';
-import { createTestStore } from '../support/stores/createTestStore';
+import { createTestStorefront } from '../support/storefronts/createTestStorefront';
 
 const OUTAGE = new AppError('storeUnavailable', 'Outage');
 const REJECTION = new AppError('invalidReceipt', 'Status 410');
 
-let store: ReturnType<typeof createTestStore>;
+let storefront: ReturnType<typeof createTestStorefront>;
 let uid: string;
 
 beforeEach(async () => {
-  store = createTestStore();
-  uid = await createTestAccount(store.context);
+  storefront = createTestStorefront();
+  uid = await createTestAccount(storefront.context);
 });
 
 async function expectAccount(fields: object, accountUid = uid) {
-  expect(await readAccount(store.context, accountUid)).toMatchObject(fields);
+  expect(await readAccount(storefront.context, accountUid)).toMatchObject(fields);
 }
 
 async function checkPlansAfter(durationMs: number) {
-  store.context.clock.advance(durationMs);
-  await store.checkPlans();
+  storefront.context.clock.advance(durationMs);
+  await storefront.checkPlans();
 }
 
 /** Subscribes, lets the period end and has the store charge for the next one. */
 async function prepareRenewal(accountUid = uid) {
-  const receipt = await store.buy(accountUid, 'pro_monthly');
-  await updateDevAccount(store.context, accountUid, { planTokens: 120, permanentTokens: 50 });
-  store.context.clock.advance(FAKE_PERIOD_MS);
-  await store.renew(receipt);
+  const receipt = await storefront.buyProduct(accountUid, 'pro_monthly');
+  await updateDevAccount(storefront.context, accountUid, { planTokens: 120, permanentTokens: 50 });
+  storefront.context.clock.advance(FAKE_PERIOD_MS);
+  await storefront.renewSubscription(receipt);
   return receipt;
 }
 
 describe('the trial', () => {
   it('expires to no plan', async () => {
-    await startTrial(store.context, uid);
+    await startTrial(storefront.context, uid);
 
     await checkPlansAfter(TRIAL_DURATION_MS);
 
@@ -51,7 +51,7 @@ describe('the trial', () => {
   });
 
   it("starts from a first subscription's receipt", async () => {
-    await store.buy(uid, 'pro_plus_monthly', { hasFreeTrial: true });
+    await storefront.buyProduct(uid, 'pro_plus_monthly', { hasFreeTrial: true });
 
     await expectAccount({
       planTier: 'trial',
@@ -62,30 +62,30 @@ describe('the trial', () => {
   });
 
   it('grants no second 100 tokens from a receipt after startTrial', async () => {
-    await startTrial(store.context, uid);
-    store.context.clock.advance(DAY_MS);
+    await startTrial(storefront.context, uid);
+    storefront.context.clock.advance(DAY_MS);
 
-    await store.buy(uid, 'pro_monthly', { hasFreeTrial: true });
+    await storefront.buyProduct(uid, 'pro_monthly', { hasFreeTrial: true });
 
-    expect(await readLedgerRows(store.context, uid)).toEqual([['trialGrant', 'plan', 100]]);
+    expect(await readLedgerRows(storefront.context, uid)).toEqual([['trialGrant', 'plan', 100]]);
     await expectAccount({ planTier: 'trial', renewalTier: 'pro' });
   });
 
   it('converts on the first paid period', async () => {
-    const receipt = await store.buy(uid, 'pro_monthly', { hasFreeTrial: true });
-    store.context.clock.advance(TRIAL_DURATION_MS);
-    await store.renew(receipt);
+    const receipt = await storefront.buyProduct(uid, 'pro_monthly', { hasFreeTrial: true });
+    storefront.context.clock.advance(TRIAL_DURATION_MS);
+    await storefront.renewSubscription(receipt);
 
-    await store.checkPlans();
+    await storefront.checkPlans();
 
     await expectAccount({ planTier: 'pro', planTokens: 300 });
   });
 
   it('is not available after a paid plan', async () => {
-    await store.buy(uid, 'pro_monthly');
-    store.context.clock.advance(FAKE_PERIOD_MS);
+    await storefront.buyProduct(uid, 'pro_monthly');
+    storefront.context.clock.advance(FAKE_PERIOD_MS);
 
-    await expect(startTrial(store.context, uid)).rejects.toMatchObject({
+    await expect(startTrial(storefront.context, uid)).rejects.toMatchObject({
       code: 'trialAlreadyUsed',
     });
   });
@@ -95,7 +95,7 @@ describe('a renewal', () => {
   it('replaces the plan tokens and leaves the permanent ones', async () => {
     await prepareRenewal();
 
-    await store.checkPlans();
+    await storefront.checkPlans();
 
     await expectAccount({ planTier: 'pro', planTokens: 300, permanentTokens: 50 });
   });
@@ -103,29 +103,29 @@ describe('a renewal', () => {
   it('is granted once by overlapping and repeated runs', async () => {
     await prepareRenewal();
 
-    await Promise.all([store.checkPlans(), store.checkPlans()]);
+    await Promise.all([storefront.checkPlans(), storefront.checkPlans()]);
     await checkPlansAfter(DAY_MS);
 
-    const rows = await readLedgerRows(store.context, uid);
+    const rows = await readLedgerRows(storefront.context, uid);
     expect(rows.filter(([reason]) => reason === 'planGrant')).toHaveLength(2);
   });
 
   it('that the store charges early waits for the end of the period', async () => {
-    const receipt = await store.buy(uid, 'pro_monthly');
-    store.context.clock.advance(FAKE_PERIOD_MS - DAY_MS);
-    await store.renew(receipt);
+    const receipt = await storefront.buyProduct(uid, 'pro_monthly');
+    storefront.context.clock.advance(FAKE_PERIOD_MS - DAY_MS);
+    await storefront.renewSubscription(receipt);
 
-    expect(await store.verify(uid, receipt)).toBe('deferred');
+    expect(await storefront.verifyReceipt(uid, receipt)).toBe('deferred');
     await checkPlansAfter(DAY_MS);
 
-    expect(await store.verify(uid, receipt)).toBe('alreadyGranted');
+    expect(await storefront.verifyReceipt(uid, receipt)).toBe('alreadyGranted');
   });
 
   it('is neither granted nor cancelled during a store outage, and is retried', async () => {
     await prepareRenewal();
-    vi.spyOn(store.verifier, 'fetchPurchase').mockRejectedValueOnce(OUTAGE);
+    vi.spyOn(storefront.verifier, 'fetchPurchase').mockRejectedValueOnce(OUTAGE);
 
-    await store.checkPlans();
+    await storefront.checkPlans();
     await expectAccount({ planTier: 'pro', renewalTier: 'pro', planTokens: 0 });
 
     await checkPlansAfter(5 * 60 * 1000);
@@ -133,7 +133,7 @@ describe('a renewal', () => {
   });
 
   it('is not granted by elapsed time while the store retries the payment', async () => {
-    await store.buy(uid, 'pro_monthly');
+    await storefront.buyProduct(uid, 'pro_monthly');
 
     await checkPlansAfter(FAKE_PERIOD_MS);
 
@@ -141,25 +141,27 @@ describe('a renewal', () => {
   });
 
   it('after a reverted cancellation is granted although a spend ended the plan first', async () => {
-    await store.buy(uid, 'tokens_100');
-    const receipt = await store.buy(uid, 'pro_monthly');
-    await store.updatePurchase(receipt, { renewalProductId: null });
+    await storefront.buyProduct(uid, 'tokens_100');
+    const receipt = await storefront.buyProduct(uid, 'pro_monthly');
+    await storefront.updatePurchase(receipt, { renewalProductId: null });
     await checkPlansAfter(FAKE_PERIOD_MS - 1);
-    store.context.clock.advance(1);
-    await store.renew(receipt);
-    await runAccountTransaction(store.context, uid, (account) => spendTokens(account, 10, 'job'));
+    storefront.context.clock.advance(1);
+    await storefront.renewSubscription(receipt);
+    await runAccountTransaction(storefront.context, uid, (account) =>
+      spendTokens(account, 10, 'job'),
+    );
 
-    await store.checkPlans();
+    await storefront.checkPlans();
 
     await expectAccount({ planTier: 'pro', planTokens: 300 });
   });
 
   it('is not stopped by another account that fails', async () => {
-    const failingUid = await createTestAccount(store.context, { planTier: 'trial' });
-    await store.context.firestore.doc(`users/${failingUid}`).update({ planTokens: 0.5 });
+    const failingUid = await createTestAccount(storefront.context, { planTier: 'trial' });
+    await storefront.context.firestore.doc(`users/${failingUid}`).update({ planTokens: 0.5 });
     await prepareRenewal();
 
-    await store.checkPlans();
+    await storefront.checkPlans();
 
     await expectAccount({ planTier: 'trial' }, failingUid);
     await expectAccount({ planTokens: 300 });
@@ -167,11 +169,11 @@ describe('a renewal', () => {
 
   it('goes to the account that resubscribed with the same store account', async () => {
     const receipt = await prepareRenewal();
-    const otherUid = await createTestAccount(store.context);
-    const accountToken = await issueAccountToken(store.context, otherUid);
-    await store.updatePurchase(receipt, { accountToken });
+    const otherUid = await createTestAccount(storefront.context);
+    const accountToken = await issueAccountToken(storefront.context, otherUid);
+    await storefront.updatePurchase(receipt, { accountToken });
 
-    await store.checkPlans();
+    await storefront.checkPlans();
 
     await expectAccount({ planTier: 'pro', planTokens: 300 }, otherUid);
     await expectAccount({ planTier: 'none' });
@@ -180,11 +182,11 @@ describe('a renewal', () => {
 
 describe('a subscription that the store rejects', () => {
   beforeEach(() => {
-    vi.spyOn(store.verifier, 'fetchPurchase').mockRejectedValue(REJECTION);
+    vi.spyOn(storefront.verifier, 'fetchPurchase').mockRejectedValue(REJECTION);
   });
 
   it('keeps its paid period', async () => {
-    await store.buy(uid, 'pro_monthly');
+    await storefront.buyProduct(uid, 'pro_monthly');
 
     await checkPlansAfter(DAY_MS);
 
@@ -192,7 +194,7 @@ describe('a subscription that the store rejects', () => {
   });
 
   it('ends the plan after the paid period', async () => {
-    await store.buy(uid, 'pro_monthly');
+    await storefront.buyProduct(uid, 'pro_monthly');
 
     await checkPlansAfter(FAKE_PERIOD_MS);
 
@@ -201,8 +203,8 @@ describe('a subscription that the store rejects', () => {
 
   it('renews when the store accepts it again', async () => {
     await prepareRenewal();
-    await store.checkPlans();
-    vi.mocked(store.verifier.fetchPurchase).mockRestore();
+    await storefront.checkPlans();
+    vi.mocked(storefront.verifier.fetchPurchase).mockRestore();
 
     await checkPlansAfter(DAY_MS);
 
@@ -210,7 +212,7 @@ describe('a subscription that the store rejects', () => {
   });
 
   it('is no longer polled after MAX_REJECTION_DURATION_MS', async () => {
-    await store.buy(uid, 'pro_monthly');
+    await storefront.buyProduct(uid, 'pro_monthly');
     await checkPlansAfter(FAKE_PERIOD_MS);
 
     await checkPlansAfter(MAX_REJECTION_DURATION_MS);
@@ -220,8 +222,8 @@ describe('a subscription that the store rejects', () => {
 });
 
 it('does not ask the store about an account that is not due', async () => {
-  await store.buy(uid, 'pro_monthly');
-  const fetchPurchase = vi.spyOn(store.verifier, 'fetchPurchase');
+  await storefront.buyProduct(uid, 'pro_monthly');
+  const fetchPurchase = vi.spyOn(storefront.verifier, 'fetchPurchase');
 
   await checkPlansAfter(DAY_MS - 1);
 
@@ -229,29 +231,31 @@ it('does not ask the store about an account that is not due', async () => {
 });
 
 describe('a plan change', () => {
-  it('upgrades at once and retires the replaced subscription', async () => {
-    const replacedReceipt = await store.buy(uid, 'pro_monthly');
+  it('upgrades at once and ends the replaced subscription', async () => {
+    const replacedReceipt = await storefront.buyProduct(uid, 'pro_monthly');
 
-    await store.buy(uid, 'pro_plus_monthly');
+    await storefront.buyProduct(uid, 'pro_plus_monthly');
 
     await expectAccount({ planTier: 'proPlus', planTokens: 3000, renewalTier: 'proPlus' });
-    expect(await store.verify(uid, replacedReceipt)).toBe('ended');
+    expect(await storefront.verifyReceipt(uid, replacedReceipt)).toBe('ended');
   });
 
   it('downgrades at the end of the period', async () => {
-    await store.buy(uid, 'pro_plus_monthly');
+    await storefront.buyProduct(uid, 'pro_plus_monthly');
 
-    const receipt = await store.buy(uid, 'pro_monthly');
+    const receipt = await storefront.buyProduct(uid, 'pro_monthly');
     await expectAccount({ planTier: 'proPlus', planTokens: 3000, renewalTier: 'pro' });
 
-    store.context.clock.advance(FAKE_PERIOD_MS);
-    await store.renew(receipt, 'pro_monthly');
-    await store.checkPlans();
+    storefront.context.clock.advance(FAKE_PERIOD_MS);
+    await storefront.renewSubscription(receipt, 'pro_monthly');
+    await storefront.checkPlans();
     await expectAccount({ planTier: 'pro', planTokens: 300 });
   });
 
   it('cancels at the end of the period', async () => {
-    await store.updatePurchase(await store.buy(uid, 'pro_monthly'), { renewalProductId: null });
+    await storefront.updatePurchase(await storefront.buyProduct(uid, 'pro_monthly'), {
+      renewalProductId: null,
+    });
 
     await checkPlansAfter(DAY_MS);
     await expectAccount({ planTier: 'pro', planTokens: 300, renewalTier: null });

@@ -13,7 +13,7 @@ async function captureHeading(page: Page, heading: string, name: string) {
 }
 
 test('account: legal pages and a refused device sign-in', async ({ page, device }) => {
-  await device.launch();
+  await device.launchApp();
   await page.getByRole('link', { name: 'Terms' }).click();
   await captureHeading(page, 'Terms', 'terms');
   await pressButton(page, 'Back');
@@ -127,7 +127,7 @@ test('account: a restore in progress', async ({ page, device, openApp }) => {
 });
 
 test('account: deletion of an Apple user', async ({ page, device }) => {
-  await device.launch();
+  await device.launchApp();
   await openSignIn(page);
   await pressButton(page, 'Continue with Apple');
   await submitHandle(page, `kai_${createUniqueSuffix()}`);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getDemoPhotoPath } from '../acceptance/support/BrowserDevice';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
-import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
 import { captureScreen } from './support/captureScreen';
 
 async function openBuilder(page: Page) {

@@ -2,7 +2,11 @@ import type { Page } from '@playwright/test';
 import type { AppError } from '../../common/errors';
 import { pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
-import { openPlanScreen, setStoreMode, simulateStoreEvent } from '../acceptance/support/storeSteps';
+import {
+  openPlanScreen,
+  setStorefrontMode,
+  simulateStorefrontEvent,
+} from '../acceptance/support/storefrontSteps';
 import { captureScreen } from './support/captureScreen';
 
 async function captureWithText(page: Page, text: string, name: string) {
@@ -29,7 +33,7 @@ test('billing: before a subscription', async ({ page, openApp }) => {
 
 test('billing: the free week without a store', async ({ page, openApp }) => {
   await openApp({ planTier: 'trial' });
-  await setStoreMode(page, 'unavailable');
+  await setStorefrontMode(page, 'unavailable');
   await openPlanScreen(page);
   await captureWithText(page, 'The store isn’t available', 'billing-trial-no-store');
 });
@@ -39,17 +43,17 @@ test('billing: a subscriber', async ({ page, device, openApp }) => {
   await openPlanScreen(page);
   await captureWithText(page, 'You’re on Pro Plus', 'billing-pro-plus');
 
-  await simulateStoreEvent(page, 'cancel');
-  await setStoreMode(page, 'refuse');
+  await simulateStorefrontEvent(page, 'cancel');
+  await setStorefrontMode(page, 'refuse');
   await page.getByRole('button', { name: 'Buy 100 tokens' }).click();
   await expect(page.getByText('declined the payment')).toBeVisible();
   await captureWithText(page, 'Cancelled.', 'billing-cancelled-refused');
 
-  await setStoreMode(page, 'pending');
+  await setStorefrontMode(page, 'pending');
   await page.getByRole('button', { name: 'Buy 300 tokens' }).click();
   await captureWithText(page, 'Payment pending.', 'billing-pending');
 
-  await simulateStoreEvent(page, 'lapse');
+  await simulateStorefrontEvent(page, 'lapse');
   await page.getByRole('button', { name: 'Token history' }).click();
   await captureWithText(page, 'Plan tokens expired', 'billing-history');
   await page.getByRole('button', { name: 'Back' }).click();

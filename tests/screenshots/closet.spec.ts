@@ -151,7 +151,7 @@ for (const [name, listKeysBehavior, expectedRole] of [
   ['failed', 'reject', 'alert'],
 ] as const) {
   test(`closet: ${name}`, async ({ page, device, server }) => {
-    await device.launch();
+    await device.launchApp();
     await breakCollection(page, 'items', listKeysBehavior);
     await device.signIn(await server.createUser({}));
     await expect(page.getByRole(expectedRole)).toBeVisible();
@@ -163,7 +163,7 @@ for (const [name, listKeysBehavior, expectedRole] of [
   });
 
   test(`closet: outfits ${name}`, async ({ page, device, server }) => {
-    await device.launch();
+    await device.launchApp();
     await breakCollection(page, 'outfits', listKeysBehavior);
     await device.signIn(await server.createUser({}));
     await chooseOption(page, 'Outfits');

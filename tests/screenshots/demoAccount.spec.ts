@@ -7,7 +7,7 @@ import { captureScreen } from './support/captureScreen';
 
 test('the demo account, as the README shows it', async ({ page, device, server }) => {
   await seedServer(server.context);
-  await device.launch();
+  await device.launchApp();
   await device.signIn(MIA_ACCOUNT);
   await expect(page.getByRole('button', { name: /^Striped tee, Worn/ })).toBeVisible();
   await captureScreen(page, 'demo-items');

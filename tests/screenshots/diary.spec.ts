@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
-import { getTodayDate } from '../../utils/diary/calendarDates';
-import { buildSnap } from '../support/app/builders';
+import { getTodayDate } from '../../utils/calendarDates';
+import { getDemoPhotoPath } from '../acceptance/support/BrowserDevice';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import {
   holdShutter,
@@ -10,7 +10,7 @@ import {
   saveSnap,
 } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
-import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
+import { buildSnap } from '../support/app/builders';
 import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
 
@@ -214,7 +214,7 @@ for (const [name, listKeysBehavior, expectedRole] of [
   ['failed', 'reject', 'alert'],
 ] as const) {
   test(`diary: ${name}`, async ({ page, device, server }) => {
-    await device.launch();
+    await device.launchApp();
     await breakCollection(page, 'snaps', listKeysBehavior);
     await device.signIn(await server.createUser({}));
     await openMyPage(page);

@@ -1,8 +1,8 @@
 import type { Page, Route } from '@playwright/test';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
+import { getDemoPhotoPath } from '../acceptance/support/BrowserDevice';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
-import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
 import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
 
@@ -109,7 +109,7 @@ for (const [name, listKeysBehavior, expectedRole] of [
   ['failed', 'reject', 'alert'],
 ] as const) {
   test(`dress-up and avatar: ${name}`, async ({ page, device, server }) => {
-    await device.launch();
+    await device.launchApp();
     await breakCollection(page, 'avatars', listKeysBehavior);
     await device.signIn(await server.createUser());
     await openDressUp(page);

@@ -5,7 +5,7 @@ import { expect, test } from '../acceptance/support/fixtures';
 import { openSignIn, signUp, submitCredentials } from '../acceptance/support/onboardingSteps';
 import { captureScreen } from './support/captureScreen';
 
-test.beforeEach(({ device }) => device.launch());
+test.beforeEach(({ device }) => device.launchApp());
 
 test('onboarding: welcome and sign-up', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();

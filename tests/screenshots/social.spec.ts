@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { createDemoFriendOf } from '../../dev/demo/server/seedFriends';
 import type { DevUser } from '../../dev/demo/demoAccounts';
+import { createDemoFriendOf } from '../../dev/demo/server/seedFriends';
 import { DEMO_FRIENDS } from '../../dev/social/demoFriends';
 import { removeFriend } from '../../functions/src/social/friends/endFriendship';
 import { setLike } from '../../functions/src/social/snaps/likes';
 import { createFriendLink } from '../../utils/social/friendLinks';
+import { getDemoPhotoPath } from '../acceptance/support/BrowserDevice';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { openMyPage } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
@@ -15,7 +16,6 @@ import {
   takeNormalSnap,
   waitForSharedPhoto,
 } from '../acceptance/support/socialSteps';
-import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
 import { createUniqueSuffix, type TestServer } from '../acceptance/support/TestServer';
 import { createFriendship, sendRequestTo, shareSnap } from '../support/server/socialFixtures';
 import { captureScreen } from './support/captureScreen';
@@ -125,7 +125,7 @@ test('social: empty, long names, scanner, link and offline', async ({
   await device.setOffline(true);
   await expect(page.getByText('Reconnect to add a friend.')).toBeVisible();
   await captureScreen(page, 'social-scanner-offline');
-  await device.launch(`/?link=${encodeURIComponent(createFriendLink(addressee.handle))}`);
+  await device.launchApp(`/?link=${encodeURIComponent(createFriendLink(addressee.handle))}`);
   await expect(page.getByRole('button', { name: 'Send request' })).toBeVisible();
   await captureScreen(page, 'social-link');
   await pressButton(page, 'Cancel');
@@ -249,7 +249,7 @@ for (const [name, queryBehavior, expectedRole] of [
   ['failed', 'reject', 'alert'],
 ] as const) {
   test(`social: friends ${name}`, async ({ page, device, server }) => {
-    await device.launch();
+    await device.launchApp();
     await breakQuery(page, 'friendships', queryBehavior);
     await device.signIn(await server.createUser({}));
     await openFriends(page);

@@ -1,7 +1,7 @@
+import { getDemoPhotoPath } from '../acceptance/support/BrowserDevice';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { openSnapCamera, saveSnap } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
-import { getDemoPhotoPath } from '../acceptance/support/TestDevice';
 import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
 
@@ -68,7 +68,7 @@ for (const [name, listKeysBehavior, expectedRole] of [
   ['failed', 'reject', 'alert'],
 ] as const) {
   test(`the tray: ${name}`, async ({ page, device, server }) => {
-    await device.launch();
+    await device.launchApp();
     await breakCollection(page, 'stickers', listKeysBehavior);
     await device.signIn(await server.createUser());
     await chooseOption(page, 'Stickers');
@@ -77,7 +77,7 @@ for (const [name, listKeysBehavior, expectedRole] of [
   });
 
   test(`the Sticker Maker: ${name}`, async ({ page, device, server }) => {
-    await device.launch();
+    await device.launchApp();
     await breakCollection(page, 'avatars', listKeysBehavior);
     await device.signIn(await server.createUser());
     await chooseOption(page, 'Stickers');
@@ -101,7 +101,7 @@ test('the Sticker Editor: loading', async ({ page, device, openApp }) => {
 });
 
 test('the Sticker Editor: unreadable stickers', async ({ page, device, server }) => {
-  await device.launch();
+  await device.launchApp();
   await breakCollection(page, 'stickers', 'reject');
   await device.signIn(await server.createUser());
   await openSnapCamera(page);

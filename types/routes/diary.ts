@@ -1,4 +1,4 @@
-import type { SnapCapture } from '../../utils/diary/snapMedia';
+import type { SnapCapture } from '../media';
 
 export type DiaryRouteParams = {
   /** `date` is a past day to fill in; by default a snap belongs to the day when it is taken. */

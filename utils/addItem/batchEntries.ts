@@ -4,9 +4,9 @@ import type { ErrorCode } from '../../common/errors';
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { PHOTO_FAILURE_TITLES } from '../../constants/aiJobTexts';
 import type { AiJobRecord, BatchPhoto, CandidateDraft } from '../../types/aiJobRecords';
-import { findAiBlocker, type AiBlocker } from '../findAiBlocker';
+import { findAiBlocker, type AiBlocker } from '../aiJobs/findAiBlocker';
+import { isAwaitingRequeue, isBeingDiscarded } from '../aiJobs/jobStates';
 import { createDrafts } from './candidateDrafts';
-import { isAwaitingRequeue, isBeingDiscarded } from './jobStates';
 
 export type BatchEntryStatus = 'queued' | 'running' | 'ready' | 'settling' | 'failed';
 

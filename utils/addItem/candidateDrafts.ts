@@ -1,7 +1,7 @@
 import type { Box, Candidate } from '../../common/aiJobs';
 import type { CandidateDraft, CutoutSelection } from '../../types/aiJobRecords';
 import type { Item } from '../../types/records';
-import { getDefaultName, resolveName } from './itemDetails';
+import { getDefaultName, resolveName } from '../itemDetails';
 
 /** The largest gap between the halves of a dress, as a fraction of the photo's height. */
 const MAX_DRESS_GAP = 0.03;

@@ -3,7 +3,7 @@ import { hasActivePlan, type Account } from '../../common/account';
 import { isUpgrade, PLAN_TOKEN_COUNTS, type PaidTier } from '../../common/products';
 import { TRIAL_TOKEN_COUNT } from '../../common/tokens';
 import type { IllustrationName } from '../../constants/illustrations';
-import type { StoreProduct } from '../../types/billing';
+import type { StorefrontProduct } from '../../types/billing';
 import { formatCount } from '../format';
 
 export const TIER_NAMES: Record<PaidTier, string> = { pro: 'Pro', proPlus: 'Pro Plus' };
@@ -95,7 +95,7 @@ export function describeOffer(
   account: Account,
   isPlanActive: boolean,
   tier: PaidTier,
-  product: StoreProduct,
+  product: StorefrontProduct,
 ): PlanOffer {
   const name = TIER_NAMES[tier];
   const price = `${product.price} a month.`;

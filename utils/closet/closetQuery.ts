@@ -1,8 +1,8 @@
 import type { Category } from '../../common/category';
 import { CATEGORY_DETAILS } from '../../constants/categories';
 import type { Item, Outfit } from '../../types/records';
-import type { WearTallies } from '../statistics/wearStatistics';
 import { createSortKey, normalizeText, splitSearchTerms } from './searchText';
+import type { WearTallies } from './wearStatistics';
 
 export type SortOrder = 'newest' | 'name' | 'mostWorn' | 'leastWorn';
 

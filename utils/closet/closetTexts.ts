@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import type { Item } from '../../types/records';
-import { addDays } from '../diary/calendarDates';
-import { formatRelativeDate } from '../diary/diaryFormats';
+import { addDays } from '../calendarDates';
+import { formatRelativeDate } from '../dateFormats';
 import { formatCount } from '../format';
-import type { WearTally } from '../statistics/wearStatistics';
+import type { WearTally } from './wearStatistics';
 
 /** Within this many days a weekday's name identifies one date. */
 const RECENT_DAY_COUNT = 6;

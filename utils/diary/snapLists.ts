@@ -1,5 +1,5 @@
 import type { Snap } from '../../types/records';
-import { getMonth } from './calendarDates';
+import { getMonth } from '../calendarDates';
 
 /** A row of the diary's list: a month's heading or a snap. */
 export type DiaryRow = { type: 'month'; key: string; month: string } | SnapRow;

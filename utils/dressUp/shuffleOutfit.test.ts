@@ -5,7 +5,7 @@ import type { Item } from '../../types/records';
 import { shuffleOutfit, type ShuffleInput } from './shuffleOutfit';
 
 const buildPlainItem = (id: string, category: Category) => buildItem({ id, category });
-const buildLoudItem = (id: string, category: Category) =>
+const buildHighContrastItem = (id: string, category: Category) =>
   buildItem({
     id,
     category,
@@ -75,21 +75,28 @@ describe('shuffleOutfit', () => {
     expect(listOutcomes([tee, jeans, { ...dress, isArchived: true }])).toEqual(['jeans tee']);
   });
 
-  it('picks a plain top when every bottom is loud', () => {
-    const closetItems = [tee, buildLoudItem('stripes', 'top'), buildLoudItem('plaid', 'bottom')];
+  it('picks a plain top when every bottom is high-contrast', () => {
+    const closetItems = [
+      tee,
+      buildHighContrastItem('stripes', 'top'),
+      buildHighContrastItem('plaid', 'bottom'),
+    ];
 
     expect(listOutcomes(closetItems)).toEqual(['plaid tee']);
   });
 
-  it('adds no loud item to a locked loud one', () => {
-    const coat = buildLoudItem('coat', 'outer');
-    const closetItems = [coat, tee, jeans, buildLoudItem('floral', 'dress')];
+  it('adds no high-contrast item to a locked high-contrast one', () => {
+    const coat = buildHighContrastItem('coat', 'outer');
+    const closetItems = [coat, tee, jeans, buildHighContrastItem('floral', 'dress')];
 
     expect(listOutcomes(closetItems, { lockedItems: [coat] })).toEqual(['coat jeans tee']);
   });
 
-  it('accepts two loud items when nothing else completes the outfit', () => {
-    const closetItems = [buildLoudItem('stripes', 'top'), buildLoudItem('plaid', 'bottom')];
+  it('accepts two high-contrast items when nothing else completes the outfit', () => {
+    const closetItems = [
+      buildHighContrastItem('stripes', 'top'),
+      buildHighContrastItem('plaid', 'bottom'),
+    ];
 
     expect(listOutcomes(closetItems)).toEqual(['plaid stripes']);
   });

@@ -8,7 +8,7 @@ import { getSlot } from './outfitSlots';
 const BASE_LAYOUTS: Category[][] = [['top', 'bottom'], ['dress']];
 const OPTIONAL_CATEGORIES: Category[] = ['outer', 'bag', 'accessory'];
 const OPTIONAL_ITEM_PROBABILITY = 2 / 3;
-const LOUD_PATTERN_KINDS: Pattern['kind'][] = ['stripes', 'checks', 'print'];
+const HIGH_CONTRAST_PATTERN_KINDS: Pattern['kind'][] = ['stripes', 'checks', 'print'];
 /** An item's weight grows by one for each day since it was worn, up to this many days. */
 const MAX_UNWORN_DAY_COUNT = 30;
 /** Makes an item that is already in a slot less likely, so that a shuffle changes the outfit. */
@@ -26,13 +26,15 @@ export interface ShuffleInput {
   getRandom: () => number;
 }
 
-function hasLoudPattern({ category, appearance }: Item): boolean {
+function hasHighContrastPattern({ category, appearance }: Item): boolean {
   const kind = appearance?.pattern?.kind;
-  return supportsPattern(category) && kind !== undefined && LOUD_PATTERN_KINDS.includes(kind);
+  return (
+    supportsPattern(category) && kind !== undefined && HIGH_CONTRAST_PATTERN_KINDS.includes(kind)
+  );
 }
 
-function hasOnlyLoudItems(items: Item[]): boolean {
-  return items.length > 0 && items.every(hasLoudPattern);
+function hasOnlyHighContrastItems(items: Item[]): boolean {
+  return items.length > 0 && items.every(hasHighContrastPattern);
 }
 
 function getWeight(item: Item, { currentItems, getLastWornDate, today }: ShuffleInput): number {
@@ -62,13 +64,13 @@ function listCandidates(category: Category, { closetItems, lockedItems }: Shuffl
 
 /** Chooses between a top with a bottom and a dress. Returns the candidates for each category. */
 function chooseBaseCandidates(input: ShuffleInput): Item[][] {
-  const lockedLoudCount = input.lockedItems.filter(hasLoudPattern).length;
+  const lockedHighContrastCount = input.lockedItems.filter(hasHighContrastPattern).length;
   const layouts = BASE_LAYOUTS.map((categories) =>
     categories.map((category) => listCandidates(category, input)),
   );
   const completeLayouts = layouts.filter((layout) => layout.every((items) => items.length > 0));
   const quietLayouts = completeLayouts.filter(
-    (layout) => lockedLoudCount + layout.filter(hasOnlyLoudItems).length <= 1,
+    (layout) => lockedHighContrastCount + layout.filter(hasOnlyHighContrastItems).length <= 1,
   );
   const preferredLayouts = quietLayouts.length > 0 ? quietLayouts : completeLayouts;
   const upperItem = sampleItem(
@@ -80,13 +82,13 @@ function chooseBaseCandidates(input: ShuffleInput): Item[][] {
 
 /**
  * Returns `lockedItems` plus a top and a bottom or a dress, shoes and some optional items. A second
- * loud pattern appears only when the outfit cannot be completed without it.
+ * high-contrast pattern appears only when the outfit cannot be completed without it.
  */
 export function shuffleOutfit(input: ShuffleInput): Item[] {
   const outfit = [...input.lockedItems];
   const addItem = (candidates: Item[], isRequired: boolean): void => {
-    const matchingItems = outfit.some(hasLoudPattern)
-      ? candidates.filter((item) => !hasLoudPattern(item))
+    const matchingItems = outfit.some(hasHighContrastPattern)
+      ? candidates.filter((item) => !hasHighContrastPattern(item))
       : candidates;
     const item = sampleItem(
       matchingItems.length === 0 && isRequired ? candidates : matchingItems,
@@ -95,9 +97,10 @@ export function shuffleOutfit(input: ShuffleInput): Item[] {
     if (item) outfit.push(item);
   };
 
-  // A category with only loud items goes first, so that the others can avoid a second one.
+  // A category with only high-contrast items goes first, so that the others can avoid a second one.
   const requiredCandidates = [...chooseBaseCandidates(input), listCandidates('shoes', input)].sort(
-    (first, second) => Number(hasOnlyLoudItems(second)) - Number(hasOnlyLoudItems(first)),
+    (first, second) =>
+      Number(hasOnlyHighContrastItems(second)) - Number(hasOnlyHighContrastItems(first)),
   );
   for (const candidates of requiredCandidates) addItem(candidates, true);
   for (const category of OPTIONAL_CATEGORIES) {

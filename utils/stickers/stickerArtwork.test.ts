@@ -1,8 +1,8 @@
 import type { RgbaImage } from '../../common/rgbaImage';
 import { hairStyleSchema } from '../../common/sprite/schemas';
 import { SPRITE_CONFIG } from '../../tests/support/app/builders';
+import { decodePng } from '../png';
 import { createOutlineMask } from './outlineMask';
-import { decodePng } from './png';
 import {
   composeSticker,
   createPhotoArtwork,

@@ -6,13 +6,13 @@ import { renderSprite } from '../../common/sprite/renderSprite';
 import { resolvePixels } from '../../common/sprite/resolvePixels';
 import type { SpriteConfig } from '../../common/sprite/schemas';
 import { cropImage, type PixelRectangle } from '../../common/sprite/spriteCrops';
+import { encodePng, MIN_SINGLE_PASS_PIXEL_COUNT } from '../png';
 import {
   createOutlineMask,
   findSubjectBounds,
   SOLID_ALPHA,
   type OutlineOptions,
 } from './outlineMask';
-import { encodePng, MIN_SINGLE_PASS_PIXEL_COUNT } from './png';
 
 export type SpriteFraming = 'figure' | 'face';
 

@@ -3,7 +3,7 @@ import type { Services } from '../../../services/Services';
 import { SNAP_COLLECTION } from '../../../services/storage/collections';
 import { createRecordRepository } from '../../../services/storage/RecordRepository';
 import { createUserFiles } from '../../../services/storage/UserFiles';
-import { addDays, getTodayDate } from '../../../utils/diary/calendarDates';
+import { addDays, getTodayDate } from '../../../utils/calendarDates';
 import { DEMO_SNAPS } from '../demoSnaps';
 import { loadDemoAsset } from './loadDemoAsset';
 

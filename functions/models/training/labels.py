@@ -1,4 +1,4 @@
-"""Output classes of the models. The order matches functions/src/ai/embedded/modelClasses.ts."""
+"""Output classes of the models. The order matches functions/src/ai/models/modelClasses.ts."""
 
 CLASSIFIER_LABELS: list[str] = [
     "dress",

@@ -12,13 +12,13 @@ async function loadBackend({
   modelsDirectory,
 }: ConfiguredBackendOptions): Promise<InferenceBackend> {
   const settings = parseAiServiceSettings(environment);
-  const { createVisionModels } = await import('./embedded/visionModels');
+  const { createVisionModels } = await import('./models/visionModels');
   const models = createVisionModels({ modelsDirectory });
   if (settings) {
     const { createRemoteBackend } = await import('./remote/createRemoteBackend');
     return createRemoteBackend({ settings, models });
   }
-  const { createEmbeddedBackend } = await import('./embedded/createEmbeddedBackend');
+  const { createEmbeddedBackend } = await import('./createEmbeddedBackend');
   return createEmbeddedBackend(models);
 }
 

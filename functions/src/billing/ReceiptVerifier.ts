@@ -1,9 +1,9 @@
-import type { Receipt, StoreName } from '../../../common/callables/billing';
+import type { Receipt, StorefrontName } from '../../../common/callables/billing';
 import type { PackProductId, PlanProductId, ProductId } from '../../../common/products';
 
 /** Identifies a purchase in requests to its store. */
 export interface PurchaseReference {
-  store: StoreName;
+  store: StorefrontName;
   productId: ProductId;
   lookupKey: string;
 }
@@ -39,17 +39,17 @@ export interface PlanPurchase extends PurchaseState {
   renewalProductId: PlanProductId | null;
 }
 
-export type StorePurchase = PackPurchase | PlanPurchase;
+export type StorefrontPurchase = PackPurchase | PlanPurchase;
 
 /** One store. Methods reject with 'invalidReceipt', or 'storeUnavailable' if a retry can succeed. */
 export interface ReceiptVerifier {
   /** Authenticates `receipt` and resolves to the purchase's current state in the store. */
-  verifyReceipt(receipt: Receipt): Promise<StorePurchase>;
-  fetchPurchase(reference: PurchaseReference): Promise<StorePurchase>;
+  verifyReceipt(receipt: Receipt): Promise<StorefrontPurchase>;
+  fetchPurchase(reference: PurchaseReference): Promise<StorefrontPurchase>;
   /** Confirms the delivery of a purchase whose `isAcknowledged` is false. */
-  acknowledgePurchase(purchase: StorePurchase): Promise<void>;
+  acknowledgePurchase(purchase: StorefrontPurchase): Promise<void>;
   isRefunded(grant: GrantReference): Promise<boolean>;
 }
 
 /** Rejects with 'storeUnavailable' for a store without settings. */
-export type ReceiptVerifierLoader = (store: StoreName) => Promise<ReceiptVerifier>;
+export type ReceiptVerifierLoader = (storefront: StorefrontName) => Promise<ReceiptVerifier>;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { PlanTier } from '../../../common/account';
-import type { StoreName } from '../../../common/callables/billing';
+import type { StorefrontName } from '../../../common/callables/billing';
 import type { PaidTier } from '../../../common/products';
 import type { GrantReference, PurchaseReference } from './ReceiptVerifier';
 
@@ -54,6 +54,6 @@ export function getSubscriptions(firestore: Firestore): CollectionReference<Subs
 }
 
 /** Hashes a store's `key`, which can be longer than a document ID or contain slashes. */
-export function createDocumentId(store: StoreName, key: string): string {
-  return createHash('sha256').update(`${store}:${key}`).digest('hex');
+export function createDocumentId(storefront: StorefrontName, key: string): string {
+  return createHash('sha256').update(`${storefront}:${key}`).digest('hex');
 }

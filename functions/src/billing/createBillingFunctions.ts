@@ -17,12 +17,12 @@ import { verifyReceipt } from './verifyReceipt';
 export interface BillingDependencies {
   loadReceiptVerifier: ReceiptVerifierLoader;
   /** The Functions secrets that the verifiers read from their environment. */
-  storeSecretNames: string[];
+  storefrontSecretNames: string[];
 }
 
 export function createBillingFunctions(
   context: ServerContext,
-  { loadReceiptVerifier, storeSecretNames: secrets }: BillingDependencies,
+  { loadReceiptVerifier, storefrontSecretNames: secrets }: BillingDependencies,
 ): FunctionMap {
   return {
     preparePurchase: createCallable(

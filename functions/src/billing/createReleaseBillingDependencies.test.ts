@@ -1,6 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { createCertificateAuthority } from '../../../tests/support/stores/certificateAuthority';
+import { createCertificateAuthority } from '../../../tests/support/storefronts/certificateAuthority';
 import { createReleaseBillingDependencies } from './createReleaseBillingDependencies';
 
 const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -15,15 +15,18 @@ const APP_STORE_SETTINGS = {
 beforeEach(() => void vi.stubGlobal('fetch', vi.fn()));
 afterEach(() => void vi.unstubAllGlobals());
 
-it.each(['appStore', 'googlePlay'] as const)('refuses %s without its settings', async (store) => {
-  await expect(
-    createReleaseBillingDependencies({}).loadReceiptVerifier(store),
-  ).rejects.toMatchObject({ code: 'storeUnavailable' });
-});
+it.each(['appStore', 'googlePlay'] as const)(
+  'refuses %s without its settings',
+  async (storefront) => {
+    await expect(
+      createReleaseBillingDependencies({}).loadReceiptVerifier(storefront),
+    ).rejects.toMatchObject({ code: 'storeUnavailable' });
+  },
+);
 
 it('binds the API key secret only when the App Store is configured', () => {
-  expect(createReleaseBillingDependencies({}).storeSecretNames).toEqual([]);
-  expect(createReleaseBillingDependencies(APP_STORE_SETTINGS).storeSecretNames).toEqual([
+  expect(createReleaseBillingDependencies({}).storefrontSecretNames).toEqual([]);
+  expect(createReleaseBillingDependencies(APP_STORE_SETTINGS).storefrontSecretNames).toEqual([
     'APP_STORE_PRIVATE_KEY',
   ]);
 });

@@ -1,5 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-import type { StoreName } from '../../../common/callables/billing';
+import type { StorefrontName } from '../../../common/callables/billing';
 import { AppError } from '../../../common/errors';
 import type { Environment } from '../ai/remote/aiServiceSettings';
 import { systemClock } from '../Clock';
@@ -59,9 +59,10 @@ const VERIFIER_LOADERS = { appStore: loadAppStoreVerifier, googlePlay: loadGoogl
 
 /** Each verifier and its libraries load on first use. */
 export function createReleaseBillingDependencies(settings: Environment): BillingDependencies {
-  const verifiers: Partial<Record<StoreName, Promise<ReceiptVerifier>>> = {};
+  const verifiers: Partial<Record<StorefrontName, Promise<ReceiptVerifier>>> = {};
   return {
-    loadReceiptVerifier: (store) => (verifiers[store] ??= VERIFIER_LOADERS[store](settings)),
-    storeSecretNames: settings.APP_STORE_BUNDLE_ID?.trim() ? ['APP_STORE_PRIVATE_KEY'] : [],
+    loadReceiptVerifier: (storefront) =>
+      (verifiers[storefront] ??= VERIFIER_LOADERS[storefront](settings)),
+    storefrontSecretNames: settings.APP_STORE_BUNDLE_ID?.trim() ? ['APP_STORE_PRIVATE_KEY'] : [],
   };
 }

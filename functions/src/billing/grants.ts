@@ -3,7 +3,7 @@ import { AppError } from '../../../common/errors';
 import type { LockedAccount } from '../accounts/lockAccount';
 import { createDocumentId, getGrants, type GrantRecord } from './billingDocuments';
 import { getRefundCheckTime } from './checkSchedule';
-import type { StorePurchase } from './ReceiptVerifier';
+import type { StorefrontPurchase } from './ReceiptVerifier';
 
 /** Throws 'receiptOwnedByOtherAccount' if `ownerUid` is set and differs from `uid`. */
 export function assertOwner(uid: string, ownerUid: string | null | undefined): void {
@@ -16,7 +16,7 @@ export function assertOwner(uid: string, ownerUid: string | null | undefined): v
 export async function lockGrant(
   firestore: Firestore,
   account: LockedAccount,
-  { store, grantKey }: StorePurchase,
+  { store, grantKey }: StorefrontPurchase,
 ): Promise<DocumentSnapshot<GrantRecord>> {
   const grant = await account.transaction.get(
     getGrants(firestore).doc(createDocumentId(store, grantKey)),
@@ -28,7 +28,7 @@ export async function lockGrant(
 export function writeGrant(
   { transaction, reference, nowMs }: LockedAccount,
   grant: DocumentSnapshot<GrantRecord>,
-  { store, productId, lookupKey, grantKey }: StorePurchase,
+  { store, productId, lookupKey, grantKey }: StorefrontPurchase,
   { tokenCount, period }: Pick<GrantRecord, 'tokenCount' | 'period'>,
 ): void {
   transaction.set(grant.ref, {

@@ -6,12 +6,12 @@ import { findBuyerUid } from './accountTokens';
 import { applySubscription } from './applySubscription';
 import { grantPack } from './grantPack';
 import { assertOwner } from './grants';
-import type { ReceiptVerifier, ReceiptVerifierLoader, StorePurchase } from './ReceiptVerifier';
+import type { ReceiptVerifier, ReceiptVerifierLoader, StorefrontPurchase } from './ReceiptVerifier';
 
 /** A failure is only logged: the grant stands, and the scheduled job acknowledges it again. */
 export async function acknowledgePurchase(
   verifier: ReceiptVerifier,
-  purchase: StorePurchase,
+  purchase: StorefrontPurchase,
 ): Promise<void> {
   if (purchase.isAcknowledged) return;
   await verifier
@@ -23,7 +23,7 @@ export async function acknowledgePurchase(
 export async function applyPurchase(
   context: ServerContext,
   verifier: ReceiptVerifier,
-  purchase: StorePurchase,
+  purchase: StorefrontPurchase,
   { uid, buyerUid }: { uid: string; buyerUid: string | null },
 ): Promise<ReceiptOutcome> {
   assertOwner(uid, buyerUid);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { getDemoPhotoPath, type TestDevice } from './TestDevice';
+import { getDemoPhotoPath, type BrowserDevice } from './BrowserDevice';
 import { pressButton } from './controlSteps';
 
 export const CORRUPT_PHOTO = {
@@ -15,7 +15,7 @@ export function readDemoPhoto(name: string) {
 }
 
 /** Opens Add Item from a tab and picks `photos` for AI. */
-export async function pickPhotosForAi(device: TestDevice, photos: (typeof CORRUPT_PHOTO)[]) {
+export async function pickPhotosForAi(device: BrowserDevice, photos: (typeof CORRUPT_PHOTO)[]) {
   await pressButton(device.page, 'Add item');
   await device.pickFiles(device.page.getByRole('button', { name: 'Pick photos' }), photos);
 }
@@ -52,8 +52,8 @@ export async function withholdJobReplies(page: Page, deliveredCount = 0) {
 }
 
 /** Kills the app, then lets job replies through again. */
-export async function restartWithJobReplies(device: TestDevice): Promise<void> {
+export async function restartWithJobReplies(device: BrowserDevice): Promise<void> {
   await device.page.goto('about:blank');
   await device.page.unroute('**/startAiJob');
-  await device.launch();
+  await device.launchApp();
 }

@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
 import type { DevUser } from '../../../dev/demo/demoAccounts';
 import type { DevSettings } from '../../../dev/settings/devSettings';
-import { TestDevice } from './TestDevice';
+import { BrowserDevice } from './BrowserDevice';
 import { TestServer, type UserOptions } from './TestServer';
 
 interface OpenAppOptions extends UserOptions {
@@ -12,11 +12,11 @@ interface TestFixtures {
   /** Every uncaught error of every device. One left here at the end fails the test. */
   pageErrors: Error[];
   /** Controls the test's `page`. */
-  device: TestDevice;
+  device: BrowserDevice;
   /** Creates a user and opens the app on `page`, signed in as that user. */
   openApp: (options?: OpenAppOptions) => Promise<DevUser>;
   /** Opens the app on another phone, signed in as `user` if one is given. */
-  openSecondDevice: (user?: DevUser) => Promise<TestDevice>;
+  openSecondDevice: (user?: DevUser) => Promise<BrowserDevice>;
 }
 
 export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
@@ -44,11 +44,11 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
     { auto: true },
   ],
 
-  device: ({ page }, provide) => provide(new TestDevice(page)),
+  device: ({ page }, provide) => provide(new BrowserDevice(page)),
 
   openApp: ({ server, device }, provide) =>
     provide(async ({ permissions, ...userOptions } = {}) => {
-      const [user] = await Promise.all([server.createUser(userOptions), device.launch()]);
+      const [user] = await Promise.all([server.createUser(userOptions), device.launchApp()]);
       if (permissions) await device.setPermissions(permissions);
       await device.signIn(user);
       return user;
@@ -59,9 +59,9 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
     await provide(async (user) => {
       const context = await browser.newContext();
       contexts.push(context);
-      const device = new TestDevice(await context.newPage());
+      const device = new BrowserDevice(await context.newPage());
       device.page.on('pageerror', (error) => pageErrors.push(error));
-      await device.launch();
+      await device.launchApp();
       if (user) await device.signIn(user);
       return device;
     });

@@ -1,9 +1,9 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { exportAccountDataCallable } from '../../../common/callables/accountData';
-import { writeBackupArchive } from '../../../stores/account/writeBackupArchive';
 import { restoreBackup } from '../../../stores/account/restoreBackup';
+import { writeBackupArchive } from '../../../stores/account/writeBackupArchive';
 import { buildAvatar, buildItem, buildOutfit, buildSnap, buildSticker } from './builders';
-import { createTestPhone, type TestPhone, type TestPhoneOptions } from './createTestPhone';
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from './createTestDevice';
 
 export const PICKED_URI = 'file:///picked/backup.zip';
 
@@ -12,9 +12,9 @@ export function createControls() {
 }
 
 /** A phone with records in every collection, two of which share a file. */
-export function createFullPhone(options: TestPhoneOptions = {}) {
+export function createFullDevice(options: TestDeviceOptions = {}) {
   const sourcePhotoPath = 'items/photo.jpg';
-  const phone = createTestPhone({
+  const device = createTestDevice({
     items: [
       buildItem({ id: 'tee', name: 'Café tee 👕', sourcePhotoPath }),
       buildItem({ id: 'jeans', category: 'bottom', sourcePhotoPath }),
@@ -25,19 +25,23 @@ export function createFullPhone(options: TestPhoneOptions = {}) {
     stickers: [buildSticker()],
     ...options,
   });
-  phone.services.functions.handle(exportAccountDataCallable, () => ({
+  device.services.functions.handle(exportAccountDataCallable, () => ({
     account: { planTier: 'proPlus', permanentTokens: 5000 },
   }));
-  return phone;
+  return device;
 }
 
-export async function exportBytes(phone: TestPhone) {
-  const { uri } = await writeBackupArchive(phone.startSession(), createControls());
-  return phone.disk.externalFiles.get(uri)!;
+export async function exportBytes(device: TestDevice) {
+  const { uri } = await writeBackupArchive(device.startSession(), createControls());
+  return device.disk.externalFiles.get(uri)!;
 }
 
-export function restoreBytes(phone: TestPhone, bytes: Uint8Array, session = phone.startSession()) {
-  phone.disk.externalFiles.set(PICKED_URI, bytes);
+export function restoreBytes(
+  device: TestDevice,
+  bytes: Uint8Array,
+  session = device.startSession(),
+) {
+  device.disk.externalFiles.set(PICKED_URI, bytes);
   return restoreBackup(session, PICKED_URI, createControls());
 }
 
@@ -52,7 +56,7 @@ export function editArchive(bytes: Uint8Array, changes: Record<string, object | 
 }
 
 /** Copies the phone's parsed values and its files, for a later comparison. */
-export function readDisk({ disk }: TestPhone) {
+export function readDisk({ disk }: TestDevice) {
   return {
     values: Object.fromEntries([...disk.values].map(([key, json]) => [key, JSON.parse(json)])),
     files: Object.fromEntries(

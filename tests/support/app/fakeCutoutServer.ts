@@ -6,7 +6,7 @@ import {
 } from '../../../common/callables/aiJobs';
 import { AppError } from '../../../common/errors';
 import { buildFailureSnapshot, buildResultSnapshot, encodeBase64 } from './builders';
-import { TEST_USER, type TestPhone } from './createTestPhone';
+import { TEST_USER, type TestDevice } from './createTestDevice';
 
 const image = encodeBase64('cut-out');
 
@@ -35,7 +35,7 @@ const CANDIDATES_BY_PHOTO: Record<string, Candidate[] | undefined> = {
 };
 
 /** Handles the cut-out callables of `phone`, holding and charging its permanent tokens. */
-export function installCutoutServer({ services: { database, functions } }: TestPhone) {
+export function installCutoutServer({ services: { database, functions } }: TestDevice) {
   const accountPath = `users/${TEST_USER.uid}`;
   const snapshotsByJobId = new Map<string, AiJobSnapshot>();
   const getBalance = (): number => database.documents.get(accountPath)!.permanentTokens;

@@ -1,8 +1,8 @@
 import { getSnapStateCallable, setVisibilityCallable } from '../../../common/callables/snaps';
 import { AppError } from '../../../common/errors';
-import { DEFAULT_AVATAR_TRAITS } from '../../../common/sprite/defaultAvatar';
 import type { Friendship, SharedSnap } from '../../../common/social';
-import { TEST_USER, type TestPhone } from './createTestPhone';
+import { DEFAULT_AVATAR_TRAITS } from '../../../common/sprite/defaultAvatar';
+import { TEST_USER, type TestDevice } from './createTestDevice';
 
 export function buildSharedSnap(fields: Partial<SharedSnap> = {}): SharedSnap {
   return {
@@ -20,9 +20,9 @@ export function buildSharedSnap(fields: Partial<SharedSnap> = {}): SharedSnap {
 }
 
 /** Adds a user whose uid and handle are the lower-case `displayName`, with a request to the test user. */
-export function addPerson(phone: TestPhone, displayName: string, status: Friendship['status']) {
+export function addPerson(device: TestDevice, displayName: string, status: Friendship['status']) {
   const uid = displayName.toLowerCase();
-  const { database } = phone.services;
+  const { database } = device.services;
   database.setDocument(`profiles/${uid}`, {
     handle: uid,
     displayName,
@@ -39,7 +39,7 @@ export function addPerson(phone: TestPhone, displayName: string, status: Friends
 }
 
 /** Answers the visibility callables with the server's revision rule. */
-export function serveVisibility({ services: { database, functions } }: TestPhone) {
+export function serveVisibility({ services: { database, functions } }: TestDevice) {
   const revisions = new Map<string, number>();
   const getPath = (snapId: string) => `users/${TEST_USER.uid}/snaps/${snapId}`;
   const findSnap = (snapId: string) =>

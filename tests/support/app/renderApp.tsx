@@ -1,23 +1,23 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../../App';
-import { createTestPhone, type TestPhone, type TestPhoneOptions } from './createTestPhone';
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from './createTestDevice';
 
 /** Launches the whole app on `phone`. Unmount the result and call this again to simulate a restart. */
-export async function launchApp(phone: TestPhone) {
-  const renderResult = render(<App services={phone.services} />);
+export async function launchApp(device: TestDevice) {
+  const renderResult = render(<App services={device.services} />);
   await screen.findAllByRole('button');
   return renderResult;
 }
 
 /** Launches the app on a new test phone. A signed-in user with an account starts on the Closet. */
-export async function renderApp(options?: TestPhoneOptions) {
-  const phone = createTestPhone(options);
-  await launchApp(phone);
-  return phone;
+export async function renderApp(options?: TestDeviceOptions) {
+  const device = createTestDevice(options);
+  await launchApp(device);
+  return device;
 }
 
 /** Waits for the control with this role and accessible name, then presses it. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 

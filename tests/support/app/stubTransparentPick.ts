@@ -1,9 +1,9 @@
 import sharp from 'sharp';
-import type { TestPhone } from './createTestPhone';
+import type { TestDevice } from './createTestDevice';
 import { addFakePhoto } from './fakeDevice';
 
 /** Makes the gallery return a transparent PNG, which loses its alpha when it is encoded as JPEG. */
-export async function stubTransparentPick({ disk, services }: TestPhone) {
+export async function stubTransparentPick({ disk, services }: TestDevice) {
   const photo = {
     uri: 'file:///cache/transparent.png',
     width: 1,

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
-import { startAiJob } from '../../../functions/src/ai/jobs/startAiJob';
 import type { JobId } from '../../../functions/src/ai/jobs/jobDocuments';
+import { startAiJob } from '../../../functions/src/ai/jobs/startAiJob';
 import type { ServerContext } from '../../../functions/src/ServerContext';
 import { createJobId, createStubProvider, DRESS_UP_INPUT } from './aiFixtures';
 
@@ -13,7 +13,7 @@ export function runJob(
   return startAiJob(context, async () => provider, id, input);
 }
 
-/** Starts a job and resolves once its provider is waiting for `succeed` or `fail`. */
+/** Starts a job and resolves once its provider is waiting for `resolveProvider` or `rejectProvider`. */
 export async function startPendingJob(context: ServerContext, uid: string, input = DRESS_UP_INPUT) {
   const id = createJobId(uid);
   const events = new EventEmitter();
@@ -26,11 +26,11 @@ export async function startPendingJob(context: ServerContext, uid: string, input
   return {
     id,
     snapshot,
-    succeed() {
+    resolveProvider() {
       events.emit('succeeded');
       return snapshot;
     },
-    fail(error = new Error('provider failure')) {
+    rejectProvider(error = new Error('provider failure')) {
       events.emit('error', error);
       return snapshot;
     },

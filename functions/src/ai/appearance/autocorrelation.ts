@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { getMean } from './statistics';
+import { getMean } from '../image/statistics';
 
 /** Fabric detail: three channels per pixel, with a local mean of zero. */
 export interface DetailField {

@@ -1,18 +1,18 @@
 import { clampValue } from '../../../../common/sprite/interpolation';
 import type { Pattern } from '../../../../common/sprite/schemas';
-import type { Rectangle } from '../embedded/geometry';
-import { clusterColors, findMajorityIndex, getCoreColor, mergeClusters } from './colorClusters';
-import { SPRITE_TORSO_WIDTH } from './fabric';
-import type { GarmentSample, SamplePixel } from './garmentSample';
-import { getBounds, splitIntoCells } from './geometry';
+import type { Rectangle } from '../image/geometry';
 import {
   formatFabricColor,
   getColorDistance,
   getMeanColor,
   getShadingDistance,
   type Oklab,
-} from './oklab';
-import { getMean, getQuantile } from './statistics';
+} from '../image/oklab';
+import { getBounds, splitIntoCells } from '../image/points';
+import { getMean, getQuantile } from '../image/statistics';
+import { clusterColors, findMajorityIndex, getCoreColor, mergeClusters } from './colorClusters';
+import { SPRITE_TORSO_WIDTH } from './fabric';
+import type { GarmentSample, SamplePixel } from './garmentSample';
 
 const MAX_GRAPHIC_SIZE = 12;
 const MAX_GRAPHIC_COLOR_COUNT = 4;

@@ -1,15 +1,15 @@
-import type { Rectangle } from '../embedded/geometry';
+import type { Rectangle } from '../image/geometry';
+import { formatFabricColor, getShadingDistance } from '../image/oklab';
+import { splitIntoCells } from '../image/points';
 import { findMajorityIndex, getLitColor, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
 import type { SamplePixel } from './garmentSample';
-import { splitIntoCells } from './geometry';
-import { formatFabricColor, getShadingDistance } from './oklab';
 
 const GRID_SIZE = 16;
 const MIN_BLOCK_CELL_COUNT = 48;
 
-/** Returns the base dye and at most two others that are large and distinct enough to be panels. */
-export function selectPanelDyes(
+/** Returns the base fabric color and at most two others that are large and distinct enough to be panels. */
+export function selectPanelColors(
   [base, ...others]: ColorCluster[],
   isWorn: boolean,
 ): ColorCluster[] {
@@ -22,14 +22,14 @@ export function selectPanelDyes(
   return [base, ...panels.slice(0, 2)];
 }
 
-/** Maps panels of `dyes` over `torso`. Pixels beside `torso` are sleeves. */
+/** Maps panels of `clusters` over `torso`. Pixels beside `torso` are sleeves. */
 export function describeColorBlocks(
   pixels: SamplePixel[],
-  dyes: ColorCluster[],
+  clusters: ColorCluster[],
   torso: Rectangle,
 ): Fabric {
-  const centers = dyes.map(({ center }) => center);
-  const palette = dyes.map((dye) => formatFabricColor(getLitColor(dye)));
+  const centers = clusters.map(({ center }) => center);
+  const palette = clusters.map((cluster) => formatFabricColor(getLitColor(cluster)));
   const digits = splitIntoCells(pixels, torso, GRID_SIZE, GRID_SIZE).map((row) =>
     row.map((cell) => findMajorityIndex(centers, cell)),
   );

@@ -6,7 +6,7 @@ import {
   getMeanColor,
   getRankedMeanColor,
   type Oklab,
-} from './oklab';
+} from '../image/oklab';
 
 export interface ColorCluster {
   members: Oklab[];

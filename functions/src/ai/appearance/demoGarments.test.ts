@@ -1,7 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { CATEGORY_BY_LABEL } from '../embedded/modelClasses';
+import { CATEGORY_BY_LABEL } from '../models/modelClasses';
 import { measureAppearance } from './measureAppearance';
 import { nameGarment } from './nameGarment';
 

@@ -1,5 +1,5 @@
+import { getQuantile } from '../image/statistics';
 import type { GarmentSample, SamplePixel } from './garmentSample';
-import { getQuantile } from './statistics';
 
 /** Medians over the tiles of a garment, so that a pattern may bend with the fabric. */
 export interface EdgeOrientation {

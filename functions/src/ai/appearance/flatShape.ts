@@ -1,9 +1,9 @@
 import type { Category } from '../../../../common/category';
 import type { Silhouette, SleeveLength } from '../../../../common/sprite/schemas';
+import { classifyValue } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
 import { classifyBag, classifyHat, classifyShoes } from './smallItemShape';
-import { classifyValue } from './statistics';
 import { createWidthProfile, type WidthProfile } from './widthProfile';
 
 /** Sleeves are short when the waist spans less than `maxWaistRatio` of the chest. */

@@ -2,9 +2,9 @@ import { convertLrgbToOklab, convertRgbToLrgb } from 'culori';
 import { range } from 'd3-array';
 import sharp from 'sharp';
 import type { RgbaImage } from '../../../../common/rgbaImage';
-import type { Rectangle } from '../embedded/geometry';
-import type { Point } from './geometry';
-import type { Oklab } from './oklab';
+import type { Rectangle } from '../image/geometry';
+import type { Oklab } from '../image/oklab';
+import type { Point } from '../image/points';
 
 export interface SamplePixel extends Point {
   color: Oklab;

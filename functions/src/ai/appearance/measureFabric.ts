@@ -1,13 +1,13 @@
 import type { Category } from '../../../../common/category';
 import { hasSleeves, supportsPattern } from '../../../../common/sprite/appearanceOptions';
 import type { Silhouette } from '../../../../common/sprite/schemas';
-import type { Rectangle } from '../embedded/geometry';
+import type { Rectangle } from '../image/geometry';
+import { formatFabricColor, getShadingDistance } from '../image/oklab';
 import { describeGraphic, findContrastingRegions, selectGraphicPixels } from './chestGraphic';
-import { describeColorBlocks, selectPanelDyes } from './colorBlocks';
+import { describeColorBlocks, selectPanelColors } from './colorBlocks';
 import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
 import type { GarmentSample, SamplePixel } from './garmentSample';
-import { formatFabricColor, getShadingDistance } from './oklab';
 import { classifyRepeat } from './repeatKind';
 import { describeRepeat } from './repeatPattern';
 import { measureTexture } from './textureMetrics';
@@ -27,7 +27,7 @@ const MIN_LARGE_GRAPHIC_COVERAGE = 0.25;
 const MIN_COVERAGE_RATIO = 3;
 
 /** Returns the colours of `pixels`, largest first, each including its shadows and highlights. */
-function findDyes(pixels: SamplePixel[]): ColorCluster[] {
+function findFabricClusters(pixels: SamplePixel[]): ColorCluster[] {
   const colors = pixels.map(({ color }) => color);
   return mergeClusters(
     clusterColors(colors, 6),
@@ -35,14 +35,15 @@ function findDyes(pixels: SamplePixel[]): ColorCluster[] {
   );
 }
 
-const formatDye = (dye: ColorCluster): string => formatFabricColor(getLitColor(dye));
+const formatClusterColor = (cluster: ColorCluster): string =>
+  formatFabricColor(getLitColor(cluster));
 
 function describeSmallItem([base, accent]: ColorCluster[], silhouette: Silhouette): Fabric {
-  const baseColor = formatDye(base);
+  const baseColor = formatClusterColor(base);
   // A trainer's second colour is mostly its lining, so it keeps the default white sole.
   if (silhouette === 'sneaker') return { baseColor };
   const hasAccent = accent !== undefined && accent.fraction > MIN_ACCENT_FRACTION;
-  return { baseColor, accentColor: hasAccent ? formatDye(accent) : baseColor };
+  return { baseColor, accentColor: hasAccent ? formatClusterColor(accent) : baseColor };
 }
 
 /** The share of the garment that a graphic must cover. Fastenings and pockets are smaller. */
@@ -52,22 +53,22 @@ function getMinGraphicFraction({ category, silhouette, isWorn }: FabricContext):
   return category === 'dress' || silhouette === 'shirt' ? 0.05 : 0.003;
 }
 
-/** Describes a graphic, or panels of different dyes, on a garment for the upper body. */
+/** Describes a graphic, or panels of different fabric colors, on a garment for the upper body. */
 function describePlacedPattern(
   sample: GarmentSample,
-  dyes: ColorCluster[],
+  clusters: ColorCluster[],
   torso: Rectangle,
   context: FabricContext,
 ): Fabric {
   const pixels = sample.fabricPixels;
-  const base = dyes[0].center;
+  const base = clusters[0].center;
   const regions = findContrastingRegions(sample, base);
   const graphicPixels = selectGraphicPixels(regions, base, torso);
-  const panelDyes = selectPanelDyes(dyes, context.isWorn);
-  if (panelDyes.length > 1 && graphicPixels.length < regions.flat().length * 0.5) {
-    return describeColorBlocks(pixels, panelDyes, torso);
+  const panelClusters = selectPanelColors(clusters, context.isWorn);
+  if (panelClusters.length > 1 && graphicPixels.length < regions.flat().length * 0.5) {
+    return describeColorBlocks(pixels, panelClusters, torso);
   }
-  const baseColor = formatDye(dyes[0]);
+  const baseColor = formatClusterColor(clusters[0]);
   return graphicPixels.length > pixels.length * getMinGraphicFraction(context)
     ? { baseColor, pattern: describeGraphic(graphicPixels, base, torso) }
     : { baseColor };
@@ -79,7 +80,7 @@ function describeLargeGraphic(sample: GarmentSample, torso: Rectangle): Fabric |
     edgeDistance < torso.width * MARGIN_WIDTH;
   const marginPixels = sample.fabricPixels.filter(isMargin);
   if (marginPixels.length === 0) return null;
-  const [ground] = findDyes(marginPixels);
+  const [ground] = findFabricClusters(marginPixels);
   const pixels = findContrastingRegions(sample, ground.center).flat();
   const innerPixels = pixels.filter((pixel) => !isMargin(pixel));
   const marginCoverage = (pixels.length - innerPixels.length) / marginPixels.length;
@@ -88,7 +89,7 @@ function describeLargeGraphic(sample: GarmentSample, torso: Rectangle): Fabric |
     innerCoverage > Math.max(MIN_LARGE_GRAPHIC_COVERAGE, MIN_COVERAGE_RATIO * marginCoverage);
   if (!isGraphic) return null;
   return {
-    baseColor: formatDye(ground),
+    baseColor: formatClusterColor(ground),
     pattern: describeGraphic(innerPixels, ground.center, torso),
   };
 }
@@ -96,7 +97,7 @@ function describeLargeGraphic(sample: GarmentSample, torso: Rectangle): Fabric |
 export function measureFabric(sample: GarmentSample, context: FabricContext): Fabric {
   const { category, silhouette, isWorn } = context;
   if (!supportsPattern(category))
-    return describeSmallItem(findDyes(sample.fabricPixels), silhouette);
+    return describeSmallItem(findFabricClusters(sample.fabricPixels), silhouette);
 
   const torso = findTorso(sample);
   const texture = measureTexture(sample);
@@ -108,8 +109,8 @@ export function measureFabric(sample: GarmentSample, context: FabricContext): Fa
   const repeat = repeatKind && describeRepeat(repeatKind, sample.fabricPixels, texture, torso);
   if (repeat) return repeat;
 
-  const dyes = findDyes(sample.fabricPixels);
+  const clusters = findFabricClusters(sample.fabricPixels);
   // A second colour on a bottom is far more often background between the legs than a panel.
-  if (!hasSleeves(category)) return { baseColor: formatDye(dyes[0]) };
-  return describePlacedPattern(sample, dyes, torso, context);
+  if (!hasSleeves(category)) return { baseColor: formatClusterColor(clusters[0]) };
+  return describePlacedPattern(sample, clusters, torso, context);
 }

@@ -1,6 +1,6 @@
 import { oklch } from 'culori';
 import type { ItemColorName } from '../../../../common/itemColors';
-import { classifyValue } from './statistics';
+import { classifyValue } from '../image/statistics';
 
 /** Lighting tints neutral cloth towards violet or, if it is dark, red; it seldom adds green. */
 function getNeutralChromaLimit(lightness: number, hue: number): number {

@@ -16,11 +16,11 @@ const TWEED: TextureMetrics = {
 const WORN = { canBePleated: false, isWorn: true };
 const FLAT = { canBePleated: false, isWorn: false };
 
-it('reads the faint texture of one dye on a wearer as solid', () => {
+it('reads the faint texture of one fabric color on a wearer as solid', () => {
   expect(classifyRepeat(TWEED, WORN)).toBeNull();
 });
 
-it('reads the same texture in several dyes as a print', () => {
+it('reads the same texture in several fabric colors as a print', () => {
   expect(classifyRepeat({ ...TWEED, chromaContrast: 0.04 }, WORN)).toBe('print');
 });
 

@@ -24,7 +24,7 @@ function hasVerticalStripes(texture: TextureMetrics, canBePleated: boolean): boo
   return contrast > (coarseness < 0.4 ? 0.1 : 0.25);
 }
 
-/** Folds are locally parallel, coarse and of one dye. Each difference lowers the contrast needed. */
+/** Folds are locally parallel, coarse and of one fabric color. Each difference lowers the contrast needed. */
 function hasMotifs(texture: TextureMetrics): boolean {
   const { crossContrast, parallelism, coarseness, contrast, chromaContrast } = texture;
   if (parallelism < 0.6 && chromaContrast - 0.06 * contrast > 0.0105) return true;
@@ -48,7 +48,7 @@ function hasDrapedBands({ verticality, horizontal }: TextureMetrics): boolean {
   return verticality > 0.25 && horizontal.period > 0 && horizontal.period < 15;
 }
 
-/** On a wearer, tweed, fur and creases have the edges of faint motifs, but only one dye. */
+/** On a wearer, tweed, fur and creases have the edges of faint motifs, but only one fabric color. */
 function isTexturedSolid({ crossContrast, chromaContrast, parallelism }: TextureMetrics): boolean {
   return crossContrast < 0.08 && chromaContrast < 0.0125 && parallelism > 0.23;
 }

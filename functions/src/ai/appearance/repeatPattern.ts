@@ -1,7 +1,17 @@
 import { greatest } from 'd3-array';
 import { clampValue } from '../../../../common/sprite/interpolation';
 import type { Pattern, Texture } from '../../../../common/sprite/schemas';
-import type { Rectangle } from '../embedded/geometry';
+import type { Rectangle } from '../image/geometry';
+import {
+  formatFabricColor,
+  getChroma,
+  getColorDistance,
+  getMeanColor,
+  getRankedMeanColor,
+  type Oklab,
+} from '../image/oklab';
+import { splitIntoCells } from '../image/points';
+import { getMean, getQuantile } from '../image/statistics';
 import {
   clusterColors,
   findMajorityIndex,
@@ -12,17 +22,7 @@ import {
 } from './colorClusters';
 import { SPRITE_TORSO_WIDTH, type Fabric } from './fabric';
 import type { SamplePixel } from './garmentSample';
-import { splitIntoCells } from './geometry';
-import {
-  formatFabricColor,
-  getChroma,
-  getColorDistance,
-  getMeanColor,
-  getRankedMeanColor,
-  type Oklab,
-} from './oklab';
 import type { RepeatKind } from './repeatKind';
-import { getMean, getQuantile } from './statistics';
 import type { TextureMetrics } from './textureMetrics';
 
 interface Repeat {
@@ -30,9 +30,9 @@ interface Repeat {
   colors: Oklab[];
   texture: TextureMetrics;
   torso: Rectangle;
-  /** Two or three dyes; the first covers the largest area. */
+  /** Two or three fabric colors; the first covers the largest area. */
   palette: Oklab[];
-  /** Share of the fabric that is not of the first dye. */
+  /** Share of the fabric that is not of the first fabric color. */
   coverage: number;
 }
 
@@ -40,7 +40,7 @@ const MAX_MOTIF_COLOR_COUNT = 3;
 /** Keeps small areas of different hues from averaging to grey. */
 const MOTIF_CHROMA_WEIGHT = 5;
 
-/** A cluster on the line between two others is the blur at their edges, not a dye. */
+/** A cluster on the line between two others is the blur at their edges, not a fabric color. */
 function isBlend(cluster: ColorCluster, clusters: ColorCluster[]): boolean {
   const others = clusters.filter((other) => other !== cluster).map(({ center }) => center);
   return others.some((first) =>
@@ -147,7 +147,7 @@ function selectPrintTexture({ texture, coverage }: Repeat): Texture {
   return isSparse ? 'printCoarseSparse' : 'printCoarseDense';
 }
 
-/** Dots are one dye on a lattice. */
+/** Dots are one fabric color on a lattice. */
 function hasDots({ texture, palette, coverage }: Repeat): boolean {
   const prominence = Math.max(texture.horizontal.prominence, texture.vertical.prominence);
   return palette.length === 2 && coverage < 0.35 && prominence > 0.45 && texture.parallelism < 0.3;
@@ -169,7 +169,7 @@ const DESCRIBERS: Record<RepeatKind, (repeat: Repeat) => Fabric> = {
   print: describePrint,
 };
 
-/** Returns null when `pixels` hold a single dye. */
+/** Returns null when `pixels` hold a single fabric color. */
 export function describeRepeat(
   kind: RepeatKind,
   pixels: SamplePixel[],
@@ -182,6 +182,6 @@ export function describeRepeat(
   const coverage = getMean(colors.map((color) => Math.sign(findNearestIndex(palette, color))));
   const repeat = { pixels, colors, texture, torso, palette, coverage };
   const fabric = DESCRIBERS[kind](repeat);
-  // Clustering reads a subset of the pixels, which can miss a rare second dye.
+  // Clustering reads a subset of the pixels, which can miss a rare second fabric color.
   return fabric.pattern?.colors.length ? fabric : null;
 }

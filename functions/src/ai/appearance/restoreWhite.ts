@@ -1,7 +1,7 @@
 import { formatHex, oklab } from 'culori';
+import { WHITE_LIGHTNESS } from '../image/oklab';
+import { normalizeValue } from '../image/statistics';
 import type { Fabric } from './fabric';
-import { WHITE_LIGHTNESS } from './oklab';
-import { normalizeValue } from './statistics';
 
 /** The lightest fabric that stays grey in a dim photo, and in one that reaches pure white. */
 const MAX_GREY_LIGHTNESS = { dim: 0.755, bright: 0.83 };

@@ -1,7 +1,7 @@
 import type { Silhouette } from '../../../../common/sprite/schemas';
+import { getChroma } from '../image/oklab';
+import { getMean } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
-import { getChroma } from './oklab';
-import { getMean } from './statistics';
 import { createWidthProfile } from './widthProfile';
 
 /** From the side, a boot is an L: a narrow shaft above one end of the foot. */

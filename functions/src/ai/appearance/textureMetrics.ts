@@ -1,3 +1,6 @@
+import { CHROMA_WEIGHT, getColorDistance, type Oklab } from '../image/oklab';
+import { splitIntoCells } from '../image/points';
+import { getQuantile } from '../image/statistics';
 import {
   computeAutocorrelation,
   measureAxisRepeat,
@@ -6,9 +9,6 @@ import {
 } from './autocorrelation';
 import { measureEdgeOrientation, type EdgeOrientation } from './edgeOrientation';
 import type { GarmentSample, SamplePixel } from './garmentSample';
-import { splitIntoCells } from './geometry';
-import { CHROMA_WEIGHT, getColorDistance, type Oklab } from './oklab';
-import { getQuantile } from './statistics';
 
 export interface TextureMetrics extends EdgeOrientation {
   /** Edge contrast that most of the garment reaches. Local folds and graphics do not raise it. */
@@ -69,7 +69,7 @@ function getEdgeContrast(sample: GarmentSample, { x, y, color }: SamplePixel): n
   );
 }
 
-/** Shade scales chroma with lightness and sheen leaves it unchanged; the rest is another dye. */
+/** Shade scales chroma with lightness and sheen leaves it unchanged; the rest is another fabric color. */
 function getChromaResidual([lightness, a, b]: Oklab, mean: Oklab): number {
   const scale = lightness / Math.max(mean[0], 0.01);
   const shadeResidual = (a - mean[1] * scale) ** 2 + (b - mean[2] * scale) ** 2;

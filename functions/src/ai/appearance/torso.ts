@@ -1,8 +1,8 @@
 import { groups } from 'd3-array';
-import type { Rectangle } from '../embedded/geometry';
+import type { Rectangle } from '../image/geometry';
+import type { Point } from '../image/points';
+import { getQuantile } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
-import type { Point } from './geometry';
-import { getQuantile } from './statistics';
 import { createWidthProfile } from './widthProfile';
 
 /**

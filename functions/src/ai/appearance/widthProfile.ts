@@ -1,6 +1,6 @@
 import { groups } from 'd3-array';
-import type { Point } from './geometry';
-import { getQuantile } from './statistics';
+import type { Point } from '../image/points';
+import { getQuantile } from '../image/statistics';
 
 /** Row widths of a mask, without the narrow rows of hanger hooks, straps and handles. */
 export interface WidthProfile {

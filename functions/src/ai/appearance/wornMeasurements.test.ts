@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CATEGORY_BY_LABEL, PARSER_LABELS, type ParserLabel } from '../embedded/modelClasses';
+import { CATEGORY_BY_LABEL, PARSER_LABELS, type ParserLabel } from '../models/modelClasses';
 import { measureAppearance } from './measureAppearance';
 import { measureWornGarment } from './wornMeasurements';
 

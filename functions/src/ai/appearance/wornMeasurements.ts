@@ -1,7 +1,7 @@
 import type { SleeveLength } from '../../../../common/sprite/schemas';
-import { PARSER_LABELS } from '../embedded/modelClasses';
-import { getBounds, type Point } from './geometry';
-import { classifyValue, getQuantile } from './statistics';
+import { getBounds, type Point } from '../image/points';
+import { classifyValue, getQuantile } from '../image/statistics';
+import { PARSER_LABELS } from '../models/modelClasses';
 
 export interface PersonParsing {
   width: number;

@@ -1,9 +1,9 @@
 import type { Category } from '../../../../common/category';
 import type { HemLength } from '../../../../common/sprite/schemas';
+import { classifyValue } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
 import { classifyLowShoes } from './smallItemShape';
-import { classifyValue } from './statistics';
 import type { WornMeasurements } from './wornMeasurements';
 
 /** A hem below the edge of the photo is taken to reach at least the knee. */

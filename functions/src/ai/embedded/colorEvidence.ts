@@ -1,6 +1,6 @@
+import type { Region } from '../image/masks';
+import type { RgbImage } from '../image/rgbImage';
 import { createColorHistogram } from './colorHistogram';
-import type { Region } from './masks';
-import type { RgbImage } from './rgbImage';
 
 export const EVIDENCE_BITS_PER_CHANNEL = 4;
 /** Added to each bin's share, so that a rare colour is evidence for neither side. */

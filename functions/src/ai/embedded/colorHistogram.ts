@@ -1,5 +1,5 @@
-import type { Region } from './masks';
-import type { RgbImage } from './rgbImage';
+import type { Region } from '../image/masks';
+import type { RgbImage } from '../image/rgbImage';
 
 /** Returns the share of `region` in each bin of `getColorBin`, averaged over brightness `gains`. */
 export function createColorHistogram(

@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
+import { CLASSIFIER_LABELS, selectBestLabel } from '../models/modelClasses';
+import type { Probabilities } from '../models/runModels';
 import { combineClassifiers } from './combineClassifiers';
-import { CLASSIFIER_LABELS, selectBestLabel } from './modelClasses';
-import type { Probabilities } from './runModels';
 
 const createModel = (probabilities: Partial<Probabilities>) => async () =>
   Float32Array.from(CLASSIFIER_LABELS, (label) => probabilities[label] ?? 0);

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
-import { CLASSIFIER_LABELS, type ClassifierLabel } from './modelClasses';
-import type { VisionModel, VisionModels } from './visionModels';
+import { CLASSIFIER_LABELS, type ClassifierLabel } from '../models/modelClasses';
+import type { VisionModel, VisionModels } from '../models/visionModels';
 
 /** The object classifier's share of the combined probabilities. */
 const OBJECT_CLASSIFIER_WEIGHT = 0.7;

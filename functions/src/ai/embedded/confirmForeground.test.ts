@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
+import { createTestImage } from '../../../../tests/support/server/createTestImage';
 import { confirmForeground } from './confirmForeground';
-import { createTestImage } from './createTestImage';
 
 describe('confirmForeground', () => {
   const image = createTestImage(10, 10, () => '#223355');

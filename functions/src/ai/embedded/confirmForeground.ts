@@ -1,11 +1,11 @@
 import { mean, sum } from 'd3-array';
 import { interpolateLinear } from '../../../../common/sprite/interpolation';
+import { openMask, readMask, type Mask, type Region } from '../image/masks';
+import { openRgbImage, readRgbImage, type RgbImage } from '../image/rgbImage';
+import { predictForeground } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { createColorHistogram } from './colorHistogram';
 import { findForegroundRegions } from './findSubjects';
-import { openMask, readMask, type Mask, type Region } from './masks';
-import { openRgbImage, readRgbImage, type RgbImage } from './rgbImage';
-import { predictForeground } from './runModels';
-import type { VisionModels } from './visionModels';
 
 /** Probabilities (0 to 255) in this range are undecided. */
 const UNDECIDED_RANGE = { min: 12, max: 243 };

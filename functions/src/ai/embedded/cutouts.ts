@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Box } from '../../../../common/aiJobs';
 import type { RgbaImage } from '../../../../common/rgbaImage';
-import { expandRectangle, scaleRectangle, type Size } from './geometry';
+import { expandRectangle, scaleRectangle, type Size } from '../image/geometry';
 import {
   createMask,
   getBoundingRectangle,
@@ -9,8 +9,8 @@ import {
   readMask,
   type Mask,
   type Region,
-} from './masks';
-import { limitSize, openRgbImage, readRgbImage, type RgbImage } from './rgbImage';
+} from '../image/masks';
+import { limitSize, openRgbImage, readRgbImage, type RgbImage } from '../image/rgbImage';
 
 const MAX_CUTOUT_SIZE_PX = 1024;
 const CUTOUT_MARGIN = 0.01;

@@ -1,14 +1,14 @@
 import { DEFAULT_AVATAR_TRAITS } from '../../../../common/sprite/defaultAvatar';
 import { HAIR_COLORS } from '../../../../common/sprite/palettes';
 import type { AvatarTraits, HairStyle } from '../../../../common/sprite/schemas';
+import type { Size } from '../image/geometry';
+import { getBoundingRectangle, type Region } from '../image/masks';
+import { decodePhoto, type RgbImage } from '../image/rgbImage';
+import { predictForeground } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { measureColor, selectHairColor, selectSkinColor } from './faceColors';
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
-import type { Size } from './geometry';
-import { getBoundingRectangle, type Region } from './masks';
 import { parsePerson, type PersonParts } from './parsePerson';
-import { decodePhoto, type RgbImage } from './rgbImage';
-import { predictForeground } from './runModels';
-import type { VisionModels } from './visionModels';
 
 /** Share of the photo. */
 const MIN_FACE_FRACTION = 0.01;

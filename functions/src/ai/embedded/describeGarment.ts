@@ -4,12 +4,12 @@ import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { GarmentAppearance } from '../../../../common/sprite/schemas';
 import type { GarmentImage } from '../AiProvider';
 import { measureAppearance } from '../appearance/measureAppearance';
+import { limitSize, openRgbImage, readRgbImage } from '../image/rgbImage';
+import { listClassifierLabels, selectBestLabel, type GarmentLabel } from '../models/modelClasses';
+import { predictProbabilities } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { ANALYSIS_SIZE_PX } from './findSubjects';
-import { listClassifierLabels, selectBestLabel, type GarmentLabel } from './modelClasses';
 import { removeBackground } from './removeBackground';
-import { limitSize, openRgbImage, readRgbImage } from './rgbImage';
-import { predictProbabilities } from './runModels';
-import type { VisionModels } from './visionModels';
 
 async function decodeRgbaImage(png: Buffer): Promise<RgbaImage> {
   const { data, info } = await sharp(png).ensureAlpha().raw().toBuffer({ resolveWithObject: true });

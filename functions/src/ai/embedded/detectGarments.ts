@@ -2,18 +2,24 @@ import { range } from 'd3-array';
 import { MAX_CANDIDATE_COUNT, UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
 import type { Category } from '../../../../common/category';
 import type { WornMeasurements } from '../appearance/wornMeasurements';
+import type { Mask } from '../image/masks';
+import {
+  decodePhoto,
+  limitSize,
+  openRgbImage,
+  readRgbImage,
+  type RgbImage,
+} from '../image/rgbImage';
+import { CATEGORY_BY_LABEL, type GarmentLabel } from '../models/modelClasses';
+import { predictForeground } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { confirmForeground } from './confirmForeground';
 import { createCutout, type Cutout } from './cutouts';
 import { measureColor } from './faceColors';
 import { findFlatLayGarments, type FlatLayGarment } from './findFlatLayGarments';
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
 import { findWornGarments } from './findWornGarments';
-import type { Mask } from './masks';
-import { CATEGORY_BY_LABEL, type GarmentLabel } from './modelClasses';
 import { removeClipHanger } from './removeClipHanger';
-import { decodePhoto, limitSize, openRgbImage, readRgbImage, type RgbImage } from './rgbImage';
-import { predictForeground } from './runModels';
-import type { VisionModels } from './visionModels';
 
 /** A subject that is more likely furniture or a plant does not decide the kind of photo. */
 const MAX_OTHER_PROBABILITY = 0.5;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { SKIN_COLORS } from '../../../../common/sprite/palettes';
-import { createTestImage } from './createTestImage';
+import { createTestImage } from '../../../../tests/support/server/createTestImage';
 import { selectHairColor, selectSkinColor } from './faceColors';
 
 describe('face colours', () => {

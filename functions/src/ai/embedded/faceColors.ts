@@ -1,8 +1,8 @@
 import { converter, differenceEuclidean, nearest, type Oklab } from 'culori';
 import { HAIR_COLORS, SKIN_COLORS } from '../../../../common/sprite/palettes';
-import { normalizeValue } from '../appearance/statistics';
-import type { Region } from './masks';
-import type { RgbImage } from './rgbImage';
+import type { Region } from '../image/masks';
+import type { RgbImage } from '../image/rgbImage';
+import { normalizeValue } from '../image/statistics';
 
 const SKIN_QUANTILE = 0.6;
 const LIT_SKIN_QUANTILE = 0.96;

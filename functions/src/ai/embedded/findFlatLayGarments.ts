@@ -1,3 +1,14 @@
+import type { Size } from '../image/geometry';
+import type { Mask, Region } from '../image/masks';
+import { openRgbImage, type RgbImage } from '../image/rgbImage';
+import {
+  CLASSIFIER_LABELS,
+  FLAT_LAY_LABELS,
+  selectBestLabel,
+  type FlatLayLabel,
+} from '../models/modelClasses';
+import { predictProbabilities, type Probabilities } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { compareColors } from './colorHistogram';
 import { combineClassifiers } from './combineClassifiers';
 import {
@@ -7,19 +18,8 @@ import {
   isPerson,
   type Subject,
 } from './findSubjects';
-import type { Size } from './geometry';
-import type { Mask, Region } from './masks';
-import {
-  CLASSIFIER_LABELS,
-  FLAT_LAY_LABELS,
-  selectBestLabel,
-  type FlatLayLabel,
-} from './modelClasses';
 import { refineForeground } from './refineForeground';
 import { removeHangerHook } from './removeHangerHook';
-import { openRgbImage, type RgbImage } from './rgbImage';
-import { predictProbabilities, type Probabilities } from './runModels';
-import type { VisionModels } from './visionModels';
 
 // Probabilities of the class 'other'.
 const SUSPECTED_OTHER = 0.28;

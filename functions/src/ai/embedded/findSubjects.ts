@@ -1,14 +1,14 @@
-import { expandRectangle } from './geometry';
+import { expandRectangle } from '../image/geometry';
 import {
   dropFragments,
   findComponents,
   getBoundingRectangle,
   type Mask,
   type Region,
-} from './masks';
-import { openRgbImage, type RgbImage } from './rgbImage';
-import { predictProbabilities, type Probabilities } from './runModels';
-import type { VisionModels } from './visionModels';
+} from '../image/masks';
+import { openRgbImage, type RgbImage } from '../image/rgbImage';
+import { predictProbabilities, type Probabilities } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 
 /** Longest side of the image on which masks are computed. The models see at most 352 px. */
 export const ANALYSIS_SIZE_PX = 640;

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createTestImage } from './createTestImage';
+import { createTestImage } from '../../../../tests/support/server/createTestImage';
+import type { Region } from '../image/masks';
+import { PARSER_LABELS } from '../models/modelClasses';
 import { joinDressLayers, joinSplitDress, joinSplitJacket } from './findWornGarments';
-import type { Region } from './masks';
-import { PARSER_LABELS } from './modelClasses';
 import type { PersonParts } from './parsePerson';
 
 describe('split garments', () => {

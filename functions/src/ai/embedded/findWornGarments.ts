@@ -1,10 +1,10 @@
 import { measureWornGarment, type WornMeasurements } from '../appearance/wornMeasurements';
+import type { Region } from '../image/masks';
+import type { RgbImage } from '../image/rgbImage';
+import { PARSER_LABELS } from '../models/modelClasses';
+import type { VisionModels } from '../models/visionModels';
 import { compareColors } from './colorHistogram';
-import type { Region } from './masks';
-import { PARSER_LABELS } from './modelClasses';
 import { parsePerson, type PersonParts } from './parsePerson';
-import type { RgbImage } from './rgbImage';
-import type { VisionModels } from './visionModels';
 
 /** The garments that the parser reports, each with its minimum share of the person's area. */
 const WORN_GARMENTS = [

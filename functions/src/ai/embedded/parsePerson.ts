@@ -1,4 +1,4 @@
-import { expandRectangle, type Rectangle } from './geometry';
+import { expandRectangle, type Rectangle } from '../image/geometry';
 import {
   createMask,
   dropFragments,
@@ -6,12 +6,12 @@ import {
   getBoundingRectangle,
   getImageIndex,
   type Region,
-} from './masks';
-import { PARSER_LABELS, type ParserLabel } from './modelClasses';
+} from '../image/masks';
+import type { RgbImage } from '../image/rgbImage';
+import { PARSER_LABELS, type ParserLabel } from '../models/modelClasses';
+import { readScores, runParser, type ParserOutput } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { resolveOutfit, type PartScores } from './resolveOutfit';
-import type { RgbImage } from './rgbImage';
-import { readScores, runParser, type ParserOutput } from './runModels';
-import type { VisionModels } from './visionModels';
 
 const CROP_MARGIN = 0.05;
 const FOREGROUND_WEIGHT = 0.7;

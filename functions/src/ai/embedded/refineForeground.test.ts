@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestImage } from './createTestImage';
+import { createTestImage } from '../../../../tests/support/server/createTestImage';
 import { refineForeground } from './refineForeground';
 
 describe('refineForeground', () => {

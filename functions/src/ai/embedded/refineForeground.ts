@@ -1,11 +1,5 @@
 import { clampValue } from '../../../../common/sprite/interpolation';
-import {
-  computeColorEvidence,
-  EVIDENCE_BITS_PER_CHANNEL,
-  type ColorSamples,
-} from './colorEvidence';
-import { getColorBin } from './colorHistogram';
-import type { Rectangle, Size } from './geometry';
+import type { Rectangle, Size } from '../image/geometry';
 import {
   createMask,
   findComponents,
@@ -14,10 +8,16 @@ import {
   readMask,
   type Mask,
   type Region,
-} from './masks';
+} from '../image/masks';
+import type { RgbImage } from '../image/rgbImage';
+import { smoothWithinEdges, type SmoothingOptions } from '../image/smoothWithinEdges';
+import {
+  computeColorEvidence,
+  EVIDENCE_BITS_PER_CHANNEL,
+  type ColorSamples,
+} from './colorEvidence';
+import { getColorBin } from './colorHistogram';
 import { restoreSleeves } from './restoreSleeves';
-import type { RgbImage } from './rgbImage';
-import { smoothWithinEdges, type SmoothingOptions } from './smoothWithinEdges';
 
 /** Limits the model's certainty, so that a colour typical of the other side can overrule it. */
 const FOREGROUND_ODDS = { min: 0.02, max: 15 };

@@ -1,11 +1,11 @@
 import sharp from 'sharp';
-import { findForegroundRegions, ANALYSIS_SIZE_PX } from './findSubjects';
+import { createMask } from '../image/masks';
+import { decodePhoto, readRgbImage } from '../image/rgbImage';
+import { predictForeground } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { createAlpha, encodePng, joinAlpha } from './cutouts';
-import { createMask } from './masks';
+import { findForegroundRegions, ANALYSIS_SIZE_PX } from './findSubjects';
 import { refineForeground } from './refineForeground';
-import { decodePhoto, readRgbImage } from './rgbImage';
-import { predictForeground } from './runModels';
-import type { VisionModels } from './visionModels';
 
 /**
  * Resolves to the upright `image` as a PNG of the same size with a transparent background. An

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createTestImage } from './createTestImage';
-import { findComponents, getBoundingRectangle } from './masks';
+import { createTestImage } from '../../../../tests/support/server/createTestImage';
+import { findComponents, getBoundingRectangle } from '../image/masks';
 import { removeClipHanger } from './removeClipHanger';
 
 describe('removeClipHanger', () => {

@@ -1,8 +1,8 @@
 import { max, median, min, range } from 'd3-array';
+import type { Rectangle } from '../image/geometry';
+import { createMask, getBoundingRectangle, type Mask, type Region } from '../image/masks';
+import type { RgbImage } from '../image/rgbImage';
 import { createColorHistogram, getColorBin } from './colorHistogram';
-import type { Rectangle } from './geometry';
-import { createMask, getBoundingRectangle, type Mask, type Region } from './masks';
-import type { RgbImage } from './rgbImage';
 
 // Lengths, as fractions of the garment's width.
 const MAX_CLIP_RADIUS = 0.06;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findComponents, getBoundingRectangle } from './masks';
+import { findComponents, getBoundingRectangle } from '../image/masks';
 import { removeHangerHook } from './removeHangerHook';
 
 describe('removeHangerHook', () => {

@@ -1,5 +1,5 @@
-import type { Size } from './geometry';
-import { getBoundingRectangle, type Region } from './masks';
+import type { Size } from '../image/geometry';
+import { getBoundingRectangle, type Region } from '../image/masks';
 
 /** Share of the garment's height, from its top, that can hold a hook. */
 const MAX_HOOK_HEIGHT = 0.22;

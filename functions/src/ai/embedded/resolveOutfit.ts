@@ -1,4 +1,4 @@
-import type { ParserLabel } from './modelClasses';
+import type { ParserLabel } from '../models/modelClasses';
 
 const MIN_OUTER_TO_TOP_RATIO = 0.6;
 

@@ -1,4 +1,4 @@
-import { createMask, openMask, readMask, type Mask, type Region } from './masks';
+import { createMask, openMask, readMask, type Mask, type Region } from '../image/masks';
 
 /** The model is certain of a pixel from this probability (0 to 255). */
 const MIN_CERTAIN_PROBABILITY = 243;

@@ -1,5 +1,5 @@
-import type { Rectangle, Size } from './geometry';
-import { PARSER_INPUT_SIZE } from './runModels';
+import type { Rectangle, Size } from '../image/geometry';
+import { PARSER_INPUT_SIZE } from '../models/runModels';
 
 /** Heights of the windows, as fractions of the image's longest side. */
 const WINDOW_SCALES = [1, 0.5];

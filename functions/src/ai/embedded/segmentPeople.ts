@@ -1,10 +1,10 @@
+import { expandRectangle, type Rectangle, type Size } from '../image/geometry';
+import { findComponents, getBoundingRectangle, getImageIndex, type Region } from '../image/masks';
+import { decodePhoto, type RgbImage } from '../image/rgbImage';
+import { getMaxScore, predictForeground, readScores, runParser } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 import { classifyRegion, findSubjects, isPerson } from './findSubjects';
-import { expandRectangle, type Rectangle, type Size } from './geometry';
-import { findComponents, getBoundingRectangle, getImageIndex, type Region } from './masks';
-import { decodePhoto, type RgbImage } from './rgbImage';
-import { getMaxScore, predictForeground, readScores, runParser } from './runModels';
 import { listScanWindows } from './scanWindows';
-import type { VisionModels } from './visionModels';
 
 const SEGMENTATION_SIZE_PX = 512;
 const CROP_MARGIN = 0.05;

@@ -1,10 +1,10 @@
 import sharp, { type Sharp } from 'sharp';
-import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { Box } from '../../../../common/aiJobs';
-import type { Size } from '../embedded/geometry';
-import type { PeopleSegmentation } from '../embedded/segmentPeople';
-import { SCENE_HEIGHT, SCENE_WIDTH } from '../InferenceBackend';
+import type { RgbaImage } from '../../../../common/rgbaImage';
 import { clampValue } from '../../../../common/sprite/interpolation';
+import type { PeopleSegmentation } from '../embedded/segmentPeople';
+import type { Size } from '../image/geometry';
+import { SCENE_HEIGHT, SCENE_WIDTH } from '../InferenceBackend';
 import { clampStandingPoint, DEFAULT_STANDING_POINT, type Point } from './standingPoint';
 
 /** The filter works on an image this many times the scene's size. */

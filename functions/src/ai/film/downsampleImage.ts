@@ -1,5 +1,10 @@
+import {
+  findNearestColorIndex,
+  getMeanColor,
+  getPixelColor,
+  type YiqImage,
+} from '../image/yiqImage';
 import { listNeighborhood } from './listNeighborhood';
-import { findNearestColorIndex, getMeanColor, getPixelColor, type YiqImage } from './yiqImage';
 
 /** Shrinks `image` by `factor`. Each cell selects an existing color, since averaging blurs edges. */
 export function downsampleImage(image: YiqImage, factor: number): YiqImage {

@@ -1,5 +1,5 @@
 import { clampValue } from '../../../../common/sprite/interpolation';
-import type { YiqImage } from './yiqImage';
+import type { YiqImage } from '../image/yiqImage';
 
 export interface FlattenOptions {
   radius: number;

@@ -1,5 +1,5 @@
 import { clampValue, interpolateLinear } from '../../../../common/sprite/interpolation';
-import type { YiqImage } from './yiqImage';
+import type { YiqImage } from '../image/yiqImage';
 
 const OUTPUT_LUMA = { min: 80, max: 246 };
 /** Limits of the input range, which keep a flat photo's noise from being stretched. */

@@ -1,7 +1,7 @@
-import { decodePhoto, openRgbImage, type RgbImage } from '../embedded/rgbImage';
-import { predictProbabilities, readScores, runParser } from '../embedded/runModels';
 import { FACE_LABELS } from '../embedded/segmentPeople';
-import type { VisionModels } from '../embedded/visionModels';
+import { decodePhoto, openRgbImage, type RgbImage } from '../image/rgbImage';
+import { predictProbabilities, readScores, runParser } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
 
 const INSPECTION_SIZE_PX = 256;
 const MIN_PERSON_PROBABILITY = 0.5;

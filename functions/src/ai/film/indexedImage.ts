@@ -6,7 +6,7 @@ import {
   getPixelColor,
   type YiqColor,
   type YiqImage,
-} from './yiqImage';
+} from '../image/yiqImage';
 
 /** Row-major indices into `palette`. */
 export interface IndexedImage {

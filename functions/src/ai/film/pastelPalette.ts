@@ -1,5 +1,5 @@
+import { convertToYiqColor, findNearestColorIndex, getMeanColor } from '../image/yiqImage';
 import type { IndexedImage } from './indexedImage';
-import { convertToYiqColor, findNearestColorIndex, getMeanColor } from './yiqImage';
 
 /** The colors of the drawn scenes, by hue. */
 const PASTEL_COLORS = [

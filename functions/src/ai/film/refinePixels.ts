@@ -1,6 +1,6 @@
+import { findNearestColorIndex, getSquaredDistance } from '../image/yiqImage';
 import type { IndexedImage } from './indexedImage';
 import { listNeighborhood } from './listNeighborhood';
-import { findNearestColorIndex, getSquaredDistance } from './yiqImage';
 
 /** A pixel whose color fills fewer cells of its 3x3 window, itself included, is noise. */
 const MIN_CLUSTER_SIZE = 3;

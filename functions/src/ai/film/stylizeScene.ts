@@ -1,5 +1,6 @@
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { PeopleSegmentation } from '../embedded/segmentPeople';
+import { convertToYiqImage } from '../image/yiqImage';
 import type { PixelScene } from '../InferenceBackend';
 import { SUPERSAMPLING_FACTOR } from './cropScene';
 import { downsampleImage } from './downsampleImage';
@@ -9,7 +10,6 @@ import { quantizeImage, resolvePalette } from './indexedImage';
 import { blendWithPastels } from './pastelPalette';
 import { ditherBands, drawOutlines, removeIsolatedPixels } from './refinePixels';
 import { removePeople } from './removePeople';
-import { convertToYiqImage } from './yiqImage';
 
 const COLOR_COUNT = 24;
 const TEXTURE_FLATTENING: FlattenOptions = { radius: 3, tolerance: 28 };

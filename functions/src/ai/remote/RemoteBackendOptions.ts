@@ -1,4 +1,4 @@
-import type { VisionModels } from '../embedded/visionModels';
+import type { VisionModels } from '../models/visionModels';
 import type { AiServiceSettings } from './aiServiceSettings';
 
 export interface RemoteBackendOptions {

@@ -12,7 +12,7 @@ import {
   startRemoteProvider,
 } from '../../../../tests/support/aiService/startRemoteProvider';
 import { segmentPeople } from '../embedded/segmentPeople';
-import { createVisionModels } from '../embedded/visionModels';
+import { createVisionModels } from '../models/visionModels';
 
 const SIGNAL = new AbortController().signal;
 

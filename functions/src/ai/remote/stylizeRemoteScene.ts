@@ -1,13 +1,13 @@
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import { segmentPeople } from '../embedded/segmentPeople';
-import { bindAbortSignal, type VisionModels } from '../embedded/visionModels';
 import { SUPERSAMPLING_FACTOR } from '../film/cropScene';
 import { downsampleImage } from '../film/downsampleImage';
 import { hasUnsegmentablePerson } from '../film/hasUnsegmentablePerson';
 import { quantizeImage, resolvePalette } from '../film/indexedImage';
 import { removePeople, type SceneBackground } from '../film/removePeople';
-import { convertToYiqImage } from '../film/yiqImage';
+import { convertToYiqImage } from '../image/yiqImage';
 import type { PixelScene } from '../InferenceBackend';
+import { bindAbortSignal, type VisionModels } from '../models/visionModels';
 import { SCENE_PROMPT } from './prompts';
 import type { RemoteBackendOptions } from './RemoteBackendOptions';
 import { requestImageEdit } from './requestImageEdit';

@@ -1,8 +1,8 @@
 import sharp, { type Sharp } from 'sharp';
 import type { Box } from '../../../../common/aiJobs';
 import type { RgbaImage } from '../../../../common/rgbaImage';
-import { expandRectangle, type Size } from '../embedded/geometry';
-import { limitSize } from '../embedded/rgbImage';
+import { expandRectangle, type Size } from '../image/geometry';
+import { limitSize } from '../image/rgbImage';
 
 const UPLOAD_SIZE_PX = 1024;
 const JPEG_QUALITY = 88;

@@ -1,8 +1,8 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { jwtVerify } from 'jose';
 import { describe, expect, it } from 'vitest';
-import { createCertificateAuthority } from '../../../../tests/support/stores/certificateAuthority';
-import { startStoreServer } from '../../../../tests/support/stores/startStoreServer';
+import { createCertificateAuthority } from '../../../../tests/support/storefronts/certificateAuthority';
+import { startStorefrontServer } from '../../../../tests/support/storefronts/startStorefrontServer';
 import { createAppStoreVerifier } from './createAppStoreVerifier';
 
 const { signPayload, rootFingerprint } = await createCertificateAuthority();
@@ -19,7 +19,7 @@ const PLAN = { ...PACK, productId: 'pro_monthly', webOrderLineItemId: '70', expi
 
 /** Starts a store that holds `transaction`, changed by `currentFields` since its receipt was signed. */
 async function startAppStore(transaction: object, currentFields = {}) {
-  const server = await startStoreServer();
+  const server = await startStorefrontServer();
   const signedTransactionInfo = await signPayload({ ...transaction, ...currentFields });
   server.replies.set(TRANSACTION_REQUEST, { signedTransactionInfo });
   const verifier = createAppStoreVerifier({
@@ -31,13 +31,13 @@ async function startAppStore(transaction: object, currentFields = {}) {
     privateKey: apiKeys.privateKey,
   });
   const token = await signPayload(transaction);
-  const verify = () =>
+  const verifyToken = () =>
     verifier.verifyReceipt({ store: 'appStore', productId: 'tokens_1200', token });
-  return { server, verifier, verify };
+  return { server, verifier, verifyToken };
 }
 
 async function verifySubscription(latestFields: object, renewalFields = {}, status = 1) {
-  const { server, verify } = await startAppStore(PLAN);
+  const { server, verifyToken } = await startAppStore(PLAN);
   const entry = {
     originalTransactionId: '10',
     status,
@@ -45,14 +45,14 @@ async function verifySubscription(latestFields: object, renewalFields = {}, stat
     signedRenewalInfo: await signPayload({ autoRenewStatus: 1, ...renewalFields }),
   };
   server.replies.set('GET /inApps/v1/subscriptions/10', { data: [{ lastTransactions: [entry] }] });
-  return verify();
+  return verifyToken();
 }
 
 describe('a pack', () => {
   it("has the signed product, not the request's", async () => {
-    const { verify } = await startAppStore({ ...PACK, quantity: 2, appAccountToken: 'uuid' });
+    const { verifyToken } = await startAppStore({ ...PACK, quantity: 2, appAccountToken: 'uuid' });
 
-    expect(await verify()).toMatchObject({
+    expect(await verifyToken()).toMatchObject({
       productId: 'tokens_300',
       quantity: 2,
       status: 'purchased',
@@ -62,9 +62,9 @@ describe('a pack', () => {
   });
 
   it('is requested with a JWT of the API key', async () => {
-    const { server, verify } = await startAppStore(PACK);
+    const { server, verifyToken } = await startAppStore(PACK);
 
-    await verify();
+    await verifyToken();
 
     expect(await jwtVerify(server.requests[0].bearerToken!, apiKeys.publicKey)).toMatchObject({
       protectedHeader: { alg: 'ES256', kid: 'key', typ: 'JWT' },
@@ -78,16 +78,16 @@ describe('a pack', () => {
     { environment: 'Xcode' },
     { productId: 'gems' },
   ])('with %o is refused without a request', async (fields) => {
-    const { server, verify } = await startAppStore({ ...PACK, ...fields });
+    const { server, verifyToken } = await startAppStore({ ...PACK, ...fields });
 
-    await expect(verify()).rejects.toMatchObject({ code: 'invalidReceipt' });
+    await expect(verifyToken()).rejects.toMatchObject({ code: 'invalidReceipt' });
     expect(server.requests).toEqual([]);
   });
 
   it('is revoked when the store refunded it after signing the receipt', async () => {
-    const { verifier, verify } = await startAppStore(PACK, { revocationDate: 5 });
+    const { verifier, verifyToken } = await startAppStore(PACK, { revocationDate: 5 });
 
-    const purchase = await verify();
+    const purchase = await verifyToken();
 
     expect(purchase.status).toBe('revoked');
     expect(await verifier.isRefunded(purchase)).toBe(true);
@@ -99,10 +99,10 @@ describe('a pack', () => {
     [429, 'storeUnavailable'],
     [503, 'storeUnavailable'],
   ])('fails on status %i with %s', async (status, code) => {
-    const { server, verify } = await startAppStore(PACK);
+    const { server, verifyToken } = await startAppStore(PACK);
     server.replies.set(TRANSACTION_REQUEST, status);
 
-    await expect(verify()).rejects.toMatchObject({ code });
+    await expect(verifyToken()).rejects.toMatchObject({ code });
   });
 });
 

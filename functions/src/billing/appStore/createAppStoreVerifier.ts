@@ -3,8 +3,8 @@ import { SignJWT } from 'jose';
 import type { z } from 'zod';
 import { AppError } from '../../../../common/errors';
 import { isPlanProductId } from '../../../../common/products';
-import type { PlanPurchase, ReceiptVerifier, StorePurchase } from '../ReceiptVerifier';
-import { requestStore } from '../requestStore';
+import type { PlanPurchase, ReceiptVerifier, StorefrontPurchase } from '../ReceiptVerifier';
+import { requestStorefront } from '../requestStorefront';
 import {
   environmentSchema,
   renewalInfoSchema,
@@ -63,7 +63,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifie
     const baseUrl = baseUrls[environmentSchema.parse(environment)];
     if (!baseUrl) throw new AppError('invalidReceipt', `environment ${environment} is refused`);
     const url = new URL(`/inApps/v1/${resource}/${transactionId}`, baseUrl);
-    return requestStore({ url, getBearerToken }, replySchema);
+    return requestStorefront({ url, getBearerToken }, replySchema);
   }
 
   async function verifyTransaction(jws: string): Promise<AppStoreTransaction> {
@@ -113,7 +113,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifie
     };
   }
 
-  async function fetchPurchase({ lookupKey }: { lookupKey: string }): Promise<StorePurchase> {
+  async function fetchPurchase({ lookupKey }: { lookupKey: string }): Promise<StorefrontPurchase> {
     const transaction = await fetchTransaction(lookupKey);
     const { productId, quantity } = transaction;
     if (isPlanProductId(productId)) return fetchLatestPeriod(transaction);

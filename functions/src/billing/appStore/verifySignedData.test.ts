@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { z } from 'zod';
-import { createCertificateAuthority } from '../../../../tests/support/stores/certificateAuthority';
+import { createCertificateAuthority } from '../../../../tests/support/storefronts/certificateAuthority';
 import { verifySignedData } from './verifySignedData';
 
 const authority = await createCertificateAuthority();

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { ProductId } from '../../../../common/products';
 import { createFakeClock } from '../../../../tests/support/server/fakeClock';
-import { startStoreServer } from '../../../../tests/support/stores/startStoreServer';
+import { startStorefrontServer } from '../../../../tests/support/storefronts/startStorefrontServer';
 import { createGooglePlayVerifier } from './createGooglePlayVerifier';
 
 const PREFIX = '/androidpublisher/v3/applications/app.pixdrobe/purchases';
@@ -15,7 +15,7 @@ const LINE_ITEM = {
 };
 
 async function startGooglePlay(packFields = {}, subscriptionFields = {}) {
-  const server = await startStoreServer();
+  const server = await startStorefrontServer();
   server.replies.set(`GET ${PACK_PATH}`, { purchaseState: 0, consumptionState: 0, ...packFields });
   server.replies.set(`GET ${PREFIX}/subscriptionsv2/tokens/abc`, {
     subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
@@ -30,13 +30,13 @@ async function startGooglePlay(packFields = {}, subscriptionFields = {}) {
     getBearerToken: async () => 'access-token',
     clock: createFakeClock(),
   });
-  const verify = (productId: ProductId, token = 'abc') =>
+  const verifyToken = (productId: ProductId, token = 'abc') =>
     verifier.verifyReceipt({ store: 'googlePlay', productId, token });
-  return { server, verifier, verify };
+  return { server, verifier, verifyToken };
 }
 
 async function verifySubscription(fields: object) {
-  return (await startGooglePlay({}, fields)).verify('pro_monthly');
+  return (await startGooglePlay({}, fields)).verifyToken('pro_monthly');
 }
 
 describe('a pack', () => {
@@ -45,16 +45,16 @@ describe('a pack', () => {
     [1, 'revoked'],
     [2, 'pending'],
   ])('with purchaseState %i is %s', async (purchaseState, status) => {
-    const { verify } = await startGooglePlay({ purchaseState });
+    const { verifyToken } = await startGooglePlay({ purchaseState });
 
-    expect(await verify('tokens_100')).toMatchObject({ status, quantity: 1, grantKey: 'abc' });
+    expect(await verifyToken('tokens_100')).toMatchObject({ status, quantity: 1, grantKey: 'abc' });
   });
 
   it('is consumed on acknowledgement', async () => {
-    const { server, verifier, verify } = await startGooglePlay();
+    const { server, verifier, verifyToken } = await startGooglePlay();
     server.replies.set(`POST ${PACK_PATH}:consume`, 204);
 
-    await verifier.acknowledgePurchase(await verify('tokens_100'));
+    await verifier.acknowledgePurchase(await verifyToken('tokens_100'));
 
     expect(server.requests.at(-1)).toEqual({
       line: `POST ${PACK_PATH}:consume`,
@@ -63,27 +63,29 @@ describe('a pack', () => {
   });
 
   it.each(['unknown', '..', '../../tokens_100/tokens/abc'])('refuses token %s', async (token) => {
-    const { verify } = await startGooglePlay();
+    const { verifyToken } = await startGooglePlay();
 
-    await expect(verify('tokens_1200', token)).rejects.toMatchObject({ code: 'invalidReceipt' });
+    await expect(verifyToken('tokens_1200', token)).rejects.toMatchObject({
+      code: 'invalidReceipt',
+    });
   });
 
   it('is refused if the store names another product', async () => {
-    const { verify } = await startGooglePlay({ productId: 'tokens_300' });
+    const { verifyToken } = await startGooglePlay({ productId: 'tokens_300' });
 
-    await expect(verify('tokens_100')).rejects.toMatchObject({ code: 'invalidReceipt' });
+    await expect(verifyToken('tokens_100')).rejects.toMatchObject({ code: 'invalidReceipt' });
   });
 
   it("refuses a tester's free purchase", async () => {
-    const { verify } = await startGooglePlay({ purchaseType: 0 });
+    const { verifyToken } = await startGooglePlay({ purchaseType: 0 });
 
-    await expect(verify('tokens_100')).rejects.toMatchObject({ code: 'invalidReceipt' });
+    await expect(verifyToken('tokens_100')).rejects.toMatchObject({ code: 'invalidReceipt' });
   });
 
   it('treats a reply in an unknown format as an outage', async () => {
-    const { verify } = await startGooglePlay({ purchaseState: 'paid' });
+    const { verifyToken } = await startGooglePlay({ purchaseState: 'paid' });
 
-    await expect(verify('tokens_100')).rejects.toMatchObject({ code: 'storeUnavailable' });
+    await expect(verifyToken('tokens_100')).rejects.toMatchObject({ code: 'storeUnavailable' });
   });
 });
 
@@ -98,11 +100,11 @@ describe('a subscription', () => {
   });
 
   it('is acknowledged, not consumed', async () => {
-    const { server, verifier, verify } = await startGooglePlay();
+    const { server, verifier, verifyToken } = await startGooglePlay();
     const line = `POST ${PREFIX}/subscriptions/pro_monthly/tokens/abc:acknowledge`;
     server.replies.set(line, 204);
 
-    await verifier.acknowledgePurchase(await verify('pro_monthly'));
+    await verifier.acknowledgePurchase(await verifyToken('pro_monthly'));
 
     expect(server.requests.at(-1)?.line).toBe(line);
   });
@@ -159,8 +161,8 @@ describe('a subscription', () => {
 });
 
 it('matches refunds by order against one download of every page of voided purchases', async () => {
-  const { server, verifier, verify } = await startGooglePlay();
-  const purchase = await verify('pro_monthly');
+  const { server, verifier, verifyToken } = await startGooglePlay();
+  const purchase = await verifyToken('pro_monthly');
   const listRequest = `GET ${PREFIX}/voidedpurchases?type=1`;
   server.replies.set(listRequest, { tokenPagination: { nextPageToken: 'next' } });
   server.replies.set(`${listRequest}&token=next`, {

@@ -7,9 +7,9 @@ import type {
   PlanPurchase,
   PurchaseReference,
   ReceiptVerifier,
-  StorePurchase,
+  StorefrontPurchase,
 } from '../ReceiptVerifier';
-import { requestStore } from '../requestStore';
+import { requestStorefront } from '../requestStorefront';
 import {
   productPurchaseSchema,
   subscriptionPurchaseSchema,
@@ -63,7 +63,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVer
   function requestPath<Reply>(path: string, schema: z.ZodType<Reply>, method?: 'POST') {
     const prefix = `/androidpublisher/v3/applications/${packageName}/purchases`;
     const url = new URL(`${prefix}/${path}`, baseUrl);
-    return requestStore({ url, method, getBearerToken }, schema);
+    return requestStorefront({ url, method, getBearerToken }, schema);
   }
 
   function assertAccepted(isTestPurchase: boolean): void {
@@ -123,7 +123,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVer
     };
   }
 
-  function fetchPurchase({ productId, lookupKey }: PurchaseReference): Promise<StorePurchase> {
+  function fetchPurchase({ productId, lookupKey }: PurchaseReference): Promise<StorefrontPurchase> {
     return isPlanProductId(productId) ? fetchPlan(lookupKey) : fetchPack(productId, lookupKey);
   }
 

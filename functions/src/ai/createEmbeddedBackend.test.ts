@@ -1,0 +1,202 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp, { type OverlayOptions } from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { createEmbeddedBackend } from './createEmbeddedBackend';
+import { removeBackground } from './embedded/removeBackground';
+import { segmentPeople } from './embedded/segmentPeople';
+import { createVisionModels } from './models/visionModels';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '../../..');
+const models = createVisionModels({
+  modelsDirectory: path.join(PROJECT_DIRECTORY, 'functions/models'),
+});
+const backend = createEmbeddedBackend(models);
+const { signal } = new AbortController();
+
+const readAsset = (name: string) => readFile(path.join(PROJECT_DIRECTORY, 'dev/demo/assets', name));
+const readPhoto = (name: string) => readAsset(`photos/${name}.jpg`);
+
+async function extractCategories(photo: Buffer) {
+  const garments = await backend.extractGarments(photo, signal);
+  return garments.map(({ category }) => category).sort();
+}
+
+async function layOnFloor(overlays: OverlayOptions[]) {
+  return sharp(await readPhoto('no-garment'))
+    .composite(overlays)
+    .jpeg()
+    .toBuffer();
+}
+
+async function readGarment(name: string, width: number) {
+  return sharp(await readAsset(`garments/${name}.webp`))
+    .resize({ width })
+    .png()
+    .toBuffer();
+}
+
+describe('extractGarments', () => {
+  it.each([
+    ['two-garments', ['bottom', 'top']],
+    ['four-garments', ['bottom', 'outer', 'shoes', 'top']],
+    ['full-body', ['bottom', 'shoes', 'top']],
+    ['no-garment', []],
+  ])('finds the garments of %s', async (name, expectedCategories) => {
+    expect(await extractCategories(await readPhoto(name))).toEqual(expectedCategories);
+  });
+
+  it('returns a PNG with a soft edge that covers exactly its box', async () => {
+    const [{ box, image }] = await backend.extractGarments(await readPhoto('one-garment'), signal);
+
+    const { data, info } = await sharp(image)
+      .extractChannel('alpha')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    expect(info.width).toBeCloseTo(box.width * 1200);
+    expect(info.height).toBeCloseTo(box.height * 1200);
+    expect(data[0]).toBe(0);
+    expect(data.some((alpha) => alpha > 64 && alpha < 192)).toBe(true);
+  });
+
+  it('finds the top of a half-body photo', async () => {
+    const photo = sharp(await readPhoto('full-body')).extract({
+      left: 200,
+      top: 0,
+      width: 480,
+      height: 720,
+    });
+
+    expect(await extractCategories(await photo.toBuffer())).toEqual(['bottom', 'top']);
+  });
+
+  it('returns two separated shoes as one item', async () => {
+    const shoe = await readGarment('white-trainers', 380);
+    const photo = await layOnFloor([
+      { input: shoe, left: 130, top: 300 },
+      { input: await sharp(shoe).flop().toBuffer(), left: 690, top: 300 },
+    ]);
+
+    const garments = await backend.extractGarments(photo, signal);
+
+    expect(garments.map(({ category }) => category)).toEqual(['shoes']);
+    expect(garments[0].box.width).toBeGreaterThan(0.7);
+  });
+
+  it('keeps shoes of different colours apart', async () => {
+    const photo = await layOnFloor([
+      { input: await readGarment('white-trainers', 380), left: 130, top: 300 },
+      { input: await readGarment('black-loafers', 380), left: 690, top: 300 },
+    ]);
+
+    expect(await extractCategories(photo)).toEqual(['shoes', 'shoes']);
+  });
+
+  it('reports boxes in the upright photo when EXIF rotates it', async () => {
+    const photo = sharp(await readPhoto('two-garments'))
+      .rotate(-90)
+      .withMetadata({ orientation: 6 });
+
+    const garments = await backend.extractGarments(await photo.toBuffer(), signal);
+
+    const top = garments.find(({ category }) => category === 'top');
+    expect(top?.box.x).toBeCloseTo(0.09, 1);
+    expect(top?.box.width).toBeCloseTo(0.46, 1);
+  });
+
+  it.each(['b-w', 'cmyk'])('reads a JPEG in colour space %s', async (colorSpace) => {
+    const photo = sharp(await readPhoto('one-garment')).toColourspace(colorSpace);
+
+    expect(await extractCategories(await photo.toBuffer())).toEqual(['top']);
+  });
+
+  it('reads a PNG with a transparent background', async () => {
+    expect(await extractCategories(await readGarment('blue-jeans', 300))).toEqual(['bottom']);
+  });
+
+  it.each([
+    [1, 1],
+    [3000, 2],
+  ])('finds nothing in a %i by %i px image', async (width, height) => {
+    const photo = sharp({ create: { width, height, channels: 3, background: 'red' } }).png();
+
+    expect(await extractCategories(await photo.toBuffer())).toEqual([]);
+  });
+
+  it("rejects with the signal's reason once it has aborted", async () => {
+    const reason = new Error('deadline');
+
+    const extraction = backend.extractGarments(
+      await readPhoto('one-garment'),
+      AbortSignal.abort(reason),
+    );
+
+    await expect(extraction).rejects.toBe(reason);
+  });
+});
+
+describe('describeGarments', () => {
+  it('reads a transparent cut-out', async () => {
+    const image = await readGarment('beige-shorts', 400);
+
+    const [appearance] = await backend.describeGarments([{ category: 'bottom', image }], signal);
+
+    expect(appearance.silhouette).toBe('shorts');
+  });
+
+  it('ignores the background of an opaque photo', async () => {
+    const image = await readPhoto('one-garment');
+
+    const [appearance] = await backend.describeGarments([{ category: 'top', image }], signal);
+
+    const [red, green] = Buffer.from(appearance.baseColor.slice(1), 'hex');
+    expect(red).toBeGreaterThan(2 * green);
+  });
+});
+
+describe('describeFace', () => {
+  it('reads the hair and glasses of a portrait', async () => {
+    const traits = await backend.describeFace(await readPhoto('face'), signal);
+
+    expect(traits).toMatchObject({ hairStyle: 'bob', glasses: 'none' });
+  });
+
+  it('resolves to null for a photo of a garment', async () => {
+    expect(await backend.describeFace(await readPhoto('one-garment'), signal)).toBeNull();
+  });
+});
+
+describe('removeBackground', () => {
+  it('keeps the size and makes only the background transparent', async () => {
+    const png = await removeBackground(models, await readPhoto('one-garment'));
+
+    const alpha = await sharp(png).extractChannel('alpha').raw().toBuffer();
+    expect(alpha).toHaveLength(1200 * 1200);
+    expect([alpha[50 * 1200 + 50], alpha[600 * 1200 + 600]]).toEqual([0, 255]);
+  });
+});
+
+describe('segmentPeople', () => {
+  it('marks a small second face as well as the main person', async () => {
+    const portrait = await sharp(await readPhoto('face'))
+      .resize(180, 200)
+      .toBuffer();
+    const photo = sharp(await readPhoto('full-body')).composite([
+      { input: portrait, left: 40, top: 200 },
+    ]);
+
+    const { width, personMask, faceMask } = await segmentPeople(models, await photo.toBuffer());
+
+    const getIndex = (x: number, y: number) =>
+      Math.round((y * width) / 900) * width + Math.round((x * width) / 900);
+    expect(faceMask[getIndex(130, 285)]).toBe(255);
+    expect(personMask[getIndex(440, 450)]).toBe(255);
+    expect(personMask[getIndex(100, 1100)]).toBe(0);
+  });
+
+  it('marks nothing on an empty floor', async () => {
+    const { personMask } = await segmentPeople(models, await readPhoto('no-garment'));
+
+    expect(personMask.includes(255)).toBe(false);
+  });
+});

@@ -1,0 +1,56 @@
+import type { ExtractedGarment } from './AiProvider';
+import { measureAppearance } from './appearance/measureAppearance';
+import { nameGarment } from './appearance/nameGarment';
+import { encodePng } from './embedded/cutouts';
+import { describeFace } from './embedded/describeFace';
+import { describeGarment } from './embedded/describeGarment';
+import { detectGarments, type DetectedGarment } from './embedded/detectGarments';
+import { segmentPeople } from './embedded/segmentPeople';
+import { hasUnsegmentablePerson } from './film/hasUnsegmentablePerson';
+import { stylizeScene } from './film/stylizeScene';
+import type { InferenceBackend } from './InferenceBackend';
+import { bindAbortSignal, type VisionModels } from './models/visionModels';
+
+async function convertToExtractedGarment({
+  image,
+  category,
+  label,
+  worn,
+  highlightLightness,
+  box,
+}: DetectedGarment): Promise<ExtractedGarment> {
+  const [png, appearance] = await Promise.all([
+    encodePng(image),
+    measureAppearance({ image, category, typeLabel: label, worn, highlightLightness }),
+  ]);
+  return { ...nameGarment(category, appearance), category, box, appearance, image: png };
+}
+
+/** The backend that runs `models` in this process. No image leaves it. */
+export function createEmbeddedBackend(models: VisionModels): InferenceBackend {
+  return {
+    async extractGarments(photo, signal) {
+      const garments = await detectGarments(bindAbortSignal(models, signal), photo);
+      return Promise.all(garments.map(convertToExtractedGarment));
+    },
+
+    async describeGarments(garments, signal) {
+      const appearances = [];
+      // In sequence, because each concurrent model run holds its own working memory.
+      for (const garment of garments) {
+        appearances.push(await describeGarment(bindAbortSignal(models, signal), garment));
+      }
+      return appearances;
+    },
+
+    describeFace(photo, signal) {
+      return describeFace(bindAbortSignal(models, signal), photo);
+    },
+
+    async stylizeScene(photo, signal) {
+      const abortableModels = bindAbortSignal(models, signal);
+      if (await hasUnsegmentablePerson(abortableModels, photo)) return null;
+      return stylizeScene(photo, await segmentPeople(abortableModels, photo));
+    },
+  };
+}

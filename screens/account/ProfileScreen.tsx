@@ -1,0 +1,48 @@
+import React, { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Header } from '../../components/Header';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../types/navigation';
+import { PLAN_NAMES } from '../../utils/account/planNames';
+import { DisplayNameSheet } from './components/DisplayNameSheet';
+import { OwnPortrait } from './components/OwnPortrait';
+
+export const ProfileScreen: React.FC<ScreenProps<'Profile'>> = ({ navigation }) => {
+  const { email } = useSession().user;
+  const { account, profile, isPlanActive } = useAccount();
+  const [isEditingName, setIsEditingName] = useState(false);
+  return (
+    <Screen isScrollable header={<Header title="Profile" onBack={() => navigation.goBack()} />}>
+      <View style={styles.portrait}>
+        <OwnPortrait scale={2} />
+      </View>
+      <ListGroup title="Friends see">
+        <ListRow
+          icon="person-outline"
+          title="Display name"
+          subtitle={profile.displayName}
+          onPress={() => setIsEditingName(true)}
+        />
+        <ListRow icon="at-outline" title="Your ID" subtitle={`@${profile.handle}`} />
+      </ListGroup>
+      <ListGroup title="Only you see">
+        {email && <ListRow icon="mail-outline" title="Email" subtitle={email} />}
+        <ListRow
+          icon="diamond-outline"
+          title="Plan"
+          subtitle={PLAN_NAMES[isPlanActive ? account.planTier : 'none']}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      </ListGroup>
+      <DisplayNameSheet isVisible={isEditingName} onClose={() => setIsEditingName(false)} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', paddingVertical: 8 },
+});

@@ -1,0 +1,38 @@
+import React from 'react';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { InlineMessage } from '../../components/InlineMessage';
+import { Screen } from '../../components/Screen';
+import { useServerForm } from '../../hooks/useServerForm';
+import { useServices } from '../../hooks/useServices';
+import type { OnboardingScreenProps } from '../../types/navigation';
+import { signUpFormSchema } from '../../utils/account/credentialSchemas';
+import { AlternativePrompt } from './components/AlternativePrompt';
+import { CredentialFields } from './components/CredentialFields';
+import { DeviceSignInButton } from './components/DeviceSignInButton';
+import { OnboardingHeading } from './components/OnboardingHeading';
+
+export const SignUpScreen: React.FC<OnboardingScreenProps<'SignUp'>> = ({ navigation }) => {
+  const { auth } = useServices();
+  const { form, submit, isSubmitting, formError } = useServerForm({
+    schema: signUpFormSchema,
+    defaultValues: { email: '', password: '' },
+    sendValues: ({ email, password }) => auth.signUp(email, password),
+    fieldsByErrorCode: { invalidEmail: 'email', emailInUse: 'email', weakPassword: 'password' },
+  });
+
+  return (
+    <Screen isScrollable header={<Header title="Step 1 of 2" onBack={() => navigation.goBack()} />}>
+      <OnboardingHeading title="Create your account" subtitle="Your closet is a minute away." />
+      <CredentialFields form={form} isNewPassword onSubmit={submit} />
+      {formError && <InlineMessage tone="error" message={formError} />}
+      <Button label="Create account" onPress={submit} isBusy={isSubmitting} />
+      <DeviceSignInButton />
+      <AlternativePrompt
+        question="Have an account?"
+        actionLabel="Sign in"
+        onPress={() => navigation.replace('SignIn')}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,32 @@
+import React from 'react';
+import { Button } from '../../components/Button';
+import { useAiJob } from '../../hooks/aiJobs/useAiJob';
+import type { ScreenProps } from '../../types/navigation';
+import { AiJobFrame } from '../aiJobs/components/AiJobFrame';
+import { CandidateReview } from './components/CandidateReview';
+
+export const CutoutJobScreen: React.FC<ScreenProps<'CutoutJob'>> = ({ navigation, route }) => {
+  const { jobId } = route.params;
+  const { job, photoUri } = useAiJob(jobId);
+  const isForNewItems = job?.context.kind === 'cutout' && !job.context.itemId;
+
+  return (
+    <AiJobFrame
+      jobId={jobId}
+      title={isForNewItems ? 'Add Item' : 'Remove background'}
+      resultKind="candidates"
+      renderResult={(finishedJob) => <CandidateReview finishedJob={finishedJob} />}
+      onChangePhoto={isForNewItems ? () => navigation.replace('AddItem') : undefined}
+      renderFailureAction={() =>
+        isForNewItems &&
+        photoUri && (
+          <Button
+            variant="text"
+            label="Add without AI"
+            onPress={() => navigation.navigate('AddWithoutAi', { photoUris: [photoUri] })}
+          />
+        )
+      }
+    />
+  );
+};

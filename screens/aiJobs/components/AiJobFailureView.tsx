@@ -1,0 +1,82 @@
+import React, { useEffect } from 'react';
+import { TOKENS_PER_IMAGE } from '../../../common/tokens';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Header } from '../../../components/Header';
+import { RefundBadge } from '../../../components/RefundBadge';
+import { Screen } from '../../../components/Screen';
+import { StateView } from '../../../components/StateView';
+import { PHOTO_FAILURE_TITLES } from '../../../constants/aiJobTexts';
+import { ERROR_MESSAGES } from '../../../constants/errorMessages';
+import { useOpenAiJob } from '../../../hooks/aiJobs/useOpenAiJob';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { AiJobRecord } from '../../../types/aiJobRecords';
+import { playHaptic } from '../../../utils/haptics';
+import { BalanceButton } from '../../components/BalanceButton';
+
+interface AiJobFailureViewProps {
+  title: string;
+  job: AiJobRecord;
+  photoUri: string | null;
+  onChangePhoto: () => void;
+  /** Shown under the main button. */
+  secondaryAction?: React.ReactNode;
+}
+
+export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
+  title,
+  job,
+  photoUri,
+  onChangePhoto,
+  secondaryAction,
+}) => {
+  const navigation = useAppNavigation();
+  const repeatJob = useOpenAiJob('replace');
+  const errorCode = job.errorCode ?? 'unknown';
+  const photoFailureTitle = PHOTO_FAILURE_TITLES[errorCode];
+
+  useEffect(() => playHaptic('error'), []);
+
+  const mainButton = photoFailureTitle ? (
+    <Button icon="camera" label="Try another photo" onPress={onChangePhoto} />
+  ) : (
+    <Button
+      variant="ai"
+      icon="refresh"
+      label="Try again"
+      tokenCost={TOKENS_PER_IMAGE}
+      isBusy={repeatJob.isRunning}
+      onPress={() => repeatJob.run({ context: job.context, photoUri })}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <Header title={title} onClose={() => navigation.goBack()}>
+          <BalanceButton />
+        </Header>
+      }
+      footer={
+        <>
+          {mainButton}
+          {secondaryAction}
+        </>
+      }
+    >
+      <StateView
+        isAlert
+        illustration={errorCode === 'noClothingFound' ? 'state-no-clothing-found' : 'state-failed'}
+        title={photoFailureTitle ?? 'That didn’t work'}
+        message={ERROR_MESSAGES[errorCode]}
+      >
+        {job.refundedTokens > 0 ? (
+          <RefundBadge tokenCount={job.refundedTokens} />
+        ) : (
+          <Badge tone="success" label="No tokens were used" style={{ alignSelf: 'center' }} />
+        )}
+      </StateView>
+    </Screen>
+  );
+};

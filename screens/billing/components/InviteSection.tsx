@@ -1,0 +1,64 @@
+import React, { useState } from 'react';
+import { MAX_INVITE_REWARD_COUNT } from '../../../common/invitations';
+import { INVITE_TOKEN_COUNT } from '../../../common/tokens';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Sheet } from '../../../components/Sheet';
+import { useInviteForm } from '../../../hooks/billing/useInvitations';
+import { useInviteCodeActions } from '../../../hooks/billing/useInviteCodeActions';
+import { useAccount } from '../../../hooks/useAccount';
+import { InviteCodeField } from './InviteCodeField';
+
+const InviteForm: React.FC<{ onRedeemed: () => void }> = ({ onRedeemed }) => {
+  const { form, submit, isSubmitting, formError } = useInviteForm(onRedeemed);
+  return (
+    <>
+      <InviteCodeField
+        control={form.control}
+        name="inviteCode"
+        error={formError}
+        onSubmitEditing={submit}
+      />
+      <Button label="Use this code" onPress={submit} isBusy={isSubmitting} />
+    </>
+  );
+};
+
+export const InviteSection: React.FC = () => {
+  const { hasRedeemedInvite } = useAccount().account;
+  const { inviteCode, shareCode } = useInviteCodeActions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  return (
+    <>
+      <SectionHeader title="Invite friends" detail={`You both get ${INVITE_TOKEN_COUNT} tokens`} />
+      <ListGroup>
+        <ListRow
+          icon="share-outline"
+          title="Share my code"
+          subtitle={`For up to ${MAX_INVITE_REWARD_COUNT} friends`}
+          trailing={
+            <AppText variant="headline" color="primaryText">
+              {inviteCode}
+            </AppText>
+          }
+          hasChevron={false}
+          onPress={shareCode}
+        />
+        {!hasRedeemedInvite && (
+          <ListRow
+            icon="gift-outline"
+            title="Enter a friend’s code"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </ListGroup>
+      <Sheet isVisible={isSheetOpen} label="Got a code?" hasTitleBar onClose={closeSheet}>
+        <InviteForm onRedeemed={closeSheet} />
+      </Sheet>
+    </>
+  );
+};

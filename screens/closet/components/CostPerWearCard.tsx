@@ -1,0 +1,53 @@
+import React from 'react';
+import { AppText } from '../../../components/AppText';
+import type { ItemCost } from '../../../utils/closet/closetStatistics';
+import { formatPrice } from '../../../utils/closet/prices';
+import { formatCount } from '../../../utils/format';
+import { ItemRankingRow } from './ItemRankingRow';
+import { StatisticCard } from './StatisticCard';
+
+/** The row count at each end of the ranking. */
+const ROW_COUNT = 3;
+
+interface CostPerWearCardProps {
+  /** The lowest cost first. */
+  itemCosts: ItemCost[];
+}
+
+export const CostPerWearCard: React.FC<CostPerWearCardProps> = ({ itemCosts }) => {
+  const groups = [
+    { title: 'Best value', costs: itemCosts.slice(0, ROW_COUNT) },
+    {
+      title: 'Worth wearing more',
+      costs: itemCosts.slice(ROW_COUNT).reverse().slice(0, ROW_COUNT),
+    },
+  ].filter(({ costs }) => costs.length > 0);
+
+  return (
+    <StatisticCard title="Cost per wear">
+      {groups.map(({ title, costs }) => (
+        <React.Fragment key={title}>
+          <AppText variant="footnoteStrong" color="textSecondary">
+            {title}
+          </AppText>
+          {costs.map(({ record, wearCount, costPerWear }) => (
+            <ItemRankingRow
+              key={record.id}
+              item={record}
+              value={`${formatPrice(costPerWear)} a wear`}
+            >
+              <AppText variant="caption" color="textSecondary">
+                {formatPrice(record.price ?? 0)} over {formatCount(wearCount, 'wear')}
+              </AppText>
+            </ItemRankingRow>
+          ))}
+        </React.Fragment>
+      ))}
+      {groups.length === 0 && (
+        <AppText color="textSecondary">
+          Add a price to something you’ve worn, and see what each wear has cost you.
+        </AppText>
+      )}
+    </StatisticCard>
+  );
+};

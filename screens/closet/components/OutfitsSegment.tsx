@@ -1,0 +1,104 @@
+import React from 'react';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import type { ClosetList } from '../../../hooks/closet/useClosetLists';
+import { useWearIndex } from '../../../hooks/closet/useWearIndex';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useItemLookup } from '../../../hooks/useRecords';
+import { useTodayDate } from '../../../hooks/useTodayDate';
+import type { Outfit } from '../../../types/records';
+import { EMPTY_FILTER, isWearOrder } from '../../../utils/closet/closetQuery';
+import { formatRecentWear, formatWearCount } from '../../../utils/closet/closetTexts';
+import { LoadFailureState } from '../../components/LoadFailureState';
+import { ScrollableState } from '../../components/ScrollableState';
+import { UnreadableNotice } from '../../components/UnreadableNotice';
+import { ClosetGrid } from './ClosetGrid';
+import { OUTFIT_TILE_ASPECT_RATIO } from './GridCard';
+import { GridSkeleton } from './GridSkeleton';
+import { NoMatchesState } from './NoMatchesState';
+import { OutfitCard } from './OutfitCard';
+
+interface OutfitsSegmentProps {
+  outfitList: ClosetList<Outfit>;
+}
+
+export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) => {
+  const navigation = useAppNavigation();
+  const findItems = useItemLookup();
+  const wearIndex = useWearIndex();
+  const todayDate = useTodayDate();
+  const { loadState, allRecords, matchingRecords, query, updateQuery } = outfitList;
+
+  if (loadState.status === 'loading')
+    return <GridSkeleton tileAspectRatio={OUTFIT_TILE_ASPECT_RATIO} />;
+  if (loadState.status === 'failed') {
+    return <LoadFailureState subject="your outfits" onRetry={loadState.reload} />;
+  }
+
+  const notice = (
+    <UnreadableNotice unreadableCount={loadState.unreadableCount} recordName="outfit" />
+  );
+  if (allRecords.length === 0) {
+    return (
+      <>
+        {notice}
+        <ScrollableState
+          illustration="empty-outfits"
+          title="Make your first outfit"
+          message="Dress your pixel self in your own clothes. The looks you save live here."
+        >
+          <Button
+            label="Dress up"
+            icon="color-wand"
+            onPress={() => navigation.navigate('Tabs', { screen: 'DressUp' })}
+          />
+        </ScrollableState>
+      </>
+    );
+  }
+
+  const getSubtitle = (outfit: Outfit): string => {
+    if (!wearIndex) return 'Outfit';
+    const wearTally = wearIndex.byOutfitId.get(outfit.id);
+    return isWearOrder(query.sortOrder)
+      ? formatWearCount(wearTally)
+      : formatRecentWear(wearTally, todayDate);
+  };
+
+  return (
+    <>
+      {notice}
+      {(query.isFavoriteOnly || allRecords.some((outfit) => outfit.isFavorite)) && (
+        <ChipRow label="Filters" parentPadding={0}>
+          <Chip
+            label={`All ${allRecords.length}`}
+            isSelected={!query.isFavoriteOnly}
+            onPress={() => updateQuery({ isFavoriteOnly: false })}
+          />
+          <Chip
+            label="Favourites"
+            icon={query.isFavoriteOnly ? 'heart' : 'heart-outline'}
+            isSelected={query.isFavoriteOnly}
+            onPress={() => updateQuery({ isFavoriteOnly: true })}
+          />
+        </ChipRow>
+      )}
+      {matchingRecords.length === 0 ? (
+        <NoMatchesState onClearFilters={() => updateQuery(EMPTY_FILTER)} />
+      ) : (
+        <ClosetGrid
+          records={matchingRecords}
+          scrollResetKey={outfitList.scrollResetKey}
+          renderCard={(outfit) => (
+            <OutfitCard
+              outfit={outfit}
+              items={findItems(outfit.itemIds)}
+              subtitle={getSubtitle(outfit)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,55 @@
+import React, { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { useSetArchived } from '../../../hooks/closet/useItemActions';
+import type { ItemSelection } from '../../../hooks/closet/useItemSelection';
+import type { Item } from '../../../types/records';
+import { DeleteItemsSheet } from './DeleteItemsSheet';
+
+interface SelectionActionsProps {
+  selection: ItemSelection;
+  /** Offers Restore instead of Archive. */
+  isArchive?: boolean;
+}
+
+export const SelectionActions: React.FC<SelectionActionsProps> = ({
+  selection,
+  isArchive = false,
+}) => {
+  const { selectedItems, endSelection } = selection;
+  const setArchived = useSetArchived(endSelection);
+  // A copy, because the selection shrinks while its items are being deleted.
+  const [itemsToDelete, setItemsToDelete] = useState<Item[] | null>(null);
+  const isEmpty = selectedItems.length === 0;
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          label={isArchive ? 'Restore' : 'Archive'}
+          icon={isArchive ? 'arrow-undo-outline' : 'archive-outline'}
+          variant="secondary"
+          size="small"
+          isBusy={setArchived.isRunning}
+          isDisabled={isEmpty}
+          onPress={() => setArchived.run(selectedItems, !isArchive)}
+        />
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          variant="destructive"
+          size="small"
+          isDisabled={isEmpty || setArchived.isRunning}
+          onPress={() => setItemsToDelete(selectedItems)}
+        />
+      </ButtonRow>
+      {itemsToDelete && (
+        <DeleteItemsSheet
+          items={itemsToDelete}
+          onDeleted={endSelection}
+          onCancel={() => setItemsToDelete(null)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,60 @@
+import React, { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toast } from '../../components/Toast';
+import type { Theme } from '../../constants/theme';
+import { ToastContext, type ToastMessage } from '../../hooks/useToast';
+import { playHaptic } from '../../utils/haptics';
+import { useThemedStyles } from '../../utils/theme';
+
+const TOAST_DURATION_MS = 4000;
+const HEADER_HEIGHT = 52;
+
+interface ToastHostProps {
+  children: React.ReactNode;
+}
+
+/** Shows the latest toast under the header, where neither the keyboard nor a sheet covers it. */
+export const ToastHost: React.FC<ToastHostProps> = ({ children }) => {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastMessage | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    if (toast.tone !== 'info') playHaptic(toast.tone);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const action = toast?.action && {
+    label: toast.action.label,
+    onPress: () => {
+      setToast(null);
+      toast.action?.onPress();
+    },
+  };
+
+  return (
+    <ToastContext value={setToast}>
+      <View style={styles.host}>
+        {children}
+        {toast && (
+          <Toast
+            message={toast.message}
+            tone={toast.tone}
+            action={action}
+            style={[styles.toast, { top: insets.top + HEADER_HEIGHT }, !action && styles.inert]}
+          />
+        )}
+      </View>
+    </ToastContext>
+  );
+};
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    host: { flex: 1 },
+    toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+    inert: { pointerEvents: 'none' },
+  });

@@ -1,0 +1,24 @@
+import React from 'react';
+import type { ScreenProps } from '../../types/navigation';
+import { AiJobFrame } from '../aiJobs/components/AiJobFrame';
+import { FilmReview } from './components/FilmReview';
+
+export const FilmJobScreen: React.FC<ScreenProps<'FilmJob'>> = ({ navigation, route }) => (
+  <AiJobFrame
+    jobId={route.params.jobId}
+    title="AI Film"
+    resultKind="film"
+    onChangePhoto={() => navigation.popTo('SnapCamera', undefined, { merge: true })}
+    renderResult={({ job: { id, context }, result, deleteJob }) =>
+      context.kind === 'film' && (
+        <FilmReview
+          jobId={id}
+          render={result.render}
+          date={context.date}
+          wornOutfit={context.wornOutfit}
+          deleteJob={deleteJob}
+        />
+      )
+    }
+  />
+);

@@ -1,0 +1,48 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
+import { listWeeks } from '../../../utils/calendarDates';
+
+const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+
+interface MonthGridProps {
+  month: string;
+  renderDay: (date: string) => React.ReactNode;
+  /** Shares the parent's height among the weeks and ignores the system's text size. */
+  isFixedSize?: boolean;
+}
+
+export const MonthGrid: React.FC<MonthGridProps> = ({ month, renderDay, isFixedSize = false }) => (
+  <View style={isFixedSize && styles.fill}>
+    <View aria-hidden style={[styles.week, styles.weekdays]}>
+      {WEEKDAY_INITIALS.map((initial, dayIndex) => (
+        <AppText
+          key={dayIndex}
+          variant="micro"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={isFixedSize ? 1 : COMPACT_FONT_SCALE_LIMIT}
+          style={styles.fill}
+        >
+          {initial}
+        </AppText>
+      ))}
+    </View>
+    {listWeeks(month).map((dates, weekIndex) => (
+      <View key={weekIndex} style={[styles.week, isFixedSize && styles.fill]}>
+        {dates.map((date, dayIndex) => (
+          <View key={date ?? dayIndex} style={styles.fill}>
+            {date && renderDay(date)}
+          </View>
+        ))}
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  week: { flexDirection: 'row' },
+  weekdays: { paddingBottom: 4 },
+});

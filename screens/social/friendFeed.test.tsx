@@ -1,0 +1,118 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  removeFriendCallable,
+  reportUserCallable,
+  setBlockedCallable,
+} from '../../common/callables/friends';
+import { setLikeCallable } from '../../common/callables/snaps';
+import { AppError } from '../../common/errors';
+import { createTestDevice, type TestDevice } from '../../tests/support/app/createTestDevice';
+import { addPerson, buildSharedSnap } from '../../tests/support/app/fakeSocialServer';
+import { launchApp, pressControl } from '../../tests/support/app/renderApp';
+
+let device: TestDevice;
+
+beforeEach(() => {
+  device = createTestDevice();
+});
+
+async function openFeed(snapCount = 1) {
+  addPerson(device, 'Zuri', 'accepted');
+  for (let index = 0; index < snapCount; index++) {
+    const snap = buildSharedSnap({ createdAt: index, likeCount: index, mediaKey: `key-${index}` });
+    device.services.database.setDocument(`users/zuri/snaps/snap-${index}`, snap);
+  }
+  await launchApp(device);
+  await pressControl(/My Page/, 'tab');
+  await pressControl(/^Friends/);
+  await pressControl(/^Zuri/);
+}
+
+it('starts with the newest snap and loads older pages', async () => {
+  await openFeed(12);
+
+  const [firstButton] = await screen.findAllByRole('button', { name: /^Like/ });
+  expect(firstButton).toHaveAccessibleName('Like, 11 likes');
+  expect(await screen.findByText('@zuri · 12 snaps')).toBeOnTheScreen();
+});
+
+it('shows a like before the reply, and takes it back when the server refuses', async () => {
+  let rejectLike = (_error: Error) => {};
+  device.services.functions.handle(
+    setLikeCallable,
+    () => new Promise((_resolve, reject) => (rejectLike = reject)),
+  );
+  await openFeed();
+
+  await pressControl('Like, 0 likes');
+  expect(screen.getByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
+
+  await act(async () => rejectLike(new AppError('notFound', 'Not shared')));
+  expect(screen.getByRole('button', { name: 'Like, 0 likes' })).toBeOnTheScreen();
+});
+
+it('removes a stored like', async () => {
+  const { database, functions } = device.services;
+  functions.handle(setLikeCallable, () => ({}));
+  const likedSnap = { ownerId: 'zuri', snapId: 'snap-1' };
+  const like = { ...likedSnap, userId: 'mia', createdAt: 0 };
+  database.setDocument('users/zuri/snaps/snap-1/likes/mia', like);
+  await openFeed(2);
+
+  await pressControl('Unlike, 1 like');
+
+  expect(screen.getAllByRole('button', { name: 'Like, 0 likes' })).toHaveLength(2);
+  expect(functions.listRequests(setLikeCallable)).toEqual([{ ...likedSnap, isLiked: false }]);
+});
+
+it('hides the snaps when the friendship ends', async () => {
+  await openFeed();
+  await screen.findByRole('button', { name: 'Like, 0 likes' });
+
+  act(() => device.services.database.setDocument('friendships/zuri', null));
+
+  expect(screen.getByText('You’re not friends any more')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Like/ })).toBeNull();
+});
+
+it('removes the friend after a confirmation', async () => {
+  const { functions } = device.services;
+  functions.handle(removeFriendCallable, () => ({}));
+  await openFeed();
+
+  await pressControl('More');
+  await pressControl('Remove friend');
+  await pressControl('Remove');
+
+  expect(await screen.findByText('Zuri was removed')).toBeOnTheScreen();
+  expect(functions.listRequests(removeFriendCallable)).toEqual([{ userId: 'zuri' }]);
+});
+
+it('blocks the friend after a confirmation', async () => {
+  device.services.functions.handle(setBlockedCallable, () => ({}));
+  await openFeed();
+
+  await pressControl('More');
+  await pressControl('Block');
+  await screen.findByText('Block Zuri?');
+  await pressControl('Block');
+
+  expect(await screen.findByText('Zuri was blocked')).toBeOnTheScreen();
+  expect(device.services.functions.listRequests(setBlockedCallable)).toEqual([
+    { userId: 'zuri', isBlocked: true },
+  ]);
+});
+
+it('reports a snap with a reason', async () => {
+  device.services.functions.handle(reportUserCallable, () => ({}));
+  await openFeed();
+
+  await pressControl('Report this snap');
+  await pressControl('Bullying or hate', 'radio');
+  await pressControl('Send report');
+
+  await screen.findByText(/Report sent/);
+  expect(device.services.functions.listRequests(reportUserCallable)).toEqual([
+    { userId: 'zuri', snapId: 'snap-0', reason: 'harassment' },
+  ]);
+});

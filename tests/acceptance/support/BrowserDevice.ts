@@ -1,0 +1,70 @@
+import path from 'node:path';
+import type { FileChooser, Locator, Page } from '@playwright/test';
+import type { DevLogin } from '../../../dev/demo/demoAccounts';
+import type {} from '../../../dev/DevEnvironment';
+import type { DevSettings } from '../../../dev/settings/devSettings';
+import { APP_PORT } from './appPort';
+
+export function getDemoPhotoPath(fileName: string): string {
+  return path.resolve('dev/demo/assets/photos', fileName);
+}
+
+function isEmulatorUrl(url: URL): boolean {
+  return url.protocol === 'http:' && url.port !== String(APP_PORT);
+}
+
+/** One phone: a page in a browser context of its own, with the controls of the dev panel. */
+export class BrowserDevice {
+  constructor(readonly page: Page) {}
+
+  /** Loads the app at `urlPath`. The session, the device's data and the switches persist. */
+  async launchApp(urlPath = '/'): Promise<void> {
+    await this.page.goto(`${urlPath}${urlPath.includes('?') ? '&' : '?'}panel=hidden`);
+    await this.page.waitForFunction(() => window.devEnvironment);
+  }
+
+  /** Kills the app, whatever it is doing, and launches it again. */
+  restart(): Promise<void> {
+    return this.launchApp();
+  }
+
+  /** Signs in without the screens, and resolves once the signed-in app shows its tabs. */
+  async signIn(login: DevLogin): Promise<void> {
+    await this.page.evaluate((value) => window.devEnvironment!.signIn(value), login);
+    await this.page.getByRole('tablist').first().waitFor();
+  }
+
+  async signOut(): Promise<void> {
+    await this.page.evaluate(() => window.devEnvironment!.services.auth.signOut());
+    await this.page.getByRole('tablist').first().waitFor({ state: 'detached' });
+  }
+
+  /** Cuts or restores the connection to the emulators. The page itself still loads. */
+  async setOffline(isOffline: boolean): Promise<void> {
+    if (!isOffline) await this.page.unroute(isEmulatorUrl);
+    await this.page.evaluate(
+      (value) => window.devEnvironment!.settings.setState({ isOffline: value }),
+      isOffline,
+    );
+    if (isOffline) {
+      await this.page.route(isEmulatorUrl, (route) => route.abort('internetdisconnected'));
+    }
+  }
+
+  async setPermissions(permissions: Partial<DevSettings['permissions']>): Promise<void> {
+    await this.page.evaluate((changes) => {
+      window.devEnvironment!.settings.setState((settings) => ({
+        permissions: { ...settings.permissions, ...changes },
+      }));
+    }, permissions);
+  }
+
+  /** Presses `trigger` and answers the file picker that it opens. */
+  async pickFiles(trigger: Locator, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      trigger.click(),
+    ]);
+    await fileChooser.setFiles(files);
+  }
+}

@@ -1,0 +1,93 @@
+import type { Item, Outfit, Snap } from '../../types/records';
+import { addDays } from '../calendarDates';
+import { sortRecords } from './closetQuery';
+import { countColors, type ColorCount } from './itemColors';
+import { countWears, type WearTallies } from './wearStatistics';
+
+export interface WearRanking<Value> {
+  record: Value;
+  wearCount: number;
+}
+
+export interface ItemCost extends WearRanking<Item> {
+  costPerWear: number;
+}
+
+/** The rankings are history and include archived items. The other figures exclude them. */
+export interface ClosetStatistics {
+  itemCount: number;
+  outfitCount: number;
+  wornPercentage: number;
+  streakDayCount: number;
+  mostWornItems: WearRanking<Item>[];
+  mostWornOutfits: WearRanking<Outfit>[];
+  /** The worn items that have a price, the lowest cost first. */
+  itemCosts: ItemCost[];
+  neverWornItems: Item[];
+  colorCounts: ColorCount[];
+}
+
+/** Null for an item without a price or without a wear. */
+export function calculateCostPerWear(price: number | null, wearCount: number): number | null {
+  return price === null || wearCount === 0 ? null : price / wearCount;
+}
+
+/** Counts consecutive days with a snap. A streak that ended yesterday holds until `todayDate` ends. */
+export function countStreakDays(snaps: Pick<Snap, 'date'>[], todayDate: string): number {
+  const dates = new Set(snaps.map((snap) => snap.date));
+  const lastDate = dates.has(todayDate) ? todayDate : addDays(todayDate, -1);
+  let dayCount = 0;
+  while (dates.has(addDays(lastDate, -dayCount))) dayCount += 1;
+  return dayCount;
+}
+
+/** Rounds to a whole percentage, which is 0 only for none and 100 only for all. */
+export function calculatePercentage(count: number, totalCount: number): number {
+  if (count === 0) return 0;
+  if (count === totalCount) return 100;
+  return Math.min(99, Math.max(1, Math.round((100 * count) / totalCount)));
+}
+
+/** Lists the unarchived `items` that have no wear, oldest first. */
+function listNeverWornItems(items: Item[], wearTallies: WearTallies): Item[] {
+  const neverWornItems = items.filter((item) => !item.isArchived && !wearTallies.has(item.id));
+  return sortRecords(neverWornItems, 'newest').reverse();
+}
+
+function rankByWears<Value extends Item | Outfit>(
+  records: Value[],
+  wearTallies: WearTallies,
+): WearRanking<Value>[] {
+  return sortRecords(records, 'mostWorn', wearTallies)
+    .map((record) => ({ record, wearCount: wearTallies.get(record.id)?.wearCount ?? 0 }))
+    .filter(({ wearCount }) => wearCount > 0);
+}
+
+export function calculateStatistics(
+  { items, outfits, snaps }: { items: Item[]; outfits: Outfit[]; snaps: Snap[] },
+  todayDate: string,
+): ClosetStatistics {
+  const { byItemId, byOutfitId } = countWears(snaps);
+  const activeItems = items.filter((item) => !item.isArchived);
+  const neverWornItems = listNeverWornItems(items, byItemId);
+  const mostWornItems = rankByWears(items, byItemId);
+  const itemCosts = mostWornItems.flatMap((ranking) => {
+    const costPerWear = calculateCostPerWear(ranking.record.price, ranking.wearCount);
+    return costPerWear === null ? [] : { ...ranking, costPerWear };
+  });
+
+  return {
+    itemCount: activeItems.length,
+    outfitCount: outfits.length,
+    wornPercentage: calculatePercentage(
+      activeItems.length - neverWornItems.length,
+      activeItems.length,
+    ),
+    streakDayCount: countStreakDays(snaps, todayDate),
+    mostWornItems,
+    mostWornOutfits: rankByWears(outfits, byOutfitId),
+    itemCosts: itemCosts.sort((first, second) => first.costPerWear - second.costPerWear),
+    neverWornItems,
+    colorCounts: countColors(activeItems),
+  };
+}

@@ -1,0 +1,40 @@
+import dayjs from 'dayjs';
+import type { Snap } from '../types/records';
+import { addDays } from './calendarDates';
+
+/** Formats '2027-04' as "April 2027". */
+export function formatMonth(month: string): string {
+  return dayjs(month).format('MMMM YYYY');
+}
+
+/** Formats '2027-04' as "Apr 2027". */
+export function formatShortMonth(month: string): string {
+  return dayjs(month).format('MMM YYYY');
+}
+
+/** Formats '2027-04-28' as "Wednesday 28 April 2027". */
+export function formatFullDate(date: string): string {
+  return dayjs(date).format('dddd D MMMM YYYY');
+}
+
+/** Formats '2027-04-28' as "Wed 28 April", or as "28 Apr 2027" when `todayDate` is in another year. */
+export function formatDateTitle(date: string, todayDate: string): string {
+  return dayjs(date).format(dayjs(date).isSame(todayDate, 'year') ? 'ddd D MMMM' : 'D MMM YYYY');
+}
+
+/** Returns "Today", "Yesterday", or `date` in the dayjs format `template`. */
+export function formatRelativeDate(date: string, todayDate: string, template: string): string {
+  if (date === todayDate) return 'Today';
+  return date === addDays(todayDate, -1) ? 'Yesterday' : dayjs(date).format(template);
+}
+
+/** Formats 12,400 ms as "0:12". */
+export function formatDuration(durationMs: number): string {
+  return `0:${String(Math.round(durationMs / 1000)).padStart(2, '0')}`;
+}
+
+/** Formats the time when the snap was saved as "09:41", or as "Added 3 May" on another day. */
+export function formatSnapTime({ date, createdAt }: Pick<Snap, 'date' | 'createdAt'>): string {
+  const savedAt = dayjs(createdAt);
+  return savedAt.format(savedAt.isSame(date, 'day') ? 'HH:mm' : '[Added] D MMM');
+}
