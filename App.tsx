@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import React, { useEffect } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_FONTS } from './components/appFonts';
 import { SheetHost } from './components/SheetHost';
@@ -36,23 +37,25 @@ export const App: React.FC<AppProps> = ({ services }) => {
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <ThemeProvider colorScheme={colorScheme}>
-        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-        <ServicesContext value={services}>
-          <AppStoresContext value={appStores}>
-            {/* The key discards every screen, sheet and toast of the previous user. */}
-            <SessionContext key={session?.user.uid} value={session}>
-              <CrashBoundary onError={services.reportError}>
-                <ToastHost>
-                  <SheetHost>
-                    <RootNavigator isSignedIn={session !== null} />
-                  </SheetHost>
-                </ToastHost>
-              </CrashBoundary>
-            </SessionContext>
-          </AppStoresContext>
-        </ServicesContext>
-      </ThemeProvider>
+      <KeyboardProvider>
+        <ThemeProvider colorScheme={colorScheme}>
+          <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+          <ServicesContext value={services}>
+            <AppStoresContext value={appStores}>
+              {/* The key discards every screen, sheet and toast of the previous user. */}
+              <SessionContext key={session?.user.uid} value={session}>
+                <CrashBoundary onError={services.reportError}>
+                  <ToastHost>
+                    <SheetHost>
+                      <RootNavigator isSignedIn={session !== null} />
+                    </SheetHost>
+                  </ToastHost>
+                </CrashBoundary>
+              </SessionContext>
+            </AppStoresContext>
+          </ServicesContext>
+        </ThemeProvider>
+      </KeyboardProvider>
     </SafeAreaProvider>
   );
 };

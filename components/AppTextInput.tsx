@@ -19,7 +19,8 @@ export const AppTextInput: React.FC<AppTextInputProps> = ({
   const { colors, colorScheme } = useTheme();
   const styles = useThemedStyles(createStyles);
   // In a sheet, `value` arrives one commit after the keystroke. Without the optimistic text the
-  // native input would be reset to the previous value, which moves the cursor.
+  // native input would be reset to the previous value, which moves the cursor. The portal of
+  // @gorhom/bottom-sheet has the same delay, since it forwards its children in an effect.
   const [text, setOptimisticText] = useOptimistic(value);
 
   const handleChangeText = (typedText: string): void => {
@@ -48,7 +49,5 @@ const createStyles = ({ colors, typography }: Theme) =>
       padding: 0,
       fontSize: typography.headline.fontSize,
       color: colors.text,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
   });

@@ -1,57 +1,71 @@
-import React, { useEffect, useRef } from 'react';
+import React, { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
-  Keyboard,
-  Platform,
-  ScrollView,
-  TextInput,
-  type ScrollViewProps,
-  type View,
-} from 'react-native';
+  KeyboardAwareScrollView,
+  KeyboardEvents,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
-/** Leaves room for a field's border and one line of its hint or error. */
-const INPUT_BOTTOM_MARGIN = 32;
+/** The space under the caret for a field's padding and one line of its hint or error. */
+const CARET_BOTTOM_MARGIN = 48;
 
-type FormScrollViewProps = Pick<
+interface FormScrollViewProps extends Pick<
   ScrollViewProps,
   'style' | 'contentContainerStyle' | 'alwaysBounceVertical' | 'children'
->;
+> {
+  /** Fixed under the content. The keyboard lifts it over the content, so it must be opaque. */
+  footer?: React.ReactNode;
+  /** The height at the bottom of the window that the keyboard may cover. */
+  bottomInset: number;
+}
 
 /**
- * A scroll view inside a `KeyboardAvoidingView`, which only shrinks it. Android then scrolls to the
- * focused input; iOS does not for a multiline input, so this component does.
+ * Keeps the focused input and `footer` above the keyboard. Inside a `KeyboardAvoidingView` it would
+ * add the keyboard's height a second time.
  */
-export const FormScrollView: React.FC<FormScrollViewProps> = (scrollViewProps) => {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
+export const FormScrollView: React.FC<FormScrollViewProps> = ({
+  footer,
+  bottomInset,
+  contentContainerStyle,
+  children,
+  ...scrollViewProps
+}) => {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
+  // The library measures the input before the keyboard opens, and a sheet moves afterwards.
   useEffect(() => {
-    if (Platform.OS !== 'ios') return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!contentRef.current) return;
-      // The callback does not run for an input outside the content.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_left, top, _width, height) => {
-          const minOffset = top + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
-          if (minOffset > viewportRef.current.offset)
-            scrollViewRef.current?.scrollTo({ y: minOffset });
-        },
-      );
-    });
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.assureFocusedInputVisible(),
+    );
     return () => subscription.remove();
   }, []);
 
   return (
-    <ScrollView
-      {...scrollViewProps}
-      ref={scrollViewRef}
-      innerViewRef={contentRef as React.RefObject<View>}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
-      onLayout={({ nativeEvent }) => (viewportRef.current.height = nativeEvent.layout.height)}
-      onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
-    />
+    <>
+      <KeyboardAwareScrollView
+        {...scrollViewProps}
+        ref={scrollViewRef}
+        // This mode appends a spacer of the keyboard's height, by which a sheet grows.
+        mode="layout"
+        extraKeyboardSpace={-bottomInset}
+        bottomOffset={Math.max(0, footerHeight - bottomInset) + CARET_BOTTOM_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grow}
+      >
+        <View style={[styles.grow, contentContainerStyle]}>{children}</View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
   );
 };
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

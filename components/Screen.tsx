@@ -1,11 +1,6 @@
 import React from 'react';
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken, Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
@@ -20,7 +15,10 @@ interface ScreenProps {
   /** Draws the footer as a bar with a surface color and a top border. */
   hasFooterBar?: boolean;
   isScrollable?: boolean;
-  /** The tab bar covers the bottom inset, and its centre button overlaps the screen. */
+  /**
+   * The tab bar covers the bottom inset, and its centre button overlaps the screen. With
+   * `isScrollable`, the keyboard lifts `footer` too high by the height of the tab bar.
+   */
   isTabScreen?: boolean;
   /** False removes the content's margin and gap, for lists and full-width content. */
   isPadded?: boolean;
@@ -55,13 +53,20 @@ export const Screen: React.FC<ScreenProps> = ({
     { paddingBottom: footer ? spacing.xs : contentEndPadding },
     contentStyle,
   ];
+  const footerView = footer ? (
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: colors[background], paddingBottom: endPadding },
+        hasFooterBar && styles.footerBar,
+      ]}
+    >
+      {footer}
+    </View>
+  ) : null;
 
   return (
-    // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
-    // The negative offset lets the keyboard cover the bottom inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <View
       style={[
         styles.fill,
         {
@@ -76,29 +81,31 @@ export const Screen: React.FC<ScreenProps> = ({
       {banner ? <View style={styles.banner}>{banner}</View> : null}
       {isScrollable ? (
         <FormScrollView
+          footer={footerView}
+          bottomInset={bottomInset}
           style={styles.fill}
-          contentContainerStyle={[styles.scrollContent, contentStyles]}
+          contentContainerStyle={contentStyles}
         >
           {children}
         </FormScrollView>
       ) : (
-        <View style={[styles.fill, contentStyles]}>{children}</View>
-      )}
-      {footer ? (
-        <View
-          style={[styles.footer, hasFooterBar && styles.footerBar, { paddingBottom: endPadding }]}
+        // The negative offset lets the keyboard cover the bottom inset.
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={styles.fill}
         >
-          {footer}
-        </View>
-      ) : null}
-    </KeyboardAvoidingView>
+          <View style={[styles.fill, contentStyles]}>{children}</View>
+          {footerView}
+        </KeyboardAvoidingView>
+      )}
+    </View>
   );
 };
 
 const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    scrollContent: { flexGrow: 1 },
     padded: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
     banner: { paddingHorizontal: spacing.lg },
     footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.xs },

@@ -1,7 +1,6 @@
 import React, { useEffect, useEffectEvent } from 'react';
 import {
   BackHandler,
-  KeyboardAvoidingView,
   Platform,
   Pressable,
   StyleSheet,
@@ -9,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -127,6 +127,12 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
     };
   });
 
+  const footerView = (
+    <View style={[styles.footerArea, { paddingBottom: insets.bottom + spacing.md }]}>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+
   return (
     <View
       role="dialog"
@@ -137,7 +143,9 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
       style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]} />
+      {/* In the scroll layout, FormScrollView avoids the keyboard. */}
       <KeyboardAvoidingView
+        enabled={layout === 'list'}
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.fill}
@@ -150,14 +158,7 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
           onPress={dismissSheet}
           style={[styles.dismissArea, { minHeight: insets.top + MIN_TOUCH_TARGET }]}
         />
-        <Animated.View
-          style={[
-            styles.panel,
-            layout === 'list' && styles.listPanel,
-            { paddingBottom: insets.bottom + spacing.md },
-            panelStyle,
-          ]}
-        >
+        <Animated.View style={[styles.panel, layout === 'list' && styles.listPanel, panelStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View style={[styles.handle, !isDismissible && styles.hidden]} />
@@ -182,13 +183,20 @@ export const SheetFrame: React.FC<SheetFrameProps & PresentationProps> = ({
             </View>
           </GestureDetector>
           {layout === 'list' ? (
-            <View style={[styles.fill, styles.content]}>{children}</View>
+            <>
+              <View style={[styles.fill, styles.content]}>{children}</View>
+              {footerView}
+            </>
           ) : (
-            <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <FormScrollView
+              footer={footerView}
+              bottomInset={insets.bottom}
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </FormScrollView>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -224,5 +232,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       paddingRight: spacing.sm,
     },
     content: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, gap: spacing.md },
+    footerArea: { backgroundColor: colors.surface },
     footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, gap: spacing.xs },
   });

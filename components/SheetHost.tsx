@@ -32,9 +32,15 @@ interface SheetHostProps {
 }
 
 /**
- * Renders every sheet above `children`. It replaces React Native's Modal, because iOS presents
- * only one Modal at a time and cannot open an image picker while one closes.
- * Sheet content receives the contexts above the host, not those above its `Sheet`.
+ * Renders every sheet above `children`. Sheet content receives the contexts above the host, not
+ * those above its `Sheet`.
+ *
+ * The alternatives do not fit:
+ * - @gorhom/bottom-sheet 5.2.14 is not modal for screen readers: it leaves the screen under a sheet
+ *   focusable (gorhom/react-native-bottom-sheet#2110) and ignores VoiceOver's escape gesture. With
+ *   `accessible={false}`, which exposes the content, VoiceOver is reported not to scroll it (#1994).
+ * - React Native's Modal and the sheet of @expo/ui are native modals. iOS presents only one at a
+ *   time and cannot open an image picker while one closes.
  */
 export const SheetHost: React.FC<SheetHostProps> = ({ children }) => {
   const [entries, setEntries] = useState<SheetEntry[]>([]);

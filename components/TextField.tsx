@@ -73,7 +73,6 @@ export const TextField: React.FC<TextFieldProps> = ({
         ) : null}
         <AppTextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
           {...(isPassword && {
             autoCapitalize: 'none',
             autoCorrect: false,

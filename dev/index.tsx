@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import React from 'react';
 import { Platform } from 'react-native';
+import { freezeDocumentTitle } from './browser/freezeDocumentTitle';
 import { installFontScaleControl } from './browser/installFontScaleControl';
+import { installScrollViewFocus } from './browser/installScrollViewFocus';
 import { createDevEnvironment } from './createDevEnvironment';
 import { DevApp } from './DevApp';
 import { DesktopPage, ENVIRONMENT_READY_EVENT } from './panel/DesktopPage';
@@ -14,7 +16,9 @@ function createBrowserRoot(): React.ReactElement {
     new URLSearchParams(window.location.search).get('panel') === 'hidden';
   if (!isPanelHidden && window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopPage />;
 
+  freezeDocumentTitle();
   installFontScaleControl();
+  installScrollViewFocus();
   const environmentPromise = createDevEnvironment().then((environment) => {
     window.devEnvironment = environment;
     window.frameElement?.dispatchEvent(new Event(ENVIRONMENT_READY_EVENT));

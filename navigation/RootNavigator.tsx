@@ -9,8 +9,6 @@ import { useTheme } from '../utils/theme';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
 
-const DOCUMENT_TITLE = { formatter: () => 'Pixdrobe' };
-
 const SignedInNavigator: React.FC = () => {
   const { status } = useAccountStatus();
   const isDeletingAccount = useIsDeletingAccount();
@@ -36,7 +34,7 @@ export const RootNavigator: React.FC<RootNavigatorProps> = ({ isSignedIn }) => {
   }, [colorScheme, colors]);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer theme={navigationTheme}>
       {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
     </NavigationContainer>
   );

@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A phone draws no focus ring around an input. */
+      input,
+      textarea {
+        outline: none;
+      }
 
       /* react-native-web's system font stack starts with -apple-system, which only Safari
          resolves. Elsewhere these rules give that name to Inter, when Inter is installed. */

@@ -56,7 +56,6 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
     }
     return (
       <RecyclingList
-        tabIndex={0}
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LedgerRow entry={item} />}

@@ -4,11 +4,7 @@ import { StateView } from '../../components/StateView';
 
 /** A `StateView` for an unpadded screen that does not scroll. */
 export const ScrollableState: React.FC<React.ComponentProps<typeof StateView>> = (stateProps) => (
-  <ScrollView
-    tabIndex={0}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.content}
-  >
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
     <StateView {...stateProps} />
   </ScrollView>
 );

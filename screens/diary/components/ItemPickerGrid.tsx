@@ -55,7 +55,6 @@ export const ItemPickerGrid: React.FC<ItemPickerGridProps> = ({ selectedItemIds,
       <View style={pickerGridStyles.grid}>
         <RecyclingList
           key={selectedCategory}
-          tabIndex={0}
           data={items.filter(({ category }) => !selectedCategory || category === selectedCategory)}
           numColumns={PICKER_COLUMN_COUNT}
           keyExtractor={({ id }) => id}

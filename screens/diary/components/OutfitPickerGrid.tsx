@@ -32,7 +32,6 @@ export const OutfitPickerGrid: React.FC<OutfitPickerGridProps> = ({
   return (
     <View style={pickerGridStyles.grid}>
       <RecyclingList
-        tabIndex={0}
         data={outfits}
         numColumns={PICKER_COLUMN_COUNT}
         keyExtractor={({ id }) => id}

@@ -32,7 +32,6 @@ export const MeasurementInput: React.FC<MeasurementInputProps> = ({ field }) => 
         <View style={[styles.field, errorMessage !== null && styles.invalidField]}>
           <AppTextInput
             aria-label={label}
-            aria-invalid={errorMessage !== null}
             value={text}
             onChangeText={field.setText}
             onBlur={field.commitText}

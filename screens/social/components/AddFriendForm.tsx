@@ -53,7 +53,6 @@ export const AddFriendForm: React.FC = () => {
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="send"
-          aria-invalid={errorMessage !== null}
           value={value}
           onChangeText={onChange}
           onSubmitEditing={submit}

@@ -18,7 +18,6 @@ export const PersonList: React.FC<PersonListProps> = ({ people, renderRow, heade
   const styles = useThemedStyles(createStyles);
   return (
     <RecyclingList
-      tabIndex={0}
       data={people}
       keyExtractor={({ uid }) => uid}
       keyboardShouldPersistTaps="handled"

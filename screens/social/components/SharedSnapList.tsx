@@ -75,7 +75,6 @@ export const SharedSnapList: React.FC<SharedSnapListProps> = ({
 
   return (
     <RecyclingList
-      tabIndex={0}
       data={snaps}
       keyExtractor={({ id }) => id}
       renderItem={renderSnap}
