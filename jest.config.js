@@ -33,6 +33,7 @@ module.exports = {
   testTimeout: 180_000,
   // The default leaves one core idle, which on two cores doubles the duration.
   maxWorkers: '100%',
+  reporters: ['<rootDir>/jest.reporter.js', 'default'],
   projects: [
     createProject('ios', [...RENDER_TESTS, ...LOGIC_TESTS]),
     createProject('android', RENDER_TESTS),

@@ -6,6 +6,8 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     maxWorkers: '100%',
+    // Tests of failures log expected stack traces.
+    silent: 'passed-only',
     projects: [
       {
         extends: true,

@@ -1,12 +1,14 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEV_PROJECT_ID, getEmulatorPorts } from '../dev/ports';
 import { buildFunctions } from './buildFunctions';
 import { findExecutable } from './findExecutable';
 
 const CONFIG_FILE = 'firebase.dev.json';
+const LOG_FILE = 'emulators-debug.log';
+const LOG_LINE_COUNT = 200;
 const CLI_CONFIG_DIRECTORY = path.resolve('dev/.firebase-cli');
 
 interface EmulatorRunOptions {
@@ -99,12 +101,28 @@ export async function prepareEmulatorRun(options: EmulatorRunOptions): Promise<C
   return { cliArguments, env };
 }
 
+async function printLogTail(): Promise<void> {
+  const lines = (await readFile(LOG_FILE, 'utf8')).trimEnd().split('\n');
+  // The Functions SDK logs one DEBUG line for every call.
+  const tail = lines.filter((line) => !line.includes('"severity":"DEBUG"')).slice(-LOG_LINE_COUNT);
+  console.error([`The end of the emulators' log (${LOG_FILE} has all of it):`, ...tail].join('\n'));
+}
+
 /** Runs `options.command` against empty emulators and resolves to its exit code. */
 export async function runWithEmulators(options: EmulatorRunOptions): Promise<number> {
-  const { cliArguments, env } = await prepareEmulatorRun(options);
-  const firebaseProcess = spawn('firebase', cliArguments, { stdio: 'inherit', env });
+  // The CLI logs to stdout, which the command inherits. The command is therefore redirected to the
+  // CLI's stderr, and that to the stdout of this process.
+  const command = `${options.command} >&2`;
+  const { cliArguments, env } = await prepareEmulatorRun({ ...options, command });
+  const logFile = await open(LOG_FILE, 'w');
+  const firebaseProcess = spawn('firebase', cliArguments, {
+    stdio: ['inherit', logFile.fd, process.stdout],
+    env,
+  });
   // Ctrl-C reaches the whole process group. This process waits until the CLI has shut down.
   process.on('SIGINT', () => undefined);
   const [exitCode] = (await once(firebaseProcess, 'exit')) as [number | null];
+  await logFile.close();
+  if (exitCode !== 0) await printLogTail();
   return exitCode ?? 1;
 }
