@@ -75,8 +75,10 @@ export async function planRestore(
     for (const path of listPaths(archiveRecords)) archivePaths.add(path);
     for (const path of listPaths([...phoneRecords, ...records])) {
       // Deleting a record deletes its files without regard to other collections.
-      if ((collectionsByPath.get(path) ?? collection) !== collection) {
-        throw new AppError('backupUnsafePath', `${collection.name} uses another collection's file`);
+      const owner = collectionsByPath.get(path) ?? collection;
+      if (owner !== collection) {
+        const message = `path "${path}" of ${collection.name} belongs to ${owner.name}`;
+        throw new AppError('backupUnsafePath', message);
       }
       collectionsByPath.set(path, collection);
     }

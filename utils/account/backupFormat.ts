@@ -47,7 +47,12 @@ const PATH_PATTERN = /^([\w-]{1,64}\/){1,4}[\w-]{1,200}\.\w{1,16}$/;
 
 /** Throws 'backupUnsafePath' unless `id` and `paths` stay inside the user's keys and directory. */
 export function assertSafeRecord(id: string, paths: string[]): void {
-  if (!ID_PATTERN.test(id) || !paths.every((path) => PATH_PATTERN.test(path))) {
-    throw new AppError('backupUnsafePath', 'A record has an ID or a path outside its directory');
+  if (!ID_PATTERN.test(id)) {
+    throw new AppError('backupUnsafePath', `id "${id}" does not match ${ID_PATTERN}`);
+  }
+  for (const path of paths) {
+    if (!PATH_PATTERN.test(path)) {
+      throw new AppError('backupUnsafePath', `path "${path}" does not match ${PATH_PATTERN}`);
+    }
   }
 }

@@ -29,8 +29,9 @@ export interface BackupArchive {
 function indexEntries(entries: ZipEntry[]): Map<string, ZipEntry> {
   const entriesByName = new Map(entries.map((entry) => [entry.name.replace(/\\/g, '/'), entry]));
   const names = [...entriesByName.keys()];
-  if (names.some((name) => ESCAPING_NAME_PATTERN.test(name))) {
-    throw new AppError('backupUnsafePath', 'An entry name is absolute or contains ".."');
+  const unsafeName = names.find((name) => ESCAPING_NAME_PATTERN.test(name));
+  if (unsafeName) {
+    throw new AppError('backupUnsafePath', `Entry "${unsafeName}" is absolute or contains ".."`);
   }
   const manifestName = names
     .filter((name) => `/${name}`.endsWith(`/${MANIFEST_ENTRY_NAME}`))
@@ -45,11 +46,16 @@ function indexEntries(entries: ZipEntry[]): Map<string, ZipEntry> {
   );
 }
 
-function parseJson<Value>(json: string, schema: z.ZodType<Value>, failureCode: ErrorCode): Value {
+function parseJson<Value>(
+  name: string,
+  json: string,
+  schema: z.ZodType<Value>,
+  failureCode: ErrorCode,
+): Value {
   try {
     return schema.parse(JSON.parse(json));
   } catch (error) {
-    throw new AppError(failureCode, 'A JSON entry does not match its schema', { cause: error });
+    throw new AppError(failureCode, `Entry "${name}" does not match its schema`, { cause: error });
   }
 }
 
@@ -62,7 +68,7 @@ export async function openBackupArchive(source: ZipSource): Promise<BackupArchiv
 
   function getEntry(name: string): ZipEntry {
     const entry = entriesByName.get(name);
-    if (!entry) throw new AppError('backupTruncated', `Entry ${name} is missing`);
+    if (!entry) throw new AppError('backupTruncated', `Entry "${name}" is missing`);
     return entry;
   }
 
@@ -79,14 +85,20 @@ export async function openBackupArchive(source: ZipSource): Promise<BackupArchiv
   }
 
   const manifestJson = await readText(MANIFEST_ENTRY_NAME);
-  const { version } = parseJson(manifestJson, manifestHeaderSchema, 'backupForeign');
+  const { version } = parseJson(
+    MANIFEST_ENTRY_NAME,
+    manifestJson,
+    manifestHeaderSchema,
+    'backupForeign',
+  );
   if (version > BACKUP_FORMAT_VERSION) {
     throw new AppError('backupNewerFormat', `version ${version} exceeds ${BACKUP_FORMAT_VERSION}`);
   }
   return {
-    manifest: parseJson(manifestJson, manifestSchema, 'backupTruncated'),
+    manifest: parseJson(MANIFEST_ENTRY_NAME, manifestJson, manifestSchema, 'backupTruncated'),
     getByteCount: (name) => getEntry(name).byteCount,
     readEntry: (name, onChunk) => readZipEntry(source, getEntry(name), onChunk),
-    readJson: async (name, schema) => parseJson(await readText(name), schema, 'backupTruncated'),
+    readJson: async (name, schema) =>
+      parseJson(name, await readText(name), schema, 'backupTruncated'),
   };
 }

@@ -1,6 +1,10 @@
-// fflate's streaming Unzip finds the end of an entry by searching for header signatures, which
-// also occur by chance inside photos and videos. Entries are therefore located through the central
-// directory. Field offsets follow PKWARE's APPNOTE.TXT, section 4.3.
+// This reader finds entries through the central directory (PKWARE's APPNOTE.TXT, section 4.3).
+// The libraries that can read a ZIP in parts fail on a phone:
+// - fflate's streaming Unzip ends an entry at the next header signature, which also occurs by
+//   chance inside photos and videos.
+// - @zip.js/zip.js 2.54 has an import() marked webpackIgnore. Expo's Metro leaves it in the bundle,
+//   which the Hermes compiler then rejects.
+// - unzipit 2.1 inflates with DecompressionStream, which Expo lacks, and checks no CRC-32.
 import { strFromU8 } from 'fflate';
 import { AppError } from '../../../common/errors';
 import { createView, readExactRange, type ZipSource } from './ZipSource';
@@ -38,7 +42,7 @@ async function createMissingEndError(source: ZipSource): Promise<AppError> {
   const firstBytes = await readExactRange(source, 0, Math.min(source.byteCount, 4));
   const startsLikeZip = firstBytes.every((byte, index) => byte === LOCAL_HEADER_BYTES[index]);
   const code = startsLikeZip ? 'backupTruncated' : 'backupForeign';
-  return new AppError(code, 'The file has no end of central directory record');
+  return new AppError(code, `No end of central directory record in ${source.byteCount} bytes`);
 }
 
 async function locateDirectory(source: ZipSource): Promise<{ offset: number; size: number }> {
@@ -109,7 +113,10 @@ function parseDirectory(directory: Uint8Array): ZipEntry[] {
 export async function listZipEntries(source: ZipSource): Promise<ZipEntry[]> {
   const { offset, size } = await locateDirectory(source);
   if (size > MAX_DIRECTORY_SIZE) {
-    throw new AppError('backupTooLarge', `The central directory has ${size} bytes`);
+    throw new AppError(
+      'backupTooLarge',
+      `Central directory size ${size} exceeds ${MAX_DIRECTORY_SIZE}`,
+    );
   }
   return parseDirectory(await readExactRange(source, offset, size));
 }

@@ -27,7 +27,7 @@ async function readEntryData(
   }
 }
 
-function createInflatingHandler(onChunk: ChunkHandler): ChunkHandler {
+function createInflatingHandler(entryName: string, onChunk: ChunkHandler): ChunkHandler {
   const outputs: Uint8Array[] = [];
   const inflate = new Inflate((output) => outputs.push(output));
   return async (input) => {
@@ -35,7 +35,8 @@ function createInflatingHandler(onChunk: ChunkHandler): ChunkHandler {
       try {
         inflate.push(input.subarray(offset, offset + INFLATE_STEP_SIZE));
       } catch (error) {
-        throw new AppError('backupTruncated', 'The deflate stream is invalid', { cause: error });
+        const message = `Entry "${entryName}" has an invalid deflate stream`;
+        throw new AppError('backupTruncated', message, { cause: error });
       }
       for (const output of outputs.splice(0)) await onChunk(output);
     }
@@ -51,9 +52,9 @@ export async function readZipEntry(
   entry: ZipEntry,
   onChunk: ChunkHandler,
 ): Promise<void> {
-  const { isEncrypted, compressionMethod } = entry;
+  const { name, isEncrypted, compressionMethod } = entry;
   if (isEncrypted || ![STORE_METHOD, DEFLATE_METHOD].includes(compressionMethod)) {
-    const message = `compressionMethod is ${compressionMethod}, isEncrypted is ${isEncrypted}`;
+    const message = `Entry "${name}" has compressionMethod ${compressionMethod}, isEncrypted ${isEncrypted}`;
     throw new AppError('backupEncrypted', message);
   }
   let byteCount = 0;
@@ -62,7 +63,7 @@ export async function readZipEntry(
     byteCount += chunk.length;
     crc32 = updateCrc32(chunk, crc32);
     if (byteCount > entry.byteCount) {
-      throw new AppError('backupTruncated', `The entry exceeds its ${entry.byteCount} bytes`);
+      throw new AppError('backupTruncated', `Entry "${name}" exceeds its ${entry.byteCount} bytes`);
     }
     return onChunk(chunk);
   };
@@ -71,9 +72,12 @@ export async function readZipEntry(
   await readEntryData(
     source,
     entry,
-    isStored ? handleContent : createInflatingHandler(handleContent),
+    isStored ? handleContent : createInflatingHandler(name, handleContent),
   );
   if (byteCount !== entry.byteCount || crc32 >>> 0 !== entry.crc32) {
-    throw new AppError('backupTruncated', `The entry at offset ${entry.headerOffset} is corrupt`);
+    throw new AppError(
+      'backupTruncated',
+      `Entry "${name}" has ${byteCount} bytes with crc32 ${crc32 >>> 0}, expected ${entry.byteCount} with ${entry.crc32}`,
+    );
   }
 }
