@@ -7,7 +7,7 @@ import type { UserSession } from '../UserSession';
 import { createAiJobStore } from './aiJobStores';
 
 /** The IDs of jobs whose result the server still keeps. */
-function createUnconfirmedJobStore(session: UserSession): RecordStore<StoredRecord> {
+export function createUnconfirmedJobStore(session: UserSession): RecordStore<StoredRecord> {
   return createRecordStore(session, {
     name: 'unconfirmedJobs',
     schema: z.object({ id: z.string() }),
