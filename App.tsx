@@ -5,6 +5,7 @@ import React, { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_FONTS } from './components/appFonts';
+import { HapticsContext } from './components/HapticsContext';
 import { SheetHost } from './components/SheetHost';
 import { useAppColorScheme } from './hooks/account/useAppearance';
 import { AppStoresContext, useCreatedAppStores } from './hooks/account/useAppStores';
@@ -41,18 +42,20 @@ export const App: React.FC<AppProps> = ({ services }) => {
         <ThemeProvider colorScheme={colorScheme}>
           <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
           <ServicesContext value={services}>
-            <AppStoresContext value={appStores}>
-              {/* The key discards every screen, sheet and toast of the previous user. */}
-              <SessionContext key={session?.user.uid} value={session}>
-                <CrashBoundary onError={services.reportError}>
-                  <ToastHost>
-                    <SheetHost>
-                      <RootNavigator isSignedIn={session !== null} />
-                    </SheetHost>
-                  </ToastHost>
-                </CrashBoundary>
-              </SessionContext>
-            </AppStoresContext>
+            <HapticsContext value={services.haptics.playEffect}>
+              <AppStoresContext value={appStores}>
+                {/* The key discards every screen, sheet and toast of the previous user. */}
+                <SessionContext key={session?.user.uid} value={session}>
+                  <CrashBoundary onError={services.reportError}>
+                    <ToastHost>
+                      <SheetHost>
+                        <RootNavigator isSignedIn={session !== null} />
+                      </SheetHost>
+                    </ToastHost>
+                  </CrashBoundary>
+                </SessionContext>
+              </AppStoresContext>
+            </HapticsContext>
           </ServicesContext>
         </ThemeProvider>
       </KeyboardProvider>

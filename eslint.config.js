@@ -14,6 +14,7 @@ const ADAPTER_PACKAGES = [
   'expo-camera',
   'expo-document-picker',
   'expo-file-system',
+  'expo-haptics',
   'expo-image-manipulator',
   'expo-image-picker',
   'expo-media-library',
@@ -125,6 +126,17 @@ module.exports = defineConfig([
   {
     ignores: TEST_FILES,
     rules: { 'import/no-restricted-paths': ['error', { zones: ORDERED_ZONES }] },
+  },
+  {
+    files: ['App.tsx', ...[...UI_DIRECTORIES, 'components', 'utils'].map((name) => `${name}/**`)],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'callFunction', message: 'Call a callable from a function in stores/.' },
+        { property: 'database', message: 'Use useLiveQuery, or a function in stores/.' },
+      ],
+    },
   },
   restrictImports(['index.tsx'], ['functions']),
   restrictImports(

@@ -35,7 +35,7 @@ const featureContext = { firebaseClients, baseServices };
 const services: Services = {
   ...baseServices,
   ...createAccountServices(featureContext, config),
-  ...createBillingServices(featureContext),
+  ...createBillingServices(),
   ...createSocialServices(featureContext),
   reportError: (error) => void Sentry.captureException(error),
 };

@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React, { useContext, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,7 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { playHaptic, type HapticKind } from '../utils/haptics';
+import type { HapticKind } from '../types/haptics';
+import { HapticsContext } from './HapticsContext';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -32,6 +33,7 @@ export const PressableScale: React.FC<PressableScaleProps> = ({
   style,
   ...pressableProps
 }) => {
+  const playHaptic = useContext(HapticsContext);
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
 

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { getErrorCode } from '../common/errors';
 import { getErrorMessage } from '../constants/errorMessages';
-import { playHaptic } from '../utils/haptics';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
@@ -22,7 +21,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<void>,
   errorDisplay: 'toast' | 'inline' = 'toast',
 ): AsyncAction<Arguments> {
-  const { reportError } = useServices();
+  const { haptics, reportError } = useServices();
   const showToast = useToast();
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
@@ -32,7 +31,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     if (getErrorCode(error) === 'unknown') reportError(error);
     setErrorMessage(getErrorMessage(error));
     if (errorDisplay === 'toast') showToast({ message: getErrorMessage(error), tone: 'error' });
-    else playHaptic('error');
+    else haptics.playEffect('error');
   };
 
   const run = (...actionArguments: Arguments): void => {

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Services } from '../services/Services';
-import { runBatch } from '../stores/addItem/runBatch';
-import { resumeAiJobs } from '../stores/aiJobs/resumeAiJobs';
+import { startBackgroundWork } from '../stores/startBackgroundWork';
 import { createUserSession, type UserSession } from '../stores/UserSession';
 
 interface AuthSessionState {
@@ -18,10 +17,7 @@ export function useAuthSession(services: Services): AuthSessionState {
     const unsubscribe = services.auth.watchUser((user) => {
       session?.end();
       session = user && createUserSession(services, user);
-      if (session) {
-        resumeAiJobs(session).catch(services.reportError);
-        runBatch(session);
-      }
+      if (session) startBackgroundWork(session);
       setState({ isRestored: true, session });
     });
     return () => {

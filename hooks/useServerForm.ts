@@ -4,7 +4,6 @@ import type { z } from 'zod';
 import { getErrorCode, type ErrorCode } from '../common/errors';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { assertOnline } from '../stores/connection';
-import { playHaptic } from '../utils/haptics';
 import { useAsyncAction } from './useAsyncAction';
 import { useServices } from './useServices';
 
@@ -43,11 +42,11 @@ export function useServerForm<Values extends TextValues>(
       const fieldName = fieldsByErrorCode[errorCode];
       if (!fieldName) throw error;
       form.setError(fieldName, { message: ERROR_MESSAGES[errorCode] });
-      playHaptic('error');
+      services.haptics.playEffect('error');
     }
   };
   const submission = useAsyncAction(
-    () => form.handleSubmit(sendValidValues, () => playHaptic('error'))(),
+    () => form.handleSubmit(sendValidValues, () => services.haptics.playEffect('error'))(),
     'inline',
   );
 

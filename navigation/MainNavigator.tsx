@@ -1,8 +1,10 @@
 import React from 'react';
+import { useBackgroundGrantToast } from '../hooks/billing/useGrantToast';
+import { usePushBanners } from '../hooks/social/usePushBanners';
+import { useRefusedSnapToast } from '../hooks/social/useRefusedSnapToast';
 import { AiGateSheets } from '../screens/aiJobs/components/AiGateSheets';
-import { BillingBackground } from '../screens/billing/components/BillingBackground';
 import { PhotoCameraScreen } from '../screens/PhotoCameraScreen';
-import { SocialBackground } from '../screens/social/components/SocialBackground';
+import { FriendLinkSheet } from '../screens/social/components/FriendLinkSheet';
 import { RootStack, SLIDE_UP_OPTIONS } from './rootStack';
 import { accountRoutes } from './routes/accountRoutes';
 import { addItemRoutes } from './routes/addItemRoutes';
@@ -14,26 +16,31 @@ import { socialRoutes } from './routes/socialRoutes';
 import { stickerRoutes } from './routes/stickerRoutes';
 import { TabNavigator } from './TabNavigator';
 
-export const MainNavigator: React.FC = () => (
-  <>
-    <RootStack.Navigator screenOptions={{ headerShown: false }}>
-      <RootStack.Screen name="Tabs" component={TabNavigator} />
-      <RootStack.Screen
-        name="PhotoCamera"
-        component={PhotoCameraScreen}
-        options={SLIDE_UP_OPTIONS}
-      />
-      {closetRoutes}
-      {addItemRoutes}
-      {dressUpRoutes}
-      {diaryRoutes}
-      {socialRoutes}
-      {billingRoutes}
-      {stickerRoutes}
-      {accountRoutes}
-    </RootStack.Navigator>
-    <AiGateSheets />
-    <BillingBackground />
-    <SocialBackground />
-  </>
-);
+export const MainNavigator: React.FC = () => {
+  useBackgroundGrantToast();
+  useRefusedSnapToast();
+  usePushBanners();
+
+  return (
+    <>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        <RootStack.Screen
+          name="PhotoCamera"
+          component={PhotoCameraScreen}
+          options={SLIDE_UP_OPTIONS}
+        />
+        {closetRoutes}
+        {addItemRoutes}
+        {dressUpRoutes}
+        {diaryRoutes}
+        {socialRoutes}
+        {billingRoutes}
+        {stickerRoutes}
+        {accountRoutes}
+      </RootStack.Navigator>
+      <AiGateSheets />
+      <FriendLinkSheet />
+    </>
+  );
+};

@@ -4,11 +4,11 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { usePhotoResponse } from '../hooks/usePhotoResponse';
 import { usePhotoSource, type PhotoGuide } from '../hooks/usePhotoSource';
+import { useServices } from '../hooks/useServices';
 import type { CameraHandle } from '../services/Camera';
 import type { Photo } from '../types/media';
 import type { ScreenProps } from '../types/navigation';
 import { formatCount } from '../utils/format';
-import { playHaptic } from '../utils/haptics';
 import { CameraLayout } from './components/camera/CameraLayout';
 import { CapturedPhotoRow } from './components/camera/CapturedPhotoRow';
 import { PhotoGuideOutline } from './components/camera/PhotoGuideOutline';
@@ -24,6 +24,7 @@ const GUIDE_TEXTS: Record<PhotoGuide, { hint: string; purpose: string }> = {
 };
 
 export const PhotoCameraScreen: React.FC<ScreenProps<'PhotoCamera'>> = ({ navigation, route }) => {
+  const { haptics } = useServices();
   const { guide, maxPhotoCount } = route.params;
   const { pickPhotos } = usePhotoSource();
   const setResponse = usePhotoResponse();
@@ -42,7 +43,7 @@ export const PhotoCameraScreen: React.FC<ScreenProps<'PhotoCamera'>> = ({ naviga
 
   const capture = useAsyncAction(async () => {
     if (!cameraRef.current) return;
-    playHaptic('medium');
+    haptics.playEffect('medium');
     const allPhotos = [...photos, await cameraRef.current.takePhoto()];
     if (allPhotos.length < maxPhotoCount) setPhotos(allPhotos);
     else closeWithPhotos(allPhotos);

@@ -7,6 +7,7 @@ import type { Database } from './Database';
 import type { FileStore } from './FileStore';
 import type { FunctionCaller } from './FunctionCaller';
 import type { Gallery } from './Gallery';
+import type { Haptics } from './Haptics';
 import type { ImageProcessor } from './ImageProcessor';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Permissions } from './Permissions';
@@ -19,6 +20,7 @@ export interface DeviceServices {
   connectivity: Connectivity;
   fileStore: FileStore;
   gallery: Gallery;
+  haptics: Haptics;
   imageProcessor: ImageProcessor;
   keyValueStore: KeyValueStore;
   permissions: Permissions;

@@ -3,8 +3,15 @@ import type { AuthUser } from '../services/AuthService';
 import type { FunctionCaller } from '../services/FunctionCaller';
 import type { Services } from '../services/Services';
 import { createUserFiles, type UserFiles } from '../services/storage/UserFiles';
+import { createTaskQueue, type TaskQueue } from '../utils/createTaskQueue';
 
-export type StoreFactory<Store> = (session: UserSession) => Store;
+interface ReadableStore {
+  getState(): unknown;
+}
+
+export type StoreFactory<Store extends ReadableStore> = (session: UserSession) => Store;
+
+type QueueName = 'batch' | 'likes' | 'visibilityChanges';
 
 /** The lifetime of one sign-in. It owns all user data in memory, which is released when it ends. */
 export interface UserSession {
@@ -12,7 +19,9 @@ export interface UserSession {
   services: Services;
   files: UserFiles;
   /** Returns this session's only instance of the store, creating it on first use. */
-  getStore<Store>(createStore: StoreFactory<Store>): Store;
+  getStore<Store extends ReadableStore>(createStore: StoreFactory<Store>): Store;
+  /** Runs `task` after this session's earlier tasks in the queue `queueName` have settled. */
+  enqueueTask<Result>(queueName: QueueName, task: () => Promise<Result>): Promise<Result>;
   hasEnded(): boolean;
   /** Registers `cleanUp`, such as an unsubscribe function, to run when the session ends. */
   onEnd(cleanUp: () => void): void;
@@ -35,7 +44,8 @@ function guardFunctions(functions: FunctionCaller, hasEnded: () => boolean): Fun
 }
 
 export function createUserSession(services: Services, user: AuthUser): UserSession {
-  const storesByFactory = new Map<StoreFactory<unknown>, unknown>();
+  const storesByFactory = new Map<StoreFactory<ReadableStore>, ReadableStore>();
+  const queuesByName: Partial<Record<QueueName, TaskQueue>> = {};
   const cleanUps: (() => void)[] = [];
   let isEnded = false;
 
@@ -43,9 +53,13 @@ export function createUserSession(services: Services, user: AuthUser): UserSessi
     user,
     services: { ...services, functions: guardFunctions(services.functions, () => isEnded) },
     files: createUserFiles(services.fileStore, user.uid),
-    getStore<Store>(createStore: StoreFactory<Store>): Store {
+    getStore<Store extends ReadableStore>(createStore: StoreFactory<Store>): Store {
       if (!storesByFactory.has(createStore)) storesByFactory.set(createStore, createStore(session));
       return storesByFactory.get(createStore) as Store;
+    },
+    enqueueTask(queueName, task) {
+      queuesByName[queueName] ??= createTaskQueue();
+      return queuesByName[queueName](task);
     },
     hasEnded: () => isEnded,
     onEnd(cleanUp) {

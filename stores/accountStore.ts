@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { accountSchema, type Account } from '../common/account';
+import { getAccountPath, getProfilePath } from '../common/firestorePaths';
 import { profileSchema, type Profile } from '../common/profile';
 import { getUserKeyPrefix } from '../services/storage/RecordRepository';
 import type { Unsubscribe } from '../types/subscription';
@@ -69,11 +70,11 @@ export function createAccountStore(session: UserSession): AccountStore {
     stopListeners();
     if (session.hasEnded()) return;
     subscriptions = [
-      database.watchDocument(`users/${uid}`, accountSchema, {
+      database.watchDocument(getAccountPath(uid), accountSchema, {
         onValue: applyAccount,
         onError: handleError,
       }),
-      database.watchDocument(`profiles/${uid}`, profileSchema, {
+      database.watchDocument(getProfilePath(uid), profileSchema, {
         onValue: (profile) => {
           if (profile) applyDocuments({ profile });
         },
@@ -103,5 +104,7 @@ export async function setAiConsent(
   aiConsentVersion: number | null,
 ): Promise<void> {
   assertOnline(session.services);
-  await session.services.database.updateDocument(`users/${session.user.uid}`, { aiConsentVersion });
+  await session.services.database.updateDocument(getAccountPath(session.user.uid), {
+    aiConsentVersion,
+  });
 }

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { documentIdSchema, sharedSnapSchema, snapDescriptionSchema } from '../social';
 import { defineCallable, emptyObjectSchema } from './defineCallable';
 
+/** The HTTP function that uploads, serves and deletes the media of shared snaps. */
+export const SNAP_MEDIA_FUNCTION_NAME = 'snapMedia';
+
 const snapRequestSchema = z.object({ snapId: documentIdSchema });
 /** `sharedSnap` is null while the snap is private. */
 const visibilityResponseSchema = z.object({ sharedSnap: sharedSnapSchema.nullable() });

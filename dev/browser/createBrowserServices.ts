@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { deviceHaptics } from '../../services/device/deviceHaptics';
 import type { DeviceServices } from '../../services/Services';
 import { browserGallery } from './browserGallery';
 import { browserImageProcessor } from './browserImageProcessor';
@@ -17,6 +18,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     camera: { Preview: FakeCameraPreview },
     fileStore,
     gallery: browserGallery,
+    haptics: deviceHaptics,
     imageProcessor: browserImageProcessor,
     keyValueStore: browserKeyValueStore,
     sharing: browserSharing,

@@ -1,12 +1,11 @@
 import type { AccountDataDependencies } from '../../functions/src/accounts/createAccountDataFunctions';
-import type { ServerContext } from '../../functions/src/ServerContext';
 
 /** The dev entry's ID tokens come from the app's fake source, so no provider is ever contacted. */
-export const createDevAccountDataDependencies: (
-  context: ServerContext,
-) => AccountDataDependencies = () => ({
-  accountSecretNames: { identity: [], apple: [], google: [] },
-  getIdentityHashKey: () => 'dev-identity-hash-key',
-  exchangeGoogleCode: () => Promise.reject(new Error('The dev entry has no Google client')),
-  revokeAppleTokens: () => Promise.resolve(),
-});
+export function createDevAccountDataDependencies(): AccountDataDependencies {
+  return {
+    accountSecretNames: { identity: [], apple: [], google: [] },
+    getIdentityHashKey: () => 'dev-identity-hash-key',
+    exchangeGoogleCode: () => Promise.reject(new Error('The dev entry has no Google client')),
+    revokeAppleTokens: () => Promise.resolve(),
+  };
+}

@@ -36,7 +36,7 @@ async function runStorefrontRequest(
 
 export function createDevBillingFunctions(context: ServerContext): FunctionMap {
   return {
-    devFakeStore: createCallable(fakeStorefrontCallable, async (uid, request) => ({
+    ...createCallable(fakeStorefrontCallable, async (uid, request) => ({
       receipts: await runStorefrontRequest(context, uid, request),
     })),
   };

@@ -18,12 +18,12 @@ export = {
     context,
     loadAiProvider: (uid) => loadDevAiProvider(context.firestore, uid),
     aiSecretNames: [],
-    ...createDevAccountDataDependencies(context),
+    ...createDevAccountDataDependencies(),
     ...createDevBillingDependencies(context),
     ...createDevSocialDependencies(context),
   }),
   ...createDevBillingFunctions(context),
-  devUpdateAccount: createCallable(devUpdateAccountCallable, (uid, update) =>
+  ...createCallable(devUpdateAccountCallable, (uid, update) =>
     updateDevAccount(context, uid, update),
   ),
 };

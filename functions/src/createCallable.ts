@@ -2,16 +2,14 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 import {
   HttpsError,
   onCall,
-  type CallableFunction,
   type CallableOptions,
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import type { z } from 'zod';
 import type { CallableDefinition } from '../../common/callables/defineCallable';
 import { getErrorCode, type ErrorCode } from '../../common/errors';
+import type { FunctionMap } from './FunctionMap';
 import { logError } from './logError';
-
-export type Callable = CallableFunction<unknown, Promise<unknown>>;
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unknown: 'internal',
@@ -28,7 +26,8 @@ export function createHttpsError(errorCode: ErrorCode): HttpsError {
 }
 
 /**
- * Creates the callable of `definition`. `handler` receives the caller's uid and the parsed request.
+ * Creates the callable of `definition`, as a map from `definition.name` that a factory spreads.
+ * `handler` receives the caller's uid and the parsed request.
  * An ID token outlives its account, so `handler` must read the account with `lockAccount` or
  * `readAccount`, which reject with 'accountNotFound'.
  */
@@ -40,8 +39,8 @@ export function createCallable<RequestSchema extends z.ZodType, ResponseSchema e
     idToken: DecodedIdToken,
   ) => Promise<z.input<ResponseSchema> | void>,
   options: CallableOptions = {},
-): Callable {
-  return onCall(options, async ({ auth, data }): Promise<unknown> => {
+): FunctionMap {
+  const callable = onCall(options, async ({ auth, data }): Promise<unknown> => {
     if (!auth) throw createHttpsError('unauthenticated');
     const request = definition.requestSchema.safeParse(data);
     if (!request.success) throw createHttpsError('invalidRequest');
@@ -55,4 +54,5 @@ export function createCallable<RequestSchema extends z.ZodType, ResponseSchema e
       throw createHttpsError(errorCode);
     }
   });
+  return { [definition.name]: callable };
 }

@@ -6,7 +6,6 @@ import { createReleaseBillingDependencies } from './billing/createReleaseBilling
 import { createFunctions } from './createFunctions';
 import { readSettings } from './readSettings';
 import { createServerContext } from './ServerContext';
-import { createReleaseSocialDependencies } from './social/createReleaseSocialDependencies';
 
 // The bundle runs from functions/lib.
 const FUNCTIONS_DIRECTORY = path.resolve(__dirname, '..');
@@ -18,5 +17,5 @@ export = createFunctions({
   aiSecretNames: settings.AI_SERVICE_URL?.trim() ? ['AI_SERVICE_KEY'] : [],
   ...createReleaseAccountDataDependencies(settings),
   ...createReleaseBillingDependencies(settings),
-  ...createReleaseSocialDependencies(settings),
+  pushSender: null,
 });

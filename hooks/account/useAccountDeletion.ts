@@ -4,7 +4,6 @@ import { getErrorCode } from '../../common/errors';
 import type { DeletionState } from '../../stores/account/deletionStore';
 import { createAccountStore } from '../../stores/accountStore';
 import { assertOnline } from '../../stores/connection';
-import { playHaptic } from '../../utils/haptics';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useServerForm, type ServerForm } from '../useServerForm';
 import { useSession, useSessionState } from '../useSession';
@@ -26,7 +25,7 @@ export function usePasswordDeletion(): ServerForm<{ password: string }> {
         if (getErrorCode(error) !== 'invalidCredentials') throw error;
         // The code's default message names an email field, which this form lacks.
         serverForm.form.setError('password', { message: 'That’s not your password. Try again.' });
-        return playHaptic('error');
+        return services.haptics.playEffect('error');
       }
       await deletion.deleteAccount(user.uid);
     },

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { TaskControls } from '../../utils/account/trackProgress';
-import { playHaptic } from '../../utils/haptics';
 import { useAsyncAction } from '../useAsyncAction';
+import { useServices } from '../useServices';
 
 export interface BackupTask<Result> {
   start: () => void;
@@ -17,6 +17,7 @@ export interface BackupTask<Result> {
 export function useBackupTask<Result>(
   runTask: (controls: TaskControls) => Promise<Result | null>,
 ): BackupTask<Result> {
+  const { haptics } = useServices();
   const controllerRef = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const [result, setResult] = useState<Result | null>(null);
@@ -27,7 +28,7 @@ export function useBackupTask<Result>(
     try {
       const outcome = await runTask({ signal, onProgress: setProgress });
       setResult(outcome);
-      if (outcome) playHaptic('success');
+      if (outcome) haptics.playEffect('success');
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

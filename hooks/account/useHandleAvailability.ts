@@ -1,21 +1,20 @@
 import { useEffect, useState } from 'react';
-import { checkHandleCallable } from '../../common/callables/accounts';
+import { checkHandle } from '../../stores/account/handles';
 import { useSession } from '../useSession';
 
 const DEBOUNCE_DELAY_MS = 400;
 
 /** Asks the server about `handle` after a pause in typing. Returns null while the answer is unknown. */
 export function useHandleAvailability(handle: string | null): boolean | null {
-  const { functions } = useSession().services;
+  const session = useSession();
   const [answer, setAnswer] = useState<{ handle: string; isAvailable: boolean } | null>(null);
 
   useEffect(() => {
     if (!handle) return;
     let isCurrent = true;
     const timer = setTimeout(() => {
-      functions
-        .callFunction(checkHandleCallable, { handle })
-        .then(({ isAvailable }) => isCurrent && setAnswer({ handle, isAvailable }))
+      checkHandle(session, handle)
+        .then((isAvailable) => isCurrent && setAnswer({ handle, isAvailable }))
         // The check is only a hint: claiming the handle reports any failure.
         .catch(() => undefined);
     }, DEBOUNCE_DELAY_MS);
@@ -23,7 +22,7 @@ export function useHandleAvailability(handle: string | null): boolean | null {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [functions, handle]);
+  }, [session, handle]);
 
   return answer?.handle === handle ? answer.isAvailable : null;
 }

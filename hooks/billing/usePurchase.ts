@@ -7,9 +7,9 @@ import type { StorefrontProduct } from '../../types/billing';
 import { useAsyncAction } from '../useAsyncAction';
 import { useSession, useSessionState } from '../useSession';
 import { useToast } from '../useToast';
-import { useGrantToast } from './usePurchaseUpdates';
+import { useGrantToast } from './useGrantToast';
 
-export interface PurchaseControls extends PurchaseState {
+export interface PurchaseControls extends Pick<PurchaseState, 'openPurchases'> {
   buyProduct: (product: StorefrontProduct) => void;
   /** The product whose payment or verification is running. */
   busyProductId: ProductId | null;

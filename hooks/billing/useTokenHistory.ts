@@ -1,6 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ledgerEntrySchema, type LedgerEntry } from '../../common/account';
+import { getUserCollectionPath } from '../../common/firestorePaths';
 import type { WithId } from '../../services/Database';
+import { useLastDefined } from '../useLastDefined';
+import { useLiveQuery } from '../useLiveQuery';
 import { useSession } from '../useSession';
 
 const PAGE_SIZE = 50;
@@ -14,26 +17,20 @@ interface TokenHistory {
 }
 
 export function useTokenHistory(): TokenHistory {
-  const { services, user } = useSession();
-  const [entries, setEntries] = useState<TokenHistory['entries']>(null);
+  const path = getUserCollectionPath(useSession().user.uid, 'ledger');
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  useEffect(() => {
-    if (hasFailed) return;
-    return services.database.watchCollection(
-      { path: `users/${user.uid}/ledger`, descendingField: 'createdAt', limit },
-      ledgerEntrySchema,
-      { onValue: setEntries, onError: () => setHasFailed(true) },
-    );
-  }, [services, user.uid, limit, hasFailed]);
+  const { status, documents, reload } = useLiveQuery(
+    { path, descendingField: 'createdAt', limit },
+    ledgerEntrySchema,
+  );
+  const entries = useLastDefined(status === 'ready' ? documents : undefined) ?? null;
 
   return {
     entries,
-    hasFailed,
+    hasFailed: status === 'failed',
     loadMore: () => {
       if (entries?.length === limit) setLimit(limit + PAGE_SIZE);
     },
-    retry: () => setHasFailed(false),
+    retry: reload,
   };
 }

@@ -1,9 +1,9 @@
 import { useState, type RefObject } from 'react';
 import type { CameraHandle } from '../../services/Camera';
 import type { SnapCapture } from '../../types/media';
-import { playHaptic } from '../../utils/haptics';
 import { MAX_VIDEO_DURATION_MS } from '../../utils/snapMedia';
 import { useAsyncAction } from '../useAsyncAction';
+import { useServices } from '../useServices';
 
 /** A press of this duration starts a recording. */
 export const HOLD_DELAY_MS = 300;
@@ -24,6 +24,7 @@ export function useSnapShutter(
   cameraRef: RefObject<CameraHandle | null>,
   onCapture: (capture: SnapCapture) => void,
 ): SnapShutterControls {
+  const { haptics } = useServices();
   const [isRecording, setIsRecording] = useState(false);
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
 
@@ -48,7 +49,7 @@ export function useSnapShutter(
 
   const capture = useAsyncAction(async (mediaType: SnapCapture['mediaType']) => {
     if (!cameraRef.current) return;
-    playHaptic('medium');
+    haptics.playEffect('medium');
     const video = mediaType === 'video' ? await captureVideo(cameraRef.current) : null;
     if (video) onCapture(video);
     else if (cameraRef.current) onCapture(await takeStillPhoto(cameraRef.current));

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
+import { getUserCollectionPath } from '../../common/firestorePaths';
 import { sharedSnapSchema, type SharedSnap } from '../../common/social';
 import { createFeedVisitStore } from '../../stores/social/friendStores';
+import { useLiveQuery, type LiveQuery } from '../useLiveQuery';
 import { useSession, useSessionState } from '../useSession';
-import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 
 const FEED_PAGE_SIZE = 10;
 
@@ -14,7 +15,8 @@ export interface FriendFeed extends LiveQuery<SharedSnap> {
 
 /** Returns the `publishedAt` of the friend's latest snap if the user has not seen it, else null. */
 export function useUnseenSnapTime(friendId: string): number | null {
-  const query = { path: `users/${friendId}/snaps`, descendingField: 'publishedAt', limit: 1 };
+  const path = getUserCollectionPath(friendId, 'snaps');
+  const query = { path, descendingField: 'publishedAt', limit: 1 };
   const publishedAt = useLiveQuery(query, sharedSnapSchema).documents[0]?.publishedAt ?? 0;
   const { status, records } = useSessionState(createFeedVisitStore);
   const seenTime = records.find(({ id }) => id === friendId)?.publishedAt ?? 0;
@@ -25,9 +27,10 @@ export function useUnseenSnapTime(friendId: string): number | null {
 export function useFriendFeed(friendId: string): FriendFeed {
   const session = useSession();
   const [snapLimit, setSnapLimit] = useState(FEED_PAGE_SIZE);
+  const path = getUserCollectionPath(friendId, 'snaps');
   // The extra document tells whether another page exists.
   const { status, documents, reload } = useLiveQuery(
-    { path: `users/${friendId}/snaps`, descendingField: 'createdAt', limit: snapLimit + 1 },
+    { path, descendingField: 'createdAt', limit: snapLimit + 1 },
     sharedSnapSchema,
   );
 

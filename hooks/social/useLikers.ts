@@ -1,9 +1,10 @@
+import { getLikesPath } from '../../common/firestorePaths';
 import { likeSchema } from '../../common/social';
 import type { LoadStatus } from '../../stores/createRecordStore';
 import { createProfileStore } from '../../stores/social/friendStores';
 import type { Person } from '../../utils/social/groupFriendships';
+import { useLiveQuery } from '../useLiveQuery';
 import { useSession, useSessionState } from '../useSession';
-import { useLiveQuery } from './useLiveQuery';
 
 interface Likers {
   status: LoadStatus;
@@ -14,7 +15,7 @@ interface Likers {
 
 /** The friends who like the user's own snap `snapId`. */
 export function useLikers(snapId: string): Likers {
-  const path = `users/${useSession().user.uid}/snaps/${snapId}/likes`;
+  const path = getLikesPath(useSession().user.uid, snapId);
   const likes = useLiveQuery({ path, descendingField: 'createdAt' }, likeSchema);
   const profilesByUid = useSessionState(createProfileStore);
   const people = likes.documents.flatMap(({ userId }) => {

@@ -3,7 +3,6 @@ import {
   shareStickerDraft,
   type StickerDraft,
 } from '../../stores/stickers/stickerFiles';
-import { playHaptic } from '../../utils/haptics';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
@@ -28,7 +27,7 @@ export function useStickerDraftActions(): StickerDraftActions {
   const save = useAsyncAction(async (draft: StickerDraft) => {
     await waitForNextFrame();
     await saveSticker(session, draft);
-    playHaptic('success');
+    session.services.haptics.playEffect('success');
     showToast({ message: 'Saved to Stickers in your closet', tone: 'success' });
     if (navigation.isFocused()) navigation.goBack();
   });

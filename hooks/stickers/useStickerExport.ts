@@ -2,7 +2,6 @@ import { useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { AppError } from '../../common/errors';
 import type { Photo } from '../../types/media';
-import { playHaptic } from '../../utils/haptics';
 import type { Placement } from '../../utils/stickers/placementGeometry';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { usePermission, type Permission } from '../usePermission';
@@ -30,7 +29,7 @@ interface StickerExport {
 }
 
 export function useStickerExport(): StickerExport {
-  const { gallery, imageProcessor } = useServices();
+  const { gallery, haptics, imageProcessor } = useServices();
   const permission = usePermission('galleryWrite');
   const showToast = useToast();
   const viewRef = useRef<View>(null);
@@ -72,7 +71,7 @@ export function useStickerExport(): StickerExport {
     if ((await permission.requestPermission()) !== 'granted') return;
     await gallery.saveImage((await captureComposition(composition)).uri);
     setLastExported(composition);
-    playHaptic('success');
+    haptics.playEffect('success');
     showToast({ message: 'Saved to your photos', tone: 'success' });
   });
 

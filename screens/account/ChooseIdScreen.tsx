@@ -2,7 +2,6 @@ import React from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { handleSchema } from '../../common/account';
-import { claimHandleCallable } from '../../common/callables/accounts';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -10,6 +9,7 @@ import { InlineMessage } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
+import { useClaimHandle } from '../../hooks/account/useClaimHandle';
 import { useHandleAvailability } from '../../hooks/account/useHandleAvailability';
 import { useSignUpInvite } from '../../hooks/billing/useInvitations';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -27,14 +27,15 @@ const formSchema = z.object({ handle: handleSchema, inviteCode: z.string() });
 
 /** Shown to every signed-in user without an account, so an interrupted sign-up resumes here. */
 export const ChooseIdScreen: React.FC = () => {
-  const { auth, functions } = useSession().services;
+  const { auth } = useSession().services;
   const signOut = useAsyncAction(() => auth.signOut());
+  const claimHandle = useClaimHandle();
   const redeemSignUpInvite = useSignUpInvite();
   const { form, submit, isSubmitting, formError } = useServerForm({
     schema: formSchema,
     defaultValues: { handle: '', inviteCode: '' },
     sendValues: async ({ handle, inviteCode }) => {
-      await functions.callFunction(claimHandleCallable, { handle });
+      await claimHandle(handle);
       await redeemSignUpInvite(inviteCode);
     },
     fieldsByErrorCode: { handleTaken: 'handle', invalidHandle: 'handle' },

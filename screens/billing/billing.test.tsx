@@ -7,7 +7,6 @@ import {
 } from '../../common/callables/billing';
 import { AppError } from '../../common/errors';
 import { createBillingServices } from '../../services/release/createBillingServices';
-import type { FeatureContext } from '../../services/release/FeatureContext';
 import { buildAccount } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { enterText, launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
@@ -32,7 +31,7 @@ describe('the Plan screen', () => {
   it("starts the free week with the release entry's unavailable store", async () => {
     const device = createTestDevice();
     const { functions, database } = device.services;
-    Object.assign(device.services, createBillingServices({} as FeatureContext));
+    Object.assign(device.services, createBillingServices());
     functions.handle(startTrialCallable, () => {
       const planRenewsAt = Date.now() + 7 * 24 * 60 * 60 * 1000;
       database.setDocument('users/mia', { planTier: 'trial', planRenewsAt, trialUsed: true });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '../../components/Toast';
 import type { Theme } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
 import { ToastContext, type ToastMessage } from '../../hooks/useToast';
-import { playHaptic } from '../../utils/haptics';
 import { useThemedStyles } from '../../utils/theme';
 
 const TOAST_DURATION_MS = 4000;
@@ -16,16 +16,17 @@ interface ToastHostProps {
 
 /** Shows the latest toast under the header, where neither the keyboard nor a sheet covers it. */
 export const ToastHost: React.FC<ToastHostProps> = ({ children }) => {
+  const { haptics } = useServices();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastMessage | null>(null);
 
   useEffect(() => {
     if (!toast) return;
-    if (toast.tone !== 'info') playHaptic(toast.tone);
+    if (toast.tone !== 'info') haptics.playEffect(toast.tone);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [haptics, toast]);
 
   const action = toast?.action && {
     label: toast.action.label,

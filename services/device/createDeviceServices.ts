@@ -4,6 +4,7 @@ import { createDeviceConnectivity } from './createDeviceConnectivity';
 import { DeviceCameraPreview } from './DeviceCameraPreview';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceGallery } from './deviceGallery';
+import { deviceHaptics } from './deviceHaptics';
 import { deviceImageProcessor } from './deviceImageProcessor';
 import { deviceKeyValueStore } from './deviceKeyValueStore';
 import { devicePermissions } from './devicePermissions';
@@ -17,6 +18,7 @@ export function createDeviceServices(): DeviceServices {
     connectivity: createDeviceConnectivity(),
     fileStore: deviceFileStore,
     gallery: deviceGallery,
+    haptics: deviceHaptics,
     imageProcessor: deviceImageProcessor,
     keyValueStore: deviceKeyValueStore,
     permissions: devicePermissions,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SNAP_MEDIA_FUNCTION_NAME } from '../../common/callables/snaps';
 import { AppError, errorCodeSchema } from '../../common/errors';
 import { MAX_MEDIA_BYTES } from '../../common/social';
 import type { FileStore } from '../FileStore';
@@ -40,7 +41,7 @@ export function createFunctionMediaStore(
   fileStore: Pick<FileStore, 'getByteCount'>,
   uploadFile: FileUploader,
 ): MediaStore {
-  const endpointUrl = `${functionsBaseUrl}/snapMedia`;
+  const endpointUrl = `${functionsBaseUrl}/${SNAP_MEDIA_FUNCTION_NAME}`;
 
   async function getAuthHeaders(): Promise<Record<string, string>> {
     if (!auth.currentUser) throw new AppError('unauthenticated', 'auth.currentUser is null');

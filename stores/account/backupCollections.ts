@@ -9,6 +9,7 @@ import type { CollectionDefinition, StoredRecord } from '../../services/storage/
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Snap } from '../../types/records';
 import { AI_JOB_COLLECTION, createAiJobStore } from '../aiJobs/aiJobStores';
+import type { RecordStore } from '../createRecordStore';
 import {
   createAvatarStore,
   createItemStore,
@@ -22,7 +23,7 @@ import type { StoreFactory } from '../UserSession';
 export const STAGING_DIRECTORY_NAME = '.restore';
 
 export interface BackupCollection extends CollectionDefinition<StoredRecord> {
-  createStore: StoreFactory<{ reload(): Promise<void> }>;
+  createStore: StoreFactory<Pick<RecordStore<StoredRecord>, 'getState' | 'reload'>>;
   /** Returns `record` as a restore stores it, or null to leave it out. By default it is unchanged. */
   prepareRecord?(record: StoredRecord): StoredRecord | null;
 }

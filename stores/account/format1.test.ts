@@ -46,7 +46,9 @@ function waitForStateChange(store: { subscribe(listener: (state: unknown) => voi
 }
 
 describe('a phone’s storage in format 1', () => {
-  it.each<[number, string, StoreFactory<{ readRecords(): Promise<object[]> }>]>([
+  it.each<
+    [number, string, StoreFactory<{ getState(): unknown; readRecords(): Promise<object[]> }>]
+  >([
     [39, 'items', createItemStore],
     [14, 'outfits', createOutfitStore],
     [1, 'avatars', createAvatarStore],

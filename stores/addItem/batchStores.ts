@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { batchPhotoSchema, type AiJobRecord, type BatchPhoto } from '../../types/aiJobRecords';
-import { createTaskQueue, type TaskQueue } from '../../utils/createTaskQueue';
 import { createAiJobStore } from '../aiJobs/aiJobStores';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
@@ -19,16 +18,12 @@ export function createBatchKeepStore(): StoreApi<{ isKeeping: boolean }> {
   return createStore<{ isKeeping: boolean }>(() => ({ isKeeping: false }));
 }
 
-function createBatchQueue(): TaskQueue {
-  return createTaskQueue();
-}
-
 /** Changes to the batch run one at a time, so that no job starts in the middle of one. */
 export function enqueueBatchTask<Result>(
   session: UserSession,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  return session.getStore(createBatchQueue)(task);
+  return session.enqueueTask('batch', task);
 }
 
 export async function readBatchJobs(session: UserSession): Promise<BatchJob[]> {

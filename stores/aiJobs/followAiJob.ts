@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { AI_CLIENT_TIMEOUT_MS, type AiJobInput, type AiJobSnapshot } from '../../common/aiJobs';
 import { resumeAiJobCallable, startAiJobCallable } from '../../common/callables/aiJobs';
 import { getErrorCode } from '../../common/errors';
+import { getAiJobPath } from '../../common/firestorePaths';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Unsubscribe } from '../../types/subscription';
 import { assertOnline, isOutcomeUnknown, waitBeforeRetry } from '../connection';
@@ -15,7 +16,7 @@ function isRunning({ status }: AiJobSnapshot): boolean {
 }
 
 function watchJobReceived(session: UserSession, jobId: string): Unsubscribe {
-  const jobPath = `users/${session.user.uid}/aiJobs/${jobId}`;
+  const jobPath = getAiJobPath(session.user.uid, jobId);
   return session.services.database.watchDocument(jobPath, z.object({}), {
     onValue: (jobDocument) => setJobProgress(session, jobId, { isReceived: jobDocument !== null }),
     // The listener only advances the progress steps; the callables decide the outcome.

@@ -1,3 +1,4 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AiJobContext, AiJobRecord } from '../../types/aiJobRecords';
 import { isBeingDiscarded } from '../../utils/aiJobs/jobStates';
 import type { UserSession } from '../UserSession';
@@ -12,13 +13,14 @@ export interface AiJobRequest {
   photoUri: string | null;
 }
 
-function createStartedJobIndex(): Map<string, string> {
-  return new Map();
+/** The IDs of the jobs that this session started, by the JSON of their request. */
+function createStartedJobStore(): StoreApi<Record<string, string | undefined>> {
+  return createStore<Record<string, string | undefined>>(() => ({}));
 }
 
 /** Returns the ID of a job with the same request that is still running or awaits the user. */
 export function findStartedJobId(session: UserSession, request: AiJobRequest): string | null {
-  const jobId = session.getStore(createStartedJobIndex).get(JSON.stringify(request));
+  const jobId = session.getStore(createStartedJobStore).getState()[JSON.stringify(request)];
   const job = jobId ? session.getStore(createAiJobStore).findRecord(jobId) : undefined;
   return job && job.phase !== 'failed' && !isBeingDiscarded(job) ? job.id : null;
 }
@@ -55,7 +57,7 @@ export async function startAiJob(
   await session.getStore(createAiJobStore).saveRecord(job, async () => {
     if (photo && photoPath) await session.files.copyFile(photo.uri, photoPath);
   });
-  session.getStore(createStartedJobIndex).set(JSON.stringify(request), id);
+  session.getStore(createStartedJobStore).setState({ [JSON.stringify(request)]: id });
   runInBackground(session, followAiJob(session, job, input));
   return id;
 }

@@ -6,6 +6,8 @@ export type OpenPurchaseStatus = 'pending' | 'unverified';
 
 export interface PurchaseState {
   openPurchases: Partial<Record<ProductId, OpenPurchaseStatus>>;
+  /** A product that was granted in the background, until a toast has announced it. */
+  unannouncedGrant: ProductId | null;
 }
 
 interface PurchaseStore extends StoreApi<PurchaseState> {
@@ -16,7 +18,7 @@ interface PurchaseStore extends StoreApi<PurchaseState> {
 
 /** Holds nothing durable: the phone's store redelivers unfinished purchases at each launch. */
 export function createPurchaseStore(): PurchaseStore {
-  const store = createStore<PurchaseState>(() => ({ openPurchases: {} }));
+  const store = createStore<PurchaseState>(() => ({ openPurchases: {}, unannouncedGrant: null }));
   return {
     ...store,
     queuedReceiptTokens: new Set(),

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  FRIENDSHIPS_PATH,
+  getProfilePath,
+  getUserCollectionPath,
+} from '../../common/firestorePaths';
 import { profileSchema, type Profile } from '../../common/profile';
 import {
   blockedUserSchema,
@@ -11,21 +16,26 @@ import {
 import type { Unsubscribe } from '../../types/subscription';
 import { isReceivedRequest } from '../../utils/social/groupFriendships';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
+import { createSessionQueryStore, type SessionQueryStore } from '../queryStores';
 import type { UserSession } from '../UserSession';
-import { createQueryStore, type QueryStore } from './createQueryStore';
 
-export function createFriendshipStore(session: UserSession): QueryStore<Friendship> {
+export function createFriendshipStore(session: UserSession): SessionQueryStore<Friendship> {
   const filter = {
     field: 'memberIds',
     operator: 'array-contains',
     value: session.user.uid,
   } as const;
-  return createQueryStore(session, { path: 'friendships', filters: [filter] }, friendshipSchema);
+  return createSessionQueryStore(
+    session,
+    { path: FRIENDSHIPS_PATH, filters: [filter] },
+    friendshipSchema,
+  );
 }
 
-export function createBlockedUserStore(session: UserSession): QueryStore<BlockedUser> {
-  const query = { path: `users/${session.user.uid}/blockedUsers`, descendingField: 'createdAt' };
-  return createQueryStore(session, query, blockedUserSchema);
+export function createBlockedUserStore(session: UserSession): SessionQueryStore<BlockedUser> {
+  const path = getUserCollectionPath(session.user.uid, 'blockedUsers');
+  const query = { path, descendingField: 'createdAt' };
+  return createSessionQueryStore(session, query, blockedUserSchema);
 }
 
 /** A portrait with a trait from a newer app must not hide its owner, who has to stay removable. */
@@ -44,7 +54,7 @@ export function createProfileStore(session: UserSession): StoreApi<ProfilesByUid
   const subscriptionsByUid = new Map<string, Unsubscribe>();
 
   function watchProfile(userId: string): Unsubscribe {
-    return session.services.database.watchDocument(`profiles/${userId}`, friendProfileSchema, {
+    return session.services.database.watchDocument(getProfilePath(userId), friendProfileSchema, {
       onValue: (profile) => store.setState({ [userId]: profile }),
       onError() {
         subscriptionsByUid.delete(userId);

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getSharedSnapPath, getUserCollectionPath } from '../../common/firestorePaths';
 import { sharedSnapSchema, type SharedSnap } from '../../common/social';
 import type { WithId } from '../../services/Database';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import type { Unsubscribe } from '../../types/subscription';
 import type { LoadStatus } from '../createRecordStore';
+import { createSessionQueryStore } from '../queryStores';
 import type { UserSession } from '../UserSession';
-import { createQueryStore } from './createQueryStore';
 
 /** A publish commits within its transaction's limit of 270 s after its `publishedAt`. */
 export const PUBLISH_OVERLAP_MS = 10 * 60 * 1000;
@@ -38,7 +39,7 @@ interface SharedSnapStore extends StoreApi<SharedSnapState> {
  */
 export function createSharedSnapStore(session: UserSession): SharedSnapStore {
   const { database, keyValueStore, reportError } = session.services;
-  const path = `users/${session.user.uid}/snaps`;
+  const path = getUserCollectionPath(session.user.uid, 'snaps');
   const cacheKey = `${getUserKeyPrefix(session.user.uid)}cache/sharedSnaps`;
   const store = createStore<SharedSnapState>(() => ({
     ...EMPTY_CACHE,
@@ -81,7 +82,7 @@ export function createSharedSnapStore(session: UserSession): SharedSnapStore {
     const filter = { field: 'publishedAt', operator: '>=', value: queryStartMs } as const;
     const query = { path, filters: [filter], descendingField: 'publishedAt' };
     session.onEnd(store.subscribe(writeCache));
-    createQueryStore(session, query, sharedSnapSchema).subscribe(({ status, documents }) => {
+    createSessionQueryStore(session, query, sharedSnapSchema).subscribe(({ status, documents }) => {
       if (status === 'ready') mergeRecentSnaps(documents);
       else store.setState({ status });
     });
@@ -101,7 +102,7 @@ export function createSharedSnapStore(session: UserSession): SharedSnapStore {
   return {
     ...store,
     watchSnap: (snapId) =>
-      database.watchDocument(`${path}/${snapId}`, sharedSnapSchema, {
+      database.watchDocument(getSharedSnapPath(session.user.uid, snapId), sharedSnapSchema, {
         onValue: (sharedSnap) => replaceSnap(snapId, sharedSnap),
         onError: reportError,
       }),

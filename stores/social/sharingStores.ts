@@ -32,7 +32,7 @@ type SharingAttempt =
   | { phase: 'retrying' }
   | { phase: 'refused'; errorCode: ErrorCode };
 
-type SharingAttemptsBySnapId = Record<string, SharingAttempt | undefined>;
+export type SharingAttemptsBySnapId = Record<string, SharingAttempt | undefined>;
 
 export function createSharingAttemptStore(): StoreApi<SharingAttemptsBySnapId> {
   return createStore<SharingAttemptsBySnapId>(() => ({}));

@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { getProfilePath } from '../../common/firestorePaths';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { findCurrentAvatar } from '../../utils/findCurrentAvatar';
 import { createAccountStore } from '../accountStore';
@@ -21,7 +22,7 @@ export function startPortraitSync(session: UserSession): void {
     const portrait = findCurrentAvatar(await avatarStore.readRecords())?.traits;
     const storedPortrait = session.getStore(createAccountStore).getState().profile?.portrait;
     if (!portrait || shallow(portrait, storedPortrait)) return;
-    await database.updateDocument(`profiles/${session.user.uid}`, { portrait });
+    await database.updateDocument(getProfilePath(session.user.uid), { portrait });
   }
 
   async function writePortraitWithRetries(): Promise<void> {

@@ -1,6 +1,5 @@
 import type { SharedSnap } from '../../common/social';
 import type { Snap, Visibility } from '../../types/records';
-import { createTaskQueue, type TaskQueue } from '../../utils/createTaskQueue';
 import { createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 import { createSharedSnapStore } from './sharedSnapStore';
@@ -10,10 +9,7 @@ import {
   type VisibilityChange,
 } from './sharingStores';
 
-/** Serialises the updates that span a change and its snap. */
-function createChangeLock(): TaskQueue {
-  return createTaskQueue();
-}
+// An update that spans a change and its snap runs in the queue 'visibilityChanges'.
 
 /** The fields of a local snap that follow the server. `sharedSnap` is null for a private snap. */
 export function getSharingFields(
@@ -58,7 +54,7 @@ export function setSnapVisibility(
   snapId: string,
   visibility: Visibility,
 ): Promise<void> {
-  return session.getStore(createChangeLock)(async () => {
+  return session.enqueueTask('visibilityChanges', async () => {
     await queueChange(session, snapId, visibility);
     await session.getStore(createSnapStore).updateRecord(snapId, { visibility });
   });
@@ -66,7 +62,7 @@ export function setSnapVisibility(
 
 /** Queues the withdrawal first, so that no interruption leaves only the server's copy. */
 export function deleteSnap(session: UserSession, snapId: string): Promise<void> {
-  return session.getStore(createChangeLock)(async () => {
+  return session.enqueueTask('visibilityChanges', async () => {
     await queueChange(session, snapId, 'private');
     await session.getStore(createSnapStore).deleteRecord(snapId);
   });
@@ -78,7 +74,7 @@ export function updateChange(
   change: VisibilityChange,
   fields: Partial<VisibilityChange>,
 ): Promise<void> {
-  return session.getStore(createChangeLock)(async () => {
+  return session.enqueueTask('visibilityChanges', async () => {
     if (!isLatestChange(session, change)) return;
     await session.getStore(createVisibilityChangeStore).updateRecord(change.id, fields);
   });
@@ -90,7 +86,7 @@ export function completeChange(
   change: VisibilityChange,
   sharedSnap: SharedSnap | null,
 ): Promise<void> {
-  return session.getStore(createChangeLock)(async () => {
+  return session.enqueueTask('visibilityChanges', async () => {
     if (!isLatestChange(session, change)) return;
     const { id } = change;
     // The listener can lag behind the reply, and its old state would be mirrored into the snap.

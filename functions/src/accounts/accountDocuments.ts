@@ -1,5 +1,6 @@
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Account } from '../../../common/account';
+import { getAccountPath, getProfilePath } from '../../../common/firestorePaths';
 import type { Profile } from '../../../common/profile';
 
 /** The document `users/{uid}`, with the fields that only the server reads. */
@@ -29,11 +30,11 @@ export function getAccountReference(
   firestore: Firestore,
   uid: string,
 ): DocumentReference<AccountRecord> {
-  return firestore.collection('users').doc(uid) as DocumentReference<AccountRecord>;
+  return firestore.doc(getAccountPath(uid)) as DocumentReference<AccountRecord>;
 }
 
 export function getProfileReference(firestore: Firestore, uid: string): DocumentReference<Profile> {
-  return firestore.collection('profiles').doc(uid) as DocumentReference<Profile>;
+  return firestore.doc(getProfilePath(uid)) as DocumentReference<Profile>;
 }
 
 export function getHandleReference(

@@ -12,7 +12,7 @@ import {
 import { claimHandleCallable } from '../../../common/callables/accounts';
 import type { CallableDefinition } from '../../../common/callables/defineCallable';
 import type { ErrorCode } from '../../../common/errors';
-import { createCallable, createHttpsError, type Callable } from '../createCallable';
+import { createCallable, createHttpsError } from '../createCallable';
 import type { FunctionMap } from '../FunctionMap';
 import { logError } from '../logError';
 import type { ServerContext } from '../ServerContext';
@@ -42,8 +42,8 @@ function createPublicCallable<RequestSchema extends z.ZodType, ResponseSchema ex
   handler: (request: z.output<RequestSchema>) => Promise<z.input<ResponseSchema>>,
   failureCode: ErrorCode,
   options: CallableOptions = {},
-): Callable {
-  return onCall(options, async ({ data }): Promise<unknown> => {
+): FunctionMap {
+  const callable = onCall(options, async ({ data }): Promise<unknown> => {
     const request = definition.requestSchema.safeParse(data);
     if (!request.success) throw createHttpsError('invalidRequest');
     return handler(request.data).catch((error: unknown) => {
@@ -51,6 +51,7 @@ function createPublicCallable<RequestSchema extends z.ZodType, ResponseSchema ex
       throw createHttpsError(failureCode);
     });
   });
+  return { [definition.name]: callable };
 }
 
 export function createAccountDataFunctions(
@@ -63,13 +64,13 @@ export function createAccountDataFunctions(
       const reply: unknown = request.method === 'POST' ? request.body : request.query;
       response.set('Cache-Control', 'no-store').redirect(303, getSignInReturnUrl(reply));
     }),
-    exchangeGoogleCode: createPublicCallable(
+    ...createPublicCallable(
       exchangeGoogleCodeCallable,
       async (exchange) => ({ idToken: await exchangeGoogleCode(exchange) }),
       'signInRefused',
       { secrets: secretNames.google },
     ),
-    claimHandle: createCallable(
+    ...createCallable(
       claimHandleCallable,
       async (uid, { handle }) => {
         const history = await readIdentityHistory(context, getIdentityHashKey(), uid);
@@ -77,12 +78,11 @@ export function createAccountDataFunctions(
       },
       { secrets: secretNames.identity },
     ),
-    exportAccountData: createCallable(
-      exportAccountDataCallable,
-      (uid) => exportAccountData(context, uid),
-      { memory: '512MiB', concurrency: 4 },
-    ),
-    deleteAccount: createCallable(
+    ...createCallable(exportAccountDataCallable, (uid) => exportAccountData(context, uid), {
+      memory: '512MiB',
+      concurrency: 4,
+    }),
+    ...createCallable(
       deleteAccountCallable,
       (uid, { appleAuthorization }, idToken) =>
         deleteAccount(context, dependencies, {
@@ -95,7 +95,7 @@ export function createAccountDataFunctions(
         secrets: [...secretNames.identity, ...secretNames.apple],
       },
     ),
-    checkAccountDeletion: createPublicCallable(
+    ...createPublicCallable(
       checkAccountDeletionCallable,
       async ({ uid }) => ({ isDeleted: await checkAccountDeletion(context, uid) }),
       'unknown',

@@ -8,9 +8,7 @@ import { startTrial } from './startTrial';
 /** `createAccountDataFunctions` creates `claimHandle`, which needs the identity hash key. */
 export function createAccountFunctions(context: ServerContext): FunctionMap {
   return {
-    checkHandle: createCallable(checkHandleCallable, (uid, { handle }) =>
-      checkHandle(context, uid, handle),
-    ),
-    startTrial: createCallable(startTrialCallable, (uid) => startTrial(context, uid)),
+    ...createCallable(checkHandleCallable, (uid, { handle }) => checkHandle(context, uid, handle)),
+    ...createCallable(startTrialCallable, (uid) => startTrial(context, uid)),
   };
 }

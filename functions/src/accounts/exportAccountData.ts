@@ -4,6 +4,7 @@ import { getJobCollection } from '../ai/jobs/jobDocuments';
 import { exportBillingData } from '../billing/exportBillingData';
 import type { ServerContext } from '../ServerContext';
 import { exportSocialData } from '../social/exportSocialData';
+import { LEDGER_COLLECTION_ID } from '../tokens/ledger';
 import { getAccountReference, getProfileReference } from './accountDocuments';
 import { requireAuthUser } from './authUsers';
 import { readAccount } from './lockAccount';
@@ -22,7 +23,7 @@ export async function exportAccountData(
   const [user, profile, ledger, aiJobs, social, billing] = await Promise.all([
     requireAuthUser(context, uid),
     getProfileReference(firestore, uid).get(),
-    listDocuments(getAccountReference(firestore, uid).collection('ledger')),
+    listDocuments(getAccountReference(firestore, uid).collection(LEDGER_COLLECTION_ID)),
     listDocuments(getJobCollection(firestore, uid)),
     exportSocialData(context, uid),
     exportBillingData(context, uid),

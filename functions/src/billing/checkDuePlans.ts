@@ -1,4 +1,5 @@
 import { getErrorCode } from '../../../common/errors';
+import { ACCOUNTS_PATH } from '../../../common/firestorePaths';
 import { runAccountTransaction } from '../accounts/lockAccount';
 import { logError } from '../logError';
 import type { ServerContext } from '../ServerContext';
@@ -58,7 +59,7 @@ export function checkDuePlans(
   loadReceiptVerifier: ReceiptVerifierLoader,
 ): Promise<void> {
   const dueAccounts = context.firestore
-    .collection('users')
+    .collection(ACCOUNTS_PATH)
     .where('planCheckAt', '<=', context.clock.getNowMs());
   return processDueDocuments(dueAccounts, ({ id }) => checkPlan(context, loadReceiptVerifier, id));
 }

@@ -25,7 +25,7 @@ export function createBillingFunctions(
   { loadReceiptVerifier, storefrontSecretNames: secrets }: BillingDependencies,
 ): FunctionMap {
   return {
-    preparePurchase: createCallable(
+    ...createCallable(
       preparePurchaseCallable,
       async (uid, { store }) => {
         await loadReceiptVerifier(store);
@@ -33,14 +33,14 @@ export function createBillingFunctions(
       },
       { secrets },
     ),
-    verifyReceipt: createCallable(
+    ...createCallable(
       verifyReceiptCallable,
       async (uid, receipt) => ({
         outcome: await verifyReceipt(context, loadReceiptVerifier, uid, receipt),
       }),
       { secrets },
     ),
-    redeemInvite: createCallable(redeemInviteCallable, (uid, { inviteCode }) =>
+    ...createCallable(redeemInviteCallable, (uid, { inviteCode }) =>
       redeemInvite(context, uid, inviteCode),
     ),
     reconcileBilling: onSchedule(

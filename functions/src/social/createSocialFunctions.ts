@@ -11,6 +11,7 @@ import {
   getSnapStateCallable,
   setLikeCallable,
   setVisibilityCallable,
+  SNAP_MEDIA_FUNCTION_NAME,
 } from '../../../common/callables/snaps';
 import type { PushMessage } from '../../../common/social';
 import { getProfileReference } from '../accounts/accountDocuments';
@@ -52,45 +53,42 @@ export function createSocialFunctions(
   }
 
   return {
-    sendFriendRequest: createCallable(sendFriendRequestCallable, async (uid, { handle }) => {
+    ...createCallable(sendFriendRequestCallable, async (uid, { handle }) => {
       const { addresseeId, status } = await sendFriendRequest(context, uid, handle);
       const kind = status === 'pending' ? 'friendRequest' : 'friendAccepted';
       await sendPush(uid, addresseeId, { kind });
       return { status };
     }),
-    respondToFriendRequest: createCallable(
-      respondToFriendRequestCallable,
-      async (uid, { userId, isAccepted }) => {
-        const hasChanged = await respondToFriendRequest(context, uid, userId, isAccepted);
-        if (hasChanged && isAccepted) await sendPush(uid, userId, { kind: 'friendAccepted' });
-      },
-    ),
-    removeFriend: createCallable(removeFriendCallable, (uid, { userId }) =>
+    ...createCallable(respondToFriendRequestCallable, async (uid, { userId, isAccepted }) => {
+      const hasChanged = await respondToFriendRequest(context, uid, userId, isAccepted);
+      if (hasChanged && isAccepted) await sendPush(uid, userId, { kind: 'friendAccepted' });
+    }),
+    ...createCallable(removeFriendCallable, (uid, { userId }) =>
       removeFriend(context, uid, userId),
     ),
-    setBlocked: createCallable(setBlockedCallable, (uid, { userId, isBlocked }) =>
+    ...createCallable(setBlockedCallable, (uid, { userId, isBlocked }) =>
       isBlocked ? blockUser(context, uid, userId) : unblockUser(context, uid, userId),
     ),
-    reportUser: createCallable(reportUserCallable, (uid, { userId, snapId, reason }) =>
+    ...createCallable(reportUserCallable, (uid, { userId, snapId, reason }) =>
       reportUser(context, { reporterId: uid, reportedId: userId, snapId, reason }),
     ),
-    getSnapState: createCallable(getSnapStateCallable, (uid, { snapId }) =>
+    ...createCallable(getSnapStateCallable, (uid, { snapId }) =>
       getSnapState(context, uid, snapId),
     ),
-    setVisibility: createCallable(setVisibilityCallable, async (uid, request) => {
+    ...createCallable(setVisibilityCallable, async (uid, request) => {
       if (request.visibility === 'friends') {
         return { sharedSnap: await publishSnap(context, uid, request) };
       }
       await withdrawSnap(context, uid, request.snapId);
       return { sharedSnap: null };
     }),
-    setLike: createCallable(setLikeCallable, async (uid, request) => {
+    ...createCallable(setLikeCallable, async (uid, request) => {
       const { ownerId, snapId, isLiked } = request;
       const hasChanged = await setLike(context, uid, request);
       if (hasChanged && isLiked) await sendPush(uid, ownerId, { kind: 'like', snapId });
     }),
     // A request holds a whole file in memory, and a decoded image while it re-encodes one.
-    snapMedia: onRequest(
+    [SNAP_MEDIA_FUNCTION_NAME]: onRequest(
       { memory: '1GiB', concurrency: 8, timeoutSeconds: 300 },
       (request, response) => handleMediaRequest(context, request, response),
     ),

@@ -6,6 +6,11 @@ import type {
   FirestoreDataConverter,
   Query,
 } from 'firebase-admin/firestore';
+import {
+  FRIENDSHIPS_PATH,
+  getUserCollectionPath,
+  LIKE_COLLECTION_ID,
+} from '../../../common/firestorePaths';
 import type {
   BlockedUser,
   Friendship,
@@ -13,7 +18,6 @@ import type {
   ReportReason,
   SharedSnap,
 } from '../../../common/social';
-import { getAccountReference } from '../accounts/accountDocuments';
 
 /** The document `users/{uid}/uploads/{mediaKey}`. Its blob is deleted before it. */
 interface UploadRecord {
@@ -55,18 +59,18 @@ export function getUserCollection<Name extends keyof UserCollections>(
   uid: string,
   name: Name,
 ): CollectionReference<UserCollections[Name]> {
-  return getAccountReference(firestore, uid)
-    .collection(name)
+  return firestore
+    .collection(getUserCollectionPath(uid, name))
     .withConverter(createConverter<UserCollections[Name]>());
 }
 
 export function getLikeCollection(snap: DocumentReference<SharedSnap>): CollectionReference<Like> {
-  return snap.collection('likes').withConverter(createConverter<Like>());
+  return snap.collection(LIKE_COLLECTION_ID).withConverter(createConverter<Like>());
 }
 
 export function queryLikesBy(firestore: Firestore, userId: string): Query<Like> {
   return firestore
-    .collectionGroup('likes')
+    .collectionGroup(LIKE_COLLECTION_ID)
     .withConverter(createConverter<Like>())
     .where('userId', '==', userId);
 }
@@ -79,7 +83,7 @@ export function queryExpiredUploads(firestore: Firestore, nowMs: number): Query<
 }
 
 function getFriendshipCollection(firestore: Firestore): CollectionReference<Friendship> {
-  return firestore.collection('friendships').withConverter(createConverter<Friendship>());
+  return firestore.collection(FRIENDSHIPS_PATH).withConverter(createConverter<Friendship>());
 }
 
 export function getFriendshipReference(

@@ -1,7 +1,10 @@
 import type { LedgerEntry } from '../../../common/account';
+import type { UserCollectionId } from '../../../common/firestorePaths';
 import { updateAccount, type LockedAccount } from '../accounts/lockAccount';
 
 type LedgerChange = Omit<LedgerEntry, 'createdAt'>;
+
+export const LEDGER_COLLECTION_ID: UserCollectionId = 'ledger';
 
 const BALANCE_FIELD_BY_KIND = { plan: 'planTokens', permanent: 'permanentTokens' } as const;
 const ENTRY_ID_LENGTH = 10;
@@ -28,7 +31,10 @@ export function appendLedgerEntries(account: LockedAccount, changes: LedgerChang
     fields.ledgerEntryCount += 1;
     const entryId = String(fields.ledgerEntryCount).padStart(ENTRY_ID_LENGTH, '0');
     const entry: LedgerEntry = { ...change, createdAt: account.nowMs };
-    account.transaction.create(account.reference.collection('ledger').doc(entryId), entry);
+    account.transaction.create(
+      account.reference.collection(LEDGER_COLLECTION_ID).doc(entryId),
+      entry,
+    );
   }
   updateAccount(account, fields);
 }

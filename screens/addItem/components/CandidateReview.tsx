@@ -12,9 +12,9 @@ import { useCandidateReview } from '../../../hooks/addItem/useCandidateReview';
 import { useCardLayout } from '../../../hooks/addItem/useCardLayout';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useServices } from '../../../hooks/useServices';
 import { findDressHalves, getDraftKey, mergeDrafts } from '../../../utils/addItem/candidateDrafts';
 import { formatCount } from '../../../utils/format';
-import { playHaptic } from '../../../utils/haptics';
 import type { FinishedAiJob } from '../../aiJobs/components/AiJobFrame';
 import { BalanceButton } from '../../components/BalanceButton';
 import { CandidateCard } from './CandidateCard';
@@ -39,6 +39,7 @@ interface CandidateReviewProps {
 
 /** What AI found in one photo, for the user to tick, edit and keep. */
 export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob }) => {
+  const { haptics } = useServices();
   const { job, photoUri, interruptionCode } = finishedJob;
   const { candidates } = finishedJob.result;
   const navigation = useAppNavigation();
@@ -53,7 +54,7 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
   const resultText = `We found ${formatCount(drafts.length, 'piece')}`;
 
   useAnnouncement(resultText);
-  useEffect(() => playHaptic('success'), []);
+  useEffect(() => haptics.playEffect('success'), [haptics]);
 
   const goBack = (): void => navigation.goBack();
   const discardAndLeave = (): void => {

@@ -10,8 +10,8 @@ import { PHOTO_FAILURE_TITLES } from '../../../constants/aiJobTexts';
 import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import { useOpenAiJob } from '../../../hooks/aiJobs/useOpenAiJob';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useServices } from '../../../hooks/useServices';
 import type { AiJobRecord } from '../../../types/aiJobRecords';
-import { playHaptic } from '../../../utils/haptics';
 import { BalanceButton } from '../../components/BalanceButton';
 
 interface AiJobFailureViewProps {
@@ -30,12 +30,13 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
   onChangePhoto,
   secondaryAction,
 }) => {
+  const { haptics } = useServices();
   const navigation = useAppNavigation();
   const repeatJob = useOpenAiJob('replace');
   const errorCode = job.errorCode ?? 'unknown';
   const photoFailureTitle = PHOTO_FAILURE_TITLES[errorCode];
 
-  useEffect(() => playHaptic('error'), []);
+  useEffect(() => haptics.playEffect('error'), [haptics]);
 
   const mainButton = photoFailureTitle ? (
     <Button icon="camera" label="Try another photo" onPress={onChangePhoto} />

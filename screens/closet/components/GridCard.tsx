@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
 import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import type { Theme } from '../../../constants/theme';
-import { playHaptic } from '../../../utils/haptics';
+import { useServices } from '../../../hooks/useServices';
 import { useThemedStyles } from '../../../utils/theme';
 import { TileCheckIndicator } from '../../components/TileCheckIndicator';
 
@@ -33,11 +33,12 @@ export const GridCard: React.FC<GridCardProps> = ({
   onLongPress,
   children,
 }) => {
+  const { haptics } = useServices();
   const styles = useThemedStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const isCheckbox = isSelected !== undefined;
   const handleLongPress = (): void => {
-    playHaptic('medium');
+    haptics.playEffect('medium');
     onLongPress?.();
   };
 

@@ -7,8 +7,8 @@ import { useSaveFilm, type SnapChoices } from '../../../hooks/diary/useSaveSnap'
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useServices } from '../../../hooks/useServices';
 import type { WornOutfit } from '../../../types/records';
-import { playHaptic } from '../../../utils/haptics';
 import { OutfitChoiceCard } from './OutfitChoiceCard';
 import { SnapMedia } from './SnapMedia';
 import { REVIEW_MEDIA_STYLE, SnapReviewForm } from './SnapReviewForm';
@@ -24,6 +24,7 @@ interface FilmReviewProps {
 
 /** A finished film. Its job stays stored until the user saves it or confirms discarding it. */
 export const FilmReview: React.FC<FilmReviewProps> = ({ date, wornOutfit, ...film }) => {
+  const { haptics } = useServices();
   const navigation = useAppNavigation();
   const leaveGuard = useLeaveGuard(true);
   const save = useSaveFilm(film, leaveGuard);
@@ -37,7 +38,7 @@ export const FilmReview: React.FC<FilmReviewProps> = ({ date, wornOutfit, ...fil
     navigation.popTo('Tabs', { screen: 'MyPage' });
   };
 
-  useEffect(() => playHaptic('success'), []);
+  useEffect(() => haptics.playEffect('success'), [haptics]);
 
   return (
     <>

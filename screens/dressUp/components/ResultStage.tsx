@@ -5,7 +5,7 @@ import type { SpriteConfig } from '../../../common/sprite/schemas';
 import { Illustration } from '../../../components/Illustration';
 import { SpriteView } from '../../../components/SpriteView';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { playHaptic } from '../../../utils/haptics';
+import { useServices } from '../../../hooks/useServices';
 import { FittedStage } from './FittedStage';
 
 const FADE_DURATION_MS = 250;
@@ -33,9 +33,10 @@ interface ResultStageProps {
 
 /** Reveals a paid result: the sprite fades in and hops, and the sparkles blink. */
 export const ResultStage: React.FC<ResultStageProps> = ({ variant, label, config }) => {
+  const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
   useAnnouncement(label);
-  useEffect(() => playHaptic('success'), []);
+  useEffect(() => haptics.playEffect('success'), [haptics]);
 
   const renderSprite = (scale: number): React.ReactNode => {
     const hop = {

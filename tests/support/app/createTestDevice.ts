@@ -52,8 +52,8 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
   const services = {
     ...deviceServices,
     ...createFakeAccountServices(disk),
-    ...createFakeBillingServices(disk),
-    ...createFakeSocialServices(disk),
+    ...createFakeBillingServices(),
+    ...createFakeSocialServices(),
     auth: createFakeAuth(isSignedIn ? TEST_USER : null),
     database: createFakeDatabase(deviceServices.connectivity.isOnline),
     functions: createFakeFunctions(deviceServices.connectivity.isOnline),

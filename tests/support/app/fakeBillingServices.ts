@@ -2,10 +2,9 @@ import type { Receipt } from '../../../common/callables/billing';
 import type { ProductId } from '../../../common/products';
 import { listFakeProducts } from '../../../dev/billing/fakeProducts';
 import type { Billing, PurchaseOptions, PurchaseResult } from '../../../services/BillingServices';
-import type { FakeDisk } from './fakeStorage';
 
 /** A store that accepts every payment and redelivers each receipt until it is finished. */
-export function createFakeBillingServices(_disk: FakeDisk) {
+export function createFakeBillingServices() {
   const unfinishedReceipts = new Map<string, Receipt>();
   const listeners = new Set<(receipt: Receipt) => void>();
   let purchaseCount = 0;

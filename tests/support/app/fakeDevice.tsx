@@ -79,6 +79,7 @@ export function createFakeDevice(disk: FakeDisk) {
       pickPhotos: jest.fn(async (_maxPhotoCount: number) => [addFakePhoto(disk)]),
       saveImage: jest.fn(async (_uri: string) => undefined),
     },
+    haptics: { playEffect: jest.fn() },
     imageProcessor: { resizeImage: jest.fn(resizeImage), captureView: jest.fn(captureView) },
     keyValueStore: createFakeKeyValueStore(disk),
     permissions: createFakePermissions(),

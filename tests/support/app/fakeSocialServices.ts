@@ -1,7 +1,6 @@
 import type { PushMessage } from '../../../common/social';
 import { createAppLinks } from '../../../services/device/createAppLinks';
 import type { SocialServices, UploadOptions } from '../../../services/SocialServices';
-import type { FakeDisk } from './fakeStorage';
 
 function createFakeMediaStore() {
   const fileUrisByKey = new Map<string, string>();
@@ -39,7 +38,7 @@ function createFakeAppLinks() {
   return { ...appLinks, openLink: (url: string) => handleLink({ url }) };
 }
 
-export function createFakeSocialServices(_disk: FakeDisk) {
+export function createFakeSocialServices() {
   return {
     mediaStore: createFakeMediaStore(),
     push: createFakePush(),

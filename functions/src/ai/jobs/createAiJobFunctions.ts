@@ -33,22 +33,22 @@ export function createAiJobFunctions(
   { loadAiProvider, aiSecretNames }: AiJobDependencies,
 ): FunctionMap {
   return {
-    startAiJob: createCallable(
+    ...createCallable(
       startAiJobCallable,
       (uid, { jobId, input }) => startAiJob(context, loadAiProvider, { uid, jobId }, input),
       { ...INFERENCE_OPTIONS, secrets: aiSecretNames },
     ),
-    resumeAiJob: createCallable(
+    ...createCallable(
       resumeAiJobCallable,
       (uid, { jobId }) => resumeAiJob(context, { uid, jobId }),
       RESULT_OPTIONS,
     ),
-    settleCutoutJob: createCallable(
+    ...createCallable(
       settleCutoutJobCallable,
       (uid, { jobId, selections }) => settleCutoutJob(context, { uid, jobId }, selections),
       RESULT_OPTIONS,
     ),
-    confirmAiJob: createCallable(confirmAiJobCallable, (uid, { jobId }) =>
+    ...createCallable(confirmAiJobCallable, (uid, { jobId }) =>
       confirmAiJob(context, { uid, jobId }),
     ),
     refundOverdueAiJobs: onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: 300 }, () =>

@@ -1,10 +1,10 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { AiJobKind, AiJobStatus } from '../../../../common/aiJobs';
 import type { ErrorCode } from '../../../../common/errors';
-import { getAccountReference } from '../../accounts/accountDocuments';
+import { getUserCollectionPath, type UserCollectionId } from '../../../../common/firestorePaths';
 import type { TokenSpend } from '../../tokens/spending';
 
-export const JOB_COLLECTION_ID = 'aiJobs';
+export const JOB_COLLECTION_ID: UserCollectionId = 'aiJobs';
 
 export interface JobId {
   uid: string;
@@ -37,8 +37,8 @@ export function getJobCollection(
   firestore: Firestore,
   uid: string,
 ): CollectionReference<JobRecord> {
-  const accountReference = getAccountReference(firestore, uid);
-  return accountReference.collection(JOB_COLLECTION_ID) as CollectionReference<JobRecord>;
+  const path = getUserCollectionPath(uid, JOB_COLLECTION_ID);
+  return firestore.collection(path) as CollectionReference<JobRecord>;
 }
 
 export function getResultKey({ uid, jobId }: JobId): string {

@@ -1,0 +1,1 @@
+export type HapticKind = 'light' | 'medium' | 'selection' | 'success' | 'error';
