@@ -20,6 +20,18 @@ export async function pickPhotosForAi(device: BrowserDevice, photos: (typeof COR
   await device.pickFiles(device.page.getByRole('button', { name: 'Pick photos' }), photos);
 }
 
+/** Opens Add Item from a tab and picks the image at `sourcePath`, as a PNG with an alpha channel. */
+export async function pickPngWithoutAi(device: BrowserDevice, sourcePath: string) {
+  const buffer = await sharp(sourcePath).ensureAlpha().png().toBuffer();
+  await pressButton(device.page, 'Add item');
+  await pressButton(device.page, /^Add without AI/);
+  await device.pickFiles(device.page.getByRole('button', { name: 'Pick from photos' }), {
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer,
+  });
+}
+
 /** The Closet's card of an item or outfit. */
 export function getClosetCard(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name},`) });

@@ -1,0 +1,40 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { startAiJobCallable } from '../../common/callables/aiJobs';
+import { listItemNames, openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
+import { buildFailureSnapshot } from '../../tests/support/app/builders';
+import { pressControl } from '../../tests/support/app/renderApp';
+
+it('keeps a batch with one tap', async () => {
+  const { device } = await pickPhotos(['tee', 'outfit']);
+  await screen.findByText('We found 3 pieces');
+
+  await pressControl('Keep 3 items, 30 tokens');
+
+  await screen.findByText('3 items added');
+  expect(listItemNames(device).sort()).toEqual(['Navy tee', 'Navy tee', 'Red skirt']);
+});
+
+it('keeps none of a batch offline, and is refunded on reconnection', async () => {
+  const { device, server } = await pickPhotos(['tee', 'teapot']);
+  await screen.findByText('We found 1 piece');
+  await pressControl('Keep Navy tee', 'checkbox');
+  act(() => device.services.connectivity.setOnline(false));
+
+  await pressControl('Keep none');
+  await screen.findByRole('button', { name: 'Add item' });
+  act(() => device.services.connectivity.setOnline(true));
+
+  await waitFor(() => expect(server.getBalance()).toBe(100));
+});
+
+it('retries all photos that the AI failed on with one tap', async () => {
+  const { device, server } = await openAddItem(['tee', 'tee']);
+  device.services.functions.handle(startAiJobCallable, () => buildFailureSnapshot('aiFailed'));
+  await pressControl(/Pick photos/);
+  await screen.findByText(/2 photos didn’t work/);
+  server.installHandlers();
+
+  await pressControl('Retry all');
+
+  expect(await screen.findByText('We found 2 pieces')).toBeTruthy();
+});

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildOutfit } from '../../tests/support/app/builders';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
+import { launchSnapCamera, takeFilm } from '../../tests/support/app/diarySteps';
+import { addFakePhoto } from '../../tests/support/app/fakeDevice';
+import { launchApp, pressControl } from '../../tests/support/app/renderApp';
+import type { RecordedVideo } from '../../types/media';
+
+async function holdShutter() {
+  fireEvent(await screen.findByRole('button', { name: 'Take snap', disabled: false }), 'longPress');
+}
+
+describe('a Normal snap', () => {
+  it('opens no review when the camera is closed during a recording', async () => {
+    const device = await launchSnapCamera();
+    let endRecording!: (video: RecordedVideo) => void;
+    device.services.camera.handle.recordVideo.mockReturnValue(
+      new Promise((resolve) => (endRecording = resolve)),
+    );
+    await holdShutter();
+
+    await pressControl('Close');
+    await act(async () => endRecording({ ...addFakePhoto(device.disk), durationMs: 3000 }));
+
+    expect(screen.queryByRole('button', { name: 'Save snap' })).toBeNull();
+  });
+});
+
+describe('permissions', () => {
+  it('offers the gallery when the camera is denied', async () => {
+    const device = createTestDevice();
+    device.services.permissions.statuses.camera = 'denied';
+    await launchApp(device);
+    await pressControl('Snap', 'tab');
+    await screen.findByRole('button', { name: 'Open Settings' });
+
+    await pressControl('Pick from photos');
+
+    expect(await screen.findByRole('heading', { name: 'Today’s snap' })).toBeOnTheScreen();
+  });
+
+  it('mutes the camera when the microphone is denied', async () => {
+    const device = createTestDevice();
+    device.services.permissions.statuses.microphone = 'denied';
+    await launchApp(device);
+
+    await pressControl('Snap', 'tab');
+
+    await screen.findByText('Tap for a photo, hold for a silent video');
+    expect(await screen.findByTestId('camera-preview')).toHaveProp('isMuted', true);
+  });
+});
+
+describe('a film', () => {
+  it('is not started while the avatar cannot be read', async () => {
+    const device = createTestDevice({ outfits: [buildOutfit()] });
+    const { keyValueStore } = device.services;
+    const { listKeys } = keyValueStore;
+    keyValueStore.listKeys = (prefix) =>
+      prefix.endsWith('/avatars/') ? Promise.reject(new Error('Unreadable')) : listKeys(prefix);
+    await launchApp(device);
+    await pressControl('Snap', 'tab');
+
+    await takeFilm();
+
+    await screen.findByText('We couldn’t use this phone’s storage. Try again.');
+    expect(device.listRecords('aiJobs')).toEqual([]);
+  });
+});

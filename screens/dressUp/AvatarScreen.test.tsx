@@ -1,0 +1,16 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildAvatar } from '../../tests/support/app/builders';
+import { pressControl, renderApp } from '../../tests/support/app/renderApp';
+
+it('saves a touch-up offline and without a plan', async () => {
+  const device = await renderApp({ avatars: [buildAvatar()] });
+  await pressControl('My Page', 'tab');
+  act(() => device.services.connectivity.setOnline(false));
+  await pressControl('Edit your avatar');
+
+  await pressControl('Beard', 'radio');
+  await pressControl('Save');
+
+  await screen.findByText('Avatar saved');
+  expect(device.listRecords('avatars')).toMatchObject([{ traits: { facialHair: 'beard' } }]);
+});

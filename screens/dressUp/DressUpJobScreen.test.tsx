@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openDressUp } from '../../tests/support/app/dressUpSteps';
+import { enterText, pressControl } from '../../tests/support/app/renderApp';
+import { stubTransparentPick } from '../../tests/support/app/stubTransparentPick';
+
+async function generateOutfit() {
+  const device = await openDressUp();
+  await pressControl('Shuffle');
+  await pressControl('Generate, 10 tokens');
+  await screen.findByRole('heading', { name: 'Looking good!' });
+  return device;
+}
+
+it('saves the result under the typed name', async () => {
+  const device = await generateOutfit();
+
+  await enterText('Outfit name', ' Gallery day ');
+  await pressControl('Save');
+
+  await waitFor(() => expect(device.listRecords('aiJobs')).toEqual([]));
+  expect(device.listRecords('outfits')).toMatchObject([
+    { name: 'Gallery day', itemIds: ['tee', 'jeans'] },
+  ]);
+});
+
+it('saves a transparent outfit photo as a PNG', async () => {
+  const device = await openDressUp();
+  await stubTransparentPick(device);
+  await pressControl('From photo', 'radio');
+  await pressControl('Pick one');
+  await screen.findByRole('button', { name: 'Pick another photo' });
+  await pressControl('Generate, 10 tokens');
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(device.listRecords('aiJobs')).toEqual([]));
+  expect(device.listRecords('outfits')[0].sourcePhotoPath).toMatch(/^outfits\/.+-photo\.png$/);
+});
+
+it('saves the result and opens it in the Sticker Maker', async () => {
+  await generateOutfit();
+
+  await pressControl('Make sticker');
+
+  await screen.findByRole('heading', { name: 'Sticker Maker' });
+  expect(await screen.findByRole('radio', { name: 'Yellow tee look' })).toBeChecked();
+});
+
+it('keeps the result until the user confirms discarding it', async () => {
+  const device = await generateOutfit();
+
+  await pressControl('Close');
+  await screen.findByRole('heading', { name: 'Discard this outfit?' });
+  expect(device.listRecords('aiJobs')).toHaveLength(1);
+  await pressControl('Discard outfit');
+
+  expect(await screen.findByRole('button', { name: 'Shuffle' })).toBeOnTheScreen();
+  expect(device.listRecords('aiJobs')).toEqual([]);
+});

@@ -1,0 +1,22 @@
+import { startAiJobCallable } from '../../../common/callables/aiJobs';
+import { buildItem, buildResultSnapshot, encodeBase64, SPRITE_CONFIG } from './builders';
+import { pressControl, renderApp } from './renderApp';
+
+export const DRESS_UP_ITEMS = [
+  buildItem({ id: 'tee' }),
+  buildItem({ id: 'old', name: 'Old tee', isArchived: true }),
+  buildItem({ id: 'jeans', name: 'Blue jeans', category: 'bottom' }),
+];
+
+export async function openDressUp(closetItems = DRESS_UP_ITEMS) {
+  const device = await renderApp({ items: closetItems });
+  device.services.functions.handle(startAiJobCallable, () =>
+    buildResultSnapshot({
+      kind: 'dressUp',
+      render: encodeBase64('render'),
+      spriteConfig: SPRITE_CONFIG,
+    }),
+  );
+  await pressControl('Dress-Up', 'tab');
+  return device;
+}
