@@ -1,5 +1,6 @@
 import { lru } from 'tiny-lru';
 import { convertToPixelPaths, type PixelPath } from '../common/sprite/pixelPaths';
+import { renderSketch } from '../common/sprite/renderSketch';
 import { renderSprite } from '../common/sprite/renderSprite';
 import type { SpriteConfig } from '../common/sprite/schemas';
 import { cropImage, getCropRectangle, type SpriteCrop } from '../common/sprite/spriteCrops';
@@ -9,8 +10,12 @@ export const MAX_CACHED_SPRITE_COUNT = 150;
 
 const pathsByKey = lru<PixelPath[]>(MAX_CACHED_SPRITE_COUNT);
 
-export function getSpriteCacheKey(config: SpriteConfig, crop: SpriteCrop): string {
-  return `${crop}:${JSON.stringify(config)}`;
+export function getSpriteCacheKey(
+  config: SpriteConfig,
+  crop: SpriteCrop,
+  isSketch: boolean,
+): string {
+  return `${crop}:${isSketch}:${JSON.stringify(config)}`;
 }
 
 export function findCachedSpritePaths(cacheKey: string): PixelPath[] | undefined {
@@ -18,11 +23,16 @@ export function findCachedSpritePaths(cacheKey: string): PixelPath[] | undefined
 }
 
 /** Returns the paths of the cropped sprite, rendering it only on a cache miss. */
-export function getSpritePaths(config: SpriteConfig, crop: SpriteCrop): PixelPath[] {
-  const cacheKey = getSpriteCacheKey(config, crop);
+export function getSpritePaths(
+  config: SpriteConfig,
+  crop: SpriteCrop,
+  isSketch = false,
+): PixelPath[] {
+  const cacheKey = getSpriteCacheKey(config, crop, isSketch);
+  const render = isSketch ? renderSketch : renderSprite;
   const paths =
     pathsByKey.get(cacheKey) ??
-    convertToPixelPaths(cropImage(renderSprite(config), getCropRectangle(crop, config.bodyShape)));
+    convertToPixelPaths(cropImage(render(config), getCropRectangle(crop, config.bodyShape)));
   pathsByKey.set(cacheKey, paths);
   return paths;
 }

@@ -38,6 +38,8 @@ const LIGHT_COLORS = {
   tilePink: '#FCEAEE',
   tileGreen: '#E8F4EA',
   tileLilac: '#F0EBFB',
+  sketchPaper: '#F7FAFF',
+  sketchGrid: '#DFE9F7',
   scrim: 'rgba(17, 20, 27, 0.45)',
   /** The fill of a control that lies over a photo or the camera preview. */
   mediaOverlay: 'rgba(17, 20, 27, 0.65)',
@@ -72,6 +74,8 @@ const DARK_COLORS: Record<ColorToken, string> = {
   tilePink: '#E2C0CB',
   tileGreen: '#B8D6C1',
   tileLilac: '#C9BFE8',
+  sketchPaper: '#B7CBE8',
+  sketchGrid: '#A9BFE0',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

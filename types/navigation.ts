@@ -5,7 +5,7 @@ import type { AddItemRouteParams } from './routes/addItem';
 import type { BillingRouteParams } from './routes/billing';
 import type { ClosetRouteParams } from './routes/closet';
 import type { DiaryRouteParams } from './routes/diary';
-import type { DressUpRouteParams } from './routes/dressUp';
+import type { DressUpRequest, DressUpRouteParams } from './routes/dressUp';
 import type { SocialRouteParams } from './routes/social';
 import type { StickerRouteParams } from './routes/stickers';
 
@@ -13,8 +13,7 @@ export type ClosetSegment = 'items' | 'outfits' | 'stickers';
 
 export type TabParams = {
   Closet: { segment: ClosetSegment } | undefined;
-  /** `itemId` puts that item into its slot. */
-  DressUp: { itemId: string } | undefined;
+  DressUp: DressUpRequest | undefined;
   MyPage: undefined;
 };
 

@@ -5,9 +5,11 @@ import { categorySchema } from '../common/category';
 import {
   avatarTraitsSchema,
   bodyShapeSchema,
+  figureSchema,
   garmentAppearanceSchema,
   patternSchema,
   spriteConfigSchema,
+  type SpriteConfig,
 } from '../common/sprite/schemas';
 
 export const MAX_NAME_LENGTH = 40;
@@ -35,18 +37,22 @@ export const itemSchema = z.object({
 });
 export type Item = z.infer<typeof itemSchema>;
 
+/** A free combination has neither `renderPath` nor `spriteConfig`; a generated outfit has both. */
 export const outfitSchema = z.object({
   id: z.string(),
   name: z.string().max(MAX_NAME_LENGTH),
   itemIds: z.array(z.string()),
   sourcePhotoPath: z.string().nullable(),
-  renderPath: z.string(),
+  renderPath: z.string().nullable(),
   /** What the render shows, the pose and expression included. */
-  spriteConfig: spriteConfigSchema,
+  spriteConfig: spriteConfigSchema.nullable(),
+  /** The pose and expression of a combination. */
+  posture: figureSchema.pick({ pose: true, expression: true }).optional(),
   isFavorite: z.boolean(),
   createdAt: z.number(),
 });
 export type Outfit = z.infer<typeof outfitSchema>;
+export type GeneratedOutfit = Outfit & { renderPath: string; spriteConfig: SpriteConfig };
 
 export const avatarSchema = z.object({
   id: z.string(),

@@ -47,7 +47,7 @@ export function mixColors(start: Rgb, end: Rgb, fraction: number): Rgb {
   );
 }
 
-function createRamp(colors: readonly Rgb[]): Ramp {
+export function createRamp(colors: readonly Rgb[]): Ramp {
   const bytes = new Uint8Array(colors.length * 4).fill(255);
   colors.forEach((color, tone) => bytes.set(color, tone * 4));
   return { colors, pixels: new Int32Array(bytes.buffer) };

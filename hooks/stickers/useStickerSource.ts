@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import type { SpriteConfig } from '../../common/sprite/schemas';
 import type { Item } from '../../types/records';
 import type { StickerRouteParams } from '../../types/routes/stickers';
+import { isGenerated } from '../../utils/outfitKinds';
 import type { SpriteFraming } from '../../utils/stickers/stickerArtwork';
 import { AVATAR_PRESETS } from '../../utils/stickers/stickerOptions';
 import type { LoadState } from '../combineLoadStates';
@@ -65,13 +66,15 @@ export function useStickerSource(params: StickerRouteParams['StickerMaker']): St
           framing,
         }));
       case 'outfit':
-        return sortSources(outfitList.records, requestedId).map(({ id, name, spriteConfig }) => ({
-          id,
-          name,
-          sourceId: id,
-          spriteConfig,
-          framing: 'figure',
-        }));
+        return sortSources(outfitList.records.filter(isGenerated), requestedId).map(
+          ({ id, name, spriteConfig }) => ({
+            id,
+            name,
+            sourceId: id,
+            spriteConfig,
+            framing: 'figure',
+          }),
+        );
       case 'item':
         return sortSources(itemList.records, requestedId)
           .filter(({ id, isArchived }) => !isArchived || id === requestedId)

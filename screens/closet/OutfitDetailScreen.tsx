@@ -21,8 +21,10 @@ import { useItemLookup, useItems, useOutfits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import { MAX_NAME_LENGTH, type Outfit } from '../../types/records';
 import { getNameError } from '../../utils/closet/closetTexts';
+import { isGenerated } from '../../utils/outfitKinds';
 import { MissingRecordPage } from '../components/MissingRecordPage';
-import { OutfitSpriteTile } from './components/OutfitSpriteTile';
+import { OutfitPicture } from '../components/OutfitPicture';
+import { SketchView } from '../components/SketchView';
 import { ItemTileGrid } from './components/RecordTileGrids';
 import { WearFigures } from './components/WearFigures';
 
@@ -58,21 +60,23 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
         </Header>
       }
       footer={
-        <ButtonRow>
-          <Button
-            label="Make sticker"
-            icon="happy-outline"
-            variant="secondary"
-            onPress={() =>
-              navigation.navigate('StickerMaker', { sourceType: 'outfit', sourceId: outfit.id })
-            }
-          />
-          <Button
-            label="Wear today"
-            isBusy={wearToday.isRunning}
-            onPress={() => wearToday.run(outfit)}
-          />
-        </ButtonRow>
+        isGenerated(outfit) && (
+          <ButtonRow>
+            <Button
+              label="Make sticker"
+              icon="happy-outline"
+              variant="secondary"
+              onPress={() =>
+                navigation.navigate('StickerMaker', { sourceType: 'outfit', sourceId: outfit.id })
+              }
+            />
+            <Button
+              label="Wear today"
+              isBusy={wearToday.isRunning}
+              onPress={() => wearToday.run(outfit)}
+            />
+          </ButtonRow>
+        )
       }
     >
       <Card padding={4}>
@@ -81,11 +85,15 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
           hasProps
           scale={scale}
           sprite={
-            <SpriteView
-              config={outfit.spriteConfig}
-              scale={scale}
-              label={`Your avatar in ${outfit.name}`}
-            />
+            outfit.spriteConfig ? (
+              <SpriteView
+                config={outfit.spriteConfig}
+                scale={scale}
+                label={`Your avatar in ${outfit.name}`}
+              />
+            ) : (
+              <SketchView items={items} scale={scale} label={`Sketch of ${outfit.name}`} />
+            )
           }
           style={styles.stage}
         />
@@ -119,7 +127,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
       <ConfirmationSheet
         isVisible={deletion.isConfirming}
         isDestructive
-        artwork={<OutfitSpriteTile outfit={outfit} scale={1} style={styles.preview} />}
+        artwork={<OutfitPicture outfit={outfit} scale={1} style={styles.preview} />}
         title={`Delete ${outfit.name}?`}
         message={'Its items and your snaps stay.\nYou can’t undo this.'}
         confirmLabel="Delete outfit"

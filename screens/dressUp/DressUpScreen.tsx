@@ -10,16 +10,16 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useOpenAiJob } from '../../hooks/aiJobs/useOpenAiJob';
 import { combineLoadStates } from '../../hooks/combineLoadStates';
 import { useAvatarLoadState } from '../../hooks/dressUp/useAvatarLoadState';
+import { useDressUpRequest } from '../../hooks/dressUp/useDressUpRequest';
 import { useOutfitSlots } from '../../hooks/dressUp/useOutfitSlots';
 import { usePhotoChoice } from '../../hooks/dressUp/usePhotoChoice';
-import { useRequestedItem } from '../../hooks/dressUp/useRequestedItem';
 import { useShuffle } from '../../hooks/dressUp/useShuffle';
 import { useStageGarments } from '../../hooks/dressUp/useStageGarments';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentAvatar } from '../../hooks/useCurrentAvatar';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useItems } from '../../hooks/useRecords';
+import { useItemLookup, useItems } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
 import { BalanceButton } from '../components/BalanceButton';
 import { LoadFailureState } from '../components/LoadFailureState';
@@ -42,6 +42,7 @@ export const DressUpScreen: React.FC = () => {
   const { totalTokens } = useAccount();
   const { avatar } = useCurrentAvatar();
   const itemList = useItems();
+  const findItems = useItemLookup();
   const { status, reload } = combineLoadStates([itemList, useAvatarLoadState()]);
   const [source, setSource] = useState<'items' | 'photo'>('items');
   const slots = useOutfitSlots();
@@ -51,9 +52,10 @@ export const DressUpScreen: React.FC = () => {
   const openJob = useOpenAiJob('navigate');
   const isFromItems = source === 'items';
 
-  useRequestedItem((item) => {
+  useDressUpRequest(status === 'ready', ({ itemId, itemIds }) => {
     setSource('items');
-    slots.wearItem(item, { isLocked: true });
+    if (itemIds) slots.wearItems(findItems(itemIds));
+    for (const item of findItems(itemId ? [itemId] : [])) slots.wearItem(item, { isLocked: true });
   });
 
   const handleGenerate = (): void => {

@@ -1,7 +1,7 @@
 import { RENDER_SCALE } from '../../common/aiJobs';
 import { SPRITE_HEIGHT } from '../../common/sprite/schemas';
 import type { Photo, SnapCapture } from '../../types/media';
-import type { Outfit, Snap, WornOutfit } from '../../types/records';
+import type { GeneratedOutfit, Snap, WornOutfit } from '../../types/records';
 import { getMonth, getTodayDate } from '../../utils/calendarDates';
 import { createWornOutfit } from '../../utils/diary/wornOutfits';
 import { FILM_ASPECT_RATIO, getFileExtension, SPRITE_ASPECT_RATIO } from '../../utils/snapMedia';
@@ -134,7 +134,7 @@ export function saveFilmSnap(
 /** Saves a copy of the outfit's render as today's private snap, unless today has that outfit. */
 export async function saveOutfitSnap(
   session: UserSession,
-  outfit: Outfit,
+  outfit: GeneratedOutfit,
 ): Promise<{ snapId: string; isNew: boolean }> {
   const { files, services } = session;
   const date = getTodayDate();

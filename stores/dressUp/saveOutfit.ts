@@ -1,6 +1,6 @@
 import type { AiJobResultOf } from '../../common/aiJobs';
 import type { AiJobRecord } from '../../types/aiJobRecords';
-import type { Outfit } from '../../types/records';
+import type { GeneratedOutfit } from '../../types/records';
 import { deleteAiJob } from '../aiJobs/aiJobStores';
 import { createItemStore, createOutfitStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
@@ -19,7 +19,7 @@ export async function saveOutfit(
   const { files } = session;
   const items = await session.getStore(createItemStore).readRecords();
   const sourcePhotoPath = job.photoPath && job.photoPath.replace(/^jobs\//, 'outfits/');
-  const outfit: Outfit = {
+  const outfit: GeneratedOutfit = {
     id: job.id,
     name,
     itemIds: getJobItemIds(job).filter((id) => items.some((item) => item.id === id)),

@@ -1,3 +1,11 @@
+/** What another screen asks the Dress-Up tab to wear. */
+export type DressUpRequest = {
+  /** Puts the item into its slot and locks it. */
+  itemId?: string;
+  /** Replaces the contents of every slot. */
+  itemIds?: string[];
+};
+
 export type DressUpRouteParams = {
   DressUpJob: { jobId: string };
   AvatarBuilder: undefined;

@@ -1,6 +1,7 @@
 import type { Expression, Pose, WornGarment } from '../../common/sprite/schemas';
 import type { Outfit, WornOutfit } from '../../types/records';
 import { formatCount } from '../format';
+import { getPosture } from '../outfitKinds';
 
 export const NO_WORN_OUTFIT: WornOutfit = { outfitId: null, outfitName: null, itemIds: [] };
 
@@ -18,8 +19,8 @@ export function createWornOutfit({ id, name, itemIds }: Outfit): WornOutfit {
 }
 
 export function createFilmOutfit(outfit: Outfit): FilmOutfit {
-  const { pose, expression, garments } = outfit.spriteConfig;
-  return { wornOutfit: createWornOutfit(outfit), pose, expression, garments };
+  const garments = outfit.spriteConfig?.garments ?? null;
+  return { wornOutfit: createWornOutfit(outfit), ...getPosture(outfit), garments };
 }
 
 export function isWornOutfitEmpty({ outfitName, itemIds }: WornOutfit): boolean {

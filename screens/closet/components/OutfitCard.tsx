@@ -8,7 +8,7 @@ import { useFileUri } from '../../../hooks/useRecords';
 import type { Item, Outfit } from '../../../types/records';
 import { useThemedStyles } from '../../../utils/theme';
 import { GridCard, OUTFIT_TILE_ASPECT_RATIO } from './GridCard';
-import { OutfitSpriteTile } from './OutfitSpriteTile';
+import { OutfitPicture } from '../../components/OutfitPicture';
 
 /** Below this window width the sprite at scale 2 leaves no room for the thumbnails. */
 const NARROW_WINDOW_WIDTH = 375;
@@ -38,7 +38,7 @@ export const OutfitCard: React.FC<OutfitCardProps> = ({ outfit, items, subtitle 
       stateLabel={outfit.isFavorite ? 'Favourite' : undefined}
       onPress={() => navigation.navigate('OutfitDetail', { outfitId: outfit.id })}
     >
-      <OutfitSpriteTile
+      <OutfitPicture
         outfit={outfit}
         scale={isNarrowWindow ? 1.5 : 2}
         style={[styles.tile, items.length > 0 && { paddingRight: thumbnailSize }]}
@@ -59,7 +59,7 @@ export const OutfitCard: React.FC<OutfitCardProps> = ({ outfit, items, subtitle 
             <Icon name="heart" size={14} color="like" />
           </View>
         )}
-      </OutfitSpriteTile>
+      </OutfitPicture>
     </GridCard>
   );
 };

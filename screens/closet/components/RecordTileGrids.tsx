@@ -4,7 +4,7 @@ import { ItemTile } from '../../../components/ItemTile';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFileUri } from '../../../hooks/useRecords';
 import type { Item, Outfit } from '../../../types/records';
-import { OutfitSpriteTile } from './OutfitSpriteTile';
+import { OutfitPicture } from '../../components/OutfitPicture';
 import { TileGrid } from './TileGrid';
 
 interface OutfitTileGridProps {
@@ -19,7 +19,7 @@ export const OutfitTileGrid: React.FC<OutfitTileGridProps> = ({ outfits, ...grid
     {...gridProps}
     records={outfits}
     columnCount={3}
-    renderTile={(outfit) => <OutfitSpriteTile outfit={outfit} scale={1} style={styles.outfit} />}
+    renderTile={(outfit) => <OutfitPicture outfit={outfit} scale={1} style={styles.outfit} />}
   />
 );
 

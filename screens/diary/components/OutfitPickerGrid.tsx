@@ -1,13 +1,13 @@
 import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { getTileColor, OutfitTile } from '../../../components/OutfitTile';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { SelectableTile } from '../../../components/SelectableTile';
 import { StateView } from '../../../components/StateView';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
-import { useFileUri, useOutfits } from '../../../hooks/useRecords';
+import { useOutfits } from '../../../hooks/useRecords';
 import type { Outfit } from '../../../types/records';
+import { OutfitPicture } from '../../components/OutfitPicture';
 import { PICKER_COLUMN_COUNT, pickerGridStyles } from './pickerGridStyles';
 
 interface OutfitPickerGridProps {
@@ -23,7 +23,6 @@ export const OutfitPickerGrid: React.FC<OutfitPickerGridProps> = ({
   onSelect,
 }) => {
   const { records } = useOutfits();
-  const getFileUri = useFileUri();
   const outfits = useMemo(
     () => [...records].sort((first, second) => second.createdAt - first.createdAt),
     [records],
@@ -51,11 +50,7 @@ export const OutfitPickerGrid: React.FC<OutfitPickerGridProps> = ({
               isSelected={outfit.id === selectedOutfitId}
               onPress={() => onSelect(outfit)}
             >
-              <OutfitTile
-                tileColor={getTileColor(outfit.id)}
-                imageUri={getFileUri(outfit.renderPath)}
-                style={styles.render}
-              />
+              <OutfitPicture outfit={outfit} scale={1} style={styles.render} />
               <AppText
                 variant="caption"
                 numberOfLines={1}

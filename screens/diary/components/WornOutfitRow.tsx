@@ -32,7 +32,7 @@ export const WornOutfitRow: React.FC<WornOutfitRowProps> = ({
 
   return (
     <View style={styles.row}>
-      {firstItem && !outfit ? (
+      {firstItem && !outfit?.renderPath ? (
         <ItemTile
           size={TILE_SIZE}
           category={firstItem.category}
@@ -43,7 +43,7 @@ export const WornOutfitRow: React.FC<WornOutfitRowProps> = ({
           size={TILE_SIZE}
           padding={2}
           tileColor={outfit && getTileColor(outfit.id)}
-          imageUri={outfit && getFileUri(outfit.renderPath)}
+          imageUri={outfit?.renderPath && getFileUri(outfit.renderPath)}
         />
       )}
       <View style={styles.texts}>

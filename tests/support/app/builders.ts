@@ -2,7 +2,7 @@ import { AI_CONSENT_VERSION, type Account } from '../../../common/account';
 import type { AiJobResult, AiJobSnapshot } from '../../../common/aiJobs';
 import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../../common/sprite/defaultAvatar';
 import type { Figure, SpriteConfig } from '../../../common/sprite/schemas';
-import type { Avatar, Item, Outfit, Snap, Sticker } from '../../../types/records';
+import type { Avatar, GeneratedOutfit, Item, Outfit, Snap, Sticker } from '../../../types/records';
 
 export const FIGURE: Figure = {
   avatarTraits: DEFAULT_AVATAR_TRAITS,
@@ -54,7 +54,10 @@ export function buildItem({ id = 'item-1', ...fields }: Partial<Item> = {}): Ite
   };
 }
 
-export function buildOutfit({ id = 'outfit-1', ...fields }: Partial<Outfit> = {}): Outfit {
+export function buildOutfit({
+  id = 'outfit-1',
+  ...fields
+}: Partial<GeneratedOutfit> = {}): GeneratedOutfit {
   return {
     id,
     name: 'Gallery day',
@@ -78,6 +81,10 @@ export function buildAvatar({ id = 'avatar-1', ...fields }: Partial<Avatar> = {}
     createdAt: 0,
     ...fields,
   };
+}
+
+export function buildCombination(overrides: Partial<Outfit> = {}): Outfit {
+  return { ...buildOutfit(), renderPath: null, spriteConfig: null, ...overrides };
 }
 
 export function buildSnap({ id = 'snap-1', ...fields }: Partial<Snap> = {}): Snap {
