@@ -17,6 +17,9 @@ export const AI_CLIENT_TIMEOUT_MS = 130_000;
 export const SELECTION_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 export const MAX_RUNNING_JOB_COUNT = 3;
 export const MAX_CANDIDATE_COUNT = 12;
+/** As a fraction of the photo's width or height. */
+export const MIN_MARKED_BOX_SIDE = 0.03;
+const BOX_ROUNDING_ERROR = 0.001;
 export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 16_000_000;
 /** Longest side of a photo that the app uploads. */
@@ -27,7 +30,7 @@ export const RENDER_SCALE = 12;
 export const jobIdSchema = z.uuid();
 
 /** Base64 of an encoded image. */
-const imageSchema = z.string().min(1);
+export const imageSchema = z.string().min(1);
 
 /** A closet item to wear. An item whose appearance was never read sends its image instead. */
 const itemInputSchema = z.union([
@@ -38,8 +41,30 @@ export type ItemInput = z.infer<typeof itemInputSchema>;
 
 const itemInputsSchema = z.array(itemInputSchema).max(MAX_WORN_GARMENT_COUNT);
 
+/** Fractions of the upright photo. */
+export const boxSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+export type Box = z.infer<typeof boxSchema>;
+
+/** A box that the user drew around an item. Rounding may move an edge slightly off the photo. */
+export const markedBoxSchema = boxSchema.refine(
+  ({ x, y, width, height }) =>
+    Math.min(width, height) >= MIN_MARKED_BOX_SIDE - BOX_ROUNDING_ERROR &&
+    Math.min(x, y, 1 - x - width, 1 - y - height) >= -BOX_ROUNDING_ERROR,
+  `box must lie inside the photo, with sides of at least ${MIN_MARKED_BOX_SIDE}`,
+);
+
 export const aiJobInputSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('cutout'), photo: imageSchema }),
+  z.object({
+    kind: z.literal('cutout'),
+    photo: imageSchema,
+    /** With it, the job has exactly one candidate and never fails with 'noClothingFound'. */
+    box: markedBoxSchema.optional(),
+  }),
   z.object({
     kind: z.literal('avatar'),
     photo: imageSchema,
@@ -62,33 +87,47 @@ export const aiJobInputSchema = z.discriminatedUnion('kind', [
 export type AiJobInput = z.infer<typeof aiJobInputSchema>;
 export type AiJobKind = AiJobInput['kind'];
 
-/** Fractions of the upright photo. */
-export const boxSchema = z.object({
-  x: z.number(),
-  y: z.number(),
-  width: z.number(),
-  height: z.number(),
+/** The clockwise turn that stands a garment upright. */
+export const rotationDegreesSchema = z.literal([0, 90, 180, 270]);
+export type RotationDegrees = z.infer<typeof rotationDegreesSchema>;
+
+/** Factors of the sRGB red, green and blue values, which correct exposure and colour cast. */
+export const colorGainsSchema = z.tuple([z.number(), z.number(), z.number()]);
+export type ColorGains = z.infer<typeof colorGainsSchema>;
+
+/** A cut-out is `box` of its photo, multiplied by `colorGains` and turned by `rotationDegrees`. */
+export const cutoutSourceSchema = z.object({
+  box: boxSchema,
+  rotationDegrees: rotationDegreesSchema,
+  colorGains: colorGainsSchema.optional(),
 });
-export type Box = z.infer<typeof boxSchema>;
+export type CutoutSource = z.infer<typeof cutoutSourceSchema>;
+
+/** Why a candidate may not be worth keeping: covered on its wearer, a mere strip, or no garment. */
+export const doubtSchema = z.enum(['mostlyHidden', 'sliver', 'uncertain']);
+export type Doubt = z.infer<typeof doubtSchema>;
 
 export const candidateSchema = z.object({
   name: z.string(),
   category: categorySchema,
   colour: z.string(),
   box: boxSchema,
-  /** Small opaque JPEG: the cut-out on white. */
+  /** Opaque JPEG of at most 640 px: the upright cut-out on white. */
   preview: imageSchema,
+  appearance: garmentAppearanceSchema.optional(),
+  doubt: doubtSchema.optional(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;
 
 export const cutoutSchema = z.object({
   /** Position of the cut-out's selection in the `selections` of `settleCutoutJob`. */
   selectionIndex: z.number().int(),
-  /** Full-size PNG with transparency. */
+  /** Full-size upright PNG with transparency. */
   image: imageSchema,
   /** PNG with transparency for grids. */
   thumbnail: imageSchema,
   appearance: garmentAppearanceSchema,
+  source: cutoutSourceSchema,
 });
 export type Cutout = z.infer<typeof cutoutSchema>;
 

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { aiJobInputSchema, aiJobSnapshotSchema, jobIdSchema, MAX_CANDIDATE_COUNT } from '../aiJobs';
+import {
+  imageSchema,
+  markedBoxSchema,
+  aiJobInputSchema,
+  aiJobSnapshotSchema,
+  jobIdSchema,
+  MAX_CANDIDATE_COUNT,
+} from '../aiJobs';
 import { defineCallable, emptyObjectSchema } from './defineCallable';
 
 /**
@@ -19,6 +26,17 @@ export const startAiJobCallable = defineCallable(
 export const resumeAiJobCallable = defineCallable(
   'resumeAiJob',
   z.object({ jobId: jobIdSchema }),
+  aiJobSnapshotSchema,
+);
+
+/**
+ * Cuts `box` out of the job's `photo` and appends it to the candidates, free until it is kept. A
+ * repeated `box` adds nothing. A failure throws and leaves the job as it was: 'rateLimited' means
+ * that it has had 12 candidates or 12 attempts. A job that awaits no selection is returned as it is.
+ */
+export const addCandidateCallable = defineCallable(
+  'addCandidate',
+  z.object({ jobId: jobIdSchema, photo: imageSchema, box: markedBoxSchema }),
   aiJobSnapshotSchema,
 );
 

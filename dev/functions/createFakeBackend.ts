@@ -6,7 +6,9 @@ import { SILHOUETTES_BY_CATEGORY } from '../../common/sprite/schemas';
 import type { ExtractedGarment } from '../../functions/src/ai/AiProvider';
 import type { InferenceBackend } from '../../functions/src/ai/InferenceBackend';
 
-const FAKE_GARMENTS: (Omit<ExtractedGarment, 'image'> & { fileName: string })[] = [
+type FakeGarment = Omit<ExtractedGarment, 'image' | 'rotationDegrees'> & { fileName: string };
+
+const FAKE_GARMENTS: FakeGarment[] = [
   {
     fileName: 'striped-tee.webp',
     name: 'Navy striped tee',
@@ -31,14 +33,14 @@ const FAKE_GARMENTS: (Omit<ExtractedGarment, 'image'> & { fileName: string })[] 
 
 /** Finds the same top, bottom and face in every photo. The images are in `garmentsDirectory`. */
 export function createFakeBackend(garmentsDirectory: string): InferenceBackend {
+  async function loadGarment({ fileName, ...garment }: FakeGarment): Promise<ExtractedGarment> {
+    const image = await sharp(path.join(garmentsDirectory, fileName)).trim().png().toBuffer();
+    return { ...garment, rotationDegrees: 0, image };
+  }
+
   return {
-    extractGarments: () =>
-      Promise.all(
-        FAKE_GARMENTS.map(async ({ fileName, ...garment }) => ({
-          ...garment,
-          image: await sharp(path.join(garmentsDirectory, fileName)).trim().png().toBuffer(),
-        })),
-      ),
+    extractGarments: () => Promise.all(FAKE_GARMENTS.map(loadGarment)),
+    extractMarkedGarment: (_photo, box) => loadGarment({ ...FAKE_GARMENTS[0], box }),
     describeGarments: (garments) =>
       Promise.resolve(
         garments.map(({ category }) => ({

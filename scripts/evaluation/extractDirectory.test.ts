@@ -12,6 +12,7 @@ const GARMENT: ExtractedGarment = {
   category: 'top',
   colour: 'Navy',
   box: { x: 0.25, y: 0, width: 0.5, height: 1 },
+  rotationDegrees: 90,
   appearance: { silhouette: 'tee', baseColor: '#273259' },
   image: Buffer.from('cut-out'),
 };
@@ -35,7 +36,17 @@ it('writes the candidates of a photo and their files', async () => {
   await extractDirectory({ cutout: async () => [GARMENT] }, inputDirectory, outputDirectory);
 
   expect(JSON.parse(await readOutput('tee.jpg.json'))).toEqual({
-    candidates: [{ category: 'top', colour: 'Navy', box: GARMENT.box, file: 'tee.jpg.0.png' }],
+    candidates: [
+      {
+        name: 'Navy tee',
+        category: 'top',
+        colour: 'Navy',
+        box: GARMENT.box,
+        rotationDegrees: 90,
+        appearance: GARMENT.appearance,
+        file: 'tee.jpg.0.png',
+      },
+    ],
     durationMs: expect.any(Number),
   });
   expect(await readOutput('tee.jpg.0.png')).toBe('cut-out');

@@ -8,7 +8,7 @@ import { validatePhoto } from '../../functions/src/ai/validatePhoto';
 type CutoutProvider = Pick<AiProvider, 'cutout'>;
 
 /** `file` is the name of the candidate's PNG in the output directory. */
-type CandidateRecord = Pick<ExtractedGarment, 'category' | 'colour' | 'box'> & { file: string };
+type CandidateRecord = Omit<ExtractedGarment, 'image'> & { file: string };
 
 type PhotoRecord = { candidates: CandidateRecord[]; durationMs: number } | { errorCode: ErrorCode };
 
@@ -30,10 +30,10 @@ async function extractPhoto(
     return { errorCode: signal.aborted ? 'aiTimeout' : 'aiFailed' };
   }
   const durationMs = Math.round(performance.now() - startTime);
-  const candidates = garments.map(async ({ category, colour, box, image }, index) => {
+  const candidates = garments.map(async ({ image, ...garment }, index) => {
     const file = `${path.basename(photoPath)}.${index}.png`;
     await writeFile(path.join(outputDirectory, file), image);
-    return { category, colour, box, file };
+    return { ...garment, file };
   });
   return { candidates: await Promise.all(candidates), durationMs };
 }

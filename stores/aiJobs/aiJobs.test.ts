@@ -176,9 +176,10 @@ describe('settling a cut-out job', () => {
     category: 'top' as const,
     colour: 'Navy',
   };
+  const source = { box: { x: 0, y: 0, width: 1, height: 1 }, rotationDegrees: 0 } as const;
   const cutoutSnapshot = buildResultSnapshot({
     kind: 'cutout',
-    cutouts: [{ selectionIndex: 0, image: render, thumbnail: render, appearance }],
+    cutouts: [{ selectionIndex: 0, image: render, thumbnail: render, appearance, source }],
   });
 
   async function startCutoutJob() {

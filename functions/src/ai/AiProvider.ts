@@ -1,4 +1,4 @@
-import type { Box } from '../../../common/aiJobs';
+import type { Box, CutoutSource, Doubt } from '../../../common/aiJobs';
 import type { Category } from '../../../common/category';
 import type { ItemColorName } from '../../../common/itemColors';
 import type {
@@ -10,13 +10,13 @@ import type {
   WornGarment,
 } from '../../../common/sprite/schemas';
 
-export interface ExtractedGarment {
+export interface ExtractedGarment extends CutoutSource {
   name: string;
   category: Category;
   colour: ItemColorName;
-  box: Box;
   appearance: GarmentAppearance;
-  /** PNG with transparency that covers exactly `box`. */
+  doubt?: Doubt;
+  /** PNG with transparency that covers exactly `box` as photographed, so it is not yet turned. */
   image: Buffer;
 }
 
@@ -55,7 +55,8 @@ export interface FilmRequest {
  * job's deadline. Expected failures are `AppError`s, such as 'noClothingFound' and 'noFaceFound'.
  */
 export interface AiProvider {
-  cutout(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]>;
+  /** With `markedBox`, resolves to exactly one garment: whatever that box holds. */
+  cutout(photo: Buffer, signal: AbortSignal, markedBox?: Box): Promise<ExtractedGarment[]>;
   avatar(request: AvatarRequest, signal: AbortSignal): Promise<RenderOutput>;
   dressUp(request: DressUpRequest, signal: AbortSignal): Promise<RenderOutput>;
   film(request: FilmRequest, signal: AbortSignal): Promise<RenderOutput>;

@@ -1,3 +1,4 @@
+import type { Box } from '../../../common/aiJobs';
 import type { RgbaImage } from '../../../common/rgbaImage';
 import type { AvatarTraits, GarmentAppearance } from '../../../common/sprite/schemas';
 import type { ExtractedGarment, GarmentImage } from './AiProvider';
@@ -18,6 +19,8 @@ export type GarmentDetection = Pick<ExtractedGarment, 'category' | 'box' | 'appe
 export interface InferenceBackend {
   /** Resolves to an empty list when the photo shows no clothing. */
   extractGarments(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]>;
+  /** Cuts out the item that the user marked with `box`, even if it does not look like clothing. */
+  extractMarkedGarment(photo: Buffer, box: Box, signal: AbortSignal): Promise<ExtractedGarment>;
   /** `extractGarments` without the cut-outs, for a backend on which they take extra requests. */
   detectGarments?(photo: Buffer, signal: AbortSignal): Promise<GarmentDetection[]>;
   /** Resolves to one appearance per entry of `garments`, in order. Images may have a background. */

@@ -32,6 +32,7 @@ function createProvider(methods: Partial<InferenceBackend> = {}) {
   const rejectCall = () => Promise.reject(new Error('unexpected backend call'));
   const backend = {
     extractGarments: rejectCall,
+    extractMarkedGarment: rejectCall,
     describeGarments: rejectCall,
     describeFace: rejectCall,
     stylizeScene: rejectCall,
@@ -61,6 +62,13 @@ describe('cutout', () => {
     const provider = createProvider({ extractGarments: async () => garments });
 
     expect(await provider.cutout(PHOTO, SIGNAL)).toEqual(garments);
+  });
+
+  it('returns only the marked garment when it has a box', async () => {
+    const garment = createGarment('top', TEE);
+    const provider = createProvider({ extractMarkedGarment: async () => garment });
+
+    expect(await provider.cutout(PHOTO, SIGNAL, garment.box)).toEqual([garment]);
   });
 
   it('rejects with noClothingFound when the backend finds no garment', async () => {

@@ -1,3 +1,4 @@
+import type { Box } from '../../../common/aiJobs';
 import { AppError } from '../../../common/errors';
 import type { SpriteConfig, WornGarment } from '../../../common/sprite/schemas';
 import { varyTraits } from '../../../common/sprite/varyTraits';
@@ -49,7 +50,12 @@ export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions
     );
   }
 
-  async function extractGarments(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]> {
+  async function extractGarments(
+    photo: Buffer,
+    signal: AbortSignal,
+    markedBox?: Box,
+  ): Promise<ExtractedGarment[]> {
+    if (markedBox) return [await backend.extractMarkedGarment(photo, markedBox, signal)];
     return requireGarments(await backend.extractGarments(photo, signal));
   }
 

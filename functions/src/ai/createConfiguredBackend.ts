@@ -32,6 +32,8 @@ export function createConfiguredBackend(options: ConfiguredBackendOptions): Infe
   const getBackend = (): Promise<InferenceBackend> => (backendPromise ??= loadBackend(options));
   return {
     extractGarments: async (...request) => (await getBackend()).extractGarments(...request),
+    extractMarkedGarment: async (...request) =>
+      (await getBackend()).extractMarkedGarment(...request),
     detectGarments: async (...request) => detectGarments(await getBackend(), ...request),
     describeGarments: async (...request) => (await getBackend()).describeGarments(...request),
     describeFace: async (...request) => (await getBackend()).describeFace(...request),

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type OverlayOptions } from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { createSamsungJpeg } from '../../../tests/support/server/createSamsungJpeg';
 import { createEmbeddedBackend } from './createEmbeddedBackend';
 import { removeBackground } from './embedded/removeBackground';
 import { segmentPeople } from './embedded/segmentPeople';
@@ -110,6 +111,12 @@ describe('extractGarments', () => {
     expect(await extractCategories(await photo.toBuffer())).toEqual(['top']);
   });
 
+  it("reads a Samsung phone's JPEG", async () => {
+    const photo = await createSamsungJpeg(sharp(await readPhoto('one-garment')));
+
+    expect(await extractCategories(photo)).toEqual(['top']);
+  });
+
   it('reads a PNG with a transparent background', async () => {
     expect(await extractCategories(await readGarment('blue-jeans', 300))).toEqual(['bottom']);
   });
@@ -132,6 +139,61 @@ describe('extractGarments', () => {
     );
 
     await expect(extraction).rejects.toBe(reason);
+  });
+});
+
+describe('extractMarkedGarment', () => {
+  it('cuts out only the marked one of two garments', async () => {
+    const markedBox = { x: 0.05, y: 0.1, width: 0.52, height: 0.7 };
+
+    const { category, box } = await backend.extractMarkedGarment(
+      await readPhoto('two-garments'),
+      markedBox,
+      signal,
+    );
+
+    expect(category).toBe('top');
+    expect(box.x).toBeCloseTo(0.09, 1);
+    expect(box.width).toBeCloseTo(0.46, 1);
+  });
+
+  it('takes a marked garment off its wearer', async () => {
+    const markedBox = { x: 0.35, y: 0.42, width: 0.3, height: 0.48 };
+
+    const garment = await backend.extractMarkedGarment(
+      await readPhoto('full-body'),
+      markedBox,
+      signal,
+    );
+
+    expect(garment.category).toBe('bottom');
+  });
+
+  it('returns the whole box when nothing in it stands out', async () => {
+    const photo = sharp({ create: { width: 200, height: 200, channels: 3, background: 'red' } });
+    const markedBox = { x: 0.25, y: 0.25, width: 0.5, height: 0.5 };
+
+    const { box } = await backend.extractMarkedGarment(
+      await photo.png().toBuffer(),
+      markedBox,
+      signal,
+    );
+
+    expect(box.x).toBeCloseTo(0.25, 1);
+    expect(box.width).toBeCloseTo(0.5, 1);
+  });
+
+  it('returns a cut-out of a 1 by 1 px image', async () => {
+    const photo = sharp({ create: { width: 1, height: 1, channels: 3, background: 'red' } });
+    const markedBox = { x: 0.25, y: 0.25, width: 0.5, height: 0.5 };
+
+    const { box } = await backend.extractMarkedGarment(
+      await photo.png().toBuffer(),
+      markedBox,
+      signal,
+    );
+
+    expect(box).toEqual({ x: 0, y: 0, width: 1, height: 1 });
   });
 });
 

@@ -5,6 +5,7 @@ import { encodePng } from './embedded/cutouts';
 import { describeFace } from './embedded/describeFace';
 import { describeGarment } from './embedded/describeGarment';
 import { detectGarments, type DetectedGarment } from './embedded/detectGarments';
+import { detectMarkedGarment } from './embedded/detectMarkedGarment';
 import { segmentPeople } from './embedded/segmentPeople';
 import { hasUnsegmentablePerson } from './film/hasUnsegmentablePerson';
 import { stylizeScene } from './film/stylizeScene';
@@ -17,13 +18,13 @@ async function convertToExtractedGarment({
   label,
   worn,
   highlightLightness,
-  box,
+  ...source
 }: DetectedGarment): Promise<ExtractedGarment> {
   const [png, appearance] = await Promise.all([
     encodePng(image),
     measureAppearance({ image, category, typeLabel: label, worn, highlightLightness }),
   ]);
-  return { ...nameGarment(category, appearance), category, box, appearance, image: png };
+  return { ...nameGarment(category, appearance), ...source, category, appearance, image: png };
 }
 
 /** The backend that runs `models` in this process. No image leaves it. */
@@ -32,6 +33,12 @@ export function createEmbeddedBackend(models: VisionModels): InferenceBackend {
     async extractGarments(photo, signal) {
       const garments = await detectGarments(bindAbortSignal(models, signal), photo);
       return Promise.all(garments.map(convertToExtractedGarment));
+    },
+
+    async extractMarkedGarment(photo, box, signal) {
+      return convertToExtractedGarment(
+        await detectMarkedGarment(bindAbortSignal(models, signal), photo, box),
+      );
     },
 
     async describeGarments(garments, signal) {

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { createSamsungJpeg } from '../../../tests/support/server/createSamsungJpeg';
 import { validatePhoto } from './validatePhoto';
 
 function createImage(width: number, height: number) {
@@ -15,6 +16,22 @@ describe.each(['jpeg', 'png', 'webp'] as const)('a %s file', (format) => {
 
   it('is refused when truncated', async () => {
     const bytes = await createImage(600, 400).toFormat(format).toBuffer();
+
+    await expect(validatePhoto(bytes.subarray(0, bytes.length * 0.8))).rejects.toMatchObject({
+      code: 'unsupportedImage',
+    });
+  });
+});
+
+describe("a Samsung phone's JPEG", () => {
+  it('is accepted', async () => {
+    await expect(
+      validatePhoto(await createSamsungJpeg(createImage(600, 400))),
+    ).resolves.toBeUndefined();
+  });
+
+  it('is refused when truncated', async () => {
+    const bytes = await createSamsungJpeg(createImage(600, 400));
 
     await expect(validatePhoto(bytes.subarray(0, bytes.length * 0.8))).rejects.toMatchObject({
       code: 'unsupportedImage',

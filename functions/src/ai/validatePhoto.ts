@@ -5,6 +5,13 @@ import { AppError } from '../../../common/errors';
 /** The leading bytes of JPEG, PNG and WebP files, in hexadecimal. */
 const SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_LENGTH = 12;
+/** Samsung phones end a scan's spectral range at 0, which a baseline decoder does not read. */
+const SCAN_HEADER_WARNING = 'Invalid SOS parameters for sequential JPEG';
+
+/** A truncated file has a valid header; only decoding every row detects it. */
+function decodeRows(bytes: Buffer, failOn: 'warning' | 'error'): Promise<Buffer> {
+  return sharp(bytes, { failOn }).extractChannel(0).raw().toBuffer();
+}
 
 function throwUndecodable(cause: unknown): never {
   throw new AppError('unsupportedImage', 'bytes cannot be decoded', { cause });
@@ -19,11 +26,16 @@ export async function validatePhoto(bytes: Buffer): Promise<void> {
   if (!SIGNATURE_PATTERN.test(bytes.toString('hex', 0, SIGNATURE_LENGTH))) {
     throw new AppError('unsupportedImage', 'bytes has no JPEG, PNG or WebP signature');
   }
-  const image = sharp(bytes, { limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(throwUndecodable);
+  const { width, height } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(throwUndecodable);
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new AppError('imageTooLarge', `size ${width}x${height} exceeds ${MAX_PHOTO_PIXELS} px`);
   }
-  // A truncated file has a valid header; only decoding every row detects it.
-  await image.extractChannel(0).raw().toBuffer().catch(throwUndecodable);
+  await decodeRows(bytes, 'warning')
+    .catch((error: Error) => {
+      if (!error.message.includes(SCAN_HEADER_WARNING)) throw error;
+      return decodeRows(bytes, 'error');
+    })
+    .catch(throwUndecodable);
 }

@@ -42,6 +42,8 @@ function createAnswer({ schemaName, images }: ChatRequest): object {
   switch (schemaName) {
     case 'garment_detections':
       return { garments: [STRIPED_TEE_DETECTION] };
+    case 'marked_garment':
+      return { category: 'top', appearance: STRIPED_TEE_DETECTION.appearance };
     case 'garment_appearances':
       return { appearances: images.map(() => STRIPED_TEE_DETECTION.appearance) };
     case 'face_traits':

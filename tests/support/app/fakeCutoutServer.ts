@@ -67,6 +67,7 @@ export function installCutoutServer({ services: { database, functions } }: TestD
         image,
         thumbnail: image,
         appearance: CUTOUT_APPEARANCE,
+        source: { box: TEE.box, rotationDegrees: 0 as const },
       }));
       return buildResultSnapshot({ kind: 'cutout', cutouts });
     });

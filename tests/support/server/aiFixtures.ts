@@ -48,6 +48,7 @@ export async function createGarment({
     category: 'top',
     colour: 'Red',
     box,
+    rotationDegrees: 0,
     appearance: { silhouette: 'tee', baseColor: '#c4283c' },
     image: await createPng(width, height, color),
   };
@@ -60,8 +61,9 @@ export function createStubProvider(beforeResult: () => unknown = () => undefined
     return { render: Buffer.from('render'), spriteConfig: { ...FIGURE, garments: [] } };
   }
   return {
-    async cutout() {
+    async cutout(_photo, _signal, markedBox) {
       await beforeResult();
+      if (markedBox) return [await createGarment({ color: 'yellow', box: markedBox })];
       return Promise.all(['red', 'green', 'blue'].map((color) => createGarment({ color })));
     },
     avatar: generateRender,

@@ -4,7 +4,7 @@ import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { GarmentAppearance } from '../../../../common/sprite/schemas';
 import type { GarmentImage } from '../AiProvider';
 import { measureAppearance } from '../appearance/measureAppearance';
-import { limitSize, openRgbImage, readRgbImage } from '../image/rgbImage';
+import { limitSize, openPhoto, openRgbImage, readRgbImage } from '../image/rgbImage';
 import { listClassifierLabels, selectBestLabel, type GarmentLabel } from '../models/modelClasses';
 import { predictProbabilities } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
@@ -33,7 +33,7 @@ export async function describeGarment(
   models: VisionModels,
   { category, image }: GarmentImage,
 ): Promise<GarmentAppearance> {
-  const png = await limitSize(sharp(image).autoOrient(), ANALYSIS_SIZE_PX).png().toBuffer();
+  const png = await limitSize(openPhoto(image), ANALYSIS_SIZE_PX).png().toBuffer();
   const { isOpaque } = await sharp(png).stats();
   const cutout = isOpaque ? await removeBackground(models, png) : png;
   return measureAppearance({

@@ -1,5 +1,10 @@
 import { range } from 'd3-array';
-import { MAX_CANDIDATE_COUNT, UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
+import {
+  MAX_CANDIDATE_COUNT,
+  UPLOAD_PHOTO_SIZE_PX,
+  type Doubt,
+  type RotationDegrees,
+} from '../../../../common/aiJobs';
 import type { Category } from '../../../../common/category';
 import type { WornMeasurements } from '../appearance/wornMeasurements';
 import type { Mask } from '../image/masks';
@@ -13,6 +18,7 @@ import {
 import { CATEGORY_BY_LABEL, type GarmentLabel } from '../models/modelClasses';
 import { predictForeground } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
+import { assessDoubt } from './assessDoubt';
 import { confirmForeground } from './confirmForeground';
 import { createCutout, type Cutout } from './cutouts';
 import { measureColor } from './faceColors';
@@ -29,13 +35,15 @@ const HIGHLIGHT_SAMPLE_STRIDE = 53;
 export interface DetectedGarment extends Cutout {
   label: GarmentLabel;
   category: Category;
+  rotationDegrees: RotationDegrees;
+  doubt?: Doubt;
   /** Present when the photo shows the garment on a person. */
   worn?: WornMeasurements;
   /** OKLab lightness of the photo's brightest parts. */
   highlightLightness: number;
 }
 
-function measureHighlightLightness(image: RgbImage): number {
+export function measureHighlightLightness(image: RgbImage): number {
   const samples = range(0, image.width * image.height, HIGHLIGHT_SAMPLE_STRIDE);
   return measureColor(image, samples, HIGHLIGHT_QUANTILE).l;
 }
@@ -70,12 +78,19 @@ export async function detectGarments(
       ? await findWornGarments(models, image, mainSubject.region)
       : await findUnwornGarments(models, image, foreground);
   const highlightLightness = measureHighlightLightness(image);
+  const candidates = garments
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map((garment) => ({ ...garment, category: CATEGORY_BY_LABEL[garment.label] }));
   return Promise.all(
-    garments.slice(0, MAX_CANDIDATE_COUNT).map(async ({ region, ...garment }) => ({
-      ...garment,
-      highlightLightness,
-      category: CATEGORY_BY_LABEL[garment.label],
-      ...(await createCutout(fullImage, image, region)),
-    })),
+    candidates.map(async (candidate) => {
+      const { region, ...garment } = candidate;
+      return {
+        ...garment,
+        highlightLightness,
+        rotationDegrees: 0,
+        doubt: assessDoubt(image, candidate, candidates),
+        ...(await createCutout(fullImage, image, region)),
+      };
+    }),
   );
 }

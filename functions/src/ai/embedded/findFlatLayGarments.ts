@@ -43,7 +43,7 @@ export interface FlatLayGarment {
   region: Region;
 }
 
-function selectLabel(probabilities: Probabilities): FlatLayLabel {
+export function selectLabel(probabilities: Probabilities): FlatLayLabel {
   return selectBestLabel(
     { ...probabilities, dress: probabilities.dress * DRESS_WEIGHT },
     FLAT_LAY_LABELS,

@@ -1,6 +1,5 @@
-import sharp from 'sharp';
 import { createMask } from '../image/masks';
-import { decodePhoto, readRgbImage } from '../image/rgbImage';
+import { decodePhoto, openPhoto, readRgbImage } from '../image/rgbImage';
 import { predictForeground } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
 import { createAlpha, encodePng, joinAlpha } from './cutouts';
@@ -12,7 +11,7 @@ import { refineForeground } from './refineForeground';
  * image without a salient object stays opaque, since a close-up of fabric has no background.
  */
 export async function removeBackground(models: VisionModels, image: Buffer): Promise<Buffer> {
-  const fullImage = await readRgbImage(sharp(image).autoOrient());
+  const fullImage = await readRgbImage(openPhoto(image));
   const smallImage = await decodePhoto(image, ANALYSIS_SIZE_PX);
   const foreground = await refineForeground(
     smallImage,

@@ -1,3 +1,6 @@
+import type { Box } from '../../../../common/aiJobs';
+import { clampValue } from '../../../../common/sprite/interpolation';
+
 export interface Size {
   width: number;
   height: number;
@@ -7,6 +10,28 @@ export interface Size {
 export interface Rectangle extends Size {
   left: number;
   top: number;
+}
+
+/** Returns the pixels of `box` in an image of `size`: at least one, and none outside it. */
+export function convertToRectangle(box: Box, { width, height }: Size): Rectangle {
+  const left = clampValue(Math.floor(box.x * width), 0, width - 1);
+  const top = clampValue(Math.floor(box.y * height), 0, height - 1);
+  return {
+    left,
+    top,
+    width: clampValue(Math.ceil(box.width * width), 1, width - left),
+    height: clampValue(Math.ceil(box.height * height), 1, height - top),
+  };
+}
+
+/** Returns the intersection of two boxes over their union, from 0 (apart) to 1 (identical). */
+export function measureOverlap(first: Box, second: Box): number {
+  const width =
+    Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const height =
+    Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  const area = Math.max(0, width) * Math.max(0, height);
+  return area / (first.width * first.height + second.width * second.height - area);
 }
 
 /** Grows `rectangle` on each side by `margin` times its longer side, without leaving `bounds`. */

@@ -25,7 +25,12 @@ export function limitSize(pipeline: Sharp, maxSize: number): Sharp {
   return pipeline.resize(maxSize, maxSize, { fit: 'inside', withoutEnlargement: true });
 }
 
+/** Opens `photo` upright. `validatePhoto` has already judged any warning of its decoder. */
+export function openPhoto(photo: Buffer): Sharp {
+  return sharp(photo, { autoOrient: true, failOn: 'error' });
+}
+
 /** Decodes `photo` upright, with a longest side of at most `maxSize`. */
 export function decodePhoto(photo: Buffer, maxSize: number): Promise<RgbImage> {
-  return readRgbImage(limitSize(sharp(photo).autoOrient(), maxSize));
+  return readRgbImage(limitSize(openPhoto(photo), maxSize));
 }

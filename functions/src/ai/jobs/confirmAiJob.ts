@@ -1,12 +1,14 @@
 import { readAccount } from '../../accounts/lockAccount';
 import type { ServerContext } from '../../ServerContext';
-import { getJobCollection, getResultKey, type JobId } from './jobDocuments';
+import { getJobCollection, type JobId } from './jobDocuments';
+import { deleteJobOutput } from './jobOutput';
 
 /** Deletes the result of a 'done' job. Any other job is left unchanged. */
 export async function confirmAiJob(context: ServerContext, id: JobId): Promise<void> {
-  const [job] = await Promise.all([
+  const [snapshot] = await Promise.all([
     getJobCollection(context.firestore, id.uid).doc(id.jobId).get(),
     readAccount(context, id.uid),
   ]);
-  if (job.data()?.status === 'done') await context.blobStore.delete(getResultKey(id));
+  const job = snapshot.data();
+  if (job?.status === 'done') await deleteJobOutput(context.blobStore, id, job);
 }

@@ -2,6 +2,7 @@ import type { CallableOptions } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { AI_FUNCTION_TIMEOUT_MS } from '../../../../common/aiJobs';
 import {
+  addCandidateCallable,
   confirmAiJobCallable,
   resumeAiJobCallable,
   settleCutoutJobCallable,
@@ -10,11 +11,13 @@ import {
 import { createCallable } from '../../createCallable';
 import type { FunctionMap } from '../../FunctionMap';
 import type { ServerContext } from '../../ServerContext';
+import { addCandidate } from './addCandidate';
 import { confirmAiJob } from './confirmAiJob';
 import { refundOverdueAiJobs } from './refundOverdueAiJobs';
 import { resumeAiJob } from './resumeAiJob';
+import type { AiProviderLoader } from './runJobTask';
 import { settleCutoutJob } from './settleCutoutJob';
-import { startAiJob, type AiProviderLoader } from './startAiJob';
+import { startAiJob } from './startAiJob';
 
 export interface AiJobDependencies {
   loadAiProvider: AiProviderLoader;
@@ -36,6 +39,12 @@ export function createAiJobFunctions(
     ...createCallable(
       startAiJobCallable,
       (uid, { jobId, input }) => startAiJob(context, loadAiProvider, { uid, jobId }, input),
+      { ...INFERENCE_OPTIONS, secrets: aiSecretNames },
+    ),
+    ...createCallable(
+      addCandidateCallable,
+      (uid, { jobId, photo, box }) =>
+        addCandidate(context, loadAiProvider, { uid, jobId }, { photo, box }),
       { ...INFERENCE_OPTIONS, secrets: aiSecretNames },
     ),
     ...createCallable(

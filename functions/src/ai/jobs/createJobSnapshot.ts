@@ -27,6 +27,6 @@ export async function createJobSnapshot(
   };
   if (status !== 'done' && status !== 'awaitingSelection') return { ...summary, result: null };
   if (job.selections?.length === 0) return { ...summary, result: { kind: 'cutout', cutouts: [] } };
-  const output = knownOutput ?? (await readJobOutput(blobStore, id));
+  const output = knownOutput ?? (await readJobOutput(blobStore, id, job));
   return { ...summary, result: output && (await createResult(job, output)) };
 }

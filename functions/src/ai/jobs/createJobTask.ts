@@ -40,7 +40,8 @@ export async function createJobTask(input: AiJobInput): Promise<JobTask> {
   switch (input.kind) {
     case 'cutout': {
       const photo = await decodePhoto(input.photo);
-      return async (provider, signal) => createCutoutOutput(await provider.cutout(photo, signal));
+      return async (provider, signal) =>
+        createCutoutOutput(await provider.cutout(photo, signal, input.box));
     }
     case 'avatar': {
       const { bodyShape, rejectedTraits } = input;

@@ -13,13 +13,13 @@ async function readPixel(base64: string, left: number, top: number) {
   ];
 }
 
-it('previews a candidate as an opaque JPEG of 320 px', async () => {
+it('previews a candidate as an opaque JPEG of 640 px', async () => {
   const { candidate } = await createDetection(await createGarment({ width: 1000, height: 500 }));
 
   expect(await openImage(candidate.preview).metadata()).toMatchObject({
     format: 'jpeg',
-    width: 320,
-    height: 160,
+    width: 640,
+    height: 320,
   });
 });
 
@@ -37,6 +37,24 @@ it('returns the unchanged image with a transparent thumbnail of 400 px', async (
     width: 400,
     hasAlpha: true,
   });
+});
+
+it('previews a sideways garment upright', async () => {
+  const garment = await createGarment({ width: 100, height: 50 });
+
+  const { candidate } = await createDetection({ ...garment, rotationDegrees: 90 });
+
+  expect(await openImage(candidate.preview).metadata()).toMatchObject({ width: 50, height: 100 });
+});
+
+it('returns a sideways garment upright, with its source in the photo', async () => {
+  const garment = await createGarment({ width: 100, height: 50 });
+  const detection = await createDetection({ ...garment, rotationDegrees: 270 });
+
+  const [{ image, source }] = await createCutouts([detection], [{ candidateIndexes: [0] }]);
+
+  expect(await openImage(image).metadata()).toMatchObject({ width: 50, height: 100 });
+  expect(source).toEqual({ box: { x: 0, y: 0, width: 0.5, height: 0.5 }, rotationDegrees: 270 });
 });
 
 it('composites merged candidates of different resolutions by their boxes', async () => {

@@ -5,7 +5,7 @@ import type { Selection } from './jobDocuments';
 import type { Detection } from './jobOutput';
 import { mergeAppearances } from './mergeAppearances';
 
-const PREVIEW_SIZE_PX = 320;
+const PREVIEW_SIZE_PX = 640;
 const THUMBNAIL_SIZE_PX = 400;
 
 function shrinkImage(image: Buffer, sizePx: number): Sharp {
@@ -13,20 +13,38 @@ function shrinkImage(image: Buffer, sizePx: number): Sharp {
 }
 
 export async function createDetection(garment: ExtractedGarment): Promise<Detection> {
-  const { name, category, colour, box, appearance, image } = garment;
+  const { name, category, colour, box, appearance, doubt, rotationDegrees, colorGains, image } =
+    garment;
   const preview = await shrinkImage(image, PREVIEW_SIZE_PX)
+    .rotate(rotationDegrees)
     .flatten({ background: 'white' })
     .jpeg()
     .toBuffer();
   return {
-    candidate: { name, category, colour, box, preview: preview.toString('base64') },
+    candidate: {
+      name,
+      category,
+      colour,
+      box,
+      appearance,
+      ...(doubt && { doubt }),
+      preview: preview.toString('base64'),
+    },
     appearance,
+    rotationDegrees,
+    colorGains,
     image: image.toString('base64'),
   };
 }
 
 function decodeImage(detection: Detection): Buffer {
   return Buffer.from(detection.image, 'base64');
+}
+
+async function rotateImage(png: Buffer, degrees: number): Promise<Buffer> {
+  return degrees === 0
+    ? png
+    : sharp(png).rotate(degrees).png({ adaptiveFiltering: true }).toBuffer();
 }
 
 function getBoxArea({ candidate: { box } }: Detection): number {
@@ -42,8 +60,7 @@ function getBoundingBox(boxes: Box[]): Box {
 }
 
 /** Draws `parts`, which are sorted largest first, at the positions that they had in the photo. */
-async function compositeParts(parts: Detection[]): Promise<Buffer> {
-  const bounds = getBoundingBox(parts.map(({ candidate }) => candidate.box));
+async function compositeParts(parts: Detection[], bounds: Box): Promise<Buffer> {
   // An image covers exactly its box, which gives the photo's size at that image's resolution.
   const largestImage = await sharp(decodeImage(parts[0])).metadata();
   const photoWidth = largestImage.width / parts[0].candidate.box.width;
@@ -73,22 +90,31 @@ async function compositeParts(parts: Detection[]): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Returns one cut-out per entry of `selections`, whose indexes refer to `detections`. */
+/** Returns one upright cut-out per entry of `selections`, whose indexes refer to `detections`. */
 export function createCutouts(detections: Detection[], selections: Selection[]): Promise<Cutout[]> {
   return Promise.all(
     selections.map(async ({ candidateIndexes }, selectionIndex) => {
       const parts = candidateIndexes
         .map((candidateIndex) => detections[candidateIndex])
         .sort((first, second) => getBoxArea(second) - getBoxArea(first));
-      const image = parts.length === 1 ? decodeImage(parts[0]) : await compositeParts(parts);
+      const [{ candidate, rotationDegrees, colorGains }] = parts;
+      const isMerged = parts.length > 1;
+      const box = isMerged
+        ? getBoundingBox(parts.map((part) => part.candidate.box))
+        : candidate.box;
+      const image = await rotateImage(
+        isMerged ? await compositeParts(parts, box) : decodeImage(parts[0]),
+        rotationDegrees,
+      );
       const thumbnail = await shrinkImage(image, THUMBNAIL_SIZE_PX).png().toBuffer();
       return {
         selectionIndex,
         image: image.toString('base64'),
         thumbnail: thumbnail.toString('base64'),
         appearance: mergeAppearances(
-          parts.map(({ candidate, appearance }) => ({ category: candidate.category, appearance })),
+          parts.map((part) => ({ category: part.candidate.category, appearance: part.appearance })),
         ),
+        source: { box, rotationDegrees, ...(colorGains && { colorGains }) },
       };
     }),
   );

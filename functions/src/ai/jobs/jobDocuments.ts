@@ -1,6 +1,6 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
-import type { AiJobKind, AiJobStatus } from '../../../../common/aiJobs';
-import type { ErrorCode } from '../../../../common/errors';
+import type { AiJobKind, AiJobStatus, Box } from '../../../../common/aiJobs';
+import { AppError, type ErrorCode } from '../../../../common/errors';
 import { getUserCollectionPath, type UserCollectionId } from '../../../../common/firestorePaths';
 import type { TokenSpend } from '../../tokens/spending';
 
@@ -13,6 +13,12 @@ export interface JobId {
 
 export interface Selection {
   candidateIndexes: number[];
+}
+
+/** A candidate that the user added to a cut-out job. Its output is a blob of its own. */
+export interface Addition {
+  attemptIndex: number;
+  box: Box;
 }
 
 /** The document `users/{uid}/aiJobs/{jobId}`. It holds no photo and no body data. */
@@ -29,6 +35,9 @@ export interface JobRecord {
   refundedAt: number | null;
   /** Set when a cut-out job starts to await its selection. */
   candidateCount?: number;
+  /** Counts the calls of `addCandidate` that reached the provider, failed ones included. */
+  additionAttemptCount?: number;
+  additions?: Addition[];
   /** Set when a cut-out job is settled. */
   selections?: Selection[];
 }
@@ -41,8 +50,14 @@ export function getJobCollection(
   return firestore.collection(path) as CollectionReference<JobRecord>;
 }
 
-export function getResultKey({ uid, jobId }: JobId): string {
-  return `${uid}_${jobId}`;
+/** Returns the key of the job's own output, or of the output of an attempt to add a candidate. */
+export function getResultKey({ uid, jobId }: JobId, attemptIndex?: number): string {
+  return attemptIndex === undefined ? `${uid}_${jobId}` : `${uid}_${jobId}_${attemptIndex}`;
+}
+
+export function requireCutoutJob(jobId: string, job: JobRecord | undefined): JobRecord {
+  if (job?.kind !== 'cutout') throw new AppError('notFound', `jobId ${jobId} is not a cut-out job`);
+  return job;
 }
 
 export function isOverdue(job: JobRecord, nowMs: number): boolean {

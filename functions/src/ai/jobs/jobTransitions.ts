@@ -11,6 +11,7 @@ import {
   type JobId,
   type JobRecord,
 } from './jobDocuments';
+import { deleteJobOutput } from './jobOutput';
 
 /** A batch of photos makes many jobs contend for one account; the default is 5 attempts. */
 const TRANSACTION_OPTIONS = { maxAttempts: 10 };
@@ -45,7 +46,7 @@ export async function transitionJob(
       if (nextJob !== currentJob) transaction.set(jobReference, nextJob);
       return nextJob;
     }, TRANSACTION_OPTIONS);
-    if (job.refundedAt !== null) await blobStore.delete(getResultKey(id));
+    if (job.refundedAt !== null) await deleteJobOutput(blobStore, id, job);
     return job;
   } catch (error) {
     if (getErrorCode(error) === 'accountNotFound') {

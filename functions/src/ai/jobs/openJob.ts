@@ -16,7 +16,7 @@ import { refundIfOverdue, transitionJob } from './jobTransitions';
 const MAX_REFUNDED_DETECTION_COUNT = 50;
 const REFUNDED_DETECTION_WINDOW_MS = 24 * 60 * 60 * 1000;
 
-function checkEligibility({ data, nowMs }: LockedAccount, kind: AiJobKind): void {
+export function checkEligibility({ data, nowMs }: LockedAccount, kind: AiJobKind): void {
   if (!hasAiConsent(data)) {
     throw new AppError('consentRequired', `aiConsentVersion is ${data.aiConsentVersion}`);
   }

@@ -4,7 +4,7 @@ import { TOKENS_PER_IMAGE } from '../../../../common/tokens';
 import type { ServerContext } from '../../ServerContext';
 import { spendTokens } from '../../tokens/spending';
 import { createJobSnapshot } from './createJobSnapshot';
-import type { JobId, Selection } from './jobDocuments';
+import { requireCutoutJob, type JobId, type Selection } from './jobDocuments';
 import { refundIfOverdue, refundJob, transitionJob } from './jobTransitions';
 
 function validateSelections(selections: Selection[], candidateCount: number): void {
@@ -24,10 +24,7 @@ export async function settleCutoutJob(
 ): Promise<AiJobSnapshot> {
   const { jobId } = id;
   const settledJob = await transitionJob(context, id, (account, storedJob) => {
-    if (storedJob?.kind !== 'cutout') {
-      throw new AppError('notFound', `jobId ${jobId} is not a cut-out job`);
-    }
-    const job = refundIfOverdue(account, jobId, storedJob);
+    const job = refundIfOverdue(account, jobId, requireCutoutJob(jobId, storedJob));
     if (job.status !== 'awaitingSelection') return job;
 
     validateSelections(selections, job.candidateCount ?? 0);

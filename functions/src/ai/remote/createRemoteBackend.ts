@@ -4,7 +4,11 @@ import type { AvatarTraits, GarmentAppearance } from '../../../../common/sprite/
 import type { GarmentImage } from '../AiProvider';
 import type { InferenceBackend } from '../InferenceBackend';
 import type { AiServiceSettings } from './aiServiceSettings';
-import { detectRemoteGarments, extractRemoteGarments } from './extractRemoteGarments';
+import {
+  detectRemoteGarments,
+  extractMarkedRemoteGarment,
+  extractRemoteGarments,
+} from './extractRemoteGarments';
 import { createAppearancesPrompt, FACE_PROMPT } from './prompts';
 import type { RemoteBackendOptions } from './RemoteBackendOptions';
 import { appearancesReplySchema, faceReplySchema } from './replySchemas';
@@ -58,6 +62,8 @@ export function createRemoteBackend(options: RemoteBackendOptions): InferenceBac
   const { settings } = options;
   return {
     extractGarments: (photo, signal) => extractRemoteGarments(options, photo, signal),
+    extractMarkedGarment: (photo, box, signal) =>
+      extractMarkedRemoteGarment(options, photo, box, signal),
     detectGarments: (photo, signal) => detectRemoteGarments(settings, photo, signal),
     describeGarments: (garments, signal) => describeRemoteGarments(settings, garments, signal),
     describeFace: (photo, signal) => describeRemoteFace(settings, photo, signal),

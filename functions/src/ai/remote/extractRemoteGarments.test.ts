@@ -49,6 +49,7 @@ describe('extractGarments', () => {
         colour: 'Navy',
         category: 'top',
         box: { x: 0.125, y: 0.25, width: 0.75, height: 0.5 },
+        rotationDegrees: 0,
         appearance: {
           silhouette: 'tee',
           sleeveLength: 'short',
@@ -162,5 +163,21 @@ describe('extractGarments', () => {
     await expect(aiProvider.cutout(await createPhoto(), SIGNAL)).rejects.toMatchObject({
       code: failure.expectedCode,
     });
+  });
+});
+
+describe('extractMarkedGarment', () => {
+  it('names and cuts out the marked box, and sends nothing else of the photo', async () => {
+    const { backend, server } = await startRemoteProvider();
+    const box = { x: 0.25, y: 0.25, width: 0.5, height: 0.25 };
+
+    const garment = await backend.extractMarkedGarment(await createPhoto(), box, SIGNAL);
+
+    expect(garment).toMatchObject({ name: 'Navy striped tee', category: 'top', box });
+    const images = server.requests.flatMap((request) => request.images);
+    expect(await Promise.all(images.map(readSize))).toEqual([
+      [166, 116],
+      [166, 116],
+    ]);
   });
 });

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { MAX_CANDIDATE_COUNT, type Box } from '../../../../common/aiJobs';
 import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
+import { wornGarmentSchema } from '../../../../common/sprite/schemas';
 import type { ExtractedGarment } from '../AiProvider';
 import { nameGarment } from '../appearance/nameGarment';
 import { removeBackground } from '../embedded/removeBackground';
@@ -8,7 +9,7 @@ import type { Size } from '../image/geometry';
 import type { GarmentDetection } from '../InferenceBackend';
 import { bindAbortSignal } from '../models/visionModels';
 import type { AiServiceSettings } from './aiServiceSettings';
-import { createCutoutPrompt, DETECTION_PROMPT } from './prompts';
+import { createCutoutPrompt, DETECTION_PROMPT, MARKED_ITEM_PROMPT } from './prompts';
 import type { RemoteBackendOptions } from './RemoteBackendOptions';
 import { detectionsReplySchema } from './replySchemas';
 import { requestCompletion } from './requestCompletion';
@@ -42,7 +43,7 @@ async function cutOutGarment(
     settings,
     {
       prompt: createCutoutPrompt(category, appearance.silhouette),
-      jpegImage: await encodeCropUpload(photo, photoSize, box),
+      jpegImage: await encodeCropUpload(photo, box),
       size: '1024x1024',
       prefersTransparency: true,
     },
@@ -54,6 +55,7 @@ async function cutOutGarment(
     category,
     box,
     appearance,
+    rotationDegrees: 0,
     image: await fitCutoutToBox(cutout, photoSize, box),
   };
 }
@@ -78,6 +80,27 @@ export async function detectRemoteGarments(
     box,
     appearance: adaptAppearance(appearance, category),
   }));
+}
+
+/** Names the item in `box` with one completion, which cannot decline, and cuts it out. */
+export async function extractMarkedRemoteGarment(
+  options: RemoteBackendOptions,
+  photo: Buffer,
+  box: Box,
+  signal: AbortSignal,
+): Promise<ExtractedGarment> {
+  const { category, appearance } = await requestCompletion(
+    options.settings,
+    {
+      schemaName: 'marked_garment',
+      schema: wornGarmentSchema,
+      prompt: MARKED_ITEM_PROMPT,
+      jpegImages: [await encodeCropUpload(photo, box)],
+    },
+    signal,
+  );
+  const detection = { category, box, appearance: adaptAppearance(appearance, category) };
+  return cutOutGarment(options, photo, detection, signal);
 }
 
 /** Detects the garments of `photo` with one completion, then cuts them out in parallel. */

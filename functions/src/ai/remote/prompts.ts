@@ -24,6 +24,12 @@ export const DETECTION_PROMPT = [
   APPEARANCE_RULES,
 ].join('\n');
 
+export const MARKED_ITEM_PROMPT = [
+  'The owner of a wardrobe marked the item that fills this image. It may be worn, folded or sideways.',
+  'Choose the nearest category and an appearance, even if the item does not look like clothing.',
+  APPEARANCE_RULES,
+].join('\n');
+
 export const FACE_PROMPT = [
   'Choose the settings of a cartoon avatar that resembles the most prominent face in this photo.',
   'Do not identify the person. Write colors as #rrggbb. Match the skin tone; never lighten it.',
@@ -48,7 +54,7 @@ export function createAppearancesPrompt(categories: Category[]): string {
 export function createCutoutPrompt(category: Category, silhouette: Silhouette): string {
   return [
     `Isolate the main item of the category "${category}" (type: ${silhouette}) as a product photo.`,
-    'Keep its shape, colors, pattern and details exactly. Show the whole item, centred.',
+    'Keep its shape, colors, pattern and details exactly. Show the whole item, upright and centred.',
     'Remove any person, skin, hair, hanger, shadow and other item.',
     'Make the background transparent, or else one flat color that contrasts with the item.',
   ].join('\n');

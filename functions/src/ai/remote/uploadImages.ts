@@ -1,8 +1,8 @@
 import sharp, { type Sharp } from 'sharp';
 import type { Box } from '../../../../common/aiJobs';
 import type { RgbaImage } from '../../../../common/rgbaImage';
-import { expandRectangle, type Size } from '../image/geometry';
-import { limitSize } from '../image/rgbImage';
+import { convertToRectangle, expandRectangle } from '../image/geometry';
+import { limitSize, openPhoto } from '../image/rgbImage';
 
 const UPLOAD_SIZE_PX = 1024;
 const JPEG_QUALITY = 88;
@@ -21,19 +21,14 @@ function encodeUpload(pipeline: Sharp): Promise<Buffer> {
 
 /** Re-encodes `photo` as an upright JPEG without metadata. */
 export function encodePhotoUpload(photo: Buffer): Promise<Buffer> {
-  return encodeUpload(sharp(photo).autoOrient());
+  return encodeUpload(openPhoto(photo));
 }
 
-/** Encodes only `box` of `photo`, whose upright size is `photoSize`, and a narrow margin. */
-export function encodeCropUpload(photo: Buffer, photoSize: Size, box: Box): Promise<Buffer> {
-  const rectangle = {
-    left: Math.floor(box.x * photoSize.width),
-    top: Math.floor(box.y * photoSize.height),
-    width: Math.ceil(box.width * photoSize.width),
-    height: Math.ceil(box.height * photoSize.height),
-  };
-  const crop = expandRectangle(rectangle, CROP_MARGIN, photoSize);
-  return encodeUpload(sharp(photo).autoOrient().extract(crop));
+/** Encodes only `box` of `photo`, and a narrow margin. */
+export async function encodeCropUpload(photo: Buffer, box: Box): Promise<Buffer> {
+  const { autoOrient: photoSize } = await openPhoto(photo).metadata();
+  const crop = expandRectangle(convertToRectangle(box, photoSize), CROP_MARGIN, photoSize);
+  return encodeUpload(openPhoto(photo).extract(crop));
 }
 
 export function encodePixelsUpload({ width, height, data }: RgbaImage): Promise<Buffer> {

@@ -6,7 +6,15 @@ import { selectOutfit } from './selectOutfit';
 
 function createGarment(category: Category, appearance: GarmentAppearance): ExtractedGarment {
   const box = { x: 0, y: 0, width: 0.5, height: 0.5 };
-  return { name: category, colour: 'Black', category, appearance, box, image: Buffer.alloc(0) };
+  return {
+    name: category,
+    colour: 'Black',
+    category,
+    appearance,
+    box,
+    rotationDegrees: 0,
+    image: Buffer.alloc(0),
+  };
 }
 
 const COAT = createGarment('outer', {

@@ -1,0 +1,41 @@
+import { max } from 'd3-array';
+import type { Doubt } from '../../../../common/aiJobs';
+import type { Category } from '../../../../common/category';
+import { supportsPattern } from '../../../../common/sprite/appearanceOptions';
+import type { Size } from '../image/geometry';
+import { getBoundingRectangle, type Region } from '../image/masks';
+
+/** Below this share of the outer garment's area, a worn garment is mostly under it. */
+const MIN_VISIBLE_RATIO = 0.4;
+/** Mean thickness over length. Trousers that are folded lengthwise have about 0.17. */
+const MIN_THICKNESS_RATIO = 0.11;
+/** As a share of the largest garment's area. */
+const MIN_AREA_RATIO = 0.1;
+/** The probability of the garment's category. */
+const MIN_CONFIDENCE = 0.45;
+
+interface AssessedGarment {
+  category: Category;
+  region: Region;
+  /** Present when the photo shows the garment on a person. */
+  worn?: unknown;
+  confidence?: number;
+}
+
+/** Returns why `garment`, one of a photo's `garments`, may not be worth its price. */
+export function assessDoubt(
+  imageSize: Size,
+  { category, region, worn, confidence = 1 }: AssessedGarment,
+  garments: AssessedGarment[],
+): Doubt | undefined {
+  // Shoes, bags and accessories are small or thin by nature.
+  if (supportsPattern(category)) {
+    const outerArea = garments.find((other) => other.category === 'outer')?.region.length ?? 0;
+    if (worn && region.length < MIN_VISIBLE_RATIO * outerArea) return 'mostlyHidden';
+    const { width, height } = getBoundingRectangle(imageSize, region);
+    const largestArea = max(garments, (other) => other.region.length) ?? 0;
+    const isThin = region.length < MIN_THICKNESS_RATIO * Math.max(width, height) ** 2;
+    if (isThin || region.length < MIN_AREA_RATIO * largestArea) return 'sliver';
+  }
+  return confidence < MIN_CONFIDENCE ? 'uncertain' : undefined;
+}
