@@ -17,7 +17,9 @@ const ADAPTER_PACKAGES = [
   'expo-haptics',
   'expo-image-manipulator',
   'expo-image-picker',
+  'expo-localization',
   'expo-media-library',
+  'expo-notifications',
   'expo-sharing',
 ];
 const ADAPTER_DIRECTORIES = ['services/firebase', 'services/device'];

@@ -1,5 +1,5 @@
 /** 'galleryWrite' is write-only access. Picking photos needs no permission. */
-export type PermissionName = 'camera' | 'microphone' | 'galleryWrite';
+export type PermissionName = 'camera' | 'microphone' | 'galleryWrite' | 'notifications';
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface Permissions {

@@ -11,6 +11,8 @@ import type { Haptics } from './Haptics';
 import type { ImageProcessor } from './ImageProcessor';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Permissions } from './Permissions';
+import type { Region } from './Region';
+import type { Reminders } from './Reminders';
 import type { Sharing } from './Sharing';
 import type { SocialServices } from './SocialServices';
 import type { Video } from './Video';
@@ -24,6 +26,8 @@ export interface DeviceServices {
   imageProcessor: ImageProcessor;
   keyValueStore: KeyValueStore;
   permissions: Permissions;
+  region: Region;
+  reminders: Reminders;
   sharing: Sharing;
   video: Video;
   /** Returns a random UUID. */

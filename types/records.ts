@@ -14,6 +14,10 @@ import {
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 200;
+export const MAX_CAPTION_LENGTH = 80;
+
+export const seasonSchema = z.enum(['spring', 'summer', 'autumn', 'winter']);
+export type Season = z.infer<typeof seasonSchema>;
 
 export const itemSchema = z.object({
   id: z.string(),
@@ -33,6 +37,8 @@ export const itemSchema = z.object({
   isCutOut: z.boolean(),
   price: z.number().nullable(),
   isArchived: z.boolean(),
+  /** Empty means all year. Until its owner chooses, `getItemSeasons` suggests them. */
+  seasons: z.array(seasonSchema).optional(),
   createdAt: z.number(),
 });
 export type Item = z.infer<typeof itemSchema>;
@@ -86,6 +92,7 @@ export const snapSchema = wornOutfitSchema.extend({
   /** Width divided by height. */
   aspectRatio: z.number(),
   durationMs: z.number().nullable(),
+  caption: z.string().max(MAX_CAPTION_LENGTH).optional(),
   /** The owner's latest choice. The server agrees once `remoteKey` matches it. */
   visibility: visibilitySchema,
   /** Key of the server's copy; null while the server has none. */

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { deviceHaptics } from '../../services/device/deviceHaptics';
+import { deviceRegion } from '../../services/device/deviceRegion';
 import type { DeviceServices } from '../../services/Services';
 import { browserGallery } from './browserGallery';
 import { browserImageProcessor } from './browserImageProcessor';
 import { browserKeyValueStore } from './browserKeyValueStore';
+import { browserReminders } from './browserReminders';
 import { browserSharing } from './browserSharing';
 import { browserVideo } from './browserVideo';
 import { createBrowserFileStore } from './createBrowserFileStore';
@@ -21,6 +23,8 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     haptics: deviceHaptics,
     imageProcessor: browserImageProcessor,
     keyValueStore: browserKeyValueStore,
+    region: deviceRegion,
+    reminders: browserReminders,
     sharing: browserSharing,
     video: browserVideo,
     createId: randomUUID,

@@ -9,6 +9,7 @@ const PERMISSIONS: { name: PermissionName; title: string }[] = [
   { name: 'camera', title: 'Camera permission' },
   { name: 'microphone', title: 'Microphone permission' },
   { name: 'galleryWrite', title: 'Save-to-gallery permission' },
+  { name: 'notifications', title: 'Notifications permission' },
 ];
 const STATUSES: { status: PermissionStatus; label: string }[] = [
   { status: 'granted', label: 'Allowed' },

@@ -16,7 +16,12 @@ export type DevSettingsStore = StoreApi<DevSettings>;
 
 const DEFAULT_SETTINGS: DevSettings = {
   isOffline: false,
-  permissions: { camera: 'granted', microphone: 'granted', galleryWrite: 'granted' },
+  permissions: {
+    camera: 'granted',
+    microphone: 'granted',
+    galleryWrite: 'granted',
+    notifications: 'granted',
+  },
   aiModesByUid: {},
 };
 

@@ -8,6 +8,8 @@ import { deviceHaptics } from './deviceHaptics';
 import { deviceImageProcessor } from './deviceImageProcessor';
 import { deviceKeyValueStore } from './deviceKeyValueStore';
 import { devicePermissions } from './devicePermissions';
+import { deviceRegion } from './deviceRegion';
+import { deviceReminders } from './deviceReminders';
 import { deviceSharing } from './deviceSharing';
 import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 import { createVideoThumbnail } from './createVideoThumbnail';
@@ -22,6 +24,8 @@ export function createDeviceServices(): DeviceServices {
     imageProcessor: deviceImageProcessor,
     keyValueStore: deviceKeyValueStore,
     permissions: devicePermissions,
+    region: deviceRegion,
+    reminders: deviceReminders,
     sharing: deviceSharing,
     video: { Player: DeviceVideoPlayer, createThumbnail: createVideoThumbnail },
     createId: randomUUID,

@@ -8,6 +8,7 @@ jest.mock('expo-camera', () => ({
     requestMicrophonePermissionsAsync: async () => ({ status: 'denied' }),
   },
 }));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
 }));

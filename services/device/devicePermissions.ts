@@ -1,8 +1,10 @@
 import type { PermissionResponse } from 'expo';
 import { Camera } from 'expo-camera';
 import * as MediaLibrary from 'expo-media-library';
+import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { PermissionName, Permissions } from '../Permissions';
+import { createReminderChannel } from './deviceReminders';
 
 interface PermissionApi {
   get: () => Promise<PermissionResponse>;
@@ -22,6 +24,10 @@ const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
   galleryWrite: {
     get: () => MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
     request: () => MediaLibrary.requestPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
+  },
+  notifications: {
+    get: () => Notifications.getPermissionsAsync(),
+    request: () => createReminderChannel().then(() => Notifications.requestPermissionsAsync()),
   },
 };
 

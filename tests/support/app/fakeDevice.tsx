@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import type { CameraHandle, CameraPreviewProps } from '../../../services/Camera';
 import type { ImageProcessor } from '../../../services/ImageProcessor';
 import type { PermissionName, PermissionStatus } from '../../../services/Permissions';
+import type { RegionSettings } from '../../../services/Region';
+import type { Reminder } from '../../../services/Reminders';
 import type { DeviceServices } from '../../../services/Services';
 import type { PickedFile } from '../../../services/Sharing';
 import type { VideoPlayerProps } from '../../../services/Video';
@@ -56,6 +58,7 @@ function createFakePermissions() {
     camera: 'granted',
     microphone: 'granted',
     galleryWrite: 'granted',
+    notifications: 'granted',
   };
   return {
     statuses,
@@ -63,6 +66,35 @@ function createFakePermissions() {
     requestPermission: jest.fn(async (name: PermissionName) => statuses[name]),
     openSettings: jest.fn(async () => undefined),
   };
+}
+
+/** Change `settings` before the app is launched. */
+function createFakeRegion() {
+  const settings: RegionSettings = {
+    regionCode: 'GB',
+    languageTag: 'en-GB',
+    firstWeekday: 1,
+    uses24HourClock: true,
+    currencyCode: 'GBP',
+    measurementSystem: 'metric',
+  };
+  return { settings, getSettings: () => settings };
+}
+
+function createFakeReminders() {
+  const listeners = new Set<() => void>();
+  const reminders = {
+    pendingReminders: [] as Reminder[],
+    async replaceReminders(newReminders: Reminder[]) {
+      reminders.pendingReminders = newReminders;
+    },
+    subscribeToOpen(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    openReminder: () => listeners.forEach((listener) => listener()),
+  };
+  return reminders;
 }
 
 export function createFakeDevice(disk: FakeDisk) {
@@ -83,6 +115,8 @@ export function createFakeDevice(disk: FakeDisk) {
     imageProcessor: { resizeImage: jest.fn(resizeImage), captureView: jest.fn(captureView) },
     keyValueStore: createFakeKeyValueStore(disk),
     permissions: createFakePermissions(),
+    region: createFakeRegion(),
+    reminders: createFakeReminders(),
     sharing: {
       shareFile: jest.fn(async (_uri: string, _mimeType: string) => undefined),
       shareText: jest.fn(async (_text: string) => undefined),
