@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
+const DAY_DURATION_MS = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
 /** The calendar day in the phone's current time zone. */
@@ -20,6 +21,23 @@ export function getDayOfMonth(date: string): number {
 
 export function addDays(date: string, dayCount: number): string {
   return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+/** Counts calendar days, whatever their length. It is negative when `endDate` is the earlier one. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  // A date without a time parses as UTC, which has no daylight saving.
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_DURATION_MS;
+}
+
+/** Lists the dates from `startDate` to `endDate`, both included. */
+export function listDates(startDate: string, endDate: string): string[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_date, dayIndex) => addDays(startDate, dayIndex));
+}
+
+/** The epoch milliseconds at which the phone's clock shows `time` ('HH:mm') on `date`. */
+export function getLocalTime(date: string, time: string): number {
+  return dayjs(`${date}T${time}`).valueOf();
 }
 
 export function addMonths(month: string, monthCount: number): string {

@@ -22,6 +22,45 @@ export function formatDateTitle(date: string, todayDate: string): string {
   return dayjs(date).format(dayjs(date).isSame(todayDate, 'year') ? 'ddd D MMMM' : 'D MMM YYYY');
 }
 
+/** Formats '2027-04' or '2027-04-28' as "April". */
+export function formatMonthName(monthOrDate: string): string {
+  return dayjs(monthOrDate).format('MMMM');
+}
+
+/** Formats '2027-04-28' as "Wednesday". */
+export function formatWeekday(date: string): string {
+  return dayjs(date).format('dddd');
+}
+
+/** Formats '2027-04-28' as "Wed". */
+export function formatShortWeekday(date: string): string {
+  return dayjs(date).format('ddd');
+}
+
+/** Formats '2027-04-28' as "Wed 28". */
+export function formatShortDay(date: string): string {
+  return dayjs(date).format('ddd D');
+}
+
+/** Formats '2027-04-28' as "Wednesday 28 April", with the year when `todayDate` is in another. */
+export function formatDayHeading(date: string, todayDate: string): string {
+  const isCurrentYear = dayjs(date).isSame(todayDate, 'year');
+  return dayjs(date).format(isCurrentYear ? 'dddd D MMMM' : 'ddd D MMM YYYY');
+}
+
+/** Formats a range as "21 January", "21–24 January" or "30 Jan – 2 Feb". */
+export function formatDateRange(startDate: string, endDate: string): string {
+  const [start, end] = [dayjs(startDate), dayjs(endDate)];
+  if (startDate === endDate) return start.format('D MMMM');
+  if (start.isSame(end, 'month')) return `${start.format('D')}–${end.format('D MMMM')}`;
+  return `${start.format('D MMM')} – ${end.format('D MMM')}`;
+}
+
+/** Formats '19:30' as "19:30" or "7:30 PM". */
+export function formatClockTime(time: string, uses24HourClock: boolean): string {
+  return uses24HourClock ? time : dayjs(`2000-01-01T${time}`).format('h:mm A');
+}
+
 /** Returns "Today", "Yesterday", or `date` in the dayjs format `template`. */
 export function formatRelativeDate(date: string, todayDate: string, template: string): string {
   if (date === todayDate) return 'Today';
