@@ -1,22 +1,19 @@
 import { useMemo } from 'react';
 import { calculateStatistics, type ClosetStatistics } from '../../utils/closet/closetStatistics';
 import { combineLoadStates, type LoadState } from '../combineLoadStates';
-import { useItems, useOutfits, useSnaps } from '../useRecords';
+import { useItems, useOutfits } from '../useRecords';
 import { useTodayDate } from '../useTodayDate';
+import { useWearHistory } from './useWearIndex';
 
 /** `statistics` is complete only once `loadState` is ready. */
 export function useStatistics(): { loadState: LoadState; statistics: ClosetStatistics } {
   const items = useItems();
   const outfits = useOutfits();
-  const snaps = useSnaps();
+  const { wears, loadState } = useWearHistory();
   const todayDate = useTodayDate();
   const statistics = useMemo(
-    () =>
-      calculateStatistics(
-        { items: items.records, outfits: outfits.records, snaps: snaps.records },
-        todayDate,
-      ),
-    [items.records, outfits.records, snaps.records, todayDate],
+    () => calculateStatistics({ items: items.records, outfits: outfits.records, wears }, todayDate),
+    [items.records, outfits.records, wears, todayDate],
   );
-  return { loadState: combineLoadStates([items, outfits, snaps]), statistics };
+  return { loadState: combineLoadStates([items, outfits, loadState]), statistics };
 }

@@ -11,6 +11,14 @@ import type { Snap } from '../../types/records';
 import { AI_JOB_COLLECTION, createAiJobStore } from '../aiJobs/aiJobStores';
 import type { RecordStore } from '../createRecordStore';
 import {
+  createDayOutfitStore,
+  createReminderSettingStore,
+  createTripStore,
+  DAY_OUTFIT_COLLECTION,
+  REMINDER_SETTING_COLLECTION,
+  TRIP_COLLECTION,
+} from '../plannerStores';
+import {
   createAvatarStore,
   createItemStore,
   createOutfitStore,
@@ -24,6 +32,8 @@ export const STAGING_DIRECTORY_NAME = '.restore';
 
 export interface BackupCollection extends CollectionDefinition<StoredRecord> {
   createStore: StoreFactory<Pick<RecordStore<StoredRecord>, 'getState' | 'reload'>>;
+  /** True if the backups of earlier releases lack the collection. */
+  isOptional?: boolean;
   /** Returns `record` as a restore stores it, or null to leave it out. By default it is unchanged. */
   prepareRecord?(record: StoredRecord): StoredRecord | null;
 }
@@ -44,6 +54,9 @@ export const BACKUP_COLLECTIONS: BackupCollection[] = [
     }),
   },
   { ...STICKER_COLLECTION, createStore: createStickerStore },
+  { ...DAY_OUTFIT_COLLECTION, createStore: createDayOutfitStore, isOptional: true },
+  { ...TRIP_COLLECTION, createStore: createTripStore, isOptional: true },
+  { ...REMINDER_SETTING_COLLECTION, createStore: createReminderSettingStore, isOptional: true },
   {
     ...AI_JOB_COLLECTION,
     createStore: createAiJobStore,

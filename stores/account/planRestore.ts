@@ -28,6 +28,7 @@ async function readArchiveRecords(
   collection: BackupCollection,
 ): Promise<StoredRecord[]> {
   const entryName = getRecordsEntryName(collection.name);
+  if (collection.isOptional && !archive.hasEntry(entryName)) return [];
   const records = await archive.readJson(entryName, z.array(collection.schema));
   for (const record of records) assertSafeRecord(record.id, listRecordPaths(collection, record));
   return records.flatMap((record) =>

@@ -4,6 +4,8 @@ const RECORD_NOUNS = {
   items: 'item',
   outfits: 'outfit',
   snaps: 'snap',
+  dayOutfits: 'calendar day',
+  trips: 'trip',
   stickers: 'sticker',
   avatars: 'avatar',
   aiJobs: 'unsaved AI picture',

@@ -20,6 +20,7 @@ const ESCAPING_NAME_PATTERN = /^\/|^[A-Za-z]:|(^|\/)\.\.(\/|$)/;
 /** Names are relative to the manifest. A missing or corrupt entry gives 'backupTruncated'. */
 export interface BackupArchive {
   manifest: BackupManifest;
+  hasEntry(name: string): boolean;
   getByteCount(name: string): number;
   readEntry(name: string, onChunk: ChunkHandler): Promise<void>;
   readJson<Value>(name: string, schema: z.ZodType<Value>): Promise<Value>;
@@ -96,6 +97,7 @@ export async function openBackupArchive(source: ZipSource): Promise<BackupArchiv
   }
   return {
     manifest: parseJson(MANIFEST_ENTRY_NAME, manifestJson, manifestSchema, 'backupTruncated'),
+    hasEntry: (name) => entriesByName.has(name),
     getByteCount: (name) => getEntry(name).byteCount,
     readEntry: (name, onChunk) => readZipEntry(source, getEntry(name), onChunk),
     readJson: async (name, schema) =>

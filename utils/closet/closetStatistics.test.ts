@@ -13,7 +13,7 @@ const DIARY = {
     buildItem({ id: 'archived-bag', colour: 'Red', isArchived: true }),
   ],
   outfits: [buildOutfit({ id: 'casual' }), buildOutfit({ id: 'party' })],
-  snaps: [
+  wears: [
     buildSnap({ date: '2027-01-10', outfitId: 'casual', itemIds: ['jeans', 'tee'] }),
     buildSnap({ date: '2027-01-05', itemIds: ['jeans', 'archived-knit', 'deleted-scarf'] }),
     buildSnap({ date: '2027-01-08', outfitId: 'casual', itemIds: ['jeans', 'tee'] }),
@@ -24,7 +24,7 @@ const DIARY = {
 
 describe('countWears', () => {
   it('counts one wear per item and day', () => {
-    expect(Object.fromEntries(countWears(DIARY.snaps).byItemId)).toEqual({
+    expect(Object.fromEntries(countWears(DIARY.wears).byItemId)).toEqual({
       jeans: { wearCount: 3, lastWornDate: '2027-01-10' },
       tee: { wearCount: 2, lastWornDate: '2027-01-10' },
       'archived-knit': { wearCount: 1, lastWornDate: '2027-01-05' },
@@ -33,7 +33,7 @@ describe('countWears', () => {
   });
 
   it('counts one wear per outfit and day', () => {
-    expect(Object.fromEntries(countWears(DIARY.snaps).byOutfitId)).toEqual({
+    expect(Object.fromEntries(countWears(DIARY.wears).byOutfitId)).toEqual({
       casual: { wearCount: 2, lastWornDate: '2027-01-10' },
     });
   });
@@ -84,14 +84,14 @@ describe('calculateStatistics', () => {
 });
 
 describe('countStreakDays', () => {
-  const snaps = [{ date: '2026-12-29' }, { date: '2026-12-31' }, { date: '2027-01-01' }];
+  const wears = [{ date: '2026-12-29' }, { date: '2026-12-31' }, { date: '2027-01-01' }];
 
   it.each([
     ['2027-01-01', 2],
     ['2027-01-02', 2],
     ['2027-01-03', 0],
   ])('on %s counts %d days', (todayDate, dayCount) => {
-    expect(countStreakDays(snaps, todayDate)).toBe(dayCount);
+    expect(countStreakDays(wears, todayDate)).toBe(dayCount);
   });
 });
 

@@ -1,8 +1,8 @@
-import type { Item, Outfit, Snap } from '../../types/records';
+import type { Item, Outfit } from '../../types/records';
 import { addDays } from '../calendarDates';
 import { sortRecords } from './closetQuery';
 import { countColors, type ColorCount } from './itemColors';
-import { countWears, type WearTallies } from './wearStatistics';
+import { countWears, type Wear, type WearTallies } from './wearStatistics';
 
 export interface WearRanking<Value> {
   record: Value;
@@ -32,9 +32,9 @@ export function calculateCostPerWear(price: number | null, wearCount: number): n
   return price === null || wearCount === 0 ? null : price / wearCount;
 }
 
-/** Counts consecutive days with a snap. A streak that ended yesterday holds until `todayDate` ends. */
-export function countStreakDays(snaps: Pick<Snap, 'date'>[], todayDate: string): number {
-  const dates = new Set(snaps.map((snap) => snap.date));
+/** Counts consecutive days with a wear. A streak that ended yesterday holds until `todayDate` ends. */
+export function countStreakDays(wears: Pick<Wear, 'date'>[], todayDate: string): number {
+  const dates = new Set(wears.map((wear) => wear.date));
   const lastDate = dates.has(todayDate) ? todayDate : addDays(todayDate, -1);
   let dayCount = 0;
   while (dates.has(addDays(lastDate, -dayCount))) dayCount += 1;
@@ -64,10 +64,10 @@ function rankByWears<Value extends Item | Outfit>(
 }
 
 export function calculateStatistics(
-  { items, outfits, snaps }: { items: Item[]; outfits: Outfit[]; snaps: Snap[] },
+  { items, outfits, wears }: { items: Item[]; outfits: Outfit[]; wears: Wear[] },
   todayDate: string,
 ): ClosetStatistics {
-  const { byItemId, byOutfitId } = countWears(snaps);
+  const { byItemId, byOutfitId } = countWears(wears);
   const activeItems = items.filter((item) => !item.isArchived);
   const neverWornItems = listNeverWornItems(items, byItemId);
   const mostWornItems = rankByWears(items, byItemId);
@@ -83,7 +83,7 @@ export function calculateStatistics(
       activeItems.length - neverWornItems.length,
       activeItems.length,
     ),
-    streakDayCount: countStreakDays(snaps, todayDate),
+    streakDayCount: countStreakDays(wears, todayDate),
     mostWornItems,
     mostWornOutfits: rankByWears(outfits, byOutfitId),
     itemCosts: itemCosts.sort((first, second) => first.costPerWear - second.costPerWear),

@@ -1,13 +1,14 @@
+import type { DayOutfit } from '../../types/plannerRecords';
 import type { Snap } from '../../types/records';
 
 export interface WearTally {
-  /** The number of days on which at least one snap shows the item or outfit. */
+  /** The number of days on which the item or outfit was worn. */
   wearCount: number;
   /** The latest of those days, as yyyy-mm-dd. */
   lastWornDate: string;
 }
 
-/** An ID that no snap mentions has no entry. */
+/** An ID that no wear mentions has no entry. */
 export type WearTallies = ReadonlyMap<string, WearTally>;
 
 export interface WearIndex {
@@ -15,7 +16,15 @@ export interface WearIndex {
   byOutfitId: WearTallies;
 }
 
-type WornSnap = Pick<Snap, 'date' | 'itemIds' | 'outfitId'>;
+export type Wear = Pick<Snap, 'date' | 'itemIds' | 'outfitId'>;
+
+/** Every snap is a wear, and so is a day outfit that its owner confirmed. A plan is not. */
+export function listWears(snaps: readonly Wear[], dayOutfits: readonly DayOutfit[]): Wear[] {
+  const confirmedWears = dayOutfits
+    .filter(({ status }) => status === 'worn')
+    .map(({ id, itemIds, outfitId }) => ({ date: id, itemIds, outfitId }));
+  return [...snaps, ...confirmedWears];
+}
 
 /** `date` must not precede any date that was added to `tallies` before. */
 function addWear(tallies: Map<string, WearTally>, id: string, date: string): void {
@@ -25,11 +34,11 @@ function addWear(tallies: Map<string, WearTally>, id: string, date: string): voi
   }
 }
 
-/** Derives the wears of every item and outfit in `snaps`. Snaps of the same day count once. */
-export function countWears(snaps: readonly WornSnap[]): WearIndex {
+/** Tallies every item and outfit in `wears`. Wears of the same day count once. */
+export function countWears(wears: readonly Wear[]): WearIndex {
   const byItemId = new Map<string, WearTally>();
   const byOutfitId = new Map<string, WearTally>();
-  const oldestFirst = [...snaps].sort((first, second) => (first.date < second.date ? -1 : 1));
+  const oldestFirst = [...wears].sort((first, second) => (first.date < second.date ? -1 : 1));
   for (const { date, itemIds, outfitId } of oldestFirst) {
     itemIds.forEach((itemId) => addWear(byItemId, itemId, date));
     if (outfitId !== null) addWear(byOutfitId, outfitId, date);

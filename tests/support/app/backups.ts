@@ -4,6 +4,7 @@ import { restoreBackup } from '../../../stores/account/restoreBackup';
 import { writeBackupArchive } from '../../../stores/account/writeBackupArchive';
 import { buildAvatar, buildItem, buildOutfit, buildSnap, buildSticker } from './builders';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './createTestDevice';
+import { buildDayOutfit, buildTrip } from './plannerBuilders';
 
 export const PICKED_URI = 'file:///picked/backup.zip';
 
@@ -23,6 +24,8 @@ export function createFullDevice(options: TestDeviceOptions = {}) {
     avatars: [buildAvatar()],
     snaps: [buildSnap()],
     stickers: [buildSticker()],
+    dayOutfits: [buildDayOutfit('2027-01-21', { itemIds: ['tee'] })],
+    trips: [buildTrip()],
     ...options,
   });
   device.services.functions.handle(exportAccountDataCallable, () => ({

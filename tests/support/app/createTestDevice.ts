@@ -14,7 +14,9 @@ import {
   type StoredRecord,
 } from '../../../services/storage/RecordRepository';
 import { getUserDirectoryPath } from '../../../services/storage/UserFiles';
+import { DAY_OUTFIT_COLLECTION, TRIP_COLLECTION } from '../../../stores/plannerStores';
 import { createUserSession, type UserSession } from '../../../stores/UserSession';
+import type { DayOutfit, Trip } from '../../../types/plannerRecords';
 import type { Avatar, Item, Outfit, Snap, Sticker } from '../../../types/records';
 import { buildAccount } from './builders';
 import { createFakeAccountServices } from './fakeAccountServices';
@@ -35,6 +37,8 @@ export interface TestDeviceOptions {
   avatars?: Avatar[];
   snaps?: Snap[];
   stickers?: Sticker[];
+  dayOutfits?: DayOutfit[];
+  trips?: Trip[];
 }
 
 const openSessions: UserSession[] = [];
@@ -94,6 +98,8 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
   addRecords(AVATAR_COLLECTION, options.avatars);
   addRecords(SNAP_COLLECTION, options.snaps);
   addRecords(STICKER_COLLECTION, options.stickers);
+  addRecords(DAY_OUTFIT_COLLECTION, options.dayOutfits);
+  addRecords(TRIP_COLLECTION, options.trips);
   if (account) {
     services.database.setDocument(`users/${uid}`, buildAccount(account));
     services.database.setDocument(`profiles/${uid}`, {
