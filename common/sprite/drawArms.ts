@@ -101,7 +101,8 @@ function fillSleeve(
 
 export function drawSleeve(context: DrawContext, side: Side, garment: UpperGarment): void {
   fillSleeve(context, side, garment, getArmShape(context, side, garment), Infinity);
-  context.surface.commitOutlinedLayer(createShoulderSeam(garment.material));
+  const torso = garment === context.undershirt ? context.top : garment;
+  context.surface.commitOutlinedLayer(createShoulderSeam(torso.material));
 }
 
 /** Redraws the end of a long sleeve over a raised hand. */

@@ -9,6 +9,9 @@ import type { LegFit, SkirtPreset } from './garmentPresets';
 import { SIDES } from './poses';
 import type { Surface } from './surface';
 
+const BIB_HALF_WIDTH = 6;
+const UNOUTLINED_BIB = { ...garmentGrids.details.bib, autoOutline: false };
+
 /** `progress` runs from 0 at the waistband to 1 at the hem. Odd folds start lower. */
 function shadeSkirtFolds(
   surface: Surface,
@@ -96,4 +99,20 @@ export function drawTrousers(context: DrawContext, garment: BottomGarment, fit: 
     clipMaterial: material,
     offsetY: 1 + body.torsoDelta,
   });
+}
+
+/** Draws the bib and the straps of dungarees, down to the waistband. */
+export function drawBib(context: DrawContext): void {
+  const { surface, body, bottom } = context;
+  if (!bottom?.hasBib) return;
+  drawGrid(context, garmentGrids.details.bib, bottom.material, {
+    isVisible: (_, y) => y <= body.waistbandY,
+  });
+  if (bottom.material.samplePattern) {
+    // Only a clipped grid follows the pattern.
+    drawGrid(context, UNOUTLINED_BIB, bottom.material, { clipMaterial: bottom.material });
+  }
+  // Replaces the outline between the bib and the trousers.
+  surface.fillCenteredSpan(bottom.material, body.waistbandY + 1, BIB_HALF_WIDTH, 2);
+  surface.commitLayer(false);
 }

@@ -2,6 +2,7 @@ import { createBody, type Body } from './body';
 import { getFeatureRamps } from './featureColors';
 import {
   fitBottomGarment,
+  fitUndershirt,
   fitUpperGarment,
   type BottomGarment,
   type UpperGarment,
@@ -21,6 +22,7 @@ export interface DrawContext {
   pose: PoseRig;
   outfit: Outfit;
   top: UpperGarment;
+  undershirt?: UpperGarment;
   outer?: UpperGarment;
   bottom?: BottomGarment;
   skin: Material;
@@ -56,6 +58,7 @@ export function createDrawContext(config: SpriteConfig): DrawContext {
     pose: hasStraightSkirt ? limitStance(pose) : pose,
     outfit,
     top,
+    undershirt: outfit.undershirt && fitUndershirt(materials, body, outfit.undershirt, top),
     outer: outfit.outer && fitUpperGarment(materials, body, outfit.outer),
     bottom,
     skin: materials.addSolid({ baseColor: skinColor }, 'skin'),

@@ -1,22 +1,34 @@
 import poseGrids from './art/poseGrids.json';
-import { drawCrossbodyBag, drawHeldBag, drawScarf } from './drawAccessories';
+import {
+  drawBackpack,
+  drawBelt,
+  drawCrossbodyBag,
+  drawHeldBag,
+  drawNeckwear,
+  drawScarf,
+} from './drawAccessories';
 import { drawBareArm, drawCuff, drawHand, drawSleeve } from './drawArms';
 import { drawBody, drawShoes } from './drawBody';
-import { drawSkirt, drawTrousers } from './drawBottoms';
+import { drawBib, drawSkirt, drawTrousers } from './drawBottoms';
 import type { DrawContext } from './drawContext';
 import { drawGrid } from './drawGrid';
 import { drawBackHair, drawHead } from './drawHead';
-import { drawCollar, drawLining, drawTorso } from './drawTorso';
+import { drawCollar, drawLining, drawNeckline, drawTorso } from './drawTorso';
 import type { UpperGarment } from './fittedGarments';
 import { SLEEVE_ARC_LENGTHS } from './garmentPresets';
 import { EXPRESSION_PRESETS } from './headPresets';
 import { SIDES } from './poses';
 
 /** Returns the garments whose sleeves show, innermost first. */
-function listSleevedGarments({ top, outer }: DrawContext): UpperGarment[] {
-  const outerLength = SLEEVE_ARC_LENGTHS[outer?.sleeveLength ?? 'none'];
-  const garments = SLEEVE_ARC_LENGTHS[top.sleeveLength] > outerLength ? [top] : [];
-  return outer && outerLength > 0 ? [...garments, outer] : garments;
+function listSleevedGarments({ undershirt, top, outer }: DrawContext): UpperGarment[] {
+  const garments: UpperGarment[] = [];
+  let coveredLength = 0;
+  for (const garment of [outer, top, undershirt]) {
+    if (!garment || SLEEVE_ARC_LENGTHS[garment.sleeveLength] <= coveredLength) continue;
+    coveredLength = SLEEVE_ARC_LENGTHS[garment.sleeveLength];
+    garments.unshift(garment);
+  }
+  return garments;
 }
 
 function drawLowerBody(context: DrawContext): void {
@@ -24,22 +36,28 @@ function drawLowerBody(context: DrawContext): void {
   drawBody(context);
   drawShoes(context);
   if (top.skirt) drawSkirt(context, top, top.skirt);
+  if (top.fit) drawTrousers(context, top, top.fit);
   if (bottom?.skirt) drawSkirt(context, bottom, bottom.skirt);
   if (bottom?.fit) {
     drawTrousers(context, bottom, bottom.fit);
     // Narrow trousers are tucked into boots.
-    if (outfit.shoes.silhouette === 'boot' && bottom.fit !== 'wide') drawShoes(context);
+    const hasBoots = ['boot', 'kneeBoot'].includes(outfit.shoes.silhouette);
+    if (hasBoots && bottom.fit !== 'wide') drawShoes(context);
   }
 }
 
 function drawUpperBody(context: DrawContext, sleevedGarments: UpperGarment[]): void {
-  const { top, outer, pose } = context;
+  const { undershirt, top, outer, pose } = context;
   if (sleevedGarments[0]?.sleeveLength !== 'long') {
     for (const side of SIDES) drawBareArm(context, side);
   }
+  if (undershirt) drawTorso(context, undershirt);
   drawTorso(context, top);
+  drawBib(context);
+  drawBelt(context);
   if (outer) {
-    drawCollar(context, top);
+    drawNeckline(context);
+    drawNeckwear(context);
     drawTorso(context, outer);
   }
   drawHeldBag(context);
@@ -47,8 +65,14 @@ function drawUpperBody(context: DrawContext, sleevedGarments: UpperGarment[]): v
     if (!pose.arms[side].isFront) drawHand(context, side);
     for (const garment of sleevedGarments) drawSleeve(context, side, garment);
   }
-  drawCollar(context, outer ?? top);
-  if (outer && top.collar === 'hood') drawCollar(context, top);
+  if (outer) {
+    drawCollar(context, outer);
+    if (top.collar === 'hood') drawCollar(context, top);
+  } else {
+    drawNeckline(context);
+    drawNeckwear(context);
+  }
+  drawBackpack(context, 'strap');
   drawCrossbodyBag(context);
   drawScarf(context);
 }
@@ -76,6 +100,7 @@ function drawEffects(context: DrawContext): void {
 /** Draws all layers onto `context.surface`, from back to front. */
 export function drawFigure(context: DrawContext): void {
   const sleevedGarments = listSleevedGarments(context);
+  drawBackpack(context, 'body');
   drawBackHair(context);
   if (context.outer?.flare) drawLining(context, context.outer);
   drawLowerBody(context);

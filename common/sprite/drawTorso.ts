@@ -15,6 +15,7 @@ const REFERENCE_BODICE_HEM_Y = 53;
 const REFERENCE_LINING_TOP_Y = 56;
 const REFERENCE_FULL_FLARE_Y = 76;
 const LINING_HALF_WIDTH = 8;
+const RAISED_COLLARS: UpperGarment['collar'][] = ['shirt', 'polo', 'turtle', 'rollNeck', 'hood'];
 
 /** Returns the half-width of each row from the shoulders to `hemY`. */
 function computeHalfWidths(body: Body, garment: UpperGarment, hemY: number): number[] {
@@ -87,11 +88,18 @@ function drawDetails(context: DrawContext, { details, material }: UpperGarment):
   }
 }
 
+/** The bodice of a jumpsuit and a top under dungarees end at the waistband. */
+function getTorsoHemY({ body, outer, bottom }: DrawContext, garment: UpperGarment): number {
+  if (garment.skirt) return body.mapRow(REFERENCE_BODICE_HEM_Y);
+  const isTucked = garment.fit || (garment !== outer && bottom?.hasBib);
+  return isTucked ? Math.min(garment.hemY, body.waistbandY) : garment.hemY;
+}
+
 /** Draws a top, an outer garment or the bodice of a dress, without sleeves and collar. */
 export function drawTorso(context: DrawContext, garment: UpperGarment): void {
   const { surface, body } = context;
   const { material, openingByRow } = garment;
-  const hemY = garment.skirt ? body.mapRow(REFERENCE_BODICE_HEM_Y) : garment.hemY;
+  const hemY = getTorsoHemY(context, garment);
   const waistY = body.mapRow(REFERENCE_WAIST_Y);
   computeHalfWidths(body, garment, hemY).forEach((halfWidth, rowIndex) => {
     const y = SHOULDER_Y + rowIndex;
@@ -109,6 +117,17 @@ export function drawTorso(context: DrawContext, garment: UpperGarment): void {
 
 export function drawCollar(context: DrawContext, { collar, material }: UpperGarment): void {
   drawGrid(context, garmentGrids.collars[collar], material);
+}
+
+/** Draws the top's collar. An undershirt fills its opening, and a raised collar lies over it. */
+export function drawNeckline(context: DrawContext): void {
+  const { top, undershirt } = context;
+  if (!undershirt) return drawCollar(context, top);
+  const { collar, material } = undershirt;
+  drawCollar({ ...context, skin: material }, top);
+  drawGrid(context, garmentGrids.collars[collar], material, {
+    clipMaterial: RAISED_COLLARS.includes(collar) ? undefined : material,
+  });
 }
 
 /** Draws the inside of a coat's back, which shows between the legs. */

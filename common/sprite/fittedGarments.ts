@@ -2,6 +2,7 @@ import { CENTER_X, CHEST_Y, SHOULDER_Y, type Body } from './body';
 import {
   BOTTOM_PRESETS,
   HEM_ROWS,
+  UNZIPPED_FRONT,
   UPPER_PRESETS,
   type BottomPreset,
   type BottomSilhouette,
@@ -10,7 +11,8 @@ import {
 } from './garmentPresets';
 import type { Material, MaterialTable } from './materials';
 import type { AppearanceOf } from './outfit';
-import type { GarmentAppearance } from './schemas';
+import type { GarmentAppearance, Silhouette, WornGarment } from './schemas';
+import type { PixelRectangle } from './spriteCrops';
 
 interface Fabric {
   material: Material;
@@ -24,21 +26,35 @@ export interface UpperGarment extends UpperPreset, Fabric {
   sleeveMaterial: Material;
 }
 
-/** The garment starts at row `topY` and is as wide as the body at row `widestY`. */
+/** The rows of an undershirt that show below the hem of the top. */
+const SHIRT_TAIL_ROW_COUNT = 2;
+const PRESETS: Partial<Record<Silhouette, BottomPreset>> = { ...UPPER_PRESETS, ...BOTTOM_PRESETS };
+
+const isFastening = (detail: UpperPreset['details'][number]): boolean =>
+  detail === 'placket' || detail === 'zip' || detail === 'cardiganButtons';
+
+/** Returns the rectangle that anchors the pattern of a top, outer garment, dress or bottom. */
+export function getFabricBounds(
+  body: Body,
+  { silhouette, hemLength }: Pick<GarmentAppearance, 'silhouette' | 'hemLength'>,
+): PixelRectangle {
+  const [y, widestY] =
+    silhouette in BOTTOM_PRESETS ? [body.waistbandY, body.hipY] : [SHOULDER_Y, CHEST_Y];
+  const hemY = body.mapRow(HEM_ROWS[hemLength ?? PRESETS[silhouette]?.hemLength ?? 'hip']);
+  const halfWidth = body.getHalfWidth(widestY) + 1;
+  return { x: CENTER_X - halfWidth, y, width: halfWidth * 2, height: hemY - y + 1 };
+}
+
 function createFabric(
   materials: MaterialTable,
   body: Body,
   appearance: GarmentAppearance,
   preset: BottomPreset,
-  { topY, widestY }: { topY: number; widestY: number },
 ): Fabric {
-  const hemY = body.mapRow(HEM_ROWS[appearance.hemLength ?? preset.hemLength]);
-  const halfWidth = body.getHalfWidth(widestY) + 1;
-  const material = materials.addFabric(
-    { ...appearance, accentColor: appearance.accentColor ?? preset.accentColor },
-    { x: CENTER_X - halfWidth, y: topY, width: halfWidth * 2, height: hemY - topY + 1 },
-  );
-  return { material, hemY };
+  const bounds = getFabricBounds(body, appearance);
+  const accentColor = appearance.accentColor ?? preset.accentColor;
+  const material = materials.addFabric({ ...appearance, accentColor }, bounds);
+  return { material, hemY: bounds.y + bounds.height - 1 };
 }
 
 export function fitBottomGarment(
@@ -47,19 +63,17 @@ export function fitBottomGarment(
   appearance: AppearanceOf<BottomSilhouette>,
 ): BottomGarment {
   const preset = BOTTOM_PRESETS[appearance.silhouette];
-  const rows = { topY: body.waistbandY, widestY: body.hipY };
-  return { ...preset, ...createFabric(materials, body, appearance, preset, rows) };
+  return { ...preset, ...createFabric(materials, body, appearance, preset) };
 }
 
 export function fitUpperGarment(
   materials: MaterialTable,
   body: Body,
-  appearance: AppearanceOf<UpperSilhouette>,
+  appearance: AppearanceOf<UpperSilhouette> & Pick<WornGarment, 'isOpen'>,
 ): UpperGarment {
-  const { silhouette, baseColor, sleeveColor, pattern } = appearance;
+  const { silhouette, baseColor, sleeveColor, pattern, isOpen } = appearance;
   const preset = UPPER_PRESETS[silhouette];
-  const rows = { topY: SHOULDER_Y, widestY: CHEST_Y };
-  const fabric = createFabric(materials, body, appearance, preset, rows);
+  const fabric = createFabric(materials, body, appearance, preset);
   const sleeveLength = appearance.sleeveLength ?? preset.sleeveLength;
   const hasSolidSleeves = sleeveColor || pattern?.kind === 'blocks' || pattern?.kind === 'graphic';
   return {
@@ -67,8 +81,30 @@ export function fitUpperGarment(
     ...fabric,
     sleeveLength,
     collar: sleeveLength === 'none' && preset.collar === 'crew' ? 'scoop' : preset.collar,
+    // Drawn folds, cables and pockets would break up the garment's own motifs.
+    details: pattern?.panel ? preset.details.filter(isFastening) : preset.details,
     sleeveMaterial: hasSolidSleeves
       ? materials.addSolid({ baseColor: sleeveColor ?? baseColor })
       : fabric.material,
+    ...(isOpen && !preset.openingByRow && UNZIPPED_FRONT),
+  };
+}
+
+/** An undershirt is as narrow as the body, and long enough to show below `top`. */
+export function fitUndershirt(
+  materials: MaterialTable,
+  body: Body,
+  appearance: AppearanceOf<UpperSilhouette>,
+  top: UpperGarment,
+): UpperGarment {
+  const shirt = fitUpperGarment(materials, body, appearance);
+  const hasTail = !top.skirt && !top.fit;
+  const hemY = hasTail ? Math.max(shirt.hemY, top.hemY + SHIRT_TAIL_ROW_COUNT + 1) : CHEST_Y;
+  return {
+    ...shirt,
+    hemY,
+    ease: 0,
+    sleeveEase: Math.min(shirt.sleeveEase, top.sleeveEase),
+    hasRibbing: false,
   };
 }

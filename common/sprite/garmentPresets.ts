@@ -23,9 +23,11 @@ export interface BottomPreset {
   /** The leg profile of trousers. */
   fit?: LegFit;
   skirt?: SkirtPreset;
+  /** Has a bib and straps, which are drawn over the top. */
+  hasBib?: boolean;
 }
 
-export interface UpperPreset extends Omit<BottomPreset, 'fit'> {
+export interface UpperPreset extends Omit<BottomPreset, 'hasBib'> {
   sleeveLength: SleeveLength;
   /** Columns added to the half-width of the body. */
   ease: number;
@@ -140,6 +142,63 @@ export const UPPER_PRESETS: Record<UpperSilhouette, UpperPreset> = {
     isLoose: true,
     hasRibbing: true,
     hasCuff: true,
+  },
+  vNeckTee: {
+    hemLength: 'waist',
+    sleeveLength: 'short',
+    ease: 0,
+    sleeveEase: 0.6,
+    collar: 'vNeck',
+    details: ['foldsTucked'],
+    isLoose: true,
+  },
+  vNeckSweater: {
+    hemLength: 'hip',
+    sleeveLength: 'long',
+    ease: 1,
+    sleeveEase: 0.7,
+    collar: 'vNeck',
+    details: [],
+    isLoose: true,
+    hasRibbing: true,
+    hasCuff: true,
+  },
+  turtleneck: {
+    hemLength: 'waist',
+    sleeveLength: 'long',
+    ease: 0,
+    sleeveEase: 0.4,
+    collar: 'rollNeck',
+    details: ['foldsTucked'],
+  },
+  polo: {
+    hemLength: 'hip',
+    sleeveLength: 'short',
+    ease: 0,
+    sleeveEase: 0.6,
+    collar: 'polo',
+    details: ['foldsLoose'],
+    isLoose: true,
+  },
+  jumpsuit: {
+    hemLength: 'ankle',
+    sleeveLength: 'short',
+    ease: 0,
+    sleeveEase: 0.6,
+    collar: 'vNeck',
+    details: [],
+    fit: 'wide',
+    accentColor: '#c8b088',
+  },
+  gilet: {
+    hemLength: 'hip',
+    sleeveLength: 'none',
+    ease: 2,
+    sleeveEase: 0.9,
+    collar: 'funnel',
+    details: ['zip'],
+    isLoose: true,
+    isQuilted: true,
   },
   dress: {
     hemLength: 'knee',
@@ -257,10 +316,27 @@ export const UPPER_PRESETS: Record<UpperSilhouette, UpperPreset> = {
   },
 };
 
+/** Replaces the front of an outer garment without `openingByRow` when it is worn open. */
+export const UNZIPPED_FRONT: Pick<UpperPreset, 'collar' | 'details' | 'openingByRow'> = {
+  collar: 'jacket',
+  details: [],
+  openingByRow: [
+    [40, 4],
+    [60, 4],
+  ],
+};
+
 export const BOTTOM_PRESETS: Record<BottomSilhouette, BottomPreset> = {
   jeans: { hemLength: 'ankle', fit: 'slim', hasCuff: true, accentColor: '#c8b088' },
   slimTrousers: { hemLength: 'ankle', fit: 'slim', accentColor: '#c8b088' },
   wideTrousers: { hemLength: 'ankle', fit: 'wide', accentColor: '#c8b088' },
+  dungarees: {
+    hemLength: 'ankle',
+    fit: 'slim',
+    hasCuff: true,
+    hasBib: true,
+    accentColor: '#e8c060',
+  },
   leggings: { hemLength: 'ankle', fit: 'skin' },
   shorts: { hemLength: 'mini', fit: 'wide', hasCuff: true, accentColor: '#c8b088' },
   skirt: { hemLength: 'mini', skirt: { topY: 56, flare: 4, foldCount: 7 } },

@@ -1,9 +1,9 @@
 import { adaptAppearance } from './appearanceOptions';
 import type { BottomSilhouette, UpperSilhouette } from './garmentPresets';
+import { getLayer } from './layers';
 import type { GarmentAppearance, SILHOUETTES_BY_CATEGORY, WornGarment } from './schemas';
 
 type SilhouettesByCategory = typeof SILHOUETTES_BY_CATEGORY;
-type AccessorySilhouette = SilhouettesByCategory['accessory'][number];
 
 export type AppearanceOf<SilhouetteName> = GarmentAppearance & { silhouette: SilhouetteName };
 
@@ -11,10 +11,14 @@ export type AppearanceOf<SilhouetteName> = GarmentAppearance & { silhouette: Sil
 export interface Outfit {
   top: AppearanceOf<UpperSilhouette>;
   bottom?: AppearanceOf<BottomSilhouette>;
-  outer?: AppearanceOf<UpperSilhouette>;
+  outer?: AppearanceOf<UpperSilhouette> & Pick<WornGarment, 'isOpen'>;
+  undershirt?: AppearanceOf<UpperSilhouette>;
+  tights?: GarmentAppearance;
   shoes: AppearanceOf<SilhouettesByCategory['shoes'][number]>;
   bag?: AppearanceOf<SilhouettesByCategory['bag'][number]>;
-  hat?: AppearanceOf<'cap' | 'beret' | 'beanie'>;
+  hat?: AppearanceOf<'cap' | 'beret' | 'beanie' | 'brimmedHat' | 'bucketHat'>;
+  neckwear?: AppearanceOf<'necklace' | 'beadNecklace' | 'tie' | 'bowTie'>;
+  belt?: AppearanceOf<'belt'>;
   scarf?: AppearanceOf<'scarf'>;
   glasses?: AppearanceOf<'roundGlasses' | 'sunglasses'>;
 }
@@ -27,24 +31,12 @@ const BASE_OUTFIT: Outfit = {
   shoes: { silhouette: 'sneaker', baseColor: '#ffffff' },
 };
 
-const LAYERS_BY_ACCESSORY: Record<AccessorySilhouette, keyof Outfit> = {
-  cap: 'hat',
-  beret: 'hat',
-  beanie: 'hat',
-  scarf: 'scarf',
-  roundGlasses: 'glasses',
-  sunglasses: 'glasses',
-};
-
 /** Assigns `garments` to layers over the base outfit. The last garment of a layer wins. */
 export function resolveOutfit(garments: readonly WornGarment[]): Outfit {
-  const entries = garments.map(({ category, appearance }) => {
+  const entries = garments.map((garment) => {
+    const { category, appearance, isOpen } = garment;
     const adapted = adaptAppearance(appearance, category);
-    const layer =
-      category === 'accessory'
-        ? LAYERS_BY_ACCESSORY[adapted.silhouette as AccessorySilhouette]
-        : category;
-    return [layer, adapted];
+    return [getLayer(garment), category === 'outer' ? { ...adapted, isOpen } : adapted];
   });
   // adaptAppearance guarantees that each silhouette belongs to its layer.
   const { dress, ...layers } = Object.fromEntries(entries) as GarmentsByLayer;

@@ -22,11 +22,29 @@ function getStretchedIndex(offset: number, length: number, cellCount: number): n
   return clampValue(Math.floor(((offset + 0.5) / length) * cellCount), 0, cellCount - 1);
 }
 
-/** Returns `undefined` for a pattern that has neither `rows` nor `texture`. */
+/** Folds `offset` into `length` pixels, as if they were mirrored at both ends. */
+function reflectOffset(offset: number, length: number): number {
+  const distance = (offset < 0 ? -offset - 1 : offset) % (2 * length);
+  return distance < length ? distance : 2 * length - 1 - distance;
+}
+
+/** Stretches `tile` over `bounds`. Sleeves and flared hems lie outside, and mirror it. */
+function createPanelSampler(tile: number[][], bounds: PixelRectangle): PatternSampler {
+  const { width, height } = bounds;
+  return (x, y) => {
+    const row = tile[getStretchedIndex(reflectOffset(y - bounds.y, height), height, tile.length)];
+    return row[getStretchedIndex(reflectOffset(x - bounds.x, width), width, row.length)];
+  };
+}
+
+/** Returns `undefined` for a pattern that has no `panel`, `rows` or `texture`. */
 export function createPatternSampler(
   pattern: Pattern,
   bounds: PixelRectangle,
 ): PatternSampler | undefined {
+  if (pattern.panel) {
+    return createPanelSampler(parseTile(pattern.panel, pattern.colors.length), bounds);
+  }
   const rows = pattern.rows ?? (pattern.texture && textures[pattern.texture]);
   if (!rows) return undefined;
   const tile = parseTile(rows, pattern.colors.length);

@@ -61,13 +61,49 @@ export type AvatarTraits = z.infer<typeof avatarTraitsSchema>;
 
 /** The first silhouette of a category is its default. */
 export const SILHOUETTES_BY_CATEGORY = {
-  top: ['tee', 'looseTee', 'cropTop', 'sleevelessTop', 'shirt', 'sweater', 'knit', 'hoodie'],
-  bottom: ['slimTrousers', 'jeans', 'wideTrousers', 'leggings', 'shorts', 'skirt', 'straightSkirt'],
-  outer: ['jacket', 'bomber', 'zipJacket', 'cardigan', 'blazer', 'puffer', 'coat'],
-  dress: ['dress', 'straightDress'],
-  shoes: ['sneaker', 'boot', 'loafer', 'maryJane', 'sandal', 'heel'],
-  bag: ['handbag', 'tote', 'crossbody'],
-  accessory: ['cap', 'beret', 'beanie', 'scarf', 'roundGlasses', 'sunglasses'],
+  top: [
+    'tee',
+    'looseTee',
+    'cropTop',
+    'sleevelessTop',
+    'shirt',
+    'sweater',
+    'knit',
+    'hoodie',
+    'vNeckTee',
+    'vNeckSweater',
+    'turtleneck',
+    'polo',
+  ],
+  bottom: [
+    'slimTrousers',
+    'jeans',
+    'wideTrousers',
+    'leggings',
+    'shorts',
+    'skirt',
+    'straightSkirt',
+    'dungarees',
+  ],
+  outer: ['jacket', 'bomber', 'zipJacket', 'cardigan', 'blazer', 'puffer', 'coat', 'gilet'],
+  dress: ['dress', 'straightDress', 'jumpsuit'],
+  shoes: ['sneaker', 'boot', 'loafer', 'maryJane', 'sandal', 'heel', 'kneeBoot'],
+  bag: ['handbag', 'tote', 'crossbody', 'backpack'],
+  accessory: [
+    'cap',
+    'beret',
+    'beanie',
+    'scarf',
+    'roundGlasses',
+    'sunglasses',
+    'brimmedHat',
+    'bucketHat',
+    'belt',
+    'necklace',
+    'beadNecklace',
+    'tie',
+    'bowTie',
+  ],
 } as const satisfies Record<Category, readonly string[]>;
 
 export const silhouetteSchema = z.enum(Object.values(SILHOUETTES_BY_CATEGORY).flat());
@@ -102,7 +138,7 @@ export const textureSchema = z.enum([
 ]);
 export type Texture = z.infer<typeof textureSchema>;
 
-/** In `rows` and in a texture, digit 0 selects `baseColor` and digit n selects `colors[n - 1]`. */
+/** In `rows`, `panel` and a texture, digit 0 selects `baseColor` and digit n selects `colors[n - 1]`. */
 export const patternSchema = z.object({
   kind: z.enum(['stripes', 'checks', 'print', 'blocks', 'graphic']),
   colors: z.array(hexColorSchema).min(1).max(9),
@@ -112,6 +148,12 @@ export const patternSchema = z.object({
     .max(32)
     .optional(),
   texture: textureSchema.optional(),
+  /** The front of the real garment, from shoulder or waist to hem. It replaces `rows` and `texture`. */
+  panel: z
+    .array(z.string().regex(/^\d{1,32}$/))
+    .min(1)
+    .max(48)
+    .optional(),
   /** Horizontal offset of a graphic from the centre of the chest, in pixels. */
   offsetX: z.number().int().min(-8).max(8).optional(),
 });
@@ -133,10 +175,14 @@ export type GarmentAppearance = z.infer<typeof garmentAppearanceSchema>;
 export const wornGarmentSchema = z.object({
   category: categorySchema,
   appearance: garmentAppearanceSchema,
+  /** A top under another top, or leggings under a skirt, a dress or shorts. */
+  isUnderlayer: z.boolean().optional(),
+  /** An outer garment that shows the top, even if its silhouette is zipped. */
+  isOpen: z.boolean().optional(),
 });
 export type WornGarment = z.infer<typeof wornGarmentSchema>;
 
-export const MAX_WORN_GARMENT_COUNT = 8;
+export const MAX_WORN_GARMENT_COUNT = 12;
 
 /** The avatar without its clothes. */
 export const figureSchema = z.object({

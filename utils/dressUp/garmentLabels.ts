@@ -40,6 +40,22 @@ export const SILHOUETTE_LABELS: Record<Silhouette, string> = {
   scarf: 'Scarf',
   roundGlasses: 'Glasses',
   sunglasses: 'Sunglasses',
+  vNeckTee: 'V-neck tee',
+  vNeckSweater: 'V-neck jumper',
+  turtleneck: 'Turtleneck',
+  polo: 'Polo shirt',
+  dungarees: 'Dungarees',
+  gilet: 'Gilet',
+  jumpsuit: 'Jumpsuit',
+  kneeBoot: 'Knee boots',
+  backpack: 'Backpack',
+  brimmedHat: 'Brimmed hat',
+  bucketHat: 'Bucket hat',
+  belt: 'Belt',
+  necklace: 'Necklace',
+  beadNecklace: 'Beads',
+  tie: 'Tie',
+  bowTie: 'Bow tie',
 };
 
 export const SLEEVE_LENGTH_LABELS: Record<SleeveLength, string> = {

@@ -68,6 +68,7 @@ const patternArbitrary: fc.Arbitrary<Pattern> = fc.record(
       maxLength: 32,
       size: 'max',
     }),
+    panel: fc.array(fc.stringMatching(/^\d{1,32}$/), { minLength: 1, maxLength: 48 }),
     texture: fc.constantFrom(...textureSchema.options),
     offsetX: fc.integer({ min: -8, max: 8 }),
   },
@@ -80,6 +81,8 @@ export const garmentArbitrary: fc.Arbitrary<WornGarment> = fc
   .chain((category) =>
     fc.record({
       category: fc.constant(category),
+      isUnderlayer: fc.boolean(),
+      isOpen: fc.boolean(),
       appearance: fc.record(
         {
           silhouette: fc.oneof(

@@ -1,5 +1,6 @@
 import type { Box } from '../../../common/aiJobs';
 import { AppError } from '../../../common/errors';
+import { arrangeLayers } from '../../../common/sprite/layers';
 import type { SpriteConfig, WornGarment } from '../../../common/sprite/schemas';
 import { varyTraits } from '../../../common/sprite/varyTraits';
 import type {
@@ -43,11 +44,12 @@ export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions
   async function resolveItems(items: ProviderItem[], signal: AbortSignal): Promise<WornGarment[]> {
     const images = items.filter(isGarmentImage);
     const appearances = images.length > 0 ? await backend.describeGarments(images, signal) : [];
-    return items.map((item) =>
+    const garments = items.map((item) =>
       isGarmentImage(item)
         ? { category: item.category, appearance: appearances[images.indexOf(item)] }
         : item,
     );
+    return arrangeLayers(garments);
   }
 
   async function extractGarments(

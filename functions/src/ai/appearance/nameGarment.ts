@@ -56,6 +56,22 @@ const NOUNS: Record<Silhouette, string> = {
   scarf: 'scarf',
   roundGlasses: 'glasses',
   sunglasses: 'sunglasses',
+  vNeckTee: 'V-neck tee',
+  vNeckSweater: 'V-neck jumper',
+  turtleneck: 'turtleneck',
+  polo: 'polo shirt',
+  dungarees: 'dungarees',
+  gilet: 'gilet',
+  jumpsuit: 'jumpsuit',
+  kneeBoot: 'knee boots',
+  backpack: 'backpack',
+  brimmedHat: 'brimmed hat',
+  bucketHat: 'bucket hat',
+  belt: 'belt',
+  necklace: 'necklace',
+  beadNecklace: 'beads',
+  tie: 'tie',
+  bowTie: 'bow tie',
 };
 
 const PATTERN_ADJECTIVES: Record<Pattern['kind'], string | undefined> = {
