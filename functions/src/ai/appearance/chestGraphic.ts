@@ -1,22 +1,29 @@
 import { clampValue } from '../../../../common/sprite/interpolation';
 import type { Pattern } from '../../../../common/sprite/schemas';
-import type { Rectangle } from '../image/geometry';
+import type { Rectangle, Size } from '../image/geometry';
 import {
   formatFabricColor,
   getColorDistance,
   getMeanColor,
+  getRankedMeanColor,
   getShadingDistance,
   type Oklab,
 } from '../image/oklab';
 import { getBounds, splitIntoCells } from '../image/points';
 import { getMean, getQuantile } from '../image/statistics';
-import { clusterColors, findMajorityIndex, getCoreColor, mergeClusters } from './colorClusters';
-import { SPRITE_TORSO_WIDTH } from './fabric';
+import { clusterColors, findNearestIndex, getCoreColor, mergeClusters } from './colorClusters';
+import type { PanelCells } from './fabricPanel';
 import type { GarmentSample, SamplePixel } from './garmentSample';
 
-const MAX_GRAPHIC_SIZE = 12;
-const MAX_GRAPHIC_COLOR_COUNT = 4;
-const MAX_OFFSET_X = 8;
+const MAX_GRAPHIC_COLOR_COUNT = 9;
+const MAX_ENLARGEMENT = 1.5;
+/** Panel columns and rows that the arms and the collar hide. */
+const SIDE_MARGIN = 2;
+const COLLAR_ROW_COUNT = 4;
+/** The share of the torso's height in which a label or the lining shows. */
+const NECKLINE_DEPTH = 0.14;
+const MIN_CELL_COVERAGE = 0.3;
+const MIN_OPAQUE_COVERAGE = 0.6;
 
 /** Returns the eight-connected regions whose colour is not `base` under other illumination. */
 export function findContrastingRegions(sample: GarmentSample, base: Oklab): SamplePixel[][] {
@@ -74,36 +81,91 @@ export function selectGraphicPixels(
   return width > height * 0.25 && pixels.length > width * height * 0.07 ? pixels : [];
 }
 
-/** Reduces `pixels` to a small grid. Graphics are enlarged, so that they stay visible. */
-export function describeGraphic(pixels: SamplePixel[], base: Oklab, torso: Rectangle): Pattern {
-  const bounds = getBounds(pixels, 0.02);
-  const spriteScale = SPRITE_TORSO_WIDTH / torso.width;
-  const columnCount = clampValue(Math.round(bounds.width * spriteScale * 1.3), 2, MAX_GRAPHIC_SIZE);
-  const rowCount = clampValue(Math.round(bounds.height * spriteScale * 1.3), 2, MAX_GRAPHIC_SIZE);
-  const cells = splitIntoCells(pixels, bounds, columnCount, rowCount);
-  const clusters = mergeClusters(
-    clusterColors(
-      pixels.map(({ color }) => color),
-      MAX_GRAPHIC_COLOR_COUNT + 1,
-    ),
-    (first, second) => getColorDistance(first, second) < 0.15,
-  ).slice(0, MAX_GRAPHIC_COLOR_COUNT);
-  const centers = clusters.map(({ center }) => center);
+/** Like `selectGraphicPixels`, for a garment that is known to carry a graphic anywhere on `torso`. */
+export function selectPrintedPixels(
+  regions: SamplePixel[][],
+  base: Oklab,
+  torso: Rectangle,
+): SamplePixel[] {
+  const isOnTorso = ({ x, y }: SamplePixel): boolean =>
+    x >= torso.left && x < torso.left + torso.width && y > torso.top + torso.height * NECKLINE_DEPTH;
+  const isInside = (pixel: SamplePixel): boolean => isOnTorso(pixel) && pixel.edgeDistance > 5;
+  return regions
+    .filter((region) => getMean(region.map((pixel) => Number(isInside(pixel)))) > 0.6)
+    .filter((region) => !isConstructionDetail(region, base, torso))
+    .flat()
+    .filter(isOnTorso);
+}
 
-  // Thin strokes never fill a cell, so the threshold preserves the total coverage instead.
-  const area = bounds.width * bounds.height;
-  const coverage = clampValue((1.15 * pixels.length) / area, 0.3, 0.95);
-  const pixelCounts = cells.flat().map((cell) => cell.length);
-  const halfCellArea = area / pixelCounts.length / 2;
-  const minPixelCount = clampValue(getQuantile(pixelCounts, 1 - coverage), 1, halfCellArea);
-  const getDigit = (cell: SamplePixel[]): number =>
-    cell.length >= minPixelCount ? findMajorityIndex(centers, cell) + 1 : 0;
+/** Moves and enlarges a graphic only as far as it must to be legible between collar and arms. */
+function getPanelWindow(bounds: Rectangle, torso: Rectangle, panelSize: Size): Rectangle {
+  // A band across the garment runs under the arms.
+  if (bounds.width > torso.width * 0.9) return torso;
+  const visible = {
+    left: SIDE_MARGIN,
+    top: COLLAR_ROW_COUNT,
+    width: panelSize.width - 2 * SIDE_MARGIN,
+    height: panelSize.height - COLLAR_ROW_COUNT - 1,
+  };
+  const scale = Math.min(
+    (MAX_ENLARGEMENT * panelSize.width) / torso.width,
+    visible.width / bounds.width,
+    visible.height / bounds.height,
+  );
+  const getWindowStart = (start: 'left' | 'top', length: 'width' | 'height'): number => {
+    const position = (bounds[start] + bounds[length] / 2 - torso[start]) / torso[length];
+    const spriteLength = bounds[length] * scale;
+    const spriteStart = clampValue(
+      position * panelSize[length] - spriteLength / 2,
+      visible[start],
+      visible[start] + visible[length] - spriteLength,
+    );
+    return bounds[start] - Math.round(spriteStart) / scale;
+  };
+  return {
+    left: getWindowStart('left', 'width'),
+    top: getWindowStart('top', 'height'),
+    width: panelSize.width / scale,
+    height: panelSize.height / scale,
+  };
+}
 
-  const offsetX = bounds.left + bounds.width / 2 - (torso.left + torso.width / 2);
+/** Returns the colour of each cell, or null for plain fabric. Partly covered cells blend. */
+function shadeCells(cells: PanelCells, base: Oklab): (Oklab | null)[][] {
+  // Thin strokes never fill a cell, so coverage is relative to the fuller cells.
+  const pixelCounts = cells.flat().map(({ length }) => length);
+  const fullCount = getQuantile(pixelCounts.filter(Boolean), 0.8);
+  return cells.map((row) =>
+    row.map((cell) => {
+      const coverage = cell.length / fullCount;
+      if (coverage < MIN_CELL_COVERAGE) return null;
+      const colors = cell.map(({ color }) => color);
+      const inkColor = getRankedMeanColor(colors, (color) => getColorDistance(color, base), 0.3, 1);
+      return coverage < MIN_OPAQUE_COVERAGE ? getMeanColor([base, inkColor]) : inkColor;
+    }),
+  );
+}
+
+/** Draws `pixels`, which must not be empty, on a panel where they are on `torso`. */
+export function describeGraphic(
+  pixels: SamplePixel[],
+  base: Oklab,
+  torso: Rectangle,
+  panelSize: Size,
+): Pattern {
+  const window = getPanelWindow(getBounds(pixels, 0.01), torso, panelSize);
+  const cells = splitIntoCells(pixels, window, panelSize.width, panelSize.height);
+  const cellColors = shadeCells(cells, base);
+  const inkColors = cellColors.flat().filter((color) => color !== null);
+  const palette = mergeClusters(
+    clusterColors(inkColors, MAX_GRAPHIC_COLOR_COUNT, 3),
+    (first, second) => getColorDistance(first, second, 3) < 0.07,
+  ).map((cluster) => getCoreColor(cluster, base));
+  const getDigit = (color: Oklab | null): number =>
+    color ? findNearestIndex(palette, color) + 1 : 0;
   return {
     kind: 'graphic',
-    colors: clusters.map((cluster) => formatFabricColor(getCoreColor(cluster, base))),
-    rows: cells.map((row) => row.map(getDigit).join('')),
-    offsetX: clampValue(Math.round(offsetX * spriteScale), -MAX_OFFSET_X, MAX_OFFSET_X) || 0,
+    colors: palette.map(formatFabricColor),
+    panel: cellColors.map((row) => row.map(getDigit).join('')),
   };
 }

@@ -1,12 +1,13 @@
-import type { Rectangle } from '../image/geometry';
+import type { Rectangle, Size } from '../image/geometry';
 import { formatFabricColor, getShadingDistance } from '../image/oklab';
-import { splitIntoCells } from '../image/points';
+import { getMean } from '../image/statistics';
 import { findMajorityIndex, getLitColor, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
+import { stretchIntoCells } from './fabricPanel';
 import type { SamplePixel } from './garmentSample';
 
-const GRID_SIZE = 16;
-const MIN_BLOCK_CELL_COUNT = 48;
+const MIN_BLOCK_FRACTION = 0.16;
+const MIN_SLEEVE_FRACTION = 0.08;
 
 /** Returns the base fabric color and at most two others that are large and distinct enough to be panels. */
 export function selectPanelColors(
@@ -22,26 +23,38 @@ export function selectPanelColors(
   return [base, ...panels.slice(0, 2)];
 }
 
-/** Maps panels of `clusters` over `torso`. Pixels beside `torso` are sleeves. */
+const formatBlockColor = (cluster: ColorCluster): string => formatFabricColor(getLitColor(cluster));
+
+/** Returns the colour of the pixels beside `torso`, unless it is that of the first cluster. */
+export function findSleeveColor(
+  pixels: SamplePixel[],
+  clusters: ColorCluster[],
+  torso: Rectangle,
+): string | undefined {
+  const sleevePixels = pixels.filter(({ x }) => x < torso.left || x > torso.left + torso.width);
+  const centers = clusters.map(({ center }) => center);
+  const sleeveIndex = findMajorityIndex(centers, sleevePixels);
+  const hasOwnColor = sleeveIndex > 0 && sleevePixels.length > pixels.length * MIN_SLEEVE_FRACTION;
+  return hasOwnColor ? formatBlockColor(clusters[sleeveIndex]) : undefined;
+}
+
+/** Maps blocks of the colours of `clusters` from `torso` onto a panel. */
 export function describeColorBlocks(
   pixels: SamplePixel[],
   clusters: ColorCluster[],
   torso: Rectangle,
+  panelSize: Size,
 ): Fabric {
   const centers = clusters.map(({ center }) => center);
-  const palette = clusters.map((cluster) => formatFabricColor(getLitColor(cluster)));
-  const digits = splitIntoCells(pixels, torso, GRID_SIZE, GRID_SIZE).map((row) =>
+  const [baseColor, ...colors] = clusters.map(formatBlockColor);
+  const digits = stretchIntoCells(pixels, torso, panelSize).map((row) =>
     row.map((cell) => findMajorityIndex(centers, cell)),
   );
-  const fabric: Fabric = { baseColor: palette[0] };
-  if (digits.flat().filter(Boolean).length >= MIN_BLOCK_CELL_COUNT) {
-    const rows = digits.map((row) => row.join(''));
-    fabric.pattern = { kind: 'blocks', colors: palette.slice(1), rows };
-  }
-  const sleevePixels = pixels.filter(({ x }) => x < torso.left || x > torso.left + torso.width);
-  const sleeveIndex = findMajorityIndex(centers, sleevePixels);
-  if (sleeveIndex > 0 && sleevePixels.length > pixels.length * 0.08) {
-    fabric.sleeveColor = palette[sleeveIndex];
-  }
-  return fabric;
+  const hasBlocks = getMean(digits.flat().map(Math.sign)) >= MIN_BLOCK_FRACTION;
+  const panel = digits.map((row) => row.join(''));
+  return {
+    baseColor,
+    sleeveColor: findSleeveColor(pixels, clusters, torso),
+    pattern: hasBlocks ? { kind: 'blocks', colors, panel } : undefined,
+  };
 }

@@ -5,6 +5,3 @@ export type Fabric = Pick<
   GarmentAppearance,
   'baseColor' | 'accentColor' | 'sleeveColor' | 'pattern'
 >;
-
-/** Width of the standard avatar's chest, in sprite pixels. */
-export const SPRITE_TORSO_WIDTH = 16;

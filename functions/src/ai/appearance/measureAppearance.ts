@@ -40,7 +40,7 @@ export async function measureAppearance({
     : measureFlatShape(sample, category, typeLabel);
   const { silhouette } = shape;
   const fabric = restoreWhite(
-    measureFabric(sample, { category, silhouette, isWorn: worn !== undefined }),
+    measureFabric(sample, { ...shape, category, isWorn: worn !== undefined }),
     highlightLightness,
   );
   const isJeans =

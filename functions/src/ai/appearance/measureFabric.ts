@@ -1,22 +1,32 @@
 import type { Category } from '../../../../common/category';
 import { hasSleeves, supportsPattern } from '../../../../common/sprite/appearanceOptions';
-import type { Silhouette } from '../../../../common/sprite/schemas';
-import type { Rectangle } from '../image/geometry';
+import type { Pattern, Silhouette } from '../../../../common/sprite/schemas';
+import type { Rectangle, Size } from '../image/geometry';
 import { formatFabricColor, getShadingDistance } from '../image/oklab';
-import { describeGraphic, findContrastingRegions, selectGraphicPixels } from './chestGraphic';
-import { describeColorBlocks, selectPanelColors } from './colorBlocks';
+import { describeGraphic, findContrastingRegions, selectGraphicPixels, selectPrintedPixels } from './chestGraphic';
+import { describeColorBlocks, findSleeveColor, selectPanelColors } from './colorBlocks';
 import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
+import { getPanelSize } from './fabricPanel';
 import type { GarmentSample, SamplePixel } from './garmentSample';
-import { classifyRepeat } from './repeatKind';
+import type { GarmentShape } from './garmentShape';
+import { classifyRepeat, type RepeatKind } from './repeatKind';
 import { describeRepeat } from './repeatPattern';
-import { measureTexture } from './textureMetrics';
+import { measureTexture, type TextureMetrics } from './textureMetrics';
 import { findTorso } from './torso';
 
-export interface FabricContext {
+export interface FabricContext extends GarmentShape {
   category: Category;
-  silhouette: Silhouette;
   isWorn: boolean;
+  /** A model's verdict on the pattern. Without it, the texture's measurements decide. */
+  patternKind?: 'solid' | Exclude<Pattern['kind'], 'blocks'>;
+}
+
+/** A garment's sample, and the part of it that a panel of `panelSize` shows. */
+interface FabricSource {
+  sample: GarmentSample;
+  torso: Rectangle;
+  panelSize: Size;
 }
 
 const MIN_ACCENT_FRACTION = 0.07;
@@ -53,64 +63,84 @@ function getMinGraphicFraction({ category, silhouette, isWorn }: FabricContext):
   return category === 'dress' || silhouette === 'shirt' ? 0.05 : 0.003;
 }
 
-/** Describes a graphic, or panels of different fabric colors, on a garment for the upper body. */
+/** Describes a small graphic, or blocks of different fabrics, on a garment for the upper body. */
 function describePlacedPattern(
-  sample: GarmentSample,
-  clusters: ColorCluster[],
-  torso: Rectangle,
+  { sample, torso, panelSize }: FabricSource,
   context: FabricContext,
 ): Fabric {
   const pixels = sample.fabricPixels;
+  const clusters = findFabricClusters(pixels);
   const base = clusters[0].center;
   const regions = findContrastingRegions(sample, base);
   const graphicPixels = selectGraphicPixels(regions, base, torso);
-  const panelClusters = selectPanelColors(clusters, context.isWorn);
-  if (panelClusters.length > 1 && graphicPixels.length < regions.flat().length * 0.5) {
-    return describeColorBlocks(pixels, panelClusters, torso);
+  const blockClusters = selectPanelColors(clusters, context.isWorn);
+  if (blockClusters.length > 1 && graphicPixels.length < regions.flat().length * 0.5) {
+    return describeColorBlocks(pixels, blockClusters, torso, panelSize);
   }
   const baseColor = formatClusterColor(clusters[0]);
-  return graphicPixels.length > pixels.length * getMinGraphicFraction(context)
-    ? { baseColor, pattern: describeGraphic(graphicPixels, base, torso) }
+  const minFraction = context.patternKind === 'solid' ? Infinity : getMinGraphicFraction(context);
+  return graphicPixels.length > pixels.length * minFraction
+    ? { baseColor, pattern: describeGraphic(graphicPixels, base, torso, panelSize) }
     : { baseColor };
 }
 
-/** A large graphic has the texture of a print, but leaves the fabric along the outline plain. */
-function describeLargeGraphic(sample: GarmentSample, torso: Rectangle): Fabric | null {
+/**
+ * Describes whatever differs from the fabric beside the torso's sides. Unless `isCertain`, that
+ * must be large and leave the outline plain, which tells it from an all-over print.
+ */
+function describeLargeGraphic(
+  { sample, torso, panelSize }: FabricSource,
+  isCertain: boolean,
+): Fabric | null {
   const isMargin = ({ edgeDistance }: SamplePixel): boolean =>
     edgeDistance < torso.width * MARGIN_WIDTH;
   const marginPixels = sample.fabricPixels.filter(isMargin);
   if (marginPixels.length === 0) return null;
-  const [ground] = findFabricClusters(marginPixels);
-  const pixels = findContrastingRegions(sample, ground.center).flat();
-  const innerPixels = pixels.filter((pixel) => !isMargin(pixel));
-  const marginCoverage = (pixels.length - innerPixels.length) / marginPixels.length;
-  const innerCoverage = innerPixels.length / (sample.fabricPixels.length - marginPixels.length);
-  const isGraphic =
+  const clusters = findFabricClusters(marginPixels);
+  const [ground] = clusters;
+  const regions = findContrastingRegions(sample, ground.center);
+  const pixels = regions.flat();
+  const innerCount = pixels.filter((pixel) => !isMargin(pixel)).length;
+  const marginCoverage = (pixels.length - innerCount) / marginPixels.length;
+  const innerCoverage = innerCount / (sample.fabricPixels.length - marginPixels.length);
+  const isLarge =
     innerCoverage > Math.max(MIN_LARGE_GRAPHIC_COVERAGE, MIN_COVERAGE_RATIO * marginCoverage);
-  if (!isGraphic) return null;
+  const graphicPixels = selectPrintedPixels(regions, ground.center, torso);
+  if (!(isCertain || isLarge) || graphicPixels.length === 0) return null;
   return {
     baseColor: formatClusterColor(ground),
-    pattern: describeGraphic(innerPixels, ground.center, torso),
+    sleeveColor: findSleeveColor(sample.fabricPixels, selectPanelColors(clusters, false), torso),
+    pattern: describeGraphic(graphicPixels, ground.center, torso, panelSize),
   };
 }
 
-export function measureFabric(sample: GarmentSample, context: FabricContext): Fabric {
-  const { category, silhouette, isWorn } = context;
-  if (!supportsPattern(category))
-    return describeSmallItem(findFabricClusters(sample.fabricPixels), silhouette);
-
-  const torso = findTorso(sample);
-  const texture = measureTexture(sample);
+function selectRepeatKind(texture: TextureMetrics, context: FabricContext): RepeatKind | null {
+  const { silhouette, isWorn, patternKind } = context;
+  if (patternKind === 'stripes') {
+    return texture.verticality > 0 ? 'verticalStripes' : 'horizontalStripes';
+  }
+  if (patternKind) return patternKind === 'checks' || patternKind === 'print' ? patternKind : null;
   const canBePleated = silhouette === 'skirt' || silhouette === 'dress';
-  const repeatKind = classifyRepeat(texture, { canBePleated, isWorn });
-  const hasMotifs = repeatKind === 'print' || repeatKind === 'checks';
-  const graphic = hasMotifs && category === 'top' && describeLargeGraphic(sample, torso);
-  if (graphic) return graphic;
-  const repeat = repeatKind && describeRepeat(repeatKind, sample.fabricPixels, texture, torso);
-  if (repeat) return repeat;
+  return classifyRepeat(texture, { canBePleated, isWorn });
+}
 
-  const clusters = findFabricClusters(sample.fabricPixels);
+export function measureFabric(sample: GarmentSample, context: FabricContext): Fabric {
+  const { category, silhouette, patternKind } = context;
+  const pixels = sample.fabricPixels;
+  if (!supportsPattern(category)) return describeSmallItem(findFabricClusters(pixels), silhouette);
+
+  const { width, height } = sample;
+  const torso = hasSleeves(category) ? findTorso(sample) : { left: 0, top: 0, width, height };
+  const source = { sample, torso, panelSize: getPanelSize(context) };
+  const texture = measureTexture(sample);
+  const repeatKind = selectRepeatKind(texture, context);
+  const hasMotifs = !patternKind && (repeatKind === 'print' || repeatKind === 'checks');
+  const canHaveGraphic = patternKind === 'graphic' || (hasMotifs && category === 'top');
+  const graphic = canHaveGraphic && describeLargeGraphic(source, patternKind === 'graphic');
+  if (graphic) return graphic;
+  const repeat = repeatKind && describeRepeat(repeatKind, { ...source, pixels, texture });
+  if (repeat) return repeat;
   // A second colour on a bottom is far more often background between the legs than a panel.
-  if (!hasSleeves(category)) return { baseColor: formatClusterColor(clusters[0]) };
-  return describePlacedPattern(sample, clusters, torso, context);
+  if (hasSleeves(category)) return describePlacedPattern(source, context);
+  return { baseColor: formatClusterColor(findFabricClusters(pixels)[0]) };
 }
