@@ -1,6 +1,6 @@
 import type { ExtractedGarment } from './AiProvider';
 import { measureAppearance } from './appearance/measureAppearance';
-import { nameGarment } from './appearance/nameGarment';
+import { nameGarment } from '../../../common/garments/nameGarment';
 import { encodePng } from './embedded/cutouts';
 import { describeFace } from './embedded/describeFace';
 import { describeGarment } from './embedded/describeGarment';

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { CATEGORY_BY_LABEL } from '../models/modelClasses';
 import { measureAppearance } from './measureAppearance';
-import { nameGarment } from './nameGarment';
+import { nameGarment } from '../../../../common/garments/nameGarment';
 
 const GARMENT_DIRECTORY = path.resolve('dev/demo/assets/garments');
 

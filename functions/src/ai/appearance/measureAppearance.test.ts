@@ -5,7 +5,7 @@ import {
   SILHOUETTES_BY_CATEGORY,
 } from '../../../../common/sprite/schemas';
 import { measureAppearance } from './measureAppearance';
-import { nameColor } from './nameColor';
+import { nameColor } from '../../../../common/garments/nameColor';
 
 const WHITE = [240, 240, 240];
 const NAVY = [35, 45, 90];

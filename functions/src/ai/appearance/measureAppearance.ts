@@ -3,7 +3,7 @@ import { ITEM_COLORS } from '../../../../common/itemColors';
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
 import { SILHOUETTES_BY_CATEGORY, type GarmentAppearance } from '../../../../common/sprite/schemas';
-import { isDenimColor } from './denim';
+import { isDenimColor } from '../../../../common/garments/denim';
 import { measureFlatShape } from './flatShape';
 import { createGarmentSample } from './garmentSample';
 import { measureFabric } from './measureFabric';

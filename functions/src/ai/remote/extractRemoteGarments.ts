@@ -3,7 +3,7 @@ import { MAX_CANDIDATE_COUNT, type Box } from '../../../../common/aiJobs';
 import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
 import { wornGarmentSchema } from '../../../../common/sprite/schemas';
 import type { ExtractedGarment } from '../AiProvider';
-import { nameGarment } from '../appearance/nameGarment';
+import { nameGarment } from '../../../../common/garments/nameGarment';
 import { removeBackground } from '../embedded/removeBackground';
 import type { Size } from '../image/geometry';
 import type { GarmentDetection } from '../InferenceBackend';

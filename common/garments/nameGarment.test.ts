@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { CATEGORIES } from '../../../../common/category';
-import { ITEM_COLORS } from '../../../../common/itemColors';
-import { SILHOUETTES_BY_CATEGORY } from '../../../../common/sprite/schemas';
+import { CATEGORIES } from '../category';
+import { ITEM_COLORS } from '../itemColors';
+import { SILHOUETTES_BY_CATEGORY } from '../sprite/schemas';
 import { nameColor } from './nameColor';
 import { nameGarment } from './nameGarment';
 

@@ -1,6 +1,5 @@
-import { oklch } from 'culori';
-import type { ItemColorName } from '../../../../common/itemColors';
-import { classifyValue } from '../image/statistics';
+import type { ItemColorName } from '../itemColors';
+import { convertToOklch } from './convertToOklch';
 
 /** Lighting tints neutral cloth towards violet or, if it is dark, red; it seldom adds green. */
 function getNeutralChromaLimit(lightness: number, hue: number): number {
@@ -13,14 +12,8 @@ function getNeutralChromaLimit(lightness: number, hue: number): number {
 }
 
 function nameNeutral(lightness: number): ItemColorName {
-  return classifyValue(
-    lightness,
-    [
-      ['Black', 0.43],
-      ['Grey', 0.88],
-    ],
-    'White',
-  );
+  if (lightness < 0.43) return 'Black';
+  return lightness < 0.88 ? 'Grey' : 'White';
 }
 
 function nameRed(lightness: number, chroma: number): ItemColorName {
@@ -44,7 +37,7 @@ function nameEarthTone(lightness: number, chroma: number, hue: number): ItemColo
  * (a pale blue is blue, not grey), so the nearest swatch would often be the wrong word.
  */
 export function nameColor(hexColor: string): ItemColorName {
-  const { l: lightness = 0, c: chroma = 0, h: hue = 0 } = oklch(hexColor) ?? {};
+  const { lightness, chroma, hue } = convertToOklch(hexColor);
   if (chroma < getNeutralChromaLimit(lightness, hue)) return nameNeutral(lightness);
   if (hue < 10 && lightness > 0.58) return 'Pink';
   if (hue < 35) return nameRed(lightness, chroma);

@@ -1,12 +1,12 @@
-import type { Category } from '../../../../common/category';
-import type { ItemColorName } from '../../../../common/itemColors';
-import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
+import type { Category } from '../category';
+import type { ItemColorName } from '../itemColors';
+import { adaptAppearance } from '../sprite/appearanceOptions';
 import type {
   GarmentAppearance,
   HemLength,
   Pattern,
   Silhouette,
-} from '../../../../common/sprite/schemas';
+} from '../sprite/schemas';
 import { isDenimColor } from './denim';
 import { nameColor } from './nameColor';
 
@@ -96,7 +96,7 @@ function getSalience(colour: ItemColorName): number {
 }
 
 /** Stripes, checks and dense prints go by the stronger of their two main colours. */
-function nameMainColor({ baseColor, pattern }: GarmentAppearance): ItemColorName {
+export function nameMainColor({ baseColor, pattern }: GarmentAppearance): ItemColorName {
   const baseName = nameColor(baseColor);
   const isEvenlyMixed =
     pattern?.kind === 'stripes' ||
@@ -121,9 +121,19 @@ function nameCut({ silhouette, sleeveLength, hemLength, baseColor }: GarmentAppe
   return hemAdjective && (noun === 'skirt' || noun === 'dress') ? `${hemAdjective} ${noun}` : noun;
 }
 
-/** Suggests an item's name and colour, such as "Navy striped tee". */
+/** Suggests the name of an item of `colour`, such as "Navy striped tee". */
+export function suggestItemName(
+  category: Category,
+  appearance: GarmentAppearance,
+  colour: string | null,
+): string {
+  const words = [colour, namePattern(appearance), nameCut(adaptAppearance(appearance, category))];
+  const name = words.filter(Boolean).join(' ');
+  return name[0].toUpperCase() + name.slice(1);
+}
+
+/** Suggests an item's name and colour. */
 export function nameGarment(category: Category, appearance: GarmentAppearance): GarmentName {
   const colour = nameMainColor(appearance);
-  const words = [colour, namePattern(appearance), nameCut(adaptAppearance(appearance, category))];
-  return { name: words.filter(Boolean).join(' '), colour };
+  return { name: suggestItemName(category, appearance, colour), colour };
 }
