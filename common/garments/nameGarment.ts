@@ -1,12 +1,7 @@
 import type { Category } from '../category';
 import type { ItemColorName } from '../itemColors';
 import { adaptAppearance } from '../sprite/appearanceOptions';
-import type {
-  GarmentAppearance,
-  HemLength,
-  Pattern,
-  Silhouette,
-} from '../sprite/schemas';
+import type { GarmentAppearance, HemLength, Pattern, Silhouette } from '../sprite/schemas';
 import { isDenimColor } from './denim';
 import { nameColor } from './nameColor';
 

@@ -60,7 +60,9 @@ export function measureAxisRepeat(field: DetailField, axis: 'x' | 'y'): AxisRepe
   for (let lag = 2; lag < MAX_PERIOD; lag++) {
     const correlation = correlations[lag];
     const prominence = correlation - Math.min(...correlations.slice(0, lag));
-    if (correlation > 0.08 && prominence > 0.2 && correlation >= correlations[lag + 1]) {
+    // The edges of wide bands give lower peaks before the true period.
+    const minCorrelation = Math.max(0.08, Math.max(...correlations.slice(lag)) - 0.25);
+    if (correlation > minCorrelation && prominence > 0.2 && correlation >= correlations[lag + 1]) {
       return { continuity, period: lag, prominence };
     }
   }

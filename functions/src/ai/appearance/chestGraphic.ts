@@ -88,7 +88,9 @@ export function selectPrintedPixels(
   torso: Rectangle,
 ): SamplePixel[] {
   const isOnTorso = ({ x, y }: SamplePixel): boolean =>
-    x >= torso.left && x < torso.left + torso.width && y > torso.top + torso.height * NECKLINE_DEPTH;
+    x >= torso.left &&
+    x < torso.left + torso.width &&
+    y > torso.top + torso.height * NECKLINE_DEPTH;
   const isInside = (pixel: SamplePixel): boolean => isOnTorso(pixel) && pixel.edgeDistance > 5;
   return regions
     .filter((region) => getMean(region.map((pixel) => Number(isInside(pixel)))) > 0.6)

@@ -1,5 +1,11 @@
 import { greatest, minIndex } from 'd3-array';
-import { getColorDistance, getMeanColor, getRankedMeanColor, getShadingDistance, type Oklab } from '../image/oklab';
+import {
+  getColorDistance,
+  getMeanColor,
+  getRankedMeanColor,
+  getShadingDistance,
+  type Oklab,
+} from '../image/oklab';
 import { getQuantile } from '../image/statistics';
 import { clusterColors, getCoreColor, mergeClusters, type ColorCluster } from './colorClusters';
 
@@ -70,7 +76,9 @@ export interface PrintPalette {
 export function findPrintPalette(colors: Oklab[], ground: Oklab): PrintPalette {
   const getDistance = (color: Oklab): number => getShadingDistance(ground, color);
   // A tone-on-tone print differs from its ground by less than a shadow does.
-  const minDistance = Math.min(1, getQuantile(colors.map(getDistance), 0.8));
+  const distances = colors.map(getDistance);
+  const faintDistance = Math.max(getQuantile(distances, 0.8), getQuantile(distances, 0.99) / 2);
+  const minDistance = Math.min(1, faintDistance);
   const isMotif = (color: Oklab): boolean => getDistance(color) >= minDistance;
   const clusters = mergeClusters(
     clusterColors(colors.filter(isMotif), MAX_PALETTE_SIZE + 1, HUE_WEIGHT),

@@ -3,7 +3,12 @@ import { hasSleeves, supportsPattern } from '../../../../common/sprite/appearanc
 import type { Pattern, Silhouette } from '../../../../common/sprite/schemas';
 import type { Rectangle, Size } from '../image/geometry';
 import { formatFabricColor, getShadingDistance } from '../image/oklab';
-import { describeGraphic, findContrastingRegions, selectGraphicPixels, selectPrintedPixels } from './chestGraphic';
+import {
+  describeGraphic,
+  findContrastingRegions,
+  selectGraphicPixels,
+  selectPrintedPixels,
+} from './chestGraphic';
 import { describeColorBlocks, findSleeveColor, selectPanelColors } from './colorBlocks';
 import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';

@@ -44,6 +44,10 @@ function createFabric(palette: Oklab[], layout: Omit<Pattern, 'colors'>): Fabric
   return { baseColor, pattern: { ...layout, colors } };
 }
 
+function measureCoverage(colors: Oklab[], mainColors: Oklab[]): number {
+  return getMean(colors.map((color) => Math.sign(findNearestIndex(mainColors, color))));
+}
+
 function convertToSpritePixels({ torso, panelSize }: Repeat, length: number): number {
   return (length / torso.width) * panelSize.width;
 }
@@ -103,7 +107,10 @@ function describeChecks(repeat: Repeat): Fabric {
   const levels = findCheckLevels(colors);
   const palette = extendPalette(levels, colors).slice(0, levels.length + 2);
   const lineDigits = range(levels.length, palette.length);
-  const period = greatest([texture.horizontal, texture.vertical], (axis) => axis.prominence)?.period;
+  const period = greatest(
+    [texture.horizontal, texture.vertical],
+    (axis) => axis.prominence,
+  )?.period;
   const spritePeriod = period ? convertToSpritePixels(repeat, period) : DEFAULT_CHECK_PERIOD;
   const length = clampValue(Math.round(spritePeriod * 1.4), lineDigits.length > 0 ? 5 : 2, 8);
   // Bands along both axes together cover `coverage` of the area.
@@ -114,16 +121,23 @@ function describeChecks(repeat: Repeat): Fabric {
     const lineDigit = x === lineIndex ? lineDigits[0] : y === lineIndex ? lineDigits.at(-1) : 0;
     return lineDigit || bandCount;
   };
-  const rows = range(length).map((y) => range(length).map((x) => getDigit(x, y)).join(''));
+  const rows = range(length).map((y) =>
+    range(length)
+      .map((x) => getDigit(x, y))
+      .join(''),
+  );
   return createFabric(palette, { kind: 'checks', rows });
 }
 
-/** Dots are one colour on a lattice, which sampling would scatter. */
-function hasDots({ texture, mainColors, coverage }: Repeat): boolean {
+/** Dots are one colour on a lattice that covers the garment. Sampling would scatter them. */
+function hasDots({ pixels, texture, torso, mainColors, coverage }: Repeat): boolean {
   const prominence = Math.max(texture.horizontal.prominence, texture.vertical.prominence);
-  return (
-    mainColors.length === 2 && coverage < 0.35 && prominence > 0.45 && texture.parallelism < 0.3
-  );
+  const isLattice = prominence > 0.45 && texture.parallelism < 0.3;
+  if (mainColors.length > 2 || coverage > 0.35 || !isLattice) return false;
+  return stretchIntoCells(pixels, torso, { width: 1, height: 3 }).every(([band]) => {
+    const bandColors = band.map(({ color }) => color);
+    return measureCoverage(bandColors, mainColors) > coverage / 3;
+  });
 }
 
 function describePrint(repeat: Repeat): Fabric {
@@ -147,7 +161,7 @@ export function describeRepeat(kind: RepeatKind, source: RepeatSource): Fabric |
   const colors = source.pixels.map(({ color }) => color);
   const mainColors = findMainColors(colors, source.texture.contrast);
   if (mainColors.length < 2) return null;
-  const coverage = getMean(colors.map((color) => Math.sign(findNearestIndex(mainColors, color))));
+  const coverage = measureCoverage(colors, mainColors);
   const fabric = DESCRIBERS[kind]({ ...source, colors, mainColors, coverage });
   // Clustering reads a subset of the pixels, which can miss a rare second colour.
   return fabric.pattern?.colors.length ? fabric : null;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { boxSchema, type Box } from '../../../../common/aiJobs';
+import { categorySchema } from '../../../../common/category';
 import {
   avatarTraitsSchema,
   garmentAppearanceSchema,
-  wornGarmentSchema,
+  patternSchema,
 } from '../../../../common/sprite/schemas';
 
 /** Models round coordinates, so an edge may exceed the photo by this fraction. */
@@ -27,10 +28,20 @@ const photoBoxSchema = boxSchema
   .overwrite(clipBox)
   .refine(({ width, height }) => Math.min(width, height) >= MIN_BOX_SIDE);
 
-const detectionSchema = wornGarmentSchema.extend({ box: photoBoxSchema });
+/** A panel is sampled from pixels, which a language model cannot do. */
+const appearanceReplySchema = garmentAppearanceSchema.extend({
+  pattern: patternSchema.omit({ panel: true }).optional(),
+});
+
+export const garmentReplySchema = z.object({
+  category: categorySchema,
+  appearance: appearanceReplySchema,
+});
+
+const detectionSchema = garmentReplySchema.extend({ box: photoBoxSchema });
 
 export const detectionsReplySchema = z.object({ garments: z.array(detectionSchema) });
 
 export const faceReplySchema = z.object({ traits: avatarTraitsSchema.optional() });
 
-export const appearancesReplySchema = z.object({ appearances: z.array(garmentAppearanceSchema) });
+export const appearancesReplySchema = z.object({ appearances: z.array(appearanceReplySchema) });
