@@ -35,7 +35,7 @@ export const imageSchema = z.string().min(1);
 /** A closet item to wear. An item whose appearance was never read sends its image instead. */
 const itemInputSchema = z.union([
   wornGarmentSchema,
-  z.object({ category: categorySchema, image: imageSchema }),
+  z.object({ category: categorySchema, colour: z.string().nullish(), image: imageSchema }),
 ]);
 export type ItemInput = z.infer<typeof itemInputSchema>;
 

@@ -23,3 +23,9 @@ export const ITEM_COLORS = {
 
 export type ItemColorName = keyof typeof ITEM_COLORS;
 export const ITEM_COLOR_NAMES = Object.keys(ITEM_COLORS) as ItemColorName[];
+
+const SWATCHES_BY_NAME = new Map<string | null, string>(Object.entries(ITEM_COLORS));
+
+export function findSwatch(colorName: string | null): string | undefined {
+  return SWATCHES_BY_NAME.get(colorName);
+}

@@ -55,6 +55,10 @@ const candidateDraftSchema = cutoutSelectionSchema.extend({
 });
 export type CandidateDraft = z.infer<typeof candidateDraftSchema>;
 
+/** A garment that was read from a photo, as the user corrected it. */
+const correctedGarmentSchema = wornGarmentSchema.extend({ isRemoved: z.boolean().optional() });
+export type CorrectedGarment = z.infer<typeof correctedGarmentSchema>;
+
 const batchMembershipSchema = z.object({
   /** The photo's position in the batch. */
   index: z.number().int(),
@@ -87,6 +91,8 @@ export const aiJobRecordSchema = z.object({
   selections: z.array(cutoutSelectionSchema),
   /** Set once the user has changed a candidate. */
   drafts: z.array(candidateDraftSchema).optional(),
+  /** Set once the user has changed a garment of a Dress-Up from a photo. */
+  correctedGarments: z.array(correctedGarmentSchema).optional(),
   batch: batchMembershipSchema.optional(),
   errorCode: errorCodeSchema.nullable(),
   refundedTokens: z.number().int(),

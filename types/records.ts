@@ -24,6 +24,8 @@ export const itemSchema = z.object({
   name: z.string().max(MAX_NAME_LENGTH),
   category: categorySchema,
   colour: z.string().nullable(),
+  /** The name of the colour of its pattern or trim. */
+  secondColor: z.string().nullable().optional(),
   notes: z.string().max(MAX_NOTES_LENGTH),
   imagePath: z.string(),
   thumbnailPath: z.string(),
@@ -31,7 +33,7 @@ export const itemSchema = z.object({
   sourcePhotoPath: z.string().nullable(),
   /** Null until AI has read the item or its owner has set a pixel look. */
   appearance: garmentAppearanceSchema.nullable(),
-  /** The pattern that its owner switched off, kept so that it can be switched on again. */
+  /** The photo's pattern while its owner has chosen another or none. */
   hiddenPattern: patternSchema.optional(),
   /** False for a photo that was added as it is. */
   isCutOut: z.boolean(),

@@ -32,6 +32,11 @@ export function getLayer({ category, appearance, isUnderlayer }: WornGarment): L
   return LAYERS_BY_ACCESSORY[silhouette as AccessorySilhouette];
 }
 
+/** A dress takes the top and the bottom layer. */
+export function listOccupiedLayers(garment: WornGarment): Layer[] {
+  return garment.category === 'dress' ? ['top', 'bottom'] : [getLayer(garment)];
+}
+
 /**
  * Returns `garments`, in order, so that each stays visible: the first of two tops goes under the
  * second, and an outer garment is open over a top or a dress.

@@ -1,9 +1,5 @@
-import {
-  deleteItems,
-  setItemsArchived,
-  updateItem,
-  type ItemChanges,
-} from '../../stores/closet/editItems';
+import { deleteItems, setItemsArchived, updateItem } from '../../stores/closet/editItems';
+import type { ItemChanges } from '../../utils/closet/applyItemChanges';
 import type { Item } from '../../types/records';
 import { describeItems } from '../../utils/closet/closetTexts';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';

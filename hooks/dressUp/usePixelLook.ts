@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { adaptAppearance } from '../../common/sprite/appearanceOptions';
 import { createItemStore } from '../../stores/recordStores';
 import type { Item } from '../../types/records';
-import { getPixelLook, type PixelLook } from '../../utils/dressUp/pixelLook';
+import { applyPixelLook, getPixelLook, type PixelLook } from '../../utils/dressUp/pixelLook';
 import { useSession } from '../useSession';
 
 interface PixelLookDraft {
@@ -26,6 +26,7 @@ export function usePixelLook(item: Item): PixelLookDraft {
     isChanged: JSON.stringify(look.appearance) !== JSON.stringify(originalLook.appearance),
     setLook: ({ appearance, hiddenPattern }) =>
       setLook({ appearance: adaptAppearance(appearance, item.category), hiddenPattern }),
-    saveLook: () => itemStore.updateRecord(item.id, look),
+    saveLook: () =>
+      itemStore.updateRecord(item.id, (storedItem) => applyPixelLook(storedItem, look)),
   };
 }

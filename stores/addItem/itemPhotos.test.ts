@@ -88,7 +88,13 @@ describe('replacing an item’s photo', () => {
 });
 
 describe('removing an item’s background', () => {
-  const item = buildItem({ isCutOut: false, appearance: null, notes: 'Cold wash' });
+  const item = buildItem({
+    name: 'Weekend',
+    colour: 'Navy',
+    isCutOut: false,
+    appearance: null,
+    notes: 'Cold wash',
+  });
   const selections = [{ ...details, candidateIndexes: [0] }];
 
   async function detectItem() {

@@ -5,10 +5,10 @@ import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
 async function buildItemInput(session: UserSession, item: Item): Promise<ItemInput> {
-  const { category, appearance } = item;
+  const { category, colour, appearance } = item;
   return appearance
     ? { category, appearance }
-    : { category, image: await session.files.readBase64(item.thumbnailPath) };
+    : { category, colour, image: await session.files.readBase64(item.thumbnailPath) };
 }
 
 async function buildItemInputs(session: UserSession, itemIds: string[]): Promise<ItemInput[]> {

@@ -1,8 +1,7 @@
 import type { Cutout } from '../../common/aiJobs';
-import { adaptAppearance } from '../../common/sprite/appearanceOptions';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Item } from '../../types/records';
-import { createItem, type ItemImage } from '../../utils/itemDetails';
+import { adoptAppearance, createItem, type ItemImage } from '../../utils/itemDetails';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
@@ -32,9 +31,8 @@ async function saveCutoutItem(
   };
   // An existing appearance stays, because its owner may have edited it.
   const applyCutout = (item: Item): Item => ({
-    ...item,
+    ...(item.appearance ? item : adoptAppearance(item, cutout.appearance)),
     ...image,
-    appearance: item.appearance ?? adaptAppearance(cutout.appearance, item.category),
   });
 
   const targetItem = items.find((item) => context.kind === 'cutout' && item.id === context.itemId);

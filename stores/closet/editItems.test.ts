@@ -11,15 +11,15 @@ function createDeviceWithOutfit() {
 }
 
 describe('updateItem', () => {
-  it('adapts the appearance to a new category', async () => {
-    const device = createTestDevice({ items: [buildItem({ id: 'tee' })] });
+  it('restores the Pixel look when the category is changed back', async () => {
+    const appearance = { silhouette: 'hoodie', baseColor: '#f0c636', hemLength: 'crop' } as const;
+    const device = createTestDevice({ items: [buildItem({ id: 'tee', appearance })] });
+    const session = device.startSession();
 
-    await updateItem(device.startSession(), 'tee', { category: 'shoes' });
+    await updateItem(session, 'tee', { category: 'shoes' });
+    await updateItem(session, 'tee', { category: 'top' });
 
-    expect(device.listRecords('items')[0].appearance).toEqual({
-      silhouette: 'sneaker',
-      baseColor: '#f0c636',
-    });
+    expect(device.listRecords('items')[0].appearance).toEqual(appearance);
   });
 
   it('keeps both of two concurrent edits', async () => {

@@ -1,22 +1,16 @@
-import { adaptAppearance } from '../../common/sprite/appearanceOptions';
-import type { Item } from '../../types/records';
+import { applyItemChanges, type ItemChanges } from '../../utils/closet/applyItemChanges';
 import { listOutfitsWithItems } from '../../utils/closet/closetQuery';
 import { createItemStore, createOutfitStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
-export type ItemChanges = Partial<Pick<Item, 'name' | 'category' | 'colour' | 'notes' | 'price'>>;
-
-/** A change of category also adapts the appearance, so that the avatar can still wear the item. */
 export function updateItem(
   session: UserSession,
   itemId: string,
   changes: ItemChanges,
 ): Promise<void> {
-  return session.getStore(createItemStore).updateRecord(itemId, ({ appearance }) => ({
-    ...changes,
-    appearance:
-      appearance && changes.category ? adaptAppearance(appearance, changes.category) : appearance,
-  }));
+  return session
+    .getStore(createItemStore)
+    .updateRecord(itemId, (item) => applyItemChanges(item, changes));
 }
 
 export function setItemsArchived(

@@ -1,6 +1,8 @@
 import type { AiJobResultOf } from '../../common/aiJobs';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { GeneratedOutfit } from '../../types/records';
+import { applyGarmentCorrections } from '../../utils/dressUp/garmentCorrections';
+import { renderOutfitPng } from '../../utils/renderOutfitPng';
 import { deleteAiJob } from '../aiJobs/aiJobStores';
 import { createItemStore, createOutfitStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
@@ -25,12 +27,14 @@ export async function saveOutfit(
     itemIds: getJobItemIds(job).filter((id) => items.some((item) => item.id === id)),
     sourcePhotoPath,
     renderPath: `outfits/${job.id}.png`,
-    spriteConfig: result.spriteConfig,
+    spriteConfig: applyGarmentCorrections(job, result),
     isFavorite: false,
     createdAt: Date.now(),
   };
   await session.getStore(createOutfitStore).saveRecord(outfit, async () => {
-    await files.writeBase64(outfit.renderPath, result.render);
+    await (job.correctedGarments
+      ? files.writeBytes(outfit.renderPath, renderOutfitPng(outfit.spriteConfig))
+      : files.writeBase64(outfit.renderPath, result.render));
     if (job.photoPath && sourcePhotoPath) {
       await files.copyFile(files.getUri(job.photoPath), sourcePhotoPath);
     }

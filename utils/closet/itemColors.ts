@@ -1,15 +1,8 @@
-import { ITEM_COLORS } from '../../common/itemColors';
 import type { Item } from '../../types/records';
 
 export interface ColorCount {
   colorName: string;
   itemCount: number;
-}
-
-const SWATCHES_BY_NAME = new Map<string | null, string>(Object.entries(ITEM_COLORS));
-
-export function findSwatch(colorName: string | null): string | undefined {
-  return SWATCHES_BY_NAME.get(colorName);
 }
 
 /** Counts `items` by color, the most frequent first. Items without a color are omitted. */

@@ -1,4 +1,6 @@
-import type { HemLength, Silhouette, SleeveLength } from '../../common/sprite/schemas';
+import { nameGarment } from '../../common/garments/nameGarment';
+import { getLayer } from '../../common/sprite/layers';
+import type { HemLength, Silhouette, SleeveLength, WornGarment } from '../../common/sprite/schemas';
 
 export const SILHOUETTE_LABELS: Record<Silhouette, string> = {
   tee: 'Tee',
@@ -75,3 +77,9 @@ export const HEM_LENGTH_LABELS: Record<HemLength, string> = {
   midi: 'Midi',
   ankle: 'Ankle',
 };
+
+/** Returns a name such as "Navy striped tee". */
+export function describeGarment(garment: WornGarment): string {
+  const { name, colour } = nameGarment(garment.category, garment.appearance);
+  return getLayer(garment) === 'tights' ? `${colour} tights` : name;
+}

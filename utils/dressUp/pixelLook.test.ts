@@ -1,5 +1,5 @@
 import { buildItem } from '../../tests/support/app/builders';
-import { changeSilhouette, getPixelLook, togglePattern } from './pixelLook';
+import { applyPixelLook, changeSilhouette, getPixelLook } from './pixelLook';
 
 describe('a pixel look', () => {
   it('starts from the default silhouette and the named colour without an appearance', () => {
@@ -23,10 +23,20 @@ describe('a pixel look', () => {
     });
   });
 
-  it('restores a pattern that was switched off', () => {
-    const pattern = { kind: 'stripes' as const, colors: ['#000000'] };
-    const item = buildItem({ hiddenPattern: pattern });
+  it('gives its colour to the item and its suggested name', () => {
+    const appearance = { silhouette: 'hoodie', baseColor: '#C4283C' } as const;
 
-    expect(togglePattern(getPixelLook(item)).appearance.pattern).toEqual(pattern);
+    const item = applyPixelLook(buildItem(), { appearance, hiddenPattern: undefined });
+
+    expect(item).toMatchObject({ colour: 'Red', name: 'Red hoodie' });
+  });
+
+  it('leaves the colour and a typed name when only the shape changes', () => {
+    const appearance = { silhouette: 'hoodie', baseColor: '#f0c636' } as const;
+    const namedItem = buildItem({ name: 'Sunny', colour: 'Orange' });
+
+    const item = applyPixelLook(namedItem, { appearance, hiddenPattern: undefined });
+
+    expect(item).toMatchObject({ colour: 'Orange', name: 'Sunny' });
   });
 });

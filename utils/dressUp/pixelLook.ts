@@ -1,4 +1,11 @@
-import { ITEM_COLORS } from '../../common/itemColors';
+import {
+  getSecondColor,
+  isNamedByPattern,
+  nameSecondColor,
+} from '../../common/garments/garmentColors';
+import { nameColor } from '../../common/garments/nameColor';
+import { nameMainColor } from '../../common/garments/nameGarment';
+import { findSwatch, ITEM_COLORS } from '../../common/itemColors';
 import { adaptAppearance } from '../../common/sprite/appearanceOptions';
 import {
   SILHOUETTES_BY_CATEGORY,
@@ -7,7 +14,7 @@ import {
   type Silhouette,
 } from '../../common/sprite/schemas';
 import type { Item } from '../../types/records';
-import { findSwatch } from '../closet/itemColors';
+import { followSuggestedName } from '../itemDetails';
 
 /** The fields of an item that the Pixel look screen edits. */
 export interface PixelLook {
@@ -43,10 +50,21 @@ export function changeSilhouette(
   };
 }
 
-/** Moves the pattern between the appearance, which is drawn, and `hiddenPattern`. */
-export function togglePattern({ appearance, hiddenPattern }: PixelLook): PixelLook {
-  return {
-    appearance: { ...appearance, pattern: appearance.pattern ? undefined : hiddenPattern },
-    hiddenPattern: appearance.pattern,
-  };
+/** Returns `item` with `look`. Its colours and its suggested name follow what the look changes. */
+export function applyPixelLook(item: Item, look: PixelLook): Item {
+  const { category } = item;
+  const previous = { category, appearance: getPixelLook(item).appearance };
+  const garment = { category, appearance: look.appearance };
+  const hasNewBaseColor = look.appearance.baseColor !== previous.appearance.baseColor;
+  if (!hasNewBaseColor && getSecondColor(garment) === getSecondColor(previous)) {
+    return followSuggestedName(item, { ...item, ...look });
+  }
+  const isNamedByOldPattern = isNamedByPattern(previous.appearance, item.colour);
+  const keepsColour = !hasNewBaseColor && !isNamedByOldPattern;
+  const renamedColour = isNamedByOldPattern
+    ? nameMainColor(look.appearance)
+    : nameColor(look.appearance.baseColor);
+  const colour = keepsColour ? item.colour : renamedColour;
+  const secondColor = nameSecondColor(garment, colour);
+  return followSuggestedName(item, { ...item, ...look, colour, secondColor });
 }

@@ -6,6 +6,7 @@ import { renderSprite } from '../../common/sprite/renderSprite';
 import { resolvePixels } from '../../common/sprite/resolvePixels';
 import type { SpriteConfig } from '../../common/sprite/schemas';
 import { cropImage, type PixelRectangle } from '../../common/sprite/spriteCrops';
+import { enlargeImage } from '../enlargeImage';
 import { encodePng, MIN_SINGLE_PASS_PIXEL_COUNT } from '../png';
 import {
   createOutlineMask,
@@ -119,25 +120,6 @@ export function traceOutlinePath({ image, outlineMask }: StickerArtwork): string
     path += `M${runStart % width} ${Math.floor(runStart / width)}h${runLength}v1h-${runLength}z`;
   }
   return path;
-}
-
-/** Repeats each pixel `scale` times in both directions. */
-function enlargeImage(image: RgbaImage, scale: number): RgbaImage {
-  if (scale === 1) return image;
-  const sourcePixels = new Uint32Array(image.data.buffer);
-  const width = image.width * scale;
-  const pixels = new Uint32Array(sourcePixels.length * scale * scale);
-  for (let y = 0; y < image.height; y++) {
-    const rowStart = y * scale * width;
-    for (let x = 0; x < image.width; x++) {
-      const start = rowStart + x * scale;
-      pixels.fill(sourcePixels[y * image.width + x], start, start + scale);
-    }
-    for (let copyIndex = 1; copyIndex < scale; copyIndex++) {
-      pixels.copyWithin(rowStart + copyIndex * width, rowStart, rowStart + width);
-    }
-  }
-  return { width, height: image.height * scale, data: new Uint8Array(pixels.buffer) };
 }
 
 export function encodeSticker(artwork: StickerArtwork, outlineColor: string): Uint8Array {

@@ -22,6 +22,8 @@ export interface ExtractedGarment extends CutoutSource {
 
 export interface GarmentImage {
   category: Category;
+  /** The colour name that its owner chose, which overrides the image's. */
+  colour?: string | null;
   image: Buffer;
 }
 

@@ -132,6 +132,15 @@ describe('dressUp', () => {
     );
   });
 
+  it('draws an unread item in the colour that its owner chose', async () => {
+    const items = [{ category: 'shoes' as const, colour: 'Red', image: PHOTO }];
+    const provider = createProvider({ describeGarments: async () => [BOOTS] });
+
+    const { spriteConfig } = await provider.dressUp({ figure: FIGURE, source: { items } }, SIGNAL);
+
+    expect(spriteConfig.garments[0].appearance).toEqual({ ...BOOTS, baseColor: '#C4283C' });
+  });
+
   it('describes only the items with an image and keeps the order of all', async () => {
     const describeGarments = vi.fn(async () => [BOOTS, JEANS]);
     const shoes = { category: 'shoes' as const, image: Buffer.from('shoes') };

@@ -1,5 +1,6 @@
 import type { Box } from '../../../common/aiJobs';
 import { AppError } from '../../../common/errors';
+import { matchItemColor } from '../../../common/garments/garmentColors';
 import { arrangeLayers } from '../../../common/sprite/layers';
 import type { SpriteConfig, WornGarment } from '../../../common/sprite/schemas';
 import { varyTraits } from '../../../common/sprite/varyTraits';
@@ -44,11 +45,11 @@ export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions
   async function resolveItems(items: ProviderItem[], signal: AbortSignal): Promise<WornGarment[]> {
     const images = items.filter(isGarmentImage);
     const appearances = images.length > 0 ? await backend.describeGarments(images, signal) : [];
-    const garments = items.map((item) =>
-      isGarmentImage(item)
-        ? { category: item.category, appearance: appearances[images.indexOf(item)] }
-        : item,
-    );
+    const garments = items.map((item) => {
+      if (!isGarmentImage(item)) return item;
+      const garment = { category: item.category, appearance: appearances[images.indexOf(item)] };
+      return { ...garment, appearance: matchItemColor(garment, item.colour ?? null) };
+    });
     return arrangeLayers(garments);
   }
 

@@ -1,6 +1,6 @@
 import React from 'react';
 import { View } from 'react-native';
-import { findSwatch } from '../../../utils/closet/itemColors';
+import { findSwatch } from '../../../common/itemColors';
 import { useTheme } from '../../../utils/theme';
 
 interface ColorDotProps {

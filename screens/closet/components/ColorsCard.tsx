@@ -1,9 +1,10 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { findSwatch } from '../../../common/itemColors';
 import { AppText } from '../../../components/AppText';
 import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import type { Theme } from '../../../constants/theme';
-import { findSwatch, type ColorCount } from '../../../utils/closet/itemColors';
+import { type ColorCount } from '../../../utils/closet/itemColors';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
 import { ColorDot } from './ColorDot';
 import { StatisticCard } from './StatisticCard';

@@ -1,5 +1,6 @@
 import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { findSwatch } from '../../../common/itemColors';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ColorSwatchPicker } from '../../../components/ColorSwatchPicker';
@@ -9,7 +10,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
 import type { ClosetItemList } from '../../../hooks/closet/useClosetLists';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { countColors, findSwatch } from '../../../utils/closet/itemColors';
+import { countColors } from '../../../utils/closet/itemColors';
 import { formatCount } from '../../../utils/format';
 import { useTheme } from '../../../utils/theme';
 import { SORT_OPTIONS } from './sortOptions';

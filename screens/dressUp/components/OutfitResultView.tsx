@@ -1,7 +1,5 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppImage } from '../../../components/AppImage';
-import { AppText } from '../../../components/AppText';
 import { AppTextInput } from '../../../components/AppTextInput';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -22,6 +20,7 @@ import { useThemedStyles } from '../../../utils/theme';
 import type { FinishedAiJob } from '../../aiJobs/components/AiJobFrame';
 import { BalanceButton } from '../../components/BalanceButton';
 import { DiscardResultSheet } from './DiscardResultSheet';
+import { GarmentCorrections } from './GarmentCorrections';
 import { ResultStage } from './ResultStage';
 
 const MAX_PIECE_SIZE = 76;
@@ -37,7 +36,10 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
   const getFileUri = useFileUri();
   const showToast = useToast();
   const guard = useLeaveGuard(true);
-  const { items, name, setName, suggestedName, saveOutfit } = useOutfitResult(job, result);
+  const { spriteConfig, items, name, setName, suggestedName, saveOutfit } = useOutfitResult(
+    job,
+    result,
+  );
 
   const save = useAsyncAction(async (destination: 'closet' | 'stickerMaker') => {
     await saveOutfit();
@@ -75,11 +77,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
         </ButtonRow>
       }
     >
-      <ResultStage
-        variant="pink"
-        label="Your avatar in its new outfit"
-        config={result.spriteConfig}
-      />
+      <ResultStage variant="pink" label="Your avatar in its new outfit" config={spriteConfig} />
       <Card padding={0} style={styles.card}>
         <View style={styles.nameRow}>
           <AppTextInput
@@ -106,14 +104,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
               style={styles.piece}
             />
           ))}
-          {photoUri && (
-            <>
-              <AppImage source={{ uri: photoUri }} label="Your photo" style={styles.photo} />
-              <AppText color="textSecondary" style={styles.photoCaption}>
-                Drawn from your photo
-              </AppText>
-            </>
-          )}
+          {photoUri && <GarmentCorrections job={job} result={result} photoUri={photoUri} />}
         </View>
       </Card>
       <DiscardResultSheet subject="outfit" guard={guard} deleteResult={deleteJob} />
@@ -121,7 +112,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
   );
 };
 
-const createStyles = ({ radii, spacing, typography }: Theme) =>
+const createStyles = ({ spacing, typography }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.xs },
     nameRow: { justifyContent: 'center', marginTop: spacing.xs, marginHorizontal: spacing.lg },
@@ -138,7 +129,5 @@ const createStyles = ({ radii, spacing, typography }: Theme) =>
       marginBottom: spacing.lg,
     },
     piece: { flex: 1, maxWidth: MAX_PIECE_SIZE, aspectRatio: 1 },
-    photo: { width: 48, height: 64, borderRadius: radii.thumbnail },
-    photoCaption: { flex: 1, marginLeft: spacing.xs },
     saveButton: { minWidth: 132 },
   });

@@ -1,5 +1,10 @@
 import React from 'react';
 import type { Category } from '../../../common/category';
+import {
+  getSecondColor,
+  setBaseColor,
+  setSecondColor,
+} from '../../../common/garments/garmentColors';
 import { ITEM_COLORS } from '../../../common/itemColors';
 import {
   getDefaultLengths,
@@ -14,13 +19,18 @@ import {
   type Silhouette,
   type SpriteConfig,
 } from '../../../common/sprite/schemas';
-import { ListRow } from '../../../components/ListRow';
 import {
   HEM_LENGTH_LABELS,
   SILHOUETTE_LABELS,
   SLEEVE_LENGTH_LABELS,
 } from '../../../utils/dressUp/garmentLabels';
-import { changeSilhouette, togglePattern, type PixelLook } from '../../../utils/dressUp/pixelLook';
+import {
+  choosePattern,
+  getPatternChoice,
+  listPatternChoices,
+  PATTERN_LABELS,
+} from '../../../utils/dressUp/patternChoices';
+import { changeSilhouette, type PixelLook } from '../../../utils/dressUp/pixelLook';
 import { ChoiceRow, ColorRow } from './OptionRows';
 
 const GARMENT_COLORS = Object.entries(ITEM_COLORS).map(([name, color]) => ({ name, color }));
@@ -41,10 +51,9 @@ export const PixelLookOptions: React.FC<PixelLookOptionsProps> = ({
   getConfig,
   onChange,
 }) => {
-  const { appearance, hiddenPattern } = look;
+  const { appearance } = look;
   const lengths = { ...getDefaultLengths(appearance.silhouette), ...appearance };
   const hemLengths = getHemLengthOptions(category, appearance.silhouette);
-  const hasPattern = supportsPattern(category) && Boolean(appearance.pattern ?? hiddenPattern);
   const updateAppearance = (changes: Partial<GarmentAppearance>): void =>
     onChange({ ...look, appearance: { ...appearance, ...changes } });
   const applySilhouette = (silhouette: Silhouette): GarmentAppearance =>
@@ -59,7 +68,7 @@ export const PixelLookOptions: React.FC<PixelLookOptionsProps> = ({
         value={appearance.silhouette}
         onChange={(silhouette) => updateAppearance(applySilhouette(silhouette))}
         preview={{
-          crop: category === 'top' || category === 'accessory' ? 'bust' : 'full',
+          crop: category === 'top' ? 'bust' : 'full',
           getConfig: (silhouette) => getConfig(applySilhouette(silhouette)),
           hasLabels: true,
         }}
@@ -69,7 +78,23 @@ export const PixelLookOptions: React.FC<PixelLookOptionsProps> = ({
         palette={GARMENT_COLORS}
         originalColor={original.baseColor}
         value={appearance.baseColor}
-        onChange={(baseColor) => updateAppearance({ baseColor })}
+        onChange={(color) => updateAppearance(setBaseColor(appearance, color))}
+      />
+      {supportsPattern(category) && (
+        <ChoiceRow
+          title="Pattern"
+          options={listPatternChoices(look)}
+          labels={PATTERN_LABELS}
+          value={getPatternChoice(look)}
+          onChange={(choice) => onChange(choosePattern(look, choice))}
+        />
+      )}
+      <ColorRow
+        title="Second colour"
+        palette={GARMENT_COLORS}
+        originalColor={getSecondColor({ category, appearance: original }) ?? ITEM_COLORS.White}
+        value={getSecondColor({ category, appearance }) ?? ''}
+        onChange={(color) => updateAppearance(setSecondColor({ category, appearance }, color))}
       />
       {hasSleeves(category) && lengths.sleeveLength && (
         <ChoiceRow
@@ -80,14 +105,14 @@ export const PixelLookOptions: React.FC<PixelLookOptionsProps> = ({
           onChange={(sleeveLength) => updateAppearance({ sleeveLength })}
         />
       )}
-      {original.sleeveColor && (
+      {hasSleeves(category) && lengths.sleeveLength !== 'none' && (
         <ColorRow
           title="Sleeve colour"
           palette={[
             { name: 'Same as the body', color: appearance.baseColor },
             ...GARMENT_COLORS.filter(({ color }) => color !== appearance.baseColor),
           ]}
-          originalColor={original.sleeveColor}
+          originalColor={original.sleeveColor ?? appearance.baseColor}
           value={appearance.sleeveColor ?? appearance.baseColor}
           onChange={(color) =>
             updateAppearance({ sleeveColor: color === appearance.baseColor ? undefined : color })
@@ -101,13 +126,6 @@ export const PixelLookOptions: React.FC<PixelLookOptionsProps> = ({
           labels={HEM_LENGTH_LABELS}
           value={lengths.hemLength}
           onChange={(hemLength) => updateAppearance({ hemLength })}
-        />
-      )}
-      {hasPattern && (
-        <ListRow
-          title="Show the pattern"
-          switchValue={appearance.pattern !== undefined}
-          onPress={() => onChange(togglePattern(look))}
         />
       )}
     </>

@@ -16,7 +16,7 @@ async function decodePhoto(base64: string): Promise<Buffer> {
 function decodeItems(items: ItemInput[]): Promise<ProviderItem[]> {
   return Promise.all(
     items.map(async (item) =>
-      'image' in item ? { category: item.category, image: await decodePhoto(item.image) } : item,
+      'image' in item ? { ...item, image: await decodePhoto(item.image) } : item,
     ),
   );
 }
