@@ -36,6 +36,7 @@ export const errorCodeSchema = z.enum([
   'consentRequired',
   'tooManyRunningJobs',
   'tooManyRefundedDetections',
+  'tooManyRefundedPictures',
   'unsupportedImage',
   'imageTooLarge',
   'noClothingFound',
@@ -45,6 +46,8 @@ export const errorCodeSchema = z.enum([
   'aiTimeout',
   'jobNotReceived',
   'selectionExpired',
+  'resultExpired',
+  'purchaseRefunded',
   // Friends and shared snaps
   'unknownHandle',
   'ownHandle',
@@ -56,6 +59,7 @@ export const errorCodeSchema = z.enum([
   'foreignQrCode',
   'unsupportedMedia',
   'mediaTooLarge',
+  'uploadLimitReached',
   'staleRevision',
   // Device
   'galleryPermissionDenied',

@@ -34,6 +34,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   consentRequired: 'AI features are off until you agree to them.',
   tooManyRunningJobs: 'Three pictures are already being made. Try again when one is ready.',
   tooManyRefundedDetections: 'That’s 50 photos today with nothing kept. Try again tomorrow.',
+  tooManyRefundedPictures: 'That’s 50 pictures today that we couldn’t make. Try again tomorrow.',
   unsupportedImage: 'We can’t open that photo. It may be damaged, or not a picture.',
   imageTooLarge: 'That photo is too big. The limit is 8 MB and 16 megapixels.',
   noClothingFound: 'Try a plain background, with the whole piece in view.',
@@ -43,6 +44,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   aiTimeout: 'It took longer than 90 seconds, so we stopped.',
   jobNotReceived: 'The connection dropped before it reached us.',
   selectionExpired: 'These pieces waited more than a day, so we let them go.',
+  resultExpired: 'This waited more than 90 days for your phone, so we let it go.',
+  purchaseRefunded: 'The store refunded the tokens that paid for this.',
 
   unknownHandle: 'No user with that ID',
   ownHandle: 'That’s your own ID.',
@@ -54,6 +57,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   foreignQrCode: 'That isn’t a Pixdrobe friend code.',
   unsupportedMedia: 'Only photos and videos can be shared.',
   mediaTooLarge: 'That snap is too big to share. The limit is 12 MB.',
+  uploadLimitReached: 'That’s all you can share in a day: 200 snaps or 250 MB. Try again tomorrow.',
   staleRevision: 'This snap changed while it was being shared. Try again.',
 
   galleryPermissionDenied: 'Allow Pixdrobe to add photos in your phone’s Settings.',

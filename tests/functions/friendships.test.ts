@@ -13,6 +13,7 @@ import {
 import { reportUser } from '../../functions/src/social/friends/reportUser';
 import { RATE_LIMITS } from '../../functions/src/social/rateLimits';
 import { setLike } from '../../functions/src/social/snaps/likes';
+import { withdrawSnap } from '../../functions/src/social/snaps/snapVisibility';
 import {
   getFriendshipReference,
   getUserCollection,
@@ -133,10 +134,11 @@ it.each([
 });
 
 describe.each([
-  ['friendRequest', () => sendRequestTo(context, mia, zuri)],
-  ['upload', () => storeUpload(context, mia, createVideo())],
-  ['report', reportZuri],
-] as const)('the %s rate limit', (action, sendRequest) => {
+  ['friendRequest', () => sendRequestTo(context, mia, zuri), 'rateLimited'],
+  ['upload', () => storeUpload(context, mia, createVideo()), 'uploadLimitReached'],
+  ['report', reportZuri, 'rateLimited'],
+  ['unsharedWithdrawal', () => withdrawSnap(context, mia, 'unknown'), 'rateLimited'],
+] as const)('the %s rate limit', (action, sendRequest, code) => {
   const { maxRequestCount, windowMs } = RATE_LIMITS[action];
   const setRequestCount = (requestCount: number) =>
     getUserCollection(context.firestore, mia, 'rateLimits')
@@ -148,7 +150,7 @@ describe.each([
 
     await sendRequest();
 
-    await expect(sendRequest()).rejects.toMatchObject({ code: 'rateLimited' });
+    await expect(sendRequest()).rejects.toMatchObject({ code });
   });
 
   it('starts again with the next window', async () => {

@@ -26,6 +26,8 @@ const READERS_BY_PATH: Record<string, string[]> = {
   'users/owner/rateLimits/upload': [],
   'profiles/owner': [...OWNER_AND_FRIENDS, 'addressee'],
   'friendships/friend_owner': ['owner', 'friend'],
+  'friendshipCleanups/owner_stranger': [],
+  'deletionReceipts/hash': [],
   'handles/owner': [],
   'inviteCodes/ABC234': [],
   'purchases/purchase': [],

@@ -1,10 +1,10 @@
 import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { runAccountTransaction, updateAccount } from '../accounts/lockAccount';
+import { processDueDocuments } from '../processDueDocuments';
 import type { ServerContext } from '../ServerContext';
 import { revokePack, revokePlanPeriod } from '../tokens/revocation';
 import { getGrants, type GrantRecord } from './billingDocuments';
 import { DAY_MS, getRefundCheckTime } from './checkSchedule';
-import { processDueDocuments } from './processDueDocuments';
 import type { ReceiptVerifierLoader } from './ReceiptVerifier';
 import { acknowledgePurchase } from './verifyReceipt';
 

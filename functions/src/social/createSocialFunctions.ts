@@ -19,6 +19,7 @@ import { createCallable } from '../createCallable';
 import type { FunctionMap } from '../FunctionMap';
 import { logError } from '../logError';
 import type { ServerContext } from '../ServerContext';
+import { cleanUpSocialData } from './cleanUpSocialData';
 import { blockUser, removeFriend, unblockUser } from './friends/endFriendship';
 import { respondToFriendRequest, sendFriendRequest } from './friends/friendRequests';
 import { reportUser } from './friends/reportUser';
@@ -26,7 +27,6 @@ import type { PushSender } from './PushSender';
 import { setLike } from './snaps/likes';
 import { getSnapState, publishSnap, withdrawSnap } from './snaps/snapVisibility';
 import { handleMediaRequest } from './uploads/handleMediaRequest';
-import { deleteAbandonedUploads } from './uploads/uploads';
 
 export interface SocialDependencies {
   /** Null sends no push messages. */
@@ -92,8 +92,8 @@ export function createSocialFunctions(
       { memory: '1GiB', concurrency: 8, timeoutSeconds: 300 },
       (request, response) => handleMediaRequest(context, request, response),
     ),
-    deleteExpiredMedia: onSchedule({ schedule: 'every 60 minutes', timeoutSeconds: 300 }, () =>
-      deleteAbandonedUploads(context),
+    deleteExpiredMedia: onSchedule({ schedule: 'every 10 minutes', timeoutSeconds: 300 }, () =>
+      cleanUpSocialData(context),
     ),
   };
 }

@@ -3,6 +3,7 @@ import { iterateDocuments } from '../iterateDocuments';
 import type { ServerContext } from '../ServerContext';
 import { deleteLikes } from './snaps/likes';
 import {
+  getCleanupCollection,
   getReportCollection,
   getUserCollection,
   queryFriendships,
@@ -27,6 +28,7 @@ export async function deleteSocialData(context: ServerContext, uid: string): Pro
   // Without friendships, nobody can read the user's snaps and no like can be added.
   await deleteMatches(queryFriendships(firestore, uid));
   await deleteLikes(firestore, queryLikesBy(firestore, uid));
+  await deleteMatches(getCleanupCollection(firestore).where('memberIds', 'array-contains', uid));
   await deleteMatches(firestore.collectionGroup('blockedUsers').where('userId', '==', uid));
   await deleteMatches(getReportCollection(firestore).where('reporterId', '==', uid));
   await deleteMatches(getReportCollection(firestore).where('reportedId', '==', uid));

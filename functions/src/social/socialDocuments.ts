@@ -18,6 +18,7 @@ import type {
   ReportReason,
   SharedSnap,
 } from '../../../common/social';
+import type { QuotaUsage } from '../consumeQuota';
 
 /** The document `users/{uid}/uploads/{mediaKey}`. Its blob is deleted before it. */
 interface UploadRecord {
@@ -36,12 +37,20 @@ export interface ReportRecord {
   createdAt: number;
 }
 
+/** The document `friendshipCleanups/{friendshipId}`, which exists until an ended friendship has no likes. */
+export interface FriendshipCleanup {
+  memberIds: string[];
+}
+
 /** The documents of each subcollection of `users/{uid}`. */
 interface UserCollections {
   blockedUsers: BlockedUser;
-  rateLimits: { windowEndsAt: number; requestCount: number };
-  /** Outlives the snap, so that a publish from before a deletion is still refused. */
-  snapRevisions: { revision: number };
+  rateLimits: QuotaUsage;
+  /**
+   * Outlives the snap, so that a publish from before a deletion is still refused. Only the revision
+   * of a snap that was never shared has `expiresAt`.
+   */
+  snapRevisions: { revision: number; expiresAt?: number };
   snaps: SharedSnap;
   uploads: UploadRecord;
 }
@@ -97,6 +106,12 @@ export function getFriendshipReference(
 
 export function queryFriendships(firestore: Firestore, uid: string): Query<Friendship> {
   return getFriendshipCollection(firestore).where('memberIds', 'array-contains', uid);
+}
+
+export function getCleanupCollection(firestore: Firestore): CollectionReference<FriendshipCleanup> {
+  return firestore
+    .collection('friendshipCleanups')
+    .withConverter(createConverter<FriendshipCleanup>());
 }
 
 export function getReportCollection(firestore: Firestore): CollectionReference<ReportRecord> {

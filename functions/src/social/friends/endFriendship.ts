@@ -2,17 +2,8 @@ import { AppError } from '../../../../common/errors';
 import { getProfileReference } from '../../accounts/accountDocuments';
 import { runAccountTransaction } from '../../accounts/lockAccount';
 import type { ServerContext } from '../../ServerContext';
-import { deleteLikes } from '../snaps/likes';
-import { getFriendshipReference, getUserCollection, queryLikesBy } from '../socialDocuments';
-
-async function deleteMutualLikes(
-  { firestore }: ServerContext,
-  uid: string,
-  otherId: string,
-): Promise<void> {
-  await deleteLikes(firestore, queryLikesBy(firestore, uid).where('ownerId', '==', otherId));
-  await deleteLikes(firestore, queryLikesBy(firestore, otherId).where('ownerId', '==', uid));
-}
+import { getUserCollection } from '../socialDocuments';
+import { deleteFriendship, finishCleanup } from './friendshipCleanup';
 
 /** Deletes the friendship or request between the two users, and their likes of each other's snaps. */
 export async function removeFriend(
@@ -20,10 +11,11 @@ export async function removeFriend(
   uid: string,
   otherId: string,
 ): Promise<void> {
-  await runAccountTransaction(context, uid, ({ transaction }) => {
-    transaction.delete(getFriendshipReference(context.firestore, uid, otherId));
-  });
-  await deleteMutualLikes(context, uid, otherId);
+  const { firestore } = context;
+  const marker = await runAccountTransaction(context, uid, ({ transaction }) =>
+    deleteFriendship(firestore, transaction, uid, otherId),
+  );
+  await finishCleanup(firestore, marker);
 }
 
 /** Has the effect of `removeFriend`, and hides the handle of `uid` from `userId`. */
@@ -34,15 +26,14 @@ export async function blockUser(
 ): Promise<void> {
   const { firestore } = context;
   if (userId === uid) throw new AppError('ownHandle', `userId ${userId} is the caller's`);
-  await runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
+  const marker = await runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
     const profile = (await transaction.get(getProfileReference(firestore, userId))).data();
     if (!profile) throw new AppError('notFound', `userId ${userId} has no profile`);
     const blockedUser = { userId, handle: profile.handle, createdAt: nowMs };
-    transaction
-      .set(getUserCollection(firestore, uid, 'blockedUsers').doc(userId), blockedUser)
-      .delete(getFriendshipReference(firestore, uid, userId));
+    transaction.set(getUserCollection(firestore, uid, 'blockedUsers').doc(userId), blockedUser);
+    return deleteFriendship(firestore, transaction, uid, userId);
   });
-  await deleteMutualLikes(context, uid, userId);
+  await finishCleanup(firestore, marker);
 }
 
 export function unblockUser(context: ServerContext, uid: string, userId: string): Promise<void> {

@@ -1,10 +1,11 @@
-import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../../common/errors';
 import type { Like } from '../../../../common/social';
 import { runAccountTransaction } from '../../accounts/lockAccount';
-import { iterateDocuments } from '../../iterateDocuments';
 import type { ServerContext } from '../../ServerContext';
 import { getFriendshipReference, getLikeCollection, getUserCollection } from '../socialDocuments';
+
+const DELETION_PAGE_SIZE = 200;
 
 interface LikeRequest {
   ownerId: string;
@@ -41,17 +42,39 @@ export async function setLike(
   });
 }
 
-/** Deletes each like of `query` together with its share of its snap's `likeCount`. */
+/**
+ * Deletes one page of each of `queries`, with each like's share of its snap's `likeCount`. Resolves
+ * to false when no like was left. It must precede the other writes of `transaction`.
+ */
+export async function deleteLikePage(
+  firestore: Firestore,
+  transaction: Transaction,
+  queries: Query<Like>[],
+): Promise<boolean> {
+  const pages = await Promise.all(
+    queries.map((query) => transaction.get(query.limit(DELETION_PAGE_SIZE))),
+  );
+  const likes = pages.flatMap(({ docs }) => docs);
+  if (likes.length === 0) return false;
+  const snaps = await transaction.getAll(
+    ...likes.map((like) => {
+      const { ownerId, snapId } = like.data();
+      return getUserCollection(firestore, ownerId, 'snaps').doc(snapId);
+    }),
+  );
+  for (const like of likes) transaction.delete(like.ref);
+  // A snap is absent while its owner's account is being deleted.
+  for (const snap of snaps.filter(({ exists }) => exists)) {
+    transaction.update(snap.ref, { likeCount: FieldValue.increment(-1) });
+  }
+  return true;
+}
+
 export async function deleteLikes(firestore: Firestore, query: Query<Like>): Promise<void> {
-  for await (const like of iterateDocuments(query)) {
-    const { ownerId, snapId } = like.data();
-    const snapReference = getUserCollection(firestore, ownerId, 'snaps').doc(snapId);
-    await firestore.runTransaction(async (transaction) => {
-      // The snap is absent while its owner's account is being deleted.
-      const isCounted =
-        (await transaction.get(snapReference)).exists && (await transaction.get(like.ref)).exists;
-      transaction.delete(like.ref);
-      if (isCounted) transaction.update(snapReference, { likeCount: FieldValue.increment(-1) });
-    });
+  let hasMore = true;
+  while (hasMore) {
+    hasMore = await firestore.runTransaction((transaction) =>
+      deleteLikePage(firestore, transaction, [query]),
+    );
   }
 }

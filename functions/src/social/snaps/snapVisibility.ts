@@ -1,11 +1,16 @@
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { PublishRequest } from '../../../../common/callables/snaps';
 import { AppError } from '../../../../common/errors';
-import type { SharedSnap } from '../../../../common/social';
+import type { SharedSnap, SnapDescription } from '../../../../common/social';
 import { runAccountTransaction } from '../../accounts/lockAccount';
+import { DAY_MS } from '../../consumeQuota';
 import type { ServerContext } from '../../ServerContext';
+import { countRequest } from '../rateLimits';
 import { getLikeCollection, getUserCollection } from '../socialDocuments';
 import { discardUpload, EXPIRED_TIME } from '../uploads/uploads';
+
+export const UNSHARED_REVISION_LIFETIME_MS = 90 * DAY_MS;
+const MAX_ASPECT_RATIO = 10;
 
 interface SnapState {
   revision: number;
@@ -38,6 +43,21 @@ export function getSnapState(
   );
 }
 
+function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** A wrong device clock must not pin a snap to the top of the feed, nor any value break its layout. */
+function clampDescription(description: SnapDescription, nowMs: number): SnapDescription {
+  const { createdAt, aspectRatio, durationMs } = description;
+  return {
+    ...description,
+    createdAt: clampValue(Math.round(createdAt), 0, nowMs),
+    aspectRatio: clampValue(aspectRatio, 1 / MAX_ASPECT_RATIO, MAX_ASPECT_RATIO),
+    durationMs: durationMs && Math.min(durationMs, DAY_MS),
+  };
+}
+
 /**
  * Shares the caller's upload `mediaKey` as `snapId`. Rejects with 'staleRevision' if the snap was
  * withdrawn since `revision`. A snap that is already shared keeps its media and likes.
@@ -61,9 +81,7 @@ export function publishSnap(
       throw new AppError('notFound', `mediaKey ${mediaKey} is not an unused upload of uid ${uid}`);
     }
     const sharedSnap: SharedSnap = {
-      ...description,
-      // A wrong device clock must not pin a snap to the top of the feed.
-      createdAt: Math.min(description.createdAt, nowMs),
+      ...clampDescription(description, nowMs),
       mediaKey,
       mediaType: upload.mediaType,
       likeCount: 0,
@@ -71,6 +89,7 @@ export function publishSnap(
     };
     transaction
       .create(getUserCollection(firestore, uid, 'snaps').doc(snapId), sharedSnap)
+      .set(getUserCollection(firestore, uid, 'snapRevisions').doc(snapId), { revision })
       .update(uploadReference, { expiresAt: null });
     return sharedSnap;
   });
@@ -84,13 +103,21 @@ export async function withdrawSnap(
 ): Promise<void> {
   const { firestore } = context;
   const snapReference = getUserCollection(firestore, uid, 'snaps').doc(snapId);
-  const mediaKey = await runAccountTransaction(context, uid, async ({ transaction }) => {
+  const mediaKey = await runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
     const sharedSnap = (await transaction.get(snapReference)).data();
-    const likes = await transaction.get(getLikeCollection(snapReference));
     const revisionReference = getUserCollection(firestore, uid, 'snapRevisions').doc(snapId);
-    transaction.set(revisionReference, { revision: FieldValue.increment(1) }, { merge: true });
-    if (!sharedSnap) return null;
+    const previousRevision = (await transaction.get(revisionReference)).data();
+    const revision = (previousRevision?.revision ?? 0) + 1;
+    if (!sharedSnap) {
+      await countRequest(context, transaction, uid, 'unsharedWithdrawal');
+      const isNeverShared = !previousRevision || previousRevision.expiresAt !== undefined;
+      const expiresAt = nowMs + UNSHARED_REVISION_LIFETIME_MS;
+      transaction.set(revisionReference, isNeverShared ? { revision, expiresAt } : { revision });
+      return null;
+    }
 
+    const likes = await transaction.get(getLikeCollection(snapReference));
+    transaction.set(revisionReference, { revision });
     for (const like of likes.docs) transaction.delete(like.ref);
     const uploadReference = getUserCollection(firestore, uid, 'uploads').doc(sharedSnap.mediaKey);
     transaction.delete(snapReference).update(uploadReference, { expiresAt: EXPIRED_TIME });

@@ -13,7 +13,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   notFound: 404,
   mediaTooLarge: 413,
   unsupportedMedia: 415,
-  rateLimited: 429,
+  uploadLimitReached: 429,
   unknown: 500,
 };
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '../../../../common/errors';
-import { readAccount } from '../../accounts/lockAccount';
-import { iterateDocuments } from '../../iterateDocuments';
+import { readAccount, runAccountTransaction } from '../../accounts/lockAccount';
 import type { BlobMetadata } from '../../media/BlobStore';
 import { sanitizeMedia } from '../../media/sanitizeMedia';
+import { processDueDocuments } from '../../processDueDocuments';
 import type { ServerContext } from '../../ServerContext';
-import { enforceRateLimit } from '../rateLimits';
+import { countRequest, enforceRateLimit } from '../rateLimits';
 import { getFriendshipReference, getUserCollection, queryExpiredUploads } from '../socialDocuments';
 
 export const UPLOAD_LIFETIME_MS = 60 * 60 * 1000;
@@ -18,15 +18,16 @@ export async function storeUpload(
   uid: string,
   bytes: Buffer,
 ): Promise<string> {
-  const { firestore, blobStore, clock } = context;
+  const { firestore, blobStore } = context;
   await enforceRateLimit(context, uid, 'upload');
   const { mediaType, contentType, bytes: sanitizedBytes } = await sanitizeMedia(bytes);
   const mediaKey = `snap-${randomUUID()}`;
-  const expiresAt = clock.getNowMs() + UPLOAD_LIFETIME_MS;
   // The record comes first, so that the schedule finds the blob of an interrupted upload.
-  await getUserCollection(firestore, uid, 'uploads')
-    .doc(mediaKey)
-    .create({ ownerId: uid, mediaType, expiresAt });
+  await runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
+    await countRequest(context, transaction, uid, 'storedUpload', sanitizedBytes.length);
+    const upload = { ownerId: uid, mediaType, expiresAt: nowMs + UPLOAD_LIFETIME_MS };
+    transaction.set(getUserCollection(firestore, uid, 'uploads').doc(mediaKey), upload);
+  });
   await blobStore.put(mediaKey, sanitizedBytes, { ownerId: uid, contentType });
   try {
     await readAccount(context, uid);
@@ -56,11 +57,11 @@ export async function discardUpload(
   await reference.delete();
 }
 
-export async function deleteAbandonedUploads(context: ServerContext): Promise<void> {
+export function deleteAbandonedUploads(context: ServerContext): Promise<void> {
   const expiredUploads = queryExpiredUploads(context.firestore, context.clock.getNowMs());
-  for await (const upload of iterateDocuments(expiredUploads)) {
-    await discardUpload(context, upload.data().ownerId, upload.id);
-  }
+  return processDueDocuments(expiredUploads, (upload) =>
+    discardUpload(context, upload.data().ownerId, upload.id),
+  );
 }
 
 /** Rejects with 'notFound' unless `mediaKey` is shared now, by `uid` or by a friend of `uid`. */

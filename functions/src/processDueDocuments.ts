@@ -1,21 +1,21 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { getErrorCode } from '../../../common/errors';
-import { iterateDocuments } from '../iterateDocuments';
-import { logError } from '../logError';
+import { getErrorCode } from '../../common/errors';
+import { iterateDocuments } from './iterateDocuments';
+import { logError } from './logError';
 
 const CONCURRENCY = 10;
 
 /** Runs `processDocument` on every result of `query`. One failure does not stop the others. */
 export async function processDueDocuments<Data>(
   query: Query<Data>,
-  processDocument: (document: QueryDocumentSnapshot<Data>) => Promise<void>,
+  processDocument: (document: QueryDocumentSnapshot<Data>) => Promise<unknown>,
 ): Promise<void> {
   const documents = iterateDocuments(query);
   const runWorker = async (): Promise<void> => {
     for await (const document of documents) {
       await processDocument(document).catch((error) => {
         if (getErrorCode(error) === 'accountNotFound') return;
-        logError(`Scheduled check of ${document.ref.path} failed`, error);
+        logError(`Scheduled processing of ${document.ref.path} failed`, error);
       });
     }
   };
