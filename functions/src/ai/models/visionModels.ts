@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Size } from '../image/geometry';
+import { createFaceDetector, type FaceDetector } from './faceDetector';
 
 const U2NETP_SHA256 = '309c8469258dda742793dce0ebea8e6dd393174f89934733ecc8b14c76f4ddd8';
 
@@ -18,6 +19,7 @@ export interface VisionModels {
   objectClassifier: VisionModel;
   /** Labels each pixel of a crop around a person. */
   parser: VisionModel;
+  faceDetector: FaceDetector;
 }
 
 export interface VisionModelsOptions {
@@ -74,21 +76,23 @@ export function createVisionModels({
     classifier: createTrainedModel('garment-classifier.onnx'),
     objectClassifier: createTrainedModel('object-classifier.onnx'),
     parser: createTrainedModel('person-parser.onnx'),
+    faceDetector: createFaceDetector(threadCount),
   };
 }
 
 /** Returns `models` whose runs reject once `signal` has aborted. A run in progress completes. */
 export function bindAbortSignal(models: VisionModels, signal: AbortSignal): VisionModels {
   const bindModel =
-    (model: VisionModel): VisionModel =>
-    async (input, size) => {
+    <Inputs extends unknown[], Output>(model: (...inputs: Inputs) => Promise<Output>) =>
+    async (...inputs: Inputs): Promise<Output> => {
       signal.throwIfAborted();
-      return model(input, size);
+      return model(...inputs);
     };
   return {
     foreground: bindModel(models.foreground),
     classifier: bindModel(models.classifier),
     objectClassifier: bindModel(models.objectClassifier),
     parser: bindModel(models.parser),
+    faceDetector: bindModel(models.faceDetector),
   };
 }
