@@ -39,7 +39,16 @@ const FEATURES = [
   'account',
 ];
 /** A directory of functions/src/ai/ may import only the directories before it. */
-const AI_DIRECTORIES = ['image', 'models', 'appearance', 'embedded', 'film', 'render', 'remote'];
+const AI_DIRECTORIES = [
+  'image',
+  'models',
+  'appearance',
+  'embedded',
+  'face',
+  'film',
+  'render',
+  'remote',
+];
 
 /** Returns the zones that forbid each of `names` to import a later one. */
 function listOrderedZones(names, listTargets, listSources) {

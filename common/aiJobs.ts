@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { categorySchema } from './category';
 import { errorCodeSchema } from './errors';
+import { filmPlaceSchema } from './film/filmPlace';
+import { timeOfDaySchema } from './scenes/sceneConfig';
 import {
   avatarTraitsSchema,
   bodyShapeSchema,
@@ -81,7 +83,9 @@ export const aiJobInputSchema = z.discriminatedUnion('kind', [
     kind: z.literal('film'),
     photo: imageSchema,
     figure: figureSchema,
-    items: itemInputsSchema,
+    /** Null to wear the clothes of `photo`. */
+    items: itemInputsSchema.nullable(),
+    timeOfDay: timeOfDaySchema,
   }),
 ]);
 export type AiJobInput = z.infer<typeof aiJobInputSchema>;
@@ -133,6 +137,8 @@ export type Cutout = z.infer<typeof cutoutSchema>;
 
 /** `render` is a PNG. From items, `spriteConfig.garments` has the order of the request's `items`. */
 const renderFields = { render: imageSchema, spriteConfig: spriteConfigSchema };
+/** A film of format 1 has no `place`, and so only the scene of its render. */
+const filmFields = { place: filmPlaceSchema.optional() };
 
 const cutoutResultSchemas = [
   z.object({ kind: z.literal('candidates'), candidates: z.array(candidateSchema) }),
@@ -143,7 +149,7 @@ export const aiJobResultSchema = z.discriminatedUnion('kind', [
   ...cutoutResultSchemas,
   z.object({ kind: z.literal('avatar'), ...renderFields }),
   z.object({ kind: z.literal('dressUp'), ...renderFields }),
-  z.object({ kind: z.literal('film'), ...renderFields }),
+  z.object({ kind: z.literal('film'), ...renderFields, ...filmFields }),
 ]);
 export type AiJobResult = z.infer<typeof aiJobResultSchema>;
 export type AiJobResultOf<Kind extends AiJobResult['kind']> = Extract<AiJobResult, { kind: Kind }>;
@@ -153,6 +159,7 @@ export const serverRenderSchema = z.object({
   kind: z.enum(['avatar', 'dressUp', 'film']),
   render: imageSchema,
   spriteConfig: spriteConfigSchema.omit({ bodyShape: true }),
+  ...filmFields,
 });
 const serverResultSchema = z.discriminatedUnion('kind', [
   ...cutoutResultSchemas,

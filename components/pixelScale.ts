@@ -4,3 +4,8 @@ import { PixelRatio } from 'react-native';
 export function snapToDevicePixels(scale: number): number {
   return Math.max(PixelRatio.roundToNearestPixel(scale), 1 / PixelRatio.get());
 }
+
+/** Returns the least scale of whole device pixels at which `artLength` covers `length` points. */
+export function getCoverScale(length: number, artLength: number): number {
+  return Math.ceil((length / artLength) * PixelRatio.get()) / PixelRatio.get();
+}

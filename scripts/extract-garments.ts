@@ -2,13 +2,13 @@
 import { createAiProvider } from '../functions/src/ai/createAiProvider';
 import { createConfiguredBackend } from '../functions/src/ai/createConfiguredBackend';
 import { extractDirectory } from './evaluation/extractDirectory';
-import { ASSETS_DIRECTORY, MODELS_DIRECTORY, runCommand } from './evaluation/runCommand';
+import { MODELS_DIRECTORY, runCommand } from './evaluation/runCommand';
 
 runCommand(['input_directory', 'output_directory'], async (inputDirectory, outputDirectory) => {
   const backend = createConfiguredBackend({
     environment: process.env,
     modelsDirectory: MODELS_DIRECTORY,
   });
-  const provider = createAiProvider({ backend, assetsDirectory: ASSETS_DIRECTORY });
+  const provider = createAiProvider({ backend });
   await extractDirectory(provider, inputDirectory, outputDirectory);
 });

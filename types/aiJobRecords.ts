@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { categorySchema } from '../common/category';
 import { errorCodeSchema } from '../common/errors';
+import { filmSceneNameSchema } from '../common/film/filmPlace';
+import { timeOfDaySchema } from '../common/scenes/sceneConfig';
 import {
   avatarTraitsSchema,
   bodyShapeSchema,
   figureSchema,
   wornGarmentSchema,
 } from '../common/sprite/schemas';
-import { MAX_NAME_LENGTH, wornOutfitSchema } from './records';
+import { MAX_NAME_LENGTH, visibilitySchema, wornOutfitSchema } from './records';
 
 /** What a job is for. With the job's photo, it is enough to send the job again. */
 export const aiJobContextSchema = z.discriminatedUnion('kind', [
@@ -34,9 +36,13 @@ export const aiJobContextSchema = z.discriminatedUnion('kind', [
     wornOutfit: wornOutfitSchema,
     /** The garments of a saved outfit; null to wear the items of `wornOutfit`. */
     garments: z.array(wornGarmentSchema).nullable(),
+    /** True to wear the clothes of the job's photo instead. */
+    isOutfitFromPhoto: z.boolean().optional(),
+    timeOfDay: timeOfDaySchema.optional(),
   }),
 ]);
 export type AiJobContext = z.infer<typeof aiJobContextSchema>;
+export type FilmContext = Extract<AiJobContext, { kind: 'film' }>;
 
 /** One item that the user keeps from a cut-out job. */
 export const cutoutSelectionSchema = z.object({
@@ -58,6 +64,20 @@ export type CandidateDraft = z.infer<typeof candidateDraftSchema>;
 /** A garment that was read from a photo, as the user corrected it. */
 const correctedGarmentSchema = wornGarmentSchema.extend({ isRemoved: z.boolean().optional() });
 export type CorrectedGarment = z.infer<typeof correctedGarmentSchema>;
+/** What the user has decided on a film's review screen. */
+const filmChoicesSchema = z.object({
+  date: z.iso.date(),
+  visibility: visibilitySchema,
+  /** Null for the scene that the server preselected. */
+  scene: filmSceneNameSchema.nullable(),
+  timeOfDay: timeOfDaySchema,
+  /** Null for the outfit that the server drew. */
+  outfit: figureSchema
+    .pick({ pose: true, expression: true })
+    .extend({ wornOutfit: wornOutfitSchema, garments: z.array(wornGarmentSchema) })
+    .nullable(),
+});
+export type FilmChoices = z.infer<typeof filmChoicesSchema>;
 
 const batchMembershipSchema = z.object({
   /** The photo's position in the batch. */
@@ -93,6 +113,8 @@ export const aiJobRecordSchema = z.object({
   drafts: z.array(candidateDraftSchema).optional(),
   /** Set once the user has changed a garment of a Dress-Up from a photo. */
   correctedGarments: z.array(correctedGarmentSchema).optional(),
+  /** Set once the user has changed anything on a film's review screen. */
+  filmChoices: filmChoicesSchema.optional(),
   batch: batchMembershipSchema.optional(),
   errorCode: errorCodeSchema.nullable(),
   refundedTokens: z.number().int(),

@@ -18,6 +18,7 @@ const AGES_IN_DAYS = [
 /** Indexes into `DEMO_OUTFITS`. Favourites repeat, so that the statistics have a ranking. */
 const OUTFIT_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 0, 2, 6, 1, 0];
 const PHOTO_INTERVAL = 5;
+const FILM_HOURS = [13, 11, 18, 15, 21, 12, 18];
 
 export const DEMO_SNAPS: DemoSnap[] = AGES_IN_DAYS.map((ageInDays, index) => {
   const id = `demo-snap-${index + 1}`;
@@ -26,7 +27,7 @@ export const DEMO_SNAPS: DemoSnap[] = AGES_IN_DAYS.map((ageInDays, index) => {
   return {
     id,
     ageInDays,
-    hour: isFilm ? 18 : 9,
+    hour: isFilm ? FILM_HOURS[index % FILM_HOURS.length] : 9,
     outfit: DEMO_OUTFITS[OUTFIT_INDEXES[index % OUTFIT_INDEXES.length]],
     isFilm,
     mediaPath: `snaps/${id}.${extension}`,

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { ITEM_COLORS } from '../../common/itemColors';
+import { SCENE_NAMES } from '../../common/scenes/sceneConfig';
 import { DEFAULT_AVATAR_TRAITS } from '../../common/sprite/defaultAvatar';
 import { SILHOUETTES_BY_CATEGORY } from '../../common/sprite/schemas';
 import type { ExtractedGarment } from '../../functions/src/ai/AiProvider';
@@ -31,7 +32,7 @@ const FAKE_GARMENTS: FakeGarment[] = [
   },
 ];
 
-/** Finds the same top, bottom and face in every photo. The images are in `garmentsDirectory`. */
+/** Finds the same top, bottom, face and place in every photo. The images are in `garmentsDirectory`. */
 export function createFakeBackend(garmentsDirectory: string): InferenceBackend {
   async function loadGarment({ fileName, ...garment }: FakeGarment): Promise<ExtractedGarment> {
     const image = await sharp(path.join(garmentsDirectory, fileName)).trim().png().toBuffer();
@@ -50,6 +51,11 @@ export function createFakeBackend(garmentsDirectory: string): InferenceBackend {
       ),
     describeFace: () =>
       Promise.resolve({ ...DEFAULT_AVATAR_TRAITS, skinColor: '#c68a5e', hairStyle: 'curls' }),
-    stylizeScene: () => Promise.resolve(null),
+    readPlace: () =>
+      Promise.resolve({
+        sceneNames: [...SCENE_NAMES],
+        colors: {},
+        ownScene: { refusal: 'tooClose' },
+      }),
   };
 }

@@ -16,7 +16,6 @@ async function loadFakeProvider(): Promise<AiProvider> {
   const { createFakeBackend } = await import('./createFakeBackend');
   return createAiProvider({
     backend: createFakeBackend(path.join(ROOT_DIRECTORY, 'dev/demo/assets/garments')),
-    assetsDirectory: path.join(FUNCTIONS_DIRECTORY, 'assets'),
   });
 }
 

@@ -58,16 +58,16 @@ export function useSaveCapture(
   );
 }
 
-/** Saves a film's render, deletes its job with the source photo, then opens My Page. */
+/** Saves a film's picture, deletes its job with the source photo, then opens My Page. */
 export function useSaveFilm(
-  film: { jobId: string; render: string; deleteJob: () => Promise<void> },
+  film: { jobId: string; encodePng: () => Uint8Array; deleteJob: () => Promise<void> },
   leaveGuard: LeaveGuard,
 ): AsyncAction<[SnapChoices]> {
   const session = useSession();
   return useSaveSteps(
     {
       snapId: film.jobId,
-      storeSnap: (draft) => saveFilmSnap(session, draft, film.render),
+      storeSnap: (draft) => saveFilmSnap(session, draft, film.encodePng),
       deleteSource: film.deleteJob,
     },
     leaveGuard,

@@ -9,16 +9,8 @@ export const FilmJobScreen: React.FC<ScreenProps<'FilmJob'>> = ({ navigation, ro
     title="AI Film"
     resultKind="film"
     onChangePhoto={() => navigation.popTo('SnapCamera', undefined, { merge: true })}
-    renderResult={({ job: { id, context }, result, deleteJob }) =>
-      context.kind === 'film' && (
-        <FilmReview
-          jobId={id}
-          render={result.render}
-          date={context.date}
-          wornOutfit={context.wornOutfit}
-          deleteJob={deleteJob}
-        />
-      )
+    renderResult={(film) =>
+      film.job.context.kind === 'film' && <FilmReview film={film} context={film.job.context} />
     }
   />
 );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { useAiGate } from '../../hooks/aiJobs/useAiGate';
+import { useFilmOutfit } from '../../hooks/diary/useFilmOutfit';
 import { useOutfitOfDay } from '../../hooks/diary/useOutfitOfDay';
 import { useSnapShutter } from '../../hooks/diary/useSnapShutter';
 import { useStartFilm } from '../../hooks/diary/useStartFilm';
@@ -17,13 +18,13 @@ import type { ScreenProps } from '../../types/navigation';
 import type { Snap } from '../../types/records';
 import { getTodayDate } from '../../utils/calendarDates';
 import { formatDateTitle } from '../../utils/dateFormats';
-import { createFilmOutfit, type FilmOutfit } from '../../utils/diary/wornOutfits';
+import { createWornOutfit } from '../../utils/diary/wornOutfits';
 import { BalanceButton } from '../components/BalanceButton';
 import { CameraLayout } from '../components/camera/CameraLayout';
+import { FilmOutfitCard } from './components/FilmOutfitCard';
 import { FilmOutfitSheet } from './components/FilmOutfitSheet';
 import { FilmPhotoSheet } from './components/FilmPhotoSheet';
 import { MicrophonePrompt } from './components/MicrophonePrompt';
-import { OutfitChoiceCard } from './components/OutfitChoiceCard';
 import { RecordingTimer } from './components/RecordingTimer';
 import { ShutterFlash } from './components/ShutterFlash';
 import { FilmShutter, NormalShutter } from './components/SnapShutter';
@@ -48,12 +49,11 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
   const { pickPhotos } = usePhotoSource();
   const { startFilm, isStarting } = useStartFilm();
   const outfitOfDay = useOutfitOfDay(chosenDate ?? todayDate);
+  const [filmOutfit, setFilmOutfit] = useFilmOutfit(outfitOfDay && createWornOutfit(outfitOfDay));
   const cameraRef = useRef<CameraHandle>(null);
   const [mode, setMode] = useState<Snap['mode']>('normal');
-  const [chosenFilmOutfit, setChosenFilmOutfit] = useState<FilmOutfit | null>(null);
   const [isOutfitSheetVisible, setIsOutfitSheetVisible] = useState(false);
   const [pickedFilmPhotoUri, setPickedFilmPhotoUri] = useState<string | null>(null);
-  const filmOutfit = chosenFilmOutfit ?? (outfitOfDay && createFilmOutfit(outfitOfDay));
   const isFilmMode = mode === 'aiFilm';
 
   const getSnapDate = (): string => chosenDate ?? getTodayDate();
@@ -64,7 +64,7 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
   const shutter = useSnapShutter(cameraRef, (capture) => {
     // A recording also ends when the user closes the camera.
     if (!navigation.isFocused()) return;
-    if (isFilmMode && filmOutfit) startFilm(capture.uri, getSnapDate(), filmOutfit);
+    if (isFilmMode) startFilm(capture.uri, getSnapDate(), filmOutfit);
     else openReview(capture);
   });
   const isBusy = shutter.isCapturing || isStarting;
@@ -91,10 +91,7 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
 
   const renderShutter = (isCameraReady: boolean): React.ReactNode =>
     isFilmMode ? (
-      <FilmShutter
-        isDisabled={!isCameraReady || isBusy}
-        onPress={filmOutfit ? shutter.takePhoto : openOutfitSheet}
-      />
+      <FilmShutter isDisabled={!isCameraReady || isBusy} onPress={shutter.takePhoto} />
     ) : (
       <>
         <NormalShutter controls={shutter} isCameraReady={isCameraReady} />
@@ -120,7 +117,7 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
       >
         {isFilmMode && (
           <View style={styles.outfitCard}>
-            <OutfitChoiceCard
+            <FilmOutfitCard
               wornOutfit={filmOutfit?.wornOutfit ?? null}
               isDisabled={isBusy}
               onPress={openOutfitSheet}
@@ -138,15 +135,15 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
       </CameraLayout>
       <FilmPhotoSheet
         photoUri={pickedFilmPhotoUri}
-        filmOutfit={filmOutfit}
+        wornOutfit={filmOutfit?.wornOutfit ?? null}
         onChangeOutfit={openOutfitSheet}
-        onConfirm={(photoUri, outfit) => startFilm(photoUri, getSnapDate(), outfit)}
+        onConfirm={(photoUri) => startFilm(photoUri, getSnapDate(), filmOutfit)}
         onClose={() => setPickedFilmPhotoUri(null)}
       />
       <FilmOutfitSheet
         isVisible={isOutfitSheetVisible}
-        filmOutfit={filmOutfit}
-        onChange={setChosenFilmOutfit}
+        wornOutfit={filmOutfit?.wornOutfit ?? null}
+        onChange={setFilmOutfit}
         onClose={() => setIsOutfitSheetVisible(false)}
       />
     </>

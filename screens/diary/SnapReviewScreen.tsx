@@ -3,19 +3,13 @@ import React, { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
+import { useFilmOutfit } from '../../hooks/diary/useFilmOutfit';
 import { useOutfitOfDay } from '../../hooks/diary/useOutfitOfDay';
 import { useSaveCapture, type SnapChoices } from '../../hooks/diary/useSaveSnap';
 import { useStartFilm } from '../../hooks/diary/useStartFilm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useOutfits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
-import {
-  createFilmOutfit,
-  createWornOutfit,
-  isWornOutfitEmpty,
-  NO_WORN_OUTFIT,
-  type FilmOutfit,
-} from '../../utils/diary/wornOutfits';
+import { createWornOutfit, isWornOutfitEmpty, NO_WORN_OUTFIT } from '../../utils/diary/wornOutfits';
 import { FilmOutfitSheet } from './components/FilmOutfitSheet';
 import { FilmPhotoSheet } from './components/FilmPhotoSheet';
 import { OutfitChoiceCard } from './components/OutfitChoiceCard';
@@ -35,13 +29,11 @@ export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigati
     wornOutfit: outfitOfDay ? createWornOutfit(outfitOfDay) : NO_WORN_OUTFIT,
     visibility: 'private',
   });
-  const [chosenFilmOutfit, setChosenFilmOutfit] = useState<FilmOutfit | null>(null);
   const [isOutfitSheetVisible, setIsOutfitSheetVisible] = useState(false);
   const [isFilmSheetVisible, setIsFilmSheetVisible] = useState(false);
   const [isFilmOutfitSheetVisible, setIsFilmOutfitSheetVisible] = useState(false);
   const { wornOutfit } = choices;
-  const attachedOutfit = useOutfits().records.find(({ id }) => id === wornOutfit.outfitId);
-  const filmOutfit = chosenFilmOutfit ?? (attachedOutfit ? createFilmOutfit(attachedOutfit) : null);
+  const [filmOutfit, setFilmOutfit] = useFilmOutfit(wornOutfit);
   const isPhoto = capture.mediaType === 'photo';
 
   return (
@@ -98,15 +90,15 @@ export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigati
       />
       <FilmPhotoSheet
         photoUri={isFilmSheetVisible ? capture.uri : null}
-        filmOutfit={filmOutfit}
+        wornOutfit={filmOutfit?.wornOutfit ?? null}
         onChangeOutfit={() => setIsFilmOutfitSheetVisible(true)}
-        onConfirm={(photoUri, outfit) => startFilm(photoUri, choices.date, outfit)}
+        onConfirm={(photoUri) => startFilm(photoUri, choices.date, filmOutfit)}
         onClose={() => setIsFilmSheetVisible(false)}
       />
       <FilmOutfitSheet
         isVisible={isFilmOutfitSheetVisible}
-        filmOutfit={filmOutfit}
-        onChange={setChosenFilmOutfit}
+        wornOutfit={filmOutfit?.wornOutfit ?? null}
+        onChange={setFilmOutfit}
         onClose={() => setIsFilmOutfitSheetVisible(false)}
       />
       <ConfirmationSheet

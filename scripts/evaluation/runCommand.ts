@@ -3,7 +3,6 @@ import path from 'node:path';
 const USAGE_EXIT_CODE = 2;
 
 export const MODELS_DIRECTORY = path.join(__dirname, '../../functions/models');
-export const ASSETS_DIRECTORY = path.join(__dirname, '../../functions/assets');
 
 /** Calls `main` with the command's arguments, one path per entry of `parameterNames`. */
 export function runCommand(

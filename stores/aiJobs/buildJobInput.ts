@@ -34,9 +34,11 @@ export async function buildJobInput(
     case 'avatar':
       return { ...context, photo };
     case 'film': {
-      const items =
-        context.garments ?? (await buildItemInputs(session, context.wornOutfit.itemIds));
-      return { kind: 'film', photo, figure: context.figure, items };
+      const { figure, garments, wornOutfit, timeOfDay = 'day' } = context;
+      const items = context.isOutfitFromPhoto
+        ? null
+        : (garments ?? (await buildItemInputs(session, wornOutfit.itemIds)));
+      return { kind: 'film', photo, figure, items, timeOfDay };
     }
   }
 }

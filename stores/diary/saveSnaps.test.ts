@@ -99,10 +99,10 @@ describe('saveFilmSnap', () => {
     const device = createTestDevice();
     const session = device.startSession();
     const sharingState = { visibility: 'friends', remoteKey: 'key', likeCount: 2 } as const;
-    await saveFilmSnap(session, draft, encodeBase64('render'));
+    await saveFilmSnap(session, draft, () => Buffer.from('render'));
     await session.getStore(createSnapStore).updateRecord(draft.id, sharingState);
 
-    await saveFilmSnap(session, draft, encodeBase64('render'));
+    await saveFilmSnap(session, draft, () => Buffer.from('render'));
 
     expect(device.listRecords('snaps')).toMatchObject([sharingState]);
   });

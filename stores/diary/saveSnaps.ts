@@ -117,17 +117,17 @@ function savePixelArtSnap(
   });
 }
 
-/** Saves `render`, a film's PNG in base64, as a private snap. */
+/** Saves the film that `encodePng` returns as a private snap. */
 export function saveFilmSnap(
   session: UserSession,
   draft: SnapDraft,
-  render: string,
+  encodePng: () => Uint8Array,
 ): Promise<void> {
   return savePixelArtSnap(session, draft, {
     mode: 'aiFilm',
     aspectRatio: FILM_ASPECT_RATIO,
     thumbnailSizePx: FILM_THUMBNAIL_SIZE_PX,
-    writePng: (path) => session.files.writeBase64(path, render),
+    writePng: (path) => session.files.writeBytes(path, encodePng()),
   });
 }
 

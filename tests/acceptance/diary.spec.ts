@@ -1,17 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { chooseOption, pressButton } from './support/controlSteps';
+import { chooseOption, downloadFile, pressButton } from './support/controlSteps';
 import { holdShutter, openMyPage, openSnapCamera, saveSnap } from './support/diarySteps';
 import { expect, test } from './support/fixtures';
-
-async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, buttonName),
-  ]);
-  return readFile(await download.path());
-}
 
 test('check 11: holding the shutter for 20 s saves a 15 s video', async ({ page, openApp }) => {
   await openApp();

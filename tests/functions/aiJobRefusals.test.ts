@@ -47,7 +47,13 @@ it.each<[string, AiJobInput]>([
   ['photo', { kind: 'cutout', photo: 'AAAA' }],
   [
     'item',
-    { kind: 'film', photo: PHOTO, figure: FIGURE, items: [{ category: 'top', image: '?' }] },
+    {
+      kind: 'film',
+      photo: PHOTO,
+      figure: FIGURE,
+      items: [{ category: 'top', image: '?' }],
+      timeOfDay: 'day',
+    },
   ],
 ])('refuses an unreadable %s image', async (_description, input) => {
   const uid = await createTestAccount(context, { permanentTokens: 10 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { getTodayDate } from '../../utils/calendarDates';
 import { getDemoPhotoPath } from '../acceptance/support/BrowserDevice';
@@ -106,11 +107,14 @@ test('diary: AI Film', async ({ page, openApp, device }) => {
   await openApp({ hasDemoData: true, aiMode: 'real' });
   await openSnapCamera(page);
   await chooseOption(page, 'AI Film');
-  await pressButton(page, 'Choose an outfit');
+  await pressButton(page, 'From this photo, change outfit');
   await pressButton(page, 'Dress on the spot');
   await captureWithHeading(page, 'Dress on the spot', 'film-composer');
   await pressButton(page, 'Close');
   await chooseOption(page, 'Gallery day');
+  await pressButton(page, 'Gallery day, change outfit');
+  await captureWithHeading(page, 'Pick your outfit', 'film-outfit');
+  await pressButton(page, 'Wear what’s in the photo');
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'diary-film-camera');
 
@@ -119,12 +123,35 @@ test('diary: AI Film', async ({ page, openApp, device }) => {
   await captureWithHeading(page, 'Make an AI Film', 'film-from-gallery');
   await pressButton(page, 'Make film, 10 tokens');
   await captureWithHeading(page, 'Today’s film', 'film-review');
+  await chooseOption(page, 'Your scene');
+  await captureScreen(page, 'diary-film-own-scene');
+  await pressButton(page, 'See the whole film');
+  await captureWithHeading(page, 'The whole film', 'film-whole');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await captureWithHeading(page, 'Leave without saving?', 'film-leave');
   await pressButton(page, 'Back to my film');
   await saveSnap(page);
   await chooseOption(page, 'List');
   await captureWithHeading(page, 'My Page', 'film-list');
+});
+
+test('diary: AI Film of a close-up without clothes', async ({ page, openApp, device }) => {
+  await openApp({ aiMode: 'real' });
+  await openSnapCamera(page);
+  await chooseOption(page, 'AI Film');
+  const closeUp = sharp(getDemoPhotoPath('face.jpg')).extract({
+    left: 250,
+    top: 200,
+    width: 400,
+    height: 450,
+  });
+  const photoPath = test.info().outputPath('close-up.jpg');
+  await closeUp.toFile(photoPath);
+  await device.pickFiles(page.getByRole('button', { name: 'Pick from photos' }), photoPath);
+  await pressButton(page, 'Make film, 10 tokens');
+  await expect(page.getByText('Step back to get your own scene.')).toBeVisible();
+  await captureScreen(page, 'diary-film-close-up');
 });
 
 test('diary: Wear today, and a denied camera', async ({ page, openApp }) => {
@@ -167,7 +194,7 @@ test('diary: a new user’s failed camera, empty pickers and failed film', async
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Make an AI Film');
-  await pressButton(page, 'Make film, 10 tokens');
+  await pressButton(page, 'From this photo, change outfit');
   await captureWithHeading(page, 'No outfits yet', 'outfit-picker-empty');
   await pressButton(page, 'Dress on the spot');
   await pressButton(page, 'Wear this');
@@ -186,8 +213,6 @@ test('diary: a film while offline, and in progress', async ({ page, openApp, dev
   await device.restart();
   await openSnapCamera(page);
   await chooseOption(page, 'AI Film');
-  await pressButton(page, 'Choose an outfit');
-  await chooseOption(page, 'Gallery day');
   await pressButton(page, 'Take film, 10 tokens');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'diary-film-progress');

@@ -1,8 +1,12 @@
-import path from 'node:path';
 import dayjs from 'dayjs';
+import {
+  getTimeOfDay,
+  SCENE_HEIGHT,
+  SCENE_NAMES,
+  SCENE_WIDTH,
+} from '../../../common/scenes/sceneConfig';
 import { getProfileReference } from '../../../functions/src/accounts/accountDocuments';
-import { loadDrawnScene } from '../../../functions/src/ai/film/loadDrawnScene';
-import { renderFilmPng } from '../../../functions/src/ai/render/renderFilmPng';
+import { renderDrawnFilm } from '../../../functions/src/ai/render/renderFilm';
 import type { ServerContext } from '../../../functions/src/ServerContext';
 import {
   respondToFriendRequest,
@@ -15,20 +19,20 @@ import { MIA_ACCOUNT, type DevUser } from '../demoAccounts';
 import { DEMO_OUTFITS, getDemoSpriteConfig } from '../demoOutfits';
 import { createDevUser } from './createDevUser';
 
-const SCENE_DIRECTORY = path.resolve('functions/assets');
 const HOURS_BETWEEN_SNAPS = 27;
 
 async function publishFilmSnaps(context: ServerContext, friend: DemoFriend): Promise<void> {
   for (const outfit of DEMO_OUTFITS.filter(({ id }) => friend.outfitIds.includes(id))) {
-    const scene = await loadDrawnScene(SCENE_DIRECTORY, Buffer.from(outfit.id));
     const spriteConfig = { ...getDemoSpriteConfig(outfit), avatarTraits: friend.portrait };
-    const mediaKey = await storeUpload(
-      context,
-      friend.uid,
-      await renderFilmPng(scene, spriteConfig),
-    );
     const ageHours = friend.outfitIds.indexOf(outfit.id) * HOURS_BETWEEN_SNAPS;
     const time = dayjs(context.clock.getNowMs()).subtract(ageHours, 'hour');
+    const sceneIndex = DEMO_OUTFITS.indexOf(outfit) * 2 + DEMO_FRIENDS.indexOf(friend) + 1;
+    const name = SCENE_NAMES[sceneIndex % SCENE_NAMES.length];
+    const film = await renderDrawnFilm(
+      { name, timeOfDay: getTimeOfDay(time.hour()) },
+      spriteConfig,
+    );
+    const mediaKey = await storeUpload(context, friend.uid, film);
     await publishSnap(context, friend.uid, {
       snapId: outfit.id,
       revision: 0,
@@ -36,7 +40,7 @@ async function publishFilmSnaps(context: ServerContext, friend: DemoFriend): Pro
       description: {
         date: time.format('YYYY-MM-DD'),
         mode: 'aiFilm',
-        aspectRatio: scene.image.width / scene.image.height,
+        aspectRatio: SCENE_WIDTH / SCENE_HEIGHT,
         durationMs: null,
         createdAt: time.valueOf(),
       },

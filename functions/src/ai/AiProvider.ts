@@ -1,6 +1,8 @@
 import type { Box, CutoutSource, Doubt } from '../../../common/aiJobs';
 import type { Category } from '../../../common/category';
+import type { FilmPlace } from '../../../common/film/filmPlace';
 import type { ItemColorName } from '../../../common/itemColors';
+import type { TimeOfDay } from '../../../common/scenes/sceneConfig';
 import type {
   AvatarTraits,
   BodyShape,
@@ -49,7 +51,13 @@ export interface DressUpRequest {
 export interface FilmRequest {
   photo: Buffer;
   figure: Figure;
-  items: ProviderItem[];
+  /** Null to wear the clothes of `photo`, or none when it shows none. */
+  items: ProviderItem[] | null;
+  timeOfDay: TimeOfDay;
+}
+
+export interface FilmOutput extends RenderOutput {
+  place: FilmPlace;
 }
 
 /**
@@ -61,5 +69,5 @@ export interface AiProvider {
   cutout(photo: Buffer, signal: AbortSignal, markedBox?: Box): Promise<ExtractedGarment[]>;
   avatar(request: AvatarRequest, signal: AbortSignal): Promise<RenderOutput>;
   dressUp(request: DressUpRequest, signal: AbortSignal): Promise<RenderOutput>;
-  film(request: FilmRequest, signal: AbortSignal): Promise<RenderOutput>;
+  film(request: FilmRequest, signal: AbortSignal): Promise<FilmOutput>;
 }

@@ -1,17 +1,7 @@
 import type { Box } from '../../../common/aiJobs';
-import type { RgbaImage } from '../../../common/rgbaImage';
 import type { AvatarTraits, GarmentAppearance } from '../../../common/sprite/schemas';
 import type { ExtractedGarment, GarmentImage } from './AiProvider';
-
-export const SCENE_WIDTH = 120;
-export const SCENE_HEIGHT = 160;
-
-export interface PixelScene {
-  /** Opaque, `SCENE_WIDTH` by `SCENE_HEIGHT`, with every person removed. */
-  image: RgbaImage;
-  /** The scene pixel between the avatar's soles. */
-  standingPoint: { x: number; y: number };
-}
+import type { PlaceReading } from './film/PlaceReading';
 
 export type GarmentDetection = Pick<ExtractedGarment, 'category' | 'box' | 'appearance'>;
 
@@ -27,8 +17,7 @@ export interface InferenceBackend {
   describeGarments(garments: GarmentImage[], signal: AbortSignal): Promise<GarmentAppearance[]>;
   /** Resolves to null when the photo shows no face. */
   describeFace(photo: Buffer, signal: AbortSignal): Promise<AvatarTraits | null>;
-  /** Resolves to null when the people cannot be removed; the provider then uses a drawn scene. */
-  stylizeScene(photo: Buffer, signal: AbortSignal): Promise<PixelScene | null>;
+  readPlace(photo: Buffer, signal: AbortSignal): Promise<PlaceReading>;
 }
 
 /** Finds the garments of `photo` with the cheapest method that `backend` has. */

@@ -9,21 +9,19 @@ import type {
   AvatarRequest,
   DressUpRequest,
   ExtractedGarment,
+  FilmOutput,
   FilmRequest,
   GarmentImage,
   ProviderItem,
   RenderOutput,
 } from './AiProvider';
-import { loadDrawnScene } from './film/loadDrawnScene';
 import { detectGarments, type InferenceBackend } from './InferenceBackend';
-import { renderFilmPng } from './render/renderFilmPng';
+import { renderFilm } from './render/renderFilm';
 import { renderSpritePng } from './render/renderSpritePng';
 import { selectOutfit } from './render/selectOutfit';
 
 interface AiProviderOptions {
   backend: InferenceBackend;
-  /** The path of `functions/assets`, which holds the drawn film scenes. */
-  assetsDirectory: string;
 }
 
 function isGarmentImage(item: ProviderItem): item is GarmentImage {
@@ -40,7 +38,7 @@ async function renderAvatar(spriteConfig: SpriteConfig): Promise<RenderOutput> {
 }
 
 /** `backend` reads the photos, and the sprite renderer draws every avatar. */
-export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions): AiProvider {
+export function createAiProvider({ backend }: AiProviderOptions): AiProvider {
   /** Resolves to one garment per entry of `items`, in order. Only images reach `backend`. */
   async function resolveItems(items: ProviderItem[], signal: AbortSignal): Promise<WornGarment[]> {
     const images = items.filter(isGarmentImage);
@@ -89,16 +87,16 @@ export function createAiProvider({ backend, assetsDirectory }: AiProviderOptions
   }
 
   async function generateFilm(
-    { photo, figure, items }: FilmRequest,
+    { photo, figure, items, timeOfDay }: FilmRequest,
     signal: AbortSignal,
-  ): Promise<RenderOutput> {
-    const [photoScene, garments] = await Promise.all([
-      backend.stylizeScene(photo, signal),
-      resolveItems(items, signal),
+  ): Promise<FilmOutput> {
+    const [reading, garments] = await Promise.all([
+      backend.readPlace(photo, signal),
+      items
+        ? resolveItems(items, signal)
+        : detectGarments(backend, photo, signal).then(selectOutfit),
     ]);
-    const scene = photoScene ?? (await loadDrawnScene(assetsDirectory, photo));
-    const spriteConfig = { ...figure, garments };
-    return { render: await renderFilmPng(scene, spriteConfig), spriteConfig };
+    return renderFilm(reading, timeOfDay, { ...figure, garments });
   }
 
   return {

@@ -17,7 +17,6 @@ export function createAiProviderLoader(
     const modelsDirectory = path.join(functionsDirectory, 'models');
     provider ??= createAiProvider({
       backend: createConfiguredBackend({ environment, modelsDirectory }),
-      assetsDirectory: path.join(functionsDirectory, 'assets'),
     });
     return provider;
   };

@@ -37,6 +37,6 @@ export function createConfiguredBackend(options: ConfiguredBackendOptions): Infe
     detectGarments: async (...request) => detectGarments(await getBackend(), ...request),
     describeGarments: async (...request) => (await getBackend()).describeGarments(...request),
     describeFace: async (...request) => (await getBackend()).describeFace(...request),
-    stylizeScene: async (...request) => (await getBackend()).stylizeScene(...request),
+    readPlace: async (...request) => (await getBackend()).readPlace(...request),
   };
 }

@@ -6,9 +6,8 @@ import { describeFace } from './embedded/describeFace';
 import { describeGarment } from './embedded/describeGarment';
 import { detectGarments, type DetectedGarment } from './embedded/detectGarments';
 import { detectMarkedGarment } from './embedded/detectMarkedGarment';
-import { segmentPeople } from './embedded/segmentPeople';
-import { hasUnsegmentablePerson } from './film/hasUnsegmentablePerson';
-import { stylizeScene } from './film/stylizeScene';
+import { filterBackground } from './film/filter/filterBackground';
+import { readPlace } from './film/readPlace';
 import type { InferenceBackend } from './InferenceBackend';
 import { bindAbortSignal, type VisionModels } from './models/visionModels';
 
@@ -54,10 +53,8 @@ export function createEmbeddedBackend(models: VisionModels): InferenceBackend {
       return describeFace(bindAbortSignal(models, signal), photo);
     },
 
-    async stylizeScene(photo, signal) {
-      const abortableModels = bindAbortSignal(models, signal);
-      if (await hasUnsegmentablePerson(abortableModels, photo)) return null;
-      return stylizeScene(photo, await segmentPeople(abortableModels, photo));
+    readPlace(photo, signal) {
+      return readPlace(bindAbortSignal(models, signal), photo, filterBackground);
     },
   };
 }

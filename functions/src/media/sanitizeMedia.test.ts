@@ -37,7 +37,7 @@ describe('a photo', () => {
   });
 
   it('keeps every pixel of a PNG', async () => {
-    const pixelArt = await readFile('functions/assets/scene-park.png');
+    const pixelArt = await readFile('assets/icon.png');
 
     const { bytes, contentType } = await sanitizeMedia(pixelArt);
 

@@ -6,24 +6,25 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import type { Theme } from '../../../constants/theme';
-import type { FilmOutfit } from '../../../utils/diary/wornOutfits';
+import type { WornOutfit } from '../../../types/records';
 import { useThemedStyles } from '../../../utils/theme';
-import { OutfitChoiceCard } from './OutfitChoiceCard';
+import { FilmOutfitCard } from './FilmOutfitCard';
 
 interface FilmPhotoSheetProps {
   /** The sheet is visible while this is set. */
   photoUri: string | null;
-  filmOutfit: FilmOutfit | null;
+  /** Null for the clothes of the photo. */
+  wornOutfit: WornOutfit | null;
   onChangeOutfit: () => void;
   /** Called after `onClose`. */
-  onConfirm: (photoUri: string, filmOutfit: FilmOutfit) => void;
+  onConfirm: (photoUri: string) => void;
   onClose: () => void;
 }
 
 /** Shows the cost before an existing photo becomes a film. */
 export const FilmPhotoSheet: React.FC<FilmPhotoSheetProps> = ({
   photoUri,
-  filmOutfit,
+  wornOutfit,
   onChangeOutfit,
   onConfirm,
   onClose,
@@ -31,9 +32,8 @@ export const FilmPhotoSheet: React.FC<FilmPhotoSheetProps> = ({
   const styles = useThemedStyles(createStyles);
   const handleConfirm = (): void => {
     if (!photoUri) return;
-    if (!filmOutfit) return onChangeOutfit();
     onClose();
-    onConfirm(photoUri, filmOutfit);
+    onConfirm(photoUri);
   };
 
   return (
@@ -54,13 +54,9 @@ export const FilmPhotoSheet: React.FC<FilmPhotoSheetProps> = ({
     >
       <AppImage enforceEarlyResizing source={photoUri} contentFit="cover" style={styles.photo} />
       <AppText color="textSecondary" align="center">
-        The scene becomes pixel art, with your avatar in your place. The photo itself isn’t kept.
+        Your place is redrawn in pixel art, with your avatar in it. The photo itself isn’t kept.
       </AppText>
-      <OutfitChoiceCard
-        wornOutfit={filmOutfit?.wornOutfit ?? null}
-        color="background"
-        onPress={onChangeOutfit}
-      />
+      <FilmOutfitCard wornOutfit={wornOutfit} color="background" onPress={onChangeOutfit} />
     </Sheet>
   );
 };

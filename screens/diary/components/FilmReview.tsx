@@ -1,42 +1,60 @@
 import React, { useEffect, useState } from 'react';
-import { TOKENS_PER_IMAGE } from '../../../common/tokens';
+import type { SceneRefusal } from '../../../common/film/filmPlace';
+import type { TimeOfDay } from '../../../common/scenes/sceneConfig';
 import { Button } from '../../../components/Button';
-import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
-import { FadeInView } from '../../../components/FadeInView';
-import { useSaveFilm, type SnapChoices } from '../../../hooks/diary/useSaveSnap';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { IconName } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { InlineMessage } from '../../../components/InlineMessage';
+import { useFilmReview } from '../../../hooks/diary/useFilmReview';
+import { useSaveFilm } from '../../../hooks/diary/useSaveSnap';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useSnaps } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
-import type { WornOutfit } from '../../../types/records';
-import { OutfitChoiceCard } from './OutfitChoiceCard';
+import type { FilmContext } from '../../../types/aiJobRecords';
+import type { FinishedAiJob } from '../../aiJobs/components/AiJobFrame';
+import { FilmLeaveSheet } from './FilmLeaveSheet';
+import { FilmOutfitCard } from './FilmOutfitCard';
+import { FilmOutfitSheet } from './FilmOutfitSheet';
+import { FilmPreview } from './FilmPreview';
+import { FilmScenePicker } from './FilmScenePicker';
 import { SnapMedia } from './SnapMedia';
 import { REVIEW_MEDIA_STYLE, SnapReviewForm } from './SnapReviewForm';
+import { WholeFilmSheet } from './WholeFilmSheet';
+
+const REFUSAL_MESSAGES: Record<SceneRefusal, string> = {
+  tooClose: 'Step back to get your own scene.',
+  notUpright: 'Hold the phone upright to get your own scene.',
+  possibleFace: 'Your own scene might show a face, so we left it out.',
+};
+
+const LIGHT_OPTIONS: Record<TimeOfDay, { label: string; icon: IconName; next: TimeOfDay }> = {
+  day: { label: 'Day', icon: 'sunny-outline', next: 'golden' },
+  golden: { label: 'Sunset', icon: 'partly-sunny-outline', next: 'night' },
+  night: { label: 'Night', icon: 'moon-outline', next: 'day' },
+};
 
 interface FilmReviewProps {
-  jobId: string;
-  /** The film's PNG in base64. */
-  render: string;
-  date: string;
-  wornOutfit: WornOutfit;
-  deleteJob: () => Promise<void>;
+  film: FinishedAiJob<'film'>;
+  context: FilmContext;
 }
 
 /** A finished film. Its job stays stored until the user saves it or confirms discarding it. */
-export const FilmReview: React.FC<FilmReviewProps> = ({ date, wornOutfit, ...film }) => {
+export const FilmReview: React.FC<FilmReviewProps> = ({ film, context }) => {
+  const { job, result, deleteJob } = film;
   const { haptics } = useServices();
-  const navigation = useAppNavigation();
   const leaveGuard = useLeaveGuard(true);
-  const save = useSaveFilm(film, leaveGuard);
-  const [choices, setChoices] = useState<SnapChoices>({ date, wornOutfit, visibility: 'friends' });
-  const discard = useAsyncAction(async () => {
-    await film.deleteJob();
-    leaveGuard.confirmLeave();
-  }, 'inline');
-  const handleKeepForLater = (): void => {
-    leaveGuard.allowLeave();
-    navigation.popTo('Tabs', { screen: 'MyPage' });
-  };
+  const review = useFilmReview(job, context, result);
+  const { choices, changeChoices, scene, spriteConfig, wornOutfit, encodePng } = review;
+  const save = useSaveFilm({ jobId: job.id, encodePng, deleteJob }, leaveGuard);
+  const [openSheet, setOpenSheet] = useState<'outfit' | 'wholeFilm' | null>(null);
+  // A save that failed half-way has already stored the picture, which a retry does not replace.
+  const isPictureStored = useSnaps().records.some(({ id }) => id === job.id) && !save.isRunning;
+  const editableScene = isPictureStored ? null : scene;
+  const ownScene = result.place?.ownScene;
+  const hasPhotoClothes = !!context.isOutfitFromPhoto && result.spriteConfig.garments.length > 0;
+  const lacksClothes = review.isOutfitFromPhoto && !hasPhotoClothes;
+  const light = LIGHT_OPTIONS[choices.timeOfDay];
+  const closeSheet = (): void => setOpenSheet(null);
 
   useEffect(() => haptics.playEffect('success'), [haptics]);
 
@@ -44,41 +62,94 @@ export const FilmReview: React.FC<FilmReviewProps> = ({ date, wornOutfit, ...fil
     <>
       <SnapReviewForm
         noun="film"
-        choices={choices}
-        onChange={setChoices}
+        choices={{ date: choices.date, visibility: choices.visibility, wornOutfit }}
+        onChange={({ date, visibility }) => changeChoices({ date, visibility })}
         save={save}
+        headerAction={
+          scene && (
+            <IconButton
+              icon="expand-outline"
+              label="See the whole film"
+              onPress={() => setOpenSheet('wholeFilm')}
+            />
+          )
+        }
         media={
-          <FadeInView style={REVIEW_MEDIA_STYLE}>
+          scene ? (
+            <FilmPreview scene={scene} spriteConfig={spriteConfig} />
+          ) : (
             <SnapMedia
-              uri={`data:image/png;base64,${film.render}`}
+              uri={`data:image/png;base64,${result.render}`}
               mode="aiFilm"
               mediaType="photo"
               durationMs={null}
               style={REVIEW_MEDIA_STYLE}
             />
-          </FadeInView>
+          )
         }
-        outfitCard={<OutfitChoiceCard wornOutfit={wornOutfit} />}
+        mediaAction={
+          editableScene &&
+          editableScene.name !== 'own' && (
+            <Button
+              variant="overlay"
+              size="small"
+              icon={light.icon}
+              label={light.label}
+              accessibilityLabel={`${light.label}, change light`}
+              isDisabled={save.isRunning}
+              onPress={() => changeChoices({ timeOfDay: light.next })}
+            />
+          )
+        }
+        outfitCard={
+          <>
+            {lacksClothes && (
+              <InlineMessage
+                tone="warning"
+                title="No clothes found."
+                message="Your avatar wears its basics until you pick an outfit."
+              />
+            )}
+            {editableScene && (
+              <FilmScenePicker
+                scenes={review.scenes}
+                selectedName={editableScene.name}
+                onSelect={(name) => save.isRunning || changeChoices({ scene: name })}
+              />
+            )}
+            {ownScene && 'refusal' in ownScene && (
+              <InlineMessage isPlain tone="info" message={REFUSAL_MESSAGES[ownScene.refusal]} />
+            )}
+            <FilmOutfitCard
+              wornOutfit={review.isOutfitFromPhoto && hasPhotoClothes ? null : wornOutfit}
+              photoUri={film.photoUri}
+              isDisabled={save.isRunning}
+              onPress={editableScene ? () => setOpenSheet('outfit') : undefined}
+            />
+          </>
+        }
       />
-      <ConfirmationSheet
-        isDestructive
-        isVisible={leaveGuard.isConfirming && !save.isRunning}
-        isBusy={discard.isRunning}
-        error={discard.errorMessage}
-        title="Leave without saving?"
-        message={`This film cost ${TOKENS_PER_IMAGE} tokens, and discarding it won’t bring them back.`}
-        confirmLabel="Discard film"
-        cancelLabel="Back to my film"
-        onConfirm={discard.run}
-        onCancel={leaveGuard.cancelLeave}
-      >
-        <Button
-          variant="secondary"
-          label="Keep it for later"
-          isDisabled={discard.isRunning}
-          onPress={handleKeepForLater}
+      {scene && (
+        <WholeFilmSheet
+          isVisible={openSheet === 'wholeFilm'}
+          scene={scene}
+          spriteConfig={spriteConfig}
+          onClose={closeSheet}
         />
-      </ConfirmationSheet>
+      )}
+      <FilmOutfitSheet
+        isVisible={openSheet === 'outfit'}
+        wornOutfit={review.isOutfitFromPhoto ? null : wornOutfit}
+        canWearPhoto={hasPhotoClothes}
+        onChange={review.changeOutfit}
+        onClose={closeSheet}
+      />
+      <FilmLeaveSheet
+        isVisible={leaveGuard.isConfirming && !save.isRunning}
+        leaveGuard={leaveGuard}
+        storeChoices={review.storeChoices}
+        deleteJob={deleteJob}
+      />
     </>
   );
 };

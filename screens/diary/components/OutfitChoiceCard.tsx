@@ -12,6 +12,8 @@ interface OutfitChoiceCardProps {
   wornOutfit: WornOutfit | null;
   /** The subtitle while `wornOutfit` is null. */
   hint?: string;
+  /** Replaces the texts and the picture of `wornOutfit`. */
+  content?: { title: string; subtitle: string; thumbnail: React.ReactNode };
   /** Without it the card only displays the outfit. */
   onPress?: () => void;
   isDisabled?: boolean;
@@ -21,14 +23,15 @@ interface OutfitChoiceCardProps {
 export const OutfitChoiceCard: React.FC<OutfitChoiceCardProps> = ({
   wornOutfit,
   hint = 'For your avatar',
+  content,
   onPress,
   isDisabled,
   color,
 }) => {
   const { spacing } = useTheme();
-  const texts = wornOutfit
-    ? describeWornOutfit(wornOutfit)
-    : { title: 'Add your outfit', subtitle: hint };
+  const texts =
+    content ??
+    (wornOutfit ? describeWornOutfit(wornOutfit) : { title: 'Add your outfit', subtitle: hint });
 
   return (
     <Card

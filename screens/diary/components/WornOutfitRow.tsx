@@ -8,12 +8,14 @@ import { useFileUri, useItemLookup, useOutfits } from '../../../hooks/useRecords
 import type { WornOutfit } from '../../../types/records';
 import { useThemedStyles } from '../../../utils/theme';
 
-const TILE_SIZE = 56;
+export const TILE_SIZE = 56;
 
 interface WornOutfitRowProps {
   wornOutfit: WornOutfit;
   title: string;
   subtitle: string;
+  /** Replaces the picture. It is `TILE_SIZE` square. */
+  thumbnail?: React.ReactNode;
   /** Content after the texts, such as a link or a chevron. */
   children?: React.ReactNode;
 }
@@ -23,6 +25,7 @@ export const WornOutfitRow: React.FC<WornOutfitRowProps> = ({
   wornOutfit,
   title,
   subtitle,
+  thumbnail,
   children,
 }) => {
   const styles = useThemedStyles(createStyles);
@@ -32,20 +35,21 @@ export const WornOutfitRow: React.FC<WornOutfitRowProps> = ({
 
   return (
     <View style={styles.row}>
-      {firstItem && !outfit?.renderPath ? (
-        <ItemTile
-          size={TILE_SIZE}
-          category={firstItem.category}
-          imageUri={getFileUri(firstItem.thumbnailPath)}
-        />
-      ) : (
-        <OutfitTile
-          size={TILE_SIZE}
-          padding={2}
-          tileColor={outfit && getTileColor(outfit.id)}
-          imageUri={outfit?.renderPath && getFileUri(outfit.renderPath)}
-        />
-      )}
+      {thumbnail ??
+        (firstItem && !outfit?.renderPath ? (
+          <ItemTile
+            size={TILE_SIZE}
+            category={firstItem.category}
+            imageUri={getFileUri(firstItem.thumbnailPath)}
+          />
+        ) : (
+          <OutfitTile
+            size={TILE_SIZE}
+            padding={2}
+            tileColor={outfit && getTileColor(outfit.id)}
+            imageUri={outfit?.renderPath && getFileUri(outfit.renderPath)}
+          />
+        ))}
       <View style={styles.texts}>
         <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {title}

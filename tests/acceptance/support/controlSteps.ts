@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp): Locator {
@@ -10,4 +11,12 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 export function chooseOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return readFile(await download.path());
 }

@@ -1,13 +1,13 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { renderScene } from '../../../common/scenes/renderScene';
 import { DEFAULT_AVATAR_TRAITS } from '../../../common/sprite/defaultAvatar';
 import type { AiServiceRequest, ChatRequest, EditRequest } from './protocol';
 import { createCompletionReply, createImageReply, type HttpReply } from './replies';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 const GARMENT_PATH = path.join(ROOT_DIRECTORY, 'dev/demo/assets/garments/striped-tee.webp');
-const SCENE_PATH = path.join(ROOT_DIRECTORY, 'functions/assets/scene-park.png');
 
 /** The item that the default replies describe and draw. The app names it "Navy striped tee". */
 export const STRIPED_TEE_DETECTION = {
@@ -66,7 +66,11 @@ export async function drawGarment(isTransparent: boolean): Promise<Buffer> {
 
 function drawImage({ size, background }: EditRequest): Promise<Buffer> {
   if (size === '1024x1024') return drawGarment(background === 'transparent');
-  return sharp(SCENE_PATH).resize(1024, 1536, { kernel: 'nearest' }).png().toBuffer();
+  const { width, height, data } = renderScene({ name: 'crossing', timeOfDay: 'day' });
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .resize(1024, 1536, { kernel: 'nearest' })
+    .png()
+    .toBuffer();
 }
 
 /** Like a real service, it gives only answers that the request's JSON schema allows. */

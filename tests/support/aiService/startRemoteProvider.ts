@@ -22,6 +22,5 @@ export async function startRemoteProvider() {
   });
   const { environment } = server;
   const backend = createConfiguredBackend({ environment, modelsDirectory: MODELS_DIRECTORY });
-  const assetsDirectory = path.join(ROOT_DIRECTORY, 'functions/assets');
-  return { server, backend, aiProvider: createAiProvider({ backend, assetsDirectory }) };
+  return { server, backend, aiProvider: createAiProvider({ backend }) };
 }

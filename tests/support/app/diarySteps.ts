@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import type { AiJobResultOf } from '../../../common/aiJobs';
 import { startAiJobCallable } from '../../../common/callables/aiJobs';
+import { FILM_PLACE } from '../filmPlace';
 import { buildOutfit, buildResultSnapshot, encodeBase64, SPRITE_CONFIG } from './builders';
 import type { TestDeviceOptions } from './createTestDevice';
 import { pressControl, renderApp } from './renderApp';
@@ -20,13 +22,18 @@ export async function pressShutter(name = 'Take snap') {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-export async function launchWithFilmServer() {
-  const device = await launchSnapCamera({ outfits: [buildOutfit()] });
+export async function launchWithFilmServer(
+  result: Partial<AiJobResultOf<'film'>> = {},
+  options: TestDeviceOptions = {},
+) {
+  const device = await launchSnapCamera({ outfits: [buildOutfit()], ...options });
   device.services.functions.handle(startAiJobCallable, () =>
     buildResultSnapshot({
       kind: 'film',
       render: encodeBase64('render'),
       spriteConfig: SPRITE_CONFIG,
+      place: FILM_PLACE,
+      ...result,
     }),
   );
   return device;
@@ -34,8 +41,6 @@ export async function launchWithFilmServer() {
 
 export async function takeFilm() {
   await pressControl('AI Film', 'radio');
-  await pressControl('Choose an outfit');
-  await pressControl('Gallery day', 'radio');
   await pressShutter('Take film, 10 tokens');
 }
 

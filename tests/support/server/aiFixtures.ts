@@ -4,6 +4,7 @@ import type { AiJobInput } from '../../../common/aiJobs';
 import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../../common/sprite/defaultAvatar';
 import type { Figure } from '../../../common/sprite/schemas';
 import type { AiProvider, ExtractedGarment } from '../../../functions/src/ai/AiProvider';
+import { FILM_PLACE } from '../filmPlace';
 
 function createPng(width: number, height: number, background: string) {
   return sharp({ create: { width, height, channels: 4, background } })
@@ -68,6 +69,6 @@ export function createStubProvider(beforeResult: () => unknown = () => undefined
     },
     avatar: generateRender,
     dressUp: generateRender,
-    film: generateRender,
+    film: async () => ({ ...(await generateRender()), place: FILM_PLACE }),
   };
 }

@@ -10,6 +10,8 @@ async function predictLabel(garment: Partial<Probabilities>, object: Partial<Pro
   const { classifier } = combineClassifiers({
     foreground: vi.fn(),
     parser: vi.fn(),
+    faceDetector: vi.fn(),
+    placeClassifier: vi.fn(),
     classifier: createModel(garment),
     objectClassifier: createModel(object),
   });

@@ -14,6 +14,8 @@ describe('confirmForeground', () => {
     classifier: vi.fn(),
     objectClassifier: vi.fn(),
     parser: vi.fn(),
+    faceDetector: vi.fn(),
+    placeClassifier: vi.fn(),
   });
 
   it('does not run the model again for a clear mask', async () => {

@@ -1,18 +1,22 @@
+/** Dilates each row by `radius`, and transposes the result. */
+function dilateRows(mask: Uint8Array, width: number, radius: number): Uint8Array {
+  const height = mask.length / width;
+  const result = new Uint8Array(mask.length);
+  for (let y = 0; y < height; y++) {
+    let lastSetX = -Infinity;
+    for (let x = 0; x < width + radius; x++) {
+      if (x < width && mask[y * width + x] !== 0) lastSetX = x;
+      if (x >= radius && x - lastSetX <= 2 * radius) result[(x - radius) * height + y] = 1;
+    }
+  }
+  return result;
+}
+
 /** Returns a mask that is 1 within `radius` rows and columns of a non-zero pixel of `mask`. */
 export function dilateMask(mask: Uint8Array, width: number, radius: number): Uint8Array {
-  const widenedMask = new Uint8Array(mask.length);
-  for (let index = 0; index < mask.length; index++) {
-    if (mask[index] === 0) continue;
-    const x = index % width;
-    widenedMask.fill(1, index - Math.min(radius, x), index + Math.min(radius + 1, width - x));
-  }
+  return dilateRows(dilateRows(mask, width, radius), mask.length / width, radius);
+}
 
-  const dilatedMask = new Uint8Array(mask.length);
-  for (let index = 0; index < mask.length; index++) {
-    if (widenedMask[index] === 0) continue;
-    const lastIndex = Math.min(index + radius * width, mask.length - 1);
-    const firstIndex = Math.max(index - radius * width, index % width);
-    for (let target = firstIndex; target <= lastIndex; target += width) dilatedMask[target] = 1;
-  }
-  return dilatedMask;
+export function getSetFraction(mask: Uint8Array): number {
+  return mask.reduce((pixelCount, value) => pixelCount + Math.sign(value), 0) / mask.length;
 }

@@ -1,48 +1,48 @@
-import type { RgbaImage } from '../../../../common/rgbaImage';
-import type { PeopleSegmentation } from '../embedded/segmentPeople';
-import { cropScene, type CroppedScene } from './cropScene';
-import { dilateMask } from './dilateMask';
-import { fillMaskedPixels } from './fillMaskedPixels';
-import type { Point } from './standingPoint';
-
-/** In working pixels. A face has the wider margin because its mask can miss hair and ears. */
-const PERSON_MARGIN = 6;
-const FACE_MARGIN = 14;
+import type { SceneRefusal } from '../../../../common/film/filmPlace';
+import type { VisionModels } from '../models/visionModels';
+import { cropBackground, type Background } from './cropBackground';
+import { getSetFraction } from './dilateMask';
+import { fillBackground } from './filter/fillBackground';
+import { hasUnmaskedFace } from './hasUnmaskedFace';
+import { maskPeople, type MaskedPhoto } from './maskPeople';
+import { segmentPeople, type PeopleSegmentation } from './segmentPeople';
+import { hasRotatedPerson, isCloseUp } from './unsegmentablePeople';
 
 /** Above this share of the frame, too little background remains to fill the people's area. */
-const MAX_REMOVED_FRACTION = 0.55;
-/** A face above this share of the frame is a close-up, whose outline the masks follow poorly. */
+const MAX_MASKED_FRACTION = 0.55;
+/** A face above this share of the photo is a close-up, whose outline the masks follow poorly. */
 const MAX_FACE_FRACTION = 0.04;
 
-/** `image` is `WORKING_WIDTH` by `WORKING_HEIGHT`; `standingPoint` is in scene pixels. */
-export interface SceneBackground {
-  image: RgbaImage;
-  standingPoint: Point;
+export interface PeopleRemoval {
+  maskedPhoto: MaskedPhoto;
+  background: Background;
+  /** `background` with its mask filled, or why it must not be shown. */
+  result: Background | { refusal: SceneRefusal };
 }
 
-function getSetFraction(mask: Uint8Array): number {
-  return mask.reduce((pixelCount, value) => pixelCount + Math.sign(value), 0) / mask.length;
+/** The cheapest checks come first. */
+async function findRefusal(
+  models: VisionModels,
+  { image, faceMask }: PeopleSegmentation,
+  { mask }: MaskedPhoto,
+  background: Background,
+): Promise<SceneRefusal | null> {
+  const isTooClose =
+    getSetFraction(background.mask) > MAX_MASKED_FRACTION ||
+    getSetFraction(faceMask) > MAX_FACE_FRACTION ||
+    (await isCloseUp(models, image));
+  if (isTooClose) return 'tooClose';
+  if (await hasRotatedPerson(models, image)) return 'notUpright';
+  return (await hasUnmaskedFace(models, image, mask)) ? 'possibleFace' : null;
 }
 
-function createRemovalMask({ image, personMask, faceMask }: CroppedScene): Uint8Array {
-  const dilatedFaceMask = dilateMask(faceMask, image.width, FACE_MARGIN);
-  return dilateMask(personMask, image.width, PERSON_MARGIN).map(
-    (value, index) => value | dilatedFaceMask[index],
-  );
-}
-
-/**
- * Crops `photo` to the scene's frame and replaces its people with background. Resolves to null when
- * people fill the frame or a recognisable face could remain.
- */
-export async function removePeople(
-  photo: Buffer,
-  segmentation: PeopleSegmentation,
-): Promise<SceneBackground | null> {
-  const scene = await cropScene(photo, segmentation);
-  const removalMask = createRemovalMask(scene);
-  if (getSetFraction(scene.faceMask) > MAX_FACE_FRACTION) return null;
-  if (getSetFraction(removalMask) > MAX_REMOVED_FRACTION) return null;
-  const image = fillMaskedPixels(scene.image, removalMask);
-  return image && { image, standingPoint: scene.standingPoint };
+/** Masks the people of `photo` and fills their area, unless a real face could remain. */
+export async function removePeople(models: VisionModels, photo: Buffer): Promise<PeopleRemoval> {
+  const segmentation = await segmentPeople(models, photo);
+  const maskedPhoto = maskPeople(segmentation);
+  const background = await cropBackground(maskedPhoto);
+  const refusal = await findRefusal(models, segmentation, maskedPhoto, background);
+  const image = refusal ? null : fillBackground(background);
+  const result = image ? { ...background, image } : { refusal: refusal ?? 'tooClose' };
+  return { maskedPhoto, background, result };
 }

@@ -30,9 +30,9 @@ async function createCutoutOutput(garments: ExtractedGarment[]): Promise<JobOutp
 
 function createRenderOutput(
   kind: Exclude<JobOutput['kind'], 'cutout'>,
-  { render, spriteConfig }: RenderOutput,
+  { render, ...output }: RenderOutput,
 ): JobOutput {
-  return { kind, render: render.toString('base64'), spriteConfig };
+  return { kind, render: render.toString('base64'), ...output };
 }
 
 /** Rejects with 'unsupportedImage' or 'imageTooLarge' for any bad image of `input`. */
@@ -60,7 +60,8 @@ export async function createJobTask(input: AiJobInput): Promise<JobTask> {
     }
     case 'film': {
       const photo = await decodePhoto(input.photo);
-      const request = { photo, figure: input.figure, items: await decodeItems(input.items) };
+      const items = input.items && (await decodeItems(input.items));
+      const request = { photo, figure: input.figure, items, timeOfDay: input.timeOfDay };
       return async (provider, signal) =>
         createRenderOutput('film', await provider.film(request, signal));
     }

@@ -47,7 +47,11 @@ function openProbabilities(probabilities: Float32Array, size: Size): Sharp {
   return openMask({ ...size, data: new Uint8Array(bytes.buffer) });
 }
 
-async function runLetterboxed(model: VisionModel, crop: Sharp, size: Size): Promise<Float32Array> {
+export async function runLetterboxed(
+  model: VisionModel,
+  crop: Sharp,
+  size: Size,
+): Promise<Float32Array> {
   const pixels = await crop
     .resize({ ...size, fit: 'contain', background: LETTERBOX_COLOR, kernel: 'cubic' })
     .raw()

@@ -20,6 +20,8 @@ export interface VisionModels {
   /** Labels each pixel of a crop around a person. */
   parser: VisionModel;
   faceDetector: FaceDetector;
+  /** Rates each of `SCENE_NAMES` for a photo whose people are grey. */
+  placeClassifier: VisionModel;
 }
 
 export interface VisionModelsOptions {
@@ -77,6 +79,7 @@ export function createVisionModels({
     objectClassifier: createTrainedModel('object-classifier.onnx'),
     parser: createTrainedModel('person-parser.onnx'),
     faceDetector: createFaceDetector(threadCount),
+    placeClassifier: createTrainedModel('place-classifier.onnx'),
   };
 }
 
@@ -94,5 +97,6 @@ export function bindAbortSignal(models: VisionModels, signal: AbortSignal): Visi
     objectClassifier: bindModel(models.objectClassifier),
     parser: bindModel(models.parser),
     faceDetector: bindModel(models.faceDetector),
+    placeClassifier: bindModel(models.placeClassifier),
   };
 }

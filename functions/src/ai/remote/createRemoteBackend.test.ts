@@ -11,7 +11,7 @@ import {
   readDemoPhoto,
   startRemoteProvider,
 } from '../../../../tests/support/aiService/startRemoteProvider';
-import { segmentPeople } from '../embedded/segmentPeople';
+import { segmentPeople } from '../film/segmentPeople';
 import { createVisionModels } from '../models/visionModels';
 
 const SIGNAL = new AbortController().signal;
@@ -71,7 +71,7 @@ describe('describeFace', () => {
     expect(traits).toEqual(FACE_TRAITS);
   });
 
-  it('returns null when the service finds no face', async () => {
+  it('withholds the scene when the service finds no face', async () => {
     const { backend, server } = await startRemoteProvider();
     server.enqueueReplies('chat/completions', createCompletionReply({ traits: null }));
 
@@ -101,21 +101,24 @@ describe('describeFace', () => {
   });
 });
 
-describe('stylizeScene', () => {
+describe('readPlace', () => {
   const models = createVisionModels({ modelsDirectory: MODELS_DIRECTORY });
 
   async function containsFace(image: Buffer) {
     return (await segmentPeople(models, image)).faceMask.includes(255);
   }
 
-  it("snaps the service's picture to 120x160 pixels of at most 48 colors", async () => {
+  it("snaps the service's picture to 192x256 pixels of at most 72 colors", async () => {
     const { backend } = await startRemoteProvider();
 
-    const scene = await backend.stylizeScene(await readDemoPhoto('no-garment.jpg'), SIGNAL);
+    const { ownScene: scene } = await backend.readPlace(
+      await readDemoPhoto('no-garment.jpg'),
+      SIGNAL,
+    );
 
-    assert(scene);
-    expect([scene.image.width, scene.image.height]).toEqual([120, 160]);
-    expect(new Set(new Uint32Array(scene.image.data.buffer)).size).toBeLessThanOrEqual(48);
+    assert('image' in scene);
+    expect([scene.image.width, scene.image.height]).toEqual([192, 256]);
+    expect(new Set(new Uint32Array(scene.image.data.buffer)).size).toBeLessThanOrEqual(72);
   });
 
   it('removes the person before it sends the scene', async () => {
@@ -123,24 +126,28 @@ describe('stylizeScene', () => {
     const photo = await readDemoPhoto('full-body.jpg');
     server.enqueueReplies('images/edits', createImageReply(await readDemoPhoto('face.jpg')));
 
-    await backend.stylizeScene(photo, SIGNAL);
+    await backend.readPlace(photo, SIGNAL);
 
     const [sentImage] = server.requests[0].images;
-    expect(await containsFace(await sharp(photo).resize(240, 320).toBuffer())).toBe(true);
+    expect(await containsFace(await sharp(photo).resize(192, 256).toBuffer())).toBe(true);
     expect(await containsFace(sentImage)).toBe(false);
   });
 
-  it('sends nothing and returns null for a close-up', async () => {
+  it('sends nothing for a close-up', async () => {
     const { backend, server } = await startRemoteProvider();
 
-    expect(await backend.stylizeScene(await readDemoPhoto('face.jpg'), SIGNAL)).toBeNull();
+    const { ownScene } = await backend.readPlace(await readDemoPhoto('face.jpg'), SIGNAL);
+
+    expect(ownScene).toEqual({ refusal: 'tooClose' });
     expect(server.requests).toEqual([]);
   });
 
-  it('returns null when the service answers with a face', async () => {
+  it('withholds the scene when the service answers with a face', async () => {
     const { backend, server } = await startRemoteProvider();
     server.enqueueReplies('images/edits', createImageReply(await readDemoPhoto('face.jpg')));
 
-    expect(await backend.stylizeScene(await readDemoPhoto('no-garment.jpg'), SIGNAL)).toBeNull();
+    const { ownScene } = await backend.readPlace(await readDemoPhoto('no-garment.jpg'), SIGNAL);
+
+    expect(ownScene).toEqual({ refusal: 'possibleFace' });
   });
 });

@@ -10,10 +10,10 @@ import {
   extractRemoteGarments,
 } from './extractRemoteGarments';
 import { createAppearancesPrompt, FACE_PROMPT } from './prompts';
+import { readRemotePlace } from './readRemotePlace';
 import type { RemoteBackendOptions } from './RemoteBackendOptions';
 import { appearancesReplySchema, faceReplySchema } from './replySchemas';
 import { requestCompletion } from './requestCompletion';
-import { stylizeRemoteScene } from './stylizeRemoteScene';
 import { encodePhotoUpload } from './uploadImages';
 
 async function describeRemoteGarments(
@@ -67,6 +67,6 @@ export function createRemoteBackend(options: RemoteBackendOptions): InferenceBac
     detectGarments: (photo, signal) => detectRemoteGarments(settings, photo, signal),
     describeGarments: (garments, signal) => describeRemoteGarments(settings, garments, signal),
     describeFace: (photo, signal) => describeRemoteFace(settings, photo, signal),
-    stylizeScene: (photo, signal) => stylizeRemoteScene(options, photo, signal),
+    readPlace: (photo, signal) => readRemotePlace(options, photo, signal),
   };
 }

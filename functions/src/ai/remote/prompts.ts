@@ -38,7 +38,7 @@ export const FACE_PROMPT = [
 ].join('\n');
 
 export const SCENE_PROMPT = [
-  'Redraw this scene as cosy pixel art on a grid about 120 pixels wide,',
+  'Redraw this scene as cosy pixel art on a grid about 190 pixels wide,',
   'with flat pastel colors and clean outlines. Keep its layout, horizon and landmarks.',
   'Leave the ground in the foreground free. Draw no people, faces, characters or text.',
 ].join('\n');

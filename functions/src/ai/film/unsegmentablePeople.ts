@@ -1,0 +1,37 @@
+// The photos in which `segmentPeople` misses a recognisable face.
+import { openRgbImage, type RgbImage } from '../image/rgbImage';
+import { predictProbabilities, readScores, runParser } from '../models/runModels';
+import type { VisionModels } from '../models/visionModels';
+import { FACE_LABELS } from './segmentPeople';
+
+const MIN_PERSON_PROBABILITY = 0.5;
+const MIN_FACE_SCORE = 0.5 * 255;
+/** Skin-colored objects and pets rarely score above this share of the photo. */
+const MIN_CLOSE_UP_FRACTION = 0.15;
+
+async function predictPersonProbability(
+  models: VisionModels,
+  image: RgbImage,
+  angle: number,
+): Promise<number> {
+  const { person } = await predictProbabilities(models, [openRgbImage(image).rotate(angle)]);
+  return person;
+}
+
+/** As when a phone with a locked orientation is held sideways. */
+export async function hasRotatedPerson(models: VisionModels, image: RgbImage): Promise<boolean> {
+  const uprightProbability = await predictPersonProbability(models, image, 0);
+  const threshold = Math.max(uprightProbability, MIN_PERSON_PROBABILITY);
+  for (const angle of [90, 180, 270]) {
+    if ((await predictPersonProbability(models, image, angle)) > threshold) return true;
+  }
+  return false;
+}
+
+/** The face fills the frame, so the head has no outline. */
+export async function isCloseUp(models: VisionModels, image: RgbImage): Promise<boolean> {
+  const wholeImage = { left: 0, top: 0, width: image.width, height: image.height };
+  const scores = await readScores(await runParser(models, image, wholeImage), FACE_LABELS);
+  const facePixelCount = scores.filter((score) => score > MIN_FACE_SCORE).length;
+  return facePixelCount > MIN_CLOSE_UP_FRACTION * scores.length;
+}
