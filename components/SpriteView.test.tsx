@@ -50,11 +50,12 @@ it('renders a deferred sprite after the urgent commit', () => {
 });
 
 it('evicts the least recently used sprite from a full cache', () => {
-  const firstPaths = getSpritePaths(createConfig(170), 'head');
+  const variant = { crop: 'head', isSketch: false, isBlinking: false } as const;
+  const firstPaths = getSpritePaths(createConfig(170), variant);
 
   for (let index = 0; index < MAX_CACHED_SPRITE_COUNT; index++) {
-    getSpritePaths(createConfig(180, 30 + index), 'head');
+    getSpritePaths(createConfig(180, 30 + index), variant);
   }
 
-  expect(getSpritePaths(createConfig(170), 'head')).not.toBe(firstPaths);
+  expect(getSpritePaths(createConfig(170), variant)).not.toBe(firstPaths);
 });

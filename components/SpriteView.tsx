@@ -1,21 +1,23 @@
 import React, { useDeferredValue } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { SpriteConfig } from '../common/sprite/schemas';
-import { CROP_SIZES, type SpriteCrop } from '../common/sprite/spriteCrops';
+import { CROP_SIZES } from '../common/sprite/spriteCrops';
 import { PixelPathsView } from './PixelPathsView';
-import { getSpriteCacheKey, findCachedSpritePaths, getSpritePaths } from './spritePathCache';
+import {
+  getSpriteCacheKey,
+  findCachedSpritePaths,
+  getSpritePaths,
+  type SpriteVariant,
+} from './spritePathCache';
 
-export interface SpriteViewProps {
+export interface SpriteViewProps extends Partial<SpriteVariant> {
   config: SpriteConfig;
-  crop?: SpriteCrop;
   /** Points per sprite pixel, snapped to whole device pixels. */
   scale: number;
   /** The accessible name. Without it the sprite is decorative. */
   label?: string;
   /** For thumbnails: an uncached sprite is drawn after the urgent update, not during it. */
   isDeferred?: boolean;
-  /** Draws the free preview, without fabric or shading. */
-  isSketch?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,15 +26,17 @@ export const SpriteView: React.FC<SpriteViewProps> = ({
   crop = 'full',
   isDeferred = false,
   isSketch = false,
+  isBlinking = false,
   ...viewProps
 }) => {
-  const cacheKey = getSpriteCacheKey(config, crop, isSketch);
+  const variant = { crop, isSketch, isBlinking };
+  const cacheKey = getSpriteCacheKey(config, variant);
   const deferredCacheKey = useDeferredValue(isDeferred ? cacheKey : '', '');
   const isPending = isDeferred && deferredCacheKey !== cacheKey;
   // A pending thumbnail keeps its previous drawing, so that it does not flicker.
   const paths = isPending
     ? (findCachedSpritePaths(cacheKey) ?? findCachedSpritePaths(deferredCacheKey) ?? [])
-    : getSpritePaths(config, crop, isSketch);
+    : getSpritePaths(config, variant);
 
   return <PixelPathsView paths={paths} {...CROP_SIZES[crop]} {...viewProps} />;
 };

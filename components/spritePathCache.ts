@@ -1,5 +1,7 @@
 import { lru } from 'tiny-lru';
+import type { RgbaImage } from '../common/rgbaImage';
 import { convertToPixelPaths, type PixelPath } from '../common/sprite/pixelPaths';
+import { renderMotionFrame } from '../common/sprite/renderMotionFrame';
 import { renderSketch } from '../common/sprite/renderSketch';
 import { renderSprite } from '../common/sprite/renderSprite';
 import type { SpriteConfig } from '../common/sprite/schemas';
@@ -10,12 +12,23 @@ export const MAX_CACHED_SPRITE_COUNT = 150;
 
 const pathsByKey = lru<PixelPath[]>(MAX_CACHED_SPRITE_COUNT);
 
+export interface SpriteVariant {
+  crop: SpriteCrop;
+  /** The free preview, without fabric or shading. */
+  isSketch: boolean;
+  isBlinking: boolean;
+}
+
 export function getSpriteCacheKey(
   config: SpriteConfig,
-  crop: SpriteCrop,
-  isSketch: boolean,
+  { crop, isSketch, isBlinking }: SpriteVariant,
 ): string {
-  return `${crop}:${isSketch}:${JSON.stringify(config)}`;
+  return JSON.stringify([crop, isSketch, isBlinking, config]);
+}
+
+function renderVariant(config: SpriteConfig, { isSketch, isBlinking }: SpriteVariant): RgbaImage {
+  if (isSketch) return renderSketch(config, isBlinking);
+  return isBlinking ? renderMotionFrame(config, { isBlinking }) : renderSprite(config);
 }
 
 export function findCachedSpritePaths(cacheKey: string): PixelPath[] | undefined {
@@ -23,16 +36,13 @@ export function findCachedSpritePaths(cacheKey: string): PixelPath[] | undefined
 }
 
 /** Returns the paths of the cropped sprite, rendering it only on a cache miss. */
-export function getSpritePaths(
-  config: SpriteConfig,
-  crop: SpriteCrop,
-  isSketch = false,
-): PixelPath[] {
-  const cacheKey = getSpriteCacheKey(config, crop, isSketch);
-  const render = isSketch ? renderSketch : renderSprite;
+export function getSpritePaths(config: SpriteConfig, variant: SpriteVariant): PixelPath[] {
+  const cacheKey = getSpriteCacheKey(config, variant);
   const paths =
     pathsByKey.get(cacheKey) ??
-    convertToPixelPaths(cropImage(render(config), getCropRectangle(crop, config.bodyShape)));
+    convertToPixelPaths(
+      cropImage(renderVariant(config, variant), getCropRectangle(variant.crop, config.bodyShape)),
+    );
   pathsByKey.set(cacheKey, paths);
   return paths;
 }

@@ -28,6 +28,8 @@ export const aiJobContextSchema = z.discriminatedUnion('kind', [
     figure: figureSchema,
     /** Empty when the clothes come from the job's photo. */
     itemIds: z.array(z.string()),
+    /** The edited outfit, which the result replaces. */
+    outfitId: z.string().optional(),
   }),
   z.object({
     kind: z.literal('film'),

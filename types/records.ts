@@ -2,6 +2,7 @@
 // time is in epoch milliseconds. A change here must still parse the records of earlier releases.
 import { z } from 'zod';
 import { categorySchema } from '../common/category';
+import { backdropSchema } from '../common/scenes/backdrops';
 import {
   avatarTraitsSchema,
   bodyShapeSchema,
@@ -56,6 +57,7 @@ export const outfitSchema = z.object({
   spriteConfig: spriteConfigSchema.nullable(),
   /** The pose and expression of a combination. */
   posture: figureSchema.pick({ pose: true, expression: true }).optional(),
+  backdrop: backdropSchema.optional(),
   isFavorite: z.boolean(),
   createdAt: z.number(),
 });

@@ -1,20 +1,30 @@
 import type { RgbaImage } from '../common/rgbaImage';
 
-/** Enlarges `image` by the whole factor `scale`, nearest-neighbour. */
-export function enlargeImage(image: RgbaImage, scale: number): RgbaImage {
-  if (scale === 1) return image;
-  const sourcePixels = new Uint32Array(image.data.buffer);
-  const width = image.width * scale;
-  const pixels = new Uint32Array(sourcePixels.length * scale * scale);
-  for (let y = 0; y < image.height; y++) {
-    const rowStart = y * scale * width;
-    for (let x = 0; x < image.width; x++) {
+/** Writes `source`, whose rows have `width` values, into `target` with each value repeated `scale` times in both directions. */
+export function repeatPixels(
+  source: Uint8Array | Uint32Array,
+  target: Uint8Array | Uint32Array,
+  width: number,
+  scale: number,
+): void {
+  const targetWidth = width * scale;
+  for (let y = 0; y < source.length / width; y++) {
+    const rowStart = y * scale * targetWidth;
+    for (let x = 0; x < width; x++) {
       const start = rowStart + x * scale;
-      pixels.fill(sourcePixels[y * image.width + x], start, start + scale);
+      target.fill(source[y * width + x], start, start + scale);
     }
     for (let copyIndex = 1; copyIndex < scale; copyIndex++) {
-      pixels.copyWithin(rowStart + copyIndex * width, rowStart, rowStart + width);
+      target.copyWithin(rowStart + copyIndex * targetWidth, rowStart, rowStart + targetWidth);
     }
   }
-  return { width, height: image.height * scale, data: new Uint8Array(pixels.buffer) };
+}
+
+/** Enlarges `image` by the integer `scale`, nearest-neighbour. */
+export function enlargeImage(image: RgbaImage, scale: number): RgbaImage {
+  if (scale === 1) return image;
+  const { width, height, data } = image;
+  const pixels = new Uint32Array(width * height * scale * scale);
+  repeatPixels(new Uint32Array(data.buffer), pixels, width, scale);
+  return { width: width * scale, height: height * scale, data: new Uint8Array(pixels.buffer) };
 }

@@ -14,3 +14,9 @@ export function getPosture(outfit: Outfit): Posture {
   const { pose, expression } = outfit.spriteConfig ?? outfit.posture ?? DEFAULT_POSTURE;
   return { pose, expression };
 }
+
+export function hasSameItems(outfit: Outfit, itemIds: string[]): boolean {
+  return (
+    outfit.itemIds.length === itemIds.length && itemIds.every((id) => outfit.itemIds.includes(id))
+  );
+}

@@ -18,6 +18,8 @@ export interface DrawContext {
   surface: Surface;
   traits: AvatarTraits;
   expression: Expression;
+  /** Closes the eyes, for one frame of an animation. */
+  isBlinking?: boolean;
   body: Body;
   pose: PoseRig;
   outfit: Outfit;

@@ -45,10 +45,10 @@ function hatchFills({ surface: { cells }, body, features }: DrawContext): void {
 }
 
 /** Renders the free preview of `config`: flat, hatched colors without fabric or shading. */
-export function renderSketch(config: SpriteConfig): RgbaImage {
+export function renderSketch(config: SpriteConfig, isBlinking = false): RgbaImage {
   const context = createDrawContext({ ...config, garments: config.garments.map(simplifyGarment) });
   const { surface, body, skin, features } = context;
-  drawFigure(context);
+  drawFigure({ ...context, isBlinking });
   hatchFills(context);
   const { rampsById } = surface.materials;
   rampsById.forEach((ramps, id) => {

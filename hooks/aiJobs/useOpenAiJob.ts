@@ -1,5 +1,5 @@
 import type { AiJobKind } from '../../common/aiJobs';
-import type { AiJobRequest } from '../../stores/aiJobs/startAiJob';
+import type { AiJobRequest } from '../../stores/aiJobs/startedJobs';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useStartAiJob } from './useStartAiJob';

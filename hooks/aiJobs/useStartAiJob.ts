@@ -1,4 +1,5 @@
-import { findStartedJobId, startAiJob, type AiJobRequest } from '../../stores/aiJobs/startAiJob';
+import { startAiJob } from '../../stores/aiJobs/startAiJob';
+import { findStartedJobId, type AiJobRequest } from '../../stores/aiJobs/startedJobs';
 import { useSession } from '../useSession';
 import { useAiGate } from './useAiGate';
 

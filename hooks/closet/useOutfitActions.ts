@@ -6,7 +6,7 @@ import { useToast } from '../useToast';
 import { useSaveEdit } from './useSaveEdit';
 
 interface OutfitActions {
-  renameOutfit: (name: string) => void;
+  updateOutfit: (changes: Partial<Pick<Outfit, 'name' | 'backdrop' | 'itemIds'>>) => void;
   toggleFavorite: () => void;
   deleteOutfit: AsyncAction<[]>;
 }
@@ -17,7 +17,7 @@ export function useOutfitActions({ id, name }: Outfit, onDeleted: () => void): O
   const saveEdit = useSaveEdit();
 
   return {
-    renameOutfit: (newName) => saveEdit(() => outfitStore.updateRecord(id, { name: newName })),
+    updateOutfit: (changes) => saveEdit(() => outfitStore.updateRecord(id, changes)),
     toggleFavorite: () =>
       saveEdit(() =>
         outfitStore.updateRecord(id, (outfit) => ({ isFavorite: !outfit.isFavorite })),

@@ -14,7 +14,7 @@ import {
   type FilmScene,
 } from '../../utils/diary/filmPictures';
 import type { FilmOutfit } from '../../utils/diary/wornOutfits';
-import { convertToGarment } from '../../utils/dressUp/sketchConfig';
+import { convertToGarment } from '../../utils/dressUp/outfitSlots';
 import { useItemLookup } from '../useRecords';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';

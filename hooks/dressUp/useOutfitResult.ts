@@ -1,8 +1,13 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { AiJobResultOf } from '../../common/aiJobs';
+import { DEFAULT_BACKDROP, type Backdrop } from '../../common/scenes/backdrops';
 import type { SpriteConfig } from '../../common/sprite/schemas';
-import { getJobItemIds, saveOutfit } from '../../stores/dressUp/saveOutfit';
-import { createStageGarmentStore } from '../../stores/dressUp/stageGarmentStore';
+import {
+  findTargetOutfit,
+  getJobItemIds,
+  saveOutfit,
+  type OutfitChoices,
+} from '../../stores/dressUp/saveOutfit';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Item } from '../../types/records';
 import { applyGarmentCorrections } from '../../utils/dressUp/garmentCorrections';
@@ -13,34 +18,38 @@ import { useSession } from '../useSession';
 interface OutfitResult {
   /** The picture, with the user's corrections. */
   spriteConfig: SpriteConfig;
+  choices: OutfitChoices & { backdrop: Backdrop };
+  updateChoices: (changes: Partial<OutfitChoices>) => void;
   items: Item[];
-  name: string;
-  setName: (name: string) => void;
-  /** The name that is saved while `name` is blank. */
+  /** The name that is saved while `choices.name` is blank. */
   suggestedName: string;
-  saveOutfit: () => Promise<void>;
+  /** Resolves to the outfit's ID. */
+  saveOutfit: () => Promise<string>;
 }
 
-/** A finished Dress-Up job. Its garments stay on the Dress-Up stage afterwards. */
+/** A finished Dress-Up job, with the user's changes to it. */
 export function useOutfitResult(job: AiJobRecord, result: AiJobResultOf<'dressUp'>): OutfitResult {
   const session = useSession();
-  const items = useItemLookup()(getJobItemIds(job));
-  const takenNames = useOutfits().records.flatMap(({ id, name }) => (id === job.id ? [] : name));
-  const suggestedName = suggestOutfitName(items, job.createdAt, takenNames);
-  const [typedName, setTypedName] = useState<string | null>(null);
-  const spriteConfig = useMemo(() => applyGarmentCorrections(job, result), [job, result]);
-  const { garments } = spriteConfig;
-
-  useEffect(() => {
-    session.getStore(createStageGarmentStore).setState({ garments });
-  }, [session, garments]);
+  const { records: outfits } = useOutfits();
+  const [changes, setChanges] = useState<Partial<OutfitChoices>>({});
+  const itemIds = changes.itemIds ?? getJobItemIds(job);
+  const items = useItemLookup()(itemIds);
+  const targetOutfit = findTargetOutfit(job, outfits);
+  const takenNames = outfits.map(({ name }) => name);
+  const suggestedName = targetOutfit?.name ?? suggestOutfitName(items, job.createdAt, takenNames);
+  const choices = {
+    name: changes.name ?? suggestedName,
+    itemIds,
+    backdrop: changes.backdrop ?? targetOutfit?.backdrop ?? DEFAULT_BACKDROP,
+  };
 
   return {
-    spriteConfig,
+    spriteConfig: applyGarmentCorrections(job, result),
+    choices,
+    updateChoices: (newChanges) => setChanges({ ...changes, ...newChanges }),
     items,
-    name: typedName ?? suggestedName,
-    setName: setTypedName,
     suggestedName,
-    saveOutfit: () => saveOutfit(session, job, result, typedName?.trim() || suggestedName),
+    saveOutfit: () =>
+      saveOutfit(session, job, result, { ...choices, name: choices.name.trim() || suggestedName }),
   };
 }

@@ -9,10 +9,20 @@ import { useOutfitSlots } from './useOutfitSlots';
 const tee = buildItem({ id: 'tee' });
 const jeans = buildItem({ id: 'jeans', category: 'bottom' });
 const dress = buildItem({ id: 'dress', category: 'dress' });
+const shirt = buildItem({ id: 'shirt' });
+const accessories = (['cap', 'scarf', 'sunglasses', 'beret'] as const).map((silhouette) =>
+  buildItem({
+    id: silhouette,
+    category: 'accessory',
+    appearance: { silhouette, baseColor: '#222222' },
+  }),
+);
 
 /** Renders the slots with the tee and the jeans in them. */
 async function renderSlots() {
-  const session = createTestDevice({ items: [tee, jeans, dress] }).startSession();
+  const session = createTestDevice({
+    items: [tee, jeans, dress, shirt, ...accessories],
+  }).startSession();
   const itemStore = session.getStore(createItemStore);
   const wrapper = ({ children }: PropsWithChildren) =>
     createElement(SessionContext, { value: session }, children);
@@ -38,6 +48,32 @@ describe('useOutfitSlots', () => {
     act(() => slots.current.wearItem(jeans));
 
     expect(slots.current.itemIds).toEqual(['jeans']);
+  });
+
+  it('replaces a top with another top', async () => {
+    const { slots } = await renderSlots();
+
+    act(() => slots.current.wearItem(shirt));
+
+    expect(slots.current.itemIds).toEqual(['shirt', 'jeans']);
+  });
+
+  it('keeps an undershirt that was put on before the top', async () => {
+    const { slots } = await renderSlots();
+    act(() => slots.current.removeItems([tee]));
+    act(() => slots.current.wearItem(shirt, { isUndershirt: true }));
+
+    act(() => slots.current.wearItem(tee));
+
+    expect(slots.current.itemIds).toEqual(['shirt', 'tee', 'jeans']);
+  });
+
+  it('wears a hat, glasses and a scarf together, but one hat only', async () => {
+    const { slots } = await renderSlots();
+
+    act(() => slots.current.wearItems(accessories));
+
+    expect(slots.current.itemIds).toEqual(['beret', 'sunglasses', 'scarf']);
   });
 
   it('empties the slot of a deleted item', async () => {
@@ -68,7 +104,7 @@ describe('useOutfitSlots', () => {
     const { slots } = await renderSlots();
     act(() => slots.current.toggleLock(tee));
 
-    act(() => slots.current.clearSlot('bottom'));
+    act(() => slots.current.removeItems([jeans]));
 
     expect(slots.current.lockedItems).toEqual([tee]);
   });

@@ -1,14 +1,21 @@
 import { useState } from 'react';
-import type { Expression, Figure, Pose } from '../../common/sprite/schemas';
+import type { Figure } from '../../common/sprite/schemas';
 import type { Item } from '../../types/records';
 import {
   assignSlots,
+  findUndershirtId,
   listSlotItems,
   type ItemsBySlot,
-  type Slot,
 } from '../../utils/dressUp/outfitSlots';
+import { DEFAULT_POSTURE, type Posture } from '../../utils/outfitKinds';
 import { useCurrentAvatar } from '../useCurrentAvatar';
 import { useItemLookup } from '../useRecords';
+
+interface WearOptions {
+  isLocked?: boolean;
+  /** Puts a top under the other top. */
+  isUndershirt?: boolean;
+}
 
 export interface OutfitSlots {
   itemsBySlot: ItemsBySlot;
@@ -17,21 +24,24 @@ export interface OutfitSlots {
   itemIds: string[];
   /** The worn items that Shuffle keeps. */
   lockedItems: Item[];
-  /** The current avatar with the chosen pose and expression. */
+  posture: Posture;
+  /** The current avatar with `posture`. */
   figure: Figure;
-  wearItem: (item: Item, options?: { isLocked: boolean }) => void;
-  /** Replaces the contents of every slot. */
+  wearItem: (item: Item, options?: WearOptions) => void;
+  /** Replaces the contents of every slot. The first of two tops goes under the second. */
   wearItems: (items: Item[]) => void;
-  clearSlot: (slot: Slot) => void;
+  removeItems: (items: Item[]) => void;
   toggleLock: (item: Item) => void;
-  setPose: (pose: Pose) => void;
-  setExpression: (expression: Expression) => void;
+  setPosture: (posture: Posture) => void;
 }
 
-interface SlotEntry {
-  itemId: string;
-  isLocked: boolean;
+interface SlotState {
+  itemIds: string[];
+  lockedIds: string[];
+  undershirtId: string | null;
 }
+
+const EMPTY_STATE: SlotState = { itemIds: [], lockedIds: [], undershirtId: null };
 
 /**
  * The state of an `OutfitComposer`. It follows the closet: a deleted or archived item leaves its
@@ -40,38 +50,59 @@ interface SlotEntry {
 export function useOutfitSlots(): OutfitSlots {
   const findItems = useItemLookup();
   const { avatarTraits, bodyShape } = useCurrentAvatar();
-  const [entries, setEntries] = useState<SlotEntry[]>([]);
-  const [pose, setPose] = useState<Pose>('stand');
-  const [expression, setExpression] = useState<Expression>('smile');
+  const [state, setState] = useState(EMPTY_STATE);
+  const [posture, setPosture] = useState(DEFAULT_POSTURE);
 
-  const isItemLocked = (item: Item): boolean =>
-    entries.some(({ itemId, isLocked }) => isLocked && itemId === item.id);
   const itemsBySlot = assignSlots(
-    findItems(entries.map(({ itemId }) => itemId)).filter((item) => !item.isArchived),
+    findItems(state.itemIds).filter((item) => !item.isArchived),
+    state.undershirtId,
   );
   const items = listSlotItems(itemsBySlot);
 
-  const wearItems = (wornItems: Item[], isLocked = isItemLocked): void =>
-    setEntries(
-      listSlotItems(assignSlots(wornItems)).map((item) => ({
-        itemId: item.id,
-        isLocked: isLocked(item),
-      })),
+  const fillSlots = (
+    wornItems: Item[],
+    undershirtId: string | null,
+    lockedIds = state.lockedIds,
+  ): void => {
+    const itemIds = listSlotItems(assignSlots(wornItems, undershirtId)).map(({ id }) => id);
+    setState({ itemIds, undershirtId, lockedIds: lockedIds.filter((id) => itemIds.includes(id)) });
+  };
+
+  const wearItem = (item: Item, { isLocked, isUndershirt }: WearOptions = {}): void => {
+    const otherItems = items.filter(({ id }) => id !== item.id);
+    const keptUndershirtId = state.undershirtId === item.id ? null : state.undershirtId;
+    fillSlots(
+      [...otherItems.filter(({ id }) => !isUndershirt || id !== keptUndershirtId), item],
+      isUndershirt ? item.id : keptUndershirtId,
+      isLocked ? [...state.lockedIds, item.id] : state.lockedIds,
     );
-  const wearWithLock = (item: Item, isLocked: boolean): void =>
-    wearItems([...items, item], (other) => (other.id === item.id ? isLocked : isItemLocked(other)));
+  };
+
+  const toggleLock = ({ id }: Item): void => {
+    const { lockedIds } = state;
+    setState({
+      ...state,
+      lockedIds: lockedIds.includes(id)
+        ? lockedIds.filter((other) => other !== id)
+        : [...lockedIds, id],
+    });
+  };
 
   return {
     itemsBySlot,
     items,
     itemIds: items.map(({ id }) => id),
-    lockedItems: items.filter(isItemLocked),
-    figure: { avatarTraits, bodyShape, pose, expression },
-    wearItem: (item, options) => wearWithLock(item, options?.isLocked ?? isItemLocked(item)),
-    wearItems: (wornItems) => wearItems(wornItems),
-    clearSlot: (slot) => wearItems(items.filter((item) => item !== itemsBySlot[slot])),
-    toggleLock: (item) => wearWithLock(item, !isItemLocked(item)),
-    setPose,
-    setExpression,
+    lockedItems: items.filter(({ id }) => state.lockedIds.includes(id)),
+    posture,
+    figure: { avatarTraits, bodyShape, ...posture },
+    wearItem,
+    wearItems: (wornItems) => fillSlots(wornItems, findUndershirtId(wornItems)),
+    removeItems: (removedItems) =>
+      fillSlots(
+        items.filter((item) => !removedItems.includes(item)),
+        state.undershirtId,
+      ),
+    toggleLock,
+    setPosture,
   };
 }

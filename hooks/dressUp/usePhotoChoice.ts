@@ -10,6 +10,8 @@ export interface PhotoChoice {
   isDecoding: boolean;
   takePhoto: () => void;
   pickPhoto: () => void;
+  /** Takes a photo that the app has already decoded, such as a snap's. */
+  setPhotoUri: (uri: string) => void;
 }
 
 /** One photo from the camera or the gallery. A cancelled or unreadable choice keeps the last one. */
@@ -34,6 +36,7 @@ export function usePhotoChoice(guide: PhotoGuide): PhotoChoice {
   return {
     photoUri,
     isDecoding,
+    setPhotoUri,
     takePhoto: () => choosePhoto.run('camera'),
     pickPhoto: () => choosePhoto.run('gallery'),
   };

@@ -83,7 +83,9 @@ it('lists the affected outfits before a deletion', async () => {
 
   await pressControl('Delete');
 
-  expect(await screen.findByText(/It will come out of this outfit/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/come out of this outfit. Generated pictures still show it/),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Gallery day')).toBeOnTheScreen();
   expect(screen.queryByText('Gig night')).not.toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { buildSnap } from '../../tests/support/app/builders';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildAvatar, buildSnap, FIGURE } from '../../tests/support/app/builders';
 import { OUTFIT, TEE } from '../../tests/support/app/closetRecords';
 import { enterText, pressControl, renderApp } from '../../tests/support/app/renderApp';
 
@@ -51,4 +51,32 @@ it('shows a new name, a favourite and a wear on the outfit’s card', async () =
   expect(
     await screen.findByRole('button', { name: 'Market run, Worn today, Favourite' }),
   ).toBeOnTheScreen();
+});
+
+it.each([
+  ['picture', 'image/png'],
+  ['animation', 'image/gif'],
+])('shares the %s as %s', async (kind, mimeType) => {
+  const { services } = await renderApp({ outfits: [OUTFIT] });
+  await pressControl('Outfits', 'radio');
+  await pressControl(/^Gallery day/);
+
+  await pressControl(`Share as ${kind}`);
+
+  await waitFor(() =>
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.any(String), mimeType),
+  );
+});
+
+it('redraws the picture with the current avatar, without the server', async () => {
+  const traits = { ...FIGURE.avatarTraits, hairColor: '#c83c78' };
+  const device = await renderApp({ outfits: [OUTFIT], avatars: [buildAvatar({ traits })] });
+  act(() => device.services.connectivity.setOnline(false));
+  await pressControl('Outfits', 'radio');
+  await pressControl(/^Gallery day/);
+
+  await pressControl('Redraw for free');
+
+  await waitFor(() => expect(screen.queryByText('Your avatar has changed.')).toBeNull());
+  expect(device.listRecords('outfits')[0].spriteConfig?.avatarTraits.hairColor).toBe('#c83c78');
 });

@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -9,22 +10,24 @@ import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { InlineEditRow } from '../../components/InlineEditRow';
 import { Screen } from '../../components/Screen';
-import { SpriteView } from '../../components/SpriteView';
-import { Stage } from '../../components/Stage';
-import { useIsWindowShort } from '../../components/useIsWindowShort';
 import { useDetailRecord, type DeletionFlow } from '../../hooks/closet/useDetailRecord';
 import { useOutfitActions } from '../../hooks/closet/useOutfitActions';
 import { useWearIndex } from '../../hooks/closet/useWearIndex';
 import { useWearToday } from '../../hooks/diary/useWearToday';
+import { useGenerateCombination } from '../../hooks/dressUp/useGenerateCombination';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useItemLookup, useItems, useOutfits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import { MAX_NAME_LENGTH, type Outfit } from '../../types/records';
+import type { DressUpRequest } from '../../types/routes/dressUp';
 import { getNameError } from '../../utils/closet/closetTexts';
 import { isGenerated } from '../../utils/outfitKinds';
 import { MissingRecordPage } from '../components/MissingRecordPage';
 import { OutfitPicture } from '../components/OutfitPicture';
-import { SketchView } from '../components/SketchView';
+import { ClosetMatches } from '../dressUp/components/ClosetMatches';
+import { CombinationPanel } from '../dressUp/components/CombinationPanel';
+import { GeneratedOutfitPanel } from '../dressUp/components/GeneratedOutfitPanel';
+import { OutfitActionBar, type OutfitAction } from './components/OutfitActionBar';
 import { ItemTileGrid } from './components/RecordTileGrids';
 import { WearFigures } from './components/WearFigures';
 
@@ -39,11 +42,30 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
   const items = useItemLookup()(outfit.itemIds);
   const wearTallies = useWearIndex()?.byOutfitId;
   const wearToday = useWearToday();
-  const { renameOutfit, toggleFavorite, deleteOutfit } = useOutfitActions(
+  const { updateOutfit, toggleFavorite, deleteOutfit } = useOutfitActions(
     outfit,
     deletion.finishDeletion,
   );
-  const scale = useIsWindowShort() ? 2 : 3;
+  const generate = useGenerateCombination(outfit);
+
+  const openDressUp = (params: DressUpRequest) => () =>
+    navigation.popTo('Tabs', { screen: 'DressUp', params });
+  // A photo outfit has nothing to put in the slots until its items are linked.
+  const actions: OutfitAction[] =
+    items.length > 0 || !outfit.sourcePhotoPath
+      ? [
+          {
+            icon: 'create-outline',
+            label: 'Edit',
+            onPress: openDressUp({ editedOutfitId: outfit.id }),
+          },
+          {
+            icon: 'copy-outline',
+            label: 'Duplicate',
+            onPress: openDressUp({ duplicatedOutfitId: outfit.id }),
+          },
+        ]
+      : [];
 
   return (
     <Screen
@@ -60,8 +82,8 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
         </Header>
       }
       footer={
-        isGenerated(outfit) && (
-          <ButtonRow>
+        <ButtonRow>
+          {isGenerated(outfit) ? (
             <Button
               label="Make sticker"
               icon="happy-outline"
@@ -70,33 +92,37 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
                 navigation.navigate('StickerMaker', { sourceType: 'outfit', sourceId: outfit.id })
               }
             />
+          ) : (
+            <Button
+              label="Generate"
+              icon="sparkles"
+              variant="aiSecondary"
+              tokenCost={TOKENS_PER_IMAGE}
+              isBusy={generate.isRunning}
+              isDisabled={!generate.isAvailable}
+              onPress={generate.run}
+            />
+          )}
+          {isGenerated(outfit) && (
             <Button
               label="Wear today"
               isBusy={wearToday.isRunning}
               onPress={() => wearToday.run(outfit)}
             />
-          </ButtonRow>
-        )
+          )}
+        </ButtonRow>
       }
     >
-      <Card padding={4}>
-        <Stage
-          variant="pink"
-          hasProps
-          scale={scale}
-          sprite={
-            outfit.spriteConfig ? (
-              <SpriteView
-                config={outfit.spriteConfig}
-                scale={scale}
-                label={`Your avatar in ${outfit.name}`}
-              />
-            ) : (
-              <SketchView items={items} scale={scale} label={`Sketch of ${outfit.name}`} />
-            )
-          }
-          style={styles.stage}
+      {isGenerated(outfit) ? (
+        <GeneratedOutfitPanel
+          outfit={outfit}
+          onBackdropChange={(backdrop) => updateOutfit({ backdrop })}
         />
+      ) : (
+        <CombinationPanel outfit={outfit} items={items} />
+      )}
+      <OutfitActionBar actions={actions} />
+      <Card padding={4}>
         <WearFigures
           recordId={outfit.id}
           wearTallies={wearTallies}
@@ -111,19 +137,26 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
           value={outfit.name}
           maxLength={MAX_NAME_LENGTH}
           getValidationError={getNameError}
-          onSave={renameOutfit}
+          onSave={(name) => updateOutfit({ name })}
         />
         <View style={styles.items}>
           {items.length > 0 && <ItemTileGrid items={items} />}
           {items.length === 0 && areItemsLoaded && (
             <AppText variant="footnote" color="textSecondary">
               {outfit.sourcePhotoPath
-                ? 'Made from a photo, so it has no closet items.'
+                ? 'Made from a photo, with no closet items linked.'
                 : 'Its items are no longer in your closet.'}
             </AppText>
           )}
         </View>
       </Card>
+      {outfit.sourcePhotoPath && outfit.spriteConfig && (
+        <ClosetMatches
+          garments={outfit.spriteConfig.garments}
+          itemIds={outfit.itemIds}
+          onChange={(itemIds) => updateOutfit({ itemIds })}
+        />
+      )}
       <ConfirmationSheet
         isVisible={deletion.isConfirming}
         isDestructive
@@ -155,7 +188,6 @@ export const OutfitDetailScreen: React.FC<ScreenProps<'OutfitDetail'>> = ({ rout
 };
 
 const styles = StyleSheet.create({
-  stage: { borderRadius: 12 },
   items: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 },
   preview: { width: 106, height: 106 },
 });

@@ -8,13 +8,13 @@ import { InlineMessage } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import type { Theme } from '../../constants/theme';
-import { usePosterExport } from '../../hooks/diary/usePosterExport';
 import { useSnapsByDate } from '../../hooks/diary/useSnapsByDate';
 import { useAccount } from '../../hooks/useAccount';
+import { useViewExport } from '../../hooks/useViewExport';
 import type { ScreenProps } from '../../types/navigation';
 import { formatMonth } from '../../utils/dateFormats';
 import { useThemedStyles } from '../../utils/theme';
-import { MonthlyPoster } from './components/MonthlyPoster';
+import { MonthlyPoster, POSTER_SIZE } from './components/MonthlyPoster';
 
 export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
   navigation,
@@ -25,7 +25,7 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
   const { profile } = useAccount();
   const snapsByDate = useSnapsByDate();
   const posterRef = useRef<View>(null);
-  const { share, save, galleryPermission } = usePosterExport(posterRef);
+  const { share, save, galleryPermission } = useViewExport(posterRef, POSTER_SIZE);
   const isGalleryDenied = galleryPermission.status === 'denied';
 
   return (

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openDressUp } from '../../tests/support/app/dressUpSteps';
+import { SPRITE_CONFIG } from '../../tests/support/app/builders';
+import { DRESS_UP_ITEMS, openDressUp } from '../../tests/support/app/dressUpSteps';
 import { enterText, pressControl } from '../../tests/support/app/renderApp';
 import { stubTransparentPick } from '../../tests/support/app/stubTransparentPick';
 
@@ -56,4 +57,37 @@ it('keeps the result until the user confirms discarding it', async () => {
 
   expect(await screen.findByRole('button', { name: 'Shuffle' })).toBeOnTheScreen();
   expect(device.listRecords('aiJobs')).toEqual([]);
+});
+
+it('gives the picture to the saved combination of the same items', async () => {
+  const device = await openDressUp();
+  await pressControl('Yellow tee', 'radio');
+  await pressControl('Save without generating');
+  await screen.findByText('Saved to your outfits');
+  const [{ id }] = device.listRecords('outfits');
+  await pressControl('Generate, 10 tokens');
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(device.listRecords('aiJobs')).toEqual([]));
+  expect(device.listRecords('outfits')).toMatchObject([
+    { id, name: 'Yellow tee look', spriteConfig: SPRITE_CONFIG },
+  ]);
+});
+
+it('links a closet item to a garment of the photo in one tap', async () => {
+  const appearance = { silhouette: 'tee', baseColor: '#f0c030' } as const;
+  const device = await openDressUp(DRESS_UP_ITEMS, {
+    ...SPRITE_CONFIG,
+    garments: [{ category: 'top', appearance }],
+  });
+  await pressControl('From photo', 'radio');
+  await pressControl('Pick one');
+  await screen.findByRole('button', { name: 'Pick another photo' });
+  await pressControl('Generate, 10 tokens');
+
+  await pressControl('Yellow tee', 'checkbox');
+  await pressControl('Save');
+
+  await waitFor(() => expect(device.listRecords('outfits')).toMatchObject([{ itemIds: ['tee'] }]));
 });

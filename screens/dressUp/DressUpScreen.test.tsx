@@ -1,14 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { startAiJobCallable } from '../../common/callables/aiJobs';
-import { buildItem } from '../../tests/support/app/builders';
+import { buildCombination, buildItem, buildOutfit } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { DRESS_UP_ITEMS, openDressUp } from '../../tests/support/app/dressUpSteps';
 import { enterText, launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
+import type { Outfit } from '../../types/records';
 
-it('leaves archived items out of a picker', async () => {
+it('leaves archived items out of the rail', async () => {
   await openDressUp();
-
-  await pressControl('Top: empty');
 
   expect(await screen.findByRole('radio', { name: 'Yellow tee' })).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Old tee' })).toBeNull();
@@ -28,15 +27,18 @@ it('offers no Generate while the avatar cannot be read', async () => {
   expect(screen.queryByRole('button', { name: 'Generate, 10 tokens' })).toBeNull();
 });
 
-it('searches a picker with many items', async () => {
+it('searches a rail with many items', async () => {
   const tees = Array.from({ length: 11 }, (_, index) => buildItem({ id: `tee-${index}` }));
   await openDressUp([...tees, buildItem({ id: 'knit', name: 'Café knit' })]);
-  await pressControl('Top: empty');
+  await pressControl('Search Tops');
 
   await enterText('Search your closet', 'cafe');
 
-  expect(await screen.findByRole('radio', { name: 'Café knit' })).toBeOnTheScreen();
-  expect(screen.queryAllByRole('radio', { name: 'Yellow tee' })).toEqual([]);
+  const [result, ...otherResults] = await screen.findAllByRole('radio', { name: /knit|tee/ });
+  await userEvent.press(result);
+
+  expect(otherResults).toEqual([]);
+  expect(await screen.findByRole('button', { name: 'Top: Café knit' })).toBeOnTheScreen();
 });
 
 it('starts with the item of "Dress up with this" in its slot', async () => {
@@ -64,6 +66,72 @@ it('starts no job while every slot is empty', async () => {
 
   await pressControl('Generate, 10 tokens');
 
-  expect(await screen.findByText(/pick at least one piece/)).toBeOnTheScreen();
+  expect(await screen.findByText('Tap a piece to put it on first.')).toBeOnTheScreen();
   expect(services.functions.listRequests(startAiJobCallable)).toEqual([]);
+});
+
+it('sketches a tapped item at once, also offline', async () => {
+  const { services } = await openDressUp();
+  act(() => services.connectivity.setOnline(false));
+
+  await pressControl('Yellow tee', 'radio');
+
+  expect(screen.getByLabelText('Sketch of your avatar in Yellow tee')).toBeOnTheScreen();
+});
+
+it('saves a combination once, with its pose', async () => {
+  const device = await openDressUp();
+  await pressControl('Yellow tee', 'radio');
+  await pressControl('Pose: Stand');
+  await pressControl('Peace', 'radio');
+
+  await pressControl('Save without generating');
+  await screen.findByText('Saved to your outfits');
+  await pressControl('Save without generating');
+
+  await screen.findByText('Already saved as Yellow tee look');
+  expect(device.listRecords('outfits')).toMatchObject([
+    { itemIds: ['tee'], renderPath: null, posture: { pose: 'peace' } },
+  ]);
+});
+
+describe('with the items of a saved outfit', () => {
+  /** Opens `outfit` with the button `actionLabel`, adds the jeans and presses Save. */
+  async function saveWithJeans(outfit: Outfit, actionLabel: string) {
+    const device = await renderApp({ items: DRESS_UP_ITEMS, outfits: [outfit] });
+    await pressControl('Outfits', 'radio');
+    await pressControl(/^Gallery day/);
+    await pressControl(actionLabel);
+    await pressControl('Bottoms', 'radio');
+    await pressControl('Blue jeans', 'radio');
+    await pressControl('Save without generating');
+    return device;
+  }
+
+  it('replaces an edited combination', async () => {
+    const device = await saveWithJeans(buildCombination({ itemIds: ['tee'] }), 'Edit');
+
+    await screen.findByText('Gallery day saved');
+    expect(device.listRecords('outfits')).toMatchObject([
+      { id: 'outfit-1', itemIds: ['tee', 'jeans'] },
+    ]);
+  });
+
+  it('leaves a duplicated outfit as it is', async () => {
+    const outfit = buildOutfit({ itemIds: ['tee'] });
+
+    const device = await saveWithJeans(outfit, 'Duplicate');
+
+    await waitFor(() => expect(device.listRecords('outfits')).toHaveLength(2));
+    expect(device.listRecords('outfits')).toContainEqual(outfit);
+  });
+
+  it('asks before an edit deletes a paid picture', async () => {
+    const outfit = buildOutfit({ itemIds: ['tee'] });
+
+    const device = await saveWithJeans(outfit, 'Edit');
+
+    await screen.findByRole('heading', { name: 'Keep the old picture?' });
+    expect(device.listRecords('outfits')).toEqual([outfit]);
+  });
 });

@@ -1,9 +1,8 @@
 import React, { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Chip } from '../../components/Chip';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -11,13 +10,10 @@ import { useOpenAiJob } from '../../hooks/aiJobs/useOpenAiJob';
 import { combineLoadStates } from '../../hooks/combineLoadStates';
 import { useAvatarLoadState } from '../../hooks/dressUp/useAvatarLoadState';
 import { useDressUpRequest } from '../../hooks/dressUp/useDressUpRequest';
+import { useOutfitDraft } from '../../hooks/dressUp/useOutfitDraft';
 import { useOutfitSlots } from '../../hooks/dressUp/useOutfitSlots';
 import { usePhotoChoice } from '../../hooks/dressUp/usePhotoChoice';
-import { useShuffle } from '../../hooks/dressUp/useShuffle';
-import { useStageGarments } from '../../hooks/dressUp/useStageGarments';
 import { useAccount } from '../../hooks/useAccount';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCurrentAvatar } from '../../hooks/useCurrentAvatar';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useItemLookup, useItems } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
@@ -25,89 +21,77 @@ import { BalanceButton } from '../components/BalanceButton';
 import { LoadFailureState } from '../components/LoadFailureState';
 import { TabBanner } from '../components/TabBanner';
 import { DressUpSkeleton } from './components/DressUpSkeleton';
-import { FigurePickers } from './components/FigurePickers';
-import { OutfitComposer } from './components/OutfitComposer';
+import { FromItemsPanel } from './components/FromItemsPanel';
 import { OutfitPhotoPanel } from './components/OutfitPhotoPanel';
+import { PostureControls } from './components/PostureControls';
+import { ReplacePictureSheet } from './components/ReplacePictureSheet';
 
 const SOURCE_OPTIONS = [
   { value: 'items', label: 'From items' },
   { value: 'photo', label: 'From photo' },
 ] as const;
 
+const EMPTY_SLOTS_TOAST = { message: 'Tap a piece to put it on first.', tone: 'info' } as const;
+
 export const DressUpScreen: React.FC = () => {
-  const navigation = useAppNavigation();
   const showToast = useToast();
-  const isTextLarge = useWindowDimensions().fontScale > 1;
   const isOnline = useIsOnline();
   const { totalTokens } = useAccount();
-  const { avatar } = useCurrentAvatar();
   const itemList = useItems();
   const findItems = useItemLookup();
   const { status, reload } = combineLoadStates([itemList, useAvatarLoadState()]);
   const [source, setSource] = useState<'items' | 'photo'>('items');
+  const [isReplacementAsked, setIsReplacementAsked] = useState(false);
   const slots = useOutfitSlots();
-  const shuffle = useShuffle(slots);
-  const stageGarments = useStageGarments();
+  const draft = useOutfitDraft(slots);
   const photoChoice = usePhotoChoice('body');
   const openJob = useOpenAiJob('navigate');
   const isFromItems = source === 'items';
+  const { figure, itemIds } = slots;
 
-  useDressUpRequest(status === 'ready', ({ itemId, itemIds }) => {
-    setSource('items');
-    if (itemIds) slots.wearItems(findItems(itemIds));
-    for (const item of findItems(itemId ? [itemId] : [])) slots.wearItem(item, { isLocked: true });
+  useDressUpRequest(status === 'ready', (request) => {
+    setSource(request.photoUri ? 'photo' : 'items');
+    draft.detachOutfit();
+    if (request.photoUri) photoChoice.setPhotoUri(request.photoUri);
+    if (request.editedOutfitId) draft.loadOutfit(request.editedOutfitId, 'edit');
+    if (request.duplicatedOutfitId) draft.loadOutfit(request.duplicatedOutfitId, 'duplicate');
+    if (request.itemIds) slots.wearItems(findItems(request.itemIds));
+    const lockedItem = findItems(request.itemId ? [request.itemId] : []).at(0);
+    if (lockedItem) slots.wearItem(lockedItem, { isLocked: true });
   });
 
-  const handleGenerate = (): void => {
-    // Offline or without tokens the AI gate answers first. Empty slots are never charged for.
-    if (isFromItems && slots.items.length === 0 && isOnline && totalTokens >= TOKENS_PER_IMAGE) {
-      showToast({ message: 'Tap a slot and pick at least one piece first.', tone: 'info' });
-      return;
-    }
-    openJob.run({
-      context: { kind: 'dressUp', figure: slots.figure, itemIds: isFromItems ? slots.itemIds : [] },
-      photoUri: isFromItems ? null : photoChoice.photoUri,
-    });
+  const handleSave = (): void => {
+    if (itemIds.length === 0) showToast(EMPTY_SLOTS_TOAST);
+    else if (draft.losesPicture) setIsReplacementAsked(true);
+    else draft.save.run('edited');
   };
 
-  const renderContent = (): React.ReactNode => {
+  const handleGenerate = (): void => {
     if (!isFromItems) {
-      return (
-        <>
-          <OutfitPhotoPanel photoChoice={photoChoice} />
-          <FigurePickers slots={slots} />
-        </>
-      );
+      openJob.run({
+        context: { kind: 'dressUp', figure, itemIds: [] },
+        photoUri: photoChoice.photoUri,
+      });
+    } else if (itemIds.length === 0 && isOnline && totalTokens >= TOKENS_PER_IMAGE) {
+      // Offline or without tokens the AI gate answers first. Empty slots are never charged for.
+      showToast(EMPTY_SLOTS_TOAST);
+    } else {
+      const outfitId = draft.editedOutfit?.id;
+      openJob.run({ context: { kind: 'dressUp', figure, itemIds, outfitId }, photoUri: null });
     }
-    const avatarInvitation = !avatar && (
-      <Chip
-        role="button"
-        icon="sparkles"
-        label="Make it you"
-        onPress={() => navigation.navigate('AvatarBuilder')}
-        style={styles.avatarInvitation}
-      />
-    );
-    // In large text the invitation would cover the avatar and the slots.
-    return (
-      <>
-        {isTextLarge && avatarInvitation}
-        <OutfitComposer
-          hasLocks
-          slots={slots}
-          garments={stageGarments}
-          onAddItem={() => navigation.navigate('AddItem')}
-        >
-          {!isTextLarge && avatarInvitation}
-        </OutfitComposer>
-      </>
-    );
   };
 
   const footer = (
     <ButtonRow>
       {isFromItems && (
-        <Button variant="secondary" icon="shuffle" label="Shuffle" onPress={shuffle} />
+        <Button
+          variant="secondary"
+          icon="bookmark-outline"
+          label="Save"
+          accessibilityLabel="Save without generating"
+          isBusy={draft.save.isRunning}
+          onPress={handleSave}
+        />
       )}
       <Button
         variant="ai"
@@ -155,11 +139,30 @@ export const DressUpScreen: React.FC = () => {
         value={source}
         onChange={setSource}
       />
-      {renderContent()}
+      {isFromItems ? (
+        <FromItemsPanel slots={slots} draft={draft} />
+      ) : (
+        <>
+          <OutfitPhotoPanel photoChoice={photoChoice} />
+          <View style={styles.postureControls}>
+            <PostureControls posture={slots.posture} items={[]} onChange={slots.setPosture} />
+          </View>
+        </>
+      )}
+      {isReplacementAsked && draft.editedOutfit && (
+        <ReplacePictureSheet
+          outfitName={draft.editedOutfit.name}
+          onSave={(target) => {
+            setIsReplacementAsked(false);
+            draft.save.run(target);
+          }}
+          onCancel={() => setIsReplacementAsked(false)}
+        />
+      )}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  avatarInvitation: { alignSelf: 'center' },
+  postureControls: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
 });

@@ -19,7 +19,7 @@ import { ScrollableState } from '../components/ScrollableState';
 import { EditorCanvas } from './components/EditorCanvas';
 import { EditorToolbar } from './components/EditorToolbar';
 import { ExportView } from './components/ExportView';
-import { FittedArea } from './components/FittedArea';
+import { FittedArea } from '../../components/FittedArea';
 import { PhotoChoiceSheet } from './components/PhotoChoiceSheet';
 
 export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({

@@ -9,6 +9,7 @@ import { runStorageOperation } from './runStorageOperation';
 /** Android identifies a shared file by MIME type, iOS by uniform type identifier. */
 const TYPE_IDENTIFIERS: Partial<Record<string, string>> = {
   'application/zip': 'public.zip-archive',
+  'image/gif': 'com.compuserve.gif',
   'image/jpeg': 'public.jpeg',
   'image/png': 'public.png',
   'video/mp4': 'public.mpeg-4',

@@ -19,7 +19,8 @@ import { createAiJobProgressStore } from './aiJobStores';
 import { resumeAiJobs } from './resumeAiJobs';
 import { JOB_RETRY_DELAY_MS } from './retryJobStep';
 import { settleCutoutJob } from './settleCutoutJob';
-import { findStartedJobId, startAiJob, type AiJobRequest } from './startAiJob';
+import { startAiJob } from './startAiJob';
+import { findStartedJobId, type AiJobRequest } from './startedJobs';
 
 const render = encodeBase64('render');
 const appearance = { silhouette: 'tee', baseColor: '#112233' } as const;

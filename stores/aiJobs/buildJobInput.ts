@@ -4,6 +4,12 @@ import type { Item } from '../../types/records';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
+/** The closet items whose looks the job sends. */
+export function getSentItemIds(context: AiJobContext): string[] {
+  if (context.kind === 'dressUp') return context.itemIds;
+  return context.kind === 'film' && !context.garments ? context.wornOutfit.itemIds : [];
+}
+
 async function buildItemInput(session: UserSession, item: Item): Promise<ItemInput> {
   const { category, colour, appearance } = item;
   return appearance

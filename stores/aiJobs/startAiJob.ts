@@ -1,29 +1,10 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AiJobContext, AiJobRecord } from '../../types/aiJobRecords';
-import { isBeingDiscarded } from '../../utils/aiJobs/jobStates';
+import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { UserSession } from '../UserSession';
 import { createAiJobStore } from './aiJobStores';
 import { buildJobInput } from './buildJobInput';
 import { followAiJob, runInBackground } from './followAiJob';
 import { normalizePhoto } from './normalizePhoto';
-
-export interface AiJobRequest {
-  context: AiJobContext;
-  /** Any image that the phone can decode; null for a Dress-Up from items. */
-  photoUri: string | null;
-}
-
-/** The IDs of the jobs that this session started, by the JSON of their request. */
-function createStartedJobStore(): StoreApi<Record<string, string | undefined>> {
-  return createStore<Record<string, string | undefined>>(() => ({}));
-}
-
-/** Returns the ID of a job with the same request that is still running or awaits the user. */
-export function findStartedJobId(session: UserSession, request: AiJobRequest): string | null {
-  const jobId = session.getStore(createStartedJobStore).getState()[JSON.stringify(request)];
-  const job = jobId ? session.getStore(createAiJobStore).findRecord(jobId) : undefined;
-  return job && job.phase !== 'failed' && !isBeingDiscarded(job) ? job.id : null;
-}
+import { recordStartedJob, type AiJobRequest } from './startedJobs';
 
 /** Stores the job, sends it in the background and resolves to its ID. */
 export async function startAiJob(
@@ -57,7 +38,7 @@ export async function startAiJob(
   await session.getStore(createAiJobStore).saveRecord(job, async () => {
     if (photo && photoPath) await session.files.copyFile(photo.uri, photoPath);
   });
-  session.getStore(createStartedJobStore).setState({ [JSON.stringify(request)]: id });
+  recordStartedJob(session, request, id, input);
   runInBackground(session, followAiJob(session, job, input));
   return id;
 }

@@ -5,6 +5,7 @@ import type { AiJobContext, AiJobRecord } from '../../types/aiJobRecords';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 import { createAiJobStore, deleteAiJob, setJobProgress } from './aiJobStores';
+import { getSentItemIds } from './buildJobInput';
 import { queueConfirmation, sendConfirmations } from './confirmations';
 import { saveCutoutItems } from './saveCutoutItems';
 
@@ -22,11 +23,6 @@ function storeJobFailure(
 function getSentBodyShape(context: AiJobContext): BodyShape {
   if (context.kind === 'cutout') throw new Error('context.kind "cutout" has no bodyShape');
   return context.kind === 'avatar' ? context.bodyShape : context.figure.bodyShape;
-}
-
-function getSentItemIds(context: AiJobContext): string[] {
-  if (context.kind === 'dressUp') return context.itemIds;
-  return context.kind === 'film' && !context.garments ? context.wornOutfit.itemIds : [];
 }
 
 /** Keeps the appearances that the server read, so that later jobs upload no image of those items. */

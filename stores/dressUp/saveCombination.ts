@@ -1,6 +1,6 @@
 import type { Outfit } from '../../types/records';
 import { suggestOutfitName } from '../../utils/dressUp/suggestOutfitName';
-import type { Posture } from '../../utils/outfitKinds';
+import { hasSameItems, type Posture } from '../../utils/outfitKinds';
 import { createItemStore, createOutfitStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
@@ -15,10 +15,8 @@ export async function findOutfitOfItems(
   session: UserSession,
   itemIds: string[],
 ): Promise<Outfit | undefined> {
-  const outfits = (await session.getStore(createOutfitStore).readRecords()).filter(
-    (outfit) =>
-      outfit.itemIds.length === itemIds.length &&
-      itemIds.every((id) => outfit.itemIds.includes(id)),
+  const outfits = (await session.getStore(createOutfitStore).readRecords()).filter((outfit) =>
+    hasSameItems(outfit, itemIds),
   );
   return outfits.find(({ spriteConfig }) => spriteConfig) ?? outfits.at(0);
 }
@@ -48,4 +46,16 @@ export async function saveCombination(
   };
   await outfitStore.saveRecord(outfit);
   return outfit;
+}
+
+/** Changes an outfit's items and deletes its picture. Its ID, and so its history, stays. */
+export function replaceWithCombination(
+  session: UserSession,
+  outfitId: string,
+  itemIds: string[],
+  posture: Posture,
+): Promise<void> {
+  return session
+    .getStore(createOutfitStore)
+    .updateRecord(outfitId, { itemIds, posture, renderPath: null, spriteConfig: null });
 }

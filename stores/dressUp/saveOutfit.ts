@@ -1,43 +1,86 @@
 import type { AiJobResultOf } from '../../common/aiJobs';
+import type { SpriteConfig } from '../../common/sprite/schemas';
 import type { AiJobRecord } from '../../types/aiJobRecords';
-import type { GeneratedOutfit } from '../../types/records';
+import type { GeneratedOutfit, Outfit } from '../../types/records';
 import { applyGarmentCorrections } from '../../utils/dressUp/garmentCorrections';
+import { hasSameItems, isGenerated } from '../../utils/outfitKinds';
 import { renderOutfitPng } from '../../utils/renderOutfitPng';
 import { deleteAiJob } from '../aiJobs/aiJobStores';
 import { createItemStore, createOutfitStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
+/** What the user chose on the result screen. */
+export type OutfitChoices = Pick<GeneratedOutfit, 'name' | 'itemIds' | 'backdrop'>;
+
 export function getJobItemIds({ context }: AiJobRecord): string[] {
   return context.kind === 'dressUp' ? context.itemIds : [];
 }
 
-/** Stores the result as the outfit with the job's ID, so a repeat adds none, and deletes the job. */
+function getRenderPath(renderId: string): string {
+  return `outfits/${renderId}.png`;
+}
+
+/**
+ * Returns the outfit that the result of `job` goes into: the one that already has it, else the one
+ * that was being edited, else a combination of the same items.
+ */
+export function findTargetOutfit(job: AiJobRecord, outfits: Outfit[]): Outfit | undefined {
+  const editedOutfitId = job.context.kind === 'dressUp' ? job.context.outfitId : undefined;
+  const itemIds = getJobItemIds(job);
+  return (
+    outfits.find(({ renderPath }) => renderPath === getRenderPath(job.id)) ??
+    outfits.find(({ id }) => id === editedOutfitId) ??
+    outfits.find(
+      (outfit) => !isGenerated(outfit) && itemIds.length > 0 && hasSameItems(outfit, itemIds),
+    )
+  );
+}
+
+/** Stores the result, deletes the job and resolves to the outfit's ID. A repeat adds no outfit. */
 export async function saveOutfit(
   session: UserSession,
   job: AiJobRecord,
   result: AiJobResultOf<'dressUp'>,
-  name: string,
-): Promise<void> {
+  choices: OutfitChoices,
+): Promise<string> {
   const { files } = session;
+  const outfitStore = session.getStore(createOutfitStore);
   const items = await session.getStore(createItemStore).readRecords();
-  const sourcePhotoPath = job.photoPath && job.photoPath.replace(/^jobs\//, 'outfits/');
+  const jobPhotoPath = job.photoPath && job.photoPath.replace(/^jobs\//, 'outfits/');
   const outfit: GeneratedOutfit = {
     id: job.id,
-    name,
-    itemIds: getJobItemIds(job).filter((id) => items.some((item) => item.id === id)),
-    sourcePhotoPath,
-    renderPath: `outfits/${job.id}.png`,
-    spriteConfig: applyGarmentCorrections(job, result),
+    sourcePhotoPath: jobPhotoPath,
     isFavorite: false,
     createdAt: Date.now(),
+    ...findTargetOutfit(job, await outfitStore.readRecords()),
+    ...choices,
+    itemIds: choices.itemIds.filter((id) => items.some((item) => item.id === id)),
+    renderPath: getRenderPath(job.id),
+    spriteConfig: applyGarmentCorrections(job, result),
+    posture: undefined,
   };
-  await session.getStore(createOutfitStore).saveRecord(outfit, async () => {
+  await outfitStore.saveRecord(outfit, async () => {
     await (job.correctedGarments
       ? files.writeBytes(outfit.renderPath, renderOutfitPng(outfit.spriteConfig))
       : files.writeBase64(outfit.renderPath, result.render));
-    if (job.photoPath && sourcePhotoPath) {
-      await files.copyFile(files.getUri(job.photoPath), sourcePhotoPath);
+    if (job.photoPath && jobPhotoPath) {
+      await files.copyFile(files.getUri(job.photoPath), jobPhotoPath);
     }
   });
   await deleteAiJob(session, job.id);
+  return outfit.id;
+}
+
+/** Replaces the picture of a generated outfit. The file is new, because images are cached by path. */
+export function redrawOutfit(
+  session: UserSession,
+  { id }: GeneratedOutfit,
+  spriteConfig: SpriteConfig,
+): Promise<void> {
+  const renderPath = getRenderPath(session.services.createId());
+  return session
+    .getStore(createOutfitStore)
+    .updateRecord(id, { renderPath, spriteConfig }, () =>
+      session.files.writeBytes(renderPath, renderOutfitPng(spriteConfig)),
+    );
 }

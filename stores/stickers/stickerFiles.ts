@@ -6,6 +6,7 @@ import {
   type StickerArtwork,
 } from '../../utils/stickers/stickerArtwork';
 import { createStickerStore } from '../recordStores';
+import { shareImage } from '../temporaryImages';
 import type { UserSession } from '../UserSession';
 
 const ITEM_SIZE_PX = 512;
@@ -61,19 +62,11 @@ export async function saveReceivedSticker(session: UserSession, uri: string): Pr
   );
 }
 
-/** Each share has a file of its own, because a nearby transfer may still read the previous one. */
-async function sharePng({ services }: UserSession, png: Uint8Array): Promise<void> {
-  const fileName = `pixdrobe-sticker-${services.createId().slice(0, 8)}.png`;
-  const writer = await services.fileStore.openTemporaryWriter(fileName);
-  await writer.write(png);
-  await services.sharing.shareFile(await writer.close(), 'image/png');
-}
-
 export function shareStickerDraft(session: UserSession, draft: StickerDraft): Promise<void> {
-  return sharePng(session, encodeSticker(draft.artwork, draft.outlineColor));
+  return shareImage(session, 'sticker', 'png', encodeSticker(draft.artwork, draft.outlineColor));
 }
 
 export async function shareSticker(session: UserSession, { pngPath }: Sticker): Promise<void> {
   const png = await session.services.fileStore.readBytes(session.files.getUri(pngPath));
-  await sharePng(session, png);
+  await shareImage(session, 'sticker', 'png', png);
 }

@@ -4,6 +4,12 @@ export type DressUpRequest = {
   itemId?: string;
   /** Replaces the contents of every slot. */
   itemIds?: string[];
+  /** Fills the slots from the outfit, which saving then replaces. */
+  editedOutfitId?: string;
+  /** Fills the slots from the outfit, which stays as it is. */
+  duplicatedOutfitId?: string;
+  /** Opens From photo with this picture. */
+  photoUri?: string;
 };
 
 export type DressUpRouteParams = {

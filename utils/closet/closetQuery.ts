@@ -1,6 +1,7 @@
 import type { Category } from '../../common/category';
 import { CATEGORY_DETAILS } from '../../constants/categories';
 import type { Item, Outfit } from '../../types/records';
+import { isGenerated } from '../outfitKinds';
 import { createSortKey, normalizeText, splitSearchTerms } from './searchText';
 import type { WearTallies } from './wearStatistics';
 
@@ -12,6 +13,7 @@ interface ClosetFilter {
   category: Category | null;
   color: string | null;
   isFavoriteOnly: boolean;
+  outfitKind: 'generated' | 'combination' | null;
 }
 
 export interface ClosetQuery extends ClosetFilter {
@@ -23,6 +25,7 @@ export const EMPTY_FILTER: ClosetFilter = {
   category: null,
   color: null,
   isFavoriteOnly: false,
+  outfitKind: null,
 };
 
 export function isWearOrder(sortOrder: SortOrder): boolean {
@@ -66,7 +69,7 @@ export function filterItems(items: Item[], { searchText, category, color }: Clos
 /** Every word of `searchText` must occur in the outfit's name or match one of its items. */
 export function filterOutfits(
   outfits: Outfit[],
-  { searchText, isFavoriteOnly }: ClosetFilter,
+  { searchText, isFavoriteOnly, outfitKind }: ClosetFilter,
   findItems: (itemIds: string[]) => Item[],
 ): Outfit[] {
   const terms = splitSearchTerms(searchText ?? '');
@@ -75,6 +78,7 @@ export function filterOutfits(
   return outfits.filter(
     (outfit) =>
       (outfit.isFavorite || !isFavoriteOnly) &&
+      (outfitKind === null || isGenerated(outfit) === (outfitKind === 'generated')) &&
       (terms.length === 0 || includesAllTerms(getOutfitText(outfit), terms)),
   );
 }

@@ -29,6 +29,7 @@ function runShuffle(closetItems: Item[], input: Partial<ShuffleInput>) {
     lockedItems: [],
     getLastWornDate: () => undefined,
     today: '2027-01-10',
+    season: 'spring',
     getRandom: () => 0,
     ...input,
   });
@@ -69,6 +70,30 @@ describe('shuffleOutfit', () => {
     const outcomes = listOutcomes([tee, jeans, dress], { lockedItems: [lockedItem] });
 
     expect(outcomes).toEqual([expectedOutcome]);
+  });
+
+  it('adds the only cap 25 times in 100', () => {
+    const closetItems = [dress, buildPlainItem('cap', 'accessory')];
+
+    const outcomes = Array.from({ length: 100 }, (_, index) =>
+      runShuffle(closetItems, { getRandom: () => index / 100 }),
+    );
+
+    expect(outcomes.filter((outcome) => outcome === 'cap dress')).toHaveLength(25);
+  });
+
+  it('leaves out items of another season', () => {
+    const coat = buildPlainItem('coat', 'outer');
+    const winterItems = [dress, coat, { ...tee, id: 'knit' }].map((item): Item => ({
+      ...item,
+      seasons: ['winter'],
+    }));
+
+    expect(listOutcomes([tee, jeans, ...winterItems])).toEqual(['jeans tee']);
+  });
+
+  it('picks shoes of another season when there are no others', () => {
+    expect(listOutcomes([dress, { ...boots, seasons: ['winter'] }])).toEqual(['boots dress']);
   });
 
   it('leaves out archived items', () => {

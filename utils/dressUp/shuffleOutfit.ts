@@ -2,12 +2,15 @@ import dayjs from 'dayjs';
 import type { Category } from '../../common/category';
 import { supportsPattern } from '../../common/sprite/appearanceOptions';
 import type { Pattern } from '../../common/sprite/schemas';
-import type { Item } from '../../types/records';
-import { getSlot } from './outfitSlots';
+import type { Item, Season } from '../../types/records';
+import { suitsSeason } from '../seasons';
+import { areSlotsExclusive, getSlot } from './outfitSlots';
 
 const BASE_LAYOUTS: Category[][] = [['top', 'bottom'], ['dress']];
 const OPTIONAL_CATEGORIES: Category[] = ['outer', 'bag', 'accessory'];
-const OPTIONAL_ITEM_PROBABILITY = 2 / 3;
+/** No outer layer, bag or accessory is as likely as this many items, so an only cap stays rare. */
+const NO_ITEM_WEIGHT = 3;
+const MAX_OPTIONAL_ITEM_PROBABILITY = 2 / 3;
 const HIGH_CONTRAST_PATTERN_KINDS: Pattern['kind'][] = ['stripes', 'checks', 'print'];
 /** An item's weight grows by one for each day since it was worn, up to this many days. */
 const MAX_UNWORN_DAY_COUNT = 30;
@@ -22,6 +25,7 @@ export interface ShuffleInput {
   /** Dates are yyyy-mm-dd. */
   getLastWornDate: (itemId: string) => string | undefined;
   today: string;
+  season: Season;
   /** Returns a number in [0, 1). */
   getRandom: () => number;
 }
@@ -50,25 +54,41 @@ function sampleItem(items: Item[], input: ShuffleInput): Item | undefined {
   return items.find((_, index) => (remainder -= weights[index]) < 0) ?? items.at(-1);
 }
 
-/** Returns the unarchived items of `category`, or none if a locked item excludes them. */
-function listCandidates(category: Category, { closetItems, lockedItems }: ShuffleInput): Item[] {
-  const isExcluded = lockedItems.some(
+/** Returns the unarchived items of `category` that no locked item excludes. */
+function listWearableItems(category: Category, { closetItems, lockedItems }: ShuffleInput): Item[] {
+  const lockedSlots = lockedItems.map(getSlot);
+  return closetItems.filter(
     (item) =>
-      getSlot(item.category) === getSlot(category) ||
-      (item.category === 'dress' && category === 'bottom') ||
-      (item.category === 'bottom' && category === 'dress'),
+      item.category === category &&
+      !item.isArchived &&
+      !lockedSlots.some((slot) => areSlotsExclusive(slot, getSlot(item))),
   );
-  if (isExcluded) return [];
-  return closetItems.filter((item) => item.category === category && !item.isArchived);
+}
+
+function listSeasonalItems(category: Category, input: ShuffleInput): Item[] {
+  return listWearableItems(category, input).filter((item) => suitsSeason(item, input.season));
+}
+
+/** For a category that an outfit needs: its items in season, or else all of them. */
+function listRequiredCandidates(category: Category, input: ShuffleInput): Item[] {
+  const seasonalItems = listSeasonalItems(category, input);
+  return seasonalItems.length > 0 ? seasonalItems : listWearableItems(category, input);
+}
+
+function isComplete(layout: Item[][]): boolean {
+  return layout.every((items) => items.length > 0);
 }
 
 /** Chooses between a top with a bottom and a dress. Returns the candidates for each category. */
 function chooseBaseCandidates(input: ShuffleInput): Item[][] {
   const lockedHighContrastCount = input.lockedItems.filter(hasHighContrastPattern).length;
-  const layouts = BASE_LAYOUTS.map((categories) =>
-    categories.map((category) => listCandidates(category, input)),
-  );
-  const completeLayouts = layouts.filter((layout) => layout.every((items) => items.length > 0));
+  const listLayouts = (listItems: typeof listSeasonalItems): Item[][][] =>
+    BASE_LAYOUTS.map((categories) => categories.map((category) => listItems(category, input)));
+  const seasonalLayouts = listLayouts(listSeasonalItems);
+  const layouts = seasonalLayouts.some(isComplete)
+    ? seasonalLayouts
+    : listLayouts(listRequiredCandidates);
+  const completeLayouts = layouts.filter(isComplete);
   const quietLayouts = completeLayouts.filter(
     (layout) => lockedHighContrastCount + layout.filter(hasOnlyHighContrastItems).length <= 1,
   );
@@ -82,7 +102,7 @@ function chooseBaseCandidates(input: ShuffleInput): Item[][] {
 
 /**
  * Returns `lockedItems` plus a top and a bottom or a dress, shoes and some optional items. A second
- * high-contrast pattern appears only when the outfit cannot be completed without it.
+ * high-contrast pattern, or an item out of season, appears only when the outfit needs it.
  */
 export function shuffleOutfit(input: ShuffleInput): Item[] {
   const outfit = [...input.lockedItems];
@@ -98,14 +118,24 @@ export function shuffleOutfit(input: ShuffleInput): Item[] {
   };
 
   // A category with only high-contrast items goes first, so that the others can avoid a second one.
-  const requiredCandidates = [...chooseBaseCandidates(input), listCandidates('shoes', input)].sort(
+  const requiredCandidates = [
+    ...chooseBaseCandidates(input),
+    listRequiredCandidates('shoes', input),
+  ].sort(
     (first, second) =>
       Number(hasOnlyHighContrastItems(second)) - Number(hasOnlyHighContrastItems(first)),
   );
   for (const candidates of requiredCandidates) addItem(candidates, true);
   for (const category of OPTIONAL_CATEGORIES) {
-    const isIncluded = outfit.length === 0 || input.getRandom() < OPTIONAL_ITEM_PROBABILITY;
-    if (isIncluded) addItem(listCandidates(category, input), false);
+    const candidates =
+      outfit.length > 0
+        ? listSeasonalItems(category, input)
+        : listRequiredCandidates(category, input);
+    const probability = Math.min(
+      MAX_OPTIONAL_ITEM_PROBABILITY,
+      candidates.length / (candidates.length + NO_ITEM_WEIGHT),
+    );
+    if (outfit.length === 0 || input.getRandom() < probability) addItem(candidates, false);
   }
   return outfit;
 }

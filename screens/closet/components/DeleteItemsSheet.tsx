@@ -6,6 +6,7 @@ import { useOutfits } from '../../../hooks/useRecords';
 import type { Item } from '../../../types/records';
 import { listOutfitsWithItems } from '../../../utils/closet/closetQuery';
 import { describeItems } from '../../../utils/closet/closetTexts';
+import { isGenerated } from '../../../utils/outfitKinds';
 import { OutfitTileGrid } from './RecordTileGrids';
 
 /** Further outfits are listed by name only. */
@@ -34,9 +35,12 @@ export const DeleteItemsSheet: React.FC<DeleteItemsSheetProps> = ({
   const isSingleItem = items.length === 1;
   const outfitPhrase =
     affectedOutfits.length === 1 ? 'this outfit' : `these ${affectedOutfits.length} outfits`;
+  const pictureNote = affectedOutfits.some(isGenerated)
+    ? ` Generated pictures still show ${isSingleItem ? 'it' : 'them'}.`
+    : '';
   const consequence =
     affectedOutfits.length > 0
-      ? `${isSingleItem ? 'It' : 'They'} will come out of ${outfitPhrase}.`
+      ? `${isSingleItem ? 'It' : 'They'} will come out of ${outfitPhrase}.${pictureNote}`
       : 'Your snaps stay as they are.';
   const remainingNames = affectedOutfits.slice(MAX_TILE_COUNT).map((outfit) => outfit.name);
 

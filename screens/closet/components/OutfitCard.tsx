@@ -23,12 +23,14 @@ interface OutfitCardProps {
   subtitle: string;
 }
 
-/** The outfit's sprite beside the items that it is made of. */
+/** A generated outfit's sprite beside its items, or a combination's collage. */
 export const OutfitCard: React.FC<OutfitCardProps> = ({ outfit, items, subtitle }) => {
   const navigation = useAppNavigation();
   const getFileUri = useFileUri();
   const styles = useThemedStyles(createStyles);
   const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  // A collage already shows the items.
+  const thumbnailItems = outfit.spriteConfig ? items.slice(0, MAX_THUMBNAIL_COUNT) : [];
   const thumbnailSize = isNarrowWindow ? 28 : 36;
 
   return (
@@ -41,10 +43,10 @@ export const OutfitCard: React.FC<OutfitCardProps> = ({ outfit, items, subtitle 
       <OutfitPicture
         outfit={outfit}
         scale={isNarrowWindow ? 1.5 : 2}
-        style={[styles.tile, items.length > 0 && { paddingRight: thumbnailSize }]}
+        style={[styles.tile, thumbnailItems.length > 0 && { paddingRight: thumbnailSize }]}
       >
         <View style={styles.thumbnails}>
-          {items.slice(0, MAX_THUMBNAIL_COUNT).map((item, index) => (
+          {thumbnailItems.map((item, index) => (
             <ItemTile
               key={index}
               category={item.category}

@@ -1,7 +1,5 @@
 import React from 'react';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import type { ClosetList } from '../../../hooks/closet/useClosetLists';
 import { useWearIndex } from '../../../hooks/closet/useWearIndex';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -18,6 +16,7 @@ import { OUTFIT_TILE_ASPECT_RATIO } from './GridCard';
 import { GridSkeleton } from './GridSkeleton';
 import { NoMatchesState } from './NoMatchesState';
 import { OutfitCard } from './OutfitCard';
+import { OutfitFilterChips } from './OutfitFilterChips';
 
 interface OutfitsSegmentProps {
   outfitList: ClosetList<Outfit>;
@@ -69,21 +68,7 @@ export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) =>
   return (
     <>
       {notice}
-      {(query.isFavoriteOnly || allRecords.some((outfit) => outfit.isFavorite)) && (
-        <ChipRow label="Filters" parentPadding={0}>
-          <Chip
-            label={`All ${allRecords.length}`}
-            isSelected={!query.isFavoriteOnly}
-            onPress={() => updateQuery({ isFavoriteOnly: false })}
-          />
-          <Chip
-            label="Favourites"
-            icon={query.isFavoriteOnly ? 'heart' : 'heart-outline'}
-            isSelected={query.isFavoriteOnly}
-            onPress={() => updateQuery({ isFavoriteOnly: true })}
-          />
-        </ChipRow>
-      )}
+      <OutfitFilterChips outfitList={outfitList} />
       {matchingRecords.length === 0 ? (
         <NoMatchesState onClearFilters={() => updateQuery(EMPTY_FILTER)} />
       ) : (

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Wordmark } from '../../../components/Wordmark';
 import { THEMES } from '../../../constants/theme';
-import { POSTER_SIZE } from '../../../hooks/diary/usePosterExport';
 import type { Snap } from '../../../types/records';
 import { formatMonth } from '../../../utils/dateFormats';
 import { countDaysInMonth } from '../../../utils/diary/snapLists';
@@ -11,6 +10,8 @@ import { formatCount } from '../../../utils/format';
 import { ThemeProvider } from '../../../utils/theme';
 import { DayTile } from './DayTile';
 import { MonthGrid } from './MonthGrid';
+
+export const POSTER_SIZE = { widthPx: 1080, heightPx: 1440 };
 
 interface MonthlyPosterProps {
   ref: React.Ref<View>;

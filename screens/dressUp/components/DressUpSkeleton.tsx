@@ -1,12 +1,11 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CROP_SIZES } from '../../../common/sprite/spriteCrops';
 import { DelayedReveal } from '../../../components/DelayedReveal';
 import { Skeleton } from '../../../components/Skeleton';
 import { MIN_TOUCH_TARGET, type Theme } from '../../../constants/theme';
 import { useThemedStyles } from '../../../utils/theme';
 
-const OPTION_COUNT = 6;
+const OPTION_COUNT = 3;
 
 export const DressUpSkeleton: React.FC = () => {
   const styles = useThemedStyles(createStyles);
@@ -21,8 +20,8 @@ export const DressUpSkeleton: React.FC = () => {
     <DelayedReveal style={styles.container}>
       <Skeleton radius="pill" height={MIN_TOUCH_TARGET} />
       <Skeleton radius="card" style={styles.fill} />
-      {renderOptionRow(CROP_SIZES.bust.height)}
-      {renderOptionRow(CROP_SIZES.head.height)}
+      {renderOptionRow(36)}
+      {renderOptionRow(104)}
       <Skeleton radius="pill" height={52} />
     </DelayedReveal>
   );

@@ -1,97 +1,92 @@
 import React, { useState } from 'react';
-import type { WornGarment } from '../../../common/sprite/schemas';
-import { Sheet } from '../../../components/Sheet';
-import { SpriteView } from '../../../components/SpriteView';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { CATEGORY_DETAILS } from '../../../constants/categories';
 import type { OutfitSlots } from '../../../hooks/dressUp/useOutfitSlots';
-import type { Item } from '../../../types/records';
-import type { Slot } from '../../../utils/dressUp/outfitSlots';
-import { FigurePickers } from './FigurePickers';
-import { FittedStage } from './FittedStage';
-import { SlotColumn } from './SlotColumn';
-import { SlotPicker } from './SlotPicker';
-
-const PICKER_TITLES: Record<Slot, string> = {
-  top: 'Pick a top',
-  bottom: 'Pick a bottom',
-  shoes: 'Pick shoes',
-  outer: 'Pick an outer layer',
-  bag: 'Pick a bag',
-  accessory: 'Pick an accessory',
-};
+import { useItems } from '../../../hooks/useRecords';
+import { RAIL_SECTIONS, type RailSection } from '../../../utils/dressUp/railSections';
+import { GarmentRail } from './GarmentRail';
+import { PostureControls } from './PostureControls';
+import { SketchStage } from './SketchStage';
+import { StageButton } from './StageButton';
+import { WornItemColumn } from './WornItemColumn';
 
 interface OutfitComposerProps {
   /** The result of `useOutfitSlots`. */
   slots: OutfitSlots;
-  /** What the avatar on the stage wears; by default its base clothes. */
-  garments?: WornGarment[];
-  /** Shows a Shuffle lock on each filled slot. */
-  hasLocks?: boolean;
-  /** Adds a button to an empty picker. It is called after the picker has closed. */
+  /** Adds Shuffle to the stage, and a lock to each worn item of the rail. */
+  onShuffle?: () => void;
+  /** Adds a button to an empty rail. */
   onAddItem?: () => void;
   /** An overlay on the stage. */
   children?: React.ReactNode;
 }
 
-/**
- * The stage with its six slots, and the pose and expression pickers. Put it directly in a
- * scrollable `Screen`, whose free height the stage takes.
- */
+/** The live sketch over the garment rail. Put it directly in a scrollable `Screen` or `Sheet`. */
 export const OutfitComposer: React.FC<OutfitComposerProps> = ({
   slots,
-  garments = [],
-  hasLocks = false,
+  onShuffle,
   onAddItem,
   children,
 }) => {
-  const [openSlot, setOpenSlot] = useState<Slot | null>(null);
-  const closePicker = (): void => setOpenSlot(null);
-
-  const handleSelect = (slot: Slot, item: Item | null): void => {
-    closePicker();
-    if (item) slots.wearItem(item);
-    else slots.clearSlot(slot);
-  };
-  const handleAddItem = (): void => {
-    closePicker();
-    onAddItem?.();
-  };
-  const renderOverlay = (scale: number): React.ReactNode => {
-    const columnProps = { slots, hasLocks, isCompact: scale < 3, onSlotPress: setOpenSlot };
-    return (
-      <>
-        <SlotColumn side="left" {...columnProps} />
-        <SlotColumn side="right" {...columnProps} />
-        {children}
-      </>
-    );
-  };
+  const [section, setSection] = useState<RailSection>('top');
+  const tops = useItems().records.filter((item) => item.category === 'top' && !item.isArchived);
+  const sections = RAIL_SECTIONS.filter((option) => option !== 'undershirt' || tops.length > 1);
 
   return (
     <>
-      <FittedStage
-        maxScale={3}
-        renderSprite={(scale) => (
-          <SpriteView label="Your avatar" config={{ ...slots.figure, garments }} scale={scale} />
-        )}
-        renderOverlay={renderOverlay}
-      />
-      <FigurePickers slots={slots} />
-      {openSlot && (
-        <Sheet
-          isVisible
-          hasTitleBar
-          layout="list"
-          label={PICKER_TITLES[openSlot]}
-          onClose={closePicker}
-        >
-          <SlotPicker
-            slot={openSlot}
-            selectedItem={slots.itemsBySlot[openSlot]}
-            onSelect={(item) => handleSelect(openSlot, item)}
-            onAddItem={onAddItem && handleAddItem}
-          />
-        </Sheet>
-      )}
+      <SketchStage slots={slots}>
+        <WornItemColumn slots={slots} section={section} onSectionChange={setSection} />
+        <View style={styles.controls}>
+          <View style={styles.postureControls}>
+            <PostureControls
+              posture={slots.posture}
+              items={slots.items}
+              onChange={slots.setPosture}
+            />
+          </View>
+          {onShuffle && <StageButton icon="shuffle" label="Shuffle" onPress={onShuffle} />}
+        </View>
+        {children}
+      </SketchStage>
+      <View style={styles.picker}>
+        <ChipRow label="Category">
+          {sections.map((option) => (
+            <Chip
+              key={option}
+              {...(option === 'undershirt'
+                ? { label: 'Under', icon: 'layers-outline' }
+                : {
+                    label: CATEGORY_DETAILS[option].pluralLabel,
+                    illustration: CATEGORY_DETAILS[option].illustration,
+                  })}
+              isSelected={option === section}
+              onPress={() => setSection(option)}
+            />
+          ))}
+        </ChipRow>
+        <GarmentRail
+          slots={slots}
+          section={section}
+          hasLocks={onShuffle !== undefined}
+          onAddItem={onAddItem}
+        />
+      </View>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    bottom: 8,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  postureControls: { alignItems: 'flex-end', gap: 8 },
+  picker: { gap: 6, marginTop: -4 },
+});

@@ -1,29 +1,34 @@
-import React from 'react';
+import React, { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppTextInput } from '../../../components/AppTextInput';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
 import { ItemTile } from '../../../components/ItemTile';
 import { Screen } from '../../../components/Screen';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Theme } from '../../../constants/theme';
 import { useOutfitResult } from '../../../hooks/dressUp/useOutfitResult';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useFileUri } from '../../../hooks/useRecords';
+import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { MAX_NAME_LENGTH } from '../../../types/records';
 import { useThemedStyles } from '../../../utils/theme';
 import type { FinishedAiJob } from '../../aiJobs/components/AiJobFrame';
 import { BalanceButton } from '../../components/BalanceButton';
+import { BackdropPicker } from './BackdropPicker';
+import { BackdropStage } from './BackdropStage';
+import { ClosetMatches } from './ClosetMatches';
 import { DiscardResultSheet } from './DiscardResultSheet';
 import { GarmentCorrections } from './GarmentCorrections';
-import { ResultStage } from './ResultStage';
+import { ShareOptions } from './ShareOptions';
 
-const MAX_PIECE_SIZE = 76;
+const PIECE_SIZE = 30;
+const RESULT_LABEL = 'Your avatar in its new outfit';
 
 interface OutfitResultViewProps {
   finishedJob: FinishedAiJob<'dressUp'>;
@@ -36,19 +41,21 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
   const getFileUri = useFileUri();
   const showToast = useToast();
   const guard = useLeaveGuard(true);
-  const { spriteConfig, items, name, setName, suggestedName, saveOutfit } = useOutfitResult(
-    job,
-    result,
-  );
+  const { spriteConfig, choices, updateChoices, items, suggestedName, saveOutfit } =
+    useOutfitResult(job, result);
+  const { name, backdrop } = choices;
+  const { haptics } = useServices();
+  useAnnouncement(RESULT_LABEL);
+  useEffect(() => haptics.playEffect('success'), [haptics]);
 
   const save = useAsyncAction(async (destination: 'closet' | 'stickerMaker') => {
-    await saveOutfit();
+    const outfitId = await saveOutfit();
     guard.allowLeave();
     showToast({ message: 'Outfit saved to your closet', tone: 'success' });
     if (destination === 'closet') {
       navigation.popTo('Tabs', { screen: 'Closet', params: { segment: 'outfits' } });
     } else {
-      navigation.replace('StickerMaker', { sourceType: 'outfit', sourceId: job.id });
+      navigation.replace('StickerMaker', { sourceType: 'outfit', sourceId: outfitId });
     }
   });
 
@@ -77,13 +84,13 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
         </ButtonRow>
       }
     >
-      <ResultStage variant="pink" label="Your avatar in its new outfit" config={spriteConfig} />
-      <Card padding={0} style={styles.card}>
-        <View style={styles.nameRow}>
+      <BackdropStage label={RESULT_LABEL} config={spriteConfig} backdrop={backdrop} />
+      <View style={styles.summary}>
+        <View style={styles.nameField}>
           <AppTextInput
             aria-label="Outfit name"
             value={name}
-            onChangeText={setName}
+            onChangeText={(newName) => updateChoices({ name: newName })}
             placeholder={suggestedName}
             maxLength={MAX_NAME_LENGTH}
             returnKeyType="done"
@@ -94,19 +101,34 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
             <Icon name="create-outline" size={20} color="textSecondary" />
           </View>
         </View>
-        <View style={styles.pieces}>
-          {items.map((item) => (
-            <ItemTile
-              key={item.id}
-              label={item.name}
-              category={item.category}
-              imageUri={getFileUri(item.thumbnailPath)}
-              style={styles.piece}
-            />
-          ))}
-          {photoUri && <GarmentCorrections job={job} result={result} photoUri={photoUri} />}
-        </View>
-      </Card>
+        {!photoUri && (
+          <View style={styles.pieces}>
+            {items.map((item) => (
+              <ItemTile
+                key={item.id}
+                label={item.name}
+                category={item.category}
+                imageUri={getFileUri(item.thumbnailPath)}
+                size={PIECE_SIZE}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+      {photoUri && (
+        <>
+          <View>
+            <GarmentCorrections job={job} result={result} photoUri={photoUri} />
+          </View>
+          <ClosetMatches
+            garments={spriteConfig.garments}
+            itemIds={choices.itemIds}
+            onChange={(itemIds) => updateChoices({ itemIds })}
+          />
+        </>
+      )}
+      <BackdropPicker value={backdrop} onChange={(value) => updateChoices({ backdrop: value })} />
+      <ShareOptions config={spriteConfig} backdrop={backdrop} photoUri={photoUri} />
       <DiscardResultSheet subject="outfit" guard={guard} deleteResult={deleteJob} />
     </Screen>
   );
@@ -114,20 +136,22 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
 
 const createStyles = ({ spacing, typography }: Theme) =>
   StyleSheet.create({
-    card: { gap: spacing.xs },
-    nameRow: { justifyContent: 'center', marginTop: spacing.xs, marginHorizontal: spacing.lg },
-    nameInput: {
-      paddingRight: spacing.xxl + spacing.xs,
-      fontWeight: typography.headline.fontWeight,
+    summary: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+      marginVertical: -spacing.sm,
     },
+    nameField: { flexGrow: 1, flexBasis: 180, justifyContent: 'center' },
+    nameInput: { paddingRight: spacing.xxl, fontWeight: typography.headline.fontWeight },
     editIcon: { position: 'absolute', right: 0, pointerEvents: 'none' },
     pieces: {
       flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      marginHorizontal: spacing.lg,
-      marginBottom: spacing.lg,
+      flexWrap: 'wrap',
+      flexShrink: 1,
+      gap: 3,
+      paddingVertical: spacing.xs,
     },
-    piece: { flex: 1, maxWidth: MAX_PIECE_SIZE, aspectRatio: 1 },
     saveButton: { minWidth: 132 },
   });

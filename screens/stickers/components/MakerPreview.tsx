@@ -11,7 +11,7 @@ import type { SpriteFraming } from '../../../utils/stickers/stickerArtwork';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
 import { ArtworkView } from './ArtworkView';
 import { CheckeredPanel } from './CheckeredPanel';
-import { FittedArea } from './FittedArea';
+import { FittedArea } from '../../../components/FittedArea';
 
 const FRAMING_OPTIONS: SegmentOption<SpriteFraming>[] = [
   { value: 'figure', label: 'Whole figure', icon: 'body-outline' },

@@ -8,13 +8,13 @@ export const DRESS_UP_ITEMS = [
   buildItem({ id: 'jeans', name: 'Blue jeans', category: 'bottom' }),
 ];
 
-export async function openDressUp(closetItems = DRESS_UP_ITEMS) {
+export async function openDressUp(closetItems = DRESS_UP_ITEMS, spriteConfig = SPRITE_CONFIG) {
   const device = await renderApp({ items: closetItems });
   device.services.functions.handle(startAiJobCallable, () =>
     buildResultSnapshot({
       kind: 'dressUp',
       render: encodeBase64('render'),
-      spriteConfig: SPRITE_CONFIG,
+      spriteConfig,
     }),
   );
   await pressControl('Dress-Up', 'tab');

@@ -1,6 +1,6 @@
 import React, { useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { ImageSize } from '../../../utils/fitImageSize';
+import type { ImageSize } from '../utils/fitImageSize';
 
 interface FittedAreaProps {
   /** Width divided by height. */

@@ -1,0 +1,51 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import { InlineMessage } from '../../../components/InlineMessage';
+import type { OutfitDraft } from '../../../hooks/dressUp/useOutfitDraft';
+import type { OutfitSlots } from '../../../hooks/dressUp/useOutfitSlots';
+import { useShuffle } from '../../../hooks/dressUp/useShuffle';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCurrentAvatar } from '../../../hooks/useCurrentAvatar';
+import { OutfitComposer } from './OutfitComposer';
+
+interface FromItemsPanelProps {
+  slots: OutfitSlots;
+  draft: OutfitDraft;
+}
+
+export const FromItemsPanel: React.FC<FromItemsPanelProps> = ({ slots, draft }) => {
+  const navigation = useAppNavigation();
+  const { avatar } = useCurrentAvatar();
+  const shuffle = useShuffle(slots);
+  const { editedOutfit, detachOutfit } = draft;
+
+  return (
+    <>
+      {editedOutfit && (
+        <InlineMessage
+          tone="info"
+          icon="create-outline"
+          message={`Editing ${editedOutfit.name}`}
+          action={{ label: 'Stop', onPress: detachOutfit }}
+          style={styles.message}
+        />
+      )}
+      {!editedOutfit && !avatar && (
+        <InlineMessage
+          tone="info"
+          icon="sparkles"
+          message="Not you yet?"
+          action={{ label: 'Make it you', onPress: () => navigation.navigate('AvatarBuilder') }}
+          style={styles.message}
+        />
+      )}
+      <OutfitComposer
+        slots={slots}
+        onShuffle={shuffle}
+        onAddItem={() => navigation.navigate('AddItem')}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ message: { marginVertical: -4 } });

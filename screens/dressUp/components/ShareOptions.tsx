@@ -1,0 +1,68 @@
+import React, { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Backdrop } from '../../../common/scenes/backdrops';
+import type { SpriteConfig } from '../../../common/sprite/schemas';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { useOutfitSharing } from '../../../hooks/dressUp/useOutfitSharing';
+import { PhotoCardSheet } from './PhotoCardSheet';
+
+interface ShareOptionsProps {
+  config: SpriteConfig;
+  backdrop: Backdrop;
+  /** The photo that the outfit was drawn from. It adds the photo card. */
+  photoUri: string | null;
+}
+
+/** The ways to send a generated outfit. */
+export const ShareOptions: React.FC<ShareOptionsProps> = ({ config, backdrop, photoUri }) => {
+  const { sharePicture, shareAnimation } = useOutfitSharing(config, backdrop);
+  const [isCardOpen, setIsCardOpen] = useState(false);
+  const buttonProps = { size: 'small', variant: 'outline', style: styles.button } as const;
+
+  return (
+    <View style={styles.row}>
+      <AppText variant="footnoteStrong" style={styles.title}>
+        Share as
+      </AppText>
+      <Button
+        {...buttonProps}
+        icon="share-outline"
+        label="Picture"
+        accessibilityLabel="Share as picture"
+        isBusy={sharePicture.isRunning}
+        onPress={sharePicture.run}
+      />
+      <Button
+        {...buttonProps}
+        icon="play-circle-outline"
+        label="Animation"
+        accessibilityLabel="Share as animation"
+        isBusy={shareAnimation.isRunning}
+        onPress={shareAnimation.run}
+      />
+      {photoUri && (
+        <Button
+          {...buttonProps}
+          icon="images-outline"
+          label="Photo beside pixel me"
+          onPress={() => setIsCardOpen(true)}
+        />
+      )}
+      {photoUri && isCardOpen && (
+        <PhotoCardSheet
+          photoUri={photoUri}
+          config={config}
+          backdrop={backdrop}
+          onClose={() => setIsCardOpen(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  title: { flexGrow: 1 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,120 @@
+import type { RgbaImage } from '../../common/rgbaImage';
+import { renderBackdrop, type Backdrop } from '../../common/scenes/backdrops';
+import { SCENE_WIDTH, STANDING_POINT } from '../../common/scenes/sceneConfig';
+import { renderMotionFrame } from '../../common/sprite/renderMotionFrame';
+import { renderSprite } from '../../common/sprite/renderSprite';
+import { SPRITE_HEIGHT, SPRITE_WIDTH, type SpriteConfig } from '../../common/sprite/schemas';
+import { enlargeImage } from '../enlargeImage';
+import { encodeGif } from '../gif';
+import { encodePng } from '../png';
+
+/** Output pixels per art pixel. */
+const PICTURE_SCALE = 9;
+const ANIMATION_SCALE = 4;
+
+/** The sprite's top-left corner on a backdrop, in art pixels. */
+export const SPRITE_ORIGIN = {
+  x: STANDING_POINT.x - SPRITE_WIDTH / 2,
+  y: STANDING_POINT.y - SPRITE_HEIGHT + 1,
+};
+export const SPRITE_SHADOW = { radiusX: 17, radiusY: 3, opacity: 0.2 };
+
+/** Opaque RGBA in little-endian byte order. */
+const SPARKLE_PIXEL = 0xff5ad6ff;
+const SPARKLE_CENTER_PIXEL = 0xffffffff;
+const SPARKLE_CENTERS = [
+  { x: 31, y: 62 },
+  { x: 89, y: 70 },
+  { x: 30, y: 118 },
+  { x: 89, y: 112 },
+];
+
+interface Keyframe {
+  sprite: 'still' | 'blink' | 'waveOut' | 'waveIn';
+  durationMs: number;
+  /** In art pixels. */
+  hopHeight?: number;
+  sparkleRadius?: number;
+}
+
+/** The first frame is the still picture, which apps show as the preview. */
+const KEYFRAMES: Keyframe[] = [
+  { sprite: 'still', durationMs: 600 },
+  { sprite: 'blink', durationMs: 120 },
+  { sprite: 'still', durationMs: 400 },
+  { sprite: 'still', durationMs: 90, hopHeight: 1, sparkleRadius: 1 },
+  { sprite: 'still', durationMs: 180, hopHeight: 2, sparkleRadius: 3 },
+  { sprite: 'still', durationMs: 90, hopHeight: 1, sparkleRadius: 2 },
+  { sprite: 'still', durationMs: 400 },
+  { sprite: 'waveIn', durationMs: 180 },
+  { sprite: 'waveOut', durationMs: 180 },
+  { sprite: 'waveIn', durationMs: 180 },
+  { sprite: 'waveOut', durationMs: 180 },
+  { sprite: 'waveIn', durationMs: 240 },
+];
+
+function renderShadowedBackdrop(backdrop: Backdrop): RgbaImage {
+  const image = renderBackdrop(backdrop);
+  const { radiusX, radiusY, opacity } = SPRITE_SHADOW;
+  for (let y = -radiusY; y < radiusY; y++) {
+    for (let x = -radiusX; x < radiusX; x++) {
+      if (Math.hypot((x + 0.5) / radiusX, (y + 0.5) / radiusY) >= 1) continue;
+      const offset = ((STANDING_POINT.y + y) * SCENE_WIDTH + STANDING_POINT.x + x) * 4;
+      for (let channel = 0; channel < 3; channel++) image.data[offset + channel] *= 1 - opacity;
+    }
+  }
+  return image;
+}
+
+function drawSparkles(pixels: Uint32Array, radius: number): void {
+  for (const { x, y } of SPARKLE_CENTERS) {
+    const centerIndex = y * SCENE_WIDTH + x;
+    for (let offset = -radius; offset <= radius; offset++) {
+      pixels[centerIndex + offset] = SPARKLE_PIXEL;
+      pixels[centerIndex + offset * SCENE_WIDTH] = SPARKLE_PIXEL;
+    }
+    pixels[centerIndex] = SPARKLE_CENTER_PIXEL;
+  }
+}
+
+function composeFrame(
+  background: RgbaImage,
+  sprite: RgbaImage,
+  { hopHeight = 0, sparkleRadius = 0 }: Partial<Keyframe> = {},
+): RgbaImage {
+  const data = background.data.slice();
+  const pixels = new Uint32Array(data.buffer);
+  const spritePixels = new Uint32Array(sprite.data.buffer);
+  if (sparkleRadius > 0) drawSparkles(pixels, sparkleRadius);
+  for (let y = 0; y < SPRITE_HEIGHT; y++) {
+    const rowStart = (SPRITE_ORIGIN.y - hopHeight + y) * SCENE_WIDTH + SPRITE_ORIGIN.x;
+    for (let x = 0; x < SPRITE_WIDTH; x++) {
+      const pixel = spritePixels[y * SPRITE_WIDTH + x];
+      if (pixel !== 0) pixels[rowStart + x] = pixel;
+    }
+  }
+  return { ...background, data };
+}
+
+/** Returns a PNG of the avatar in front of `backdrop`, 1080 × 1440 px. */
+export function encodeOutfitPicture(config: SpriteConfig, backdrop: Backdrop): Uint8Array {
+  const frame = composeFrame(renderShadowedBackdrop(backdrop), renderSprite(config));
+  return encodePng(enlargeImage(frame, PICTURE_SCALE));
+}
+
+/** Returns a looping GIF, 480 × 640 px, in which the avatar blinks, hops and waves. */
+export function encodeOutfitAnimation(config: SpriteConfig, backdrop: Backdrop): Uint8Array {
+  const background = renderShadowedBackdrop(backdrop);
+  const wavingConfig: SpriteConfig = { ...config, pose: 'wave' };
+  const sprites = {
+    still: renderSprite(config),
+    blink: renderMotionFrame(config, { isBlinking: true }),
+    waveIn: renderSprite(wavingConfig),
+    waveOut: renderMotionFrame(wavingConfig, { wristOffsetX: -2 }),
+  };
+  const frames = KEYFRAMES.map((keyframe) => ({
+    image: composeFrame(background, sprites[keyframe.sprite], keyframe),
+    durationMs: keyframe.durationMs,
+  }));
+  return encodeGif(frames, ANIMATION_SCALE);
+}
