@@ -10,13 +10,15 @@ import { InlineMessage } from './InlineMessage';
 import { PressableScale } from './PressableScale';
 import { useFieldRowStyles } from './useFieldRowStyles';
 
-interface InlineEditRowProps {
+export interface InlineEditRowProps {
   label: string;
   value: string;
   /** Receives the trimmed text, only when it is valid and differs from `value`. */
   onSave: (text: string) => void;
   /** Returns the message for invalid text, which stays in the input and is not saved. */
   getValidationError?: (text: string) => string | null | undefined;
+  /** Called when the input starts or stops holding invalid text. */
+  onInvalidChange?: (isInvalid: boolean) => void;
   /** The message of a failed save. */
   error?: string | null;
   placeholder?: string;
@@ -33,6 +35,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
   value,
   onSave,
   getValidationError,
+  onInvalidChange,
   error,
   placeholder,
   maxLength,
@@ -46,6 +49,9 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
   const validationError = draft === null ? null : getValidationError?.(draft.trim());
   const errorMessage = validationError ?? error;
   const textVariant = isTitle ? 'headline' : 'body';
+
+  const isInvalid = Boolean(validationError);
+  useEffect(() => onInvalidChange?.(isInvalid), [onInvalidChange, isInvalid]);
 
   const saveDraft = (): void => {
     if (draft === null || validationError) {

@@ -3,6 +3,7 @@ import { useBackgroundGrantToast } from '../hooks/billing/useGrantToast';
 import { usePushBanners } from '../hooks/social/usePushBanners';
 import { useRefusedSnapToast } from '../hooks/social/useRefusedSnapToast';
 import { AiGateSheets } from '../screens/aiJobs/components/AiGateSheets';
+import { InterruptedPickSheet } from '../screens/components/InterruptedPickSheet';
 import { PhotoCameraScreen } from '../screens/PhotoCameraScreen';
 import { FriendLinkSheet } from '../screens/social/components/FriendLinkSheet';
 import { RootStack, SLIDE_UP_OPTIONS } from './rootStack';
@@ -41,6 +42,7 @@ export const MainNavigator: React.FC = () => {
       </RootStack.Navigator>
       <AiGateSheets />
       <FriendLinkSheet />
+      <InterruptedPickSheet />
     </>
   );
 };

@@ -41,3 +41,16 @@ export function waitBeforeRetry(session: UserSession, delayMs: number): Promise<
     session.onEnd(stopWaiting);
   });
 }
+
+/** Settles like `request`, or rejects with 'offline' as soon as the device loses its connection. */
+export function rejectWhenOffline<Result>(
+  { connectivity }: Services,
+  request: Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = connectivity.subscribe(() => {
+      if (!connectivity.isOnline()) reject(new AppError('offline', 'The connection was lost'));
+    });
+    void request.then(resolve, reject).finally(unsubscribe);
+  });
+}

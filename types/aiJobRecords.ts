@@ -97,8 +97,17 @@ export const batchPhotoSchema = batchMembershipSchema.omit({ isDiscarded: true }
   photoPath: z.string().nullable(),
   /** Why no job could be started. */
   errorCode: errorCodeSchema.nullable(),
+  /** True until the user sends the photo to AI. It then waits on Add Item, outside the batch. */
+  isUnsent: z.boolean().optional(),
 });
 export type BatchPhoto = z.infer<typeof batchPhotoSchema>;
+
+/** What the user keeps of the batch, from the tap on Keep until every job of it is settled. */
+export const batchDecisionSchema = z.object({
+  id: z.string(),
+  jobs: z.array(z.object({ jobId: z.string(), selections: z.array(cutoutSelectionSchema) })),
+});
+export type BatchDecision = z.infer<typeof batchDecisionSchema>;
 
 /** A job from just before it is sent until the user has saved or discarded its outcome. */
 export const aiJobRecordSchema = z.object({

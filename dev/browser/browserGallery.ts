@@ -7,5 +7,6 @@ export const browserGallery: Gallery = {
     const files = await chooseFiles(['image/*'], maxPhotoCount);
     return Promise.all(files.map((file) => createPhoto(file, file.name)));
   },
+  takeInterruptedPick: () => Promise.resolve([]),
   saveImage: (uri) => downloadFile(uri),
 };

@@ -1,18 +1,21 @@
-import { deleteFailedEntry } from '../../stores/addItem/editBatch';
+import { AppError } from '../../common/errors';
 import { addPhotoItem } from '../../stores/addItem/itemPhotos';
 import type { ItemDetails } from '../../utils/itemDetails';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
+import { usePendingPhotoUri } from './usePendingPhotos';
 
-/** Saves a photo as an item without AI, in place of the batch's entry `batchEntryId` if given. */
+/** Saves the pending photo `id` as an item, without AI. */
 export function useAddPhotoItem(
-  batchEntryId: string | undefined,
+  id: string,
   onSaved: () => void,
-): AsyncAction<[photoUri: string, details: ItemDetails]> {
+): { photoUri: string | undefined; save: AsyncAction<[ItemDetails]> } {
   const session = useSession();
-  return useAsyncAction(async (photoUri: string, details: ItemDetails) => {
-    await addPhotoItem(session, photoUri, details);
-    if (batchEntryId) await deleteFailedEntry(session, batchEntryId);
+  const photoUri = usePendingPhotoUri(id);
+  const save = useAsyncAction(async (details: ItemDetails) => {
+    if (!photoUri) throw new AppError('unsupportedImage', `Photo ${id} has no file`);
+    await addPhotoItem(session, { id, uri: photoUri }, details);
     onSaved();
   }, 'inline');
+  return { photoUri, save };
 }

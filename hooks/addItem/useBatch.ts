@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { ErrorCode } from '../../common/errors';
-import { createBatchKeepStore, createBatchPhotoStore } from '../../stores/addItem/batchStores';
+import { createBatchDecisionStore, createBatchPhotoStore } from '../../stores/addItem/batchStores';
 import { createAiJobProgressStore } from '../../stores/aiJobs/aiJobStores';
 import {
   countEntries,
@@ -30,7 +30,7 @@ export function useBatch(): BatchState {
   const photos = useRecords(createBatchPhotoStore).records;
   const jobs = useAiJobs();
   const progressById = useSessionState(createAiJobProgressStore);
-  const { isKeeping } = useSessionState(createBatchKeepStore);
+  const hasDecision = useRecords(createBatchDecisionStore).records.length > 0;
   const { account } = useAccount();
   const isOnline = useIsOnline();
   const entries = useMemo(
@@ -42,7 +42,7 @@ export function useBatch(): BatchState {
     entries,
     finishedCount: entries.length - countEntries(entries, 'queued', 'running'),
     blocker: countEntries(entries, 'queued') > 0 ? findBatchBlocker(account, isOnline) : null,
-    isKeeping: isKeeping || countEntries(entries, 'settling') > 0,
+    isKeeping: hasDecision || countEntries(entries, 'settling') > 0,
     interruptionCode: entries.map(({ id }) => progressById[id]?.interruptionCode).find(Boolean),
   };
 }

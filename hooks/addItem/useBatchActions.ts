@@ -1,16 +1,18 @@
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { saveDrafts } from '../../stores/addItem/candidateDrafts';
 import {
-  deleteFailedEntry,
   discardBatch,
   discardBatchCandidates,
-  keepBatchItems,
+  removePendingPhoto,
   retryFailedEntries,
 } from '../../stores/addItem/editBatch';
+import { keepBatchItems } from '../../stores/addItem/keepBatchItems';
 import { createAiJobStore } from '../../stores/aiJobs/aiJobStores';
 import type { CandidateDraft } from '../../types/aiJobRecords';
-import type { BatchEntry } from '../../utils/addItem/batchEntries';
+import { countEntries, type BatchEntry } from '../../utils/addItem/batchEntries';
 import { listSelections } from '../../utils/addItem/candidateDrafts';
+import { describeRefund } from '../../utils/addItem/describeRefund';
+import { formatCount } from '../../utils/format';
 import { useAiGate } from '../aiJobs/useAiGate';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
@@ -22,11 +24,12 @@ interface BatchActions {
   keptCount: number;
   /** The tokens on hold for the photos that have candidates. */
   heldTokens: number;
+  queuedCount: number;
   setDrafts: (entryId: string, drafts: CandidateDraft[]) => void;
   keep: AsyncAction<[]>;
   /** A refund needs no connection, tokens or consent, so this skips the AI gate. */
   keepNone: AsyncAction<[]>;
-  discard: AsyncAction<[]>;
+  discard: AsyncAction<[onDiscarded: () => void]>;
   retryEntries: AsyncAction<[entryIds: string[]]>;
   deleteEntry: AsyncAction<[entryId: string]>;
 }
@@ -43,10 +46,11 @@ export function useBatchActions(entries: BatchEntry[]): BatchActions {
   const keptCount = readyJobs.flatMap(({ selections }) => selections).length;
   const heldTokens = readyJobs.length * TOKENS_PER_IMAGE;
 
-  const leaveWithRefund = (): void => {
-    showToast({ message: 'Nothing kept. You get the tokens on hold back.', tone: 'info' });
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  const queuedCount = countEntries(entries, 'queued');
+  // These stay in the batch, so the screen stays too, for the user to decide about them.
+  const hasOtherPhotos = entries.some(
+    ({ status, errorCode }) => status !== 'ready' && errorCode !== 'unsupportedImage',
+  );
 
   const keep = useAsyncAction(async () => {
     const cost = { tokenCost: keptCount * TOKENS_PER_IMAGE, heldTokens };
@@ -56,24 +60,34 @@ export function useBatchActions(entries: BatchEntry[]): BatchActions {
     const savedCount = readyJobs
       .filter(({ jobId }) => !session.getStore(createAiJobStore).findRecord(jobId))
       .flatMap(({ selections }) => selections).length;
-    if (savedCount > 0) returnToCloset(savedCount);
+    if (savedCount === 0) return;
+    if (!hasOtherPhotos && savedCount === keptCount) return returnToCloset(savedCount);
+    showToast({ message: `${formatCount(savedCount, 'item')} added`, tone: 'success' });
   });
 
   return {
     keptCount,
     heldTokens,
+    queuedCount,
     setDrafts: (entryId, drafts) => saveDrafts(session, entryId, drafts),
     keep,
     keepNone: useAsyncAction(async () => {
       const jobIds = readyJobs.map(({ jobId }) => jobId);
       await discardBatchCandidates(session, jobIds);
-      leaveWithRefund();
+      showToast({
+        message: `Nothing kept. ${describeRefund(heldTokens, queuedCount)}.`,
+        tone: 'info',
+      });
+      if (!hasOtherPhotos && navigation.isFocused()) navigation.goBack();
     }),
-    discard: useAsyncAction(async () => {
+    discard: useAsyncAction(async (onDiscarded: () => void) => {
+      const hasHold = countEntries(entries, 'running', 'ready') > 0;
       await discardBatch(session);
-      leaveWithRefund();
+      if (hasHold)
+        showToast({ message: 'Nothing kept. You get the tokens on hold back.', tone: 'info' });
+      onDiscarded();
     }),
     retryEntries: useAsyncAction((entryIds: string[]) => retryFailedEntries(session, entryIds)),
-    deleteEntry: useAsyncAction((entryId: string) => deleteFailedEntry(session, entryId)),
+    deleteEntry: useAsyncAction((entryId: string) => removePendingPhoto(session, entryId)),
   };
 }

@@ -1,8 +1,12 @@
-import { getErrorCode } from '../../common/errors';
-import { addBatchPhotos } from '../../stores/addItem/editBatch';
+import {
+  discardUnsentPhotos,
+  queueUnsentPhotos,
+  readUnsentPhotos,
+  sendUnsentPhoto,
+  storeUnsentPhotos,
+} from '../../stores/addItem/unsentPhotos';
 import type { Photo } from '../../types/media';
 import { useAiGate } from '../aiJobs/useAiGate';
-import { useStartAiJob } from '../aiJobs/useStartAiJob';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
@@ -10,45 +14,45 @@ import { useSession } from '../useSession';
 interface SubmissionCallbacks {
   /** Called just before the screen is replaced. */
   allowLeave: () => void;
-  /** Called when the screen stays, but its photos were sent or cannot be opened. */
-  clearPhotos: () => void;
+  /** Called once the new photos are in the app's storage. */
+  onStored: () => void;
 }
 
-/** Sends the photos to AI and replaces the screen with their job or batch, if the gate allows it. */
-export function usePhotoSubmission({
-  allowLeave,
-  clearPhotos,
-}: SubmissionCallbacks): AsyncAction<[Photo[]]> {
+interface PhotoSubmission {
+  /** Stores `newPhotos` beside the unsent ones, then sends all to AI or to Add without AI. */
+  submit: AsyncAction<[newPhotos: Photo[], destination: 'ai' | 'withoutAi']>;
+  discard: AsyncAction<[onDiscarded: () => void]>;
+}
+
+/** What Add Item does with its photos. While the AI gate blocks them, they stay unsent. */
+export function usePhotoSubmission({ allowLeave, onStored }: SubmissionCallbacks): PhotoSubmission {
   const session = useSession();
   const navigation = useAppNavigation();
   const checkAiAction = useAiGate();
-  const startJob = useStartAiJob();
 
-  const finishSubmission = (replaceScreen: () => void): void => {
-    // The user has opened another screen meanwhile, and must not find the photos to send again.
-    if (!navigation.isFocused()) return clearPhotos();
-    allowLeave();
-    replaceScreen();
-  };
-
-  const submitPhoto = async ({ uri }: Photo): Promise<void> => {
-    try {
-      const jobId = await startJob({ context: { kind: 'cutout' }, photoUri: uri });
-      if (jobId) finishSubmission(() => navigation.replace('CutoutJob', { jobId }));
-    } catch (error) {
-      if (getErrorCode(error) === 'unsupportedImage') clearPhotos();
-      throw error;
-    }
-  };
-
-  const submitBatch = async (photos: Photo[]): Promise<void> => {
+  const sendToAi = async (): Promise<void> => {
     if (!(await checkAiAction('cutout'))) return;
-    await addBatchPhotos(session, photos);
-    finishSubmission(() => navigation.replace('Batch'));
+    const photos = await readUnsentPhotos(session);
+    const isSinglePhoto = photos.length === 1;
+    await (isSinglePhoto ? sendUnsentPhoto(session, photos[0]) : queueUnsentPhotos(session));
+    // The user may have opened another screen meanwhile.
+    if (!navigation.isFocused()) return;
+    allowLeave();
+    if (isSinglePhoto) navigation.replace('CutoutJob', { jobId: photos[0].id });
+    else navigation.replace('Batch');
   };
 
-  return useAsyncAction(
-    (photos: Photo[]) => (photos.length === 1 ? submitPhoto(photos[0]) : submitBatch(photos)),
-    'inline',
-  );
+  return {
+    submit: useAsyncAction(async (newPhotos: Photo[], destination: 'ai' | 'withoutAi') => {
+      await storeUnsentPhotos(session, newPhotos);
+      onStored();
+      if (destination === 'ai') return sendToAi();
+      const photos = await readUnsentPhotos(session);
+      navigation.navigate('AddWithoutAi', { photoIds: photos.map(({ id }) => id) });
+    }, 'inline'),
+    discard: useAsyncAction(async (onDiscarded: () => void) => {
+      await discardUnsentPhotos(session);
+      onDiscarded();
+    }),
+  };
 }

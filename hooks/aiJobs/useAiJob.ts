@@ -24,7 +24,7 @@ export function useAiJobs(): AiJobRecord[] {
 
 /**
  * Follows one job for its screen; another job needs a new screen (`navigation.replace`).
- * A failed job is deleted when the screen unmounts.
+ * A failed job is deleted when the user leaves the screen.
  */
 export function useAiJob(jobId: string): AiJobView {
   const session = useSession();
@@ -35,7 +35,8 @@ export function useAiJob(jobId: string): AiJobView {
   useEffect(
     () => () => {
       const isFailed = session.getStore(createAiJobStore).findRecord(jobId)?.phase === 'failed';
-      if (isFailed) deleteAiJob(session, jobId).catch(session.services.reportError);
+      if (isFailed && !session.hasEnded())
+        deleteAiJob(session, jobId).catch(session.services.reportError);
     },
     [session, jobId],
   );

@@ -8,6 +8,7 @@ import { ServicesContext } from '../useServices';
 import { ToastContext } from '../useToast';
 import { HOLD_DELAY_MS, useSnapShutter } from './useSnapShutter';
 
+jest.mock('@react-navigation/native', () => ({ usePreventRemove: jest.fn() }));
 /** The phone's camera adapter, on a stand-in for expo-camera's view. */
 function createCamera() {
   let endRecording: (() => void) | undefined;

@@ -1,8 +1,10 @@
-import { useState, type RefObject } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type RefObject } from 'react';
 import type { CameraHandle } from '../../services/Camera';
 import type { SnapCapture } from '../../types/media';
 import { MAX_VIDEO_DURATION_MS } from '../../utils/snapMedia';
 import { useAsyncAction } from '../useAsyncAction';
+import { useIsAppInForeground } from '../useIsAppInForeground';
 import { useServices } from '../useServices';
 
 /** A press of this duration starts a recording. */
@@ -27,6 +29,14 @@ export function useSnapShutter(
   const { haptics } = useServices();
   const [isRecording, setIsRecording] = useState(false);
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
+  const isAppInForeground = useIsAppInForeground();
+  const stopRecording = (): void => cameraRef.current?.stopRecording();
+
+  // Closing the camera or leaving the app ends the recording, which then goes to its review.
+  usePreventRemove(isRecording, stopRecording);
+  useEffect(() => {
+    if (!isAppInForeground) cameraRef.current?.stopRecording();
+  }, [isAppInForeground, cameraRef]);
 
   async function captureVideo(camera: CameraHandle): Promise<SnapCapture | null> {
     try {
@@ -61,6 +71,6 @@ export function useSnapShutter(
     isTakingPhoto,
     takePhoto: () => capture.run('photo'),
     startRecording: () => capture.run('video'),
-    stopRecording: () => cameraRef.current?.stopRecording(),
+    stopRecording,
   };
 }

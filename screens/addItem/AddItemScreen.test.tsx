@@ -2,7 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { startAiJobCallable } from '../../common/callables/aiJobs';
 import { AppError } from '../../common/errors';
 import { openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
-import { pressControl } from '../../tests/support/app/renderApp';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
+import { installCutoutServer } from '../../tests/support/app/fakeCutoutServer';
+import { addFakePhoto } from '../../tests/support/app/fakeDevice';
+import { launchApp, pressControl } from '../../tests/support/app/renderApp';
 
 it('sends nothing when consent is cancelled, and keeps the photo', async () => {
   const { device } = await pickPhotos(['tee'], { account: { aiConsentVersion: null } });
@@ -13,13 +16,45 @@ it('sends nothing when consent is cancelled, and keeps the photo', async () => {
   expect(device.services.functions.listRequests(startAiJobCallable)).toEqual([]);
 });
 
-it('asks before dropping a photo that was not sent', async () => {
-  await pickPhotos(['tee'], { account: { permanentTokens: 0 } });
+it('still has the photos that the gate blocked after a restart', async () => {
+  const { device, server, app } = await pickPhotos(['tee', 'outfit'], {
+    account: { permanentTokens: 0 },
+  });
   await pressControl('Not now');
+  app.unmount();
+  device.disk.externalFiles.clear();
+  server.setBalance(100);
 
+  await launchApp(device);
+  await screen.findByText('You have 2 photos to add.');
+  await pressControl('View');
+  await pressControl('Find my clothes');
+
+  expect(await screen.findByText('We found 3 pieces')).toBeTruthy();
+});
+
+it('deletes an unsent photo only when the user discards it', async () => {
+  const { device } = await pickPhotos(['tee'], { account: { permanentTokens: 0 } });
+  await pressControl('Not now');
   await pressControl('Close');
 
-  expect(await screen.findByText('1 photo won’t be added to your closet.')).toBeTruthy();
+  await pressControl('Discard 1 photo');
+
+  await screen.findByRole('button', { name: 'Add item' });
+  expect([...device.disk.files.keys()]).toEqual([]);
+});
+
+it('offers a pick during which Android ended the app', async () => {
+  const device = createTestDevice();
+  installCutoutServer(device);
+  device.services.gallery.takeInterruptedPick.mockResolvedValue([
+    addFakePhoto(device.disk, 'outfit'),
+  ]);
+  await launchApp(device);
+
+  await pressControl('Find my clothes');
+
+  expect(await screen.findByText('We found 2 pieces')).toBeTruthy();
 });
 
 it('names the cause when the photo cannot be opened', async () => {

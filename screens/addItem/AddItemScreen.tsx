@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -9,13 +10,17 @@ import { OptionCard } from '../../components/OptionCard';
 import { Screen } from '../../components/Screen';
 import { MAX_BATCH_PHOTO_COUNT, useAddItemActions } from '../../hooks/addItem/useAddItemActions';
 import { useGarmentPhotoPicker } from '../../hooks/addItem/useGarmentPhotoPicker';
+import { useUnsentPhotos } from '../../hooks/addItem/usePendingPhotos';
 import { usePhotoSubmission } from '../../hooks/addItem/usePhotoSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useFileUri } from '../../hooks/useRecords';
 import type { Photo } from '../../types/media';
 import type { ScreenProps } from '../../types/navigation';
+import { formatCount } from '../../utils/format';
 import { BalanceButton } from '../components/BalanceButton';
 import { AddItemIntroduction } from './components/AddItemIntroduction';
+import { KeepForLaterSheet } from './components/KeepForLaterSheet';
 import { LeavePhotosSheet } from './components/LeavePhotosSheet';
 import { PhotoSourceSheet } from './components/PhotoSourceSheet';
 import { PhotoTips } from './components/PhotoTips';
@@ -23,24 +28,31 @@ import { PhotoTips } from './components/PhotoTips';
 const NO_PHOTOS: Photo[] = [];
 
 export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, route }) => {
-  const photos = route.params?.photos ?? NO_PHOTOS;
-  const hasPhotos = photos.length > 0;
+  // They stay in the route only until they are stored, which a full disk can prevent.
+  const newPhotos = route.params?.photos ?? NO_PHOTOS;
+  const unsentPhotos = useUnsentPhotos();
+  const getFileUri = useFileUri();
   const isOnline = useIsOnline();
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
   const { takePhotos, pickPhotos } = useAddItemActions();
-  const leaveGuard = useLeaveGuard(hasPhotos);
-  const clearPhotos = (): void => navigation.setParams({ photos: NO_PHOTOS });
-  const submission = usePhotoSubmission({ allowLeave: leaveGuard.allowLeave, clearPhotos });
+  const hasPhotos = unsentPhotos.length + newPhotos.length > 0;
+  const leaveGuard = useLeaveGuard(useIsFocused() && hasPhotos);
+  const { submit, discard } = usePhotoSubmission({
+    allowLeave: leaveGuard.allowLeave,
+    onStored: () => navigation.setParams({ photos: NO_PHOTOS }),
+  });
+  const storedUris = unsentPhotos.map(({ photoPath }) => photoPath && getFileUri(photoPath));
+  const newUris = newPhotos.map(({ uri }) => uri);
+  // While the new photos are being stored, some are in both lists.
+  const photoUris = submit.isRunning && newUris.length > 0 ? newUris : [...storedUris, ...newUris];
+  const photoCount = formatCount(photoUris.length, 'photo');
 
-  const submitPhotos = useEffectEvent(submission.run);
+  const submitPhotos = useEffectEvent(submit.run);
   useEffect(() => {
-    if (photos.length > 0) submitPhotos(photos);
-  }, [photos]);
+    if (newPhotos.length > 0) submitPhotos(newPhotos, 'ai');
+  }, [newPhotos]);
 
-  const addWithoutAi = (chosenPhotos: Photo[]): void => {
-    clearPhotos();
-    navigation.navigate('AddWithoutAi', { photoUris: chosenPhotos.map(({ uri }) => uri) });
-  };
+  const addWithoutAi = (photos: Photo[]): void => submit.run(photos, 'withoutAi');
   const freePhotoPicker = useGarmentPhotoPicker(MAX_BATCH_PHOTO_COUNT, addWithoutAi);
 
   return (
@@ -52,9 +64,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         </Header>
       }
       banner={
-        submission.errorMessage && (
-          <InlineMessage message={submission.errorMessage} style={styles.error} />
-        )
+        submit.errorMessage && <InlineMessage message={submit.errorMessage} style={styles.error} />
       }
       footer={
         hasPhotos && (
@@ -62,20 +72,20 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
             variant="ai"
             icon="sparkles"
             label="Find my clothes"
-            isBusy={submission.isRunning}
-            onPress={() => submission.run(photos)}
+            isBusy={submit.isRunning}
+            onPress={() => submit.run(newPhotos, 'ai')}
           />
         )
       }
     >
       {!isOnline && <OfflineBanner message="You can still add without AI." />}
-      <AddItemIntroduction photos={photos} />
+      <AddItemIntroduction photoUris={photoUris} />
       <OptionCard
         icon="camera"
         tone="ai"
         title="Take a photo"
-        subtitle={hasPhotos ? 'Start again with a new one' : 'Laid flat, or while you wear it'}
-        isDisabled={submission.isRunning}
+        subtitle={hasPhotos ? 'Add another to these' : 'Laid flat, or while you wear it'}
+        isDisabled={submit.isRunning}
         onPress={takePhotos}
       />
       <OptionCard
@@ -83,9 +93,9 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         tone="ai"
         title="Pick photos"
         subtitle={
-          hasPhotos ? 'Choose others instead' : `One, or up to ${MAX_BATCH_PHOTO_COUNT} at once`
+          hasPhotos ? 'Add more to these' : `One, or up to ${MAX_BATCH_PHOTO_COUNT} at once`
         }
-        isDisabled={submission.isRunning}
+        isDisabled={submit.isRunning}
         onPress={pickPhotos}
       />
       <OptionCard
@@ -94,8 +104,8 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         title="Add without AI"
         subtitle="Keep the photo as it is"
         badge={<Badge tone="success" label="Free" />}
-        isDisabled={submission.isRunning}
-        onPress={() => (hasPhotos ? addWithoutAi(photos) : setIsSourceSheetVisible(true))}
+        isDisabled={submit.isRunning}
+        onPress={() => (hasPhotos ? addWithoutAi(newPhotos) : setIsSourceSheetVisible(true))}
       />
       <PhotoTips />
       <PhotoSourceSheet
@@ -105,12 +115,22 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         photoPicker={freePhotoPicker}
         onClose={() => setIsSourceSheetVisible(false)}
       />
-      <LeavePhotosSheet
-        isVisible={leaveGuard.isConfirming && !submission.isRunning}
-        photoCount={photos.length}
-        onConfirm={leaveGuard.confirmLeave}
-        onCancel={leaveGuard.cancelLeave}
-      />
+      {newPhotos.length > 0 ? (
+        <LeavePhotosSheet
+          isVisible={leaveGuard.isConfirming && !submit.isRunning}
+          photoCount={newPhotos.length}
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      ) : (
+        <KeepForLaterSheet
+          guard={leaveGuard}
+          title="Leave without adding?"
+          message={`We can keep ${photoCount} right here until you come back.`}
+          discardLabel={`Discard ${photoCount}`}
+          onDiscard={() => discard.run(leaveGuard.confirmLeave)}
+        />
+      )}
     </Screen>
   );
 };

@@ -10,31 +10,31 @@ import { useReturnToCloset } from '../../hooks/addItem/useReturnToCloset';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../types/navigation';
 import type { ItemDetails } from '../../utils/itemDetails';
+import { DiscardChangesSheet } from '../components/DiscardChangesSheet';
 import { ItemDetailsFields } from './components/ItemDetailsFields';
-import { LeavePhotosSheet } from './components/LeavePhotosSheet';
 
 const PHOTO_HEIGHT_FRACTION = 0.26;
 
-/** Steps through the photos, saving each as one item. */
+/** Steps through the photos, saving each as one item. The others stay where they wait. */
 export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
   navigation,
   route,
 }) => {
-  const { photoUris, batchEntryId } = route.params;
+  const { photoIds, isFromBatch } = route.params;
   const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
   const returnToCloset = useReturnToCloset();
-  const leaveGuard = useLeaveGuard(true);
   const [photoIndex, setPhotoIndex] = useState(0);
   const [savedCount, setSavedCount] = useState(0);
   const [details, setDetails] = useState<ItemDetails>({ name: '', category: 'top', colour: null });
-  const remainingCount = photoUris.length - photoIndex;
-  const hasSeveralPhotos = photoUris.length > 1;
+  const leaveGuard = useLeaveGuard(details.name.trim() !== '');
+  const remainingCount = photoIds.length - photoIndex;
+  const hasSeveralPhotos = photoIds.length > 1;
   const goBack = (): void => navigation.goBack();
 
   const leaveScreen = (itemCount: number): void => {
     leaveGuard.cancelLeave();
     leaveGuard.allowLeave();
-    if (itemCount === 0 || batchEntryId) goBack();
+    if (itemCount === 0 || isFromBatch) goBack();
     else returnToCloset(itemCount);
   };
 
@@ -46,7 +46,9 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
     setDetails({ name: '', category: details.category, colour: null });
   };
 
-  const save = useAddPhotoItem(batchEntryId, () => finishPhoto(savedCount + 1));
+  const { photoUri, save } = useAddPhotoItem(photoIds[photoIndex], () =>
+    finishPhoto(savedCount + 1),
+  );
   const skipPhoto = (): void => {
     save.clearError();
     finishPhoto(savedCount);
@@ -60,7 +62,7 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
       header={
         <Header
           title={
-            hasSeveralPhotos ? `Photo ${photoIndex + 1} of ${photoUris.length}` : 'Add without AI'
+            hasSeveralPhotos ? `Photo ${photoIndex + 1} of ${photoIds.length}` : 'Add without AI'
           }
           onBack={goBack}
         >
@@ -81,14 +83,14 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
           <Button
             label={remainingCount > 1 ? 'Add and go to next' : 'Add to closet'}
             isBusy={save.isRunning}
-            onPress={() => save.run(photoUris[photoIndex], details)}
+            onPress={() => save.run(details)}
           />
         </>
       }
     >
       <ItemTile
         category={details.category}
-        imageUri={photoUris[photoIndex]}
+        imageUri={photoUri ?? null}
         label="Your photo"
         padding={8}
         style={{ height: photoHeight }}
@@ -97,12 +99,7 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
         details={details}
         onChange={(changes) => setDetails((previous) => ({ ...previous, ...changes }))}
       />
-      <LeavePhotosSheet
-        isVisible={leaveGuard.isConfirming && !save.isRunning}
-        photoCount={remainingCount}
-        onConfirm={() => leaveScreen(savedCount)}
-        onCancel={leaveGuard.cancelLeave}
-      />
+      <DiscardChangesSheet guard={leaveGuard} />
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,19 +10,21 @@ import { StateView } from '../../components/StateView';
 import { useBatch } from '../../hooks/addItem/useBatch';
 import { useBatchActions } from '../../hooks/addItem/useBatchActions';
 import { useCardLayout } from '../../hooks/addItem/useCardLayout';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { CandidateDraft } from '../../types/aiJobRecords';
 import type { ScreenProps } from '../../types/navigation';
 import type { BatchEntry } from '../../utils/addItem/batchEntries';
 import { getDraftKey } from '../../utils/addItem/candidateDrafts';
 import { formatCount } from '../../utils/format';
 import { BalanceButton } from '../components/BalanceButton';
-import { BatchFailureSheet } from './components/BatchFailureSheet';
 import { BatchPhotoCard } from './components/BatchPhotoCard';
+import { BatchPhotoSheet } from './components/BatchPhotoSheet';
 import { BatchStatus } from './components/BatchStatus';
 import { CandidateCard, type DraftList } from './components/CandidateCard';
 import { CandidateSheet } from './components/CandidateSheet';
 import { CELL_PADDING } from './components/cardStyles';
 import { KeepFooter } from './components/KeepFooter';
+import { KeepForLaterSheet } from './components/KeepForLaterSheet';
 
 /** A card of the grid: one of an entry's drafts, or its photo while it has none. */
 interface BatchCell {
@@ -45,6 +48,15 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
   const openEntry = entries.find(({ id }) => id === openCell?.entry.id);
   const isProcessing = finishedCount < entries.length && !blocker;
   const isReviewable = draftCount > 0 && !isProcessing && !isKeeping;
+  const photoCount = formatCount(entries.length, 'photo');
+  const hasOnlyFailures = entries.length > 0 && entries.every(({ status }) => status === 'failed');
+  const leaveGuard = useLeaveGuard(useIsFocused() && hasOnlyFailures);
+  const discardAndLeave = (): void =>
+    actions.discard.run(() => {
+      leaveGuard.cancelLeave();
+      leaveGuard.allowLeave();
+      if (navigation.isFocused()) navigation.goBack();
+    });
   const closeSheet = (): void => setOpenCell(null);
 
   const getDraftList = ({ id, candidates, drafts }: BatchEntry): DraftList => ({
@@ -64,7 +76,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
           onEdit={() => setOpenCell(cell)}
         />
       ) : (
-        <BatchPhotoCard entry={cell.entry} onOpenFailure={() => setOpenCell(cell)} />
+        <BatchPhotoCard entry={cell.entry} onOpen={() => setOpenCell(cell)} />
       )}
     </View>
   );
@@ -105,6 +117,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
           <KeepFooter
             keptCount={actions.keptCount}
             heldTokens={actions.heldTokens}
+            queuedCount={actions.queuedCount}
             isBusy={actions.keep.isRunning || actions.keepNone.isRunning}
             isDisabled={isProcessing}
             onKeep={() => actions.keep.run()}
@@ -140,23 +153,30 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
           onClose={closeSheet}
         />
       )}
-      {openEntry?.status === 'failed' && (
-        <BatchFailureSheet
+      {(openEntry?.status === 'failed' || openEntry?.status === 'queued') && (
+        <BatchPhotoSheet
           entry={openEntry}
           onRetry={(entryId) => actions.retryEntries.run([entryId])}
           onDelete={actions.deleteEntry.run}
           onClose={closeSheet}
         />
       )}
+      <KeepForLaterSheet
+        guard={leaveGuard}
+        title="Finished with this batch?"
+        message={`We couldn’t cut out ${photoCount}. You can still add without AI, now or later.`}
+        discardLabel={`Discard ${photoCount}`}
+        onDiscard={discardAndLeave}
+      />
       <ConfirmationSheet
         isVisible={isDiscardSheetVisible}
-        title={`Discard ${formatCount(entries.length, 'photo')}?`}
+        title={`Discard ${photoCount}?`}
         message="Nothing from them is added, and you get the tokens on hold back."
         isDestructive
         confirmLabel="Discard"
         onConfirm={() => {
           setIsDiscardSheetVisible(false);
-          actions.discard.run();
+          discardAndLeave();
         }}
         onCancel={() => setIsDiscardSheetVisible(false)}
       />

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { settleCutoutJobCallable } from '../../common/callables/aiJobs';
-import { listItemNames, pickPhotos } from '../../tests/support/app/addItemSteps';
+import { settleCutoutJobCallable, startAiJobCallable } from '../../common/callables/aiJobs';
+import { listItemNames, openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
 import { readDisk } from '../../tests/support/app/backups';
 import { buildAccount, buildItem } from '../../tests/support/app/builders';
 import { enterText, launchApp, pressControl } from '../../tests/support/app/renderApp';
@@ -113,4 +113,32 @@ it('loses no item or candidate while another account uses the device', async () 
   expect(readDisk(device).files).toEqual(filesBefore);
   await pressControl('View');
   expect(await screen.findByRole('heading', { name: 'We found 2 pieces' })).toBeOnTheScreen();
+});
+
+it('asks before discarding the photo of a failed cut-out', async () => {
+  const { device } = await pickPhotos(['teapot']);
+  await screen.findByText('No clothing found');
+
+  await pressControl('Close');
+  await screen.findByText('Discard this photo?');
+  expect(device.disk.files.size).toBe(1);
+  await pressControl('Discard photo');
+
+  await waitFor(() => expect(device.disk.files.size).toBe(0));
+});
+
+it('can be closed as soon as the signal is lost, and carries on when it returns', async () => {
+  const { device, server } = await openAddItem(['tee']);
+  const { connectivity, functions } = device.services;
+  functions.handle(startAiJobCallable, () => new Promise(() => undefined));
+  await pressControl(/Pick photos/);
+  await screen.findByText('Sending your photo');
+  server.installHandlers();
+
+  act(() => connectivity.setOnline(false));
+  await screen.findByText(/We’ll carry on when you reconnect/);
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  act(() => connectivity.setOnline(true));
+
+  expect(await screen.findByText('We found 1 piece')).toBeTruthy();
 });

@@ -7,7 +7,7 @@ import { CandidateReview } from './components/CandidateReview';
 
 export const CutoutJobScreen: React.FC<ScreenProps<'CutoutJob'>> = ({ navigation, route }) => {
   const { jobId } = route.params;
-  const { job, photoUri } = useAiJob(jobId);
+  const { job } = useAiJob(jobId);
   const isForNewItems = job?.context.kind === 'cutout' && !job.context.itemId;
 
   return (
@@ -18,12 +18,11 @@ export const CutoutJobScreen: React.FC<ScreenProps<'CutoutJob'>> = ({ navigation
       renderResult={(finishedJob) => <CandidateReview finishedJob={finishedJob} />}
       onChangePhoto={isForNewItems ? () => navigation.replace('AddItem') : undefined}
       renderFailureAction={() =>
-        isForNewItems &&
-        photoUri && (
+        isForNewItems && (
           <Button
             variant="text"
             label="Add without AI"
-            onPress={() => navigation.navigate('AddWithoutAi', { photoUris: [photoUri] })}
+            onPress={() => navigation.navigate('AddWithoutAi', { photoIds: [jobId] })}
           />
         )
       }

@@ -89,3 +89,14 @@ it('lists the affected outfits before a deletion', async () => {
   expect(screen.getByText('Gallery day')).toBeOnTheScreen();
   expect(screen.queryByText('Gig night')).not.toBeOnTheScreen();
 });
+
+it('asks before dropping a price that cannot be saved', async () => {
+  await renderApp({ items: [TEE] });
+  await pressControl(/^Yellow tee/);
+  await editField('Price', '1,250');
+
+  await pressControl('Back');
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('1,250');
+});

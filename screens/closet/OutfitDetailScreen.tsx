@@ -8,7 +8,6 @@ import { Card } from '../../components/Card';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { InlineEditRow } from '../../components/InlineEditRow';
 import { Screen } from '../../components/Screen';
 import { useDetailRecord, type DeletionFlow } from '../../hooks/closet/useDetailRecord';
 import { useOutfitActions } from '../../hooks/closet/useOutfitActions';
@@ -22,6 +21,7 @@ import { MAX_NAME_LENGTH, type Outfit } from '../../types/records';
 import type { DressUpRequest } from '../../types/routes/dressUp';
 import { getNameError } from '../../utils/closet/closetTexts';
 import { isGenerated } from '../../utils/outfitKinds';
+import { GuardedEditRow } from '../components/GuardedEditRow';
 import { MissingRecordPage } from '../components/MissingRecordPage';
 import { OutfitPicture } from '../components/OutfitPicture';
 import { ClosetMatches } from '../dressUp/components/ClosetMatches';
@@ -131,7 +131,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
         />
       </Card>
       <Card padding={0}>
-        <InlineEditRow
+        <GuardedEditRow
           isTitle
           label="Name"
           value={outfit.name}

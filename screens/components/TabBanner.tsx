@@ -4,6 +4,7 @@ import { InlineMessage, type MessageTone } from '../../components/InlineMessage'
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { AI_JOB_TEXTS } from '../../constants/aiJobTexts';
 import { useBatch, type BatchState } from '../../hooks/addItem/useBatch';
+import { useUnsentPhotos } from '../../hooks/addItem/usePendingPhotos';
 import { useAiJobs } from '../../hooks/aiJobs/useAiJob';
 import { JOB_ROUTE_NAMES } from '../../hooks/aiJobs/useOpenAiJob';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -35,7 +36,7 @@ function describeBatch({ entries, finishedCount, blocker, isKeeping }: BatchStat
     return { message: `Finding your clothes: ${progress} done.`, tone: 'info' };
   }
   if (countEntries(entries, 'ready') === 0) {
-    return { message: `We couldn’t cut out ${photoCount}.`, tone: 'error' };
+    return { message: `Your batch has ${photoCount} left over.`, tone: 'info' };
   }
   return { message: 'Your batch is ready to pick.', tone: 'info' };
 }
@@ -45,18 +46,19 @@ interface TabBannerProps {
   offlineMessage?: string;
 }
 
-/** The notices under a tab's header: no connection, the oldest unfinished AI job, and the batch. */
+/** The notices under a tab's header: no connection, the oldest AI job, the batch and unsent photos. */
 export const TabBanner: React.FC<TabBannerProps> = ({ offlineMessage }) => {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const batch = useBatch();
   const hasBatch = batch.entries.length > 0;
+  const unsentCount = useUnsentPhotos().length;
   const pendingJob = useAiJobs()
     .filter((job) => !job.batch && !isBeingDiscarded(job))
     .sort((first, second) => first.createdAt - second.createdAt)
     .at(0);
 
-  if (isOnline && !pendingJob && !hasBatch) return null;
+  if (isOnline && !pendingJob && !hasBatch && unsentCount === 0) return null;
   return (
     <View>
       {!isOnline && <OfflineBanner message={offlineMessage} />}
@@ -80,6 +82,15 @@ export const TabBanner: React.FC<TabBannerProps> = ({ offlineMessage }) => {
           icon="images"
           style={styles.notice}
           action={{ label: 'View', onPress: () => navigation.navigate('Batch') }}
+        />
+      )}
+      {unsentCount > 0 && (
+        <InlineMessage
+          tone="info"
+          icon="camera"
+          message={`You have ${formatCount(unsentCount, 'photo')} to add.`}
+          style={styles.notice}
+          action={{ label: 'View', onPress: () => navigation.navigate('AddItem') }}
         />
       )}
     </View>

@@ -1,28 +1,47 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { buildOutfit } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { launchSnapCamera, takeFilm } from '../../tests/support/app/diarySteps';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { launchApp, pressControl } from '../../tests/support/app/renderApp';
-import type { RecordedVideo } from '../../types/media';
 
 async function holdShutter() {
   fireEvent(await screen.findByRole('button', { name: 'Take snap', disabled: false }), 'longPress');
 }
 
-describe('a Normal snap', () => {
-  it('opens no review when the camera is closed during a recording', async () => {
+describe('a recording', () => {
+  async function startRecording() {
     const device = await launchSnapCamera();
-    let endRecording!: (video: RecordedVideo) => void;
-    device.services.camera.handle.recordVideo.mockReturnValue(
-      new Promise((resolve) => (endRecording = resolve)),
-    );
+    const { recordVideo, stopRecording } = device.services.camera.handle;
+    recordVideo.mockImplementation(({ onStart }) => {
+      onStart();
+      return new Promise((resolve) =>
+        stopRecording.mockImplementation(() =>
+          resolve({ ...addFakePhoto(device.disk), durationMs: 3000 }),
+        ),
+      );
+    });
     await holdShutter();
+    await screen.findByText('Let go to stop');
+  }
+
+  it('goes to its review when the camera is closed', async () => {
+    await startRecording();
 
     await pressControl('Close');
-    await act(async () => endRecording({ ...addFakePhoto(device.disk), durationMs: 3000 }));
 
-    expect(screen.queryByRole('button', { name: 'Save snap' })).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Save snap' })).toBeOnTheScreen();
+  });
+
+  it('goes to its review when a call sends the app to the background', async () => {
+    const addListener = jest.mocked(AppState.addEventListener);
+    addListener.mockClear();
+    await startRecording();
+
+    await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')));
+
+    expect(await screen.findByRole('button', { name: 'Save snap' })).toBeOnTheScreen();
   });
 });
 

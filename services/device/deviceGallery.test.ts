@@ -1,10 +1,11 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, getPermissionsAsync } from 'expo-media-library';
 import { deviceGallery } from './deviceGallery';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
@@ -19,6 +20,13 @@ it('returns the picked photos without reading a permission', async () => {
 
   expect(await deviceGallery.pickPhotos(1)).toEqual([photo]);
   expect(getPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('returns the photos of a pick that outlived the app', async () => {
+  const photo = { uri: 'file:///a.jpg', width: 300, height: 400, mimeType: 'image/jpeg' };
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets: [photo] });
+
+  expect(await deviceGallery.takeInterruptedPick()).toEqual([photo]);
 });
 
 it('limits the selection to maxPhotoCount', async () => {

@@ -1,6 +1,8 @@
 import {
+  getPendingResultAsync,
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
 } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
 import { AppError } from '../../common/errors';
@@ -8,6 +10,10 @@ import type { Photo } from '../../types/media';
 import type { Gallery } from '../Gallery';
 import { devicePermissions } from './devicePermissions';
 import { runStorageOperation } from './runStorageOperation';
+
+function createPhoto({ uri, width, height, mimeType = 'image/jpeg' }: ImagePickerAsset): Photo {
+  return { uri, width, height, mimeType };
+}
 
 /** The system picker runs outside the app, so it needs no permission on either platform. */
 async function pickPhotos(maxPhotoCount: number): Promise<Photo[]> {
@@ -22,12 +28,12 @@ async function pickPhotos(maxPhotoCount: number): Promise<Photo[]> {
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     }),
   );
-  return (assets ?? []).map(({ uri, width, height, mimeType = 'image/jpeg' }) => ({
-    uri,
-    width,
-    height,
-    mimeType,
-  }));
+  return (assets ?? []).map(createPhoto);
+}
+
+async function takeInterruptedPick(): Promise<Photo[]> {
+  const result = await runStorageOperation('takeInterruptedPick', getPendingResultAsync);
+  return result && 'assets' in result ? (result.assets ?? []).map(createPhoto) : [];
 }
 
 async function saveImage(uri: string): Promise<void> {
@@ -38,4 +44,4 @@ async function saveImage(uri: string): Promise<void> {
   await runStorageOperation('saveImage', () => Asset.create(uri));
 }
 
-export const deviceGallery: Gallery = { pickPhotos, saveImage };
+export const deviceGallery: Gallery = { pickPhotos, takeInterruptedPick, saveImage };

@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { z } from 'zod';
 import { AppError, errorCodeSchema, type ErrorCode } from '../../common/errors';
+import { runWithDeadline } from './runWithDeadline';
 
 const ERROR_CODES_BY_FIREBASE_CODE: Record<string, ErrorCode | undefined> = {
   'auth/invalid-credential': 'invalidCredentials',
@@ -38,11 +39,13 @@ export function convertFirebaseError(error: unknown): AppError {
   return new AppError(errorCode, `Firebase call failed with code ${error.code}`, { cause: error });
 }
 
-/** Resolves like `operation`, and rejects with its error converted to an `AppError`. */
-export async function awaitFirebase<Result>(operation: Promise<Result>): Promise<Result> {
-  try {
-    return await operation;
-  } catch (error) {
+/** Resolves like `operation`. Rejects with an `AppError` for its error, or after `timeoutMs`. */
+export function awaitFirebase<Result>(
+  operation: Promise<Result>,
+  timeoutMs?: number,
+): Promise<Result> {
+  const throwConverted = (error: unknown): never => {
     throw convertFirebaseError(error);
-  }
+  };
+  return runWithDeadline(() => operation.catch(throwConverted), timeoutMs);
 }

@@ -52,3 +52,29 @@ it.each([
 
   await expect(putFile()).rejects.toMatchObject({ code });
 });
+
+describe('an upload without a reply', () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  it('is aborted after 70 seconds', async () => {
+    mockUpload.mockReturnValue(new Promise(() => undefined));
+
+    const outcome = putFile().catch((error) => error.code);
+    await jest.advanceTimersByTimeAsync(70_000);
+
+    expect(await outcome).toBe('serverUnreachable');
+    expect(mockUpload.mock.calls[0][2].signal.aborted).toBe(true);
+  });
+
+  it('goes on while it makes progress', async () => {
+    mockUpload.mockReturnValue(new Promise(() => undefined));
+    void putFile();
+    await jest.advanceTimersByTimeAsync(60_000);
+    const { onProgress, signal } = mockUpload.mock.calls[0][2];
+
+    onProgress({ bytesSent: 25, totalBytes: 100 });
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(signal.aborted).toBe(false);
+  });
+});

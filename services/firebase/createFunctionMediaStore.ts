@@ -6,6 +6,7 @@ import type { FileStore } from '../FileStore';
 import type { MediaStore, UploadOptions } from '../SocialServices';
 import { awaitFirebase } from './convertFirebaseError';
 import type { FirebaseClients } from './FirebaseClients';
+import { runWithDeadline } from './runWithDeadline';
 
 export interface UploadRequest extends UploadOptions {
   url: string;
@@ -48,6 +49,23 @@ export function createFunctionMediaStore(
     return { Authorization: `Bearer ${await awaitFirebase(auth.currentUser.getIdToken())}` };
   }
 
+  /** A slow upload may take any time, as long as bytes keep leaving. */
+  const uploadUntilStalled: FileUploader = (fileUri, request) =>
+    runWithDeadline(({ signal, extendDeadline }) => {
+      const controller = new AbortController();
+      for (const source of [signal, request.signal]) {
+        if (source.aborted) controller.abort();
+        source.addEventListener('abort', () => controller.abort());
+      }
+      const onProgress = (progress: number): void => {
+        extendDeadline();
+        request.onProgress(progress);
+      };
+      return uploadFile(fileUri, { ...request, signal: controller.signal, onProgress }).catch(
+        throwUnreachable,
+      );
+    });
+
   return {
     async put(fileUri, options) {
       const headers = { ...(await getAuthHeaders()), 'Content-Type': 'application/octet-stream' };
@@ -55,8 +73,11 @@ export function createFunctionMediaStore(
       if (byteCount > MAX_MEDIA_BYTES) {
         throw new AppError('mediaTooLarge', `byteCount ${byteCount} exceeds ${MAX_MEDIA_BYTES}`);
       }
-      const request = { ...options, url: endpointUrl, headers };
-      const { status, body } = await uploadFile(fileUri, request).catch(throwUnreachable);
+      const { status, body } = await uploadUntilStalled(fileUri, {
+        ...options,
+        url: endpointUrl,
+        headers,
+      });
       if (status !== 201) throw createResponseError(status, body);
       return uploadResponseSchema.parse(JSON.parse(body)).mediaKey;
     },
@@ -66,8 +87,12 @@ export function createFunctionMediaStore(
     }),
     async delete(mediaKey) {
       const request = { method: 'DELETE', headers: await getAuthHeaders() };
-      const response = await fetch(`${endpointUrl}/${mediaKey}`, request).catch(throwUnreachable);
-      if (!response.ok) throw createResponseError(response.status, await response.text());
+      await runWithDeadline(async ({ signal }) => {
+        const response = await fetch(`${endpointUrl}/${mediaKey}`, { ...request, signal }).catch(
+          throwUnreachable,
+        );
+        if (!response.ok) throw createResponseError(response.status, await response.text());
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { startAiJobCallable } from '../../common/callables/aiJobs';
+import { settleCutoutJobCallable, startAiJobCallable } from '../../common/callables/aiJobs';
 import { AppError } from '../../common/errors';
 import { buildFailureSnapshot } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
@@ -9,13 +9,14 @@ import { listSelections } from '../../utils/addItem/candidateDrafts';
 import { createAiJobProgressStore } from '../aiJobs/aiJobStores';
 import { resumeAiJobs } from '../aiJobs/resumeAiJobs';
 import {
-  addBatchPhotos,
   discardBatch,
   discardBatchCandidates,
-  keepBatchItems,
+  removePendingPhoto,
   retryFailedEntries,
 } from './editBatch';
+import { keepBatchItems } from './keepBatchItems';
 import { runBatch } from './runBatch';
+import { queueUnsentPhotos, storeUnsentPhotos } from './unsentPhotos';
 
 const neverReply = () => new Promise<never>(() => undefined);
 
@@ -40,10 +41,11 @@ function createBatchDevice(permanentTokens = 100) {
     getSession: () => session,
     listStatuses: () => listEntries().map(({ status }) => status),
     async addPhotos(...contents: string[]) {
-      await addBatchPhotos(
+      await storeUnsentPhotos(
         session,
         contents.map((content) => addFakePhoto(device.disk, content)),
       );
+      await queueUnsentPhotos(session);
       await jest.runAllTimersAsync();
     },
     async restart() {
@@ -154,6 +156,46 @@ describe('a batch', () => {
 
     expect(device.listRecords('items')).toHaveLength(2);
     expect(device.server.getBalance()).toBe(0);
+  });
+
+  it('saves every kept item after a restart during the first settlement', async () => {
+    const device = createBatchDevice();
+    await device.addPhotos('tee', 'tee', 'outfit');
+    const jobs = device
+      .listEntries()
+      .map(({ id, drafts }) => ({ jobId: id, selections: listSelections(drafts) }));
+    device.services.functions.handle(settleCutoutJobCallable, neverReply);
+    void keepBatchItems(device.getSession(), jobs);
+    await jest.runAllTimersAsync();
+    device.server.installHandlers();
+
+    await device.restart();
+
+    expect(device.listRecords('items')).toHaveLength(4);
+    expect(device.server.getBalance()).toBe(60);
+  });
+
+  it('does not take in the failures that an earlier batch left', async () => {
+    const device = createBatchDevice();
+    await device.addPhotos('teapot', 'teapot');
+
+    await device.addPhotos('tee', 'tee');
+
+    expect(device.listEntries()).toMatchObject([
+      { index: 0, status: 'ready' },
+      { index: 1, status: 'ready' },
+    ]);
+    expect(device.listRecords('aiJobs').filter(({ batch }) => !batch)).toHaveLength(2);
+  });
+
+  it('refunds a removed photo whose job had started meanwhile', async () => {
+    const device = createBatchDevice(20);
+    await device.addPhotos('tee', 'tee');
+
+    await removePendingPhoto(device.getSession(), device.listEntries()[0].id);
+    await jest.runAllTimersAsync();
+
+    expect(device.server.getBalance()).toBe(10);
   });
 
   it('refunds every hold and deletes every file when it is discarded', async () => {

@@ -26,7 +26,11 @@ describe('a picked PNG', () => {
   it('keeps its alpha as an item, and counts as cut out', async () => {
     const device = createTestDevice();
 
-    await addPhotoItem(device.startSession(), await addPngPhoto(device, 0.5), details);
+    await addPhotoItem(
+      device.startSession(),
+      { id: 'tee', uri: await addPngPhoto(device, 0.5) },
+      details,
+    );
 
     expect(device.listRecords('items')).toMatchObject([
       { imagePath: pngFile, thumbnailPath: pngFile, isCutOut: true },
@@ -36,7 +40,11 @@ describe('a picked PNG', () => {
   it('is an ordinary photo when its alpha channel is opaque', async () => {
     const device = createTestDevice();
 
-    await addPhotoItem(device.startSession(), await addPngPhoto(device, 1), details);
+    await addPhotoItem(
+      device.startSession(),
+      { id: 'tee', uri: await addPngPhoto(device, 1) },
+      details,
+    );
 
     expect(device.listRecords('items')).toMatchObject([{ imagePath: jpegFile, isCutOut: false }]);
   });

@@ -6,8 +6,15 @@ import { normalizePhoto } from '../aiJobs/normalizePhoto';
 import { settleCutoutJob } from '../aiJobs/settleCutoutJob';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
+import { removePendingPhoto } from './editBatch';
 
 const THUMBNAIL_SIZE_PX = 400;
+
+/** A stored photo that is not an item yet: unsent, queued in the batch, or of a failed job. */
+export interface PendingPhoto {
+  id: string;
+  uri: string;
+}
 
 interface PreparedImage {
   image: ItemImage;
@@ -36,15 +43,18 @@ async function prepareImage(session: UserSession, photoUri: string): Promise<Pre
   return { image, writeFiles };
 }
 
-/** Saves the photo as an item, without any server call. */
+/**
+ * Saves the pending photo `id` as the item with that ID, so a repeat after an interruption adds
+ * none. It makes no server call.
+ */
 export async function addPhotoItem(
   session: UserSession,
-  photoUri: string,
+  { id, uri }: PendingPhoto,
   details: ItemDetails,
 ): Promise<void> {
-  const { image, writeFiles } = await prepareImage(session, photoUri);
-  const item = createItem(session.services.createId(), details, image);
-  await session.getStore(createItemStore).saveRecord(item, writeFiles);
+  const { image, writeFiles } = await prepareImage(session, uri);
+  await session.getStore(createItemStore).saveRecord(createItem(id, details, image), writeFiles);
+  await removePendingPhoto(session, id);
 }
 
 /** Undecided candidates show the previous photo, and keeping one would overwrite the new one. */

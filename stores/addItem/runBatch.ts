@@ -17,6 +17,7 @@ import {
   readBatchJobs,
   type BatchJob,
 } from './batchStores';
+import { applyBatchDecision } from './keepBatchItems';
 
 /** Leaves one of the server's slots for whatever the user does in the meantime. */
 const MAX_CONCURRENT_JOB_COUNT = MAX_RUNNING_JOB_COUNT - 1;
@@ -30,7 +31,7 @@ export async function requeueJob(
   const { files, services } = session;
   const photoStore = session.getStore(createBatchPhotoStore);
   const photos = await photoStore.readRecords();
-  if (jobPhotoPath && !photos.some(({ index }) => index === batch.index)) {
+  if (jobPhotoPath && !photos.some(({ index, isUnsent }) => !isUnsent && index === batch.index)) {
     const id = services.createId();
     const photoPath = `batch/${id}${jobPhotoPath.slice(jobPhotoPath.lastIndexOf('.'))}`;
     await photoStore.saveRecord(
@@ -42,8 +43,6 @@ export async function requeueJob(
 }
 
 async function advanceJob(session: UserSession, job: BatchJob): Promise<void> {
-  // A kill just after the job was stored leaves its photo in the queue.
-  await session.getStore(createBatchPhotoStore).deleteRecord(job.id);
   if (job.batch.isDiscarded) {
     if (job.phase === 'failed') await deleteAiJob(session, job.id);
     if (job.phase === 'awaitingSelection') {
@@ -79,12 +78,16 @@ function isSendingAllowed(session: UserSession): boolean {
 
 /** Starts at most one job. The resulting change of the stores schedules the next step. */
 async function advanceBatch(session: UserSession): Promise<void> {
+  const jobStore = session.getStore(createAiJobStore);
+  const photoStore = session.getStore(createBatchPhotoStore);
+  // A kill just after a job was stored leaves its photo behind.
+  await photoStore.deleteRecords((await jobStore.readRecords()).map(({ id }) => id));
+  await applyBatchDecision(session);
   for (const job of await readBatchJobs(session)) await advanceJob(session, job);
 
-  const jobs = await session.getStore(createAiJobStore).readRecords();
-  const photos = await session.getStore(createBatchPhotoStore).readRecords();
-  const nextPhoto = photos
-    .filter(({ errorCode }) => !errorCode)
+  const jobs = await jobStore.readRecords();
+  const nextPhoto = (await photoStore.readRecords())
+    .filter(({ errorCode, isUnsent }) => !errorCode && !isUnsent)
     .sort((first, second) => first.index - second.index)
     .at(0);
   const hasFreeSlot =

@@ -6,6 +6,7 @@ import {
   startAiJobCallable,
 } from '../../common/callables/aiJobs';
 import { AppError } from '../../common/errors';
+import { getAiJobPath } from '../../common/firestorePaths';
 import {
   buildItem,
   buildResultSnapshot,
@@ -77,16 +78,35 @@ describe('an AI job', () => {
     ]);
   });
 
-  it('gets its result after the reply was lost', async () => {
+  it('is sent again under the same ID after its request was lost', async () => {
     const device = createTestDevice();
-    device.services.functions.handle(startAiJobCallable, () => {
+    const { functions } = device.services;
+    functions.handle(startAiJobCallable, () => {
+      functions.handle(startAiJobCallable, () => dressUpSnapshot);
       throw new AppError('serverUnreachable', 'Connection reset');
     });
-    device.services.functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
+
+    const jobId = await startAiJob(device.startSession(), dressUpRequest);
+    await jest.runAllTimersAsync();
+
+    expect(device.listRecords('aiJobs')).toMatchObject([{ phase: 'done' }]);
+    expect(functions.listRequests(startAiJobCallable)).toMatchObject([{ jobId }, { jobId }]);
+  });
+
+  it('is asked about, not sent again, once the server is known to have it', async () => {
+    const device = createTestDevice();
+    const { database, functions } = device.services;
+    functions.handle(startAiJobCallable, ({ jobId }) => {
+      database.setDocument(getAiJobPath('mia', jobId), {});
+      throw new AppError('serverUnreachable', 'Connection reset');
+    });
+    functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
 
     await startAiJob(device.startSession(), dressUpRequest);
+    await jest.runAllTimersAsync();
 
-    await waitForPhase(device, 'done');
+    expect(device.listRecords('aiJobs')).toMatchObject([{ phase: 'done' }]);
+    expect(functions.listRequests(startAiJobCallable)).toHaveLength(1);
   });
 
   it('reports a repeated unexpected error once', async () => {
@@ -104,7 +124,7 @@ describe('an AI job', () => {
     expect(device.services.reportError).toHaveBeenCalledTimes(1);
   });
 
-  it('gets its result after the app was killed, without a second start', async () => {
+  it('gets its result after the app was killed, even if the repeat is refused', async () => {
     const device = createTestDevice();
     const { functions } = device.services;
     functions.handle(startAiJobCallable, neverReply);
@@ -112,11 +132,13 @@ describe('an AI job', () => {
     const killedSession = device.startSession();
     await startAiJob(killedSession, dressUpRequest);
     killedSession.end();
+    functions.handle(startAiJobCallable, () => {
+      throw new AppError('rateLimited', 'Too many requests');
+    });
 
     await resumeAiJobs(device.startSession());
 
     await waitForPhase(device, 'done');
-    expect(functions.listRequests(startAiJobCallable)).toHaveLength(1);
   });
 
   it('makes no call after its user has signed out', async () => {

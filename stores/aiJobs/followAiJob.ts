@@ -5,11 +5,17 @@ import { getErrorCode } from '../../common/errors';
 import { getAiJobPath } from '../../common/firestorePaths';
 import type { AiJobRecord } from '../../types/aiJobRecords';
 import type { Unsubscribe } from '../../types/subscription';
-import { assertOnline, isOutcomeUnknown, waitBeforeRetry } from '../connection';
+import { assertOnline, isOutcomeUnknown, rejectWhenOffline, waitBeforeRetry } from '../connection';
 import type { UserSession } from '../UserSession';
-import { setJobProgress } from './aiJobStores';
+import { createAiJobProgressStore, setJobProgress } from './aiJobStores';
 import { JOB_RETRY_DELAY_MS, retryJobStep } from './retryJobStep';
 import { storeJobOutcome } from './storeJobOutcome';
+
+export interface JobDelivery {
+  input: AiJobInput;
+  /** The number of requests that may have reached the server already. */
+  attemptCount: number;
+}
 
 function isRunning({ status }: AiJobSnapshot): boolean {
   return status === 'queued' || status === 'running';
@@ -24,21 +30,38 @@ function watchJobReceived(session: UserSession, jobId: string): Unsubscribe {
   });
 }
 
-/** Resolves to null when the reply was lost, and to a failed snapshot when the job was refused. */
+function isConnectionError(error: unknown): boolean {
+  return ['offline', 'serverUnreachable'].includes(getErrorCode(error));
+}
+
+/**
+ * Sends the job until the server is known to have it; the server runs one ID once. Resolves to null
+ * when only `pollOutcome` can tell the outcome, and to a failed snapshot when the job was refused.
+ */
 async function sendJob(
   session: UserSession,
   jobId: string,
-  input: AiJobInput,
+  { input, attemptCount: earlierAttemptCount }: JobDelivery,
 ): Promise<AiJobSnapshot | null> {
+  const { services } = session;
+  let attemptCount = earlierAttemptCount;
+  const sendRequest = async (): Promise<AiJobSnapshot | null> => {
+    if (session.getStore(createAiJobProgressStore).getState()[jobId]?.isReceived) return null;
+    assertOnline(services);
+    setJobProgress(session, jobId, { interruptionCode: undefined });
+    attemptCount += 1;
+    const options = { timeoutMs: AI_CLIENT_TIMEOUT_MS };
+    return rejectWhenOffline(
+      services,
+      services.functions.callFunction(startAiJobCallable, { jobId, input }, options),
+    );
+  };
   const stopWatching = watchJobReceived(session, jobId);
   try {
-    return await session.services.functions.callFunction(
-      startAiJobCallable,
-      { jobId, input },
-      { timeoutMs: AI_CLIENT_TIMEOUT_MS },
-    );
+    return await retryJobStep(session, jobId, sendRequest, isConnectionError);
   } catch (error) {
-    if (isOutcomeUnknown(error)) return null;
+    // The refusal of a repeat says nothing about an earlier attempt.
+    if (isOutcomeUnknown(error) || attemptCount > 1) return null;
     return { status: 'failed', errorCode: getErrorCode(error), refundedTokens: 0, result: null };
   } finally {
     stopWatching();
@@ -46,10 +69,14 @@ async function sendJob(
 }
 
 async function pollOutcome(session: UserSession, jobId: string): Promise<AiJobSnapshot> {
+  const { services } = session;
   for (;;) {
     const snapshot = await retryJobStep(session, jobId, async () => {
-      assertOnline(session.services);
-      return session.services.functions.callFunction(resumeAiJobCallable, { jobId });
+      assertOnline(services);
+      return rejectWhenOffline(
+        services,
+        services.functions.callFunction(resumeAiJobCallable, { jobId }),
+      );
     });
     if (!isRunning(snapshot)) return snapshot;
     setJobProgress(session, jobId, { isReceived: true });
@@ -59,14 +86,14 @@ async function pollOutcome(session: UserSession, jobId: string): Promise<AiJobSn
 
 /**
  * Takes a 'running' job to its stored outcome, through lost connections and a full disk.
- * `input` is null for a job that an earlier launch sent.
+ * Without `delivery` the job is not sent again.
  */
 export async function followAiJob(
   session: UserSession,
   job: AiJobRecord,
-  input: AiJobInput | null,
+  delivery: JobDelivery | null,
 ): Promise<void> {
-  const reply = input && (await sendJob(session, job.id, input));
+  const reply = delivery && (await sendJob(session, job.id, delivery));
   const snapshot = reply && !isRunning(reply) ? reply : await pollOutcome(session, job.id);
   await retryJobStep(session, job.id, () => storeJobOutcome(session, job, snapshot));
 }

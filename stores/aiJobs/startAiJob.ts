@@ -39,6 +39,6 @@ export async function startAiJob(
     if (photo && photoPath) await session.files.copyFile(photo.uri, photoPath);
   });
   recordStartedJob(session, request, id, input);
-  runInBackground(session, followAiJob(session, job, input));
+  runInBackground(session, followAiJob(session, job, { input, attemptCount: 0 }));
   return id;
 }

@@ -24,6 +24,10 @@ test('add item: one photo', async ({ page, device, openApp }) => {
   await captureScreen(page, 'add-item-consent');
   await pressButton(page, 'Cancel');
   await captureScreen(page, 'add-item-unsent-photo');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'add-item-leave-unsent');
+  await pressButton(page, 'Decide later');
+  await pressButton(page, 'View');
 
   await pressButton(page, 'Find my clothes');
   await pressButton(page, 'Agree');
@@ -83,6 +87,10 @@ test('add item: batch', async ({ page, device, openApp, server }) => {
   await expect(page.getByText('You’re out of tokens')).toBeVisible();
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureScreen(page, 'add-item-batch-paused');
+  await pressButton(page, 'Photo 5: Waiting');
+  await captureScreen(page, 'add-item-batch-waiting');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await server.updateAccount(user.uid, { planTokens: 200 });
   await expect(page.getByText('5 of 5 photos done', { exact: true })).toBeVisible();

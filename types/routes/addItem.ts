@@ -1,10 +1,10 @@
 import type { Photo } from '../media';
 
 export type AddItemRouteParams = {
-  /** `photos` are sent to AI at once, and stay on the screen while the AI gate blocks them. */
+  /** `photos` join the unsent ones, and all are sent to AI at once if the AI gate allows it. */
   AddItem: { photos: Photo[] } | undefined;
   CutoutJob: { jobId: string };
   Batch: undefined;
-  /** `batchEntryId` is the failed entry of the batch that the saved item replaces. */
-  AddWithoutAi: { photoUris: string[]; batchEntryId?: string };
+  /** Each ID names an unsent photo, an entry of the batch or a failed job. */
+  AddWithoutAi: { photoIds: string[]; isFromBatch?: boolean };
 };

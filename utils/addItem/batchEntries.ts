@@ -53,13 +53,24 @@ export function listBatchEntries(
   jobs: AiJobRecord[],
   statesByJobId: Record<string, LoadedJobState | undefined>,
 ): BatchEntry[] {
-  const entriesByIndex = new Map(photos.map((photo) => [photo.index, createPhotoEntry(photo)]));
+  const entriesByIndex = new Map(
+    photos
+      .filter(({ isUnsent }) => !isUnsent)
+      .map((photo) => [photo.index, createPhotoEntry(photo)]),
+  );
   for (const job of jobs) {
     if (!job.batch || isBeingDiscarded(job)) continue;
     const { index } = job.batch;
     entriesByIndex.set(index, createJobEntry(job, index, statesByJobId[job.id]));
   }
   return [...entriesByIndex.values()].sort((first, second) => first.index - second.index);
+}
+
+/** Lists the photos that wait on Add Item, in the order of picking. */
+export function listUnsentPhotos(photos: BatchPhoto[]): BatchPhoto[] {
+  return photos
+    .filter(({ isUnsent }) => isUnsent)
+    .sort((first, second) => first.index - second.index);
 }
 
 export function countEntries(entries: BatchEntry[], ...statuses: BatchEntryStatus[]): number {

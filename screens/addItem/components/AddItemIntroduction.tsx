@@ -9,7 +9,6 @@ import { TokenAmount } from '../../../components/TokenAmount';
 import { SAMPLE_IMAGES } from '../../../constants/illustrations';
 import type { Theme } from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
-import type { Photo } from '../../../types/media';
 import { formatTokenCount } from '../../../utils/format';
 import { useThemedStyles } from '../../../utils/theme';
 
@@ -23,26 +22,29 @@ function getTitle(photoCount: number): string {
 
 interface AddItemIntroductionProps {
   /** The chosen photos that have not been sent. Without any, the card shows an example. */
-  photos: Photo[];
+  photoUris: (string | null)[];
 }
 
 /** What AI does with a photo, its cost, and the balance. */
-export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photos }) => {
+export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photoUris }) => {
   const styles = useThemedStyles(createStyles);
   const { totalTokens } = useAccount();
   return (
     <Card color="aiTint" style={styles.card}>
       <View aria-hidden style={styles.pictures}>
-        {photos.slice(0, MAX_SHOWN_PHOTO_COUNT).map(({ uri }) => (
-          <AppImage
-            key={uri}
-            source={uri}
-            cachePolicy="none"
-            enforceEarlyResizing
-            style={styles.photo}
-          />
-        ))}
-        {photos.length === 0 && (
+        {photoUris
+          .filter((uri) => uri !== null)
+          .slice(0, MAX_SHOWN_PHOTO_COUNT)
+          .map((uri) => (
+            <AppImage
+              key={uri}
+              source={uri}
+              cachePolicy="none"
+              enforceEarlyResizing
+              style={styles.photo}
+            />
+          ))}
+        {photoUris.length === 0 && (
           <>
             <AppImage source={SAMPLE_IMAGES.fourGarments} style={styles.photo} />
             <Icon name="arrow-forward" size={20} color="aiText" />
@@ -55,7 +57,7 @@ export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photos
         )}
       </View>
       <AppText role="heading" variant="headline" align="center">
-        {getTitle(photos.length)}
+        {getTitle(photoUris.length)}
       </AppText>
       <TokenAmount variant="footnote" color="textSecondary" style={styles.cost}>
         {`${TOKENS_PER_IMAGE} tokens for each item you keep. You have ${formatTokenCount(totalTokens)}.`}

@@ -20,17 +20,18 @@ export function describeEntry({ status, errorCode }: BatchEntry): string {
 
 interface BatchPhotoCardProps {
   entry: BatchEntry;
-  onOpenFailure: () => void;
+  onOpen: () => void;
 }
 
 /** A photo of the batch that has no candidates: queued, running or failed. */
-export const BatchPhotoCard: React.FC<BatchPhotoCardProps> = ({ entry, onOpenFailure }) => {
+export const BatchPhotoCard: React.FC<BatchPhotoCardProps> = ({ entry, onOpen }) => {
   const styles = useThemedStyles(createCardStyles);
   const { colors } = useTheme();
   const getFileUri = useFileUri();
   const { columnCount } = useCardLayout();
   const { index, status, photoPath, errorCode } = entry;
   const isFailed = status === 'failed';
+  const hasActions = isFailed || status === 'queued';
   const description = describeEntry(entry);
   const label = `Photo ${index + 1}: ${description}`;
 
@@ -68,13 +69,13 @@ export const BatchPhotoCard: React.FC<BatchPhotoCardProps> = ({ entry, onOpenFai
         >
           {description}
         </AppText>
-        {isFailed && <Icon name="chevron-down" size={14} color="textSecondary" />}
+        {hasActions && <Icon name="chevron-down" size={14} color="textSecondary" />}
       </View>
     </>
   );
 
-  return isFailed ? (
-    <PressableScale aria-label={label} onPress={onOpenFailure} style={styles.card}>
+  return hasActions ? (
+    <PressableScale aria-label={label} onPress={onOpen} style={styles.card}>
       {content}
     </PressableScale>
   ) : (

@@ -22,7 +22,7 @@ import { CandidateSheet } from './CandidateSheet';
 import { CELL_PADDING } from './cardStyles';
 import { DetectionPhoto } from './DetectionPhoto';
 import { KeepFooter } from './KeepFooter';
-import { LeaveCandidatesSheet } from './LeaveCandidatesSheet';
+import { KeepForLaterSheet } from './KeepForLaterSheet';
 
 function describeChoice(draftCount: number, isForItem: boolean): string {
   if (isForItem) {
@@ -45,7 +45,7 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
   const navigation = useAppNavigation();
   const review = useCandidateReview(job, candidates, finishedJob.drafts);
   const { targetItem, drafts, setDrafts, keep } = review;
-  const leaveGuard = useLeaveGuard(review.isUndecided);
+  const leaveGuard = useLeaveGuard(review.isUndecided && !keep.isRunning);
   const [editedKey, setEditedKey] = useState<number | null>(null);
   const isBusy = keep.isRunning || !review.isUndecided;
   const isSingleColumn = useCardLayout().columnCount === 1 || drafts.length === 1;
@@ -120,11 +120,12 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
         {describeChoice(drafts.length, targetItem !== undefined)}
       </AppText>
       <CandidateSheet {...draftList} draftKey={editedKey} onClose={() => setEditedKey(null)} />
-      <LeaveCandidatesSheet
-        isVisible={leaveGuard.isConfirming}
-        onDecideLater={leaveGuard.confirmLeave}
+      <KeepForLaterSheet
+        guard={leaveGuard}
+        title="Leave these pieces?"
+        message={`We’ll hold them for up to 24 hours. If you discard them, you get your ${TOKENS_PER_IMAGE} tokens back.`}
+        discardLabel="Discard them"
         onDiscard={discardAndLeave}
-        onClose={leaveGuard.cancelLeave}
       />
     </Screen>
   );

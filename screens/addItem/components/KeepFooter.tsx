@@ -4,11 +4,14 @@ import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
+import { describeRefund } from '../../../utils/addItem/describeRefund';
 import { formatCount } from '../../../utils/format';
 
 interface KeepFooterProps {
   keptCount: number;
   heldTokens: number;
+  /** The photos of the batch that wait for tokens. */
+  queuedCount?: number;
   /** By default "Keep 3 items". */
   keepLabel?: string;
   isBusy: boolean;
@@ -17,16 +20,17 @@ interface KeepFooterProps {
   onKeepNone: () => void;
 }
 
-function describeHold(tokenCost: number, heldTokens: number): string {
+function describeHold(tokenCost: number, heldTokens: number, queuedCount: number): string {
   return tokenCost >= heldTokens
     ? `Includes the ${heldTokens} on hold`
-    : `You get ${heldTokens - tokenCost} back`;
+    : describeRefund(heldTokens - tokenCost, queuedCount);
 }
 
 /** The running total and the button that pays it. */
 export const KeepFooter: React.FC<KeepFooterProps> = ({
   keptCount,
   heldTokens,
+  queuedCount = 0,
   keepLabel,
   onKeep,
   onKeepNone,
@@ -47,7 +51,7 @@ export const KeepFooter: React.FC<KeepFooterProps> = ({
           color="textSecondary"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         >
-          {describeHold(tokenCost, heldTokens)}
+          {describeHold(tokenCost, heldTokens, queuedCount)}
         </AppText>
       </View>
       {keptCount > 0 ? (

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useEffect } from 'react';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { Header } from '../../../components/Header';
 import { RefundBadge } from '../../../components/RefundBadge';
 import { Screen } from '../../../components/Screen';
@@ -10,6 +12,7 @@ import { PHOTO_FAILURE_TITLES } from '../../../constants/aiJobTexts';
 import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import { useOpenAiJob } from '../../../hooks/aiJobs/useOpenAiJob';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 import type { AiJobRecord } from '../../../types/aiJobRecords';
 import { BalanceButton } from '../../components/BalanceButton';
@@ -35,11 +38,20 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
   const repeatJob = useOpenAiJob('replace');
   const errorCode = job.errorCode ?? 'unknown';
   const photoFailureTitle = PHOTO_FAILURE_TITLES[errorCode];
+  const { context } = job;
+  // Every other job's photo also stays with the screen or the item that it came from.
+  const hasOnlyCopy = context.kind === 'film' || (context.kind === 'cutout' && !context.itemId);
+  const leaveGuard = useLeaveGuard(useIsFocused() && hasOnlyCopy && !repeatJob.isRunning);
+
+  const changePhoto = (): void => {
+    leaveGuard.allowLeave();
+    onChangePhoto();
+  };
 
   useEffect(() => haptics.playEffect('error'), [haptics]);
 
   const mainButton = photoFailureTitle ? (
-    <Button icon="camera" label="Try another photo" onPress={onChangePhoto} />
+    <Button icon="camera" label="Try another photo" onPress={changePhoto} />
   ) : (
     <Button
       variant="ai"
@@ -47,7 +59,7 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
       label="Try again"
       tokenCost={TOKENS_PER_IMAGE}
       isBusy={repeatJob.isRunning}
-      onPress={() => repeatJob.run({ context: job.context, photoUri })}
+      onPress={() => repeatJob.run({ context, photoUri })}
     />
   );
 
@@ -78,6 +90,16 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
           <Badge tone="success" label="No tokens were used" style={{ alignSelf: 'center' }} />
         )}
       </StateView>
+      <ConfirmationSheet
+        isDestructive
+        isVisible={leaveGuard.isConfirming}
+        title="Discard this photo?"
+        message="If you took it in Pixdrobe, it isn’t saved anywhere else."
+        confirmLabel="Discard photo"
+        cancelLabel="Go back"
+        onConfirm={leaveGuard.confirmLeave}
+        onCancel={leaveGuard.cancelLeave}
+      />
     </Screen>
   );
 };

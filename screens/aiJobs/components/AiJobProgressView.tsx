@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import React, { useCallback } from 'react';
+import React, { useCallback, useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { AppText } from '../../../components/AppText';
@@ -19,21 +19,30 @@ import type { AiJobRecord } from '../../../types/aiJobRecords';
 import { useThemedStyles } from '../../../utils/theme';
 import { ScanningPreview } from './ScanningPreview';
 
+/** A phone can take minutes to notice that a weak signal carries nothing. */
+const SLOW_JOB_DELAY_MS = 15_000;
+
 interface AiJobProgressViewProps {
   title: string;
   job: AiJobRecord;
   jobView: AiJobView;
 }
 
-/** A running job. It can be left only while it is interrupted; the job then goes on by itself. */
+/** A running job. It can be left once it is interrupted or slow; the job then goes on by itself. */
 export const AiJobProgressView: React.FC<AiJobProgressViewProps> = ({ title, job, jobView }) => {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const { totalTokens } = useAccount();
   const { interruptionCode, isReceived, photoUri } = jobView;
   const { progressTitle, steps } = AI_JOB_TEXTS[job.context.kind];
-  const isDismissible = interruptionCode !== undefined;
+  const [isSlow, setIsSlow] = useState(false);
+  const isDismissible = isSlow || interruptionCode !== undefined;
   const activeIndex = isReceived ? 1 : 0;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_JOB_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useFocusEffect(
     useCallback(() => {
@@ -71,7 +80,9 @@ export const AiJobProgressView: React.FC<AiJobProgressViewProps> = ({ title, job
         </AppText>
         {!interruptionCode && (
           <AppText color="textSecondary" align="center">
-            This takes 90 seconds at most.
+            {isSlow
+              ? 'Still working. You can leave this screen.'
+              : 'This takes 90 seconds at most.'}
           </AppText>
         )}
       </View>

@@ -2,6 +2,7 @@ import React from 'react';
 import { AppText } from '../../../components/AppText';
 import type { ItemCost } from '../../../utils/closet/closetStatistics';
 import { formatPrice } from '../../../utils/closet/prices';
+import { splitRanking } from '../../../utils/closet/splitRanking';
 import { formatCount } from '../../../utils/format';
 import { ItemRankingRow } from './ItemRankingRow';
 import { StatisticCard } from './StatisticCard';
@@ -15,12 +16,10 @@ interface CostPerWearCardProps {
 }
 
 export const CostPerWearCard: React.FC<CostPerWearCardProps> = ({ itemCosts }) => {
+  const { best, worst } = splitRanking(itemCosts, ROW_COUNT);
   const groups = [
-    { title: 'Best value', costs: itemCosts.slice(0, ROW_COUNT) },
-    {
-      title: 'Worth wearing more',
-      costs: itemCosts.slice(ROW_COUNT).reverse().slice(0, ROW_COUNT),
-    },
+    { title: worst.length > 0 ? 'Best value' : 'So far', costs: best },
+    { title: 'Worth wearing more', costs: worst },
   ].filter(({ costs }) => costs.length > 0);
 
   return (

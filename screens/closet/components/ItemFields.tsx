@@ -2,7 +2,6 @@ import React, { useState } from 'react';
 import { CATEGORIES } from '../../../common/category';
 import { ITEM_COLOR_NAMES } from '../../../common/itemColors';
 import { Illustration } from '../../../components/Illustration';
-import { InlineEditRow } from '../../../components/InlineEditRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { SelectRow } from '../../../components/SelectRow';
@@ -11,6 +10,7 @@ import { useUpdateItem } from '../../../hooks/closet/useItemActions';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, type Item } from '../../../types/records';
 import { getNameError } from '../../../utils/closet/closetTexts';
 import { formatPrice, parsePrice } from '../../../utils/closet/prices';
+import { GuardedEditRow } from '../../components/GuardedEditRow';
 import { ColorDot } from './ColorDot';
 
 const NO_COLOR = 'Not set';
@@ -46,7 +46,7 @@ export const ItemFields: React.FC<ItemFieldsProps> = ({ item }) => {
   return (
     <>
       <ListGroup>
-        <InlineEditRow
+        <GuardedEditRow
           label="Name"
           value={item.name}
           maxLength={MAX_NAME_LENGTH}
@@ -65,7 +65,7 @@ export const ItemFields: React.FC<ItemFieldsProps> = ({ item }) => {
           leading={<ColorDot colorName={item.colour} />}
           onPress={() => setOpenPicker('color')}
         />
-        <InlineEditRow
+        <GuardedEditRow
           label="Price"
           value={item.price === null ? '' : formatPrice(item.price)}
           placeholder="Add what you paid"
@@ -73,7 +73,7 @@ export const ItemFields: React.FC<ItemFieldsProps> = ({ item }) => {
           getValidationError={(text) => parsePrice(text).errorMessage}
           onSave={savePrice}
         />
-        <InlineEditRow
+        <GuardedEditRow
           label="Notes"
           value={item.notes}
           placeholder="Add a note"

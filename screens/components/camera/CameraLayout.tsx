@@ -64,7 +64,8 @@ export const CameraLayout: React.FC<CameraLayoutProps> = ({
     requestPermission().catch(reportError);
   }, [requestPermission, reportError]);
 
-  const isCameraAllowed = status === 'granted' && isFocused && isAppInForeground;
+  // A recording needs its preview until the file is complete.
+  const isCameraAllowed = status === 'granted' && isFocused && (isAppInForeground || isCapturing);
   if (!isCameraAllowed && previewState !== 'starting') setPreviewState('starting');
 
   if (status === 'denied') {

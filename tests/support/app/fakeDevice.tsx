@@ -109,6 +109,7 @@ export function createFakeDevice(disk: FakeDisk) {
     fileStore,
     gallery: {
       pickPhotos: jest.fn(async (_maxPhotoCount: number) => [addFakePhoto(disk)]),
+      takeInterruptedPick: jest.fn(async (): Promise<Photo[]> => []),
       saveImage: jest.fn(async (_uri: string) => undefined),
     },
     haptics: { playEffect: jest.fn() },

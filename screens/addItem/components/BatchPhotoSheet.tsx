@@ -5,39 +5,40 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { ERROR_MESSAGES } from '../../../constants/errorMessages';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFileUri } from '../../../hooks/useRecords';
 import { isEntryRetryable, type BatchEntry } from '../../../utils/addItem/batchEntries';
 import { describeEntry } from './BatchPhotoCard';
 
-interface BatchFailureSheetProps {
+interface BatchPhotoSheetProps {
   entry: BatchEntry;
   onRetry: (entryId: string) => void;
   onDelete: (entryId: string) => void;
   onClose: () => void;
 }
 
-/** Why a photo of the batch failed, and what can be done with it. */
-export const BatchFailureSheet: React.FC<BatchFailureSheetProps> = ({
+/** Why a photo of the batch waits or failed, and what can be done with it. */
+export const BatchPhotoSheet: React.FC<BatchPhotoSheetProps> = ({
   entry,
   onRetry,
   onDelete,
   onClose,
 }) => {
   const navigation = useAppNavigation();
-  const getFileUri = useFileUri();
-  const { id, photoPath } = entry;
-  const errorCode = entry.errorCode ?? 'unknown';
+  const { id, status, photoPath, errorCode } = entry;
+  const explanation =
+    status === 'queued'
+      ? 'This photo hasn’t been cut out yet, so it has cost nothing.'
+      : `${ERROR_MESSAGES[errorCode ?? 'unknown']} This photo cost nothing.`;
 
   const closeAndRun = (action: () => void) => (): void => {
     onClose();
     action();
   };
-  const addWithoutAi = (path: string): void =>
-    navigation.navigate('AddWithoutAi', { photoUris: [getFileUri(path)], batchEntryId: id });
+  const addWithoutAi = (): void =>
+    navigation.navigate('AddWithoutAi', { photoIds: [id], isFromBatch: true });
 
   return (
     <Sheet isVisible label={describeEntry(entry)} hasTitleBar onClose={onClose}>
-      <AppText color="textSecondary">{`${ERROR_MESSAGES[errorCode]} This photo cost nothing.`}</AppText>
+      <AppText color="textSecondary">{explanation}</AppText>
       <ListGroup color="background">
         {isEntryRetryable(entry) && (
           <ListRow
@@ -51,7 +52,7 @@ export const BatchFailureSheet: React.FC<BatchFailureSheetProps> = ({
           <ListRow
             icon="create-outline"
             title="Add without AI"
-            onPress={closeAndRun(() => addWithoutAi(photoPath))}
+            onPress={closeAndRun(addWithoutAi)}
           />
         )}
         <ListRow
