@@ -48,19 +48,37 @@ service cloud.firestore {
     // Mirrors avatarTraitsSchema in common/sprite/schemas.ts.
     function isAvatarTraits(value) {
       return value is map
-        && value.size() == 11
+        && value.keys().hasOnly(['skinColor', 'faceShape', 'hairStyle', 'hairColor',
+          'hairAccessoryColor', 'eyeShape', 'eyeColor', 'facialHair', 'glasses', 'glassesColor',
+          'hasEarrings', 'eyebrowShape', 'eyebrowColor', 'lipstickColor', 'hasGrin', 'hasFreckles',
+          'hasSmileLines', 'hasForeheadLines'])
         && isHexColor(value.skinColor)
-        && value.faceShape in ['round', 'angular']
-        && value.hairStyle in ['bob', 'long', 'longFringe', 'short', 'parted', 'bun', 'ponytail',
-          'curls', 'afro', 'braids', 'locs', 'buzz', 'bald', 'headscarf']
+        && value.faceShape in ['round', 'oval', 'angular', 'square']
+        && value.hairStyle in ['short', 'parted', 'sidePart', 'slickedBack', 'quiff', 'spiky',
+          'crewCut', 'fade', 'pixie', 'bouffant', 'bob', 'sideBob', 'layeredBob', 'wavyLob',
+          'shoulderStraight', 'long', 'longFringe', 'longStraight', 'longSideSwept', 'longWavy',
+          'shortCoils', 'taperedAfro', 'curls', 'curlyCrop', 'afro', 'curlyBob', 'shoulderCurls',
+          'longCurls', 'twists', 'cornrows', 'locs', 'braids', 'boxBraids', 'bun', 'ponytail',
+          'lowPonytail', 'pigtails', 'spaceBuns', 'afroPuff', 'buzz', 'receding', 'recedingPart',
+          'recedingCoils', 'thinning', 'baldTop', 'bald', 'headscarf', 'turban']
         && isHexColor(value.hairColor)
         && isHexColor(value.hairAccessoryColor)
-        && value.eyeShape in ['round', 'almond', 'soft']
+        && value.eyeShape in ['round', 'almond', 'lashed', 'soft', 'small', 'narrow', 'monolid',
+          'hooded']
         && isHexColor(value.eyeColor)
-        && value.facialHair in ['none', 'stubble', 'moustache', 'beard']
-        && value.glasses in ['none', 'round', 'sun']
+        && value.facialHair in ['none', 'stubble', 'moustache', 'fullMoustache', 'goatee',
+          'shortBeard', 'beard']
+        && value.glasses in ['none', 'round', 'oval', 'rectangular', 'thick', 'catEye', 'halfRim',
+          'rimless', 'sun']
         && isHexColor(value.glassesColor)
-        && value.hasEarrings is bool;
+        && value.hasEarrings is bool
+        && value.get('eyebrowShape', 'thin') in ['thin', 'arched', 'angled', 'thick', 'bushy']
+        && isHexColor(value.get('eyebrowColor', '#000000'))
+        && isHexColor(value.get('lipstickColor', '#000000'))
+        && value.get('hasGrin', false) is bool
+        && value.get('hasFreckles', false) is bool
+        && value.get('hasSmileLines', false) is bool
+        && value.get('hasForeheadLines', false) is bool;
     }
 
     match /users/{uid} {

@@ -12,6 +12,7 @@ import {
   spriteConfigSchema,
   wornGarmentSchema,
 } from './sprite/schemas';
+import { traitCorrectionsSchema } from './traitCorrections';
 
 export const AI_PROVIDER_TIMEOUT_MS = 90_000;
 export const AI_FUNCTION_TIMEOUT_MS = 120_000;
@@ -22,6 +23,8 @@ export const MAX_CANDIDATE_COUNT = 12;
 /** As a fraction of the photo's width or height. */
 export const MIN_MARKED_BOX_SIDE = 0.03;
 const BOX_ROUNDING_ERROR = 0.001;
+export const LOOK_COUNT = 3;
+export const MAX_REJECTED_LOOK_COUNT = 200;
 export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 16_000_000;
 /** Longest side of a photo that the app uploads. */
@@ -71,8 +74,10 @@ export const aiJobInputSchema = z.discriminatedUnion('kind', [
     kind: z.literal('avatar'),
     photo: imageSchema,
     bodyShape: bodyShapeSchema,
-    /** The results that the user declined with Retry. The new picture differs from each. */
-    rejectedTraits: z.array(avatarTraitsSchema).max(200),
+    /** The looks that the user declined with Retry. Each new look differs from them. */
+    rejectedTraits: z.array(avatarTraitsSchema).max(MAX_REJECTED_LOOK_COUNT),
+    /** Every new look has these traits. */
+    corrections: traitCorrectionsSchema.optional(),
   }),
   z.object({
     kind: z.literal('dressUp'),
@@ -140,6 +145,9 @@ const renderFields = { render: imageSchema, spriteConfig: spriteConfigSchema };
 /** A film of format 1 has no `place`, and so only the scene of its render. */
 const filmFields = { place: filmPlaceSchema.optional() };
 
+/** An avatar's looks; `spriteConfig` shows the first. Absent from results of format 1. */
+const looksSchema = z.array(avatarTraitsSchema).min(1).optional();
+
 const cutoutResultSchemas = [
   z.object({ kind: z.literal('candidates'), candidates: z.array(candidateSchema) }),
   z.object({ kind: z.literal('cutout'), cutouts: z.array(cutoutSchema) }),
@@ -147,7 +155,7 @@ const cutoutResultSchemas = [
 
 export const aiJobResultSchema = z.discriminatedUnion('kind', [
   ...cutoutResultSchemas,
-  z.object({ kind: z.literal('avatar'), ...renderFields }),
+  z.object({ kind: z.literal('avatar'), ...renderFields, looks: looksSchema }),
   z.object({ kind: z.literal('dressUp'), ...renderFields }),
   z.object({ kind: z.literal('film'), ...renderFields, ...filmFields }),
 ]);
@@ -160,6 +168,7 @@ export const serverRenderSchema = z.object({
   render: imageSchema,
   spriteConfig: spriteConfigSchema.omit({ bodyShape: true }),
   ...filmFields,
+  looks: looksSchema,
 });
 const serverResultSchema = z.discriminatedUnion('kind', [
   ...cutoutResultSchemas,

@@ -1,11 +1,24 @@
 import { z } from 'zod';
-import { avatarTraitsSchema } from './sprite/schemas';
+import { DEFAULT_AVATAR_TRAITS } from './sprite/defaultAvatar';
+import { avatarTraitsSchema, type AvatarTraits } from './sprite/schemas';
+
+function replaceUnknownTraits(storedTraits: Record<string, unknown>): AvatarTraits {
+  const knownEntries = Object.entries(avatarTraitsSchema.shape)
+    .filter(
+      ([name, schema]) => name in storedTraits && schema.safeParse(storedTraits[name]).success,
+    )
+    .map(([name]) => [name, storedTraits[name]]);
+  return { ...DEFAULT_AVATAR_TRAITS, ...Object.fromEntries(knownEntries) };
+}
+
+/** A newer app may have written the portrait. Its unknown values are drawn as the defaults. */
+const portraitSchema = z.record(z.string(), z.unknown()).transform(replaceUnknownTraits);
 
 /** The document `profiles/{uid}`: all that friends can read about a user. */
 export const profileSchema = z.object({
   handle: z.string(),
   displayName: z.string(),
   /** Head traits only, never body data; null until the user keeps an avatar. */
-  portrait: avatarTraitsSchema.nullable(),
+  portrait: portraitSchema.nullable(),
 });
 export type Profile = z.infer<typeof profileSchema>;

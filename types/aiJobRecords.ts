@@ -9,6 +9,7 @@ import {
   figureSchema,
   wornGarmentSchema,
 } from '../common/sprite/schemas';
+import { traitCorrectionsSchema } from '../common/traitCorrections';
 import { MAX_NAME_LENGTH, visibilitySchema, wornOutfitSchema } from './records';
 
 /** What a job is for. With the job's photo, it is enough to send the job again. */
@@ -22,6 +23,7 @@ export const aiJobContextSchema = z.discriminatedUnion('kind', [
     kind: z.literal('avatar'),
     bodyShape: bodyShapeSchema,
     rejectedTraits: z.array(avatarTraitsSchema),
+    corrections: traitCorrectionsSchema.optional(),
   }),
   z.object({
     kind: z.literal('dressUp'),
@@ -81,6 +83,13 @@ const filmChoicesSchema = z.object({
 });
 export type FilmChoices = z.infer<typeof filmChoicesSchema>;
 
+/** The looks of an avatar result with the user's changes, and the selected one. */
+const touchUpsSchema = z.object({
+  looks: z.array(avatarTraitsSchema),
+  lookIndex: z.number().int(),
+});
+export type TouchUps = z.infer<typeof touchUpsSchema>;
+
 const batchMembershipSchema = z.object({
   /** The photo's position in the batch. */
   index: z.number().int(),
@@ -126,6 +135,8 @@ export const aiJobRecordSchema = z.object({
   correctedGarments: z.array(correctedGarmentSchema).optional(),
   /** Set once the user has changed anything on a film's review screen. */
   filmChoices: filmChoicesSchema.optional(),
+  /** Set once the user has selected or changed a look. */
+  touchUps: touchUpsSchema.optional(),
   batch: batchMembershipSchema.optional(),
   errorCode: errorCodeSchema.nullable(),
   refundedTokens: z.number().int(),

@@ -24,7 +24,7 @@ const FIXED_COLORS = {
   Z: '#7f93d8', // motion lines, sleep symbol
 };
 const FIXED_RAMPS = Object.values(FIXED_COLORS).map((color) => createFlatRamp(parseRgb(color)));
-const TRAIT_SYMBOLS = ['L', 'E', 'D', 'I', 'J', 'B', 'l', 'M', 'h', 'i', 'j'] as const;
+const TRAIT_SYMBOLS = ['L', 'E', 'D', 'I', 'J', 'B', 'l', 'M', 'h', 'i', 'j', 'g'] as const;
 
 /** Grid symbols of the unshaded colours, in the order of `getFeatureRamps`. */
 export const FEATURE_SYMBOLS: readonly string[] = [...Object.keys(FIXED_COLORS), ...TRAIT_SYMBOLS];
@@ -57,6 +57,7 @@ export const getFeatureRamps = memoize(
       h: tintSkin(Tone.base, hairColor, 0.55), // dense stubble
       i: tintSkin(Tone.base, hairColor, 0.3), // medium stubble
       j: tintSkin(Tone.base, hairColor, 0.2), // sparse stubble
+      g: tintSkin(Tone.base, '#8c98b0', 0.6), // lens edge
     };
     return [...FIXED_RAMPS, ...TRAIT_SYMBOLS.map((symbol) => createFlatRamp(colors[symbol]))];
   },

@@ -25,37 +25,83 @@ export const bodyShapeSchema = z.object({
 });
 export type BodyShape = z.infer<typeof bodyShapeSchema>;
 
-export const hairStyleSchema = z.enum([
-  'bob',
-  'long',
-  'longFringe',
-  'short',
-  'parted',
-  'bun',
-  'ponytail',
-  'curls',
-  'afro',
-  'braids',
-  'locs',
-  'buzz',
-  'bald',
-  'headscarf',
-]);
+/** The groups of the touch-up's hair tab. */
+export const HAIR_STYLES_BY_GROUP = {
+  short: [
+    'short',
+    'parted',
+    'sidePart',
+    'slickedBack',
+    'quiff',
+    'spiky',
+    'crewCut',
+    'fade',
+    'pixie',
+    'bouffant',
+  ],
+  medium: ['bob', 'sideBob', 'layeredBob', 'wavyLob', 'shoulderStraight'],
+  long: ['long', 'longFringe', 'longStraight', 'longSideSwept', 'longWavy'],
+  curly: [
+    'shortCoils',
+    'taperedAfro',
+    'curls',
+    'curlyCrop',
+    'afro',
+    'curlyBob',
+    'shoulderCurls',
+    'longCurls',
+  ],
+  braided: ['twists', 'cornrows', 'locs', 'braids', 'boxBraids'],
+  tied: ['bun', 'ponytail', 'lowPonytail', 'pigtails', 'spaceBuns', 'afroPuff'],
+  sparse: ['buzz', 'receding', 'recedingPart', 'recedingCoils', 'thinning', 'baldTop', 'bald'],
+  covered: ['headscarf', 'turban'],
+} as const;
+export type HairStyleGroup = keyof typeof HAIR_STYLES_BY_GROUP;
+
+export const hairStyleSchema = z.enum(Object.values(HAIR_STYLES_BY_GROUP).flat());
 export type HairStyle = z.infer<typeof hairStyleSchema>;
 
 export const avatarTraitsSchema = z.object({
   skinColor: hexColorSchema,
-  faceShape: z.enum(['round', 'angular']),
+  faceShape: z.enum(['round', 'oval', 'angular', 'square']),
   hairStyle: hairStyleSchema,
   hairColor: hexColorSchema,
-  /** Colour of the headscarf, or of the hair tie of a bun or ponytail. */
+  /** Colour of a headscarf, a turban or a hair tie. */
   hairAccessoryColor: hexColorSchema,
-  eyeShape: z.enum(['round', 'almond', 'soft']),
+  eyeShape: z.enum(['round', 'almond', 'lashed', 'soft', 'small', 'narrow', 'monolid', 'hooded']),
   eyeColor: hexColorSchema,
-  facialHair: z.enum(['none', 'stubble', 'moustache', 'beard']),
-  glasses: z.enum(['none', 'round', 'sun']),
+  facialHair: z.enum([
+    'none',
+    'stubble',
+    'moustache',
+    'fullMoustache',
+    'goatee',
+    'shortBeard',
+    'beard',
+  ]),
+  glasses: z.enum([
+    'none',
+    'round',
+    'oval',
+    'rectangular',
+    'thick',
+    'catEye',
+    'halfRim',
+    'rimless',
+    'sun',
+  ]),
   glassesColor: hexColorSchema,
   hasEarrings: z.boolean(),
+  /** Absent for the brows that go with `eyeShape`. */
+  eyebrowShape: z.enum(['thin', 'arched', 'angled', 'thick', 'bushy']).optional(),
+  /** Absent for `hairColor`. */
+  eyebrowColor: hexColorSchema.optional(),
+  lipstickColor: hexColorSchema.optional(),
+  /** The `smile` expression shows teeth. */
+  hasGrin: z.boolean().optional(),
+  hasFreckles: z.boolean().optional(),
+  hasSmileLines: z.boolean().optional(),
+  hasForeheadLines: z.boolean().optional(),
 });
 export type AvatarTraits = z.infer<typeof avatarTraitsSchema>;
 

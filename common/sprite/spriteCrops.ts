@@ -2,7 +2,7 @@ import type { RgbaImage } from '../rgbaImage';
 import { createBody } from './body';
 import { SPRITE_HEIGHT, SPRITE_WIDTH, type BodyShape } from './schemas';
 
-export type SpriteCrop = 'full' | 'bust' | 'head';
+export type SpriteCrop = 'full' | 'bust' | 'head' | 'face';
 
 export interface PixelRectangle {
   x: number;
@@ -15,15 +15,18 @@ export const CROP_SIZES: Record<SpriteCrop, { width: number; height: number }> =
   full: { width: SPRITE_WIDTH, height: SPRITE_HEIGHT },
   bust: { width: 56, height: 64 },
   head: { width: 48, height: 48 },
+  face: { width: 52, height: 30 },
 };
 
-/** The highest body row that hair reaches: a bun on the angular face. */
+/** The highest body row that hair reaches: an afro puff on the angular face. */
 const HAIR_TOP_Y = -2;
+const FOREHEAD_Y = 12;
 
 /** Returns the rectangle in sprite pixels. Its `y` is negative for tall bodies. */
 export function getCropRectangle(crop: SpriteCrop, bodyShape: BodyShape): PixelRectangle {
   const { width, height } = CROP_SIZES[crop];
-  const y = crop === 'full' ? 0 : createBody(bodyShape).spriteOffsetY + HAIR_TOP_Y;
+  const topY = crop === 'face' ? FOREHEAD_Y : HAIR_TOP_Y;
+  const y = crop === 'full' ? 0 : createBody(bodyShape).spriteOffsetY + topY;
   return { x: (SPRITE_WIDTH - width) / 2, y, width, height };
 }
 

@@ -50,7 +50,7 @@ export function createFakeBackend(garmentsDirectory: string): InferenceBackend {
         })),
       ),
     describeFace: () =>
-      Promise.resolve({ ...DEFAULT_AVATAR_TRAITS, skinColor: '#c68a5e', hairStyle: 'curls' }),
+      Promise.resolve([{ ...DEFAULT_AVATAR_TRAITS, skinColor: '#c68a5e', hairStyle: 'curls' }]),
     readPlace: () =>
       Promise.resolve({
         sceneNames: [...SCENE_NAMES],

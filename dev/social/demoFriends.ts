@@ -35,19 +35,32 @@ export const DEMO_FRIENDS: DemoFriend[] = [
   createDemoFriend(
     'Zuri',
     'zuri_styles',
-    { skinColor: '#8d5a3b', hairStyle: 'afro', hairColor: '#3a2a35', hasEarrings: true },
+    {
+      skinColor: '#8d5a3b',
+      hairStyle: 'boxBraids',
+      hairColor: '#3a2a35',
+      hasEarrings: true,
+      hasGrin: true,
+    },
     ['weekend-errands', 'sunday-brunch', 'gig-night'],
   ),
   createDemoFriend(
     'Theo',
     'theo_k',
-    { skinColor: '#eab890', faceShape: 'angular', hairStyle: 'short', glasses: 'round' },
+    {
+      skinColor: '#eab890',
+      faceShape: 'angular',
+      hairStyle: 'quiff',
+      eyeShape: 'small',
+      facialHair: 'shortBeard',
+      glasses: 'thick',
+    },
     ['office-monday', 'park-picnic'],
   ),
   createDemoFriend(
     'Poppy',
     'poppyseed',
-    { hairStyle: 'bun', hairColor: '#d9692e', eyeColor: '#4f8a5b' },
+    { hairStyle: 'longCurls', hairColor: '#d9692e', hasFreckles: true, eyeColor: '#4f8a5b' },
     [],
   ),
   {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import type { AiJobResultOf } from '../../common/aiJobs';
+import { MAX_REJECTED_LOOK_COUNT, type AiJobResultOf } from '../../common/aiJobs';
 import type { AvatarTraits } from '../../common/sprite/schemas';
+import { hasSameTraits } from '../../common/traitCorrections';
 import {
   createTouchUpStore,
   deleteDeclinedJobs,
@@ -8,15 +9,18 @@ import {
   getRejectedTraits,
   keepAvatar,
   listDeclinedJobs,
+  saveTouchUps,
 } from '../../stores/dressUp/avatarJobs';
-import type { AiJobRecord } from '../../types/aiJobRecords';
-import { hasSameTraits } from '../../utils/dressUp/hasSameTraits';
+import type { AiJobRecord, TouchUps } from '../../types/aiJobRecords';
+import { collectCorrections, listResultLooks, touchUpLook } from '../../utils/dressUp/avatarLooks';
 import { useStartAiJob } from '../aiJobs/useStartAiJob';
 import { useSession, useSessionState } from '../useSession';
 
-interface AvatarResult {
-  /** The result's traits with the user's touch-ups. */
-  traits: AvatarTraits;
+interface AvatarResult extends TouchUps {
+  /** The selected look without its touch-ups. */
+  originalTraits: AvatarTraits;
+  selectLook: (lookIndex: number) => void;
+  /** Replaces the selected look. */
   setTraits: (traits: AvatarTraits) => void;
   keepAvatar: () => Promise<void>;
   discardAvatar: () => Promise<void>;
@@ -28,28 +32,38 @@ interface AvatarResult {
 export function useAvatarResult(job: AiJobRecord, result: AiJobResultOf<'avatar'>): AvatarResult {
   const session = useSession();
   const startJob = useStartAiJob();
-  const { avatarTraits, bodyShape } = result.spriteConfig;
-  const traits = useSessionState(createTouchUpStore)[job.id] ?? avatarTraits;
+  const resultLooks = listResultLooks(result);
+  const latestTouchUps = useSessionState(createTouchUpStore)[job.id] ?? job.touchUps;
+  const touchUps = latestTouchUps ?? { looks: resultLooks, lookIndex: 0 };
+  const { looks, lookIndex } = touchUps;
 
   useEffect(() => {
     deleteDeclinedJobs(session, job).catch(session.services.reportError);
   }, [session, job]);
 
   const startRetry = (): Promise<string | null> => {
-    const shownTraits = hasSameTraits(traits, avatarTraits) ? [traits] : [avatarTraits, traits];
-    const rejectedTraits = [...getRejectedTraits(job), ...shownTraits];
+    const changedLooks = looks.filter((look, index) => !hasSameTraits(look, resultLooks[index]));
+    const rejectedTraits = [...getRejectedTraits(job), ...resultLooks, ...changedLooks];
+    const earlierCorrections = job.context.kind === 'avatar' ? job.context.corrections : undefined;
     return startJob({
-      context: { kind: 'avatar', bodyShape, rejectedTraits },
+      context: {
+        kind: 'avatar',
+        bodyShape: result.spriteConfig.bodyShape,
+        rejectedTraits: rejectedTraits.slice(-MAX_REJECTED_LOOK_COUNT),
+        corrections: collectCorrections(resultLooks, touchUps, earlierCorrections),
+      },
       photoUri: job.photoPath && session.files.getUri(job.photoPath),
     });
   };
 
   return {
-    traits,
-    setTraits: (changedTraits) =>
-      session.getStore(createTouchUpStore).setState({ [job.id]: changedTraits }),
-    keepAvatar: () => keepAvatar(session, job, result.spriteConfig, traits),
-    discardAvatar: () => deleteFinishedJob(session, job, result.spriteConfig),
+    ...touchUps,
+    originalTraits: resultLooks[lookIndex],
+    selectLook: (index) => saveTouchUps(session, job.id, { looks, lookIndex: index }),
+    setTraits: (traits) =>
+      saveTouchUps(session, job.id, touchUpLook(resultLooks, touchUps, traits)),
+    keepAvatar: () => keepAvatar(session, job, result, looks[lookIndex]),
+    discardAvatar: () => deleteFinishedJob(session, job, result),
     startRetry,
   };
 }

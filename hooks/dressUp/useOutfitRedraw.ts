@@ -1,7 +1,7 @@
 import { redrawOutfit } from '../../stores/dressUp/saveOutfit';
+import { hasSameTraits } from '../../common/traitCorrections';
 import type { GeneratedOutfit } from '../../types/records';
 import { hasSameBodyShape } from '../../utils/dressUp/hasSameBodyShape';
-import { hasSameTraits } from '../../utils/dressUp/hasSameTraits';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useCurrentAvatar } from '../useCurrentAvatar';
 import { useSession } from '../useSession';

@@ -1,19 +1,20 @@
 import { z } from 'zod';
+import { LOOK_COUNT } from '../../common/aiJobs';
 import {
   avatarTraitsSchema,
   bodyShapeSchema,
   type AvatarTraits,
   type BodyShape,
 } from '../../common/sprite/schemas';
+import { hasSameTraits } from '../../common/traitCorrections';
 import type { Avatar } from '../../types/records';
 import { hasSameBodyShape } from '../../utils/dressUp/hasSameBodyShape';
-import { hasSameTraits } from '../../utils/dressUp/hasSameTraits';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
 
 const HISTORY_ID = 'latest';
 /** Leaves most of the request's limit on `rejectedTraits` to Retry. */
-const MAX_HISTORY_LENGTH = 20;
+const MAX_HISTORY_LENGTH = 7 * LOOK_COUNT;
 
 const avatarHistorySchema = z.object({
   id: z.string(),
@@ -23,7 +24,7 @@ const avatarHistorySchema = z.object({
 });
 type AvatarHistory = z.infer<typeof avatarHistorySchema>;
 
-/** One record: the results that the user has paid for with the latest body shape. */
+/** One record: the looks that the user has paid for with the latest body shape. */
 export function createAvatarHistoryStore(session: UserSession): RecordStore<AvatarHistory> {
   return createRecordStore(session, {
     name: 'avatarHistory',

@@ -1,17 +1,26 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { AvatarTraits, SpriteConfig } from '../../common/sprite/schemas';
-import type { AiJobRecord } from '../../types/aiJobRecords';
+import type { AiJobResultOf } from '../../common/aiJobs';
+import type { AvatarTraits } from '../../common/sprite/schemas';
+import { hasSameTraits } from '../../common/traitCorrections';
+import type { AiJobRecord, TouchUps } from '../../types/aiJobRecords';
 import type { Avatar } from '../../types/records';
+import { listResultLooks } from '../../utils/dressUp/avatarLooks';
 import { hasSameBodyShape } from '../../utils/dressUp/hasSameBodyShape';
-import { hasSameTraits } from '../../utils/dressUp/hasSameTraits';
 import { createAiJobProgressStore, createAiJobStore, deleteAiJob } from '../aiJobs/aiJobStores';
+import { runInBackground } from '../aiJobs/followAiJob';
 import { createAvatarStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 import { saveAvatarHistory } from './avatarHistory';
 
-/** The touched-up traits of unsaved results by job ID. They outlive a Retry that fails. */
-export function createTouchUpStore(): StoreApi<Record<string, AvatarTraits | undefined>> {
+/** The latest touch-ups by job ID, which the jobs' records follow. */
+export function createTouchUpStore(): StoreApi<Record<string, TouchUps | undefined>> {
   return createStore(() => ({}));
+}
+
+/** Shows the touch-ups at once, and stores them so that they survive a restart. */
+export function saveTouchUps(session: UserSession, jobId: string, touchUps: TouchUps): void {
+  session.getStore(createTouchUpStore).setState({ [jobId]: touchUps });
+  runInBackground(session, session.getStore(createAiJobStore).updateRecord(jobId, { touchUps }));
 }
 
 export function getRejectedTraits({ context }: AiJobRecord): AvatarTraits[] {
@@ -41,15 +50,16 @@ export async function deleteDeclinedJobs(session: UserSession, job: AiJobRecord)
   for (const { id } of listDeclinedJobs(session, job)) await deleteAiJob(session, id);
 }
 
-/** Deletes the job, and records its result and the declined ones in the history. */
+/** Deletes the job, and records its looks and the declined ones in the history. */
 export async function deleteFinishedJob(
   session: UserSession,
   job: AiJobRecord,
-  { avatarTraits, bodyShape }: SpriteConfig,
+  result: AiJobResultOf<'avatar'>,
 ): Promise<void> {
+  const paidTraits = [...getRejectedTraits(job), ...listResultLooks(result)];
   await deleteAiJob(session, job.id);
   // A full disk must not keep the user on the screen of a deleted job.
-  await saveAvatarHistory(session, bodyShape, [...getRejectedTraits(job), avatarTraits]).catch(
+  await saveAvatarHistory(session, result.spriteConfig.bodyShape, paidTraits).catch(
     session.services.reportError,
   );
 }
@@ -58,7 +68,7 @@ export async function deleteFinishedJob(
 export async function keepAvatar(
   session: UserSession,
   job: AiJobRecord,
-  resultConfig: SpriteConfig,
+  result: AiJobResultOf<'avatar'>,
   traits: AvatarTraits,
 ): Promise<void> {
   const { files } = session;
@@ -68,7 +78,7 @@ export async function keepAvatar(
   const avatar: Avatar = {
     id: job.id,
     traits,
-    bodyShape: resultConfig.bodyShape,
+    bodyShape: result.spriteConfig.bodyShape,
     facePhotoPath: photoPath.replace(/^jobs\//, 'avatars/'),
     isCurrent: true,
     createdAt: Date.now(),
@@ -79,5 +89,5 @@ export async function keepAvatar(
   for (const { id } of await avatarStore.readRecords()) {
     if (id !== avatar.id) await avatarStore.deleteRecord(id);
   }
-  await deleteFinishedJob(session, job, resultConfig);
+  await deleteFinishedJob(session, job, result);
 }

@@ -6,14 +6,18 @@ import { createProfileStore } from './friendStores';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('keeps a friend whose portrait has an unknown trait', async () => {
+it('draws the known traits of a portrait from a newer app', async () => {
   const device = createTestDevice();
   addPerson(device, 'Zuri', 'accepted');
-  const portrait = { ...DEFAULT_AVATAR_TRAITS, hairStyle: 'unknown' };
+  const portrait = { ...DEFAULT_AVATAR_TRAITS, glasses: 'thick', hairStyle: 'mohawk', hat: 'fez' };
   device.services.database.setDocument('profiles/zuri', { portrait });
 
   const store = device.startSession().getStore(createProfileStore);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(store.getState().zuri).toEqual({ handle: 'zuri', displayName: 'Zuri', portrait: null });
+  expect(store.getState().zuri).toEqual({
+    handle: 'zuri',
+    displayName: 'Zuri',
+    portrait: { ...DEFAULT_AVATAR_TRAITS, glasses: 'thick' },
+  });
 });

@@ -38,11 +38,6 @@ export function createBlockedUserStore(session: UserSession): SessionQueryStore<
   return createSessionQueryStore(session, query, blockedUserSchema);
 }
 
-/** A portrait with a trait from a newer app must not hide its owner, who has to stay removable. */
-const friendProfileSchema = profileSchema.extend({
-  portrait: profileSchema.shape.portrait.catch(null),
-});
-
 /** A profile is undefined while it loads, and null when it cannot be read. */
 type ProfilesByUid = Record<string, Profile | null | undefined>;
 
@@ -54,7 +49,7 @@ export function createProfileStore(session: UserSession): StoreApi<ProfilesByUid
   const subscriptionsByUid = new Map<string, Unsubscribe>();
 
   function watchProfile(userId: string): Unsubscribe {
-    return session.services.database.watchDocument(getProfilePath(userId), friendProfileSchema, {
+    return session.services.database.watchDocument(getProfilePath(userId), profileSchema, {
       onValue: (profile) => store.setState({ [userId]: profile }),
       onError() {
         subscriptionsByUid.delete(userId);

@@ -62,7 +62,14 @@ test('avatar journey: trial, face photo, touch-up, Keep, From photo, Save', asyn
   await expect(getButton(page, 'Retake the selfie')).toBeVisible();
   await pressButton(page, 'Make my avatar, 10 tokens');
   await pressButton(page, 'Agree');
-  await chooseOption(page, 'Braids');
+  await expect(page.getByRole('radio', { name: /^Look \d$/ })).toHaveCount(3);
+  await chooseOption(page, 'Umber');
+  await pressButton(page, 'Retry, 10 tokens');
+  await expect.poll(() => server.readBalance(user.uid)).toBe(80);
+  await chooseOption(page, 'Look 3');
+  await expect(page.getByRole('radio', { name: 'Umber' })).toBeChecked();
+  await chooseOption(page, 'Hair');
+  await chooseOption(page, 'Box braids');
   await pressButton(page, 'Keep');
 
   await chooseOption(page, 'From photo');
@@ -72,5 +79,5 @@ test('avatar journey: trial, face photo, touch-up, Keep, From photo, Save', asyn
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'First look' }).first()).toBeVisible();
-  expect(await server.readBalance(user.uid)).toBe(80);
+  expect(await server.readBalance(user.uid)).toBe(70);
 });

@@ -73,7 +73,10 @@ describe('the plan', () => {
 
     const snapshot = await runJob(context, createJobId(uid), AVATAR_INPUT);
 
-    expect(snapshot).toMatchObject({ status: 'done', result: { kind: 'avatar' } });
+    expect(snapshot).toMatchObject({
+      status: 'done',
+      result: { kind: 'avatar', looks: [FIGURE.avatarTraits] },
+    });
   });
 
   it('allows no avatar after its period', async () => {

@@ -83,6 +83,27 @@ describe('profiles/{uid}', () => {
     expect(await updatePortrait({ [traitName]: '#ffffff invalid' })).toBe(false);
   });
 
+  it.each(avatarTraitsSchema.shape.eyebrowShape.unwrap().options)(
+    'allows a portrait with every optional trait and %s eyebrows',
+    async (eyebrowShape) => {
+      const colors = { eyebrowColor: '#55332b', lipstickColor: '#c62c3c' };
+      const flags = {
+        hasGrin: true,
+        hasFreckles: true,
+        hasSmileLines: true,
+        hasForeheadLines: false,
+      };
+
+      expect(await updatePortrait({ eyebrowShape, ...colors, ...flags })).toBe(true);
+    },
+  );
+
+  it.each(Object.keys(DEFAULT_AVATAR_TRAITS))('denies a portrait without %s', async (traitName) => {
+    const entries = Object.entries(DEFAULT_AVATAR_TRAITS).filter(([name]) => name !== traitName);
+
+    expect(await isAllowed(profile.update({ portrait: Object.fromEntries(entries) }))).toBe(false);
+  });
+
   it('denies a portrait with body data', async () => {
     expect(await updatePortrait({ weightKg: 58 })).toBe(false);
   });

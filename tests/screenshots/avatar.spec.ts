@@ -34,14 +34,23 @@ test('avatar: builder and result', async ({ page, device, openApp }) => {
   await pressButton(page, 'Make my avatar, 10 tokens');
   await expect(page.getByRole('heading', { name: 'Meet pixel you' })).toBeVisible();
   await captureScreen(page, 'avatar-result');
+
+  await chooseOption(page, 'Look 2');
+  for (const tab of ['Hair', 'Eyes']) {
+    await chooseOption(page, tab);
+    await captureScreen(page, `avatar-result-${tab.toLowerCase()}`);
+  }
 });
 
 test('avatar: later touch-up, then an invalid form offline', async ({ page, device, openApp }) => {
   await openApp({ hasDemoData: true });
   await page.getByRole('tab', { name: 'My Page' }).click();
   await pressButton(page, 'Edit your avatar');
+  await chooseOption(page, 'Hair');
+  await pressButton(page, 'Short, jump to another group');
+  await captureScreen(page, 'avatar-hair-groups');
+  await chooseOption(page, 'Covered');
   await chooseOption(page, 'Headscarf');
-  await chooseOption(page, 'Shades');
   await captureScreen(page, 'avatar-touch-up');
 
   await device.setOffline(true);

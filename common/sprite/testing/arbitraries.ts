@@ -43,6 +43,13 @@ const traitsArbitrary: fc.Arbitrary<AvatarTraits> = fc.record({
   glasses: fc.constantFrom(...traitSchemas.glasses.options),
   glassesColor: hexColorArbitrary,
   hasEarrings: fc.boolean(),
+  eyebrowShape: fc.constantFrom(undefined, ...traitSchemas.eyebrowShape.unwrap().options),
+  eyebrowColor: fc.option(hexColorArbitrary, { nil: undefined }),
+  lipstickColor: fc.option(hexColorArbitrary, { nil: undefined, freq: 2 }),
+  hasGrin: fc.boolean(),
+  hasFreckles: fc.boolean(),
+  hasSmileLines: fc.boolean(),
+  hasForeheadLines: fc.boolean(),
 });
 
 const bodyShapeArbitrary: fc.Arbitrary<BodyShape> = fc.record({

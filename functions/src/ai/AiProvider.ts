@@ -11,6 +11,7 @@ import type {
   SpriteConfig,
   WornGarment,
 } from '../../../common/sprite/schemas';
+import type { TraitCorrections } from '../../../common/traitCorrections';
 
 export interface ExtractedGarment extends CutoutSource {
   name: string;
@@ -41,6 +42,12 @@ export interface AvatarRequest {
   photo: Buffer;
   bodyShape: BodyShape;
   rejectedTraits: AvatarTraits[];
+  corrections?: TraitCorrections;
+}
+
+/** The render shows the first of `looks`. */
+export interface AvatarOutput extends RenderOutput {
+  looks: AvatarTraits[];
 }
 
 export interface DressUpRequest {
@@ -67,7 +74,7 @@ export interface FilmOutput extends RenderOutput {
 export interface AiProvider {
   /** With `markedBox`, resolves to exactly one garment: whatever that box holds. */
   cutout(photo: Buffer, signal: AbortSignal, markedBox?: Box): Promise<ExtractedGarment[]>;
-  avatar(request: AvatarRequest, signal: AbortSignal): Promise<RenderOutput>;
+  avatar(request: AvatarRequest, signal: AbortSignal): Promise<AvatarOutput>;
   dressUp(request: DressUpRequest, signal: AbortSignal): Promise<RenderOutput>;
   film(request: FilmRequest, signal: AbortSignal): Promise<FilmOutput>;
 }

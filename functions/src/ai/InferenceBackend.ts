@@ -15,8 +15,8 @@ export interface InferenceBackend {
   detectGarments?(photo: Buffer, signal: AbortSignal): Promise<GarmentDetection[]>;
   /** Resolves to one appearance per entry of `garments`, in order. Images may have a background. */
   describeGarments(garments: GarmentImage[], signal: AbortSignal): Promise<GarmentAppearance[]>;
-  /** Resolves to null when the photo shows no face. */
-  describeFace(photo: Buffer, signal: AbortSignal): Promise<AvatarTraits | null>;
+  /** Resolves to looks that resemble the face, the likeliest first; to none without a face. */
+  describeFace(photo: Buffer, signal: AbortSignal): Promise<AvatarTraits[]>;
   readPlace(photo: Buffer, signal: AbortSignal): Promise<PlaceReading>;
 }
 

@@ -83,7 +83,7 @@ describe('avatar', () => {
   const request = { photo: PHOTO, bodyShape: DEFAULT_BODY_SHAPE, rejectedTraits: [] };
 
   it("draws the face's traits waving in base clothes", async () => {
-    const provider = createProvider({ describeFace: async () => DEFAULT_AVATAR_TRAITS });
+    const provider = createProvider({ describeFace: async () => [DEFAULT_AVATAR_TRAITS] });
 
     const { spriteConfig } = await provider.avatar(request, SIGNAL);
 
@@ -91,13 +91,13 @@ describe('avatar', () => {
   });
 
   it('never repeats a rejected picture', async () => {
-    const provider = createProvider({ describeFace: async () => DEFAULT_AVATAR_TRAITS });
+    const provider = createProvider({ describeFace: async () => [DEFAULT_AVATAR_TRAITS] });
     const rejectedTraits: AvatarTraits[] = [];
     const renders = new Set();
 
     for (let attempt = 0; attempt < 4; attempt++) {
       const output = await provider.avatar({ ...request, rejectedTraits }, SIGNAL);
-      rejectedTraits.push(output.spriteConfig.avatarTraits);
+      rejectedTraits.push(...output.looks);
       renders.add(output.render.toString('base64'));
     }
 
@@ -105,7 +105,7 @@ describe('avatar', () => {
   });
 
   it('rejects with noFaceFound when the backend finds no face', async () => {
-    const provider = createProvider({ describeFace: async () => null });
+    const provider = createProvider({ describeFace: async () => [] });
 
     await expect(provider.avatar(request, SIGNAL)).rejects.toMatchObject({ code: 'noFaceFound' });
   });

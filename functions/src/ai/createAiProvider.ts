@@ -3,9 +3,9 @@ import { AppError } from '../../../common/errors';
 import { matchItemColor } from '../../../common/garments/garmentColors';
 import { arrangeLayers } from '../../../common/sprite/layers';
 import type { SpriteConfig, WornGarment } from '../../../common/sprite/schemas';
-import { varyTraits } from '../../../common/sprite/varyTraits';
 import type {
   AiProvider,
+  AvatarOutput,
   AvatarRequest,
   DressUpRequest,
   ExtractedGarment,
@@ -15,6 +15,7 @@ import type {
   ProviderItem,
   RenderOutput,
 } from './AiProvider';
+import { selectLooks } from './face/selectLooks';
 import { detectGarments, type InferenceBackend } from './InferenceBackend';
 import { renderFilm } from './render/renderFilm';
 import { renderSpritePng } from './render/renderSpritePng';
@@ -61,18 +62,20 @@ export function createAiProvider({ backend }: AiProviderOptions): AiProvider {
   }
 
   async function generateAvatar(
-    { photo, bodyShape, rejectedTraits }: AvatarRequest,
+    request: AvatarRequest,
     signal: AbortSignal,
-  ): Promise<RenderOutput> {
-    const traits = await backend.describeFace(photo, signal);
-    if (!traits) throw new AppError('noFaceFound', 'photo contains no face');
-    return renderAvatar({
-      avatarTraits: varyTraits(traits, bodyShape, rejectedTraits),
-      bodyShape,
+  ): Promise<AvatarOutput> {
+    const likelyLooks = await backend.describeFace(request.photo, signal);
+    if (likelyLooks.length === 0) throw new AppError('noFaceFound', 'photo contains no face');
+    const looks = selectLooks(likelyLooks, request);
+    const output = await renderAvatar({
+      avatarTraits: looks[0],
+      bodyShape: request.bodyShape,
       pose: 'wave',
       expression: 'smile',
       garments: [],
     });
+    return { ...output, looks };
   }
 
   async function generateDressUp(

@@ -2,10 +2,11 @@ import type { ExtractedGarment } from './AiProvider';
 import { measureAppearance } from './appearance/measureAppearance';
 import { nameGarment } from '../../../common/garments/nameGarment';
 import { encodePng } from './embedded/cutouts';
-import { describeFace } from './embedded/describeFace';
 import { describeGarment } from './embedded/describeGarment';
 import { detectGarments, type DetectedGarment } from './embedded/detectGarments';
 import { detectMarkedGarment } from './embedded/detectMarkedGarment';
+import { listLikelyLooks } from './face/listLikelyLooks';
+import { readFace } from './face/readFace';
 import { filterBackground } from './film/filter/filterBackground';
 import { readPlace } from './film/readPlace';
 import type { InferenceBackend } from './InferenceBackend';
@@ -49,8 +50,9 @@ export function createEmbeddedBackend(models: VisionModels): InferenceBackend {
       return appearances;
     },
 
-    describeFace(photo, signal) {
-      return describeFace(bindAbortSignal(models, signal), photo);
+    async describeFace(photo, signal) {
+      const reading = await readFace(bindAbortSignal(models, signal), photo);
+      return reading ? listLikelyLooks(reading) : [];
     },
 
     readPlace(photo, signal) {

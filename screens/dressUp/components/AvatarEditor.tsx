@@ -1,4 +1,5 @@
 import React, { useState } from 'react';
+import { hasSameTraits } from '../../../common/traitCorrections';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Header } from '../../../components/Header';
@@ -10,7 +11,6 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useToast } from '../../../hooks/useToast';
 import type { Avatar } from '../../../types/records';
-import { hasSameTraits } from '../../../utils/dressUp/hasSameTraits';
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { FittedStage } from './FittedStage';
 import { TouchUpPanel } from './TouchUpPanel';

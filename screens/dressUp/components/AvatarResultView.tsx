@@ -13,6 +13,7 @@ import { useToast } from '../../../hooks/useToast';
 import type { FinishedAiJob } from '../../aiJobs/components/AiJobFrame';
 import { BalanceButton } from '../../components/BalanceButton';
 import { DiscardResultSheet } from './DiscardResultSheet';
+import { LookPicker } from './LookPicker';
 import { ResultStage } from './ResultStage';
 import { TouchUpPanel } from './TouchUpPanel';
 
@@ -25,7 +26,9 @@ export const AvatarResultView: React.FC<AvatarResultViewProps> = ({ finishedJob 
   const navigation = useAppNavigation();
   const showToast = useToast();
   const guard = useLeaveGuard(true);
-  const { traits, setTraits, keepAvatar, discardAvatar, startRetry } = useAvatarResult(job, result);
+  const avatarResult = useAvatarResult(job, result);
+  const { looks, lookIndex, keepAvatar, discardAvatar, startRetry } = avatarResult;
+  const traits = looks[lookIndex];
 
   const keep = useAsyncAction(async () => {
     await keepAvatar();
@@ -72,11 +75,15 @@ export const AvatarResultView: React.FC<AvatarResultViewProps> = ({ finishedJob 
         variant="lilac"
         label="Your new avatar"
         config={{ ...result.spriteConfig, avatarTraits: traits, pose: 'wave' }}
-      />
+      >
+        {looks.length > 1 && (
+          <LookPicker looks={looks} lookIndex={lookIndex} onSelect={avatarResult.selectLook} />
+        )}
+      </ResultStage>
       <TouchUpPanel
         traits={traits}
-        originalTraits={result.spriteConfig.avatarTraits}
-        onChange={setTraits}
+        originalTraits={avatarResult.originalTraits}
+        onChange={avatarResult.setTraits}
       />
       <DiscardResultSheet subject="avatar" guard={guard} deleteResult={discardAvatar} />
     </Screen>

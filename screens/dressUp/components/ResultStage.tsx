@@ -29,10 +29,12 @@ interface ResultStageProps {
   variant: 'lilac' | 'pink';
   label: string;
   config: SpriteConfig;
+  /** Controls, laid out in the stage's box. */
+  children?: React.ReactNode;
 }
 
 /** Reveals a paid result: the sprite fades in and hops, and the sparkles blink. */
-export const ResultStage: React.FC<ResultStageProps> = ({ variant, label, config }) => {
+export const ResultStage: React.FC<ResultStageProps> = ({ variant, label, config, children }) => {
   const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
   useAnnouncement(label);
@@ -68,7 +70,12 @@ export const ResultStage: React.FC<ResultStageProps> = ({ variant, label, config
       variant={variant}
       maxScale={4}
       renderSprite={renderSprite}
-      renderOverlay={renderSparkles}
+      renderOverlay={(scale) => (
+        <>
+          {renderSparkles(scale)}
+          {children}
+        </>
+      )}
     />
   );
 };

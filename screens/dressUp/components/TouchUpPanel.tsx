@@ -1,32 +1,18 @@
-import React from 'react';
-import { DEFAULT_BODY_SHAPE } from '../../../common/sprite/defaultAvatar';
-import {
-  ACCESSORY_COLORS,
-  EYE_COLORS,
-  HAIR_COLORS,
-  SKIN_COLORS,
-  type PaletteColor,
-} from '../../../common/sprite/palettes';
-import {
-  avatarTraitsSchema,
-  type AvatarTraits,
-  type HairStyle,
-  type SpriteConfig,
-} from '../../../common/sprite/schemas';
+import React, { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AvatarTraits } from '../../../common/sprite/schemas';
+import { changeTraits } from '../../../common/traitCorrections';
 import { AppText } from '../../../components/AppText';
-import { TRAIT_LABELS } from '../../../utils/dressUp/traitLabels';
-import { useTheme } from '../../../utils/theme';
-import { EditorPanel } from './EditorPanel';
-import { ChoiceRow, ColorRow } from './OptionRows';
-
-type ColorTraitName = Extract<keyof AvatarTraits, `${string}Color`>;
-
-const { hairStyle, faceShape, eyeShape, facialHair, glasses } = avatarTraitsSchema.shape;
-const HAIR_ACCESSORY_TITLES: Partial<Record<HairStyle, string>> = {
-  headscarf: 'Scarf colour',
-  bun: 'Hair tie',
-  ponytail: 'Hair tie',
-};
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import { useIsWindowShort } from '../../../components/useIsWindowShort';
+import type { Theme } from '../../../constants/theme';
+import { TOUCH_UP_TABS, type TouchUpTab } from '../../../utils/dressUp/touchUpOptions';
+import { useThemedStyles } from '../../../utils/theme';
+import { TouchUpOptions } from './TouchUpOptions';
 
 interface TouchUpPanelProps {
   traits: AvatarTraits;
@@ -36,84 +22,56 @@ interface TouchUpPanelProps {
 }
 
 export const TouchUpPanel: React.FC<TouchUpPanelProps> = ({ traits, originalTraits, onChange }) => {
-  const { spacing } = useTheme();
-  const hairAccessoryTitle = HAIR_ACCESSORY_TITLES[traits.hairStyle];
-
-  function bindTrait<Name extends keyof AvatarTraits>(name: Name) {
-    return {
-      value: traits[name],
-      onChange: (value: AvatarTraits[Name]) => onChange({ ...traits, [name]: value }),
-    };
-  }
-  const renderColorRow = (
-    title: string,
-    name: ColorTraitName,
-    palette: readonly PaletteColor[],
-  ): React.ReactNode => (
-    <ColorRow
-      title={title}
-      palette={palette}
-      originalColor={originalTraits[name]}
-      {...bindTrait(name)}
-    />
-  );
-  const getHairConfig = (style: HairStyle): SpriteConfig => ({
-    avatarTraits: { ...traits, hairStyle: style },
-    bodyShape: DEFAULT_BODY_SHAPE,
-    pose: 'stand',
-    expression: 'smile',
-    garments: [],
-  });
+  const styles = useThemedStyles(createStyles);
+  const [tab, setTab] = useState<TouchUpTab>(TOUCH_UP_TABS[0]);
+  const isWindowShort = useIsWindowShort();
+  const isTextLarge = useIsTextLarge();
+  const isCompact = isWindowShort || isTextLarge;
 
   return (
-    <EditorPanel title="Touch up">
-      <ChoiceRow
-        title="Hair"
-        options={hairStyle.options}
-        labels={TRAIT_LABELS.hairStyle}
-        preview={{ crop: 'head', getConfig: getHairConfig }}
-        {...bindTrait('hairStyle')}
-      />
-      {hairAccessoryTitle &&
-        renderColorRow(hairAccessoryTitle, 'hairAccessoryColor', ACCESSORY_COLORS)}
-      {renderColorRow('Hair colour', 'hairColor', HAIR_COLORS)}
-      {renderColorRow('Skin', 'skinColor', SKIN_COLORS)}
-      <ChoiceRow
-        title="Glasses"
-        options={glasses.options}
-        labels={TRAIT_LABELS.glasses}
-        {...bindTrait('glasses')}
-      />
-      {traits.glasses !== 'none' && renderColorRow('Frames', 'glassesColor', ACCESSORY_COLORS)}
-      <ChoiceRow
-        title="Face"
-        options={faceShape.options}
-        labels={TRAIT_LABELS.faceShape}
-        {...bindTrait('faceShape')}
-      />
-      <ChoiceRow
-        title="Eyes"
-        options={eyeShape.options}
-        labels={TRAIT_LABELS.eyeShape}
-        {...bindTrait('eyeShape')}
-      />
-      {renderColorRow('Eye colour', 'eyeColor', EYE_COLORS)}
-      <ChoiceRow
-        title="Facial hair"
-        options={facialHair.options}
-        labels={TRAIT_LABELS.facialHair}
-        {...bindTrait('facialHair')}
-      />
-      <ChoiceRow
-        title="Earrings"
-        options={['off', 'on']}
-        labels={{ off: 'None', on: 'Earrings' }}
-        value={traits.hasEarrings ? 'on' : 'off'}
-        onChange={(value) => onChange({ ...traits, hasEarrings: value === 'on' })}
-      />
-      <AppText variant="footnote" color="textSecondary" style={{ marginHorizontal: spacing.lg }}>
-        Friends see your name and pixel portrait, never your photo or measurements.
-      </AppText>
-    </EditorPanel>
+    <Card padding={0} style={styles.card}>
+      {!isCompact && (
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="headline">
+            Touch up
+          </AppText>
+          <Badge tone="success" label="Free" />
+        </View>
+      )}
+      <ChipRow label="Touch up" parentPadding={0} style={styles.tabs}>
+        {TOUCH_UP_TABS.map((name) => (
+          <Chip key={name} label={name} isSelected={name === tab} onPress={() => setTab(name)} />
+        ))}
+      </ChipRow>
+      <View style={styles.options}>
+        <TouchUpOptions
+          key={tab}
+          tab={tab}
+          traits={traits}
+          originalTraits={originalTraits}
+          isCompact={isCompact}
+          onChange={(changes) => onChange(changeTraits(traits, changes))}
+        />
+      </View>
+    </Card>
   );
 };
+
+const createStyles = ({ radii, spacing }: Theme) =>
+  StyleSheet.create({
+    card: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+    titleRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingTop: spacing.md,
+      paddingHorizontal: spacing.lg,
+    },
+    tabs: { marginTop: spacing.xs },
+    options: {
+      flex: 1,
+      overflow: 'hidden',
+      borderBottomLeftRadius: radii.card,
+      borderBottomRightRadius: radii.card,
+    },
+  });

@@ -36,6 +36,11 @@ export const FACE_TRAITS = {
   hairStyle: 'curls',
   hairColor: '#2b2024',
   glasses: 'round',
+  eyebrowShape: 'thick',
+  hasGrin: true,
+  hasFreckles: true,
+  hasSmileLines: false,
+  hasForeheadLines: false,
 };
 
 function createAnswer({ schemaName, images }: ChatRequest): object {
@@ -47,7 +52,7 @@ function createAnswer({ schemaName, images }: ChatRequest): object {
     case 'garment_appearances':
       return { appearances: images.map(() => STRIPED_TEE_DETECTION.appearance) };
     case 'face_traits':
-      return { traits: FACE_TRAITS };
+      return { traits: { ...FACE_TRAITS, eyebrowColor: null, lipstickColor: null } };
     default:
       throw new Error(`schemaName ${schemaName} has no default answer`);
   }

@@ -67,7 +67,7 @@ export function createStubProvider(beforeResult: () => unknown = () => undefined
       if (markedBox) return [await createGarment({ color: 'yellow', box: markedBox })];
       return Promise.all(['red', 'green', 'blue'].map((color) => createGarment({ color })));
     },
-    avatar: generateRender,
+    avatar: async () => ({ ...(await generateRender()), looks: [FIGURE.avatarTraits] }),
     dressUp: generateRender,
     film: async () => ({ ...(await generateRender()), place: FILM_PLACE }),
   };

@@ -1,5 +1,6 @@
 """The network of face-traits.onnx."""
 
+import copy
 from pathlib import Path
 
 import torch
@@ -59,7 +60,12 @@ class TraitHead(nn.Module):
         self.output = nn.Sequential(
             nn.Dropout(0.25), nn.Linear(feature_count, sum(self.class_counts) + embedding_size)
         )
-        self.embedding_size = embedding_size
+
+    def remove_embedding(self) -> None:
+        """Drop the weights that only training needs."""
+        linear, class_count = self.output[1], sum(self.class_counts)
+        linear.weight = nn.Parameter(linear.weight[:class_count].clone())
+        linear.bias = nn.Parameter(linear.bias[:class_count].clone())
 
     def forward(self, images: Tensor, maps: FeatureMaps) -> tuple[Tensor, ...]:
         branches = zip((self.color_branch, *self.map_branches), (images, *maps[1:]), (4, 8, 16, 32))
@@ -68,7 +74,8 @@ class TraitHead(nn.Module):
             for branch, values, stride in branches
         ]
         outputs = self.output(torch.cat(pooled, 1) / 4)
-        return outputs.split([*self.class_counts, self.embedding_size], 1)
+        class_count = sum(self.class_counts)
+        return *outputs[:, :class_count].split(self.class_counts, 1), outputs[:, class_count:]
 
 
 class FaceNetwork(nn.Module):
@@ -88,7 +95,8 @@ class CanvasClassifier(nn.Module):
 
     def __init__(self, network: FaceNetwork) -> None:
         super().__init__()
-        self.network = network
+        self.network = copy.deepcopy(network)
+        self.network.head.remove_embedding()
         self.register_buffer("grid", create_sampling_grid())
 
     def forward(self, canvas: Tensor) -> Tensor:

@@ -12,6 +12,7 @@ async function predictLabel(garment: Partial<Probabilities>, object: Partial<Pro
     parser: vi.fn(),
     faceDetector: vi.fn(),
     placeClassifier: vi.fn(),
+    faceTraits: vi.fn(),
     classifier: createModel(garment),
     objectClassifier: createModel(object),
   });

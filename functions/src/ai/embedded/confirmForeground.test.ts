@@ -16,6 +16,7 @@ describe('confirmForeground', () => {
     parser: vi.fn(),
     faceDetector: vi.fn(),
     placeClassifier: vi.fn(),
+    faceTraits: vi.fn(),
   });
 
   it('does not run the model again for a clear mask', async () => {

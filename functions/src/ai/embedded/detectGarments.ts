@@ -21,10 +21,10 @@ import type { VisionModels } from '../models/visionModels';
 import { assessDoubt } from './assessDoubt';
 import { confirmForeground } from './confirmForeground';
 import { createCutout, type Cutout } from './cutouts';
-import { measureColor } from './faceColors';
 import { findFlatLayGarments, type FlatLayGarment } from './findFlatLayGarments';
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
 import { findWornGarments } from './findWornGarments';
+import { measureColor } from './measureColor';
 import { removeClipHanger } from './removeClipHanger';
 
 /** A subject that is more likely furniture or a plant does not decide the kind of photo. */

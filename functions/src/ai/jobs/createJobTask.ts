@@ -44,10 +44,13 @@ export async function createJobTask(input: AiJobInput): Promise<JobTask> {
         createCutoutOutput(await provider.cutout(photo, signal, input.box));
     }
     case 'avatar': {
-      const { bodyShape, rejectedTraits } = input;
-      const request = { photo: await decodePhoto(input.photo), bodyShape, rejectedTraits };
-      return async (provider, signal) =>
-        createRenderOutput('avatar', await provider.avatar(request, signal));
+      const { bodyShape, rejectedTraits, corrections } = input;
+      const photo = await decodePhoto(input.photo);
+      const request = { photo, bodyShape, rejectedTraits, corrections };
+      return async (provider, signal) => {
+        const output = await provider.avatar(request, signal);
+        return { ...createRenderOutput('avatar', output), looks: output.looks };
+      };
     }
     case 'dressUp': {
       const source =

@@ -26,7 +26,7 @@ export interface ParserOutput {
   cropSize: Size;
 }
 
-function convertToPlanar(
+export function convertToPlanar(
   pixels: Uint8Array,
   normalizeValue: (value: number, channel: number) => number,
 ): Float32Array {

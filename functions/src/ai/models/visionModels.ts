@@ -22,6 +22,8 @@ export interface VisionModels {
   faceDetector: FaceDetector;
   /** Rates each of `SCENE_NAMES` for a photo whose people are grey. */
   placeClassifier: VisionModel;
+  /** Reads the drawing traits of an upright head. */
+  faceTraits: VisionModel;
 }
 
 export interface VisionModelsOptions {
@@ -80,6 +82,7 @@ export function createVisionModels({
     parser: createTrainedModel('person-parser.onnx'),
     faceDetector: createFaceDetector(threadCount),
     placeClassifier: createTrainedModel('place-classifier.onnx'),
+    faceTraits: createTrainedModel('face-traits.onnx'),
   };
 }
 
@@ -98,5 +101,6 @@ export function bindAbortSignal(models: VisionModels, signal: AbortSignal): Visi
     parser: bindModel(models.parser),
     faceDetector: bindModel(models.faceDetector),
     placeClassifier: bindModel(models.placeClassifier),
+    faceTraits: bindModel(models.faceTraits),
   };
 }

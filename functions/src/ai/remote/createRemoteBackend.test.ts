@@ -63,19 +63,19 @@ describe('describeGarments', () => {
 });
 
 describe('describeFace', () => {
-  it("returns the service's traits", async () => {
+  it("returns the service's traits without its nulls", async () => {
     const { backend } = await startRemoteProvider();
 
-    const traits = await backend.describeFace(await readDemoPhoto('face.jpg'), SIGNAL);
+    const looks = await backend.describeFace(await readDemoPhoto('face.jpg'), SIGNAL);
 
-    expect(traits).toEqual(FACE_TRAITS);
+    expect(looks).toStrictEqual([FACE_TRAITS]);
   });
 
-  it('withholds the scene when the service finds no face', async () => {
+  it('returns no look when the service finds no face', async () => {
     const { backend, server } = await startRemoteProvider();
     server.enqueueReplies('chat/completions', createCompletionReply({ traits: null }));
 
-    expect(await backend.describeFace(await readDemoPhoto('no-garment.jpg'), SIGNAL)).toBeNull();
+    expect(await backend.describeFace(await readDemoPhoto('no-garment.jpg'), SIGNAL)).toEqual([]);
   });
 
   it('names an invalid trait without quoting its value', async () => {

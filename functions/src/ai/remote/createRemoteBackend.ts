@@ -43,7 +43,7 @@ async function describeRemoteFace(
   settings: AiServiceSettings,
   photo: Buffer,
   signal: AbortSignal,
-): Promise<AvatarTraits | null> {
+): Promise<AvatarTraits[]> {
   const { traits } = await requestCompletion(
     settings,
     {
@@ -54,7 +54,7 @@ async function describeRemoteFace(
     },
     signal,
   );
-  return traits ?? null;
+  return traits ? [traits] : [];
 }
 
 /** Reads photos through an OpenAI-compatible service at the operator's address. */

@@ -33,7 +33,11 @@ export const MARKED_ITEM_PROMPT = [
 export const FACE_PROMPT = [
   'Choose the settings of a cartoon avatar that resembles the most prominent face in this photo.',
   'Do not identify the person. Write colors as #rrggbb. Match the skin tone; never lighten it.',
-  'hairAccessoryColor is the color of a headscarf or hair tie.',
+  'Describe only what is visible, and infer neither ethnicity nor sex.',
+  'Choose the hairStyle with the same length, texture and parting. Use turban for any head wrap.',
+  'hairAccessoryColor is the color of a headscarf, turban or hair tie.',
+  'Set eyebrowColor only if it differs from hairColor, and lipstickColor only if lipstick is worn.',
+  'hasGrin means a smile that shows teeth.',
   'Set traits to null if the photo shows no human face.',
 ].join('\n');
 

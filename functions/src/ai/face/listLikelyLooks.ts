@@ -1,0 +1,115 @@
+import { DEFAULT_AVATAR_TRAITS } from '../../../../common/sprite/defaultAvatar';
+import {
+  ACCESSORY_COLORS,
+  EYE_COLORS,
+  HAIR_COLORS,
+  LIPSTICK_COLORS,
+} from '../../../../common/sprite/palettes';
+import type { AvatarTraits } from '../../../../common/sprite/schemas';
+import { formatFabricColor } from '../image/oklab';
+import { getPaletteColor, selectHairColor, selectSkinColor } from './selectColors';
+import { measureHeadColor } from './headColors';
+import { rankHairStyles } from './rankHairStyles';
+import type { FaceReading } from './readFace';
+import { getLikeliestClass, type TraitClass, type TraitProbabilities } from './traitProbabilities';
+
+/** Enough for a result and four retries. */
+const HAIR_STYLE_COUNT = 15;
+/** The headscarf probabilities from which it is the third look, the first, and in every look. */
+const HEADSCARF_PROBABILITIES = { possible: 0.15, likely: 0.4, certain: 0.75 };
+/** A class that is not the likeliest is offered in another look from this probability. */
+const MIN_ALTERNATIVE_PROBABILITY = 0.2;
+
+const BEARDS: Record<TraitClass<'beard'>, AvatarTraits['facialHair']> = {
+  goatee: 'goatee',
+  short: 'shortBeard',
+  full: 'beard',
+};
+const COVERINGS = { draped: 'headscarf', wrap: 'turban' } as const;
+
+function listPlausibleClasses<Class extends string>(probabilities: Record<Class, number>): Class[] {
+  const likeliest = getLikeliestClass(probabilities);
+  const alternatives = (Object.keys(probabilities) as Class[]).filter(
+    (name) => name !== likeliest && probabilities[name] >= MIN_ALTERNATIVE_PROBABILITY,
+  );
+  return [likeliest, ...alternatives];
+}
+
+function selectFacialHair({ facialHair, beard }: TraitProbabilities): AvatarTraits['facialHair'] {
+  const kind = getLikeliestClass(facialHair);
+  if (kind === 'beard') return BEARDS[getLikeliestClass(beard)];
+  return kind === 'moustache' ? 'fullMoustache' : kind;
+}
+
+function selectGlasses({ glasses, frame }: TraitProbabilities): AvatarTraits['glasses'] {
+  const kind = getLikeliestClass(glasses);
+  return kind === 'clear' ? getLikeliestClass(frame) : kind;
+}
+
+/** Returns the traits that every look shares. */
+function selectFaceTraits(probabilities: TraitProbabilities): AvatarTraits {
+  const hasTrait = (name: 'grin' | 'lipstick' | 'wrinkles' | 'earrings'): boolean =>
+    getLikeliestClass(probabilities[name]) === 'yes';
+  const isAngular = getLikeliestClass(probabilities.jawline) === 'angular';
+  const glasses = selectGlasses(probabilities);
+  const softEyeShape = hasTrait('wrinkles') ? 'soft' : 'lashed';
+  return {
+    ...DEFAULT_AVATAR_TRAITS,
+    skinColor: selectSkinColor(probabilities.skinTone),
+    faceShape: isAngular ? 'angular' : 'round',
+    eyeShape: isAngular ? 'small' : softEyeShape,
+    eyeColor: getPaletteColor(EYE_COLORS, 'Dark brown'),
+    facialHair: selectFacialHair(probabilities),
+    glasses,
+    glassesColor: getPaletteColor(ACCESSORY_COLORS, glasses === 'rimless' ? 'Grey' : 'Black'),
+    hairAccessoryColor: getPaletteColor(ACCESSORY_COLORS, 'Black'),
+    hasEarrings: hasTrait('earrings'),
+    ...(hasTrait('grin') && { hasGrin: true }),
+    ...(hasTrait('lipstick') && { lipstickColor: getPaletteColor(LIPSTICK_COLORS, 'Red') }),
+    ...(hasTrait('wrinkles') && { hasSmileLines: true, hasForeheadLines: isAngular }),
+  };
+}
+
+/** The second look of each three tries the second hair colour, if there is a plausible one. */
+function listUncoveredLooks({ probabilities, canvas }: FaceReading): AvatarTraits[] {
+  const faceTraits = selectFaceTraits(probabilities);
+  const measuredColor = measureHeadColor(canvas, 'hair');
+  const [likeliestColor, secondColor = likeliestColor] = listPlausibleClasses(
+    probabilities.hairColor,
+  );
+  return rankHairStyles(probabilities, HAIR_STYLE_COUNT).map((hairStyle, index) => {
+    const colorClass = index % 3 === 1 ? secondColor : likeliestColor;
+    return {
+      ...faceTraits,
+      hairStyle,
+      hairColor: selectHairColor(colorClass, measuredColor),
+      ...(colorClass === 'dyed' && { eyebrowColor: getPaletteColor(HAIR_COLORS, 'Dark brown') }),
+    };
+  });
+}
+
+function listCoveredLooks({ probabilities, canvas }: FaceReading): AvatarTraits[] {
+  const faceTraits = selectFaceTraits(probabilities);
+  const kinds = listPlausibleClasses(probabilities.scarf);
+  const fabricColor = measureHeadColor(canvas, kinds[0]);
+  // The hair is hidden, but its colour is that of the brows and a beard.
+  const isGrey = getLikeliestClass(probabilities.hairColor) === 'grey';
+  return kinds.map((kind) => ({
+    ...faceTraits,
+    hairStyle: COVERINGS[kind],
+    hairColor: getPaletteColor(HAIR_COLORS, isGrey ? 'Salt and pepper' : 'Soft black'),
+    ...(fabricColor && { hairAccessoryColor: formatFabricColor(fabricColor) }),
+  }));
+}
+
+/** Maps `reading` onto the sprite's traits. The likeliest look comes first. */
+export function listLikelyLooks(reading: FaceReading): AvatarTraits[] {
+  const { headscarf } = reading.probabilities.headCovering;
+  if (headscarf >= HEADSCARF_PROBABILITIES.certain) return listCoveredLooks(reading);
+  const looks = listUncoveredLooks(reading);
+  if (headscarf >= HEADSCARF_PROBABILITIES.likely) looks.unshift(...listCoveredLooks(reading));
+  else if (headscarf >= HEADSCARF_PROBABILITIES.possible) {
+    looks.splice(2, 0, listCoveredLooks(reading)[0]);
+  }
+  return looks;
+}

@@ -1,0 +1,57 @@
+import { sum } from 'd3-array';
+import { HAIR_COLORS, SKIN_COLORS, type PaletteColor } from '../../../../common/sprite/palettes';
+import { formatFabricColor, type Oklab } from '../image/oklab';
+import { classifyValue } from '../image/statistics';
+import { findNearestColor } from './headColors';
+import type { TraitClass, TraitProbabilities } from './traitProbabilities';
+
+/**
+ * The upper limit of each colour on the network's scale of 1 to 5, chosen on validation photos.
+ * The limits lean outwards, so that fair skin is not tanned and dark skin is not lightened.
+ */
+const SKIN_TONE_LIMITS = [
+  ['Porcelain', 1.06],
+  ['Ivory', 1.3],
+  ['Peach', 1.6],
+  ['Sand', 2.05],
+  ['Honey', 2.4],
+  ['Golden', 2.65],
+  ['Bronze', 3.0],
+  ['Sienna', 3.7],
+  ['Umber', 4.25],
+  ['Mahogany', 4.65],
+] as const;
+
+/** The measured colour chooses within a class. Without one, the first applies. */
+const HAIR_COLOR_NAMES: Record<TraitClass<'hairColor'>, string[]> = {
+  black: ['Black', 'Soft black'],
+  darkBrown: ['Dark brown', 'Ash brown'],
+  lightBrown: ['Light ash brown', 'Ash brown', 'Chestnut', 'Brown'],
+  red: ['Auburn', 'Ginger'],
+  blonde: ['Dark blonde', 'Ash blonde', 'Blonde', 'Pale blonde'],
+  grey: ['Grey', 'Salt and pepper', 'Greying brown', 'Silver', 'White'],
+  dyed: ['Pink'],
+};
+
+export function getPaletteColor(palette: readonly PaletteColor[], colorName: string): string {
+  const entry = palette.find(({ name }) => name === colorName);
+  if (!entry) throw new RangeError(`colorName ${colorName} is not in the palette`);
+  return entry.color;
+}
+
+export function selectSkinColor(probabilities: TraitProbabilities['skinTone']): string {
+  const meanTone = sum(Object.entries(probabilities), ([tone, share]) => Number(tone) * share);
+  return getPaletteColor(SKIN_COLORS, classifyValue(meanTone, SKIN_TONE_LIMITS, 'Ebony'));
+}
+
+/** Dyed hair takes `measuredColor` itself. */
+export function selectHairColor(
+  colorClass: TraitClass<'hairColor'>,
+  measuredColor: Oklab | null,
+): string {
+  const colors = HAIR_COLOR_NAMES[colorClass].map((name) => getPaletteColor(HAIR_COLORS, name));
+  if (!measuredColor) return colors[0];
+  return colorClass === 'dyed'
+    ? formatFabricColor(measuredColor)
+    : findNearestColor(colors, measuredColor);
+}
