@@ -1,29 +1,31 @@
-import React, { useDeferredValue, useState } from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FilmSceneName } from '../../../common/film/filmPlace';
 import { getCoverScale } from '../../../components/pixelScale';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { SelectableTile } from '../../../components/SelectableTile';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { SCENE_LABELS } from '../../../constants/sceneLabels';
 import type { Theme } from '../../../constants/theme';
 import type { FilmScene } from '../../../utils/diary/filmPictures';
 import { useThemedStyles } from '../../../utils/theme';
 import { FilmSceneView, getSceneWidth } from './FilmSceneView';
 
-const THUMBNAIL_SIZE = { width: 80, height: 52 };
+const THUMBNAIL_WIDTH = 80;
+/** Fits the longest label at the largest text size of a tile. */
+const LARGE_TEXT_THUMBNAIL_WIDTH = 104;
+const THUMBNAIL_HEIGHT = 56;
 
-/** A scene is drawn after the urgent update, which shows the film itself. */
+/** The scene's full width. It is drawn in whole device pixels, and then reduced to fit. */
 const SceneThumbnail: React.FC<{ scene: FilmScene }> = ({ scene }) => {
   const styles = useThemedStyles(createStyles);
-  const drawnScene = useDeferredValue<FilmScene | null>(scene, null);
+  const width = useIsTextLarge() ? LARGE_TEXT_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
+  const scale = getCoverScale(width, getSceneWidth(scene));
   return (
-    <View style={styles.thumbnail}>
-      {drawnScene && (
-        <FilmSceneView
-          scene={drawnScene}
-          scale={getCoverScale(THUMBNAIL_SIZE.width, getSceneWidth(drawnScene))}
-        />
-      )}
+    <View style={[styles.thumbnail, { width }]}>
+      <View style={{ transform: [{ scale: width / (scale * getSceneWidth(scene)) }] }}>
+        <FilmSceneView scene={scene} scale={scale} />
+      </View>
     </View>
   );
 };
@@ -60,9 +62,8 @@ export const FilmScenePicker: React.FC<FilmScenePickerProps> = ({
               label={scene.name === 'own' ? 'Your scene' : SCENE_LABELS[scene.name]}
               isSelected={scene.name === selectedName}
               onPress={() => onSelect(scene.name)}
-              style={styles.tile}
             >
-              <SceneThumbnail key={scene.name} scene={scene} />
+              <SceneThumbnail scene={scene} />
             </SelectableTile>
           </View>
         )}
@@ -76,9 +77,8 @@ const createStyles = ({ colors, spacing }: Theme) =>
     row: { marginHorizontal: -spacing.lg },
     content: { paddingHorizontal: spacing.md },
     cell: { paddingHorizontal: spacing.xs },
-    tile: { minWidth: THUMBNAIL_SIZE.width },
     thumbnail: {
-      ...THUMBNAIL_SIZE,
+      height: THUMBNAIL_HEIGHT,
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',

@@ -1,7 +1,21 @@
-import { classifyRegion, findSubjects, isPerson } from '../embedded/findSubjects';
+import { UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
+import { ANALYSIS_SIZE_PX, classifyRegion, findSubjects, isPerson } from '../embedded/findSubjects';
 import { expandRectangle, type Rectangle, type Size } from '../image/geometry';
-import { findComponents, getBoundingRectangle, getImageIndex, type Region } from '../image/masks';
-import { decodePhoto, type RgbImage } from '../image/rgbImage';
+import {
+  findComponents,
+  getBoundingRectangle,
+  getImageIndex,
+  openMask,
+  readMask,
+  type Region,
+} from '../image/masks';
+import {
+  decodePhoto,
+  limitSize,
+  openRgbImage,
+  readRgbImage,
+  type RgbImage,
+} from '../image/rgbImage';
 import {
   getMaxScore,
   PARSER_INPUT_SIZE,
@@ -15,9 +29,9 @@ import { listScanWindows, type ScanPattern } from './scanWindows';
 const SEGMENTATION_SIZE_PX = 512;
 const CROP_MARGIN = 0.05;
 const HEAD_SCAN: ScanPattern = {
-  scales: [1, 0.5],
+  scales: [1, 0.56],
   aspectRatio: PARSER_INPUT_SIZE.width / PARSER_INPUT_SIZE.height,
-  overlap: 0.5,
+  overlap: 0.18,
 };
 export const FACE_LABELS = ['face', 'glasses'] as const;
 const HEAD_LABELS = [...FACE_LABELS, 'hair'] as const;
@@ -107,12 +121,18 @@ export async function segmentPeople(
   models: VisionModels,
   photo: Buffer,
 ): Promise<PeopleSegmentation> {
-  const image = await decodePhoto(photo, SEGMENTATION_SIZE_PX);
+  const fullImage = await decodePhoto(photo, UPLOAD_PHOTO_SIZE_PX);
+  // The foreground's input equals that of reading the photo's clothes, so both share one run.
+  const analysisImage = await readRgbImage(limitSize(openRgbImage(fullImage), ANALYSIS_SIZE_PX));
+  const image = await readRgbImage(limitSize(openRgbImage(analysisImage), SEGMENTATION_SIZE_PX));
   const { width, height } = image;
+  const foreground = await readMask(
+    openMask(await predictForeground(models, analysisImage)).resize(width, height, { fit: 'fill' }),
+  );
   const personMask = new Uint8Array(width * height);
   const faceMask = new Uint8Array(width * height);
 
-  const subjects = await findSubjects(models, image, await predictForeground(models, image));
+  const subjects = await findSubjects(models, image, foreground);
   for (const { region } of subjects.filter(isPerson)) {
     markRegion(personMask, region);
     const crop = expandRectangle(getBoundingRectangle(image, region), CROP_MARGIN, image);

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Size } from '../image/geometry';
 import { createFaceDetector, type FaceDetector } from './faceDetector';
+import { shareRuns } from './shareRuns';
 
 const U2NETP_SHA256 = '309c8469258dda742793dce0ebea8e6dd393174f89934733ecc8b14c76f4ddd8';
 
@@ -95,7 +96,7 @@ export function bindAbortSignal(models: VisionModels, signal: AbortSignal): Visi
       return model(...inputs);
     };
   return {
-    foreground: bindModel(models.foreground),
+    foreground: bindModel(shareRuns(models.foreground, signal)),
     classifier: bindModel(models.classifier),
     objectClassifier: bindModel(models.objectClassifier),
     parser: bindModel(models.parser),

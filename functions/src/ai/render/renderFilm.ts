@@ -16,7 +16,7 @@ import { enlargePixelArt } from './enlargePixelArt';
 function encodeOpaquePng(image: RgbaImage, widthPx: number): Promise<Buffer> {
   return enlargePixelArt(image, widthPx / image.width)
     .removeAlpha()
-    .png({ compressionLevel: 9 })
+    .png()
     .toBuffer();
 }
 
