@@ -60,7 +60,8 @@ export function drawBrows(context: DrawContext): void {
 }
 
 export function drawEyes(context: DrawContext): void {
-  const { traits, skin, expression } = context;
+  const { traits, skin } = context;
+  const expression = context.isBlinking ? 'sleepy' : context.expression;
   const preset = {
     ...EXPRESSION_PRESETS[expression],
     ...EYE_PRESETS[traits.eyeShape].eyesByExpression?.[expression],

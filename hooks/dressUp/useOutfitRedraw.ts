@@ -1,5 +1,5 @@
-import { redrawOutfit } from '../../stores/dressUp/saveOutfit';
 import { hasSameTraits } from '../../common/traitCorrections';
+import { redrawOutfit } from '../../stores/dressUp/saveOutfit';
 import type { GeneratedOutfit } from '../../types/records';
 import { hasSameBodyShape } from '../../utils/dressUp/hasSameBodyShape';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
