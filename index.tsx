@@ -15,6 +15,7 @@ import { createBillingServices } from './services/release/createBillingServices'
 import { createSocialServices } from './services/release/createSocialServices';
 import { parseReleaseConfig, readReleaseSettings } from './services/releaseConfig';
 import type { Services } from './services/Services';
+import { markSignIns } from './services/storage/signInMarkers';
 
 const config = parseReleaseConfig(readReleaseSettings());
 Sentry.init(createSentryOptions(config.sentryDsn, config.appInfo.version));
@@ -37,6 +38,7 @@ const services: Services = {
   ...createAccountServices(featureContext, config),
   ...createBillingServices(),
   ...createSocialServices(featureContext),
+  auth: markSignIns(baseServices.auth, baseServices.keyValueStore),
   reportError: (error) => void Sentry.captureException(error),
 };
 

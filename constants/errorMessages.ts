@@ -72,7 +72,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
     'That ZIP has a password or a compression we can’t open. Zip it again without one.',
   backupNewerFormat: 'That backup is from a newer Pixdrobe. Update the app first.',
   backupUnsafePath: 'That backup has a file outside its own folder, so we didn’t open it.',
-  backupTooLarge: 'That backup is too big. The limit is 4 GB.',
+  backupTooLarge: 'That file is too big. One part of a backup is 4 GB at most.',
 };
 
 export function getErrorMessage(error: unknown): string {

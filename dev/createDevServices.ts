@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { createServerServices } from '../services/firebase/createServerServices';
 import type { DeviceServices, Services } from '../services/Services';
+import { markSignIns } from '../services/storage/signInMarkers';
 import { createDevAccountServices } from './account/createDevAccountServices';
 import { createDevBillingServices } from './billing/createDevBillingServices';
 import { createBrowserConnectivity } from './browser/createBrowserConnectivity';
@@ -51,6 +52,7 @@ export async function createDevServices(settings: DevSettingsStore): Promise<Ser
     ...createDevAccountServices(featureContext),
     ...createDevBillingServices(featureContext),
     ...createDevSocialServices(featureContext),
+    auth: markSignIns(baseServices.auth, baseServices.keyValueStore),
     reportError: (error) => console.error(error),
   };
 }

@@ -1,25 +1,44 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import React, { useMemo } from 'react';
-import { useDeletionStatus, useIsDeletingAccount } from '../hooks/account/useAccountDeletion';
+import {
+  useDeletionStatus,
+  useIsAccountDeleted,
+  useIsDeletingAccount,
+} from '../hooks/account/useAccountDeletion';
+import { useRevokedSession } from '../hooks/account/useRevokedSession';
 import { useAccountStatus } from '../hooks/useAccount';
+import { SessionContext } from '../hooks/useSession';
 import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
 import { ChooseIdScreen } from '../screens/account/ChooseIdScreen';
 import { DeletionStatusScreen } from '../screens/account/DeletionStatusScreen';
 import { useTheme } from '../utils/theme';
+import { ClosedAccountNavigator } from './ClosedAccountNavigator';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
 
 const SignedInNavigator: React.FC = () => {
   const { status } = useAccountStatus();
   const isDeletingAccount = useIsDeletingAccount();
+  const isAccountDeleted = useIsAccountDeleted();
   if (status === 'ready') return <MainNavigator />;
   if (status !== 'missing') return <AccountLoadingScreen />;
-  return isDeletingAccount ? <DeletionStatusScreen /> : <ChooseIdScreen />;
+  if (isDeletingAccount) return <DeletionStatusScreen />;
+  return isAccountDeleted ? <ClosedAccountNavigator /> : <ChooseIdScreen />;
+};
+
+const VisitorNavigator: React.FC = () => {
+  const { session, dismiss } = useRevokedSession();
+  if (!session) return <OnboardingNavigator />;
+  return (
+    <SessionContext value={session}>
+      <ClosedAccountNavigator onSignIn={dismiss} />
+    </SessionContext>
+  );
 };
 
 const SignedOutNavigator: React.FC = () => {
   const { isErasing, hasFinished } = useDeletionStatus();
-  return isErasing || hasFinished ? <DeletionStatusScreen /> : <OnboardingNavigator />;
+  return isErasing || hasFinished ? <DeletionStatusScreen /> : <VisitorNavigator />;
 };
 
 interface RootNavigatorProps {

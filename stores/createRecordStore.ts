@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '../common/errors';
 import {
-  createRecordRepository,
+  isEdited,
   type CollectionDefinition,
+  type RecordVersion,
   type StoredRecord,
 } from '../services/storage/RecordRepository';
 import { createTaskQueue } from '../utils/createTaskQueue';
+import { createDeferringRepository } from './createDeferringRepository';
 import type { UserSession } from './UserSession';
 
 export type LoadStatus = 'loading' | 'ready' | 'failed';
@@ -17,14 +19,24 @@ export interface RecordState<Value> {
   unreadableCount: number;
 }
 
-/** Writes run in call order, after the first load. The state changes only once storage has. */
+/**
+ * Writes run in call order, after the first load, and stamp each edit with its time. The state
+ * changes only once storage has, except that a full disk defers deletions, changes of
+ * `serverFields` and `saveUrgentRecord`.
+ */
 export interface RecordStore<Value> extends StoreApi<RecordState<Value>> {
   reload(): Promise<void>;
   /** Resolves to the records once earlier loads and writes are done. Rejects if loading failed. */
   readRecords(): Promise<Value[]>;
+  /** `readRecords` with the time of each record's last edit. */
+  readVersions(): Promise<RecordVersion<Value>[]>;
   findRecord(id: string): Value | undefined;
   /** Runs `writeFiles`, then writes `record`. If either fails, the new files are deleted. */
   saveRecord(record: Value, writeFiles?: () => Promise<void>): Promise<void>;
+  /** Saves a record without files. On a full disk it is kept in memory until it fits. */
+  saveUrgentRecord(record: Value): Promise<void>;
+  /** Stores `versions` with their own edit times. An existing record keeps its `serverFields`. */
+  importVersions(versions: RecordVersion<Value>[]): Promise<void>;
   /** Merges changes into the latest version of the record. An absent `id` is ignored. */
   updateRecord(
     id: string,
@@ -43,8 +55,8 @@ export function createRecordStore<Value extends StoredRecord>(
   session: UserSession,
   collection: CollectionDefinition<Value>,
 ): RecordStore<Value> {
-  const { keyValueStore, reportError } = session.services;
-  const repository = createRecordRepository(keyValueStore, session.user.uid, collection);
+  const { reportError } = session.services;
+  const repository = createDeferringRepository(session, collection);
   const enqueue = createTaskQueue();
   const store = createStore<RecordState<Value>>(() => ({
     status: 'loading',
@@ -54,17 +66,20 @@ export function createRecordStore<Value extends StoredRecord>(
 
   // Indexes the state's `records`, so that a write runs no callback per record.
   let recordsById = new Map<string, Value>();
+  let editTimesById = new Map<string, number>();
 
   const findRecord = (id: string): Value | undefined => recordsById.get(id);
   const publishRecords = (): void => store.setState({ records: Array.from(recordsById.values()) });
 
   async function loadRecords(): Promise<void> {
     try {
-      const { records, unreadableKeys } = await repository.readAll();
+      const { versions, unreadableCount } = await repository.readAll();
+      const records = versions.map(({ record }) => record);
+      editTimesById = new Map(versions.map(({ record, editedAt }) => [record.id, editedAt]));
       recordsById = new Map(records.map((record) => [record.id, record]));
-      store.setState({ status: 'ready', records, unreadableCount: unreadableKeys.length });
-      if (unreadableKeys.length > 0) {
-        reportError(new Error(`${unreadableKeys.length} ${collection.name} records do not parse`));
+      store.setState({ status: 'ready', records, unreadableCount });
+      if (unreadableCount > 0) {
+        reportError(new Error(`${unreadableCount} ${collection.name} records do not parse`));
       }
     } catch (error) {
       // A repeated failure must not notify: a subscriber that reads the store would retry forever.
@@ -95,16 +110,34 @@ export function createRecordStore<Value extends StoredRecord>(
     }
   }
 
+  const getEditTime = (id: string): number => editTimesById.get(id) ?? 0;
+
+  async function storeVersion(version: RecordVersion<Value>, isDeferrable: boolean): Promise<void> {
+    const { id } = version.record;
+    await repository.writeVersion(id, version, isDeferrable);
+    recordsById.set(id, version.record);
+    editTimesById.set(id, version.editedAt);
+  }
+
+  function storeRecord(record: Value, isUrgent = false): Promise<void> {
+    const previousRecord = findRecord(record.id);
+    if (previousRecord && !isEdited(collection, previousRecord, record)) {
+      return storeVersion({ record, editedAt: getEditTime(record.id) }, true);
+    }
+    // An edit is newer than the version that it changes, even if this phone's clock is behind.
+    const editedAt = Math.max(Date.now(), getEditTime(record.id) + 1);
+    return storeVersion({ record, editedAt }, isUrgent);
+  }
+
   async function writeRecord(record: Value, writeFiles?: () => Promise<void>): Promise<void> {
     const previousRecord = findRecord(record.id);
     try {
       await writeFiles?.();
-      await repository.writeRecord(record);
+      await storeRecord(record);
     } catch (error) {
       await deleteUnusedFiles(record);
       throw error;
     }
-    recordsById.set(record.id, record);
     publishRecords();
     if (previousRecord) await deleteUnusedFiles(previousRecord);
   }
@@ -112,12 +145,29 @@ export function createRecordStore<Value extends StoredRecord>(
   async function updateRecords(ids: string[], changes: Partial<Value>): Promise<void> {
     try {
       for (const record of ids.flatMap((id) => findRecord(id) ?? [])) {
-        const changedRecord = { ...record, ...changes };
-        await repository.writeRecord(changedRecord);
-        recordsById.set(record.id, changedRecord);
+        await storeRecord({ ...record, ...changes });
       }
     } finally {
       publishRecords();
+    }
+  }
+
+  async function importVersions(versions: RecordVersion<Value>[]): Promise<void> {
+    const replacedRecords = versions.flatMap(({ record }) => findRecord(record.id) ?? []);
+    try {
+      for (const { record, editedAt } of versions) {
+        const serverEntries = Object.entries(findRecord(record.id) ?? {}).filter(([name]) =>
+          collection.serverFields?.includes(name),
+        );
+        await storeVersion(
+          { record: { ...record, ...Object.fromEntries(serverEntries) }, editedAt },
+          false,
+        );
+      }
+    } finally {
+      // An imported record can replace an unreadable one, which only a load counts.
+      await loadRecords();
+      for (const record of replacedRecords) await deleteUnusedFiles(record);
     }
   }
 
@@ -125,7 +175,7 @@ export function createRecordStore<Value extends StoredRecord>(
     const deletedRecords: Value[] = [];
     try {
       for (const record of ids.flatMap((id) => findRecord(id) ?? [])) {
-        await repository.deleteRecord(record.id);
+        await repository.writeVersion(record.id, null, true);
         recordsById.delete(record.id);
         deletedRecords.push(record);
       }
@@ -142,6 +192,15 @@ export function createRecordStore<Value extends StoredRecord>(
     findRecord,
     reload: () => enqueue(loadRecords),
     readRecords: () => enqueueLoaded(() => Promise.resolve(store.getState().records)),
+    readVersions: () =>
+      enqueueLoaded(() =>
+        Promise.resolve(
+          store.getState().records.map((record) => ({ record, editedAt: getEditTime(record.id) })),
+        ),
+      ),
+    saveUrgentRecord: (record) =>
+      enqueueLoaded(() => storeRecord(record, true).then(publishRecords)),
+    importVersions: (versions) => enqueueLoaded(() => importVersions(versions)),
     saveRecord: (record, writeFiles) => enqueueLoaded(() => writeRecord(record, writeFiles)),
     updateRecord: (id, changes, writeFiles) =>
       enqueueLoaded(async () => {

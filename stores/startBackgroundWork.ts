@@ -1,3 +1,4 @@
+import { sweepOrphanFiles } from './account/sweepOrphanFiles';
 import { createAccountStore } from './accountStore';
 import { runBatch } from './addItem/runBatch';
 import { resumeAiJobs } from './aiJobs/resumeAiJobs';
@@ -23,6 +24,7 @@ function runWhenAccountIsReady(session: UserSession, startWork: () => void): voi
 export function startBackgroundWork(session: UserSession): void {
   resumeAiJobs(session).catch(session.services.reportError);
   runBatch(session);
+  sweepOrphanFiles(session).catch(session.services.reportError);
   // The server refuses these requests from a user who has not claimed a handle.
   runWhenAccountIsReady(session, () => {
     const purchaseStore = session.getStore(createPurchaseStore);

@@ -67,3 +67,15 @@ export function useIsDeletingAccount(): boolean {
   const { pendingUids } = useDeletionStatus();
   return account !== null && pendingUids.includes(uid);
 }
+
+/** True once the account that this phone knew is gone from the server. */
+export function useIsAccountDeleted(): boolean {
+  const { status, account } = useSessionState(createAccountStore);
+  return status === 'missing' && account !== null;
+}
+
+export function useLocalDataErasure(): AsyncAction<[]> {
+  const { uid } = useSession().user;
+  const { deletion } = useAppStores();
+  return useAsyncAction(() => deletion.eraseLocalData(uid));
+}

@@ -9,13 +9,14 @@ export interface BackupTask<Result> {
   isRunning: boolean;
   /** From 0 to 1; null until the task first reports. */
   progress: number | null;
+  /** The result of the last run that had one. */
   result: Result | null;
   errorMessage: string | null;
 }
 
 /** Runs a long task that the user can cancel. Unmounting cancels it. A null result is no outcome. */
 export function useBackupTask<Result>(
-  runTask: (controls: TaskControls) => Promise<Result | null>,
+  runTask: (controls: TaskControls, previousResult: Result | null) => Promise<Result | null>,
 ): BackupTask<Result> {
   const { haptics } = useServices();
   const controllerRef = useRef<AbortController | null>(null);
@@ -26,9 +27,10 @@ export function useBackupTask<Result>(
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     try {
-      const outcome = await runTask({ signal, onProgress: setProgress });
+      const outcome = await runTask({ signal, onProgress: setProgress }, result);
+      if (!outcome) return;
       setResult(outcome);
-      if (outcome) haptics.playEffect('success');
+      haptics.playEffect('success');
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import { writeBackupArchive, type ExportedBackup } from '../../stores/account/writeBackupArchive';
-import { restoreBackup, type RestoreSummary } from '../../stores/account/restoreBackup';
+import type { AvatarConflict } from '../../stores/account/mergeCollections';
+import { restoreBackup } from '../../stores/account/restoreBackup';
 import { createAvatarStore } from '../../stores/recordStores';
+import type { Avatar } from '../../types/records';
+import type { RestoreSummary } from '../../utils/account/describeRestore';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useItems, useOutfits, useRecords, useSnaps, useStickers } from '../useRecords';
 import { useSession } from '../useSession';
 import { useBackupTask, type BackupTask } from './useBackupTask';
+
+export type { ExportedBackup };
 
 const ZIP_MIME_TYPE = 'application/zip';
 /** Android's storage providers label a ZIP file with any of these. */
@@ -17,37 +22,61 @@ const PICKED_MIME_TYPES = [
 
 interface BackupExport extends BackupTask<ExportedBackup> {
   share: AsyncAction<[string]>;
-  /** True once the share sheet has opened. It does not report whether the user saved the file. */
+  /** True once the share sheet has opened for the result. It does not report whether the user saved the file. */
   hasShared: boolean;
 }
 
+/** Each `start` makes the next part, in place of the previous one. */
 export function useBackupExport(): BackupExport {
   const session = useSession();
-  const [hasShared, setHasShared] = useState(false);
-  const task = useBackupTask((controls) => {
+  const [sharedUri, setSharedUri] = useState<string | null>(null);
+  const task = useBackupTask<ExportedBackup>((controls, previousPart) => {
     controls.onProgress(0);
-    return writeBackupArchive(session, controls);
+    return writeBackupArchive(session, controls, previousPart);
   });
   const share = useAsyncAction(async (uri: string) => {
     await session.services.sharing.shareFile(uri, ZIP_MIME_TYPE);
-    setHasShared(true);
+    setSharedUri(uri);
   });
-  return { ...task, share, hasShared };
+  return { ...task, share, hasShared: task.result?.uri === sharedUri };
 }
 
-export function useBackupRestore(): BackupTask<RestoreSummary> {
+export interface AvatarQuestion extends AvatarConflict {
+  answer: (avatar: Avatar) => void;
+}
+
+interface BackupRestore extends BackupTask<RestoreSummary> {
+  /** Set while the restore waits for the user's choice. */
+  avatarQuestion: AvatarQuestion | null;
+}
+
+export function useBackupRestore(): BackupRestore {
   const session = useSession();
   const { archiveFiles, reportError, sharing } = session.services;
-  return useBackupTask(async (controls) => {
+  const [avatarQuestion, setAvatarQuestion] = useState<AvatarQuestion | null>(null);
+
+  const askForAvatar = (conflict: AvatarConflict, signal: AbortSignal): Promise<Avatar> =>
+    new Promise<Avatar>((answer, reject) => {
+      const cancel = (): void => reject(new Error('The task was cancelled'));
+      if (signal.aborted) cancel();
+      signal.addEventListener('abort', cancel);
+      setAvatarQuestion({ ...conflict, answer });
+    }).finally(() => setAvatarQuestion(null));
+
+  const task = useBackupTask<RestoreSummary>(async (controls) => {
     const file = await sharing.pickFile(PICKED_MIME_TYPES);
     if (!file) return null;
     controls.onProgress(0);
     try {
-      return await restoreBackup(session, file.uri, controls);
+      return await restoreBackup(session, file.uri, {
+        ...controls,
+        chooseAvatar: (conflict) => askForAvatar(conflict, controls.signal),
+      });
     } finally {
       await archiveFiles.deletePickedCopy(file.uri).catch(reportError);
     }
   });
+  return { ...task, avatarQuestion };
 }
 
 /** The number of records on this phone, by collection name. */

@@ -26,3 +26,19 @@ it('leaves a shared backup without asking', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
+
+it('makes a big backup part by part, and asks before leaving it incomplete', async () => {
+  const device = await openSettings(createFullDevice());
+  const paths = ['users/mia/items/tee.png', 'users/mia/items/jeans.png'];
+  const files = paths.map((path) => ({ path, byteCount: 1.5e9 }));
+  jest.spyOn(device.services.fileStore, 'listFiles').mockResolvedValue(files);
+  await pressControl('Export all data');
+  await pressControl('Make a backup');
+  await pressControl('Save or share');
+  await pressControl('Make part 2');
+  await screen.findByText('Part 2 of 2 is ready');
+
+  await pressControl('Done');
+
+  expect(await screen.findByText(/You’ve saved 1 of 2 parts/)).toBeOnTheScreen();
+});

@@ -1,71 +1,80 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { Button } from '../../components/Button';
-import { InlineMessage } from '../../components/InlineMessage';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { StateView } from '../../components/StateView';
 import { useBackupExport, useRecordCounts } from '../../hooks/account/useBackups';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { ScreenProps } from '../../types/navigation';
-import { formatByteCount, formatRecordCounts } from '../../utils/account/describeBackup';
+import type { BackupPart } from '../../utils/account/backupFormat';
+import { formatRecordCounts } from '../../utils/account/describeBackup';
 import { BackupTaskFrame } from './components/BackupTaskFrame';
+import { ExportedPart } from './components/ExportedPart';
 
-export const ExportDataScreen: React.FC<ScreenProps<'ExportData'>> = ({ navigation }) => {
+function describeUnsavedParts({ number, count }: BackupPart, hasShared: boolean): string | null {
+  const savedCount = hasShared ? number : number - 1;
+  if (savedCount === count) return null;
+  return count === 1
+    ? 'Your backup isn’t saved anywhere yet. Tap Save or share to keep it.'
+    : `You’ve saved ${savedCount} of ${count} parts. Without the rest, your backup is incomplete.`;
+}
+
+export const ExportDataScreen: React.FC = () => {
+  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { share, hasShared, ...task } = useBackupExport();
+  // Starting the next part deletes this one's file.
+  const [replacedUri, setReplacedUri] = useState<string | null>(null);
   const recordSummary = formatRecordCounts(useRecordCounts());
   return (
     <BackupTaskFrame
       title="Export all data"
       task={task}
-      hasUnsavedResult={task.result !== null && !hasShared}
+      unsavedMessage={task.result && describeUnsavedParts(task.result.part, hasShared)}
       startLabel="Make a backup"
       startIcon="download-outline"
       progressTitle="Packing your closet"
       banner={!isOnline && <OfflineBanner message="Account details will be left out." />}
-      renderResult={({ uri, fileName, byteCount, hasServerData }) => ({
-        content: (
-          <>
-            <StateView
-              isAlert
-              illustration="empty-snaps"
-              title="Your backup is ready"
-              message="Save it somewhere off this phone, like your cloud drive or a computer."
-            />
-            {!hasServerData && (
-              <InlineMessage
-                tone="warning"
-                message="We couldn’t reach our server, so it has your closet but not your account details."
+      renderResult={(backup) => ({
+        content: <ExportedPart backup={backup} />,
+        actions:
+          hasShared && backup.part.number < backup.part.count ? (
+            <>
+              <Button
+                icon="download-outline"
+                label={`Make part ${backup.part.number + 1}`}
+                onPress={() => {
+                  setReplacedUri(backup.uri);
+                  task.start();
+                }}
               />
-            )}
-            <ListGroup>
-              <ListRow
-                icon="archive-outline"
-                title={fileName}
-                subtitle={formatByteCount(byteCount)}
+              {replacedUri !== backup.uri && (
+                <Button
+                  variant="text"
+                  label="Save this part again"
+                  onPress={() => share.run(backup.uri)}
+                />
+              )}
+            </>
+          ) : (
+            <>
+              <Button
+                icon="share-outline"
+                label="Save or share"
+                isBusy={share.isRunning}
+                onPress={() => share.run(backup.uri)}
               />
-            </ListGroup>
-          </>
-        ),
-        actions: (
-          <>
-            <Button
-              icon="share-outline"
-              label="Save or share"
-              isBusy={share.isRunning}
-              onPress={() => share.run(uri)}
-            />
-            <Button variant="text" label="Done" onPress={() => navigation.goBack()} />
-          </>
-        ),
+              <Button variant="text" label="Done" onPress={() => navigation.goBack()} />
+            </>
+          ),
       })}
     >
       <StateView
         size="section"
         illustration="empty-closet"
         title="Take it all with you"
-        message="One ZIP file, up to 4&nbsp;GB, to keep safe or to open on a new phone."
+        message="A ZIP file to keep safe or to open on a new phone. A big closet comes in parts of 2&nbsp;GB."
       />
       <ListGroup>
         <ListRow

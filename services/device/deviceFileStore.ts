@@ -6,6 +6,7 @@ import { runStorageOperation } from './runStorageOperation';
 import { waitForDelay } from './timers';
 
 const CHUNK_BYTE_COUNT = 512 * 1024;
+const LISTED_FILES_PER_YIELD = 100;
 
 function getDocumentFile(path: string): File {
   return new File(Paths.document, path);
@@ -98,13 +99,17 @@ async function readChunks(
   }
 }
 
-function listFilesRecursively(directoryPath: string): FileEntry[] {
+async function listFilesRecursively(directoryPath: string): Promise<FileEntry[]> {
   const directory = new Directory(Paths.document, directoryPath);
-  if (!directory.exists) return [];
-  return directory.list().flatMap((entry) => {
+  const files: FileEntry[] = [];
+  for (const [index, entry] of (directory.exists ? directory.list() : []).entries()) {
     const path = `${directoryPath}/${entry.name}`;
-    return entry instanceof File ? { path, byteCount: entry.size } : listFilesRecursively(path);
-  });
+    if (entry instanceof File) files.push({ path, byteCount: entry.size });
+    else files.push(...(await listFilesRecursively(path)));
+    // Each size is a synchronous native call; yielding lets touches through.
+    if (index % LISTED_FILES_PER_YIELD === LISTED_FILES_PER_YIELD - 1) await waitForDelay(0);
+  }
+  return files;
 }
 
 export const deviceFileStore: FileStore = {

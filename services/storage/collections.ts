@@ -34,6 +34,7 @@ export const SNAP_COLLECTION: CollectionDefinition<Snap> = {
   name: 'snaps',
   schema: snapSchema,
   getFilePaths: (snap) => [snap.mediaPath, snap.thumbnailPath],
+  serverFields: ['visibility', 'remoteKey', 'likeCount'],
 };
 
 export const STICKER_COLLECTION: CollectionDefinition<Sticker> = {

@@ -6,8 +6,9 @@ import {
   STICKER_COLLECTION,
 } from '../../services/storage/collections';
 import type { CollectionDefinition, StoredRecord } from '../../services/storage/RecordRepository';
-import type { AiJobRecord } from '../../types/aiJobRecords';
+import type { AiJobRecord, BatchPhoto } from '../../types/aiJobRecords';
 import type { Snap } from '../../types/records';
+import { BATCH_PHOTO_COLLECTION, createBatchPhotoStore } from '../addItem/batchStores';
 import { AI_JOB_COLLECTION, createAiJobStore } from '../aiJobs/aiJobStores';
 import type { RecordStore } from '../createRecordStore';
 import {
@@ -25,19 +26,52 @@ import {
   createSnapStore,
   createStickerStore,
 } from '../recordStores';
-import type { StoreFactory } from '../UserSession';
+import { createSharedSnapStore } from '../social/sharedSnapStore';
+import {
+  createVisibilityChangeStore,
+  VISIBILITY_CHANGE_COLLECTION,
+  type VisibilityChange,
+} from '../social/sharingStores';
+import type { StoreFactory, UserSession } from '../UserSession';
 
 /** A restore unpacks into this directory of the user. No record's path can name it. */
 export const STAGING_DIRECTORY_NAME = '.restore';
 
 export interface BackupCollection extends CollectionDefinition<StoredRecord> {
-  createStore: StoreFactory<Pick<RecordStore<StoredRecord>, 'getState' | 'reload'>>;
+  createStore: StoreFactory<
+    Pick<
+      RecordStore<StoredRecord>,
+      'getState' | 'readVersions' | 'importVersions' | 'deleteRecords'
+    >
+  >;
+  /** The directory of the collection's files. By default it is `name`. */
+  directoryName?: string;
+  /** True if saving a record turns it into another collection's record with its ID. */
+  isPendingWork?: boolean;
   /** True if the backups of earlier releases lack the collection. */
   isOptional?: boolean;
   /** Returns `record` as a restore stores it, or null to leave it out. By default it is unchanged. */
-  prepareRecord?(record: StoredRecord): StoredRecord | null;
+  prepareRecord?(
+    record: StoredRecord,
+    session: UserSession,
+    exportedAt: number,
+  ): StoredRecord | null;
 }
 
+/** A publish is never restored, nor a withdrawal of a snap that was shared again since. */
+function prepareChange(
+  change: VisibilityChange,
+  session: UserSession,
+  exportedAt: number,
+): VisibilityChange | null {
+  const { documents } = session.getStore(createSharedSnapStore).getState();
+  const isSharedAgain = documents.some(
+    ({ id, publishedAt }) => id === change.id && publishedAt > exportedAt,
+  );
+  return change.visibility === 'private' && !isSharedAgain ? change : null;
+}
+
+/** Every collection that holds what the user made. Backups and the orphan sweep follow this list. */
 export const BACKUP_COLLECTIONS: BackupCollection[] = [
   { ...ITEM_COLLECTION, createStore: createItemStore },
   { ...OUTFIT_COLLECTION, createStore: createOutfitStore },
@@ -60,8 +94,26 @@ export const BACKUP_COLLECTIONS: BackupCollection[] = [
   {
     ...AI_JOB_COLLECTION,
     createStore: createAiJobStore,
+    directoryName: 'jobs',
+    isPendingWork: true,
     // A finished job is paid for and needs no server. Only its own phone can settle any other.
     prepareRecord: (job: AiJobRecord) => (job.phase === 'done' ? job : null),
+  },
+  {
+    ...BATCH_PHOTO_COLLECTION,
+    createStore: createBatchPhotoStore,
+    directoryName: 'batch',
+    isOptional: true,
+    isPendingWork: true,
+    // It waits on Add Item, so that a restore spends no tokens.
+    prepareRecord: (photo: BatchPhoto) =>
+      photo.photoPath ? { ...photo, attemptCount: 0, errorCode: null, isUnsent: true } : null,
+  },
+  {
+    ...VISIBILITY_CHANGE_COLLECTION,
+    createStore: createVisibilityChangeStore,
+    isOptional: true,
+    prepareRecord: prepareChange,
   },
 ];
 

@@ -30,6 +30,8 @@ export interface DeletionState {
 export interface DeletionStore extends StoreApi<DeletionState> {
   /** Deletes the signed-in user `uid` on the server, then signs out and erases the local data. */
   deleteAccount(uid: string, appleAuthorization?: AppleAuthorization): Promise<void>;
+  /** Erases this phone's data of `uid`, whose account was closed elsewhere. */
+  eraseLocalData(uid: string): Promise<void>;
   /** Finishes each interrupted deletion that the server carried out. */
   resumeDeletions(): Promise<void>;
   /** Resumes deletions at launch, on each change of user and on each reconnection. */
@@ -114,6 +116,7 @@ export function createDeletionStore(services: Services): DeletionStore {
   return {
     ...store,
     deleteAccount: (uid, authorization) => runSerially(() => deleteAccount(uid, authorization)),
+    eraseLocalData: (uid) => runSerially(() => eraseLocalData(uid)),
     resumeDeletions: () => runSerially(resumeDeletions),
     watchDeletions() {
       const unwatchUser = auth.watchUser((user) => {

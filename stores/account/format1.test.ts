@@ -121,10 +121,16 @@ describe.each(['backup-full.zip', 'backup-full-info-zip.zip'])('%s in format 1',
     );
   });
 
-  it('restores every file except those of unfinished work', async () => {
+  it('restores the queued withdrawal, and no queued publish', async () => {
+    const device = await restoreFixture();
+
+    expect(device.listRecords('visibilityChanges')).toMatchObject([{ visibility: 'private' }]);
+  });
+
+  it('restores every file except those of unfinished jobs', async () => {
     const unfinishedJobs = listStoredRecords('aiJobs').filter(({ phase }) => phase !== 'done');
     const expectedFiles = { ...storage.files };
-    for (const record of [...unfinishedJobs, ...listStoredRecords('batchPhotos')]) {
+    for (const record of unfinishedJobs) {
       delete expectedFiles[DIRECTORY_PREFIX + record.photoPath];
       delete expectedFiles[DIRECTORY_PREFIX + record.resultPath];
     }

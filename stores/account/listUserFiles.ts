@@ -11,3 +11,9 @@ export async function listUserFiles({ services, user }: UserSession): Promise<Fi
     .map(({ path, byteCount }) => ({ path: path.slice(directoryPath.length + 1), byteCount }))
     .filter(({ path }) => !path.startsWith(`${STAGING_DIRECTORY_NAME}/`));
 }
+
+export function deleteStagedFiles({ services, user }: UserSession): Promise<void> {
+  return services.fileStore.deleteDirectory(
+    `${getUserDirectoryPath(user.uid)}/${STAGING_DIRECTORY_NAME}`,
+  );
+}

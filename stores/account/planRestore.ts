@@ -1,81 +1,41 @@
-import { z } from 'zod';
 import { aiJobResultSchema, type AiJobResult } from '../../common/aiJobs';
 import { AppError } from '../../common/errors';
-import { createRecordRepository, type StoredRecord } from '../../services/storage/RecordRepository';
-import {
-  assertSafeRecord,
-  getFileEntryName,
-  getRecordsEntryName,
-} from '../../utils/account/backupFormat';
+import type { RecordVersion, StoredRecord } from '../../services/storage/RecordRepository';
+import { getFileEntryName } from '../../utils/account/backupFormat';
 import type { BackupArchive } from '../../utils/account/openBackupArchive';
 import { AI_JOB_COLLECTION } from '../aiJobs/aiJobStores';
 import type { UserSession } from '../UserSession';
 import { BACKUP_COLLECTIONS, listRecordPaths, type BackupCollection } from './backupCollections';
 import { listUserFiles } from './listUserFiles';
+import {
+  mergeCollections,
+  type AvatarChooser,
+  type CollectionMerge,
+  type CollectionSides,
+} from './mergeCollections';
+import { readArchiveVersions } from './readArchiveVersions';
 
 export interface RestorePlan {
-  /** The records whose IDs the phone does not have. */
-  additions: { collection: BackupCollection; records: StoredRecord[] }[];
+  merges: CollectionMerge[];
   /** Every file of the archive's records. */
   archivePaths: string[];
-  /** The files of `archivePaths` that the phone lacks and will use. */
+  /** The files of `archivePaths` that the phone lacks and will use, or that an update replaces. */
   requiredPaths: Set<string>;
   jobResultsById: Map<string, AiJobResult>;
 }
 
-async function readArchiveRecords(
-  archive: BackupArchive,
+function listPaths(
   collection: BackupCollection,
-): Promise<StoredRecord[]> {
-  const entryName = getRecordsEntryName(collection.name);
-  if (collection.isOptional && !archive.hasEntry(entryName)) return [];
-  const records = await archive.readJson(entryName, z.array(collection.schema));
-  for (const record of records) assertSafeRecord(record.id, listRecordPaths(collection, record));
-  return records.flatMap((record) =>
-    collection.prepareRecord ? (collection.prepareRecord(record) ?? []) : record,
-  );
+  versions: RecordVersion<StoredRecord>[],
+): string[] {
+  return versions.flatMap(({ record }) => listRecordPaths(collection, record));
 }
 
-async function readJobResults(
-  archive: BackupArchive,
-  jobs: StoredRecord[],
-): Promise<Map<string, AiJobResult>> {
-  const resultsById = new Map<string, AiJobResult>();
-  for (const { id, resultPath } of z.array(AI_JOB_COLLECTION.schema).parse(jobs)) {
-    if (!resultPath || archive.manifest.missingPaths.includes(resultPath)) continue;
-    resultsById.set(id, await archive.readJson(getFileEntryName(resultPath), aiJobResultSchema));
-  }
-  return resultsById;
-}
-
-/** Validates every record of `archive` and works out what a merge by ID adds. It writes nothing. */
-export async function planRestore(
-  session: UserSession,
-  archive: BackupArchive,
-): Promise<RestorePlan> {
-  const { keyValueStore } = session.services;
-  const additions: RestorePlan['additions'] = [];
-  const archivePaths = new Set<string>();
+/** Deleting a record deletes its files without regard to other collections. */
+function assertUnsharedPaths(allSides: CollectionSides[]): void {
   const collectionsByPath = new Map<string, BackupCollection>();
-  let jobResultsById = new Map<string, AiJobResult>();
-
-  for (const collection of BACKUP_COLLECTIONS) {
-    const listPaths = (records: StoredRecord[]): string[] =>
-      records.flatMap((record) => listRecordPaths(collection, record));
-    const repository = createRecordRepository(keyValueStore, session.user.uid, collection);
-    const { records: phoneRecords } = await repository.readAll();
-    const phoneIds = new Set(phoneRecords.map(({ id }) => id));
-    const archiveRecords = await readArchiveRecords(archive, collection);
-    let records = archiveRecords.filter(({ id }) => !phoneIds.has(id));
-    if (collection.name === AI_JOB_COLLECTION.name) {
-      jobResultsById = await readJobResults(archive, records);
-      records = records.filter(({ id }) => jobResultsById.has(id));
-    }
-    additions.push({ collection, records });
-
-    for (const path of listPaths(archiveRecords)) archivePaths.add(path);
-    for (const path of listPaths([...phoneRecords, ...records])) {
-      // Deleting a record deletes its files without regard to other collections.
+  for (const { collection, phoneVersions, archiveVersions } of allSides) {
+    for (const path of listPaths(collection, [...phoneVersions, ...archiveVersions])) {
       const owner = collectionsByPath.get(path) ?? collection;
       if (owner !== collection) {
         const message = `path "${path}" of ${collection.name} belongs to ${owner.name}`;
@@ -84,9 +44,56 @@ export async function planRestore(
       collectionsByPath.set(path, collection);
     }
   }
+}
 
-  for (const path of archive.manifest.missingPaths) archivePaths.delete(path);
-  const requiredPaths = new Set([...archivePaths].filter((path) => collectionsByPath.has(path)));
-  for (const { path } of await listUserFiles(session)) requiredPaths.delete(path);
-  return { additions, archivePaths: [...archivePaths], requiredPaths, jobResultsById };
+/** Reads the result of each job that `merge` adds, and drops the jobs whose result was lost. */
+async function takeJobResults(
+  archive: BackupArchive,
+  merge: CollectionMerge,
+): Promise<Map<string, AiJobResult>> {
+  const resultsById = new Map<string, AiJobResult>();
+  for (const { record } of merge.additions) {
+    const { id, resultPath } = AI_JOB_COLLECTION.schema.parse(record);
+    if (!resultPath || archive.manifest.missingPaths.includes(resultPath)) continue;
+    resultsById.set(id, await archive.readJson(getFileEntryName(resultPath), aiJobResultSchema));
+  }
+  merge.additions = merge.additions.filter(({ record }) => resultsById.has(record.id));
+  return resultsById;
+}
+
+/** Validates every record of `archive` and works out what a merge changes. It writes nothing. */
+export async function planRestore(
+  session: UserSession,
+  archive: BackupArchive,
+  chooseAvatar: AvatarChooser,
+): Promise<RestorePlan> {
+  const allSides: CollectionSides[] = [];
+  for (const collection of BACKUP_COLLECTIONS) {
+    const phoneVersions = await session.getStore(collection.createStore).readVersions();
+    const archiveVersions = await readArchiveVersions(session, archive, collection);
+    allSides.push({ collection, phoneVersions, archiveVersions });
+  }
+  assertUnsharedPaths(allSides);
+  const merges = await mergeCollections(allSides, chooseAvatar);
+  const jobMerge = merges.find(({ collection }) => collection.name === AI_JOB_COLLECTION.name);
+  const jobResultsById = jobMerge
+    ? await takeJobResults(archive, jobMerge)
+    : new Map<string, AiJobResult>();
+
+  const missingPaths = new Set(archive.manifest.missingPaths);
+  const archivePaths = [
+    ...new Set(allSides.flatMap((sides) => listPaths(sides.collection, sides.archiveVersions))),
+  ].filter((path) => !missingPaths.has(path));
+  const usedPaths = new Set([
+    ...allSides.flatMap(({ collection, phoneVersions }) => listPaths(collection, phoneVersions)),
+    ...merges.flatMap(({ collection, additions }) => listPaths(collection, additions)),
+  ]);
+  for (const { path } of await listUserFiles(session)) usedPaths.delete(path);
+  const updatedPaths = new Set(
+    merges.flatMap(({ collection, updates }) => listPaths(collection, updates)),
+  );
+  const requiredPaths = new Set(
+    archivePaths.filter((path) => usedPaths.has(path) || updatedPaths.has(path)),
+  );
+  return { merges, archivePaths, requiredPaths, jobResultsById };
 }

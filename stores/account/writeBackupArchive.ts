@@ -1,80 +1,25 @@
 import dayjs from 'dayjs';
 import { strToU8 } from 'fflate';
 import { exportAccountDataCallable } from '../../common/callables/accountData';
-import type { FileEntry } from '../../services/FileStore';
-import { createRecordRepository, getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import {
   assertWithinSizeLimit,
-  BACKUP_FORMAT_NAME,
-  BACKUP_FORMAT_VERSION,
   getFileEntryName,
-  getRecordsEntryName,
-  MANIFEST_ENTRY_NAME,
-  OTHER_VALUES_ENTRY_NAME,
   SERVER_DATA_ENTRY_NAME,
-  type BackupManifest,
+  type BackupPart,
 } from '../../utils/account/backupFormat';
 import { trackProgress, type TaskControls } from '../../utils/account/trackProgress';
 import { createZipWriter } from '../../utils/account/zip/createZipWriter';
 import type { UserSession } from '../UserSession';
-import { BACKUP_COLLECTIONS, listRecordPaths } from './backupCollections';
-import { listUserFiles } from './listUserFiles';
+import { planBackupPart, type BackupCursor, type BackupPartPlan } from './planBackupPart';
 
 /** An upper bound for the headers of one entry. */
 const ENTRY_OVERHEAD_BYTE_COUNT = 1024;
 
-export interface ExportedBackup {
+export interface ExportedBackup extends BackupCursor {
   uri: string;
   fileName: string;
   byteCount: number;
   hasServerData: boolean;
-}
-
-interface BackupContents {
-  jsonEntries: Map<string, unknown>;
-  files: FileEntry[];
-}
-
-/** Reads the raw value of each of the user's keys that is not in `exportedKeys`, by relative key. */
-async function readOtherValues(
-  { services: { keyValueStore }, user }: UserSession,
-  exportedKeys: Set<string>,
-): Promise<Record<string, string | null>> {
-  const prefix = getUserKeyPrefix(user.uid);
-  const keys = (await keyValueStore.listKeys(prefix))
-    .map((key) => key.slice(prefix.length))
-    .filter((key) => !exportedKeys.has(key));
-  const values = await keyValueStore.readValues(keys.map((key) => prefix + key));
-  return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
-}
-
-async function readDeviceContents(session: UserSession): Promise<BackupContents> {
-  const { appInfo, keyValueStore } = session.services;
-  const jsonEntries = new Map<string, unknown>();
-  const exportedKeys = new Set<string>();
-  const missingPaths = new Set<string>();
-  for (const collection of BACKUP_COLLECTIONS) {
-    const repository = createRecordRepository(keyValueStore, session.user.uid, collection);
-    const { records } = await repository.readAll();
-    jsonEntries.set(getRecordsEntryName(collection.name), records);
-    for (const record of records) {
-      exportedKeys.add(`${collection.name}/${record.id}`);
-      for (const path of listRecordPaths(collection, record)) missingPaths.add(path);
-    }
-  }
-  const files = await listUserFiles(session);
-  for (const { path } of files) missingPaths.delete(path);
-
-  const manifest: BackupManifest = {
-    format: BACKUP_FORMAT_NAME,
-    version: BACKUP_FORMAT_VERSION,
-    appVersion: appInfo.version,
-    createdAt: Date.now(),
-    missingPaths: [...missingPaths],
-  };
-  jsonEntries.set(MANIFEST_ENTRY_NAME, manifest);
-  jsonEntries.set(OTHER_VALUES_ENTRY_NAME, await readOtherValues(session, exportedKeys));
-  return { jsonEntries, files };
 }
 
 /** Resolves to null offline or when the call fails, since the device's data is the only copy. */
@@ -89,19 +34,19 @@ function fetchServerData({ services }: UserSession, signal: AbortSignal): Promis
   });
 }
 
-/**
- * Writes everything of the user to a ZIP in the cache directory, one chunk at a time, in place of
- * earlier exports. Rejects with 'backupTooLarge'.
- */
-export async function writeBackupArchive(
+function createFileName({ number, count }: BackupPart): string {
+  const suffix = count > 1 ? `-part-${number}-of-${count}` : '';
+  return `pixdrobe-backup-${dayjs().format('YYYY-MM-DD')}${suffix}.zip`;
+}
+
+/** Resolves to the URI of the ZIP. */
+async function writeZip(
   session: UserSession,
+  fileName: string,
+  { jsonEntries, files }: BackupPartPlan,
   controls: TaskControls,
-): Promise<ExportedBackup> {
+): Promise<string> {
   const { archiveFiles, fileStore } = session.services;
-  const serverData = await fetchServerData(session, controls.signal);
-  const hasServerData = serverData !== null;
-  const { jsonEntries, files } = await readDeviceContents(session);
-  if (serverData) jsonEntries.set(SERVER_DATA_ENTRY_NAME, serverData);
   const jsonFiles = [...jsonEntries].map(([name, value]) => ({
     name,
     bytes: strToU8(JSON.stringify(value)),
@@ -116,7 +61,6 @@ export async function writeBackupArchive(
   const countBytes = trackProgress(contentByteCount, controls);
 
   await archiveFiles.deleteExports();
-  const fileName = `pixdrobe-backup-${dayjs().format('YYYY-MM-DD')}.zip`;
   const fileWriter = await fileStore.openTemporaryWriter(fileName);
   const zipWriter = createZipWriter((chunk) => {
     countBytes(chunk.length);
@@ -136,6 +80,27 @@ export async function writeBackupArchive(
     await fileWriter.abort();
     throw error;
   }
-  const uri = await fileWriter.close();
-  return { uri, fileName, byteCount: await fileStore.getByteCount(uri), hasServerData };
+  return fileWriter.close();
+}
+
+/**
+ * Writes the part after `previousPart`, or the first, to a ZIP in the cache directory, one chunk at
+ * a time and in place of earlier exports. Each part restores alone.
+ */
+export async function writeBackupArchive(
+  session: UserSession,
+  controls: TaskControls,
+  previousPart: ExportedBackup | null = null,
+): Promise<ExportedBackup> {
+  const serverData = previousPart ? null : await fetchServerData(session, controls.signal);
+  return session.files.retainFiles(async () => {
+    const plan = await planBackupPart(session, previousPart);
+    const { part, exportedKeys, jsonEntries } = plan;
+    if (serverData) jsonEntries.set(SERVER_DATA_ENTRY_NAME, serverData);
+    const fileName = createFileName(part);
+    const uri = await writeZip(session, fileName, plan, controls);
+    const byteCount = await session.services.fileStore.getByteCount(uri);
+    const hasServerData = previousPart?.hasServerData ?? serverData !== null;
+    return { uri, fileName, byteCount, hasServerData, part, exportedKeys };
+  });
 }

@@ -1,3 +1,4 @@
+import { getErrorCode } from '../../common/errors';
 import { applyItemChanges, type ItemChanges } from '../../utils/closet/applyItemChanges';
 import { listOutfitsWithItems } from '../../utils/closet/closetQuery';
 import { createItemStore, createOutfitStore } from '../recordStores';
@@ -33,8 +34,13 @@ export async function deleteItems(session: UserSession, itemIds: string[]): Prom
   await itemStore.deleteRecords(itemIds);
   const deletedIds = new Set(itemIds);
   for (const { id: outfitId } of listOutfitsWithItems(outfits, itemIds)) {
-    await outfitStore.updateRecord(outfitId, (outfit) => ({
-      itemIds: outfit.itemIds.filter((id) => !deletedIds.has(id)),
-    }));
+    await outfitStore
+      .updateRecord(outfitId, (outfit) => ({
+        itemIds: outfit.itemIds.filter((id) => !deletedIds.has(id)),
+      }))
+      .catch((error: unknown) => {
+        // Deleting needs no free space.
+        if (getErrorCode(error) !== 'diskFull') throw error;
+      });
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ErrorCode } from '../../common/errors';
+import type { CollectionDefinition } from '../../services/storage/RecordRepository';
 import { visibilitySchema } from '../../types/records';
 import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
@@ -18,12 +19,14 @@ const visibilityChangeSchema = z.object({
 });
 export type VisibilityChange = z.infer<typeof visibilityChangeSchema>;
 
+export const VISIBILITY_CHANGE_COLLECTION: CollectionDefinition<VisibilityChange> = {
+  name: 'visibilityChanges',
+  schema: visibilityChangeSchema,
+  getFilePaths: () => [],
+};
+
 export function createVisibilityChangeStore(session: UserSession): RecordStore<VisibilityChange> {
-  return createRecordStore(session, {
-    name: 'visibilityChanges',
-    schema: visibilityChangeSchema,
-    getFilePaths: () => [],
-  });
+  return createRecordStore(session, VISIBILITY_CHANGE_COLLECTION);
 }
 
 /** The state of the last attempt to send a snap's change. */

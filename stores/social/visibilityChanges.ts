@@ -1,3 +1,4 @@
+import { getErrorCode } from '../../common/errors';
 import type { SharedSnap } from '../../common/social';
 import type { Snap, Visibility } from '../../types/records';
 import { createSnapStore } from '../recordStores';
@@ -45,7 +46,15 @@ async function queueChange(
 
   const changeId = session.services.createId();
   setSharingAttempt(session, snapId, undefined);
-  await changeStore.saveRecord({ id: snapId, changeId, visibility, revision: null, isExposed });
+  const change = { id: snapId, changeId, visibility, revision: null, isExposed };
+  try {
+    await changeStore.saveRecord(change);
+  } catch (error) {
+    if (visibility !== 'private' || getErrorCode(error) !== 'diskFull') throw error;
+    // A stored publish must go, because a restart would send it in place of this withdrawal.
+    await changeStore.deleteRecord(snapId);
+    await changeStore.saveUrgentRecord(change);
+  }
 }
 
 /** Stores the choice and queues it for the server, in place of any earlier one. */

@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { getAccountPath } from '../../common/firestorePaths';
+import { DEFAULT_AVATAR_TRAITS } from '../../common/sprite/defaultAvatar';
 import type { FakeDeviceSignIn } from '../../dev/account/fakeDeviceSignIn';
 import { openSettings, saveBackup } from '../acceptance/support/accountSteps';
 import { pressButton } from '../acceptance/support/controlSteps';
@@ -89,6 +93,41 @@ test('account: export and restore', async ({ page, device, openApp, openSecondDe
   await captureScreen(newDevice.page, 'account-restore-refused');
   await newDevice.pickFiles(chooseButton, backupPath);
   await captureHeading(newDevice.page, 'Your closet is back', 'restore-done');
+});
+
+test('account: two avatars, then a deletion on another phone', async ({
+  page,
+  device,
+  openApp,
+  server,
+}) => {
+  const user = await openApp({ hasDemoData: true });
+  await openSettings(page);
+  await pressButton(page, 'Export all data');
+  await pressButton(page, 'Make a backup');
+  const entries = unzipSync(readFileSync(await saveBackup(page)));
+  const editEntry = (name: string, edit: (value: any) => unknown) =>
+    (entries[name] = strToU8(JSON.stringify(edit(JSON.parse(strFromU8(entries[name]))))));
+  editEntry('records/avatars.json', ([avatar]) => [
+    { ...avatar, id: 'other', traits: DEFAULT_AVATAR_TRAITS },
+  ]);
+  editEntry('manifest.json', (manifest) => ({ ...manifest, part: { ...manifest.part, count: 3 } }));
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Restore from a backup');
+  await device.pickFiles(page.getByRole('button', { name: 'Choose a backup' }), {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(zipSync(entries)),
+  });
+  await captureHeading(page, 'Which one is you?', 'restore-avatar');
+  await pressButton(page, 'Use this avatar');
+  await captureHeading(page, 'Parts 2 and 3 are still missing', 'restore-parts');
+
+  await server.context.firestore.doc(getAccountPath(user.uid)).delete();
+  await captureHeading(page, 'This account was deleted', 'closed');
+  await server.context.auth.deleteUser(user.uid);
+  await page.reload();
+  await captureHeading(page, 'You were signed out', 'revoked');
 });
 
 test('account: deletion', async ({ page, openApp }) => {

@@ -9,7 +9,14 @@ const RECORD_NOUNS = {
   stickers: 'sticker',
   avatars: 'avatar',
   aiJobs: 'unsaved AI picture',
+  batchPhotos: 'waiting photo',
+  reminderSettings: 'reminder',
 };
+
+/** Joins one or more `phrases` as "a, b and c". */
+export function joinPhrases(phrases: string[]): string {
+  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
+}
 
 /** Formats counts by collection name as "24 items, 3 outfits and 1 snap"; null when all are 0. */
 export function formatRecordCounts(recordCounts: Record<string, number>): string | null {
@@ -17,8 +24,7 @@ export function formatRecordCounts(recordCounts: Record<string, number>): string
     .filter(([name]) => recordCounts[name] > 0)
     // A no-break space keeps each count with its noun.
     .map(([name, noun]) => formatCount(recordCounts[name], noun).replace(' ', '\u00A0'));
-  const lastPhrase = phrases.pop() ?? null;
-  return phrases.length > 0 ? `${phrases.join(', ')} and ${lastPhrase}` : lastPhrase;
+  return phrases.length > 0 ? joinPhrases(phrases) : null;
 }
 
 /** Formats 2_400_000 as "2.4 MB", in the decimal units that phones show. */

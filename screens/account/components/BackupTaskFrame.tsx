@@ -21,7 +21,6 @@ const RUNNING_TASK_PROMPT = {
 };
 const UNSAVED_RESULT_PROMPT = {
   title: 'Leave without saving?',
-  message: 'Your backup isn’t saved anywhere yet. Tap Save or share to keep it.',
   confirmLabel: 'Leave anyway',
   cancelLabel: 'Stay',
   isDestructive: true,
@@ -35,8 +34,8 @@ interface BackupStep {
 interface BackupTaskFrameProps<Result> {
   title: string;
   task: BackupTask<Result>;
-  /** True while leaving would lose the result. */
-  hasUnsavedResult?: boolean;
+  /** Set while leaving would lose the result: says what is not saved yet. */
+  unsavedMessage?: string | null;
   startLabel: string;
   startIcon: IconName;
   progressTitle: string;
@@ -51,7 +50,7 @@ interface BackupTaskFrameProps<Result> {
 export function BackupTaskFrame<Result>({
   title,
   task,
-  hasUnsavedResult = false,
+  unsavedMessage,
   startLabel,
   startIcon,
   progressTitle,
@@ -60,10 +59,9 @@ export function BackupTaskFrame<Result>({
   children,
 }: BackupTaskFrameProps<Result>): React.ReactElement {
   const navigation = useAppNavigation();
-  const leaveGuard = useLeaveGuard(task.progress !== null || hasUnsavedResult);
+  const leaveGuard = useLeaveGuard(task.progress !== null || Boolean(unsavedMessage));
 
   function renderStep(): BackupStep {
-    if (task.result) return renderResult(task.result);
     if (task.progress !== null) {
       return {
         content: (
@@ -82,18 +80,11 @@ export function BackupTaskFrame<Result>({
         actions: <Button variant="text" label="Cancel" onPress={task.cancel} />,
       };
     }
+    if (task.result) return renderResult(task.result);
     return {
       content: children,
       actions: (
-        <>
-          {task.errorMessage && <InlineMessage message={task.errorMessage} style={styles.error} />}
-          <Button
-            icon={startIcon}
-            label={startLabel}
-            isBusy={task.isRunning}
-            onPress={task.start}
-          />
-        </>
+        <Button icon={startIcon} label={startLabel} isBusy={task.isRunning} onPress={task.start} />
       ),
     };
   }
@@ -104,11 +95,18 @@ export function BackupTaskFrame<Result>({
       isScrollable
       header={<Header title={title} onBack={() => navigation.goBack()} />}
       banner={!task.result && task.progress === null && banner}
-      footer={actions}
+      footer={
+        <>
+          {task.errorMessage && <InlineMessage message={task.errorMessage} style={styles.error} />}
+          {actions}
+        </>
+      }
     >
       {content}
       <ConfirmationSheet
-        {...(hasUnsavedResult ? UNSAVED_RESULT_PROMPT : RUNNING_TASK_PROMPT)}
+        {...(unsavedMessage
+          ? { ...UNSAVED_RESULT_PROMPT, message: unsavedMessage }
+          : RUNNING_TASK_PROMPT)}
         isVisible={leaveGuard.isConfirming}
         onConfirm={leaveGuard.confirmLeave}
         onCancel={leaveGuard.cancelLeave}

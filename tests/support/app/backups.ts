@@ -1,5 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { exportAccountDataCallable } from '../../../common/callables/accountData';
+import type { AvatarConflict } from '../../../stores/account/mergeCollections';
 import { restoreBackup } from '../../../stores/account/restoreBackup';
 import { writeBackupArchive } from '../../../stores/account/writeBackupArchive';
 import { buildAvatar, buildItem, buildOutfit, buildSnap, buildSticker } from './builders';
@@ -9,7 +10,11 @@ import { buildDayOutfit, buildTrip } from './plannerBuilders';
 export const PICKED_URI = 'file:///picked/backup.zip';
 
 export function createControls() {
-  return { signal: new AbortController().signal, onProgress: jest.fn() };
+  return {
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+    chooseAvatar: jest.fn(async ({ phoneAvatar }: AvatarConflict) => phoneAvatar),
+  };
 }
 
 /** A phone with records in every collection, two of which share a file. */

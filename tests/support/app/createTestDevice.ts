@@ -80,11 +80,13 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
     }
   }
 
-  /** Lists the records that storage holds for the collection `collectionName`. */
+  /** Lists the records that storage holds for `collectionName`, without their edit times. */
   function listRecords(collectionName: string): any[] {
     return [...disk.values]
       .filter(([key]) => key.startsWith(`${getUserKeyPrefix(uid)}${collectionName}/`))
-      .map(([, json]) => JSON.parse(json));
+      .map(([, json]) =>
+        JSON.parse(json, (name, value) => (name === 'recordEditedAt' ? undefined : value)),
+      );
   }
 
   function startSession(user = TEST_USER) {

@@ -38,6 +38,7 @@ const CANDIDATES_BY_PHOTO: Record<string, Candidate[] | undefined> = {
 export function installCutoutServer({ services: { database, functions } }: TestDevice) {
   const accountPath = `users/${TEST_USER.uid}`;
   const snapshotsByJobId = new Map<string, AiJobSnapshot>();
+  const settledJobIds = new Set<string>();
   const getBalance = (): number => database.documents.get(accountPath)!.permanentTokens;
   const setBalance = (permanentTokens: number) =>
     database.setDocument(accountPath, { permanentTokens });
@@ -49,6 +50,7 @@ export function installCutoutServer({ services: { database, functions } }: TestD
 
   function installHandlers() {
     functions.handle(startAiJobCallable, ({ jobId, input }) => {
+      if (snapshotsByJobId.has(jobId)) return snapshotsByJobId.get(jobId)!;
       const content = 'photo' in input ? Buffer.from(input.photo, 'base64').toString() : '';
       const candidates = CANDIDATES_BY_PHOTO[content];
       if (!candidates) return buildFailureSnapshot('noClothingFound');
@@ -60,8 +62,9 @@ export function installCutoutServer({ services: { database, functions } }: TestD
       resumeAiJobCallable,
       ({ jobId }) => snapshotsByJobId.get(jobId) ?? buildFailureSnapshot('jobNotReceived'),
     );
-    functions.handle(settleCutoutJobCallable, ({ selections }) => {
-      spendTokens(selections.length * 10 - 10);
+    functions.handle(settleCutoutJobCallable, ({ jobId, selections }) => {
+      if (!settledJobIds.has(jobId)) spendTokens(selections.length * 10 - 10);
+      settledJobIds.add(jobId);
       const cutouts = selections.map((_, selectionIndex) => ({
         selectionIndex,
         image,

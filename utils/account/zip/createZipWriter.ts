@@ -3,6 +3,12 @@ import { Zip, type ZipInputFile } from 'fflate';
 
 type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
+/**
+ * Bit 3 of an entry's flags, given as fflate takes it: shifted right by one. fflate sets that bit
+ * in the local header only, and strict readers refuse a central directory that disagrees.
+ */
+const DATA_DESCRIPTOR_FLAG = 0b100;
+
 interface ZipWriter {
   /** `writeContent` passes the entry's bytes to its argument, in order. */
   addEntry(name: string, writeContent: (writeChunk: WriteChunk) => Promise<void>): Promise<void>;
@@ -26,7 +32,13 @@ export function createZipWriter(writeOutput: WriteChunk): ZipWriter {
   return {
     async addEntry(name, writeContent) {
       // ZipPassThrough does the same, but its CRC-32 takes over twice as long without a JIT.
-      const entry: ZipInputFile = { filename: name, compression: 0, size: 0, crc: 0 };
+      const entry: ZipInputFile = {
+        filename: name,
+        compression: 0,
+        flag: DATA_DESCRIPTOR_FLAG,
+        size: 0,
+        crc: 0,
+      };
       zip.add(entry);
       await writeContent((chunk) => {
         entry.size += chunk.length;

@@ -1,0 +1,76 @@
+import type { FileEntry } from '../../services/FileStore';
+import {
+  getUserKeyPrefix,
+  parseVersion,
+  type RecordVersion,
+  type StoredRecord,
+} from '../../services/storage/RecordRepository';
+import type { UserSession } from '../UserSession';
+import { BACKUP_COLLECTIONS, type BackupCollection } from './backupCollections';
+import { listUserFiles } from './listUserFiles';
+
+/** Matches a JSON string that could be a file's path. */
+const QUOTED_PATH_PATTERN = /"[^"/\s]+\/[^"\s]+"/g;
+
+export interface DeviceRecord extends RecordVersion<StoredRecord> {
+  /** Relative to the user's key prefix. */
+  key: string;
+  collection: BackupCollection;
+}
+
+export interface DeviceContents {
+  records: DeviceRecord[];
+  /** Unreadable records, and values outside `BACKUP_COLLECTIONS`, as text by relative key. */
+  otherValues: Record<string, string>;
+  /** The files that a stored value names, or that an unreadable record may own. */
+  files: FileEntry[];
+  orphanPaths: string[];
+}
+
+/** Work in progress can move a record between collections, so this reads until no key is new. */
+async function readValues({
+  services: { keyValueStore },
+  user,
+}: UserSession): Promise<Map<string, string>> {
+  const prefix = getUserKeyPrefix(user.uid);
+  const valuesByKey = new Map<string, string>();
+  const readKeys = new Set<string>();
+  for (;;) {
+    const keys = (await keyValueStore.listKeys(prefix)).filter((key) => !readKeys.has(key));
+    if (keys.length === 0) return valuesByKey;
+    for (const [index, value] of (await keyValueStore.readValues(keys)).entries()) {
+      readKeys.add(keys[index]);
+      if (value !== null) valuesByKey.set(keys[index].slice(prefix.length), value);
+    }
+  }
+}
+
+function getDirectoryName(path: string): string {
+  return path.split('/')[0];
+}
+
+/** Reads all that the phone stores for the user, and works out which files have no owner. */
+export async function readDeviceContents(session: UserSession): Promise<DeviceContents> {
+  const contents: DeviceContents = { records: [], otherValues: {}, files: [], orphanPaths: [] };
+  const namedPaths = new Set<string>();
+  const protectedDirectoryNames = new Set<string>();
+  for (const [key, json] of await readValues(session)) {
+    for (const quotedPath of json.match(QUOTED_PATH_PATTERN) ?? [])
+      namedPaths.add(quotedPath.slice(1, -1));
+    const collection = BACKUP_COLLECTIONS.find(({ name }) => name === getDirectoryName(key));
+    const version = collection && parseVersion(collection.schema, json);
+    if (version) {
+      contents.records.push({ ...version, key, collection });
+    } else {
+      contents.otherValues[key] = json;
+      protectedDirectoryNames.add(collection?.directoryName ?? getDirectoryName(key));
+    }
+  }
+  for (const file of await listUserFiles(session)) {
+    const hasOwner =
+      namedPaths.has(file.path) || protectedDirectoryNames.has(getDirectoryName(file.path));
+    if (hasOwner) contents.files.push(file);
+    else contents.orphanPaths.push(file.path);
+  }
+  return contents;
+}
