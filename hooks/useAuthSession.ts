@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Services } from '../services/Services';
 import { startBackgroundWork } from '../stores/startBackgroundWork';
 import { createUserSession, type UserSession } from '../stores/UserSession';
+import { watchSessionUser } from '../stores/watchSessionUser';
 
 interface AuthSessionState {
   isRestored: boolean;
@@ -14,7 +15,7 @@ export function useAuthSession(services: Services): AuthSessionState {
 
   useEffect(() => {
     let session: UserSession | null = null;
-    const unsubscribe = services.auth.watchUser((user) => {
+    const unsubscribe = watchSessionUser(services, (user) => {
       session?.end();
       session = user && createUserSession(services, user);
       if (session) startBackgroundWork(session);

@@ -45,6 +45,7 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
     hasProvider: (provider) =>
       auth.currentUser?.providerData.some(({ providerId }) => providerId === provider) ?? false,
     async reauthenticate(proof) {
+      await auth.authStateReady();
       const user = auth.currentUser;
       if (!user) throw new AppError('unauthenticated', 'reauthenticate needs a signed-in user');
       if ('password' in proof) {

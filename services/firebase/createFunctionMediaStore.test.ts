@@ -10,7 +10,10 @@ jest.mock('expo-file-system', () => ({
   })),
 }));
 
-const auth: any = { currentUser: { getIdToken: async () => 'token' } };
+const auth: any = {
+  authStateReady: async () => undefined,
+  currentUser: { getIdToken: async () => 'token' },
+};
 const options = { signal: new AbortController().signal, onProgress: jest.fn() };
 
 function putFile(byteCount = 100) {

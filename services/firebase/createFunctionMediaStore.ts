@@ -45,6 +45,8 @@ export function createFunctionMediaStore(
   const endpointUrl = `${functionsBaseUrl}/${SNAP_MEDIA_FUNCTION_NAME}`;
 
   async function getAuthHeaders(): Promise<Record<string, string>> {
+    // A session opens from the last known user, before Auth has restored it.
+    await auth.authStateReady();
     if (!auth.currentUser) throw new AppError('unauthenticated', 'auth.currentUser is null');
     return { Authorization: `Bearer ${await awaitFirebase(auth.currentUser.getIdToken())}` };
   }
