@@ -10,6 +10,7 @@ import { App } from './App';
 import { createSentryOptions } from './services/crashReports/createSentryOptions';
 import { createDeviceServices } from './services/device/createDeviceServices';
 import { createServerServices } from './services/firebase/createServerServices';
+import { followConnectivity } from './services/firebase/followConnectivity';
 import { createAccountServices } from './services/release/createAccountServices';
 import { createBillingServices } from './services/release/createBillingServices';
 import { createSocialServices } from './services/release/createSocialServices';
@@ -31,6 +32,7 @@ const firebaseClients = {
   functionsBaseUrl: `https://${functions.region}-${firebaseOptions.projectId}.cloudfunctions.net`,
 };
 const baseServices = { ...createDeviceServices(), ...createServerServices(firebaseClients) };
+followConnectivity(firebaseClients.firestore, baseServices.connectivity);
 const featureContext = { firebaseClients, baseServices };
 
 const services: Services = {

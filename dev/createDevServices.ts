@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { createServerServices } from '../services/firebase/createServerServices';
+import { followConnectivity } from '../services/firebase/followConnectivity';
 import type { DeviceServices, Services } from '../services/Services';
 import { markSignIns } from '../services/storage/signInMarkers';
 import { createDevAccountServices } from './account/createDevAccountServices';
@@ -7,12 +8,7 @@ import { createDevBillingServices } from './billing/createDevBillingServices';
 import { createBrowserConnectivity } from './browser/createBrowserConnectivity';
 import { connectEmulators, getAppAddress } from './connectEmulators';
 import type { DevSettingsStore } from './settings/devSettings';
-import {
-  applyOfflineSwitch,
-  blockFetchWhileOffline,
-  disableFirestoreWhileOffline,
-  rejectWritesWhileOffline,
-} from './settings/offlineSwitch';
+import { applyNetworkSwitch, interceptRequests } from './settings/networkSwitch';
 import { applyPermissionSwitches, GRANTED_PERMISSIONS } from './settings/permissionSwitches';
 import { createDevSocialServices } from './social/createDevSocialServices';
 
@@ -33,19 +29,18 @@ async function loadDeviceServices(): Promise<DeviceServices> {
 /** Composes the services of the dev entry: the emulators, the device and the panel's switches. */
 export async function createDevServices(settings: DevSettingsStore): Promise<Services> {
   const address = getAppAddress();
-  blockFetchWhileOffline(address, settings);
+  interceptRequests(address, settings);
   const firebaseClients = connectEmulators(address);
-  disableFirestoreWhileOffline(firebaseClients.firestore, settings);
 
   const serverServices = createServerServices(firebaseClients);
   const deviceServices = await loadDeviceServices();
   const baseServices = {
     ...deviceServices,
     ...serverServices,
-    connectivity: applyOfflineSwitch(deviceServices.connectivity, settings),
-    database: rejectWritesWhileOffline(serverServices.database, settings),
+    connectivity: applyNetworkSwitch(deviceServices.connectivity, settings),
     permissions: applyPermissionSwitches(deviceServices.permissions, settings),
   };
+  followConnectivity(firebaseClients.firestore, baseServices.connectivity);
   const featureContext = { firebaseClients, baseServices, settings };
   return {
     ...baseServices,

@@ -15,7 +15,7 @@ const AI_MODES: { aiMode: AiMode; label: string }[] = [
 export const AiSection: React.FC<PanelSectionProps> = ({ environment }) => {
   const { services, settings } = environment;
   const uid = useSignedInUser(environment)?.uid;
-  const { aiModesByUid, isOffline } = useStore(settings);
+  const { aiModesByUid, networkMode } = useStore(settings);
   const selectedAiMode = (uid && aiModesByUid[uid]) ?? 'real';
 
   const selectAiMode = async (aiMode: AiMode): Promise<void> => {
@@ -31,7 +31,7 @@ export const AiSection: React.FC<PanelSectionProps> = ({ environment }) => {
           key={aiMode}
           label={label}
           isSelected={aiMode === selectedAiMode}
-          isDisabled={!uid || isOffline}
+          isDisabled={!uid || networkMode === 'offline'}
           onPress={() => selectAiMode(aiMode)}
         />
       ))}

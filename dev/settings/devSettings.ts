@@ -4,8 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PermissionName, PermissionStatus } from '../../services/Permissions';
 import type { AiMode } from '../functions/devCallables';
 
+export type NetworkMode = 'online' | 'slow' | 'stalled' | 'offline';
+
 export interface DevSettings {
-  isOffline: boolean;
+  networkMode: NetworkMode;
   /** On a phone, 'granted' leaves the decision to the system. */
   permissions: Record<PermissionName, PermissionStatus>;
   /** The last choice in the panel. The server holds the value that takes effect. */
@@ -15,7 +17,7 @@ export interface DevSettings {
 export type DevSettingsStore = StoreApi<DevSettings>;
 
 const DEFAULT_SETTINGS: DevSettings = {
-  isOffline: false,
+  networkMode: 'online',
   permissions: {
     camera: 'granted',
     microphone: 'granted',

@@ -23,10 +23,10 @@ const uploadFile: FileUploader = async (fileUri, request) => {
 };
 
 export function createDevSocialServices(context: DevFeatureContext): SocialServices {
-  const { firebaseClients, baseServices, settings } = context;
+  const { firebaseClients, baseServices } = context;
   return {
     mediaStore: createFunctionMediaStore(firebaseClients, baseServices.fileStore, uploadFile),
-    push: createFakePush(settings),
+    push: createFakePush(baseServices.connectivity),
     appLinks: createAppLinks(Platform.OS === 'web' ? BROWSER_LINK_SOURCE : Linking),
   };
 }

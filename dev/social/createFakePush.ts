@@ -7,21 +7,21 @@ import {
   onSnapshot,
 } from 'firebase/firestore';
 import { pushMessageSchema, type PushMessage } from '../../common/social';
+import type { Connectivity } from '../../services/Connectivity';
+import { followConnectivity } from '../../services/firebase/followConnectivity';
 import type { Push } from '../../services/SocialServices';
 import { getAppAddress } from '../connectEmulators';
 import { DEV_PROJECT_ID, getEmulatorPorts } from '../ports';
-import type { DevSettingsStore } from '../settings/devSettings';
-import { disableFirestoreWhileOffline } from '../settings/offlineSwitch';
 import { getPushInboxPath } from './devPushInbox';
 
 /** Delivers each message of the user's inbox once. It reads the emulator as its administrator. */
-export function createFakePush(settings: DevSettingsStore): Push {
+export function createFakePush(connectivity: Connectivity): Push {
   const { host, appPort } = getAppAddress();
   const firestore = getFirestore(initializeApp({ projectId: DEV_PROJECT_ID }, 'fakePush'));
   connectFirestoreEmulator(firestore, host, getEmulatorPorts(appPort).firestore, {
     mockUserToken: 'owner',
   });
-  disableFirestoreWhileOffline(firestore, settings);
+  followConnectivity(firestore, connectivity);
   const listeners = new Set<(message: PushMessage) => void>();
 
   return {

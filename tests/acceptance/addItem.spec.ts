@@ -9,7 +9,7 @@ import {
   withholdJobReplies,
 } from './support/addItemSteps';
 import { chooseOption, pressButton } from './support/controlSteps';
-import { expect, test } from './support/fixtures';
+import { DISCONNECTED_MODES, expect, test } from './support/fixtures';
 
 const TWO_GARMENTS = readDemoPhoto('two-garments.jpg');
 
@@ -106,20 +106,22 @@ test('batch journey: 12 photos, one corrupt, with a restart midway', async ({
   expect(await server.readBalance(user.uid)).toBe(80);
 });
 
-test('a photo that is added offline without AI keeps its transparency', async ({
-  page,
-  device,
-  openApp,
-}) => {
-  await openApp({ aiConsentVersion: null });
-  await device.setOffline(true);
-  await pickPngWithoutAi(device, 'dev/demo/assets/garments/red-beret.webp');
+for (const networkMode of DISCONNECTED_MODES) {
+  test(`a photo that is added offline without AI keeps its transparency (${networkMode})`, async ({
+    page,
+    device,
+    openApp,
+  }) => {
+    await openApp({ aiConsentVersion: null });
+    await device.setNetworkMode(networkMode);
+    await pickPngWithoutAi(device, 'dev/demo/assets/garments/red-beret.webp');
 
-  await chooseOption(page, 'Accessory');
-  await pressButton(page, 'Add to closet');
+    await chooseOption(page, 'Accessory');
+    await pressButton(page, 'Add to closet');
 
-  expect(await isCardImageOpaque(getClosetCard(page, 'Accessory'))).toBe(false);
-});
+    expect(await isCardImageOpaque(getClosetCard(page, 'Accessory'))).toBe(false);
+  });
+}
 
 test('a background is removed later for 10 tokens', async ({ page, device, openApp, server }) => {
   const user = await openApp({ planTokens: 100, aiConsentVersion: null });

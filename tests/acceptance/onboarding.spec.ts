@@ -1,6 +1,6 @@
 import { DEV_PROJECT_ID, getEmulatorPorts } from '../../dev/ports';
 import { APP_PORT } from './support/appPort';
-import { expect, test } from './support/fixtures';
+import { DISCONNECTED_MODES, expect, test } from './support/fixtures';
 import { openSignIn, signUp, submitCredentials, submitHandle } from './support/onboardingSteps';
 import { createUniqueSuffix } from './support/TestServer';
 
@@ -73,11 +73,17 @@ test('the session persists across a restart', async ({ page, server, device }) =
   await expect(page.getByRole('tab', { name: 'Closet', selected: true })).toBeVisible();
 });
 
-test('the session persists across an offline restart', async ({ page, server, device }) => {
-  await device.signIn(await server.createUser());
+for (const networkMode of DISCONNECTED_MODES) {
+  test(`the session persists across a restart (${networkMode})`, async ({
+    page,
+    server,
+    device,
+  }) => {
+    await device.signIn(await server.createUser());
 
-  await device.setOffline(true);
-  await device.restart();
+    await device.setNetworkMode(networkMode);
+    await device.restart();
 
-  await expect(page.getByRole('tab', { name: 'Closet', selected: true })).toBeVisible();
-});
+    await expect(page.getByRole('tab', { name: 'Closet', selected: true })).toBeVisible();
+  });
+}

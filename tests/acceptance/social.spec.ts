@@ -3,7 +3,7 @@ import { createFriendLink } from '../../utils/social/friendLinks';
 import { createFriendship, readLikes } from '../support/server/socialFixtures';
 import { chooseOption, pressButton } from './support/controlSteps';
 import { openSnapCamera, saveSnap } from './support/diarySteps';
-import { expect, test as baseTest } from './support/fixtures';
+import { DISCONNECTED_MODES, expect, test as baseTest } from './support/fixtures';
 import {
   openFriends,
   openTodaysSnap,
@@ -101,26 +101,28 @@ test('a shared video plays for a friend', async ({ page, friendship: { friendPag
     .toBeGreaterThan(0);
 });
 
-test('an offline withdrawal survives a restart and is sent on reconnection', async ({
-  page,
-  device,
-  friendship: { friendPage },
-}) => {
-  await takeNormalSnap(page);
-  await openTodaysSnap(page);
-  await chooseOption(page, 'Friends');
-  await expect(page.getByText('Your friends can see and like this snap.')).toBeVisible();
-  await device.setOffline(true);
-  await chooseOption(page, 'Private');
-  await pressButton(page, 'Make private');
-  await expect(page.getByText('Friends can still see this snap')).toBeVisible();
-  await device.restart();
-  await waitForSharedPhoto(friendPage);
+for (const networkMode of DISCONNECTED_MODES) {
+  test(`an offline withdrawal survives a restart and is sent on reconnection (${networkMode})`, async ({
+    page,
+    device,
+    friendship: { friendPage },
+  }) => {
+    await takeNormalSnap(page);
+    await openTodaysSnap(page);
+    await chooseOption(page, 'Friends');
+    await expect(page.getByText('Your friends can see and like this snap.')).toBeVisible();
+    await device.setNetworkMode(networkMode);
+    await chooseOption(page, 'Private');
+    await pressButton(page, 'Make private');
+    await expect(page.getByText('Friends can still see this snap')).toBeVisible();
+    await device.restart();
+    await waitForSharedPhoto(friendPage);
 
-  await device.setOffline(false);
+    await device.setNetworkMode('online');
 
-  await expect(getEmptyFeedTitle(friendPage)).toBeVisible();
-});
+    await expect(getEmptyFeedTitle(friendPage)).toBeVisible();
+  });
+}
 
 test('a friend link opened before sign-in asks, then sends the request', async ({
   page,

@@ -2,15 +2,10 @@ import path from 'node:path';
 import type { FileChooser, Locator, Page } from '@playwright/test';
 import type { DevLogin } from '../../../dev/demo/demoAccounts';
 import type {} from '../../../dev/DevEnvironment';
-import type { DevSettings } from '../../../dev/settings/devSettings';
-import { APP_PORT } from './appPort';
+import type { DevSettings, NetworkMode } from '../../../dev/settings/devSettings';
 
 export function getDemoPhotoPath(fileName: string): string {
   return path.resolve('dev/demo/assets/photos', fileName);
-}
-
-function isEmulatorUrl(url: URL): boolean {
-  return url.protocol === 'http:' && url.port !== String(APP_PORT);
 }
 
 /** One phone: a page in a browser context of its own, with the controls of the dev panel. */
@@ -39,16 +34,16 @@ export class BrowserDevice {
     await this.page.getByRole('tablist').first().waitFor({ state: 'detached' });
   }
 
-  /** Cuts or restores the connection to the emulators. The page itself still loads. */
-  async setOffline(isOffline: boolean): Promise<void> {
-    if (!isOffline) await this.page.unroute(isEmulatorUrl);
+  /** Sets the connection to the emulators. The page itself still loads. */
+  async setNetworkMode(networkMode: NetworkMode): Promise<void> {
     await this.page.evaluate(
-      (value) => window.devEnvironment!.settings.setState({ isOffline: value }),
-      isOffline,
+      (value) => window.devEnvironment!.settings.setState({ networkMode: value }),
+      networkMode,
     );
-    if (isOffline) {
-      await this.page.route(isEmulatorUrl, (route) => route.abort('internetdisconnected'));
-    }
+  }
+
+  setOffline(isOffline: boolean): Promise<void> {
+    return this.setNetworkMode(isOffline ? 'offline' : 'online');
   }
 
   async setPermissions(permissions: Partial<DevSettings['permissions']>): Promise<void> {

@@ -70,3 +70,6 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
 });
 
 export { expect };
+
+/** The network modes in which no request reaches the server. */
+export const DISCONNECTED_MODES = ['offline', 'stalled'] as const;
