@@ -1,4 +1,4 @@
-import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { AppError } from '../../common/errors';
 import type { Photo } from '../../types/media';
 import { fitImageSize } from '../../utils/fitImageSize';
@@ -6,6 +6,11 @@ import { encodeImage } from './encodeImage';
 import { waitForSettlement } from './timers';
 
 const LOAD_TIMEOUT_MS = 5000;
+/** iOS allows no tolerance around a time, and a recording's first frame can start after 0. */
+const FRAME_TIMES_SECONDS = [0, 0.2, 1];
+/** A dark grey PNG of 9 × 16 pixels, the shape of a recording. */
+const BLANK_FRAME_URI =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAkAAAAQCAIAAABLKsIUAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAE0lEQVQY02MwsXLDhRhG5Qa9HACUyGVBSVVj9AAAAABJRU5ErkJggg==';
 
 /** On iOS a player generates no thumbnail until it has loaded its source. */
 async function waitUntilLoaded(player: VideoPlayer): Promise<void> {
@@ -18,17 +23,26 @@ async function waitUntilLoaded(player: VideoPlayer): Promise<void> {
   await waitForSettlement(loading, LOAD_TIMEOUT_MS);
 }
 
+async function findFirstFrame(player: VideoPlayer): Promise<VideoThumbnail | null> {
+  for (const timeSeconds of FRAME_TIMES_SECONDS) {
+    const [frame] = await player.generateThumbnailsAsync([timeSeconds]).catch(() => []);
+    if (frame) return frame;
+  }
+  return null;
+}
+
+/** A video that plays but yields no frame gets a blank thumbnail, so that it can be saved. */
 export async function createVideoThumbnail(videoUri: string, maxSizePx: number): Promise<Photo> {
   const player = createVideoPlayer(videoUri);
   try {
     await waitUntilLoaded(player);
-    const [frame] = await player.generateThumbnailsAsync([0]).catch((error: unknown) => {
-      throw new AppError('unsupportedMedia', 'videoUri could not be decoded', { cause: error });
-    });
-    if (!frame) throw new AppError('unsupportedMedia', 'videoUri has no frame at time 0');
-    return await encodeImage(frame, 'jpeg', (size) => fitImageSize(size, maxSizePx)).finally(() =>
-      frame.release(),
-    );
+    if (player.status === 'error') {
+      throw new AppError('unsupportedMedia', 'videoUri could not be decoded');
+    }
+    const frame = await findFirstFrame(player);
+    return await encodeImage(frame ?? BLANK_FRAME_URI, 'jpeg', (size) =>
+      fitImageSize(size, maxSizePx),
+    ).finally(() => frame?.release());
   } finally {
     player.release();
   }

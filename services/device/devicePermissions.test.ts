@@ -5,7 +5,8 @@ jest.mock('expo-camera', () => ({
   Camera: {
     getCameraPermissionsAsync: async () => ({ status: 'undetermined' }),
     requestCameraPermissionsAsync: async () => ({ status: 'granted' }),
-    requestMicrophonePermissionsAsync: async () => ({ status: 'denied' }),
+    getMicrophonePermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
+    requestMicrophonePermissionsAsync: async () => ({ status: 'denied', canAskAgain: false }),
   },
 }));
 jest.mock('expo-notifications', () => ({}));
@@ -15,6 +16,10 @@ jest.mock('expo-media-library', () => ({
 
 it('reads a status without prompting', async () => {
   expect(await devicePermissions.getStatus('camera')).toBe('undetermined');
+});
+
+it('reads an expired "Only this time" grant as requestable', async () => {
+  expect(await devicePermissions.getStatus('microphone')).toBe('requestable');
 });
 
 it('requests the camera and the microphone separately', async () => {

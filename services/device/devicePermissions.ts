@@ -1,9 +1,9 @@
-import type { PermissionResponse } from 'expo';
+import { PermissionStatus as ExpoStatus, type PermissionResponse } from 'expo';
 import { Camera } from 'expo-camera';
 import * as MediaLibrary from 'expo-media-library';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-import type { PermissionName, Permissions } from '../Permissions';
+import type { PermissionName, Permissions, PermissionStatus } from '../Permissions';
 import { createReminderChannel } from './deviceReminders';
 
 interface PermissionApi {
@@ -31,8 +31,12 @@ const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
   },
 };
 
+function convertResponse({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+  return status === ExpoStatus.DENIED && canAskAgain ? 'requestable' : status;
+}
+
 export const devicePermissions: Permissions = {
-  getStatus: async (name) => (await PERMISSION_APIS[name].get()).status,
-  requestPermission: async (name) => (await PERMISSION_APIS[name].request()).status,
+  getStatus: async (name) => convertResponse(await PERMISSION_APIS[name].get()),
+  requestPermission: async (name) => convertResponse(await PERMISSION_APIS[name].request()),
   openSettings: () => Linking.openSettings(),
 };

@@ -68,6 +68,21 @@ export const CameraLayout: React.FC<CameraLayoutProps> = ({
   const isCameraAllowed = status === 'granted' && isFocused && (isAppInForeground || isCapturing);
   if (!isCameraAllowed && previewState !== 'starting') setPreviewState('starting');
 
+  if (status === 'requestable') {
+    return (
+      <CameraUnavailableView
+        illustration="state-permission"
+        title="The camera is off"
+        message={`Allow the camera to ${purpose}.`}
+        action={{
+          label: 'Allow camera',
+          onPress: () => void requestPermission().catch(reportError),
+        }}
+        onClose={onClose}
+        onPickPhotos={onPickPhotos}
+      />
+    );
+  }
   if (status === 'denied') {
     return (
       <CameraUnavailableView
