@@ -52,6 +52,8 @@ function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonCol
     : variantColors;
 }
 
+export const BUTTON_HEIGHT = 52;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -139,7 +141,7 @@ export const Button: React.FC<ButtonProps> = ({
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     button: {
-      minHeight: 52,
+      minHeight: BUTTON_HEIGHT,
       minWidth: MIN_TOUCH_TARGET,
       justifyContent: 'center',
       paddingHorizontal: spacing.lg,

@@ -1,9 +1,18 @@
+import type React from 'react';
 import type { ColorScheme } from '../constants/theme';
 import type { DeviceCredential, DeviceSignInProvider } from './AuthService';
+
+export interface SignInButtonProps {
+  colorScheme: ColorScheme;
+  height: number;
+  onPress: () => void;
+}
 
 /** The phone's own sign-in option. */
 export interface DeviceSignIn {
   provider: DeviceSignInProvider;
+  /** Set when the provider prescribes its own button. */
+  Button?: React.FC<SignInButtonProps>;
   /** Resolves to null when the user cancels. Rejects with 'signInRefused'. */
   requestCredential(): Promise<DeviceCredential | null>;
 }

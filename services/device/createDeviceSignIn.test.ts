@@ -58,6 +58,14 @@ it('binds Apple’s ID token to a nonce of which only the hash is sent', async (
   });
 });
 
+it('encodes a space in Apple’s URL as %20', async () => {
+  replyWith({ code: 'code', id_token: 'apple-token' });
+
+  await createAppleSignIn(CLIENT).requestCredential();
+
+  expect(openBrowser.mock.lastCall![0]).toContain('response_type=code%20id_token');
+});
+
 it('exchanges Google’s code with the verifier of its PKCE challenge', async () => {
   replyWith({ code: 'code' });
   const { functions, signIn } = createGoogle();

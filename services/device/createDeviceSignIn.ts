@@ -5,6 +5,7 @@ import { exchangeGoogleCodeCallable, SIGN_IN_RETURN_URL } from '../../common/cal
 import { AppError } from '../../common/errors';
 import type { DeviceSignIn } from '../AccountServices';
 import type { FunctionCaller } from '../FunctionCaller';
+import { AppleSignInButton } from './AppleSignInButton';
 
 const APPLE_ENDPOINT = 'https://appleid.apple.com/auth/authorize';
 const GOOGLE_ENDPOINT = 'https://accounts.google.com/o/oauth2/v2/auth';
@@ -25,7 +26,8 @@ async function requestAuthorization(
 ): Promise<Record<string, string> | null> {
   // promptAsync would wait for `redirectUri`, but the relay returns through the app's own scheme.
   const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
-  const browserResult = await openAuthSessionAsync(url, SIGN_IN_RETURN_URL);
+  // Apple accepts only %20 for a space. The query encodes a literal plus sign as %2B.
+  const browserResult = await openAuthSessionAsync(url.replaceAll('+', '%20'), SIGN_IN_RETURN_URL);
   if (browserResult.type !== 'success') return null;
 
   // parseReturnUrl reports a `state` that differs from the request's as the error 'state_mismatch'.
@@ -42,6 +44,7 @@ async function requestAuthorization(
 export function createAppleSignIn(client: OAuthClient): DeviceSignIn {
   return {
     provider: 'apple.com',
+    Button: AppleSignInButton,
     async requestCredential() {
       const rawNonce = randomUUID();
       const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce);

@@ -1,18 +1,20 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { Button, BUTTON_HEIGHT } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
 import type { Theme } from '../../../constants/theme';
 import { useDeviceSignIn } from '../../../hooks/account/useDeviceSignIn';
 import { useServices } from '../../../hooks/useServices';
 import { PROVIDER_LABELS } from '../../../utils/account/providerLabels';
-import { useThemedStyles } from '../../../utils/theme';
+import { useTheme, useThemedStyles } from '../../../utils/theme';
 
 /** "or", then the phone's own sign-in option. It follows an email form. */
 export const DeviceSignInButton: React.FC = () => {
   const styles = useThemedStyles(createStyles);
-  const { name, icon } = PROVIDER_LABELS[useServices().deviceSignIn.provider];
+  const { colorScheme } = useTheme();
+  const { provider, Button: ProviderButton } = useServices().deviceSignIn;
+  const { name, icon } = PROVIDER_LABELS[provider];
   const signIn = useDeviceSignIn();
   return (
     <>
@@ -24,13 +26,21 @@ export const DeviceSignInButton: React.FC = () => {
         <View style={styles.line} />
       </View>
       {signIn.errorMessage && <InlineMessage tone="error" message={signIn.errorMessage} />}
-      <Button
-        variant="outline"
-        icon={icon}
-        label={`Continue with ${name}`}
-        isBusy={signIn.isRunning}
-        onPress={signIn.run}
-      />
+      {ProviderButton && !signIn.isRunning ? (
+        <ProviderButton
+          colorScheme={colorScheme}
+          height={BUTTON_HEIGHT}
+          onPress={() => signIn.run()}
+        />
+      ) : (
+        <Button
+          variant="outline"
+          icon={icon}
+          label={`Continue with ${name}`}
+          isBusy={signIn.isRunning}
+          onPress={signIn.run}
+        />
+      )}
     </>
   );
 };
