@@ -10,6 +10,7 @@ const ADAPTER_PACKAGES = [
   '@react-native-async-storage/*',
   '@react-native-community/netinfo',
   '@sentry/*',
+  'expo-apple-authentication',
   'expo-auth-session',
   'expo-camera',
   'expo-document-picker',
@@ -28,8 +29,8 @@ const APP_DIRECTORIES = [...UI_DIRECTORIES, 'stores', 'services', 'components'];
 
 /** A feature may import only the features before it. A screen may compose any feature. */
 const FEATURES = [
-  'aiJobs',
   'billing',
+  'aiJobs',
   'social',
   'addItem',
   'closet',

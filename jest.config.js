@@ -26,6 +26,7 @@ const RENDER_TESTS = [
 ];
 const LOGIC_TESTS = [
   '<rootDir>/@(screens|hooks|stores|services|utils|constants|types)/**/*.test.ts',
+  '<rootDir>/dev/billing/*.test.ts',
 ];
 
 module.exports = {

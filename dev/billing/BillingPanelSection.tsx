@@ -9,6 +9,7 @@ import type { StorefrontEvent } from './fakeStorefrontCallable';
 const MODES: { mode: FakeStorefrontMode; label: string }[] = [
   { mode: 'succeed', label: 'Accept' },
   { mode: 'refuse', label: 'Refuse' },
+  { mode: 'cancel', label: 'Close the sheet' },
   { mode: 'pending', label: 'Leave pending' },
   { mode: 'unavailable', label: 'No store' },
 ];

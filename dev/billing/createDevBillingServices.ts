@@ -13,7 +13,7 @@ import {
   type StorefrontEvent,
 } from './fakeStorefrontCallable';
 
-export type FakeStorefrontMode = 'succeed' | 'refuse' | 'pending' | 'unavailable';
+export type FakeStorefrontMode = 'succeed' | 'refuse' | 'cancel' | 'pending' | 'unavailable';
 
 interface FakeStorefrontState {
   mode: FakeStorefrontMode;
@@ -56,7 +56,7 @@ export function createDevBillingServices({ baseServices }: DevFeatureContext): B
     }
   }
 
-  async function requestStore(request: FakeStorefrontRequest): Promise<Receipt[]> {
+  async function requestStorefront(request: FakeStorefrontRequest): Promise<Receipt[]> {
     await assertAvailable();
     return (await baseServices.functions.callFunction(fakeStorefrontCallable, request)).receipts;
   }
@@ -74,8 +74,9 @@ export function createDevBillingServices({ baseServices }: DevFeatureContext): B
     async purchase(productId, options) {
       const { mode } = state.getState();
       if (mode === 'refuse') throw new AppError('purchaseRefused', 'mode is refuse');
+      if (mode === 'cancel') return { status: 'cancelled' };
       const isPending = mode === 'pending';
-      const [receipt] = await requestStore({
+      const [receipt] = await requestStorefront({
         action: 'purchase',
         productId,
         isPending,
@@ -85,7 +86,7 @@ export function createDevBillingServices({ baseServices }: DevFeatureContext): B
       return isPending ? { status: 'pending' } : { status: 'purchased', receipt };
     },
     restore: async () => [
-      ...(await requestStore({ action: 'restore' })),
+      ...(await requestStorefront({ action: 'restore' })),
       ...state.getState().unfinishedReceipts,
     ],
     onUpdate(listener) {
@@ -101,7 +102,7 @@ export function createDevBillingServices({ baseServices }: DevFeatureContext): B
       if (await confirmCancellation()) await billing.simulateEvent('cancel');
     },
     async simulateEvent(event) {
-      for (const receipt of await requestStore({ action: event })) {
+      for (const receipt of await requestStorefront({ action: event })) {
         for (const listener of listeners) listener(receipt);
       }
     },

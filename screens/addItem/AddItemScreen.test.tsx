@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { startAiJobCallable } from '../../common/callables/aiJobs';
 import { AppError } from '../../common/errors';
 import { openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
@@ -6,6 +6,21 @@ import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { installCutoutServer } from '../../tests/support/app/fakeCutoutServer';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { launchApp, pressControl } from '../../tests/support/app/renderApp';
+
+it('offers free tokens in place of a top-up while the storefront is unavailable', async () => {
+  const { device } = await openAddItem(['tee'], {
+    account: { permanentTokens: 0, trialUsed: true },
+  });
+  const { billing, connectivity } = device.services;
+  billing.getProducts.mockRejectedValue(new AppError('storeUnavailable', 'Test outage'));
+  // A reconnection reloads the products.
+  act(() => connectivity.setOnline(false));
+  act(() => connectivity.setOnline(true));
+
+  await pressControl(/Pick photos/);
+
+  expect(await screen.findByRole('button', { name: 'Get free tokens' })).toBeOnTheScreen();
+});
 
 it('sends nothing when consent is cancelled, and keeps the photo', async () => {
   const { device } = await pickPhotos(['tee'], { account: { aiConsentVersion: null } });

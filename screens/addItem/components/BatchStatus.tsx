@@ -71,7 +71,7 @@ export const BatchStatus: React.FC<BatchStatusProps> = ({ batch, onRetry }) => {
           title="Paused."
           message="You’re out of tokens. We’ll carry on when you have more."
           action={{
-            label: 'Top up',
+            label: 'Get tokens',
             onPress: () => navigation.navigate('Plan', { reason: 'tokens' }),
           }}
         />

@@ -5,6 +5,7 @@ import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { Illustration } from '../../../components/Illustration';
 import { TokenAmount } from '../../../components/TokenAmount';
 import type { Theme } from '../../../constants/theme';
+import { useIsStorefrontOpen } from '../../../hooks/billing/useIsStorefrontOpen';
 import { useAccount } from '../../../hooks/useAccount';
 import { formatCount } from '../../../utils/format';
 import { useThemedStyles } from '../../../utils/theme';
@@ -15,6 +16,14 @@ interface InsufficientTokensSheetProps {
   heldTokens: number;
   onSeePlans: () => void;
   onClose: () => void;
+}
+
+function getMessage(isTrialAvailable: boolean, isStorefrontOpen: boolean): string {
+  if (isTrialAvailable)
+    return 'Your free week comes with 100 tokens. We’ll keep everything right here.';
+  return isStorefrontOpen
+    ? 'Top up, and we’ll keep everything right here.'
+    : 'The store isn’t available, but inviting a friend earns tokens. We’ll keep everything right here.';
 }
 
 export const InsufficientTokensSheet: React.FC<InsufficientTokensSheetProps> = ({
@@ -30,6 +39,8 @@ export const InsufficientTokensSheet: React.FC<InsufficientTokensSheetProps> = (
   const missingTokens = Math.max(0, tokenCost - availableTokens);
   const isTrialAvailable = !account.trialUsed && account.planTier === 'none';
 
+  const isStorefrontOpen = useIsStorefrontOpen();
+
   const renderAmount = (label: string, tokenCount: number): React.ReactNode => (
     <View style={styles.amount}>
       <AppText color="textSecondary">{label}</AppText>
@@ -42,12 +53,8 @@ export const InsufficientTokensSheet: React.FC<InsufficientTokensSheetProps> = (
       isVisible={isVisible}
       artwork={<Illustration name="state-insufficient-tokens" scale={2} />}
       title={`You need ${formatCount(missingTokens, 'more token')}`}
-      message={
-        isTrialAvailable
-          ? 'Your free week comes with 100 tokens. We’ll keep everything right here.'
-          : 'Top up, and we’ll keep everything right here.'
-      }
-      confirmLabel="See plans and packs"
+      message={getMessage(isTrialAvailable, isStorefrontOpen)}
+      confirmLabel={isStorefrontOpen ? 'See plans and packs' : 'Get free tokens'}
       cancelLabel="Not now"
       onConfirm={onSeePlans}
       onCancel={onClose}
