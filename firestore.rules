@@ -37,6 +37,10 @@ service cloud.firestore {
       return value == null || value is int;
     }
 
+    function isRecipientName(value) {
+      return value == null || (value is string && value.size() <= 60);
+    }
+
     function isDisplayName(value) {
       return value is string && value.trim().size() >= 1 && value.size() <= 30;
     }
@@ -84,8 +88,9 @@ service cloud.firestore {
     match /users/{uid} {
       allow read: if isOwner(uid);
       allow update: if isOwner(uid)
-        && changesOnly(['aiConsentVersion'])
-        && isConsentVersion(request.resource.data.aiConsentVersion);
+        && changesOnly(['aiConsentVersion', 'aiConsentRecipient'])
+        && isConsentVersion(request.resource.data.aiConsentVersion)
+        && isRecipientName(request.resource.data.get('aiConsentRecipient', null));
 
       match /ledger/{entryId} {
         allow read: if isOwner(uid);

@@ -20,6 +20,7 @@ export default defineConfig({
         extends: true,
         test: { name: 'server', include: ['tests/{rules,functions}/**/*.test.ts'] },
       },
+      { extends: true, test: { name: 'deploy', include: ['tests/deploy/*.test.ts'] } },
     ],
   },
 });

@@ -26,6 +26,8 @@ export const accountSchema = z.object({
   inviteCode: z.string(),
   createdAt: z.number(),
   aiConsentVersion: z.number().int().nullable(),
+  /** The outside AI service that the consent sheet named; null or absent when it named none. */
+  aiConsentRecipient: z.string().nullable().optional(),
   planTier: planTierSchema,
   /** End of the current plan period; null while `planTier` is 'none'. */
   planRenewsAt: z.number().nullable(),

@@ -1,3 +1,7 @@
 import { buildFunctions } from './buildFunctions';
+import { writeFunctionsLockFile } from './writeFunctionsLockFile';
 
-void buildFunctions('functions/src/index.ts', 'functions/lib/index.js');
+void Promise.all([
+  buildFunctions('functions/src/index.ts', 'functions/lib/index.js'),
+  writeFunctionsLockFile(),
+]);

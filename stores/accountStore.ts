@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { accountSchema, type Account } from '../common/account';
+import { accountSchema, AI_CONSENT_VERSION, type Account } from '../common/account';
+import { getAiRecipientCallable } from '../common/callables/aiJobs';
 import { getAccountPath, getProfilePath } from '../common/firestorePaths';
 import { profileSchema, type Profile } from '../common/profile';
 import { getUserKeyPrefix } from '../services/storage/RecordRepository';
@@ -98,13 +99,28 @@ export function createAccountStore(session: UserSession): AccountStore {
   return { ...store, reconnect };
 }
 
-/** Stores the consent version that the user agreed to; null withdraws the consent. */
-export async function setAiConsent(
+/** Resolves to the name of the outside AI service that receives photos, or to null. */
+export async function fetchAiRecipient({ services }: UserSession): Promise<string | null> {
+  assertOnline(services);
+  return (await services.functions.callFunction(getAiRecipientCallable, {})).recipientName;
+}
+
+async function updateAiConsent(
   session: UserSession,
-  aiConsentVersion: number | null,
+  fields: Pick<Account, 'aiConsentVersion' | 'aiConsentRecipient'>,
 ): Promise<void> {
   assertOnline(session.services);
-  await session.services.database.updateDocument(getAccountPath(session.user.uid), {
-    aiConsentVersion,
+  await session.services.database.updateDocument(getAccountPath(session.user.uid), fields);
+}
+
+/** `recipientName` is the one that the consent sheet showed. */
+export function giveAiConsent(session: UserSession, recipientName: string | null): Promise<void> {
+  return updateAiConsent(session, {
+    aiConsentVersion: AI_CONSENT_VERSION,
+    aiConsentRecipient: recipientName,
   });
+}
+
+export function withdrawAiConsent(session: UserSession): Promise<void> {
+  return updateAiConsent(session, { aiConsentVersion: null });
 }

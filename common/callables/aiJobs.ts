@@ -61,3 +61,10 @@ export const confirmAiJobCallable = defineCallable(
   z.object({ jobId: jobIdSchema }),
   emptyObjectSchema,
 );
+
+/** Returns the name of the outside AI service that receives photos, or null when none does. */
+export const getAiRecipientCallable = defineCallable(
+  'getAiRecipient',
+  emptyObjectSchema,
+  z.object({ recipientName: z.string().nullable() }),
+);

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { parseAiRecipientName } from '../../functions/src/ai/remote/aiServiceSettings';
 import { createCallable } from '../../functions/src/createCallable';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createServerContext } from '../../functions/src/ServerContext';
@@ -17,6 +18,7 @@ export = {
   ...createFunctions({
     context,
     loadAiProvider: (uid) => loadDevAiProvider(context.firestore, uid),
+    aiRecipientName: parseAiRecipientName(process.env),
     aiSecretNames: [],
     ...createDevAccountDataDependencies(),
     ...createDevBillingDependencies(context),

@@ -11,6 +11,7 @@ const INSPECTION_SCRIPT = `
   console.log(JSON.stringify({
     functionNames: Object.keys(functions),
     secrets: functions.startAiJob.__endpoint.secretEnvironmentVariables,
+    maxInstanceCounts: Object.values(functions).map(({ __endpoint }) => __endpoint.maxInstances),
     modulePaths: Object.keys(require.cache),
   }));`;
 
@@ -35,6 +36,7 @@ async function inspectBundle(files: Record<string, string> = {}) {
   return JSON.parse(stdout) as {
     functionNames: string[];
     secrets: object[];
+    maxInstanceCounts: number[];
     modulePaths: string[];
   };
 }
@@ -71,6 +73,15 @@ it('loads neither sharp nor the models at start-up', async () => {
   ).toEqual([]);
 });
 
+it.each([
+  ['', 50],
+  ['7', 7],
+])('caps every function when MAX_INSTANCE_COUNT is "%s"', async (setting, expectedCount) => {
+  const { maxInstanceCounts } = await inspectBundle({ '.env': `MAX_INSTANCE_COUNT=${setting}` });
+
+  expect(new Set(maxInstanceCounts)).toEqual(new Set([expectedCount]));
+});
+
 it('binds no secret without AI_SERVICE_URL', async () => {
   expect((await inspectBundle({ '.env': 'AI_SERVICE_URL=' })).secrets).toEqual([]);
 });
@@ -78,7 +89,9 @@ it('binds no secret without AI_SERVICE_URL', async () => {
 it.each(['.env', '.env.demo-app'])(
   'binds the key when %s sets AI_SERVICE_URL',
   async (fileName) => {
-    const { secrets } = await inspectBundle({ [fileName]: 'AI_SERVICE_URL=http://127.0.0.1:1/v1' });
+    const { secrets } = await inspectBundle({
+      [fileName]: 'AI_SERVICE_URL=http://127.0.0.1:1/v1\nAI_SERVICE_NAME=Acme AI',
+    });
 
     expect(secrets).toEqual([{ key: 'AI_SERVICE_KEY' }]);
   },

@@ -15,3 +15,14 @@ export function readSettings(functionsDirectory: string, environment: Environmen
     .flatMap((filePath) => Object.entries(parseEnv(readFileSync(filePath, 'utf8')) as Environment));
   return { ...Object.fromEntries(fileEntries), ...environment };
 }
+
+const DEFAULT_MAX_INSTANCE_COUNT = 50;
+
+export function parseMaxInstanceCount(settings: Record<string, string | undefined>): number {
+  const text = settings.MAX_INSTANCE_COUNT?.trim();
+  if (!text) return DEFAULT_MAX_INSTANCE_COUNT;
+  if (!/^[1-9]\d*$/.test(text)) {
+    throw new Error(`MAX_INSTANCE_COUNT must be a positive integer, got "${text}"`);
+  }
+  return Number(text);
+}

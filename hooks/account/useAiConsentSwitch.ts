@@ -1,5 +1,5 @@
 import { hasAiConsent } from '../../common/account';
-import { setAiConsent } from '../../stores/accountStore';
+import { withdrawAiConsent } from '../../stores/accountStore';
 import { showAiPrompt } from '../../stores/aiJobs/aiGateStore';
 import { useAccount } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
@@ -15,7 +15,7 @@ interface AiConsentSwitch {
 export function useAiConsentSwitch(): AiConsentSwitch {
   const session = useSession();
   const isOn = hasAiConsent(useAccount().account);
-  const withdraw = useAsyncAction(() => setAiConsent(session, null));
+  const withdraw = useAsyncAction(() => withdrawAiConsent(session));
   const toggle = (): void => {
     if (isOn) withdraw.run();
     else void showAiPrompt(session, { blocker: 'consent', tokenCost: 0, heldTokens: 0 });

@@ -1,7 +1,6 @@
-import { AI_CONSENT_VERSION } from '../../common/account';
 import type { AiJobKind } from '../../common/aiJobs';
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
-import { createAccountStore, setAiConsent } from '../../stores/accountStore';
+import { createAccountStore, giveAiConsent } from '../../stores/accountStore';
 import { createAiGateStore, showAiPrompt, type AiPrompt } from '../../stores/aiJobs/aiGateStore';
 import { findAiBlocker } from '../../utils/aiJobs/findAiBlocker';
 import { useAppNavigation } from '../useAppNavigation';
@@ -49,15 +48,15 @@ interface AiPromptControls {
   prompt: AiPrompt | null;
   isOpen: boolean;
   dismiss: () => void;
-  agreeToAi: AsyncAction<[]>;
+  agreeToAi: AsyncAction<[recipientName: string | null]>;
 }
 
 /** The state of the gate's sheets. */
 export function useAiPrompt(): AiPromptControls {
   const session = useSession();
   const { prompt, closePrompt } = useSessionState(createAiGateStore);
-  const agreeToAi = useAsyncAction(async () => {
-    await setAiConsent(session, AI_CONSENT_VERSION);
+  const agreeToAi = useAsyncAction(async (recipientName: string | null) => {
+    await giveAiConsent(session, recipientName);
     closePrompt?.(true);
   }, 'inline');
   const dismiss = (): void => {

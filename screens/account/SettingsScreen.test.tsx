@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { getAiRecipientCallable } from '../../common/callables/aiJobs';
+import { AppError } from '../../common/errors';
 import { setSnapVisibility } from '../../stores/social/visibilityChanges';
 import { openSettings } from '../../tests/support/app/accountSteps';
 import { buildSnap } from '../../tests/support/app/builders';
@@ -19,6 +21,43 @@ it('asks for AI consent when it is switched on', async () => {
   await pressControl(/Allow AI features/, 'switch');
 
   expect(await screen.findByRole('heading', { name: 'OK to use AI?' })).toBeOnTheScreen();
+});
+
+describe('the consent sheet', () => {
+  async function openConsentSheet(getRecipientName: () => string | null) {
+    const device = createTestDevice({ account: { aiConsentVersion: null } });
+    device.services.functions.handle(getAiRecipientCallable, () => ({
+      recipientName: getRecipientName(),
+    }));
+    await openSettings(device);
+    await pressControl(/Allow AI features/, 'switch');
+    return device;
+  }
+
+  it('says when no outside service receives photos', async () => {
+    await openConsentSheet(() => null);
+
+    expect(await screen.findByText(/No outside AI service receives them/)).toBeOnTheScreen();
+  });
+
+  it('stores the recipient that it named', async () => {
+    const { services } = await openConsentSheet(() => 'Acme AI');
+    await screen.findByText(/passes your photos to Acme AI/);
+
+    await pressControl('Agree');
+
+    expect(services.database.documents.get('users/mia')?.aiConsentRecipient).toBe('Acme AI');
+  });
+
+  it('takes no consent while the recipient is unknown', async () => {
+    await openConsentSheet(() => {
+      throw new AppError('serverUnreachable', 'Test outage');
+    });
+
+    await screen.findByText('We couldn’t check who reads your photos.');
+
+    expect(screen.getByRole('button', { name: 'Agree' })).toBeDisabled();
+  });
 });
 
 it('copies the invite code', async () => {

@@ -16,6 +16,10 @@ const ownerClient = getClient('owner');
 describe('users/{uid}', () => {
   const account = ownerClient.doc('users/owner');
 
+  it('lets the owner record the recipient that they agreed to', async () => {
+    expect(await isAllowed(account.update({ aiConsentRecipient: 'Acme AI' }))).toBe(true);
+  });
+
   it.each([1, null])('lets the owner set aiConsentVersion to %s', async (aiConsentVersion) => {
     expect(await isAllowed(account.update({ aiConsentVersion }))).toBe(true);
   });
@@ -23,6 +27,8 @@ describe('users/{uid}', () => {
   it.each([
     { aiConsentVersion: '1' },
     { aiConsentVersion: 1.5 },
+    { aiConsentRecipient: 1 },
+    { aiConsentRecipient: 'a'.repeat(61) },
     { aiConsentVersion: 1, permanentTokens: 100 },
     { planTier: 'pro' },
     { trialUsed: false },

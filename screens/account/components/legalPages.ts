@@ -35,7 +35,7 @@ const PRIVACY_PAGE: LegalPage = {
       title: 'When you use AI',
       paragraphs: [
         'Nothing is sent until you agree, and you can change your mind in Settings.',
-        'The photos you choose go to our server, and an outside AI service may read them, without your name or ID. Your avatar, your items’ looks, and your height, weight and body type go to our server only.',
+        'The photos you choose go to our server. If an outside AI service reads them, we name it when we ask for your consent, ask again when it changes, and send it neither your name nor your ID. Your avatar, your items’ looks, and your height, weight and body type go to our server only.',
         'We never keep your original photos or body data. We keep a result only until your phone has it.',
       ],
     },

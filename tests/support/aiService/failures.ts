@@ -83,8 +83,13 @@ export const AI_SERVICE_FAILURES: AiServiceFailure[] = [
   failEdit('a moderation block', 'moderationRefused', () =>
     createErrorReply(400, { code: 'moderation_blocked' }),
   ),
-  failEdit('no image', 'aiFailed', () => ({ status: 200, body: '{"data":[]}' })),
-  failEdit('an undecodable image', 'aiFailed', () => createImageReply(Buffer.from('not a PNG'))),
-  failEdit('a white image', 'aiFailed', () => createFlatImageReply('white')),
-  failEdit('a transparent image', 'aiFailed', () => createFlatImageReply('transparent')),
+];
+
+/** Unusable replies to an image edit, after which the embedded models make the cut-out. */
+export const UNUSABLE_EDIT_REPLIES = [
+  { name: 'a 403', createReply: () => createErrorReply(403) },
+  { name: 'no image', createReply: () => ({ status: 200, body: '{"data":[]}' }) },
+  { name: 'an undecodable image', createReply: () => createImageReply(Buffer.from('not a PNG')) },
+  { name: 'a white image', createReply: () => createFlatImageReply('white') },
+  { name: 'a transparent image', createReply: () => createFlatImageReply('transparent') },
 ];

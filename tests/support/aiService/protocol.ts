@@ -58,6 +58,7 @@ const editFieldsSchema = z.strictObject({
   prompt: z.string().min(1).max(32_000),
   'image[]': z.file().mime(['image/jpeg', 'image/png', 'image/webp']),
   size: z.enum(['1024x1024', '1024x1536', '1536x1024', 'auto']),
+  quality: z.enum(['low', 'medium', 'high']),
   output_format: z.literal('png'),
   background: z.enum(['transparent', 'opaque', 'auto']).optional(),
 });

@@ -1,5 +1,5 @@
 import type { Account } from '../../../common/account';
-import { confirmAiJobCallable } from '../../../common/callables/aiJobs';
+import { confirmAiJobCallable, getAiRecipientCallable } from '../../../common/callables/aiJobs';
 import type { Services } from '../../../services/Services';
 import {
   AVATAR_COLLECTION,
@@ -64,6 +64,7 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
     reportError: jest.fn(),
   } satisfies Services;
   services.connectivity.subscribe(services.database.notifyListeners);
+  services.functions.handle(getAiRecipientCallable, () => ({ recipientName: null }));
   services.functions.handle(confirmAiJobCallable, () => ({}));
 
   /** Stores `records`, and each of their files with its own path as content. */

@@ -4,6 +4,7 @@ import { AI_FUNCTION_TIMEOUT_MS } from '../../../../common/aiJobs';
 import {
   addCandidateCallable,
   confirmAiJobCallable,
+  getAiRecipientCallable,
   resumeAiJobCallable,
   settleCutoutJobCallable,
   startAiJobCallable,
@@ -15,6 +16,7 @@ import { addCandidate } from './addCandidate';
 import { confirmAiJob } from './confirmAiJob';
 import { refundOverdueAiJobs } from './refundOverdueAiJobs';
 import { resumeAiJob } from './resumeAiJob';
+import { revokeOutdatedConsent } from './revokeOutdatedConsent';
 import type { AiProviderLoader } from './runJobTask';
 import { settleCutoutJob } from './settleCutoutJob';
 import { startAiJob } from './startAiJob';
@@ -23,6 +25,8 @@ export interface AiJobDependencies {
   loadAiProvider: AiProviderLoader;
   /** The Functions secrets that the provider reads from its environment. */
   aiSecretNames: string[];
+  /** The outside service that the provider sends photos to; null when it sends them nowhere. */
+  aiRecipientName: string | null;
 }
 
 const timeoutSeconds = AI_FUNCTION_TIMEOUT_MS / 1000;
@@ -33,18 +37,26 @@ const RESULT_OPTIONS: CallableOptions = { timeoutSeconds, memory: '1GiB', concur
 
 export function createAiJobFunctions(
   context: ServerContext,
-  { loadAiProvider, aiSecretNames }: AiJobDependencies,
+  { loadAiProvider, aiSecretNames, aiRecipientName }: AiJobDependencies,
 ): FunctionMap {
   return {
+    ...createCallable(getAiRecipientCallable, () =>
+      Promise.resolve({ recipientName: aiRecipientName }),
+    ),
     ...createCallable(
       startAiJobCallable,
-      (uid, { jobId, input }) => startAiJob(context, loadAiProvider, { uid, jobId }, input),
+      async (uid, { jobId, input }) => {
+        await revokeOutdatedConsent(context, uid, aiRecipientName);
+        return startAiJob(context, loadAiProvider, { uid, jobId }, input);
+      },
       { ...INFERENCE_OPTIONS, secrets: aiSecretNames },
     ),
     ...createCallable(
       addCandidateCallable,
-      (uid, { jobId, photo, box }) =>
-        addCandidate(context, loadAiProvider, { uid, jobId }, { photo, box }),
+      async (uid, { jobId, photo, box }) => {
+        await revokeOutdatedConsent(context, uid, aiRecipientName);
+        return addCandidate(context, loadAiProvider, { uid, jobId }, { photo, box });
+      },
       { ...INFERENCE_OPTIONS, secrets: aiSecretNames },
     ),
     ...createCallable(

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseAiServiceSettings } from './aiServiceSettings';
+import { parseAiRecipientName, parseAiServiceSettings } from './aiServiceSettings';
 
 const ENVIRONMENT = {
   AI_SERVICE_URL: 'https://ai.example.com/v1',
@@ -19,6 +19,7 @@ describe('parseAiServiceSettings', () => {
       key: 'secret',
       chatModel: 'chat',
       imageModel: 'image',
+      imageQuality: 'medium',
     });
   });
 
@@ -55,4 +56,18 @@ describe('parseAiServiceSettings', () => {
       'AI_SERVICE_KEY must consist of ASCII characters without whitespace',
     );
   });
+});
+
+it('rejects an unknown image quality', () => {
+  expect(() => parseAiServiceSettings({ ...ENVIRONMENT, AI_SERVICE_IMAGE_QUALITY: 'hd' })).toThrow(
+    'AI_SERVICE_IMAGE_QUALITY must be one of low, medium, high',
+  );
+});
+
+it('requires the name of a configured service', () => {
+  expect(() => parseAiRecipientName(ENVIRONMENT)).toThrow('AI_SERVICE_NAME is required');
+});
+
+it('names no recipient without a service', () => {
+  expect(parseAiRecipientName({ AI_SERVICE_NAME: 'Acme AI' })).toBeNull();
 });

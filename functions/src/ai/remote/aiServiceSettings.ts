@@ -6,9 +6,14 @@ export interface AiServiceSettings {
   key: string;
   chatModel: string;
   imageModel: string;
+  imageQuality: string;
 }
 
 const DEFAULT_BASE_PATH = '/v1';
+const IMAGE_QUALITIES = ['low', 'medium', 'high'];
+const DEFAULT_IMAGE_QUALITY = 'medium';
+/** Equals the limit of `aiConsentRecipient` in firestore.rules. */
+const MAX_RECIPIENT_NAME_LENGTH = 60;
 
 // No message here quotes a value: a misplaced key would reach the logs.
 
@@ -33,6 +38,24 @@ function parseKey(text: string): string {
   return text;
 }
 
+function parseImageQuality(text: string | undefined): string {
+  const quality = text?.trim().toLowerCase() || DEFAULT_IMAGE_QUALITY;
+  if (!IMAGE_QUALITIES.includes(quality)) {
+    throw new Error(`AI_SERVICE_IMAGE_QUALITY must be one of ${IMAGE_QUALITIES.join(', ')}`);
+  }
+  return quality;
+}
+
+/** Returns the name that the consent sheet shows, or null when `AI_SERVICE_URL` is unset. */
+export function parseAiRecipientName(environment: Environment): string | null {
+  if (!environment.AI_SERVICE_URL?.trim()) return null;
+  const name = readVariable(environment, 'AI_SERVICE_NAME');
+  if (name.length > MAX_RECIPIENT_NAME_LENGTH) {
+    throw new Error(`AI_SERVICE_NAME must have at most ${MAX_RECIPIENT_NAME_LENGTH} characters`);
+  }
+  return name;
+}
+
 /** Returns null when `AI_SERVICE_URL` is unset. Throws when a variable is missing or invalid. */
 export function parseAiServiceSettings(environment: Environment): AiServiceSettings | null {
   const url = environment.AI_SERVICE_URL?.trim();
@@ -42,5 +65,6 @@ export function parseAiServiceSettings(environment: Environment): AiServiceSetti
     key: parseKey(readVariable(environment, 'AI_SERVICE_KEY')),
     chatModel: readVariable(environment, 'AI_SERVICE_CHAT_MODEL'),
     imageModel: readVariable(environment, 'AI_SERVICE_IMAGE_MODEL'),
+    imageQuality: parseImageQuality(environment.AI_SERVICE_IMAGE_QUALITY),
   };
 }

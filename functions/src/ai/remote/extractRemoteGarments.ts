@@ -1,9 +1,12 @@
+import pMap from 'p-map';
 import sharp from 'sharp';
 import { MAX_CANDIDATE_COUNT, type Box } from '../../../../common/aiJobs';
+import { getErrorCode } from '../../../../common/errors';
 import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
-import { wornGarmentSchema } from '../../../../common/sprite/schemas';
+import { logError } from '../../logError';
 import type { ExtractedGarment } from '../AiProvider';
 import { nameGarment } from '../../../../common/garments/nameGarment';
+import { createEmbeddedBackend } from '../createEmbeddedBackend';
 import { removeBackground } from '../embedded/removeBackground';
 import type { Size } from '../image/geometry';
 import type { GarmentDetection } from '../InferenceBackend';
@@ -11,13 +14,19 @@ import { bindAbortSignal } from '../models/visionModels';
 import type { AiServiceSettings } from './aiServiceSettings';
 import { createCutoutPrompt, DETECTION_PROMPT, MARKED_ITEM_PROMPT } from './prompts';
 import type { RemoteBackendOptions } from './RemoteBackendOptions';
-import { detectionsReplySchema } from './replySchemas';
+import { detectionsReplySchema, garmentReplySchema } from './replySchemas';
 import { requestCompletion } from './requestCompletion';
 import { requestImageEdit } from './requestImageEdit';
 import { encodeCropUpload, encodePhotoUpload } from './uploadImages';
 
 const CUTOUT_SIZE_PX = 1024;
+/** No edit is paid for until the user keeps it, and image services limit the images per minute. */
+const MAX_CONCURRENT_EDIT_COUNT = 3;
+/** Leaves time for local cut-outs within the job's 90 s. */
+const EDITS_TIMEOUT_MS = 50_000;
 const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
+
+type Cutout = Pick<ExtractedGarment, 'image' | 'box' | 'rotationDegrees'>;
 
 /** The service redraws the garment at any position, so it is trimmed and centred in `box`. */
 function fitCutoutToBox(cutout: Buffer, photoSize: Size, box: Box): Promise<Buffer> {
@@ -32,12 +41,12 @@ function fitCutoutToBox(cutout: Buffer, photoSize: Size, box: Box): Promise<Buff
     .toBuffer();
 }
 
-async function cutOutGarment(
+async function requestCutout(
   { settings, models }: RemoteBackendOptions,
   photo: Buffer,
   { category, box, appearance }: GarmentDetection,
   signal: AbortSignal,
-): Promise<ExtractedGarment> {
+): Promise<Cutout> {
   const { autoOrient: photoSize } = await sharp(photo).metadata();
   const { image, isOpaque } = await requestImageEdit(
     settings,
@@ -50,13 +59,36 @@ async function cutOutGarment(
     signal,
   );
   const cutout = isOpaque ? await removeBackground(bindAbortSignal(models, signal), image) : image;
+  return { box, rotationDegrees: 0, image: await fitCutoutToBox(cutout, photoSize, box) };
+}
+
+/** Uses the embedded models when the edit fails or `editTimeoutSignal` aborts. */
+async function cutOutGarment(
+  options: RemoteBackendOptions,
+  photo: Buffer,
+  detection: GarmentDetection,
+  signal: AbortSignal,
+  editTimeoutSignal = AbortSignal.timeout(EDITS_TIMEOUT_MS),
+): Promise<ExtractedGarment> {
+  const { category, appearance } = detection;
+  const editSignal = AbortSignal.any([signal, editTimeoutSignal]);
+  const { image, box, rotationDegrees } = await requestCutout(
+    options,
+    photo,
+    detection,
+    editSignal,
+  ).catch((error: unknown) => {
+    if (signal.aborted || getErrorCode(error) === 'moderationRefused') throw error;
+    logError('An image edit failed; the embedded models cut out the garment', error);
+    return createEmbeddedBackend(options.models).extractMarkedGarment(photo, detection.box, signal);
+  });
   return {
     ...nameGarment(category, appearance),
     category,
-    box,
     appearance,
-    rotationDegrees: 0,
-    image: await fitCutoutToBox(cutout, photoSize, box),
+    image,
+    box,
+    rotationDegrees,
   };
 }
 
@@ -93,7 +125,7 @@ export async function extractMarkedRemoteGarment(
     options.settings,
     {
       schemaName: 'marked_garment',
-      schema: wornGarmentSchema,
+      schema: garmentReplySchema,
       prompt: MARKED_ITEM_PROMPT,
       jpegImages: [await encodeCropUpload(photo, box)],
     },
@@ -103,21 +135,17 @@ export async function extractMarkedRemoteGarment(
   return cutOutGarment(options, photo, detection, signal);
 }
 
-/** Detects the garments of `photo` with one completion, then cuts them out in parallel. */
+/** Detects the garments of `photo` with one completion, then cuts each one out. */
 export async function extractRemoteGarments(
   options: RemoteBackendOptions,
   photo: Buffer,
   signal: AbortSignal,
 ): Promise<ExtractedGarment[]> {
   const detections = await detectRemoteGarments(options.settings, photo, signal);
-  const editsController = new AbortController();
-  const editsSignal = AbortSignal.any([signal, editsController.signal]);
-  try {
-    return await Promise.all(
-      detections.map((detection) => cutOutGarment(options, photo, detection, editsSignal)),
-    );
-  } finally {
-    // One failed edit fails the job, which makes the edits still in flight useless.
-    editsController.abort();
-  }
+  const editTimeoutSignal = AbortSignal.timeout(EDITS_TIMEOUT_MS);
+  return pMap(
+    detections,
+    (detection) => cutOutGarment(options, photo, detection, signal, editTimeoutSignal),
+    { concurrency: MAX_CONCURRENT_EDIT_COUNT },
+  );
 }

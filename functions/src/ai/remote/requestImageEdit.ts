@@ -26,10 +26,11 @@ interface EditedImage {
   isOpaque: boolean;
 }
 
-function createBody(model: string, request: ImageEditRequest): FormData {
+function createBody(settings: AiServiceSettings, request: ImageEditRequest): FormData {
   const body = new FormData();
   const file = new Blob([new Uint8Array(request.jpegImage)], { type: 'image/jpeg' });
-  body.append('model', model);
+  body.append('model', settings.imageModel);
+  body.append('quality', settings.imageQuality);
   body.append('prompt', request.prompt);
   body.append('image[]', file, 'image.jpg');
   body.append('size', request.size);
@@ -61,7 +62,7 @@ export async function requestImageEdit(
   request: ImageEditRequest,
   signal: AbortSignal,
 ): Promise<EditedImage> {
-  const body = createBody(settings.imageModel, request);
+  const body = createBody(settings, request);
   const reply = await postToService(settings, { path: PATH, body }, signal);
   if (request.prefersTransparency && isTransparencyRejected(reply)) {
     return requestImageEdit(settings, { ...request, prefersTransparency: false }, signal);
