@@ -45,6 +45,6 @@ for (const networkMode of DISCONNECTED_MODES) {
 
     await device.setNetworkMode('online');
 
-    await expect(page.getByRole('button', { name: /^70 tokens/ }).first()).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Balance: 70 tokens' })).toBeVisible();
   });
 }
