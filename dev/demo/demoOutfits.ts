@@ -74,6 +74,26 @@ export const DEMO_OUTFITS: DemoOutfit[] = [
   },
 ];
 
+/** Saved without generating. Newest first. */
+export const DEMO_COMBINATIONS: Pick<DemoOutfit, 'id' | 'name' | 'itemIds'>[] = [
+  {
+    id: 'coffee-run',
+    name: 'Coffee run',
+    itemIds: ['cherry-bomber', 'striped-tee', 'blue-jeans', 'canvas-tote', 'white-trainers'],
+  },
+  {
+    id: 'red-and-gold',
+    name: 'Red and gold',
+    itemIds: [
+      'white-shirt',
+      'red-cable-knit',
+      'gold-pleated-skirt',
+      'tan-leather-bag',
+      'brown-boots',
+    ],
+  },
+];
+
 export function getDemoSpriteConfig({ itemIds, pose, expression }: DemoOutfit): SpriteConfig {
   return {
     avatarTraits: DEFAULT_AVATAR_TRAITS,

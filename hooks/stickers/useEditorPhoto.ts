@@ -8,11 +8,13 @@ import { useSession } from '../useSession';
 
 const MAX_EXPORT_SIZE_PX = 2048;
 
-type PhotoFile = Pick<Photo, 'uri' | 'mimeType'>;
+type PhotoFile = Pick<Photo, 'uri' | 'mimeType'> & { date?: string };
 
 export interface EditorPhoto {
   /** Upright, and of the size and type that the export has. */
   photo: Photo | null;
+  /** The day of the snap that `photo` came from. */
+  snapDate: string | undefined;
   isLoading: boolean;
   pickPhoto: () => void;
   openSnap: (snapId: string) => void;
@@ -23,6 +25,7 @@ export function useEditorPhoto(initialSnapId: string | undefined): EditorPhoto {
   const session = useSession();
   const { gallery, imageProcessor } = session.services;
   const [photo, setPhoto] = useState<Photo | null>(null);
+  const [snapDate, setSnapDate] = useState<string>();
 
   const loading = useAsyncAction(async (chooseFile: () => Promise<PhotoFile | undefined>) => {
     const file = await chooseFile();
@@ -30,6 +33,7 @@ export function useEditorPhoto(initialSnapId: string | undefined): EditorPhoto {
     // JPEG would blur pixel art and blacken transparent areas.
     const format = file.mimeType === 'image/png' ? 'png' : 'jpeg';
     setPhoto(await imageProcessor.resizeImage(file.uri, { maxSizePx: MAX_EXPORT_SIZE_PX, format }));
+    setSnapDate(file.date);
   });
 
   const openSnap = (snapId: string): void =>
@@ -37,7 +41,11 @@ export function useEditorPhoto(initialSnapId: string | undefined): EditorPhoto {
       const snaps = await session.getStore(createSnapStore).readRecords();
       const snap = snaps.find(({ id }) => id === snapId);
       if (!snap) throw new AppError('notFound', `snapId ${snapId} has no record`);
-      return { uri: session.files.getUri(snap.mediaPath), mimeType: getSnapMimeType(snap) };
+      return {
+        uri: session.files.getUri(snap.mediaPath),
+        mimeType: getSnapMimeType(snap),
+        date: snap.date,
+      };
     });
 
   const openInitialSnap = useEffectEvent(openSnap);
@@ -48,6 +56,7 @@ export function useEditorPhoto(initialSnapId: string | undefined): EditorPhoto {
 
   return {
     photo,
+    snapDate,
     isLoading: loading.isRunning,
     pickPhoto: () => loading.run(async () => (await gallery.pickPhotos(1)).at(0)),
     openSnap,

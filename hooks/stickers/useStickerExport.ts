@@ -21,7 +21,8 @@ export interface ExportRequest extends Composition {
 }
 
 interface StickerExport {
-  action: AsyncAction<[Composition]>;
+  save: AsyncAction<[Composition]>;
+  share: AsyncAction<[Composition]>;
   /** Non-null while an `ExportView` must be mounted. */
   request: ExportRequest | null;
   lastExported: Composition | null;
@@ -29,7 +30,7 @@ interface StickerExport {
 }
 
 export function useStickerExport(): StickerExport {
-  const { gallery, haptics, imageProcessor } = useServices();
+  const { gallery, haptics, imageProcessor, sharing } = useServices();
   const permission = usePermission('galleryWrite');
   const showToast = useToast();
   const viewRef = useRef<View>(null);
@@ -67,7 +68,7 @@ export function useStickerExport(): StickerExport {
     }
   };
 
-  const action = useAsyncAction(async (composition: Composition) => {
+  const save = useAsyncAction(async (composition: Composition) => {
     if ((await permission.requestPermission()) !== 'granted') return;
     await gallery.saveImage((await captureComposition(composition)).uri);
     setLastExported(composition);
@@ -75,5 +76,11 @@ export function useStickerExport(): StickerExport {
     showToast({ message: 'Saved to your photos', tone: 'success' });
   });
 
-  return { action, request, lastExported, permission };
+  const share = useAsyncAction(async (composition: Composition) => {
+    const { uri, mimeType } = await captureComposition(composition);
+    await sharing.shareFile(uri, mimeType);
+    setLastExported(composition);
+  });
+
+  return { save, share, request, lastExported, permission };
 }

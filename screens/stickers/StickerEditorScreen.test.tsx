@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildSnap, buildSticker } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
-import { launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
+import { enterText, launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -125,7 +125,7 @@ it('asks before it closes with changes', async () => {
 it('exports at the size of the photo once every image is displayed', async () => {
   const { services } = await openEditor();
 
-  await pressControl('Export to Photos');
+  await pressControl('Save photo');
   await screen.findByTestId('export-view', HIDDEN);
   expect(services.imageProcessor.captureView).not.toHaveBeenCalled();
   await displayExportImages();
@@ -138,17 +138,50 @@ it('exports at the size of the photo once every image is displayed', async () =>
   });
 });
 
-it('disables Export and links to Settings when the permission is refused', async () => {
+it('shares the picture without access to the gallery', async () => {
+  const device = createTestDevice({ stickers: [buildSticker()] });
+  device.services.permissions.statuses.galleryWrite = 'denied';
+  const { sharing } = (await openEditor(device)).services;
+
+  await pressControl('Share');
+  await displayExportImages();
+
+  await waitFor(() =>
+    expect(sharing.shareFile).toHaveBeenCalledWith(expect.any(String), 'image/jpeg'),
+  );
+});
+
+it('adds the avatar in an expression, without a saved sticker', async () => {
+  const device = await openEditor();
+
+  await pressControl('Add Pixel me: Wink');
+
+  expect(await screen.findByRole('img', { name: /^Pixel me: Wink, / })).toBeOnTheScreen();
+  expect(device.listRecords('stickers')).toHaveLength(1);
+});
+
+it('adds the typed words in a speech bubble', async () => {
+  await openEditor();
+  await pressControl('Words', 'radio');
+
+  await pressControl('Add Speech bubble');
+  await enterText('Your words', ' Hello ');
+  await pressControl('Add to photo');
+
+  expect(await screen.findByRole('img', { name: /^Hello, / })).toBeOnTheScreen();
+});
+
+it('disables saving and links to Settings when the permission is refused', async () => {
   const device = createTestDevice({ stickers: [buildSticker()] });
   const { permissions, gallery } = device.services;
   permissions.statuses.galleryWrite = 'undetermined';
   permissions.requestPermission.mockResolvedValue('denied');
   await openEditor(device);
 
-  await pressControl('Export to Photos');
+  await pressControl('Save photo');
   await pressControl('Settings');
 
-  expect(screen.getByRole('button', { name: 'Export to Photos' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save photo' })).toBeDisabled();
   expect(permissions.requestPermission).toHaveBeenCalledWith('galleryWrite');
   expect(permissions.openSettings).toHaveBeenCalled();
   expect(gallery.saveImage).not.toHaveBeenCalled();
@@ -162,7 +195,7 @@ it('opens one of the user’s snaps at up to 2,048 px', async () => {
   await pressControl('Use one of my snaps');
   await pressControl('Snap from Sunday 10 January 2027');
 
-  await screen.findByRole('button', { name: 'Export to Photos' });
+  await screen.findByRole('button', { name: 'Save photo' });
   expect(services.imageProcessor.resizeImage).toHaveBeenCalledWith(
     'file:///documents/users/mia/snaps/snap-1.jpg',
     { maxSizePx: 2048, format: 'jpeg' },
@@ -177,6 +210,6 @@ it('starts with the snap whose screen opened it', async () => {
 
   await pressControl('Add stickers');
 
-  await screen.findByRole('button', { name: 'Export to Photos' });
+  await screen.findByRole('button', { name: 'Save photo' });
   expect(services.imageProcessor.resizeImage.mock.calls[0][0]).toMatch(/snap-1\.jpg$/);
 });

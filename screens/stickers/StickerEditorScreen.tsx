@@ -1,6 +1,7 @@
 import React, { useMemo, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { DelayedReveal } from '../../components/DelayedReveal';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -11,13 +12,14 @@ import { useEditorPhoto } from '../../hooks/stickers/useEditorPhoto';
 import { useStickerExport } from '../../hooks/stickers/useStickerExport';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSnaps } from '../../hooks/useRecords';
+import { useTodayDate } from '../../hooks/useTodayDate';
 import type { ScreenProps } from '../../types/navigation';
 import { groupSnapsByDate } from '../../utils/diary/snapLists';
 import { INITIAL_EDITOR_STATE, reduceEditorState } from '../../utils/stickers/editorState';
 import { DiscardChangesSheet } from '../components/DiscardChangesSheet';
 import { ScrollableState } from '../components/ScrollableState';
 import { EditorCanvas } from './components/EditorCanvas';
-import { EditorToolbar } from './components/EditorToolbar';
+import { EditorTray } from './components/EditorTray';
 import { ExportView } from './components/ExportView';
 import { FittedArea } from '../../components/FittedArea';
 import { PhotoChoiceSheet } from './components/PhotoChoiceSheet';
@@ -27,10 +29,11 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
   route,
 }) => {
   const editorPhoto = useEditorPhoto(route.params?.snapId);
-  const { photo, isLoading, pickPhoto } = editorPhoto;
+  const { photo, snapDate, isLoading, pickPhoto } = editorPhoto;
+  const todayDate = useTodayDate();
   const [state, dispatch] = useReducer(reduceEditorState, INITIAL_EDITOR_STATE);
   const { placements } = state;
-  const { action: exportAction, request, lastExported, permission } = useStickerExport();
+  const { save, share, request, lastExported, permission } = useStickerExport();
   const isExported = lastExported?.photo === photo && lastExported.placements === placements;
   const guard = useLeaveGuard(placements.length > 0 && !isExported);
   const isPermissionDenied = permission.status === 'denied';
@@ -70,18 +73,28 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
       {isPermissionDenied && (
         <InlineMessage
           tone="warning"
-          message="Export needs access to add photos."
+          message="Saving needs access to add photos."
           action={{ label: 'Settings', onPress: permission.openSettings }}
           style={styles.permissionMessage}
         />
       )}
-      <Button
-        icon="download-outline"
-        label="Export to Photos"
-        isBusy={exportAction.isRunning}
-        isDisabled={isPermissionDenied || isLoading}
-        onPress={() => exportAction.run({ photo, placements })}
-      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label="Save photo"
+          isBusy={save.isRunning}
+          isDisabled={isPermissionDenied || isLoading || share.isRunning}
+          onPress={() => save.run({ photo, placements })}
+        />
+        <Button
+          icon="share-outline"
+          label="Share"
+          isBusy={share.isRunning}
+          isDisabled={isLoading || save.isRunning}
+          onPress={() => share.run({ photo, placements })}
+        />
+      </ButtonRow>
     </>
   );
 
@@ -96,7 +109,7 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
                 <EditorCanvas photoUri={photo.uri} size={size} state={state} dispatch={dispatch} />
               )}
             </FittedArea>
-            <EditorToolbar state={state} dispatch={dispatch} />
+            <EditorTray date={snapDate ?? todayDate} state={state} dispatch={dispatch} />
           </View>
         )}
         {!photo && isLoading && (
@@ -110,7 +123,7 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
           <ScrollableState
             illustration="empty-stickers"
             title="Choose a photo"
-            message="Then put your stickers on it."
+            message="Then add pixel you, hearts, words and more."
           >
             <Button icon="images" label="Pick from Photos" onPress={pickPhoto} />
             {photoSnaps.length > 0 && (

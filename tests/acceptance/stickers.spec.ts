@@ -37,7 +37,7 @@ test('sticker journey', async ({ page, device, openApp }) => {
   await pressButton(page, 'Save sticker');
   await decorateRotatedPhoto(device);
   await pressButton(page, 'Add Item sticker 5');
-  const exported = await decodeDownload(page, getButton(page, 'Export to Photos'));
+  const exported = await decodeDownload(page, getButton(page, 'Save photo'));
 
   expect([exported.width, exported.height]).toEqual([1536, 2048]);
 });
@@ -79,7 +79,7 @@ test('the exported file has a sticker’s pixels where the editor shows them', a
   await dragSticker(placedSticker, { x: -36, y: -96 });
   const placement = await measurePlacement(placedSticker);
 
-  const exported = await decodeDownload(page, getButton(page, 'Export to Photos'));
+  const exported = await decodeDownload(page, getButton(page, 'Save photo'));
 
   await pressButton(page, 'Close');
   await pressButton(page, 'Avatar sticker 1');

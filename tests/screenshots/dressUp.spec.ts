@@ -1,10 +1,11 @@
 import type { Page, Route } from '@playwright/test';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { getDemoPhotoPath } from '../acceptance/support/BrowserDevice';
-import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
+import { chooseOption, getButton, pressButton } from '../acceptance/support/controlSteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
+import { saveDownload } from './support/saveDownload';
 
 const LONGEST_NAME = 'Wednesday at the Wonderful Winter Market';
 
@@ -19,17 +20,29 @@ function waitForHeading(page: Page, name: string) {
 test('dress-up: from items', async ({ page, openApp }) => {
   await openApp({ hasDemoData: true });
   await openDressUp(page);
-  await pressButton(page, 'Shuffle');
-  await page.getByRole('checkbox', { name: /^Lock/ }).first().click();
-  await chooseOption(page, 'Peace');
+  for (const name of [
+    'Striped tee',
+    'Bottoms',
+    'Checked skirt',
+    'Shoes',
+    'Brown boots',
+    'Accessories',
+  ]) {
+    await chooseOption(page, name);
+  }
+  await page.getByRole('checkbox', { name: 'Red beret' }).click();
+  await chooseOption(page, 'Outer');
+  await chooseOption(page, 'Green cardigan');
+  await page.getByRole('checkbox', { name: /^Lock/ }).click();
+  await pressButton(page, /^Expression:/);
   await chooseOption(page, 'Wink');
+  await pressButton(page, /^Pose:/);
+  await captureScreen(page, 'dress-up-poses');
+
+  await chooseOption(page, 'Peace');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'dress-up-items');
 
-  await pressButton(page, /^Top:/);
-  await expect(page.getByRole('radio', { name: 'None' })).toBeVisible();
-  await captureScreen(page, 'dress-up-picker');
-
-  await pressButton(page, 'Close');
   await pressButton(page, 'Generate, 10 tokens');
   await page.getByRole('textbox', { name: 'Outfit name' }).fill(LONGEST_NAME);
   await page.getByRole('textbox', { name: 'Outfit name' }).blur();
@@ -52,10 +65,6 @@ test('dress-up: an empty closet offline, then from a photo', async ({ page, devi
 
   await pressButton(page, 'OK');
   await device.setOffline(false);
-  await pressButton(page, 'Top: empty');
-  await captureScreen(page, 'dress-up-picker-empty');
-
-  await pressButton(page, 'Close');
   await chooseOption(page, 'From photo');
   await captureScreen(page, 'dress-up-photo-empty');
 
@@ -73,9 +82,46 @@ test('dress-up: an empty closet offline, then from a photo', async ({ page, devi
   await captureScreen(page, 'dress-up-photo-correction');
 });
 
+test('dress-up: a photo outfit', async ({ page, device, openApp }) => {
+  await openApp({ hasDemoData: true, aiMode: 'real' });
+  await openDressUp(page);
+  await chooseOption(page, 'From photo');
+  await device.pickFiles(getButton(page, 'Pick one'), getDemoPhotoPath('full-body.jpg'));
+  await pressButton(page, 'Generate, 10 tokens');
+  await page.getByRole('group', { name: 'Bottom' }).getByRole('checkbox').first().click();
+  await captureScreen(page, 'dress-up-photo-matches');
+
+  await page.getByRole('textbox', { name: 'Outfit name' }).fill('From my photo');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^From my photo/);
+  await captureScreen(page, 'outfit-from-photo');
+
+  await pressButton(page, 'Photo beside pixel me');
+  await expect(getButton(page, 'Share card')).toBeEnabled();
+  await captureScreen(page, 'outfit-photo-card');
+  await saveDownload(page, 'Share card', 'export-photo-card.png');
+});
+
+test('dress-up: saved outfits', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await chooseOption(page, 'Outfits');
+  await pressButton(page, /^Coffee run/);
+  await captureScreen(page, 'outfit-combination');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Gallery day/);
+  await saveDownload(page, 'Share as picture', 'export-picture.png');
+  await saveDownload(page, 'Share as animation', 'export-animation.gif');
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Shuffle');
+  await pressButton(page, 'Save without generating');
+  await waitForHeading(page, 'Keep the old picture?');
+  await captureScreen(page, 'dress-up-replace-picture');
+});
+
 test('dress-up: a search without matches', async ({ page, device, openApp }) => {
   const { uid } = await openApp({ hasDemoData: true });
-  // The picker has a search field from 12 items on, so each item gets two copies.
+  // The rail has a search from 12 items on, so each item gets two copies.
   await page.evaluate(
     async (keyPrefix) => {
       const { createId, keyValueStore } = window.devEnvironment!.services;
@@ -89,7 +135,7 @@ test('dress-up: a search without matches', async ({ page, device, openApp }) => 
   );
   await device.restart();
   await openDressUp(page);
-  await pressButton(page, 'Top: empty');
+  await pressButton(page, 'Search Tops');
   await page.getByRole('dialog').getByLabel('Search your closet').fill('tuxedo');
   await waitForHeading(page, 'No matches');
   await captureScreen(page, 'dress-up-picker-no-matches');

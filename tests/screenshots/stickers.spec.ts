@@ -4,6 +4,7 @@ import { openSnapCamera, saveSnap } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
+import { saveDownload } from './support/saveDownload';
 
 test('the tray and the Sticker Maker of a new user', async ({ page, openApp }) => {
   await openApp();
@@ -50,16 +51,26 @@ test('the tray, the Sticker Maker and the Sticker Editor', async ({ page, device
     page.getByRole('dialog').getByRole('button', { name: /Pick from Photos/ }),
     getDemoPhotoPath('four-garments.jpg'),
   );
-  await expect(page.getByText('Tap one to add it')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add Item sticker 5' })).toBeVisible();
   await captureScreen(page, 'sticker-editor-photo');
   await pressButton(page, 'Add Item sticker 5');
-  await pressButton(page, 'Add Avatar sticker 3');
-  await pressButton(page, 'Add Outfit sticker 4');
+  await pressButton(page, 'Add Pixel me: Wink');
+  await page.getByRole('img', { name: /^Pixel me: Wink/ }).waitFor();
+  await chooseOption(page, 'Words');
+  await pressButton(page, 'Add Date stamp');
+  for (const name of ['Add Speech bubble', 'Add Text']) {
+    await pressButton(page, name);
+    await page.getByRole('textbox', { name: 'Your words' }).fill('Best day at the market');
+    await pressButton(page, 'Add to photo');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await chooseOption(page, 'All');
   await captureScreen(page, 'sticker-editor');
+  await saveDownload(page, 'Share', 'export-decorated-photo.jpg');
 
   await device.setPermissions({ galleryWrite: 'denied' });
-  await pressButton(page, 'Export to Photos');
-  await expect(page.getByRole('button', { name: 'Export to Photos' })).toBeDisabled();
+  await pressButton(page, 'Save photo');
+  await expect(page.getByRole('button', { name: 'Save photo' })).toBeDisabled();
   await captureScreen(page, 'sticker-editor-denied');
 });
 

@@ -1,7 +1,10 @@
 import { INITIAL_EDITOR_STATE, reduceEditorState, type EditorAction } from './editorState';
 
 function addSticker(id: string): EditorAction {
-  return { type: 'add', sticker: { id, label: id, uri: `${id}.png`, aspectRatio: 1 } };
+  return {
+    type: 'add',
+    sticker: { id, label: id, art: { kind: 'file', uri: `${id}.png` }, aspectRatio: 1 },
+  };
 }
 
 function applyActions(...actions: EditorAction[]) {

@@ -19,7 +19,7 @@ export interface EditorState {
 }
 
 export type EditorAction =
-  | { type: 'add'; sticker: Pick<Placement, 'id' | 'label' | 'uri' | 'aspectRatio'> }
+  | { type: 'add'; sticker: Pick<Placement, 'id' | 'label' | 'art' | 'aspectRatio'> }
   | { type: 'select'; id: string | null }
   | { type: 'transform'; id: string; transform: Partial<PlacementTransform> }
   | { type: 'flip' | 'bringToFront' | 'remove'; id: string }

@@ -10,7 +10,14 @@ const CANVAS = { width: 400, height: 400 };
 /** By default 200 × 200 points in the middle of `CANVAS`. */
 function buildPlacement(fields: Partial<Placement> = {}): Placement {
   const transform = { x: 0.5, y: 0.5, size: 0.5, rotation: 0, isFlipped: false };
-  return { id: 'a', label: '', uri: '', aspectRatio: 1, ...transform, ...fields };
+  return {
+    id: 'a',
+    label: '',
+    art: { kind: 'file', uri: '' },
+    aspectRatio: 1,
+    ...transform,
+    ...fields,
+  };
 }
 
 describe('findPlacementAt', () => {

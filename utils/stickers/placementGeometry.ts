@@ -1,6 +1,7 @@
 // Gestures call these functions on the UI thread, so each is a worklet. A worklet is not hoisted:
 // it must be defined after the worklets that it calls.
 import type { ImageSize } from '../fitImageSize';
+import type { StickerArt } from './stickerArt';
 
 export interface Point {
   x: number;
@@ -11,7 +12,7 @@ export interface Point {
 export interface Placement {
   id: string;
   label: string;
-  uri: string;
+  art: StickerArt;
   aspectRatio: number;
   /** The centre, as fractions of the canvas's width and height. */
   x: number;

@@ -20,6 +20,6 @@ export const AVATAR_PRESETS: AvatarPreset[] = [
   { id: 'laugh', name: 'Laugh', pose: 'cheer' },
   { id: 'wink', name: 'Wink', pose: 'peace' },
   { id: 'cool', name: 'Cool', pose: 'hips' },
-  { id: 'surprised', name: 'Surprised', pose: 'stand' },
+  { id: 'surprised', name: 'Surprised', pose: 'heart' },
   { id: 'sleepy', name: 'Sleepy', pose: 'stand' },
 ];

@@ -3,7 +3,7 @@ import type { Services } from '../../../services/Services';
 import { OUTFIT_COLLECTION } from '../../../services/storage/collections';
 import { createRecordRepository } from '../../../services/storage/RecordRepository';
 import { createUserFiles } from '../../../services/storage/UserFiles';
-import { DEMO_OUTFITS, getDemoSpriteConfig } from '../demoOutfits';
+import { DEMO_COMBINATIONS, DEMO_OUTFITS, getDemoSpriteConfig } from '../demoOutfits';
 import { loadDemoAsset } from './loadDemoAsset';
 
 export async function seedOutfits(services: Services, uid: string): Promise<void> {
@@ -28,4 +28,16 @@ export async function seedOutfits(services: Services, uid: string): Promise<void
       });
     }),
   );
+  for (const [index, combination] of DEMO_COMBINATIONS.entries()) {
+    await repository.writeRecord({
+      ...combination,
+      sourcePhotoPath: null,
+      renderPath: null,
+      spriteConfig: null,
+      isFavorite: false,
+      createdAt: dayjs()
+        .subtract(31 + 2 * index, 'day')
+        .valueOf(),
+    });
+  }
 }

@@ -1,9 +1,9 @@
 import React from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { AppImage } from '../../../components/AppImage';
 import type { ExportRequest } from '../../../hooks/stickers/useStickerExport';
 import { getPlacementSize, getViewTransform } from '../../../utils/stickers/placementGeometry';
 import { CanvasPhoto } from './CanvasPhoto';
+import { StickerArtView } from './StickerArtView';
 
 /**
  * The picture that is exported, without handles. It covers one device pixel per photo pixel,
@@ -30,15 +30,12 @@ export const ExportView: React.FC<ExportRequest> = ({
           const transform = getViewTransform(placement, size, canvas);
           return (
             <View key={placement.id} style={[styles.sticker, size, { transform }]}>
-              <AppImage
-                testID="canvas-image"
-                source={{ uri: placement.uri }}
-                contentFit="fill"
-                cachePolicy="none"
-                loading="eager"
+              <StickerArtView
+                art={placement.art}
+                size={size}
+                isFlipped={placement.isFlipped}
                 onDisplay={() => onImageDisplay(placement.id)}
                 onError={() => onImageError(placement.id)}
-                style={StyleSheet.absoluteFill}
               />
             </View>
           );

@@ -42,6 +42,7 @@ export const PhotoChoiceSheet: React.FC<PhotoChoiceSheetProps> = ({
         source={{ uri: getFileUri(snap.thumbnailPath) }}
         recyclingKey={snap.id}
         contentFit={isOutfitRender(snap) ? 'contain' : 'cover'}
+        contentPosition="top"
         style={styles.thumbnail}
       />
     </PressableScale>

@@ -1,7 +1,6 @@
 import React, { type Dispatch } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { AppImage } from '../../../components/AppImage';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
 import type { ImageSize } from '../../../utils/fitImageSize';
 import type { EditorAction } from '../../../utils/stickers/editorState';
@@ -14,6 +13,7 @@ import {
   getViewTransform,
   type Placement,
 } from '../../../utils/stickers/placementGeometry';
+import { StickerArtView } from './StickerArtView';
 
 export interface LivePlacementProps {
   placement: Placement;
@@ -51,12 +51,11 @@ export const PlacedSticker: React.FC<LivePlacementProps> = ({
       onAccessibilityAction={handleAccessibilityAction}
       style={[styles.sticker, viewSize, animatedStyle]}
     >
-      <AppImage source={{ uri: placement.uri }} contentFit="fill" style={styles.image} />
+      <StickerArtView art={placement.art} size={viewSize} isFlipped={placement.isFlipped} />
     </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
   sticker: { position: 'absolute', top: 0, left: 0 },
-  image: { flex: 1, pointerEvents: 'none' },
 });

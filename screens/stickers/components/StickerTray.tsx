@@ -20,6 +20,7 @@ export const StickerTray: React.FC = () => {
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
   const openSticker = stickers.find(({ id }) => id === openStickerId);
   const openMaker = (): void => navigation.navigate('StickerMaker');
+  const openEditor = (): void => navigation.navigate('StickerEditor');
   const openImportSheet = (): void => setIsImportSheetOpen(true);
 
   if (status === 'loading') return <StickerGridSkeleton />;
@@ -34,6 +35,12 @@ export const StickerTray: React.FC = () => {
           message="Turn your avatar, an outfit or an item into a sticker. It’s free."
         >
           <Button icon="add" label="Make a sticker" onPress={openMaker} />
+          <Button
+            variant="secondary"
+            icon="image-outline"
+            label="Decorate a photo"
+            onPress={openEditor}
+          />
           <Button variant="text" label="Add one from a friend" onPress={openImportSheet} />
         </ScrollableState>
       ) : (
@@ -47,7 +54,7 @@ export const StickerTray: React.FC = () => {
                 icon="image"
                 title="Decorate a photo"
                 subtitle="Put your stickers on any picture"
-                onPress={() => navigation.navigate('StickerEditor')}
+                onPress={openEditor}
               />
               <SectionHeader
                 variant="label"
