@@ -20,13 +20,13 @@ export const SPRITE_ORIGIN = {
 export const SPRITE_SHADOW = { radiusX: 17, radiusY: 3, opacity: 0.2 };
 
 /** Opaque RGBA in little-endian byte order. */
-const SPARKLE_PIXEL = 0xff5ad6ff;
-const SPARKLE_CENTER_PIXEL = 0xffffffff;
+const SPARKLE_FILL_PIXEL = 0xffb4f3ff;
+const SPARKLE_OUTLINE_PIXEL = 0xff1e82d9;
 const SPARKLE_CENTERS = [
-  { x: 31, y: 62 },
-  { x: 89, y: 70 },
-  { x: 30, y: 118 },
-  { x: 89, y: 112 },
+  { x: 36, y: 56 },
+  { x: 86, y: 64 },
+  { x: 35, y: 124 },
+  { x: 88, y: 96 },
 ];
 
 interface Keyframe {
@@ -42,8 +42,8 @@ const KEYFRAMES: Keyframe[] = [
   { sprite: 'still', durationMs: 600 },
   { sprite: 'blink', durationMs: 120 },
   { sprite: 'still', durationMs: 400 },
-  { sprite: 'still', durationMs: 90, hopHeight: 1, sparkleRadius: 1 },
-  { sprite: 'still', durationMs: 180, hopHeight: 2, sparkleRadius: 3 },
+  { sprite: 'still', durationMs: 90, hopHeight: 1, sparkleRadius: 2 },
+  { sprite: 'still', durationMs: 180, hopHeight: 2, sparkleRadius: 4 },
   { sprite: 'still', durationMs: 90, hopHeight: 1, sparkleRadius: 2 },
   { sprite: 'still', durationMs: 400 },
   { sprite: 'waveIn', durationMs: 180 },
@@ -66,15 +66,19 @@ function renderShadowedBackdrop(backdrop: Backdrop): RgbaImage {
   return image;
 }
 
+/** Draws four-pointed stars: a cross with a 3 × 3 centre, inside an outline. */
 function drawSparkles(pixels: Uint32Array, radius: number): void {
-  for (const { x, y } of SPARKLE_CENTERS) {
-    const centerIndex = y * SCENE_WIDTH + x;
-    for (let offset = -radius; offset <= radius; offset++) {
-      pixels[centerIndex + offset] = SPARKLE_PIXEL;
-      pixels[centerIndex + offset * SCENE_WIDTH] = SPARKLE_PIXEL;
-    }
-    pixels[centerIndex] = SPARKLE_CENTER_PIXEL;
+  const starOffsets = [-SCENE_WIDTH - 1, -SCENE_WIDTH + 1, SCENE_WIDTH - 1, SCENE_WIDTH + 1];
+  for (let offset = -radius; offset <= radius; offset++)
+    starOffsets.push(offset, offset * SCENE_WIDTH);
+  const indexes = SPARKLE_CENTERS.flatMap(({ x, y }) =>
+    starOffsets.map((offset) => y * SCENE_WIDTH + x + offset),
+  );
+  for (const index of indexes) {
+    for (const offset of [-SCENE_WIDTH, -1, 1, SCENE_WIDTH])
+      pixels[index + offset] = SPARKLE_OUTLINE_PIXEL;
   }
+  for (const index of indexes) pixels[index] = SPARKLE_FILL_PIXEL;
 }
 
 function composeFrame(
@@ -105,12 +109,11 @@ export function encodeOutfitPicture(config: SpriteConfig, backdrop: Backdrop): U
 /** Returns a looping GIF, 480 × 640 px, in which the avatar blinks, hops and waves. */
 export function encodeOutfitAnimation(config: SpriteConfig, backdrop: Backdrop): Uint8Array {
   const background = renderShadowedBackdrop(backdrop);
-  const wavingConfig: SpriteConfig = { ...config, pose: 'wave' };
   const sprites = {
     still: renderSprite(config),
     blink: renderMotionFrame(config, { isBlinking: true }),
-    waveIn: renderSprite(wavingConfig),
-    waveOut: renderMotionFrame(wavingConfig, { wristOffsetX: -2 }),
+    waveIn: renderMotionFrame(config, { waveOffsetX: 0 }),
+    waveOut: renderMotionFrame(config, { waveOffsetX: -3 }),
   };
   const frames = KEYFRAMES.map((keyframe) => ({
     image: composeFrame(background, sprites[keyframe.sprite], keyframe),

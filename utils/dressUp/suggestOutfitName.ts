@@ -10,7 +10,11 @@ const MAX_SUBJECT_LENGTH = MAX_NAME_LENGTH - ' look 9999'.length;
 /** Names an outfit after its main item, or else the weekday, and numbers a name that is taken. */
 export function suggestOutfitName(items: Item[], createdAt: number, takenNames: string[]): string {
   const itemName = NAMING_CATEGORIES.flatMap((category) =>
-    items.filter((item) => item.category === category).map(({ name }) => name),
+    // Of two tops, the later one is the outer one.
+    items
+      .filter((item) => item.category === category)
+      .map(({ name }) => name)
+      .reverse(),
   ).find((name) => name !== '' && name.length <= MAX_SUBJECT_LENGTH);
   const baseName = `${itemName ?? dayjs(createdAt).format('dddd')} look`;
   let name = baseName;

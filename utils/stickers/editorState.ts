@@ -1,6 +1,13 @@
 import { transformPlacement, type Placement, type PlacementTransform } from './placementGeometry';
+import type { StickerArt } from './stickerArt';
 
-const INITIAL_SIZE = 0.45;
+const INITIAL_SIZES: Record<StickerArt['kind'], number> = {
+  file: 0.45,
+  label: 0.45,
+  bubble: 0.45,
+  decoration: 0.28,
+  date: 0.28,
+};
 /** New stickers cycle through these centres, so that one does not hide the previous one. */
 const INITIAL_CENTERS = [
   { x: 0.5, y: 0.5 },
@@ -37,7 +44,7 @@ function editPlacements(
 ): Placement[] {
   if (action.type === 'add') {
     const center = INITIAL_CENTERS[placements.length % INITIAL_CENTERS.length];
-    const transform = { ...center, size: INITIAL_SIZE, rotation: 0 };
+    const transform = { ...center, size: INITIAL_SIZES[action.sticker.art.kind], rotation: 0 };
     return [...placements, { ...action.sticker, ...transform, isFlipped: false }];
   }
   const target = placements.find(({ id }) => id === action.id);

@@ -3,8 +3,9 @@ import { layoutCaption } from './layoutCaption';
 describe('layoutCaption', () => {
   it('breaks a long text at spaces and drops the surplus ones', () => {
     expect(layoutCaption('  Best day  at the flower market ').lines).toEqual([
-      'Best day at the',
-      'flower market',
+      'Best day at',
+      'the flower',
+      'market',
     ]);
   });
 

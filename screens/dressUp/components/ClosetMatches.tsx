@@ -51,7 +51,7 @@ export const ClosetMatches: React.FC<ClosetMatchesProps> = ({ garments, itemIds,
           Which are yours?
         </AppText>
         <AppText variant="footnote" color="textSecondary">
-          Tap the pieces from your closet, so their wears count.
+          Tap the ones you own, so their wears count.
         </AppText>
       </View>
       {matches.map((match, index) => {
@@ -70,7 +70,7 @@ export const ClosetMatches: React.FC<ClosetMatchesProps> = ({ garments, itemIds,
               {listSuggestions(match).map((item) => (
                 <SelectableTile
                   key={item.id}
-                  hasCheckMark
+                  hasCheckMark={item === match.linkedItem}
                   role="checkbox"
                   label={item.name}
                   isSelected={item === match.linkedItem}

@@ -40,7 +40,7 @@ export const GarmentRail: React.FC<GarmentRailProps> = ({
   onAddItem,
 }) => {
   const styles = useThemedStyles(createStyles);
-  const height = useIsWindowShort() ? 80 : 104;
+  const height = useIsWindowShort() ? 66 : 104;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const { records } = useItems();
   const category = getSectionCategory(section);

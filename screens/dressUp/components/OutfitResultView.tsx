@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { ItemTile } from '../../../components/ItemTile';
 import { Screen } from '../../../components/Screen';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import type { Theme } from '../../../constants/theme';
 import { useOutfitResult } from '../../../hooks/dressUp/useOutfitResult';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -40,6 +41,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
   const navigation = useAppNavigation();
   const getFileUri = useFileUri();
   const showToast = useToast();
+  const isTextLarge = useIsTextLarge();
   const guard = useLeaveGuard(true);
   const { spriteConfig, choices, updateChoices, items, suggestedName, saveOutfit } =
     useOutfitResult(job, result);
@@ -86,7 +88,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
     >
       <BackdropStage label={RESULT_LABEL} config={spriteConfig} backdrop={backdrop} />
       <View style={styles.summary}>
-        <View style={styles.nameField}>
+        <View style={[styles.nameField, isTextLarge && styles.fullWidth]}>
           <AppTextInput
             aria-label="Outfit name"
             value={name}
@@ -144,6 +146,7 @@ const createStyles = ({ spacing, typography }: Theme) =>
       marginVertical: -spacing.sm,
     },
     nameField: { flexGrow: 1, flexBasis: 180, justifyContent: 'center' },
+    fullWidth: { flexBasis: '100%' },
     nameInput: { paddingRight: spacing.xxl, fontWeight: typography.headline.fontWeight },
     editIcon: { position: 'absolute', right: 0, pointerEvents: 'none' },
     pieces: {

@@ -1,7 +1,6 @@
 import React, { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Backdrop } from '../../../common/scenes/backdrops';
-import { SCENE_HEIGHT } from '../../../common/scenes/sceneConfig';
 import type { SpriteConfig } from '../../../common/sprite/schemas';
 import { AppImage } from '../../../components/AppImage';
 import { Button } from '../../../components/Button';
@@ -16,7 +15,8 @@ import { BackdropScene } from './BackdropScene';
 
 /** Lengths in exported pixels. */
 const CARD_SIZE = { widthPx: 1440, heightPx: 1120 };
-const ART_PIXEL_SIZE = 6;
+const ART_PIXEL_SIZE = 8;
+const PANEL_HEIGHT = 960;
 const MARGIN = 36;
 const WORDMARK_SIZE = 60;
 
@@ -44,7 +44,7 @@ export const PhotoCardSheet: React.FC<PhotoCardSheetProps> = ({
     const panelStyle = [styles.panel, { borderRadius: margin }];
     return (
       <View style={[styles.card, { padding: margin, paddingBottom: 0 }]}>
-        <View style={[styles.panels, { height: SCENE_HEIGHT * scale, gap: margin }]}>
+        <View style={[styles.panels, { height: PANEL_HEIGHT * unit, gap: margin }]}>
           <View style={panelStyle}>
             <AppImage
               source={{ uri: photoUri }}
@@ -62,7 +62,7 @@ export const PhotoCardSheet: React.FC<PhotoCardSheetProps> = ({
             />
           </View>
           <View style={panelStyle}>
-            <BackdropScene backdrop={backdrop} scale={scale}>
+            <BackdropScene backdrop={backdrop} scale={scale} style={styles.scene}>
               <SpriteView config={config} scale={scale} />
             </BackdropScene>
           </View>
@@ -109,5 +109,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, backgroundColor: colors.tilePink },
   panels: { flexDirection: 'row' },
   panel: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: colors.surface },
+  scene: { position: 'absolute', bottom: 0 },
   signature: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -22,25 +22,25 @@ export const ShareOptions: React.FC<ShareOptionsProps> = ({ config, backdrop, ph
 
   return (
     <View style={styles.row}>
-      <AppText variant="footnoteStrong" style={styles.title}>
-        Share as
-      </AppText>
-      <Button
-        {...buttonProps}
-        icon="share-outline"
-        label="Picture"
-        accessibilityLabel="Share as picture"
-        isBusy={sharePicture.isRunning}
-        onPress={sharePicture.run}
-      />
-      <Button
-        {...buttonProps}
-        icon="play-circle-outline"
-        label="Animation"
-        accessibilityLabel="Share as animation"
-        isBusy={shareAnimation.isRunning}
-        onPress={shareAnimation.run}
-      />
+      <AppText variant="footnoteStrong">Share as</AppText>
+      <View style={styles.formats}>
+        <Button
+          {...buttonProps}
+          icon="share-outline"
+          label="Picture"
+          accessibilityLabel="Share as picture"
+          isBusy={sharePicture.isRunning}
+          onPress={sharePicture.run}
+        />
+        <Button
+          {...buttonProps}
+          icon="play-circle-outline"
+          label="Animation"
+          accessibilityLabel="Share as animation"
+          isBusy={shareAnimation.isRunning}
+          onPress={shareAnimation.run}
+        />
+      </View>
       {photoUri && (
         <Button
           {...buttonProps}
@@ -63,6 +63,6 @@ export const ShareOptions: React.FC<ShareOptionsProps> = ({ config, backdrop, ph
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  title: { flexGrow: 1 },
+  formats: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
 });

@@ -10,7 +10,7 @@ import type { OutfitSlots } from '../../../hooks/dressUp/useOutfitSlots';
 import { createSketchConfig } from '../../../utils/dressUp/sketchConfig';
 import { useThemedStyles } from '../../../utils/theme';
 
-const MIN_HEIGHT = 212;
+const MIN_HEIGHT = 200;
 const MAX_HEIGHT = 440;
 const MIN_SCALE = 2;
 const MAX_SCALE = 4;
