@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { InlineMessage } from '../../../components/InlineMessage';
@@ -15,6 +16,7 @@ interface FromItemsPanelProps {
 
 export const FromItemsPanel: React.FC<FromItemsPanelProps> = ({ slots, draft }) => {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const { avatar } = useCurrentAvatar();
   const shuffle = useShuffle(slots);
   const { editedOutfit, detachOutfit } = draft;
@@ -41,6 +43,7 @@ export const FromItemsPanel: React.FC<FromItemsPanelProps> = ({ slots, draft }) 
       )}
       <OutfitComposer
         slots={slots}
+        isPaused={!isFocused}
         onShuffle={shuffle}
         onAddItem={() => navigation.navigate('AddItem')}
       />

@@ -19,16 +19,19 @@ interface OutfitComposerProps {
   onShuffle?: () => void;
   /** Adds a button to an empty rail. */
   onAddItem?: () => void;
-  /** An overlay on the stage. */
-  children?: React.ReactNode;
+  /** Stops the avatar's idle motion. */
+  isPaused?: boolean;
 }
 
-/** The live sketch over the garment rail. Put it directly in a scrollable `Screen` or `Sheet`. */
+/**
+ * The live sketch over the garment rail. Put it directly in a scrollable `Screen` or `Sheet`. It
+ * uses no navigation hook, because sheets render outside the navigation container.
+ */
 export const OutfitComposer: React.FC<OutfitComposerProps> = ({
   slots,
   onShuffle,
   onAddItem,
-  children,
+  isPaused = false,
 }) => {
   const [section, setSection] = useState<RailSection>('top');
   const tops = useItems().records.filter((item) => item.category === 'top' && !item.isArchived);
@@ -36,7 +39,7 @@ export const OutfitComposer: React.FC<OutfitComposerProps> = ({
 
   return (
     <>
-      <SketchStage slots={slots}>
+      <SketchStage slots={slots} isPaused={isPaused}>
         <WornItemColumn slots={slots} section={section} onSectionChange={setSection} />
         <View style={styles.controls}>
           <View style={styles.postureControls}>
@@ -48,7 +51,6 @@ export const OutfitComposer: React.FC<OutfitComposerProps> = ({
           </View>
           {onShuffle && <StageButton icon="shuffle" label="Shuffle" onPress={onShuffle} />}
         </View>
-        {children}
       </SketchStage>
       <View style={styles.picker}>
         <ChipRow label="Category">

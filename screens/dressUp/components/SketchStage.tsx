@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { SPRITE_HEIGHT, SPRITE_WIDTH } from '../../../common/sprite/schemas';
@@ -24,14 +23,18 @@ function fitScale({ width, height }: LayoutRectangle): number {
 
 interface SketchStageProps {
   slots: Pick<OutfitSlots, 'figure' | 'items'>;
+  isPaused: boolean;
   /** Overlays. */
   children: React.ReactNode;
 }
 
 /** The avatar in the contents of the slots. It takes its column's free height. */
-export const SketchStage: React.FC<SketchStageProps> = ({ slots: { figure, items }, children }) => {
+export const SketchStage: React.FC<SketchStageProps> = ({
+  slots: { figure, items },
+  isPaused,
+  children,
+}) => {
   const styles = useThemedStyles(createStyles);
-  const isFocused = useIsFocused();
   const [scale, setScale] = useState(MIN_SCALE);
   const itemNames = items.map(({ name }) => name).join(', ');
 
@@ -47,7 +50,7 @@ export const SketchStage: React.FC<SketchStageProps> = ({ slots: { figure, items
           />
           <IdleSprite
             isSketch
-            isPaused={!isFocused}
+            isPaused={isPaused}
             label={`Sketch of your avatar in ${itemNames || 'base clothes'}`}
             config={createSketchConfig(figure, items)}
             scale={scale}
