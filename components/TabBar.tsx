@@ -18,7 +18,7 @@ const BAR_ROLE_PROPS: ViewProps =
 export interface TabItem {
   label: string;
   /** The filled icon; its outline form is shown while the tab is not selected. */
-  icon: Extract<IconName, 'shirt' | 'color-wand' | 'camera' | 'person-circle'>;
+  icon: Extract<IconName, 'shirt' | 'color-wand' | 'sunny' | 'person-circle'>;
   isSelected: boolean;
   badgeCount?: number;
   onPress: () => void;

@@ -19,6 +19,7 @@ export function useAuthSession(services: Services): AuthSessionState {
       session?.end();
       session = user && createUserSession(services, user);
       if (session) startBackgroundWork(session);
+      else services.reminders.replaceReminders([]).catch(services.reportError);
       setState({ isRestored: true, session });
     });
     return () => {

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import React from 'react';
 import { TabBar, type TabItem } from '../components/TabBar';
+import { useReminderLink } from '../hooks/diary/useDailyReminder';
 import { useFriendRequestCount } from '../hooks/social/useFriendRequestCount';
 import { ClosetScreen } from '../screens/closet/ClosetScreen';
 import { MyPageScreen } from '../screens/diary/MyPageScreen';
+import { TodayScreen } from '../screens/diary/TodayScreen';
 import { DressUpScreen } from '../screens/dressUp/DressUpScreen';
 import type { TabParams } from '../types/navigation';
 
@@ -21,7 +23,6 @@ const MainTabBar: React.FC<BottomTabBarProps> = ({ state, navigation }) => {
       navigation.navigate(name);
     },
   });
-  const openSnapCamera = (): void => navigation.navigate('SnapCamera');
 
   return (
     <TabBar
@@ -30,7 +31,7 @@ const MainTabBar: React.FC<BottomTabBarProps> = ({ state, navigation }) => {
       tabs={[
         { label: 'Closet', icon: 'shirt', ...linkToTab('Closet') },
         { label: 'Dress-Up', icon: 'color-wand', ...linkToTab('DressUp') },
-        { label: 'Snap', icon: 'camera', isSelected: false, onPress: openSnapCamera },
+        { label: 'Today', icon: 'sunny', ...linkToTab('Today') },
         {
           label: 'My Page',
           icon: 'person-circle',
@@ -42,13 +43,17 @@ const MainTabBar: React.FC<BottomTabBarProps> = ({ state, navigation }) => {
   );
 };
 
-export const TabNavigator: React.FC = () => (
-  <Tabs.Navigator
-    screenOptions={{ headerShown: false }}
-    tabBar={(tabBarProps) => <MainTabBar {...tabBarProps} />}
-  >
-    <Tabs.Screen name="Closet" component={ClosetScreen} />
-    <Tabs.Screen name="DressUp" component={DressUpScreen} />
-    <Tabs.Screen name="MyPage" component={MyPageScreen} />
-  </Tabs.Navigator>
-);
+export const TabNavigator: React.FC = () => {
+  useReminderLink();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <MainTabBar {...tabBarProps} />}
+    >
+      <Tabs.Screen name="Closet" component={ClosetScreen} />
+      <Tabs.Screen name="DressUp" component={DressUpScreen} />
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="MyPage" component={MyPageScreen} />
+    </Tabs.Navigator>
+  );
+};

@@ -4,6 +4,7 @@ import { runBatch } from './addItem/runBatch';
 import { resumeAiJobs } from './aiJobs/resumeAiJobs';
 import { createPurchaseStore } from './billing/purchaseStore';
 import { watchPurchases } from './billing/verifyPurchase';
+import { startDailyReminder } from './diary/startDailyReminder';
 import { startSocialSync } from './social/startSocialSync';
 import type { UserSession } from './UserSession';
 
@@ -25,6 +26,7 @@ export function startBackgroundWork(session: UserSession): void {
   resumeAiJobs(session).catch(session.services.reportError);
   runBatch(session);
   sweepOrphanFiles(session).catch(session.services.reportError);
+  startDailyReminder(session);
   // The server refuses these requests from a user who has not claimed a handle.
   runWhenAccountIsReady(session, () => {
     const purchaseStore = session.getStore(createPurchaseStore);

@@ -10,7 +10,7 @@ import {
   wornGarmentSchema,
 } from '../common/sprite/schemas';
 import { traitCorrectionsSchema } from '../common/traitCorrections';
-import { MAX_NAME_LENGTH, visibilitySchema, wornOutfitSchema } from './records';
+import { MAX_NAME_LENGTH, snapSchema, visibilitySchema, wornOutfitSchema } from './records';
 
 /** What a job is for. With the job's photo, it is enough to send the job again. */
 export const aiJobContextSchema = z.discriminatedUnion('kind', [
@@ -72,6 +72,7 @@ export type CorrectedGarment = z.infer<typeof correctedGarmentSchema>;
 const filmChoicesSchema = z.object({
   date: z.iso.date(),
   visibility: visibilitySchema,
+  caption: snapSchema.shape.caption,
   /** Null for the scene that the server preselected. */
   scene: filmSceneNameSchema.nullable(),
   timeOfDay: timeOfDaySchema,

@@ -14,6 +14,7 @@ export type ClosetSegment = 'items' | 'outfits' | 'stickers';
 export type TabParams = {
   Closet: { segment: ClosetSegment } | undefined;
   DressUp: DressUpRequest | undefined;
+  Today: undefined;
   MyPage: undefined;
 };
 

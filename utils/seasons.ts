@@ -20,6 +20,12 @@ const COLD_SEASONS: Season[] = ['autumn', 'winter'];
 const SEASONS_BY_SILHOUETTE: Partial<Record<Silhouette, Season[]>> = {
   cropTop: WARM_SEASONS,
   sweater: COOL_SEASONS,
+  vNeckSweater: COOL_SEASONS,
+  turtleneck: COLD_SEASONS,
+  gilet: COOL_SEASONS,
+  kneeBoot: COLD_SEASONS,
+  bucketHat: WARM_SEASONS,
+  brimmedHat: MILD_SEASONS,
   knit: COLD_SEASONS,
   hoodie: COOL_SEASONS,
   shorts: HOT_SEASONS,

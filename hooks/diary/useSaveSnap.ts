@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { normalizeCaption, type SnapDetails } from '../../stores/diary/editSnap';
 import { saveCaptureSnap, saveFilmSnap, type SnapDraft } from '../../stores/diary/saveSnaps';
 import { createSnapStore } from '../../stores/recordStores';
 import type { SnapCapture } from '../../types/media';
-import type { Visibility, WornOutfit } from '../../types/records';
+import type { Visibility } from '../../types/records';
 import { useSnapSharing } from '../social/useSnapSharing';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
@@ -11,9 +12,7 @@ import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 
 /** What the user decides on a review screen. */
-export interface SnapChoices {
-  date: string;
-  wornOutfit: WornOutfit;
+export interface SnapChoices extends SnapDetails {
   visibility: Visibility;
 }
 
@@ -33,8 +32,8 @@ function useSaveSteps(
   const sharing = useSnapSharing();
   const showToast = useToast();
 
-  return useAsyncAction(async ({ date, wornOutfit, visibility }: SnapChoices) => {
-    await storeSnap({ id: snapId, date, ...wornOutfit });
+  return useAsyncAction(async ({ date, wornOutfit, caption, visibility }: SnapChoices) => {
+    await storeSnap({ id: snapId, date, ...wornOutfit, caption: normalizeCaption(caption) });
     if (snapStore.findRecord(snapId)?.visibility !== visibility) {
       await sharing.setVisibility(snapId, visibility);
     }

@@ -2,9 +2,12 @@ import React from 'react';
 import { FilmJobScreen } from '../../screens/diary/FilmJobScreen';
 import { MonthlyPosterScreen } from '../../screens/diary/MonthlyPosterScreen';
 import { SnapCameraScreen } from '../../screens/diary/SnapCameraScreen';
-import { SnapDayScreen } from '../../screens/diary/SnapDayScreen';
 import { SnapDetailScreen } from '../../screens/diary/SnapDetailScreen';
+import { SnapEditScreen } from '../../screens/diary/SnapEditScreen';
 import { SnapReviewScreen } from '../../screens/diary/SnapReviewScreen';
+import { TripFormScreen } from '../../screens/diary/TripFormScreen';
+import { TripScreen } from '../../screens/diary/TripScreen';
+import { TripsScreen } from '../../screens/diary/TripsScreen';
 import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const diaryRoutes = (
@@ -22,7 +25,10 @@ export const diaryRoutes = (
       getId={getJobScreenId}
     />
     <RootStack.Screen name="SnapDetail" component={SnapDetailScreen} />
-    <RootStack.Screen name="SnapDay" component={SnapDayScreen} />
+    <RootStack.Screen name="SnapEdit" component={SnapEditScreen} options={SLIDE_UP_OPTIONS} />
+    <RootStack.Screen name="Trips" component={TripsScreen} />
+    <RootStack.Screen name="Trip" component={TripScreen} />
+    <RootStack.Screen name="TripForm" component={TripFormScreen} options={SLIDE_UP_OPTIONS} />
     <RootStack.Screen
       name="MonthlyPoster"
       component={MonthlyPosterScreen}

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useAiConsentSwitch } from '../../hooks/account/useAiConsentSwitch';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../types/navigation';
+import { DailyReminderRows } from '../diary/components/DailyReminderRows';
 import { AppearanceRow } from './components/AppearanceRow';
 import { InviteCodeCard } from './components/InviteCodeCard';
 import { ProfileCard } from './components/ProfileCard';
@@ -33,6 +34,7 @@ export const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }
           isBusy={aiConsent.isBusy}
           onPress={aiConsent.toggle}
         />
+        <DailyReminderRows />
         <AppearanceRow />
         <ListRow
           icon="ban-outline"

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { AppText } from '../../components/AppText';
@@ -24,6 +24,7 @@ import { isGenerated } from '../../utils/outfitKinds';
 import { GuardedEditRow } from '../components/GuardedEditRow';
 import { MissingRecordPage } from '../components/MissingRecordPage';
 import { OutfitPicture } from '../components/OutfitPicture';
+import { PlanOutfitSheet } from '../diary/components/PlanOutfitSheet';
 import { ClosetMatches } from '../dressUp/components/ClosetMatches';
 import { CombinationPanel } from '../dressUp/components/CombinationPanel';
 import { GeneratedOutfitPanel } from '../dressUp/components/GeneratedOutfitPanel';
@@ -47,6 +48,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
     deletion.finishDeletion,
   );
   const generate = useGenerateCombination(outfit);
+  const [isPlanning, setIsPlanning] = useState(false);
 
   const openDressUp = (params: DressUpRequest) => () =>
     navigation.popTo('Tabs', { screen: 'DressUp', params });
@@ -66,6 +68,11 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
           },
         ]
       : [];
+  const planAction: OutfitAction = {
+    icon: 'calendar-outline',
+    label: 'Plan',
+    onPress: () => setIsPlanning(true),
+  };
 
   return (
     <Screen
@@ -103,13 +110,11 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
               onPress={generate.run}
             />
           )}
-          {isGenerated(outfit) && (
-            <Button
-              label="Wear today"
-              isBusy={wearToday.isRunning}
-              onPress={() => wearToday.run(outfit)}
-            />
-          )}
+          <Button
+            label="Wear today"
+            isBusy={wearToday.isRunning}
+            onPress={() => wearToday.run(outfit)}
+          />
         </ButtonRow>
       }
     >
@@ -121,7 +126,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
       ) : (
         <CombinationPanel outfit={outfit} items={items} />
       )}
-      <OutfitActionBar actions={actions} />
+      <OutfitActionBar actions={[...actions, planAction]} />
       <Card padding={4}>
         <WearFigures
           recordId={outfit.id}
@@ -157,6 +162,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
           onChange={(itemIds) => updateOutfit({ itemIds })}
         />
       )}
+      {isPlanning && <PlanOutfitSheet outfit={outfit} onClose={() => setIsPlanning(false)} />}
       <ConfirmationSheet
         isVisible={deletion.isConfirming}
         isDestructive

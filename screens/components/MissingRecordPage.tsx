@@ -10,8 +10,10 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LoadFailureState } from './LoadFailureState';
 import { ScrollableState } from './ScrollableState';
 
+const LOCATIONS = { item: 'closet', outfit: 'closet', snap: 'diary', trip: 'calendar' };
+
 interface MissingRecordPageProps {
-  recordName: 'item' | 'outfit';
+  recordName: keyof typeof LOCATIONS;
   loadState: LoadState;
 }
 
@@ -34,7 +36,7 @@ export const MissingRecordPage: React.FC<MissingRecordPageProps> = ({ recordName
         <ScrollableState
           illustration="state-no-clothing-found"
           title={`This ${recordName} is gone`}
-          message="It’s no longer in your closet."
+          message={`It’s no longer in your ${LOCATIONS[recordName]}.`}
         >
           <Button label="Go back" variant="secondary" onPress={goBack} />
         </ScrollableState>

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
-import { buildSnap } from '../../tests/support/app/builders';
+import { buildOutfit, buildSnap } from '../../tests/support/app/builders';
 import { createTestDevice, TEST_USER } from '../../tests/support/app/createTestDevice';
-import { openMyPage } from '../../tests/support/app/diarySteps';
+import { openMyPage, openSnapOfDay } from '../../tests/support/app/diarySteps';
 import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
 import { launchApp, pressControl } from '../../tests/support/app/renderApp';
 
@@ -11,10 +11,10 @@ const snap = buildSnap({ date: '2027-04-27' });
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 3, 28, 12) }));
 
 it.each([
-  ['Plan', 'Plan and Tokens', 'Close'],
-  [/^Permanent/, 'Plan and Tokens', 'Close'],
+  ['Plan and Tokens: 0 plan, 100 permanent', 'Plan and Tokens', 'Close'],
   ['Friends', 'Friends', 'Back'],
   ['My QR code', 'Friends', 'Back'],
+  ['Trips', 'Trips', 'Back'],
   ['Stats', 'Stats', 'Back'],
   ['Settings', 'Settings', 'Back'],
   ['Edit your avatar', 'Avatar Builder', 'Back'],
@@ -75,7 +75,8 @@ it('does not call a snap private until the server has withdrawn it', async () =>
 it('saves a gallery photo on the missed day that was tapped', async () => {
   const device = await openMyPage({ snaps: [snap] });
 
-  await pressControl('Monday 12 April 2027, add a snap');
+  await pressControl('Monday 12 April 2027, nothing logged');
+  await pressControl('Add photo');
   await pressControl('Pick from photos');
   await pressControl('Save snap');
 
@@ -86,7 +87,18 @@ it('saves a gallery photo on the missed day that was tapped', async () => {
 it('shows a snap that is dated tomorrow, as after a flight west', async () => {
   await openMyPage({ snaps: [buildSnap({ date: '2027-04-29' })] });
 
-  await pressControl('Thursday 29 April 2027, 1 snap');
+  await openSnapOfDay('Thursday 29 April 2027, 1 snap');
 
   expect(await screen.findByRole('heading', { name: 'Thu 29 April' })).toBeOnTheScreen();
+});
+
+it('lists a snap under the current name of its outfit', async () => {
+  await openMyPage({
+    outfits: [buildOutfit({ name: 'Museum day' })],
+    snaps: [{ ...snap, outfitId: 'outfit-1', outfitName: 'Gallery day' }],
+  });
+
+  await pressControl('List', 'radio');
+
+  expect(await screen.findByText('Museum day')).toBeOnTheScreen();
 });

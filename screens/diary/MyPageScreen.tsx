@@ -8,9 +8,10 @@ import { IconButton } from '../../components/IconButton';
 import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import type { Theme } from '../../constants/theme';
+import { useDayLooks, useDiaryLoadState, useLookResolver } from '../../hooks/diary/useDayLooks';
 import { useSnapsByDate } from '../../hooks/diary/useSnapsByDate';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useItemLookup, useSnaps } from '../../hooks/useRecords';
+import { useSnaps } from '../../hooks/useRecords';
 import { useTodayDate } from '../../hooks/useTodayDate';
 import { formatMonth, formatRelativeDate } from '../../utils/dateFormats';
 import { listDiaryRows, type DiaryRow } from '../../utils/diary/snapLists';
@@ -18,8 +19,8 @@ import { useThemedStyles } from '../../utils/theme';
 import { TabBanner } from '../components/TabBanner';
 import { UnreadableNotice } from '../components/UnreadableNotice';
 import { ServerOnlySnapsLink } from '../social/components/ServerOnlySnapsLink';
-import { DiaryEmptyState } from './components/DiaryEmptyState';
 import { DiaryOverview, type DiaryLayout } from './components/DiaryOverview';
+import { DiaryPlaceholder } from './components/DiaryPlaceholder';
 import { ProfileCard } from './components/ProfileCard';
 import { SnapListCard } from './components/SnapListCard';
 
@@ -28,7 +29,9 @@ export const MyPageScreen: React.FC = () => {
   const navigation = useAppNavigation();
   const snapsByDate = useSnapsByDate();
   const { unreadableCount } = useSnaps();
-  const findItems = useItemLookup();
+  const loadState = useDiaryLoadState();
+  const dayLooks = useDayLooks();
+  const resolveLook = useLookResolver();
   const todayDate = useTodayDate();
   const [layout, setLayout] = useState<DiaryLayout>('calendar');
   const rows = useMemo(
@@ -47,7 +50,7 @@ export const MyPageScreen: React.FC = () => {
       <SnapListCard
         snap={row.snap}
         title={formatRelativeDate(row.snap.date, todayDate, 'dddd D')}
-        items={findItems(row.snap.itemIds)}
+        look={resolveLook(row.snap)}
       />
     );
 
@@ -61,6 +64,11 @@ export const MyPageScreen: React.FC = () => {
             icon="qr-code-outline"
             label="My QR code"
             onPress={() => navigation.navigate('Friends')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
           />
         </Header>
       }
@@ -78,13 +86,14 @@ export const MyPageScreen: React.FC = () => {
           <>
             <UnreadableNotice unreadableCount={unreadableCount} recordName="snap" />
             <View style={styles.listHeader}>
-              <ProfileCard />
+              <ProfileCard look={dayLooks.get(todayDate)} />
               <ServerOnlySnapsLink />
-              {snapsByDate.size === 0 ? (
-                <DiaryEmptyState />
+              {loadState.status !== 'ready' ? (
+                <DiaryPlaceholder loadState={loadState} />
               ) : (
                 <DiaryOverview
                   snapsByDate={snapsByDate}
+                  dayLooks={dayLooks}
                   todayDate={todayDate}
                   layout={layout}
                   onLayoutChange={setLayout}

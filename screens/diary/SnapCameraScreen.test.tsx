@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildOutfit } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
-import { launchSnapCamera, takeFilm } from '../../tests/support/app/diarySteps';
+import { openSnapCamera, launchSnapCamera, takeFilm } from '../../tests/support/app/diarySteps';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { launchApp, pressControl } from '../../tests/support/app/renderApp';
 
@@ -50,7 +50,7 @@ describe('permissions', () => {
     const device = createTestDevice();
     device.services.permissions.statuses.camera = 'denied';
     await launchApp(device);
-    await pressControl('Snap', 'tab');
+    await openSnapCamera();
     await screen.findByRole('button', { name: 'Open Settings' });
 
     await pressControl('Pick from photos');
@@ -63,7 +63,7 @@ describe('permissions', () => {
     device.services.permissions.statuses.microphone = 'denied';
     await launchApp(device);
 
-    await pressControl('Snap', 'tab');
+    await openSnapCamera();
 
     await screen.findByText('Tap for a photo, hold for a silent video');
     expect(await screen.findByTestId('camera-preview')).toHaveProp('isMuted', true);
@@ -78,7 +78,7 @@ describe('a film', () => {
     keyValueStore.listKeys = (prefix) =>
       prefix.endsWith('/avatars/') ? Promise.reject(new Error('Unreadable')) : listKeys(prefix);
     await launchApp(device);
-    await pressControl('Snap', 'tab');
+    await openSnapCamera();
 
     await takeFilm();
 

@@ -18,7 +18,6 @@ import type { ScreenProps } from '../../types/navigation';
 import type { Snap } from '../../types/records';
 import { getTodayDate } from '../../utils/calendarDates';
 import { formatDateTitle } from '../../utils/dateFormats';
-import { createWornOutfit } from '../../utils/diary/wornOutfits';
 import { BalanceButton } from '../components/BalanceButton';
 import { CameraLayout } from '../components/camera/CameraLayout';
 import { FilmOutfitCard } from './components/FilmOutfitCard';
@@ -49,7 +48,7 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
   const { pickPhotos } = usePhotoSource();
   const { startFilm, isStarting } = useStartFilm();
   const outfitOfDay = useOutfitOfDay(chosenDate ?? todayDate);
-  const [filmOutfit, setFilmOutfit] = useFilmOutfit(outfitOfDay && createWornOutfit(outfitOfDay));
+  const [filmOutfit, setFilmOutfit] = useFilmOutfit(outfitOfDay);
   const cameraRef = useRef<CameraHandle>(null);
   const [mode, setMode] = useState<Snap['mode']>('normal');
   const [isOutfitSheetVisible, setIsOutfitSheetVisible] = useState(false);

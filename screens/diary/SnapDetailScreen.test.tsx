@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildItem, buildOutfit, buildSnap } from '../../tests/support/app/builders';
-import { openMyPage } from '../../tests/support/app/diarySteps';
+import { openMyPage, openSnapOfDay } from '../../tests/support/app/diarySteps';
 import { pressControl } from '../../tests/support/app/renderApp';
 
 const snap = buildSnap({ date: '2027-04-27' });
@@ -26,7 +26,7 @@ it.each([
       outfits: [buildOutfit()],
       snaps: [{ ...snap, outfitId: 'outfit-1', outfitName: 'Gallery day', itemIds: ['item-1'] }],
     });
-    await pressControl('Tuesday 27 April 2027, 1 snap');
+    await openSnapOfDay('Tuesday 27 April 2027, 1 snap');
 
     await pressControl(linkName);
     await screen.findByRole('heading', { name: heading });
@@ -41,7 +41,7 @@ it.each([
   ['Turn sound on', { isMuted: false }],
 ])('passes "%s" to the video player', async (buttonName, expectedProps) => {
   await openMyPage({ snaps: [videoSnap] });
-  await pressControl('Tuesday 27 April 2027, 1 snap');
+  await openSnapOfDay('Tuesday 27 April 2027, 1 snap');
 
   await pressControl(buttonName);
 
@@ -50,7 +50,7 @@ it.each([
 
 it('explains a damaged video', async () => {
   await openMyPage({ snaps: [videoSnap] });
-  await pressControl('Tuesday 27 April 2027, 1 snap');
+  await openSnapOfDay('Tuesday 27 April 2027, 1 snap');
 
   fireEvent(await screen.findByTestId('video-player'), 'error');
 
@@ -61,7 +61,7 @@ it('names a deleted outfit without linking to it', async () => {
   const wornOutfit = { outfitId: 'deleted', outfitName: 'Gallery day', itemIds: ['deleted'] };
   await openMyPage({ snaps: [{ ...snap, ...wornOutfit }] });
 
-  await pressControl('Tuesday 27 April 2027, 1 snap');
+  await openSnapOfDay('Tuesday 27 April 2027, 1 snap');
 
   expect(await screen.findByText('Gallery day')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /open outfit/ })).toBeNull();
@@ -69,11 +69,11 @@ it('names a deleted outfit without linking to it', async () => {
 
 it('deletes the snap and its files after a confirmation', async () => {
   const device = await openMyPage({ snaps: [snap] });
-  await pressControl('Tuesday 27 April 2027, 1 snap');
+  await openSnapOfDay('Tuesday 27 April 2027, 1 snap');
 
   await pressControl('Delete');
   await pressControl('Delete snap');
 
-  await screen.findByRole('heading', { name: 'Start your outfit diary' });
+  await screen.findByRole('button', { name: 'Tuesday 27 April 2027, nothing logged' });
   await waitFor(() => expect(device.disk.files.size).toBe(0));
 });

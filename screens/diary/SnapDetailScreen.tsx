@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Header } from '../../components/Header';
@@ -79,6 +80,11 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
       isScrollable
       header={
         <Header title={formatDateTitle(snap.date, todayDate)} onBack={goBack}>
+          <IconButton
+            icon="create-outline"
+            label="Edit snap"
+            onPress={() => navigation.navigate('SnapEdit', { snapId })}
+          />
           <IconButton icon="share-outline" label="Share" onPress={() => share.run(snap)} />
           <IconButton
             icon="trash-outline"
@@ -97,6 +103,7 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
         tileColor={isTransparentSnap(snap) ? getTileColor(snap.outfitId ?? snap.id) : undefined}
         style={{ width: '100%', aspectRatio: getFrameAspectRatio(snap) }}
       />
+      {snap.caption ? <AppText variant="label">{snap.caption}</AppText> : null}
       <SnapSharingPanel snap={snap}>
         <SnapOutfitCard wornOutfit={snap} />
       </SnapSharingPanel>

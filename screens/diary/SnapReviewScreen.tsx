@@ -4,12 +4,12 @@ import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
 import { useFilmOutfit } from '../../hooks/diary/useFilmOutfit';
-import { useOutfitOfDay } from '../../hooks/diary/useOutfitOfDay';
+import { useMoveToDay, useOutfitOfDay } from '../../hooks/diary/useOutfitOfDay';
 import { useSaveCapture, type SnapChoices } from '../../hooks/diary/useSaveSnap';
 import { useStartFilm } from '../../hooks/diary/useStartFilm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../types/navigation';
-import { createWornOutfit, isWornOutfitEmpty, NO_WORN_OUTFIT } from '../../utils/diary/wornOutfits';
+import { isWornOutfitEmpty, NO_WORN_OUTFIT } from '../../utils/diary/wornOutfits';
 import { FilmOutfitSheet } from './components/FilmOutfitSheet';
 import { FilmPhotoSheet } from './components/FilmPhotoSheet';
 import { OutfitChoiceCard } from './components/OutfitChoiceCard';
@@ -24,9 +24,10 @@ export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigati
   const save = useSaveCapture(capture, leaveGuard);
   const { startFilm, isStarting } = useStartFilm();
   const outfitOfDay = useOutfitOfDay(date);
+  const moveToDay = useMoveToDay();
   const [choices, setChoices] = useState<SnapChoices>({
     date,
-    wornOutfit: outfitOfDay ? createWornOutfit(outfitOfDay) : NO_WORN_OUTFIT,
+    wornOutfit: outfitOfDay ?? NO_WORN_OUTFIT,
     visibility: 'private',
   });
   const [isOutfitSheetVisible, setIsOutfitSheetVisible] = useState(false);
@@ -41,7 +42,7 @@ export const SnapReviewScreen: React.FC<ScreenProps<'SnapReview'>> = ({ navigati
       <SnapReviewForm
         noun="snap"
         choices={choices}
-        onChange={setChoices}
+        onChange={(changed) => setChoices({ ...changed, ...moveToDay(choices, changed.date) })}
         save={save}
         headerAction={
           isPhoto && (

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildSnap, buildSticker } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
+import { openSnapOfDay } from '../../tests/support/app/diarySteps';
 import { enterText, launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -206,7 +207,7 @@ it('starts with the snap whose screen opened it', async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 20, 12) });
   const { services } = await renderApp({ snaps: [buildSnap()] });
   await pressControl('My Page', 'tab');
-  await pressControl('Sunday 10 January 2027, 1 snap');
+  await openSnapOfDay('Sunday 10 January 2027, 1 snap');
 
   await pressControl('Add stickers');
 

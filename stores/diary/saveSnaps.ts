@@ -21,6 +21,7 @@ const SPRITE_THUMBNAIL_SIZE_PX = (SPRITE_HEIGHT * RENDER_SCALE) / 2;
 export interface SnapDraft extends WornOutfit {
   id: string;
   date: string;
+  caption?: string;
 }
 
 type MediaFields = Pick<
@@ -28,7 +29,7 @@ type MediaFields = Pick<
   'mode' | 'mediaType' | 'mediaPath' | 'thumbnailPath' | 'aspectRatio' | 'durationMs'
 >;
 
-/** A repeated `draft.id` updates the date and outfit only, so it keeps the snap's sharing state. */
+/** A repeated `draft.id` updates the draft's fields only, so it keeps the snap's sharing state. */
 async function storeSnap(
   session: UserSession,
   draft: SnapDraft,

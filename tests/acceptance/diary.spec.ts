@@ -111,8 +111,8 @@ test('diary journey: photo, film, calendar, detail, poster and an offline restar
       .getByRole('button', { name: /, 2 snaps$/ })
       .last()
       .click();
-    await expect(page.getByRole('button', { name: /Photo, Gig night, Private$/ })).toBeVisible();
-    await pressButton(page, /AI Film, Friends/);
+    await expect(page.getByRole('button', { name: /^Open snap, Photo/ })).toBeVisible();
+    await pressButton(page, /^Open snap, AI Film/);
     const film = await sharp(await downloadFile(page, 'Share')).metadata();
     expect(film).toMatchObject({ format: 'png', width: 960, height: 1280 });
   });

@@ -6,6 +6,10 @@ export type DiaryRouteParams = {
   SnapReview: { capture: SnapCapture; date: string };
   FilmJob: { jobId: string };
   SnapDetail: { snapId: string };
-  SnapDay: { date: string };
+  SnapEdit: { snapId: string };
+  Trips: undefined;
+  Trip: { tripId: string };
+  /** Edits `tripId`, or else creates a trip, which may start on `startDate`. */
+  TripForm: { tripId?: string; startDate?: string };
   MonthlyPoster: { month: string };
 };

@@ -37,3 +37,11 @@ export function describeWornOutfit({ outfitName, itemIds }: WornOutfit): {
     subtitle: hasItems ? formatCount(itemIds.length, 'item') : 'No closet items',
   };
 }
+
+export function isSameWornOutfit(first: WornOutfit, second: WornOutfit): boolean {
+  return (
+    first.outfitId === second.outfitId &&
+    first.itemIds.length === second.itemIds.length &&
+    first.itemIds.every((id) => second.itemIds.includes(id))
+  );
+}

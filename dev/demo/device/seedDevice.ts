@@ -3,6 +3,7 @@ import { getUserKeyPrefix } from '../../../services/storage/RecordRepository';
 import { seedAvatar } from './seedAvatar';
 import { seedItems } from './seedItems';
 import { seedOutfits } from './seedOutfits';
+import { seedPlanner } from './seedPlanner';
 import { seedSnaps } from './seedSnaps';
 import { seedStickers } from './seedStickers';
 
@@ -14,6 +15,7 @@ const DEVICE_SEED_STEPS: Record<string, DeviceSeedStep> = {
   avatar: seedAvatar,
   outfits: seedOutfits,
   snaps: seedSnaps,
+  planner: seedPlanner,
   stickers: seedStickers,
 };
 

@@ -16,19 +16,18 @@ interface OutfitActionBarProps {
   actions: OutfitAction[];
 }
 
-export const OutfitActionBar: React.FC<OutfitActionBarProps> = ({ actions }) =>
-  actions.length > 0 && (
-    <Card padding={4} style={styles.bar}>
-      {actions.map(({ icon, label, onPress }) => (
-        <PressableScale key={label} aria-label={label} onPress={onPress} style={styles.action}>
-          <Icon name={icon} size={22} color="primaryText" />
-          <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-            {label}
-          </AppText>
-        </PressableScale>
-      ))}
-    </Card>
-  );
+export const OutfitActionBar: React.FC<OutfitActionBarProps> = ({ actions }) => (
+  <Card padding={4} style={styles.bar}>
+    {actions.map(({ icon, label, onPress }) => (
+      <PressableScale key={label} aria-label={label} onPress={onPress} style={styles.action}>
+        <Icon name={icon} size={22} color="primaryText" />
+        <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {label}
+        </AppText>
+      </PressableScale>
+    ))}
+  </Card>
+);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },

@@ -7,8 +7,10 @@ import { useCalendarMonth } from '../../../hooks/diary/useCalendarMonth';
 import type { Snap } from '../../../types/records';
 import { getMonth } from '../../../utils/calendarDates';
 import { formatMonth } from '../../../utils/dateFormats';
+import type { DayLooks } from '../../../utils/diary/dayLooks';
 import { useThemedStyles } from '../../../utils/theme';
 import { DiaryCalendar } from './DiaryCalendar';
+import { DiaryEmptyState } from './DiaryEmptyState';
 import { MonthStepper } from './MonthStepper';
 
 export type DiaryLayout = 'calendar' | 'list';
@@ -22,8 +24,8 @@ const LAYOUT_OPTIONS: SegmentOption<DiaryLayout>[] = [
 const COMPACT_WINDOW_WIDTH = 360;
 
 interface DiaryOverviewProps {
-  /** Has at least one date. */
   snapsByDate: Map<string, Snap[]>;
+  dayLooks: DayLooks;
   todayDate: string;
   layout: DiaryLayout;
   onLayoutChange: (layout: DiaryLayout) => void;
@@ -32,6 +34,7 @@ interface DiaryOverviewProps {
 /** The month and the layout switch, followed by the calendar when that layout is chosen. */
 export const DiaryOverview: React.FC<DiaryOverviewProps> = ({
   snapsByDate,
+  dayLooks,
   todayDate,
   layout,
   onLayoutChange,
@@ -39,9 +42,7 @@ export const DiaryOverview: React.FC<DiaryOverviewProps> = ({
   const styles = useThemedStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
   const [month, setMonth] = useCalendarMonth(todayDate);
-  const [latestDate] = snapsByDate.keys();
-  // After a flight west, the latest snap can be dated tomorrow.
-  const lastMonth = getMonth(latestDate > todayDate ? latestDate : todayDate);
+  const [latestDate = todayDate] = snapsByDate.keys();
 
   return (
     <View style={styles.overview}>
@@ -49,7 +50,6 @@ export const DiaryOverview: React.FC<DiaryOverviewProps> = ({
         {layout === 'calendar' ? (
           <MonthStepper
             month={month}
-            lastMonth={lastMonth}
             isCompact={width / fontScale < COMPACT_WINDOW_WIDTH}
             onChange={setMonth}
             style={styles.stepper}
@@ -68,8 +68,14 @@ export const DiaryOverview: React.FC<DiaryOverviewProps> = ({
         />
       </View>
       {layout === 'calendar' && (
-        <DiaryCalendar month={month} todayDate={todayDate} snapsByDate={snapsByDate} />
+        <DiaryCalendar
+          month={month}
+          todayDate={todayDate}
+          snapsByDate={snapsByDate}
+          dayLooks={dayLooks}
+        />
       )}
+      {layout === 'list' && snapsByDate.size === 0 && <DiaryEmptyState />}
     </View>
   );
 };

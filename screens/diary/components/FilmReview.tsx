@@ -62,8 +62,13 @@ export const FilmReview: React.FC<FilmReviewProps> = ({ film, context }) => {
     <>
       <SnapReviewForm
         noun="film"
-        choices={{ date: choices.date, visibility: choices.visibility, wornOutfit }}
-        onChange={({ date, visibility }) => changeChoices({ date, visibility })}
+        choices={{
+          date: choices.date,
+          visibility: choices.visibility,
+          caption: choices.caption,
+          wornOutfit,
+        }}
+        onChange={({ date, visibility, caption }) => changeChoices({ date, visibility, caption })}
         save={save}
         headerAction={
           scene && (

@@ -63,7 +63,7 @@ export const ItemPickerGrid: React.FC<ItemPickerGridProps> = ({ selectedItemIds,
               size="section"
               illustration="empty-closet"
               title="No items yet"
-              message="Add clothes to your closet to tag them in snaps."
+              message="Add clothes to your closet to choose them here."
             />
           }
           renderItem={({ item }) => (

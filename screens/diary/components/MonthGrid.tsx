@@ -9,11 +9,18 @@ const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 interface MonthGridProps {
   month: string;
   renderDay: (date: string) => React.ReactNode;
+  /** Content above a week. A day of another month is null. */
+  renderWeekHeader?: (dates: (string | null)[]) => React.ReactNode;
   /** Shares the parent's height among the weeks and ignores the system's text size. */
   isFixedSize?: boolean;
 }
 
-export const MonthGrid: React.FC<MonthGridProps> = ({ month, renderDay, isFixedSize = false }) => (
+export const MonthGrid: React.FC<MonthGridProps> = ({
+  month,
+  renderDay,
+  renderWeekHeader,
+  isFixedSize = false,
+}) => (
   <View style={isFixedSize && styles.fill}>
     <View aria-hidden style={[styles.week, styles.weekdays]}>
       {WEEKDAY_INITIALS.map((initial, dayIndex) => (
@@ -30,13 +37,16 @@ export const MonthGrid: React.FC<MonthGridProps> = ({ month, renderDay, isFixedS
       ))}
     </View>
     {listWeeks(month).map((dates, weekIndex) => (
-      <View key={weekIndex} style={[styles.week, isFixedSize && styles.fill]}>
-        {dates.map((date, dayIndex) => (
-          <View key={date ?? dayIndex} style={styles.fill}>
-            {date && renderDay(date)}
-          </View>
-        ))}
-      </View>
+      <React.Fragment key={weekIndex}>
+        {renderWeekHeader?.(dates)}
+        <View style={[styles.week, isFixedSize && styles.fill]}>
+          {dates.map((date, dayIndex) => (
+            <View key={date ?? dayIndex} style={styles.fill}>
+              {date && renderDay(date)}
+            </View>
+          ))}
+        </View>
+      </React.Fragment>
     ))}
   </View>
 );

@@ -8,7 +8,7 @@ import { formatMonth, formatShortMonth } from '../../../utils/dateFormats';
 
 interface MonthStepperProps {
   month: string;
-  lastMonth: string;
+  lastMonth?: string;
   onChange: (month: string) => void;
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -44,7 +44,7 @@ export const MonthStepper: React.FC<MonthStepperProps> = ({
       icon="chevron-forward"
       label="Next month"
       color="primaryText"
-      isDisabled={month >= lastMonth}
+      isDisabled={lastMonth !== undefined && month >= lastMonth}
       onPress={() => onChange(addMonths(month, 1))}
     />
   </View>

@@ -3,65 +3,64 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { Illustration } from '../../../components/Illustration';
 import { PressableScale } from '../../../components/PressableScale';
 import { SpriteView } from '../../../components/SpriteView';
-import { TokenAmount } from '../../../components/TokenAmount';
-import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, type Theme } from '../../../constants/theme';
+import { useStreak } from '../../../hooks/diary/useStreak';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentAvatar } from '../../../hooks/useCurrentAvatar';
-import { formatTokenCount } from '../../../utils/format';
+import { getLookName, type DayLook } from '../../../utils/diary/dayLooks';
+import { formatCount, formatTokenCount } from '../../../utils/format';
+import { DEFAULT_POSTURE } from '../../../utils/outfitKinds';
 import { useThemedStyles } from '../../../utils/theme';
+import { LookSprite } from './LookSprite';
 import { ProfileLinks } from './ProfileLinks';
+import { StreakLabel } from './StreakLabel';
 
-const PORTRAIT_SIZE = 88;
 /** A longer name is set smaller, so that it fits beside the portrait at a window width of 320. */
 const MAX_TITLE_NAME_LENGTH = 12;
+const TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
 
-const TokenTile: React.FC<{ label: string; tokenCount: number }> = ({ label, tokenCount }) => {
-  const styles = useThemedStyles(createStyles);
-  const navigation = useAppNavigation();
-  return (
-    <PressableScale
-      aria-label={`${label}: ${formatTokenCount(tokenCount)}`}
-      onPress={() => navigation.navigate('Plan')}
-      style={styles.tokenTile}
-    >
-      <TokenAmount>{tokenCount}</TokenAmount>
-      <AppText variant="caption" color="warning" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {label}
-      </AppText>
-    </PressableScale>
-  );
-};
+const StrongText: React.FC<{ children: string }> = ({ children }) => (
+  <AppText variant="footnoteStrong" {...TEXT_PROPS}>
+    {children}
+  </AppText>
+);
 
-export const ProfileCard: React.FC = () => {
+function describeToday(look: DayLook | undefined): string {
+  if (!look) return 'No outfit yet today';
+  return `${look.status === 'worn' ? 'Wearing' : 'Planned:'} ${getLookName(look)}`;
+}
+
+/** `look` is today's. */
+export const ProfileCard: React.FC<{ look: DayLook | undefined }> = ({ look }) => {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const { profile, balance } = useAccount();
   const { avatarTraits, bodyShape, isLoading } = useCurrentAvatar();
+  const streakDayCount = useStreak();
+  const planTokens = formatTokenCount(balance.planTokens);
+  const permanentTokens = formatTokenCount(balance.permanentTokens);
+  const baseConfig = { avatarTraits, bodyShape, ...DEFAULT_POSTURE, garments: [] };
 
   return (
     <Card padding={0}>
       <View style={styles.summary}>
-        <PressableScale aria-label="Edit your avatar" onPress={() => navigation.navigate('Avatar')}>
-          <View style={styles.portrait}>
-            {!isLoading && (
-              <SpriteView
-                config={{
-                  avatarTraits,
-                  bodyShape,
-                  pose: 'stand',
-                  expression: 'smile',
-                  garments: [],
-                }}
-                crop="head"
-                scale={2}
-              />
-            )}
-          </View>
+        <PressableScale
+          aria-label="Edit your avatar"
+          onPress={() => navigation.navigate('Avatar')}
+          style={styles.portrait}
+        >
+          {!isLoading &&
+            (look ? (
+              <LookSprite look={look} scale={1} />
+            ) : (
+              <SpriteView config={baseConfig} scale={1} />
+            ))}
           <View style={styles.brush}>
-            <Icon name="brush" size={13} color="onFill" />
+            <Icon name="brush" size={13} color="primaryText" />
           </View>
         </PressableScale>
         <View style={styles.details}>
@@ -69,24 +68,41 @@ export const ProfileCard: React.FC = () => {
             <AppText
               variant={profile.displayName.length > MAX_TITLE_NAME_LENGTH ? 'headline' : 'title'}
               numberOfLines={2}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              style={styles.name}
+              style={styles.shrinking}
+              {...TEXT_PROPS}
             >
               {profile.displayName}
             </AppText>
             <AppText
+              variant="footnote"
               color="textSecondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              style={styles.name}
+              style={styles.shrinking}
+              {...TEXT_PROPS}
             >
               {`@${profile.handle}`}
             </AppText>
           </View>
-          <View style={styles.tokenTiles}>
-            <TokenTile label="Plan tokens" tokenCount={balance.planTokens} />
-            <TokenTile label="Permanent" tokenCount={balance.permanentTokens} />
-          </View>
+          <StreakLabel variant="footnote" color="textSecondary">
+            {streakDayCount > 0 && (
+              <StrongText>{`${formatCount(streakDayCount, 'day')} · `}</StrongText>
+            )}
+            {describeToday(look)}
+          </StreakLabel>
+          <PressableScale
+            aria-label={`Plan and Tokens: ${planTokens} plan, ${permanentTokens} permanent`}
+            onPress={() => navigation.navigate('Plan')}
+            style={styles.tokens}
+          >
+            <Illustration name="token" />
+            <AppText variant="footnote" color="textSecondary" style={styles.fill} {...TEXT_PROPS}>
+              <StrongText>{planTokens}</StrongText>
+              {' plan · '}
+              <StrongText>{permanentTokens}</StrongText>
+              {'\u00A0permanent'}
+            </AppText>
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </PressableScale>
         </View>
       </View>
       <ProfileLinks />
@@ -96,42 +112,46 @@ export const ProfileCard: React.FC = () => {
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+    summary: {
+      flexDirection: 'row',
+      gap: spacing.md,
+      padding: spacing.xs,
+      paddingRight: spacing.md,
+    },
     portrait: {
-      width: PORTRAIT_SIZE,
-      height: PORTRAIT_SIZE,
+      width: 88,
+      minHeight: 108,
       alignItems: 'center',
       justifyContent: 'center',
-      overflow: 'hidden',
-      borderRadius: radii.card,
+      borderRadius: radii.tile,
       backgroundColor: colors.tilePink,
     },
     brush: {
       position: 'absolute',
-      right: -4,
-      bottom: -4,
-      width: 28,
-      height: 28,
+      right: spacing.xs,
+      bottom: spacing.xs,
+      width: 24,
+      height: 24,
       alignItems: 'center',
       justifyContent: 'center',
-      borderWidth: 2,
       borderRadius: radii.pill,
-      borderColor: colors.surface,
-      backgroundColor: colors.primary,
+      backgroundColor: colors.surface,
     },
-    details: { flex: 1, gap: spacing.sm },
+    details: { flex: 1, justifyContent: 'flex-end', paddingTop: spacing.sm },
     names: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'baseline',
       columnGap: spacing.sm,
+      marginBottom: spacing.xs,
     },
-    name: { maxWidth: '100%' },
-    tokenTiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-    tokenTile: {
-      flexGrow: 1,
-      padding: 6,
-      borderRadius: radii.tile,
-      backgroundColor: colors.warningTint,
+    shrinking: { flexShrink: 1 },
+    fill: { flex: 1 },
+    tokens: {
+      minHeight: MIN_TOUCH_TARGET,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingLeft: 2,
     },
   });

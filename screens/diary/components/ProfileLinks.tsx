@@ -2,46 +2,68 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CountBadge } from '../../../components/CountBadge';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconName } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
+import { useCalendarMonth } from '../../../hooks/diary/useCalendarMonth';
 import { useFriendRequestCount } from '../../../hooks/social/useFriendRequestCount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTodayDate } from '../../../hooks/useTodayDate';
 import { useThemedStyles } from '../../../utils/theme';
 
-const LINKS = [
-  { label: 'Plan', icon: 'diamond-outline', routeName: 'Plan' },
-  { label: 'Friends', icon: 'people-outline', routeName: 'Friends' },
-  { label: 'Stats', icon: 'stats-chart-outline', routeName: 'Statistics' },
-  { label: 'Settings', icon: 'settings-outline', routeName: 'Settings' },
-] as const;
+interface ProfileLink {
+  label: string;
+  /** By default `label`. */
+  accessibleName?: string;
+  icon: IconName;
+  badgeCount?: number;
+  onPress: () => void;
+}
 
 export const ProfileLinks: React.FC = () => {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const friendRequestCount = useFriendRequestCount();
+  const [month] = useCalendarMonth(useTodayDate());
+  const links: ProfileLink[] = [
+    {
+      label: 'Friends',
+      icon: 'people-outline',
+      badgeCount: friendRequestCount,
+      onPress: () => navigation.navigate('Friends'),
+    },
+    { label: 'Trips', icon: 'airplane-outline', onPress: () => navigation.navigate('Trips') },
+    {
+      label: 'Stats',
+      icon: 'stats-chart-outline',
+      onPress: () => navigation.navigate('Statistics'),
+    },
+    {
+      label: 'Poster',
+      accessibleName: 'Make a poster',
+      icon: 'image-outline',
+      onPress: () => navigation.navigate('MonthlyPoster', { month }),
+    },
+  ];
 
   return (
     <View style={styles.row}>
-      {LINKS.map(({ label, icon, routeName }) => {
-        const badgeCount = routeName === 'Friends' ? friendRequestCount : 0;
-        return (
-          <PressableScale
-            key={label}
-            aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.link}
-          >
-            <View>
-              <Icon name={icon} size={22} color="primaryText" />
-              <CountBadge count={badgeCount} style={styles.badge} />
-            </View>
-            <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-              {label}
-            </AppText>
-          </PressableScale>
-        );
-      })}
+      {links.map(({ label, accessibleName = label, icon, badgeCount = 0, onPress }) => (
+        <PressableScale
+          key={label}
+          aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : accessibleName}
+          onPress={onPress}
+          style={styles.link}
+        >
+          <View>
+            <Icon name={icon} size={22} color="primaryText" />
+            <CountBadge count={badgeCount} style={styles.badge} />
+          </View>
+          <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            {label}
+          </AppText>
+        </PressableScale>
+      ))}
     </View>
   );
 };

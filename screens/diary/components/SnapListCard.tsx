@@ -4,21 +4,20 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { ItemTile } from '../../../components/ItemTile';
 import type { Theme } from '../../../constants/theme';
 import { useSharingStatus, type SharingStatus } from '../../../hooks/social/useSharingStatus';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFileUri } from '../../../hooks/useRecords';
-import type { Item, Snap } from '../../../types/records';
+import type { Snap } from '../../../types/records';
 import { formatDuration } from '../../../utils/dateFormats';
+import type { Look } from '../../../utils/diary/dayLooks';
 import { formatCount } from '../../../utils/format';
 import { describeMediaKind } from '../../../utils/snapMedia';
 import { useThemedStyles } from '../../../utils/theme';
 import { SnapVisibilityBadge } from '../../social/components/SnapVisibilityBadge';
+import { ItemThumbnails } from './ItemThumbnails';
 import { SnapThumbnail } from './SnapThumbnail';
 
 const ITEM_TILE_SIZE = 36;
-const MAX_ITEM_TILE_COUNT = 4;
 /** "Wednesday" still fits on one line beside the thumbnail at a window width of 320. */
 const TITLE_FONT_SCALE_LIMIT = 1.6;
 
@@ -32,14 +31,13 @@ function describeSharing({ visibility, phase }: SharingStatus, likeCount: number
 interface SnapListCardProps {
   snap: Snap;
   title: string;
-  /** The snap's items that still exist. */
-  items: Item[];
+  look: Look;
 }
 
-export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, items }) => {
+export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, look }) => {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
-  const getFileUri = useFileUri();
+  const { outfitName } = look.wornOutfit;
   const mediaKind = describeMediaKind(snap);
   const sharingStatus = useSharingStatus(snap);
   const isShared = sharingStatus.visibility === 'friends';
@@ -48,7 +46,7 @@ export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, items }
   return (
     <Card
       padding={4}
-      label={[title, mediaKind, snap.outfitName, sharingLabel].filter(Boolean).join(', ')}
+      label={[title, mediaKind, outfitName, snap.caption, sharingLabel].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('SnapDetail', { snapId: snap.id })}
       style={styles.card}
     >
@@ -76,20 +74,11 @@ export const SnapListCard: React.FC<SnapListCardProps> = ({ snap, title, items }
             numberOfLines={1}
             maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}
           >
-            {snap.outfitName ?? mediaKind}
+            {[outfitName, snap.caption].filter(Boolean).join(' · ') || mediaKind}
           </AppText>
         </View>
         <View style={styles.row}>
-          <View style={styles.items}>
-            {items.slice(0, MAX_ITEM_TILE_COUNT).map((item, index) => (
-              <ItemTile
-                key={index}
-                size={ITEM_TILE_SIZE}
-                category={item.category}
-                imageUri={getFileUri(item.thumbnailPath)}
-              />
-            ))}
-          </View>
+          <ItemThumbnails items={look.items} size={ITEM_TILE_SIZE} style={styles.items} />
           {isShared && snap.likeCount > 0 && (
             <View style={styles.row}>
               <Icon name="heart" size={18} color="like" />
@@ -122,13 +111,5 @@ const createStyles = ({ radii, spacing }: Theme) =>
       columnGap: spacing.xs,
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    // Tiles that do not fit wrap out of view.
-    items: {
-      flex: 1,
-      height: ITEM_TILE_SIZE,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      gap: spacing.xs,
-      overflow: 'hidden',
-    },
+    items: { flex: 1 },
   });

@@ -16,6 +16,7 @@ import type { Visibility } from '../../../types/records';
 import { formatDateTitle, formatRelativeDate } from '../../../utils/dateFormats';
 import { useThemedStyles } from '../../../utils/theme';
 import { VISIBILITY_OPTIONS } from '../../social/components/SnapSharingPanel';
+import { CaptionField } from './CaptionField';
 import { DateSheet } from './DateSheet';
 
 function describeVisibility(visibility: Visibility, isFilm: boolean, isOnline: boolean): string {
@@ -41,7 +42,7 @@ interface SnapReviewFormProps {
 
 export const REVIEW_MEDIA_STYLE: ViewStyle = { position: 'absolute', inset: 0 };
 
-/** The last step before a snap is saved: its day, its outfit and who can see it. */
+/** The last step before a snap is saved: its day, outfit and caption, and who can see it. */
 export const SnapReviewForm: React.FC<SnapReviewFormProps> = ({
   noun,
   choices,
@@ -92,6 +93,10 @@ export const SnapReviewForm: React.FC<SnapReviewFormProps> = ({
         </View>
       </View>
       {outfitCard}
+      <CaptionField
+        caption={choices.caption}
+        onChange={(caption) => onChange({ ...choices, caption })}
+      />
       <View style={styles.visibility}>
         <AppText variant="label">Who can see this?</AppText>
         <SegmentedControl

@@ -18,29 +18,36 @@ const SOURCE_OPTIONS = [
   { value: 'items', label: 'Items' },
 ] as const;
 
+export type OutfitSource = (typeof SOURCE_OPTIONS)[number]['value'];
+
 interface WornOutfitSheetProps {
   isVisible: boolean;
+  title?: string;
+  /** By default the outfits, if there are any. */
+  initialSource?: OutfitSource;
   wornOutfit: WornOutfit;
   onChange: (wornOutfit: WornOutfit) => void;
   onClose: () => void;
 }
 
-/** Attaches a saved outfit, or single items, to a snap. */
+/** Chooses a saved outfit, or single items, for a snap or a day. */
 export const WornOutfitSheet: React.FC<WornOutfitSheetProps> = ({
   isVisible,
+  title = 'What did you wear?',
+  initialSource,
   wornOutfit,
   onChange,
   onClose,
 }) => {
   const hasOutfits = useOutfits().records.length > 0;
-  const [chosenSource, setChosenSource] = useState<'outfits' | 'items' | null>(null);
+  const [chosenSource, setChosenSource] = useState(initialSource);
   const source = chosenSource ?? (hasOutfits ? 'outfits' : 'items');
 
   return (
     <Sheet
       hasTitleBar
       layout="list"
-      label="What did you wear?"
+      label={title}
       isVisible={isVisible}
       onClose={onClose}
       footer={

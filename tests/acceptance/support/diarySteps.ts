@@ -1,8 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { pressButton } from './controlSteps';
 
+export function openToday(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'Today' }).click();
+}
+
 export async function openSnapCamera(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Snap' }).click();
+  await openToday(page);
+  await pressButton(page, 'Open camera');
   await expect(page.getByRole('button', { name: 'Take snap' })).toBeEnabled();
 }
 

@@ -12,9 +12,26 @@ export async function openMyPage(options: TestDeviceOptions) {
   return device;
 }
 
+export async function openToday(options: TestDeviceOptions) {
+  const device = await renderApp(options);
+  await pressControl('Today', 'tab');
+  return device;
+}
+
+export async function openSnapCamera() {
+  await pressControl('Today', 'tab');
+  await pressControl('Open camera');
+}
+
+/** Opens the only snap of the day whose accessible name is `dayName`. */
+export async function openSnapOfDay(dayName: string) {
+  await pressControl(dayName);
+  await pressControl(/^Open snap/);
+}
+
 export async function launchSnapCamera(options?: TestDeviceOptions) {
   const device = await renderApp(options);
-  await pressControl('Snap', 'tab');
+  await openSnapCamera();
   return device;
 }
 

@@ -1,0 +1,34 @@
+import React from 'react';
+import { AppText } from '../../../components/AppText';
+import { TextField } from '../../../components/TextField';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
+import { MAX_CAPTION_LENGTH } from '../../../types/records';
+
+interface CaptionFieldProps {
+  caption: string | undefined;
+  onChange: (caption: string) => void;
+}
+
+export const CaptionField: React.FC<CaptionFieldProps> = ({ caption = '', onChange }) => (
+  <TextField
+    isLabelHidden
+    label="Caption"
+    icon="chatbubble-outline"
+    placeholder="Add a caption"
+    value={caption}
+    maxLength={MAX_CAPTION_LENGTH}
+    enterKeyHint="done"
+    onChangeText={onChange}
+    rightAccessory={
+      caption !== '' && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {`${caption.length}/${MAX_CAPTION_LENGTH}`}
+        </AppText>
+      )
+    }
+  />
+);

@@ -1,0 +1,155 @@
+import type { Category } from '../../../common/category';
+import { ITEM_COLORS, type ItemColorName } from '../../../common/itemColors';
+import type { Pattern, Silhouette } from '../../../common/sprite/schemas';
+import { buildItem, buildOutfit } from '../../../tests/support/app/builders';
+import type { Item } from '../../../types/records';
+import { countWears } from '../../closet/wearStatistics';
+import { describeNeglect } from './describeSuggestion';
+import type { SuggestionInput } from './scoreItem';
+import { suggestOutfits } from './suggestOutfits';
+
+const STRIPES: Pattern = { kind: 'stripes', colors: ['#111111'] };
+
+function buildGarment(
+  category: Category,
+  colour: ItemColorName,
+  silhouette: Silhouette,
+  pattern?: Pattern,
+) {
+  const name = `${colour} ${pattern ? 'striped ' : ''}${silhouette}`;
+  const appearance = { silhouette, baseColor: ITEM_COLORS[colour], pattern };
+  return buildItem({ id: name, name, category, colour, appearance });
+}
+
+const redKnit = buildGarment('top', 'Red', 'knit');
+const greyKnit = buildGarment('top', 'Grey', 'knit');
+const whiteTee = buildGarment('top', 'White', 'tee');
+const jeans = buildGarment('bottom', 'Blue', 'jeans');
+const shorts = buildGarment('bottom', 'Beige', 'shorts');
+const trainers = buildGarment('shoes', 'White', 'sneaker');
+const coat = buildGarment('outer', 'Tan', 'coat');
+
+function suggest(items: Item[], input: Partial<SuggestionInput> = {}) {
+  return suggestOutfits({
+    items,
+    outfits: [],
+    wearIndex: countWears([]),
+    plannedItemIds: new Set(),
+    date: '2027-01-14',
+    season: 'winter',
+    ...input,
+  });
+}
+
+function listNames(items: Item[], input?: Partial<SuggestionInput>) {
+  return suggest(items, input).map((suggestion) => suggestion.items.map(({ name }) => name));
+}
+
+function buildWearIndex(datesByItemId: Record<string, string>) {
+  return countWears(
+    Object.entries(datesByItemId).map(([id, date]) => ({ date, itemIds: [id], outfitId: null })),
+  );
+}
+
+it.each([
+  ['winter', ['Red knit', 'Blue jeans', 'White sneaker', 'Tan coat']],
+  ['summer', ['White tee', 'Beige shorts', 'White sneaker']],
+] as const)('dresses for %s', (season, names) => {
+  const bottom = season === 'winter' ? [jeans, shorts] : [shorts];
+
+  expect(listNames([redKnit, whiteTee, ...bottom, trainers, coat], { season })).toEqual([names]);
+});
+
+it('uses an item of another season when the outfit needs it', () => {
+  expect(listNames([whiteTee, jeans])).toEqual([['White tee', 'Blue jeans']]);
+});
+
+it('suggests nothing without a bottom or a dress', () => {
+  expect(suggest([redKnit, trainers, coat])).toEqual([]);
+});
+
+it('leaves out archived items', () => {
+  expect(listNames([{ ...redKnit, isArchived: true }, greyKnit, jeans])).toEqual([
+    ['Grey knit', 'Blue jeans'],
+  ]);
+});
+
+it('keeps clashing colors apart', () => {
+  const greenSkirt = buildGarment('bottom', 'Green', 'skirt');
+
+  expect(listNames([redKnit, greenSkirt, jeans])).toEqual([['Red knit', 'Blue jeans']]);
+});
+
+it('keeps two patterns apart', () => {
+  const stripedKnit = buildGarment('top', 'White', 'knit', STRIPES);
+  const stripedSkirt = buildGarment('bottom', 'Grey', 'skirt', STRIPES);
+
+  expect(listNames([stripedKnit, stripedSkirt, jeans])).toEqual([
+    ['White striped knit', 'Blue jeans'],
+  ]);
+});
+
+it('leads with a neglected item, and says since when', () => {
+  const wearIndex = buildWearIndex({
+    'Red knit': '2026-10-03',
+    'Grey knit': '2027-01-06',
+    'Blue jeans': '2027-01-06',
+  });
+
+  expect(suggest([greyKnit, redKnit, jeans], { wearIndex })[0].reason).toEqual({
+    title: 'Not worn since October',
+    detail: 'Your red knit, with the blue jeans',
+  });
+});
+
+it('puts a top of this week last', () => {
+  const wearIndex = buildWearIndex({ 'Red knit': '2027-01-08', 'Grey knit': '2027-01-07' });
+
+  expect(listNames([redKnit, greyKnit, jeans], { wearIndex })[0]).toContain('Grey knit');
+});
+
+it('puts a top that is planned for this week last', () => {
+  const plannedItemIds = new Set(['Grey knit']);
+
+  expect(listNames([greyKnit, redKnit, jeans], { plannedItemIds })[0]).toContain('Red knit');
+});
+
+it('includes a saved outfit that is complete and in season', () => {
+  const outfits = [
+    buildOutfit({ id: 'summer', itemIds: [whiteTee.id, shorts.id, trainers.id] }),
+    buildOutfit({ id: 'incomplete', itemIds: [greyKnit.id, trainers.id] }),
+    buildOutfit({ id: 'winter', itemIds: [redKnit.id, jeans.id, trainers.id] }),
+  ];
+
+  const suggestions = suggest([redKnit, greyKnit, whiteTee, jeans, shorts, trainers], { outfits });
+
+  expect(suggestions.map(({ outfit }) => outfit?.id)).toEqual([undefined, 'winter']);
+});
+
+describe('a closet with many equal choices', () => {
+  const tops = Array.from({ length: 30 }, (_, index) => ({ ...greyKnit, id: `top-${index}` }));
+  const listTopIds = (items: Item[], date: string) =>
+    suggest([...items, jeans], { date }).map(({ items: [top] }) => top.id);
+
+  it('gives three different tops', () => {
+    expect(new Set(listTopIds(tops, '2027-01-14')).size).toBe(3);
+  });
+
+  it('gives the same ones in whatever order the items are loaded', () => {
+    expect(listTopIds([...tops].reverse(), '2027-01-14')).toEqual(listTopIds(tops, '2027-01-14'));
+  });
+
+  it('gives others on the next day', () => {
+    expect(listTopIds(tops, '2027-01-15')).not.toEqual(listTopIds(tops, '2027-01-14'));
+  });
+});
+
+it.each([
+  [undefined, 'Not worn yet'],
+  ['2027-01-08', null],
+  ['2027-01-07', 'Not worn for 7 days'],
+  ['2026-12-20', 'Not worn for 3 weeks'],
+  ['2026-01-20', 'Not worn since January 2026'],
+])('describes a last wear on %s as %s', (lastWornDate, title) => {
+  expect(describeNeglect(lastWornDate, '2027-01-14')).toBe(title);
+});
