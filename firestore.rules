@@ -41,8 +41,11 @@ service cloud.firestore {
       return value == null || (value is string && value.size() <= 60);
     }
 
+    // Mirrors common/displayName.ts. A pattern counts code points, unlike size().
     function isDisplayName(value) {
-      return value is string && value.trim().size() >= 1 && value.size() <= 30;
+      return value is string
+        && value.matches('[^\\p{Cc}\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}]{1,30}')
+        && !value.matches('[\\p{Z}\\p{Cf}\\p{M}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]*');
     }
 
     function isHexColor(value) {
@@ -119,7 +122,7 @@ service cloud.firestore {
       allow get: if isOwnerOrFriend(uid) || hasPendingRequestFrom(uid);
       allow update: if isOwner(uid)
         && changesOnly(['displayName', 'portrait'])
-        && isDisplayName(request.resource.data.displayName)
+        && (changesOnly(['portrait']) || isDisplayName(request.resource.data.displayName))
         && (request.resource.data.portrait == null
           || isAvatarTraits(request.resource.data.portrait));
     }

@@ -3,7 +3,6 @@ import type { TokenBalance } from './tokens';
 
 /** Increment when the consent sheet's description of the data sent changes. */
 export const AI_CONSENT_VERSION = 1;
-export const MAX_DISPLAY_NAME_LENGTH = 30;
 
 /** Normalises typed input (" @Mia " becomes "mia") and validates the result. */
 export const handleSchema = z
@@ -35,6 +34,10 @@ export const accountSchema = z.object({
   renewalTier: z.enum(['pro', 'proPlus']).nullable(),
   trialUsed: z.boolean(),
   hasRedeemedInvite: z.boolean(),
+  /** True once further invitations reward only the invitee. */
+  hasReachedInviteLimit: z.boolean().optional(),
+  /** True if the user had a password when they claimed their handle. */
+  hadPassword: z.boolean().optional(),
   planTokens: z.number().int(),
   permanentTokens: z.number().int(),
 });

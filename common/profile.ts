@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cleanDisplayName } from './displayName';
 import { DEFAULT_AVATAR_TRAITS } from './sprite/defaultAvatar';
 import { avatarTraitsSchema, type AvatarTraits } from './sprite/schemas';
 
@@ -17,7 +18,7 @@ const portraitSchema = z.record(z.string(), z.unknown()).transform(replaceUnknow
 /** The document `profiles/{uid}`: all that friends can read about a user. */
 export const profileSchema = z.object({
   handle: z.string(),
-  displayName: z.string(),
+  displayName: z.string().overwrite(cleanDisplayName),
   /** Head traits only, never body data; null until the user keeps an avatar. */
   portrait: portraitSchema.nullable(),
 });

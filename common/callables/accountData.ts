@@ -26,16 +26,19 @@ export const exportAccountDataCallable = defineCallable(
   z.record(z.string(), z.unknown()),
 );
 
+/** `requestId` is a random secret of the phone that asks for a deletion. */
+const deletionRequestSchema = z.object({ requestId: z.uuid() });
+
 /** Needs a sign-in within the last five minutes, unless it continues an earlier call. */
 export const deleteAccountCallable = defineCallable(
   'deleteAccount',
-  z.object({ appleAuthorization: authorizationSchema.optional() }),
+  deletionRequestSchema.extend({ appleAuthorization: authorizationSchema.optional() }),
   emptyObjectSchema,
 );
 
 /** Needs no sign-in, since a deleted user cannot renew an ID token. */
 export const checkAccountDeletionCallable = defineCallable(
   'checkAccountDeletion',
-  z.object({ uid: z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/) }),
+  deletionRequestSchema,
   z.object({ isDeleted: z.boolean() }),
 );

@@ -35,7 +35,7 @@ it('deletes an Apple user’s account with a code for revoking the tokens', asyn
 
   expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
   expect(device.services.functions.listRequests(deleteAccountCallable)).toEqual([
-    { appleAuthorization: APPLE_CREDENTIAL.appleAuthorization },
+    { requestId: expect.any(String), appleAuthorization: APPLE_CREDENTIAL.appleAuthorization },
   ]);
 });
 

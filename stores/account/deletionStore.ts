@@ -11,11 +11,16 @@ import type { Unsubscribe } from '../../types/subscription';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { assertOnline, isOutcomeUnknown } from '../connection';
 
-/** A marker is this prefix and a uid. Its value is the time of the request, or `CONFIRMED`. */
+/** A marker is this prefix and a uid. Its value is `CONFIRMED`, or the request's time and ID. */
 const MARKER_PREFIX = 'pixdrobe/deletions/';
 const CONFIRMED = 'confirmed';
 /** A request that has not reached the server after this time never will. */
 const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+
+function parseMarker(marker: string | null): { requestedAt: number; requestId?: string } {
+  const [requestedAt, requestId] = marker?.split(' ') ?? [];
+  return { requestedAt: Number(requestedAt), requestId };
+}
 
 export interface DeletionState {
   /** The users whose deletion this phone has requested and not finished. */
@@ -75,9 +80,10 @@ export function createDeletionStore(services: Services): DeletionStore {
     await deleteMarker(uid);
   }
 
-  async function checkDeletion(uid: string): Promise<boolean> {
+  async function checkDeletion(requestId: string | undefined): Promise<boolean> {
+    if (!requestId) return false;
     assertOnline(services);
-    return (await functions.callFunction(checkAccountDeletionCallable, { uid })).isDeleted;
+    return (await functions.callFunction(checkAccountDeletionCallable, { requestId })).isDeleted;
   }
 
   async function deleteAccount(
@@ -85,13 +91,16 @@ export function createDeletionStore(services: Services): DeletionStore {
     appleAuthorization?: AppleAuthorization,
   ): Promise<void> {
     assertOnline(services);
-    await keyValueStore.writeValue(MARKER_PREFIX + uid, String(Date.now()));
+    // An earlier request whose reply was lost may have been accepted, so its ID is kept.
+    const [marker] = await keyValueStore.readValues([MARKER_PREFIX + uid]);
+    const { requestId = services.createId() } = parseMarker(marker);
+    await keyValueStore.writeValue(MARKER_PREFIX + uid, `${Date.now()} ${requestId}`);
     store.setState(({ pendingUids }) => ({ pendingUids: [...pendingUids, uid] }));
     try {
-      await functions.callFunction(deleteAccountCallable, { appleAuthorization });
+      await functions.callFunction(deleteAccountCallable, { requestId, appleAuthorization });
     } catch (error) {
       if (!isOutcomeUnknown(error)) await deleteMarker(uid);
-      if (!isOutcomeUnknown(error) || !(await checkDeletion(uid))) throw error;
+      if (!isOutcomeUnknown(error) || !(await checkDeletion(requestId))) throw error;
     }
     await eraseLocalData(uid);
   }
@@ -103,8 +112,9 @@ export function createDeletionStore(services: Services): DeletionStore {
     store.setState({ pendingUids });
     for (const [index, uid] of pendingUids.entries()) {
       const marker = markers[index];
-      if (marker === CONFIRMED || (await checkDeletion(uid))) await eraseLocalData(uid);
-      else if (Date.now() - Number(marker) > REQUEST_TIMEOUT_MS) await deleteMarker(uid);
+      const { requestedAt, requestId } = parseMarker(marker);
+      if (marker === CONFIRMED || (await checkDeletion(requestId))) await eraseLocalData(uid);
+      else if (Date.now() - requestedAt > REQUEST_TIMEOUT_MS) await deleteMarker(uid);
     }
   }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import {
   checkAccountDeletionCallable,
@@ -34,7 +35,7 @@ async function createOtherAccount() {
 it('refuses the ID token of a deleted account', async () => {
   const { callFunction } = await createAccountClient();
   const { handle, inviteCode } = await createOtherAccount();
-  await callFunction(deleteAccountCallable, {});
+  await callFunction(deleteAccountCallable, { requestId: randomUUID() });
 
   const outcomes = await Promise.allSettled([
     callFunction(claimHandleCallable, { handle: createUniqueId() }),
@@ -49,13 +50,14 @@ it('refuses the ID token of a deleted account', async () => {
 });
 
 it('tells a signed-out app whether its deletion went through', async () => {
-  const { callFunction, user } = await createAccountClient();
+  const { callFunction } = await createAccountClient();
+  const requestId = randomUUID();
   const signedOutClient = createCallableClient();
   const checkDeletion = () =>
-    signedOutClient.callFunction(checkAccountDeletionCallable, { uid: user.uid });
+    signedOutClient.callFunction(checkAccountDeletionCallable, { requestId });
   expect(await checkDeletion()).toEqual({ isDeleted: false });
 
-  await callFunction(deleteAccountCallable, {});
+  await callFunction(deleteAccountCallable, { requestId });
 
   expect(await checkDeletion()).toEqual({ isDeleted: true });
 });
@@ -65,7 +67,7 @@ it('repeats neither the trial nor the invitation reward for the same email', asy
   const oldClient = await createAccountClient();
   await oldClient.callFunction(startTrialCallable, {});
   await oldClient.callFunction(redeemInviteCallable, { inviteCode });
-  await oldClient.callFunction(deleteAccountCallable, {});
+  await oldClient.callFunction(deleteAccountCallable, { requestId: randomUUID() });
 
   const { callFunction } = await createAccountClient(oldClient.user.email);
 
@@ -80,7 +82,12 @@ it('repeats neither the trial nor the invitation reward for the same email', asy
 it('relays Apple’s form to the app', async () => {
   const body = new URLSearchParams({ state: 's', id_token: 't' });
 
-  const response = await fetch(RELAY_URL, { method: 'POST', body, redirect: 'manual' });
+  const response = await fetch(RELAY_URL, {
+    method: 'POST',
+    body,
+    headers: { 'User-Agent': 'iPhone' },
+    redirect: 'manual',
+  });
 
   expect(response.status).toBe(303);
   expect(response.headers.get('location')).toBe('pixdrobe://sign-in?state=s&id_token=t');
@@ -89,5 +96,7 @@ it('relays Apple’s form to the app', async () => {
 it('relays Google’s query to the app', async () => {
   const response = await fetch(`${RELAY_URL}?state=s&code=4%2F0a`, { redirect: 'manual' });
 
-  expect(response.headers.get('location')).toBe('pixdrobe://sign-in?state=s&code=4%2F0a');
+  expect(response.headers.get('location')).toBe(
+    'intent://sign-in?state=s&code=4%2F0a#Intent;scheme=pixdrobe;package=app.pixdrobe;end',
+  );
 });

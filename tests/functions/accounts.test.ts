@@ -135,7 +135,11 @@ describe('checkHandle', () => {
     await checkHandle(ownContext, uid, 'unclaimed');
     const dependencies = { getIdentityHashKey: () => 'key', revokeAppleTokens: vi.fn() };
 
-    await deleteAccount(ownContext, dependencies, { uid, signedInAt: ownContext.clock.getNowMs() });
+    await deleteAccount(ownContext, dependencies, {
+      uid,
+      requestId: 'request',
+      signedInAt: ownContext.clock.getNowMs(),
+    });
     expect(await findDocumentsContaining(ownContext.firestore, uid)).toEqual([]);
 
     await expect(checkHandle(ownContext, uid, 'unclaimed')).rejects.toMatchObject({

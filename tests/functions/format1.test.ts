@@ -101,6 +101,7 @@ describe('an account in format 1', () => {
 
     await deleteAccount(context, dependencies, {
       uid: 'mia',
+      requestId: 'request',
       signedInAt: context.clock.getNowMs(),
     });
     // The deletion's marker stays until the running job has timed out.

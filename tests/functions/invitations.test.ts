@@ -90,5 +90,6 @@ it('rewards only the invitee after the inviter’s twentieth reward', async () =
   await redeemCodeOf(secondUid, inviterUid);
 
   expect(await readLedgerRows(context, inviterUid)).toEqual([REWARD_ROW]);
+  expect((await readAccount(context, inviterUid)).hasReachedInviteLimit).toBe(true);
   expect(await readLedgerRows(context, secondUid)).toEqual([REWARD_ROW]);
 });

@@ -4,7 +4,7 @@ import { AppError } from '../../common/errors';
 import { FAKE_PERIOD_MS } from '../../dev/functions/fakeStorefront/fakePurchases';
 import { readAccount, runAccountTransaction } from '../../functions/src/accounts/lockAccount';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
-import { DAY_MS } from '../../functions/src/billing/checkSchedule';
+import { DAY_MS } from '../../functions/src/consumeQuota';
 import { spendTokens } from '../../functions/src/tokens/spending';
 import { createTestAccount, readBalance, readLedgerRows } from '../support/server/testContext';
 import { createTestStorefront } from '../support/storefronts/createTestStorefront';

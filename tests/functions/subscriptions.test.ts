@@ -6,7 +6,7 @@ import { updateDevAccount } from '../../dev/functions/updateDevAccount';
 import { readAccount, runAccountTransaction } from '../../functions/src/accounts/lockAccount';
 import { startTrial } from '../../functions/src/accounts/startTrial';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
-import { DAY_MS } from '../../functions/src/billing/checkSchedule';
+import { DAY_MS } from '../../functions/src/consumeQuota';
 import { MAX_REJECTION_DURATION_MS } from '../../functions/src/billing/recordRejection';
 import { spendTokens } from '../../functions/src/tokens/spending';
 import { createTestAccount, readLedgerRows } from '../support/server/testContext';

@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, it } from 'vitest';
-import { MAX_DISPLAY_NAME_LENGTH } from '../../common/account';
+import { MAX_DISPLAY_NAME_LENGTH } from '../../common/displayName';
 import { DEFAULT_AVATAR_TRAITS } from '../../common/sprite/defaultAvatar';
 import { avatarTraitsSchema } from '../../common/sprite/schemas';
 import { createRulesEnvironment, isAllowed } from '../support/server/rulesEnvironment';

@@ -21,5 +21,9 @@ export function createFakeVerifier(context: ServerContext): ReceiptVerifier {
       const purchase = await readPurchase(lookupKey);
       return purchase.status === 'revoked' && purchase.grantKey === grantKey;
     },
+    async isRefundReversed({ lookupKey, grantKey }) {
+      const purchase = await readPurchase(lookupKey);
+      return purchase.status === 'purchased' && purchase.grantKey === grantKey;
+    },
   };
 }

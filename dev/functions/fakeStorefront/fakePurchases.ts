@@ -9,7 +9,7 @@ import {
   type ProductId,
 } from '../../../common/products';
 import { TRIAL_DURATION_MS } from '../../../common/tokens';
-import { DAY_MS } from '../../../functions/src/billing/checkSchedule';
+import { DAY_MS } from '../../../functions/src/consumeQuota';
 import type {
   PlanPurchase,
   StorefrontPurchase,

@@ -9,6 +9,10 @@ export interface AccountRecord extends Account {
   planCheckAt: number | null;
   /** Numbers the ledger's documents, so that their IDs sort in the order of appending. */
   ledgerEntryCount: number;
+  /** The first `planRenewsAt` of a period that was extended without new tokens. */
+  extendedPeriodId?: number | null;
+  /** The `identityHashes` of the sign-up, which a later change of address does not shed. */
+  signUpHashes?: string[];
 }
 
 /** The documents `handles/{handle}` and `inviteCodes/{inviteCode}`. */

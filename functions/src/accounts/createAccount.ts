@@ -15,8 +15,11 @@ import {
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const INVITE_CODE_LENGTH = 6;
 
-/** The once-only rewards that the person has had under earlier, deleted accounts. */
-export type AccountHistory = Pick<AccountRecord, 'trialUsed' | 'hasRedeemedInvite'>;
+/** The person's sign-in identities, and the once-only rewards that they had in deleted accounts. */
+export type AccountHistory = Pick<
+  AccountRecord,
+  'trialUsed' | 'hasRedeemedInvite' | 'signUpHashes' | 'hadPassword'
+>;
 
 function generateInviteCode(): string {
   return Array.from(

@@ -12,10 +12,12 @@ import {
 import { claimHandleCallable } from '../../../common/callables/accounts';
 import type { CallableDefinition } from '../../../common/callables/defineCallable';
 import type { ErrorCode } from '../../../common/errors';
+import type { Clock } from '../Clock';
 import { createCallable, createHttpsError } from '../createCallable';
 import type { FunctionMap } from '../FunctionMap';
 import { logError } from '../logError';
 import type { ServerContext } from '../ServerContext';
+import { createAddressLimiter } from './createAddressLimiter';
 import {
   checkAccountDeletion,
   deleteAccount,
@@ -35,23 +37,48 @@ export interface AccountDataDependencies extends DeletionDependencies {
 }
 
 const DELETION_TIMEOUT_SECONDS = 540;
+/** Each instance limits its own rate, so their number is limited too. */
+const PUBLIC_OPTIONS = { maxInstances: 5 };
 
 /** Creates a callable for signed-out callers. Any failure reaches them as `failureCode`. */
 function createPublicCallable<RequestSchema extends z.ZodType, ResponseSchema extends z.ZodType>(
+  clock: Clock,
   definition: CallableDefinition<RequestSchema, ResponseSchema>,
   handler: (request: z.output<RequestSchema>) => Promise<z.input<ResponseSchema>>,
   failureCode: ErrorCode,
   options: CallableOptions = {},
 ): FunctionMap {
-  const callable = onCall(options, async ({ data }): Promise<unknown> => {
-    const request = definition.requestSchema.safeParse(data);
-    if (!request.success) throw createHttpsError('invalidRequest');
-    return handler(request.data).catch((error: unknown) => {
-      logError(`Callable ${definition.name} failed`, error);
-      throw createHttpsError(failureCode);
-    });
-  });
+  const admitRequest = createAddressLimiter(clock);
+  const callable = onCall(
+    { ...PUBLIC_OPTIONS, ...options },
+    async ({ data, rawRequest }): Promise<unknown> => {
+      if (!admitRequest(rawRequest.ip)) throw createHttpsError('rateLimited');
+      const request = definition.requestSchema.safeParse(data);
+      if (!request.success) throw createHttpsError('invalidRequest');
+      return handler(request.data).catch((error: unknown) => {
+        logError(`Callable ${definition.name} failed`, error);
+        throw createHttpsError(failureCode);
+      });
+    },
+  );
   return { [definition.name]: callable };
+}
+
+function createSignInRelay(clock: Clock): FunctionMap {
+  const admitRequest = createAddressLimiter(clock);
+  const relay = onRequest(PUBLIC_OPTIONS, (request, response) => {
+    response.set('Cache-Control', 'no-store');
+    if (!admitRequest(request.ip)) {
+      response
+        .status(429)
+        .type('text')
+        .send('That’s a lot of tries. Wait a minute, then try again.');
+      return;
+    }
+    const reply: unknown = request.method === 'POST' ? request.body : request.query;
+    response.redirect(303, getSignInReturnUrl(reply, request.get('User-Agent')));
+  });
+  return { [SIGN_IN_RELAY_NAME]: relay };
 }
 
 export function createAccountDataFunctions(
@@ -60,11 +87,9 @@ export function createAccountDataFunctions(
 ): FunctionMap {
   const { accountSecretNames: secretNames, exchangeGoogleCode, getIdentityHashKey } = dependencies;
   return {
-    [SIGN_IN_RELAY_NAME]: onRequest((request, response) => {
-      const reply: unknown = request.method === 'POST' ? request.body : request.query;
-      response.set('Cache-Control', 'no-store').redirect(303, getSignInReturnUrl(reply));
-    }),
+    ...createSignInRelay(context.clock),
     ...createPublicCallable(
+      context.clock,
       exchangeGoogleCodeCallable,
       async (exchange) => ({ idToken: await exchangeGoogleCode(exchange) }),
       'signInRefused',
@@ -84,9 +109,10 @@ export function createAccountDataFunctions(
     }),
     ...createCallable(
       deleteAccountCallable,
-      (uid, { appleAuthorization }, idToken) =>
+      (uid, { requestId, appleAuthorization }, idToken) =>
         deleteAccount(context, dependencies, {
           uid,
+          requestId,
           signedInAt: idToken.auth_time * 1000,
           appleAuthorization,
         }),
@@ -96,8 +122,9 @@ export function createAccountDataFunctions(
       },
     ),
     ...createPublicCallable(
+      context.clock,
       checkAccountDeletionCallable,
-      async ({ uid }) => ({ isDeleted: await checkAccountDeletion(context, uid) }),
+      async ({ requestId }) => ({ isDeleted: await checkAccountDeletion(context, requestId) }),
       'unknown',
     ),
     resumeAccountDeletions: onSchedule(

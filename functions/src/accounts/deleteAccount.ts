@@ -1,9 +1,13 @@
+import { createHash } from 'node:crypto';
 import type { UserRecord } from 'firebase-admin/auth';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { AI_FUNCTION_TIMEOUT_MS } from '../../../common/aiJobs';
 import type { AppleAuthorization } from '../../../common/callables/accountData';
 import { AppError } from '../../../common/errors';
 import { getJobCollection } from '../ai/jobs/jobDocuments';
 import { deleteBillingData } from '../billing/deleteBillingData';
+import { DAY_MS } from '../consumeQuota';
+import { deleteExpiredDocuments } from '../deleteExpiredDocuments';
 import { iterateDocuments } from '../iterateDocuments';
 import { logError } from '../logError';
 import type { ServerContext } from '../ServerContext';
@@ -19,6 +23,8 @@ import { deleteAuthUser, findAuthUser } from './authUsers';
 import { writeIdentityHistory } from './identityHistory';
 
 const MAX_SIGN_IN_AGE_MS = 5 * 60 * 1000;
+const RECEIPT_COLLECTION_ID = 'deletionReceipts';
+export const RECEIPT_LIFETIME_MS = 365 * DAY_MS;
 
 export interface DeletionDependencies {
   getIdentityHashKey: () => string;
@@ -27,17 +33,26 @@ export interface DeletionDependencies {
 
 interface DeletionRequest {
   uid: string;
+  requestId: string;
   /** The time at which the caller last proved their identity. */
   signedInAt: number;
   appleAuthorization?: AppleAuthorization;
 }
 
+/** The receipt of an accepted deletion. It names no user, and only `requestId` finds it. */
+function getReceiptReference({ firestore }: ServerContext, requestId: string): DocumentReference {
+  const hash = createHash('sha256').update(requestId).digest('hex');
+  return firestore.collection(RECEIPT_COLLECTION_ID).doc(hash);
+}
+
 /** Replaces the account with a deletion marker. From this commit on, every callable refuses the uid. */
 function closeAccount(
-  { firestore, clock }: ServerContext,
+  context: ServerContext,
   hashKey: string,
   user: UserRecord,
+  requestId: string,
 ): Promise<void> {
+  const { firestore, clock } = context;
   const { uid } = user;
   const accountReference = getAccountReference(firestore, uid);
   const markerReference = getDeletionCollection(firestore).doc(uid);
@@ -47,7 +62,11 @@ function closeAccount(
     if ((await transaction.get(markerReference)).exists) return;
     const hasRunningJob = !(await transaction.get(runningJobQuery)).empty;
     const keepUntil = clock.getNowMs() + (hasRunningJob ? AI_FUNCTION_TIMEOUT_MS : 0);
-    transaction.create(markerReference, { keepUntil });
+    transaction
+      .create(markerReference, { keepUntil })
+      .set(getReceiptReference(context, requestId), {
+        expiresAt: clock.getNowMs() + RECEIPT_LIFETIME_MS,
+      });
     if (!account) return;
     writeIdentityHistory(firestore, transaction, hashKey, user, account);
     transaction
@@ -73,25 +92,27 @@ async function finishDeletion(context: ServerContext, uid: string): Promise<void
   if (startedAt >= marker.keepUntil) await markerReference.delete();
 }
 
-/** Resolves to true once the deletion of `uid` can no longer fail to complete. */
-export async function checkAccountDeletion(context: ServerContext, uid: string): Promise<boolean> {
-  const marker = await getDeletionCollection(context.firestore).doc(uid).get();
-  return marker.exists || !(await findAuthUser(context, uid));
+/** Resolves to true once the deletion that `requestId` asked for can no longer fail to complete. */
+export async function checkAccountDeletion(
+  context: ServerContext,
+  requestId: string,
+): Promise<boolean> {
+  return (await getReceiptReference(context, requestId).get()).exists;
 }
 
 /** Deletes the account of `uid`, or continues its deletion. Rejects with 'recentSignInRequired'. */
 export async function deleteAccount(
   context: ServerContext,
   { getIdentityHashKey, revokeAppleTokens }: DeletionDependencies,
-  { uid, signedInAt, appleAuthorization }: DeletionRequest,
+  { uid, requestId, signedInAt, appleAuthorization }: DeletionRequest,
 ): Promise<void> {
   const user = await findAuthUser(context, uid);
-  if (user && !(await checkAccountDeletion(context, uid))) {
+  if (user && !(await getDeletionCollection(context.firestore).doc(uid).get()).exists) {
     const signInAgeMs = context.clock.getNowMs() - signedInAt;
     if (signInAgeMs > MAX_SIGN_IN_AGE_MS) {
       throw new AppError('recentSignInRequired', `signInAgeMs is ${signInAgeMs}`);
     }
-    await closeAccount(context, getIdentityHashKey(), user);
+    await closeAccount(context, getIdentityHashKey(), user, requestId);
     if (appleAuthorization) {
       // An outage at Apple must not keep a user from erasing their data.
       await revokeAppleTokens(appleAuthorization).catch((error: unknown) =>
@@ -109,4 +130,5 @@ export async function resumeAccountDeletions(context: ServerContext): Promise<vo
       logError('Resuming an account deletion failed', error),
     );
   }
+  await deleteExpiredDocuments(context, RECEIPT_COLLECTION_ID);
 }

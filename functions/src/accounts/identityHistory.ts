@@ -5,20 +5,35 @@ import type { ServerContext } from '../ServerContext';
 import { requireAuthUser } from './authUsers';
 import type { AccountHistory } from './createAccount';
 
-/** The documents `identityHashes/{hash}`, one for the email address and one per OAuth subject. */
-function getHashReferences(
-  firestore: Firestore,
-  hashKey: string,
-  { email, providerData }: UserRecord,
-): DocumentReference<Partial<AccountHistory>>[] {
+const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
+
+/** Returns the inbox that `email` delivers to: without a "+tag", and for Gmail without dots. */
+function getCanonicalEmail(email: string): string {
+  const separatorIndex = email.lastIndexOf('@');
+  const domain = email.slice(separatorIndex + 1);
+  const localPart = email.slice(0, separatorIndex).replace(/(?<!^)\+.*/, '');
+  return GMAIL_DOMAINS.includes(domain)
+    ? `${localPart.replaceAll('.', '')}@gmail.com`
+    : `${localPart}@${domain}`;
+}
+
+/** Returns one hash per OAuth subject, and those of the address as typed and of its inbox. */
+function listIdentityHashes(hashKey: string, { email, providerData }: UserRecord): string[] {
   const identities = providerData
     .filter(({ providerId }) => providerId !== 'password')
     .map(({ providerId, uid }) => `${providerId}:${uid}`);
-  if (email) identities.push(`email:${email.toLowerCase()}`);
-  return identities.map((identity) => {
-    const hash = createHmac('sha256', hashKey).update(identity).digest('hex');
-    return firestore.collection('identityHashes').doc(hash);
-  });
+  const address = email?.toLowerCase();
+  if (address) identities.push(`email:${address}`, `email:${getCanonicalEmail(address)}`);
+  return [...new Set(identities)].map((identity) =>
+    createHmac('sha256', hashKey).update(identity).digest('hex'),
+  );
+}
+
+function getHashReference(
+  firestore: Firestore,
+  hash: string,
+): DocumentReference<Partial<AccountHistory>> {
+  return firestore.collection('identityHashes').doc(hash);
 }
 
 /** Records the rewards that `user` has had. A user who had none leaves no document. */
@@ -27,28 +42,32 @@ export function writeIdentityHistory(
   transaction: Transaction,
   hashKey: string,
   user: UserRecord,
-  { trialUsed, hasRedeemedInvite }: AccountHistory,
+  { trialUsed, hasRedeemedInvite, signUpHashes = [] }: AccountHistory,
 ): void {
   if (!trialUsed && !hasRedeemedInvite) return;
   const usedRewards = {
     ...(trialUsed && { trialUsed }),
     ...(hasRedeemedInvite && { hasRedeemedInvite }),
   };
-  for (const reference of getHashReferences(firestore, hashKey, user)) {
-    transaction.set(reference, usedRewards, { merge: true });
+  for (const hash of new Set([...signUpHashes, ...listIdentityHashes(hashKey, user)])) {
+    transaction.set(getHashReference(firestore, hash), usedRewards, { merge: true });
   }
 }
 
-/** Resolves to the rewards that deleted accounts with a sign-in identity of `uid` have had. */
+/** Resolves to the sign-in identities of `uid`, with the rewards that they had in deleted accounts. */
 export async function readIdentityHistory(
   context: ServerContext,
   hashKey: string,
   uid: string,
 ): Promise<AccountHistory> {
   const user = await requireAuthUser(context, uid);
-  const references = getHashReferences(context.firestore, hashKey, user);
-  const snapshots = await Promise.all(references.map((reference) => reference.get()));
+  const signUpHashes = listIdentityHashes(hashKey, user);
+  const snapshots = await Promise.all(
+    signUpHashes.map((hash) => getHashReference(context.firestore, hash).get()),
+  );
   return {
+    signUpHashes,
+    hadPassword: user.providerData.some(({ providerId }) => providerId === 'password'),
     trialUsed: snapshots.some((snapshot) => snapshot.data()?.trialUsed),
     hasRedeemedInvite: snapshots.some((snapshot) => snapshot.data()?.hasRedeemedInvite),
   };

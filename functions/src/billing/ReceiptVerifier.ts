@@ -49,6 +49,8 @@ export interface ReceiptVerifier {
   /** Confirms the delivery of a purchase whose `isAcknowledged` is false. */
   acknowledgePurchase(purchase: StorefrontPurchase): Promise<void>;
   isRefunded(grant: GrantReference): Promise<boolean>;
+  /** Resolves to true if the store has taken back its refund of the revoked `grant`. */
+  isRefundReversed(grant: GrantReference): Promise<boolean>;
 }
 
 /** Rejects with 'storeUnavailable' for a store without settings. */

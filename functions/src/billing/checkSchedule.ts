@@ -1,9 +1,8 @@
 import { hasActivePlan, type Account } from '../../../common/account';
+import { DAY_MS, HOUR_MS } from '../consumeQuota';
 import type { GrantRecord } from './billingDocuments';
 
 const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 const MIN_RENEWAL_RETRY_MS = 5 * MINUTE_MS;
 const MAX_RENEWAL_RETRY_MS = 6 * HOUR_MS;
@@ -23,11 +22,12 @@ export function getPlanCheckTime(
   return nowMs + Math.min(Math.max(overdueMs, MIN_RENEWAL_RETRY_MS), MAX_RENEWAL_RETRY_MS);
 }
 
-/** Daily at first, then weekly. Null once a refund is no longer expected or would take nothing back. */
+/** Daily at first, then weekly. Null once no refund or reversal is expected, or it would change nothing. */
 export function getRefundCheckTime(
-  { grantedAt, period }: Pick<GrantRecord, 'grantedAt' | 'period'>,
+  { grantedAt, revokedAt, period }: Pick<GrantRecord, 'grantedAt' | 'revokedAt' | 'period'>,
   nowMs: number,
 ): number | null {
-  if (nowMs >= (period?.endsAt ?? grantedAt + PACK_REFUND_WINDOW_MS)) return null;
-  return nowMs + (nowMs - grantedAt < DAILY_REFUND_CHECK_DURATION_MS ? DAY_MS : 7 * DAY_MS);
+  const changedAt = revokedAt ?? grantedAt;
+  if (nowMs >= (period?.endsAt ?? changedAt + PACK_REFUND_WINDOW_MS)) return null;
+  return nowMs + (nowMs - changedAt < DAILY_REFUND_CHECK_DURATION_MS ? DAY_MS : 7 * DAY_MS);
 }

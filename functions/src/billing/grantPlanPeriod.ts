@@ -4,7 +4,7 @@ import type { ReceiptOutcome } from '../../../common/callables/billing';
 import { isUpgrade, PLAN_TIERS, PLAN_TOKEN_COUNTS } from '../../../common/products';
 import { TRIAL_TOKEN_COUNT } from '../../../common/tokens';
 import { updateAccount, type LockedAccount } from '../accounts/lockAccount';
-import { expireEndedPeriod, startPlanPeriod } from '../tokens/planPeriods';
+import { extendPlan, startPlanPeriod } from '../tokens/planPeriods';
 import type { GrantRecord } from './billingDocuments';
 import { writeGrant } from './grants';
 import type { PlanPurchase } from './ReceiptVerifier';
@@ -35,8 +35,7 @@ export function grantPlanPeriod(
   if (tokenCount > 0) {
     startPlanPeriod(account, { planTier, endsAt, renewalTier: null, tokenCount, refId: grant.id });
   } else {
-    expireEndedPeriod(account);
-    updateAccount(account, { planTier, planRenewsAt: endsAt });
+    extendPlan(account, { planTier, endsAt });
   }
   updateAccount(account, { trialUsed: true });
   writeGrant(account, grant, purchase, { tokenCount, period: { planTier, endsAt } });

@@ -41,6 +41,6 @@ export function writeGrant(
     period,
     grantedAt: nowMs,
     revokedAt: null,
-    refundCheckAt: getRefundCheckTime({ grantedAt: nowMs, period }, nowMs),
+    refundCheckAt: getRefundCheckTime({ grantedAt: nowMs, revokedAt: null, period }, nowMs),
   });
 }

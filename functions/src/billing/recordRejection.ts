@@ -1,9 +1,9 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { hasActivePlan } from '../../../common/account';
 import { runAccountTransaction } from '../accounts/lockAccount';
+import { DAY_MS } from '../consumeQuota';
 import type { ServerContext } from '../ServerContext';
 import type { SubscriptionRecord } from './billingDocuments';
-import { DAY_MS } from './checkSchedule';
 
 /** A wrong server setting also causes rejections, so polling continues for this long. */
 export const MAX_REJECTION_DURATION_MS = 30 * DAY_MS;

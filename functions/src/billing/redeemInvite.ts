@@ -53,8 +53,12 @@ export function redeemInvite(
     grantInviteReward(invitee);
 
     const inviteRewardCount = (inviterBilling?.inviteRewardCount ?? 0) + 1;
+    const inviter = createLockedAccount(context, transaction, snapshot);
+    if (inviteRewardCount >= MAX_INVITE_REWARD_COUNT) {
+      updateAccount(inviter, { hasReachedInviteLimit: true });
+    }
     if (inviteRewardCount > MAX_INVITE_REWARD_COUNT) return;
     transaction.set(billingAccounts.doc(inviterUid), { inviteRewardCount }, { merge: true });
-    grantInviteReward(createLockedAccount(context, transaction, snapshot));
+    grantInviteReward(inviter);
   });
 }

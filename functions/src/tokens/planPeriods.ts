@@ -28,16 +28,37 @@ export function startPlanPeriod(account: LockedAccount, period: PlanPeriod): voi
   updateAccount(account, {
     planTier,
     planRenewsAt: endsAt,
+    extendedPeriodId: null,
     planCheckAt: endsAt,
     renewalTier,
     trialUsed: account.data.trialUsed || isTrial,
   });
 }
 
+/** Identifies the period that the current plan tokens were granted for. */
+export function getPeriodId({ data }: LockedAccount): number | null {
+  return data.extendedPeriodId ?? data.planRenewsAt;
+}
+
+/** Gives the plan until `endsAt` without new tokens. A running period keeps its tokens and holds. */
+export function extendPlan(
+  account: LockedAccount,
+  { planTier, endsAt }: Pick<PlanPeriod, 'planTier' | 'endsAt'>,
+): void {
+  expireEndedPeriod(account);
+  const extendedPeriodId = hasActivePlan(account.data, account.nowMs) ? getPeriodId(account) : null;
+  updateAccount(account, { planTier, planRenewsAt: endsAt, extendedPeriodId });
+}
+
 /** Ends the plan now and expires its tokens. `planCheckAt` stays, because the store may still renew. */
 export function endPlan(account: LockedAccount): void {
   expirePlanTokens(account);
-  updateAccount(account, { planTier: 'none', planRenewsAt: null, renewalTier: null });
+  updateAccount(account, {
+    planTier: 'none',
+    planRenewsAt: null,
+    extendedPeriodId: null,
+    renewalTier: null,
+  });
 }
 
 /**

@@ -13,6 +13,7 @@ import { createCallable } from '../../createCallable';
 import type { FunctionMap } from '../../FunctionMap';
 import type { ServerContext } from '../../ServerContext';
 import { addCandidate } from './addCandidate';
+import { cleanUpAiJobs } from './cleanUpAiJobs';
 import { confirmAiJob } from './confirmAiJob';
 import { refundOverdueAiJobs } from './refundOverdueAiJobs';
 import { resumeAiJob } from './resumeAiJob';
@@ -74,6 +75,9 @@ export function createAiJobFunctions(
     ),
     refundOverdueAiJobs: onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: 300 }, () =>
       refundOverdueAiJobs(context),
+    ),
+    cleanUpAiJobs: onSchedule({ schedule: 'every 10 minutes', timeoutSeconds: 300 }, () =>
+      cleanUpAiJobs(context),
     ),
   };
 }

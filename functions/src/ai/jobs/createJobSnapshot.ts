@@ -23,7 +23,7 @@ export async function createJobSnapshot(
   const summary = {
     status,
     errorCode,
-    refundedTokens: job.refundedAt === null ? 0 : job.tokensHeld,
+    refundedTokens: job.refundedAt === null ? 0 : (job.refundedTokens ?? job.tokensHeld),
   };
   if (status !== 'done' && status !== 'awaitingSelection') return { ...summary, result: null };
   if (job.selections?.length === 0) return { ...summary, result: { kind: 'cutout', cutouts: [] } };

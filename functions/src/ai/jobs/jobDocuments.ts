@@ -2,9 +2,13 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { AiJobKind, AiJobStatus, Box } from '../../../../common/aiJobs';
 import { AppError, type ErrorCode } from '../../../../common/errors';
 import { getUserCollectionPath, type UserCollectionId } from '../../../../common/firestorePaths';
+import { DAY_MS } from '../../consumeQuota';
 import type { TokenSpend } from '../../tokens/spending';
 
 export const JOB_COLLECTION_ID: UserCollectionId = 'aiJobs';
+
+/** A finished job, and a result that the app has not confirmed, are kept for this long. */
+export const JOB_LIFETIME_MS = 90 * DAY_MS;
 
 export interface JobId {
   uid: string;
@@ -33,6 +37,10 @@ export interface JobRecord {
   /** The time at which an unfinished job is refunded; null once it is 'done' or 'failed'. */
   deadlineAt: number | null;
   refundedAt: number | null;
+  /** The share of a refunded hold that reached the balance. Absent means all of it. */
+  refundedTokens?: number;
+  /** The time at which `cleanUpAiJobs` next examines the job. Set once it is 'done' or 'failed'. */
+  cleanupAt?: number;
   /** Set when a cut-out job starts to await its selection. */
   candidateCount?: number;
   /** Counts the calls of `addCandidate` that reached the provider, failed ones included. */

@@ -1,4 +1,5 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { AI_FUNCTION_TIMEOUT_MS } from '../../../../common/aiJobs';
 import { getErrorCode, type ErrorCode } from '../../../../common/errors';
 import { getAccountReference, type AccountRecord } from '../../accounts/accountDocuments';
 import { createLockedAccount, type LockedAccount } from '../../accounts/lockAccount';
@@ -8,6 +9,7 @@ import {
   getJobCollection,
   getResultKey,
   isOverdue,
+  JOB_LIFETIME_MS,
   type JobId,
   type JobRecord,
 } from './jobDocuments';
@@ -21,6 +23,13 @@ type JobTransition = (
   account: LockedAccount,
   job: JobRecord | undefined,
 ) => JobRecord | Promise<JobRecord>;
+
+/** A refunded job's output is due once no function can still be writing it. */
+export function scheduleCleanup(job: JobRecord, nowMs: number): JobRecord {
+  if (job.deadlineAt !== null) return job;
+  const delayMs = job.refundedAt === null ? JOB_LIFETIME_MS : AI_FUNCTION_TIMEOUT_MS;
+  return { ...job, cleanupAt: nowMs + delayMs };
+}
 
 /**
  * Applies `transition` in one transaction with the job's account, so that of two competing
@@ -43,7 +52,8 @@ export async function transitionJob(
       const account = createLockedAccount(context, transaction, accountSnapshot);
       const currentJob = jobSnapshot.data();
       const nextJob = await transition(account, currentJob);
-      if (nextJob !== currentJob) transaction.set(jobReference, nextJob);
+      if (nextJob !== currentJob)
+        transaction.set(jobReference, scheduleCleanup(nextJob, account.nowMs));
       return nextJob;
     }, TRANSACTION_OPTIONS);
     if (job.refundedAt !== null) await deleteJobOutput(blobStore, id, job);
@@ -63,9 +73,9 @@ export function refundJob(
   job: JobRecord,
   errorCode: ErrorCode | null,
 ): JobRecord {
-  refundTokens(account, job.hold, jobId);
+  const refundedTokens = refundTokens(account, job.hold, jobId);
   const status = errorCode ? 'failed' : 'done';
-  return { ...job, status, errorCode, deadlineAt: null, refundedAt: account.nowMs };
+  return { ...job, status, errorCode, deadlineAt: null, refundedAt: account.nowMs, refundedTokens };
 }
 
 export function refundIfOverdue(account: LockedAccount, jobId: string, job: JobRecord): JobRecord {

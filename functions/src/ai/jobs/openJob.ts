@@ -1,6 +1,7 @@
 import { hasActivePlan, hasAiConsent } from '../../../../common/account';
 import {
   AI_PROVIDER_TIMEOUT_MS,
+  aiJobInputSchema,
   isPlanRequired,
   MAX_RUNNING_JOB_COUNT,
   type AiJobKind,
@@ -8,13 +9,17 @@ import {
 import { AppError } from '../../../../common/errors';
 import { TOKENS_PER_IMAGE } from '../../../../common/tokens';
 import type { LockedAccount } from '../../accounts/lockAccount';
+import { DAY_MS } from '../../consumeQuota';
 import type { ServerContext } from '../../ServerContext';
 import { spendTokens } from '../../tokens/spending';
 import { getJobCollection, isOverdue, type JobId, type JobRecord } from './jobDocuments';
 import { refundIfOverdue, transitionJob } from './jobTransitions';
 
-const MAX_REFUNDED_DETECTION_COUNT = 50;
-const REFUNDED_DETECTION_WINDOW_MS = 24 * 60 * 60 * 1000;
+/** Per 24 hours, for cut-outs and for all other kinds together. */
+const MAX_REFUNDED_JOB_COUNT = 50;
+const PICTURE_KINDS = aiJobInputSchema.options
+  .map(({ shape }) => shape.kind.value)
+  .filter((kind) => kind !== 'cutout');
 
 export function checkEligibility({ data, nowMs }: LockedAccount, kind: AiJobKind): void {
   if (!hasAiConsent(data)) {
@@ -34,16 +39,18 @@ async function checkRunningJobCount(context: ServerContext, account: LockedAccou
   }
 }
 
-async function checkRefundedDetectionCount(
+async function checkRefundedJobCount(
   context: ServerContext,
   account: LockedAccount,
+  kind: AiJobKind,
 ): Promise<void> {
-  const refundedDetections = getJobCollection(context.firestore, account.reference.id)
-    .where('kind', '==', 'cutout')
-    .where('refundedAt', '>', account.nowMs - REFUNDED_DETECTION_WINDOW_MS);
-  const { count } = (await refundedDetections.count().get()).data();
-  if (count >= MAX_REFUNDED_DETECTION_COUNT) {
-    throw new AppError('tooManyRefundedDetections', `${count} detections refunded in 24 hours`);
+  const refundedJobs = getJobCollection(context.firestore, account.reference.id)
+    .where('kind', 'in', kind === 'cutout' ? [kind] : PICTURE_KINDS)
+    .where('refundedAt', '>', account.nowMs - DAY_MS);
+  const { count } = (await refundedJobs.count().get()).data();
+  if (count >= MAX_REFUNDED_JOB_COUNT) {
+    const errorCode = kind === 'cutout' ? 'tooManyRefundedDetections' : 'tooManyRefundedPictures';
+    throw new AppError(errorCode, `${count} jobs refunded in 24 hours`);
   }
 }
 
@@ -62,7 +69,7 @@ export async function openJob(
     // These queries take no lock. Opening or refunding a job writes the account, which this
     // transaction has read, so neither count can grow before the commit.
     await checkRunningJobCount(context, account);
-    if (kind === 'cutout') await checkRefundedDetectionCount(context, account);
+    await checkRefundedJobCount(context, account, kind);
     return {
       kind,
       status: 'running',

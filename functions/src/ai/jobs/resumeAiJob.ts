@@ -1,5 +1,6 @@
 import type { AiJobSnapshot } from '../../../../common/aiJobs';
 import type { ServerContext } from '../../ServerContext';
+import { countRequest } from '../../social/rateLimits';
 import { createJobSnapshot } from './createJobSnapshot';
 import type { JobId, JobRecord } from './jobDocuments';
 import { refundIfOverdue, transitionJob } from './jobTransitions';
@@ -19,10 +20,10 @@ function createUnreceivedJob(nowMs: number): JobRecord {
 }
 
 export async function resumeAiJob(context: ServerContext, id: JobId): Promise<AiJobSnapshot> {
-  const job = await transitionJob(context, id, (account, currentJob) =>
-    currentJob
-      ? refundIfOverdue(account, id.jobId, currentJob)
-      : createUnreceivedJob(account.nowMs),
-  );
+  const job = await transitionJob(context, id, async (account, currentJob) => {
+    if (currentJob) return refundIfOverdue(account, id.jobId, currentJob);
+    await countRequest(context, account.transaction, id.uid, 'unknownJob');
+    return createUnreceivedJob(account.nowMs);
+  });
   return createJobSnapshot(context.blobStore, id, job);
 }

@@ -14,7 +14,7 @@ import { runJobTask, type AiProviderLoader, type JobOutcome } from './runJobTask
 
 function recordOutcome(context: ServerContext, id: JobId, outcome: JobOutcome): Promise<JobRecord> {
   return transitionJob(context, id, (account, job) => {
-    // Only the deletion of an account removes a job.
+    // Only the deletion of an account removes an unfinished job.
     if (!job) throw new AppError('accountNotFound', `jobId ${id.jobId} was deleted`);
     if (job.status !== 'running') return job;
     if (!outcome.output) return refundJob(account, id.jobId, job, outcome.errorCode);

@@ -131,5 +131,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifie
       const { revocationDate, isUpgraded } = await fetchTransaction(lookupKey);
       return revocationDate !== undefined && !isUpgraded;
     },
+    isRefundReversed: async ({ lookupKey }) =>
+      (await fetchTransaction(lookupKey)).revocationDate === undefined,
   };
 }

@@ -159,5 +159,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVer
       }
       return (await voidedList.keys).has(grantKey);
     },
+    // The API reports no reversal. A purchase leaves the voided list only because it is 30 days old.
+    isRefundReversed: () => Promise.resolve(false),
   };
 }
