@@ -2,6 +2,7 @@ import { getSpendableBalance, hasActivePlan, type Account } from '../common/acco
 import type { Profile } from '../common/profile';
 import { getTotalTokens, type TokenBalance } from '../common/tokens';
 import { createAccountStore, type AccountState } from '../stores/accountStore';
+import { useRenderAt } from './useRenderAt';
 import { useSession, useSessionState } from './useSession';
 
 interface AccountSummary {
@@ -22,6 +23,7 @@ function summarizeAccount(account: Account, profile: Profile): AccountSummary {
 /** For screens behind onboarding, where the account is always known. */
 export function useAccount(): AccountSummary {
   const { account, profile, status } = useSessionState(createAccountStore);
+  useRenderAt(account?.planRenewsAt ?? null);
   if (!account || !profile) throw new Error(`useAccount needs an account, status is ${status}`);
   return summarizeAccount(account, profile);
 }

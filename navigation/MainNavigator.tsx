@@ -1,7 +1,9 @@
 import React from 'react';
 import { useBackgroundGrantToast } from '../hooks/billing/useGrantToast';
+import { useSignUpInvite } from '../hooks/billing/useInvitations';
 import { usePushBanners } from '../hooks/social/usePushBanners';
 import { useRefusedSnapToast } from '../hooks/social/useRefusedSnapToast';
+import { PasswordRemovalSheet } from '../screens/account/components/PasswordRemovalSheet';
 import { AiGateSheets } from '../screens/aiJobs/components/AiGateSheets';
 import { InterruptedPickSheet } from '../screens/components/InterruptedPickSheet';
 import { PhotoCameraScreen } from '../screens/PhotoCameraScreen';
@@ -19,6 +21,7 @@ import { TabNavigator } from './TabNavigator';
 
 export const MainNavigator: React.FC = () => {
   useBackgroundGrantToast();
+  useSignUpInvite();
   useRefusedSnapToast();
   usePushBanners();
 
@@ -43,6 +46,7 @@ export const MainNavigator: React.FC = () => {
       <AiGateSheets />
       <FriendLinkSheet />
       <InterruptedPickSheet />
+      <PasswordRemovalSheet />
     </>
   );
 };

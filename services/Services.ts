@@ -4,6 +4,7 @@ import type { BillingServices } from './BillingServices';
 import type { Camera } from './Camera';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
+import type { EmailAddressService } from './EmailAddressService';
 import type { FileStore } from './FileStore';
 import type { FunctionCaller } from './FunctionCaller';
 import type { Gallery } from './Gallery';
@@ -37,6 +38,7 @@ export interface DeviceServices {
 export interface ServerServices {
   auth: AuthService;
   database: Database;
+  emailAddress: EmailAddressService;
   functions: FunctionCaller;
 }
 

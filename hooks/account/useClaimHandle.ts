@@ -1,7 +1,12 @@
 import { claimHandle } from '../../stores/account/handles';
+import { saveSignUpInvite } from '../../stores/billing/signUpInvite';
 import { useSession } from '../useSession';
 
-export function useClaimHandle(): (handle: string) => Promise<void> {
+/** `inviteCode` is stored first, so that it survives a lost connection or a restart. */
+export function useClaimHandle(): (handle: string, inviteCode: string) => Promise<void> {
   const session = useSession();
-  return (handle) => claimHandle(session, handle);
+  return async (handle, inviteCode) => {
+    await saveSignUpInvite(session, inviteCode);
+    await claimHandle(session, handle);
+  };
 }

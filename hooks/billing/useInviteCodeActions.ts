@@ -6,6 +6,8 @@ import { useToast } from '../useToast';
 
 interface InviteCodeActions {
   inviteCode: string;
+  /** Says who is rewarded when the code is used. */
+  rewardText: string;
   copyCode: () => void;
   shareCode: () => void;
 }
@@ -13,15 +15,16 @@ interface InviteCodeActions {
 export function useInviteCodeActions(): InviteCodeActions {
   const { sharing } = useServices();
   const showToast = useToast();
-  const { inviteCode } = useAccount().account;
+  const { inviteCode, hasReachedInviteLimit } = useAccount().account;
   const copy = useAsyncAction(async () => {
     await sharing.copyText(inviteCode);
     showToast({ message: 'Invite code copied', tone: 'success' });
   });
   const share = useAsyncAction(() =>
     sharing.shareText(
-      `Join me on Pixdrobe! Enter my invite code ${inviteCode} and we both get ${INVITE_TOKEN_COUNT} tokens.`,
+      `Join me on Pixdrobe! Enter my invite code ${inviteCode} and ${hasReachedInviteLimit ? 'you' : 'we both'} get ${INVITE_TOKEN_COUNT} tokens.`,
     ),
   );
-  return { inviteCode, copyCode: copy.run, shareCode: share.run };
+  const rewardText = `${hasReachedInviteLimit ? 'Your friend gets' : 'You both get'} ${INVITE_TOKEN_COUNT} tokens`;
+  return { inviteCode, rewardText, copyCode: copy.run, shareCode: share.run };
 }

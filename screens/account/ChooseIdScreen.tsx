@@ -11,7 +11,6 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { useClaimHandle } from '../../hooks/account/useClaimHandle';
 import { useHandleAvailability } from '../../hooks/account/useHandleAvailability';
-import { useSignUpInvite } from '../../hooks/billing/useInvitations';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';
@@ -30,14 +29,10 @@ export const ChooseIdScreen: React.FC = () => {
   const { auth } = useSession().services;
   const signOut = useAsyncAction(() => auth.signOut());
   const claimHandle = useClaimHandle();
-  const redeemSignUpInvite = useSignUpInvite();
   const { form, submit, isSubmitting, formError } = useServerForm({
     schema: formSchema,
     defaultValues: { handle: '', inviteCode: '' },
-    sendValues: async ({ handle, inviteCode }) => {
-      await claimHandle(handle);
-      await redeemSignUpInvite(inviteCode);
-    },
+    sendValues: ({ handle, inviteCode }) => claimHandle(handle, inviteCode),
     fieldsByErrorCode: { handleTaken: 'handle', invalidHandle: 'handle' },
   });
   const typedHandle = useWatch({ control: form.control, name: 'handle' });

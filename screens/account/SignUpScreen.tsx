@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
+import { useSignUp } from '../../hooks/account/useEmailAddress';
 import { useServerForm } from '../../hooks/useServerForm';
-import { useServices } from '../../hooks/useServices';
 import type { OnboardingScreenProps } from '../../types/navigation';
 import { signUpFormSchema } from '../../utils/account/credentialSchemas';
 import { AlternativePrompt } from './components/AlternativePrompt';
@@ -13,11 +13,11 @@ import { DeviceSignInButton } from './components/DeviceSignInButton';
 import { OnboardingHeading } from './components/OnboardingHeading';
 
 export const SignUpScreen: React.FC<OnboardingScreenProps<'SignUp'>> = ({ navigation }) => {
-  const { auth } = useServices();
+  const signUp = useSignUp();
   const { form, submit, isSubmitting, formError } = useServerForm({
     schema: signUpFormSchema,
     defaultValues: { email: '', password: '' },
-    sendValues: ({ email, password }) => auth.signUp(email, password),
+    sendValues: ({ email, password }) => signUp(email, password),
     fieldsByErrorCode: { invalidEmail: 'email', emailInUse: 'email', weakPassword: 'password' },
   });
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { startTrialCallable } from '../../common/callables/accounts';
 import { redeemInviteCallable, verifyReceiptCallable } from '../../common/callables/billing';
 import { AppError } from '../../common/errors';
@@ -108,4 +109,33 @@ it('says that restored purchases were already granted', async () => {
 
   expect(await screen.findByText('Your purchases are up to date.')).toBeOnTheScreen();
   expect(screen.getByText('0 plan · 100 permanent')).toBeOnTheScreen();
+});
+
+it('shows the end of the free week without a change on the server', async () => {
+  const planRenewsAt = Date.now() + 600_000;
+  const account = {
+    planTier: 'trial',
+    planRenewsAt,
+    renewalTier: null,
+    trialUsed: true,
+    planTokens: 100,
+    permanentTokens: 0,
+  } as const;
+  await openPlanScreen(createTestDevice({ account }));
+  await screen.findByText(/100\splan/);
+  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(planRenewsAt);
+
+  await act(() =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+  );
+  dateSpy.mockRestore();
+
+  expect(screen.getByRole('heading', { name: 'Your plan has ended' })).toBeOnTheScreen();
+  expect(screen.getByText(/^0\splan/)).toBeOnTheScreen();
+});
+
+it('promises the inviter nothing past the limit', async () => {
+  await openPlanScreen(createTestDevice({ account: { hasReachedInviteLimit: true } }));
+
+  expect(await screen.findByText('Your friend gets 30 tokens')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { ServerServices } from '../Services';
 import { createFirebaseAuthService } from './createFirebaseAuthService';
+import { createFirebaseEmailAddressService } from './createFirebaseEmailAddressService';
 import { createFirebaseFunctionCaller } from './createFirebaseFunctionCaller';
 import { createFirestoreDatabase } from './createFirestoreDatabase';
 import type { FirebaseClients } from './FirebaseClients';
@@ -8,6 +9,7 @@ export function createServerServices(clients: FirebaseClients): ServerServices {
   return {
     auth: createFirebaseAuthService(clients.auth),
     database: createFirestoreDatabase(clients.firestore),
+    emailAddress: createFirebaseEmailAddressService(clients.auth),
     functions: createFirebaseFunctionCaller(clients.functions),
   };
 }

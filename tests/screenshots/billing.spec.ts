@@ -38,6 +38,13 @@ test('billing: the free week without a store', async ({ page, openApp }) => {
   await captureWithText(page, 'The store isn’t available', 'billing-trial-no-store');
 });
 
+test('billing: an upgrade that ends plan tokens', async ({ page, openApp }) => {
+  await openApp();
+  await openPlanScreen(page);
+  await page.getByRole('radio', { name: /Pro Plus/ }).click();
+  await captureWithText(page, 'you have left expire', 'billing-upgrade-warning');
+});
+
 test('billing: a subscriber', async ({ page, device, openApp }) => {
   await openApp({ planTier: 'proPlus', planTokens: 2840, permanentTokens: 1230 });
   await openPlanScreen(page);

@@ -16,6 +16,13 @@ export const signInFormSchema = z.object({
   password: z.string().min(1, 'Enter your password.'),
 });
 
+export function createEmailChangeFormSchema(currentEmail: string): typeof signInFormSchema {
+  return signInFormSchema.refine(({ email }) => email !== currentEmail, {
+    path: ['email'],
+    message: 'That’s already your email.',
+  });
+}
+
 export const signUpFormSchema = z.object({
   email: emailSchema,
   password: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),

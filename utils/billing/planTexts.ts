@@ -84,11 +84,27 @@ export interface PlanOffer {
   /** Null when `tier` is already the next period's tier, so that there is nothing to buy. */
   actionLabel: string | null;
   terms: string;
+  /** Says what the purchase ends, if it replaces the running period. */
+  warning?: string;
 }
 
 const RENEWAL_TERMS =
   'Renews automatically unless you cancel in your store account at least 24 hours ahead. ' +
   'Plan tokens don’t carry over.';
+
+function describeLostTokens({ planTokens }: Account): string {
+  const verb = planTokens === 1 ? 'expires' : 'expire';
+  return `the ${formatCount(planTokens, 'plan token')} you have left ${verb}`;
+}
+
+/** Says what a paid period that starts now would end. */
+function describeReplacement(account: Account, isPlanActive: boolean): string | undefined {
+  if (!isPlanActive) return undefined;
+  const ending =
+    account.planTier === 'trial' ? 'This ends your free week now' : 'This starts a new month now';
+  if (account.planTokens > 0) return `${ending}, and ${describeLostTokens(account)}.`;
+  return account.planTier === 'trial' ? `${ending}.` : undefined;
+}
 
 /** Says what buying `product`, the plan `tier`, would do and cost. */
 export function describeOffer(
@@ -105,19 +121,19 @@ export function describeOffer(
     terms: `${priceTerms} ${RENEWAL_TERMS}`,
   });
 
+  const warning = describeReplacement(account, isPlanActive);
   if (account.renewalTier === tier) return createOffer(null, price);
   if (subscribedTier === tier) return createOffer(`Keep ${name}`, price);
   if (subscribedTier && isUpgrade(subscribedTier, tier)) {
-    return createOffer(`Upgrade to ${name}`, `Starts now, at ${price}`);
+    return { ...createOffer(`Upgrade to ${name}`, `Starts now, at ${price}`), warning };
   }
   if (subscribedTier) {
     return createOffer(`Switch to ${name}`, `Starts at your next renewal, at ${price}`);
   }
+  const actionLabel = `Subscribe to ${name}`;
+  if (!product.hasFreeTrial) return { ...createOffer(actionLabel, price), warning };
   const trialTokens = account.trialUsed
     ? 'New tokens come with your first payment.'
     : `The free week has ${TRIAL_TOKEN_COUNT} tokens.`;
-  return createOffer(
-    `Subscribe to ${name}`,
-    product.hasFreeTrial ? `Free for 7 days, then ${price} ${trialTokens}` : price,
-  );
+  return createOffer(actionLabel, `Free for 7 days, then ${price} ${trialTokens}`);
 }

@@ -6,12 +6,14 @@ import { EMAIL_INPUT_PROPS } from './emailInputProps';
 
 interface CredentialFieldsProps {
   form: ServerForm<{ email: string; password: string }>['form'];
+  emailLabel?: string;
   isNewPassword?: boolean;
   onSubmit: () => void;
 }
 
 export const CredentialFields: React.FC<CredentialFieldsProps> = ({
   form,
+  emailLabel = EMAIL_INPUT_PROPS.label,
   isNewPassword = false,
   onSubmit,
 }) => (
@@ -20,6 +22,7 @@ export const CredentialFields: React.FC<CredentialFieldsProps> = ({
       {...EMAIL_INPUT_PROPS}
       control={form.control}
       name="email"
+      label={emailLabel}
       // iOS saves and fills a password together with the field of this type.
       textContentType="username"
       enterKeyHint="next"

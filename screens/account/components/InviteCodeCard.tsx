@@ -1,6 +1,5 @@
 import React from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { INVITE_TOKEN_COUNT } from '../../../common/tokens';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
@@ -15,7 +14,7 @@ const MIN_ILLUSTRATED_WIDTH = 385;
 export const InviteCodeCard: React.FC = () => {
   const styles = useThemedStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  const { inviteCode, copyCode, shareCode } = useInviteCodeActions();
+  const { inviteCode, rewardText, copyCode, shareCode } = useInviteCodeActions();
   return (
     <Card color="warningTint" padding={12} style={styles.card}>
       {width / fontScale >= MIN_ILLUSTRATED_WIDTH && (
@@ -29,7 +28,7 @@ export const InviteCodeCard: React.FC = () => {
           {inviteCode}
         </AppText>
         <AppText variant="caption" color="warning">
-          You both get {INVITE_TOKEN_COUNT} tokens
+          {rewardText}
         </AppText>
       </View>
       <View style={styles.actions}>

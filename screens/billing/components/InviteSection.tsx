@@ -1,6 +1,5 @@
 import React, { useState } from 'react';
 import { MAX_INVITE_REWARD_COUNT } from '../../../common/invitations';
-import { INVITE_TOKEN_COUNT } from '../../../common/tokens';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ListGroup } from '../../../components/ListGroup';
@@ -28,18 +27,22 @@ const InviteForm: React.FC<{ onRedeemed: () => void }> = ({ onRedeemed }) => {
 };
 
 export const InviteSection: React.FC = () => {
-  const { hasRedeemedInvite } = useAccount().account;
-  const { inviteCode, shareCode } = useInviteCodeActions();
+  const { hasRedeemedInvite, hasReachedInviteLimit } = useAccount().account;
+  const { inviteCode, rewardText, shareCode } = useInviteCodeActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
   return (
     <>
-      <SectionHeader title="Invite friends" detail={`You both get ${INVITE_TOKEN_COUNT} tokens`} />
+      <SectionHeader title="Invite friends" detail={rewardText} />
       <ListGroup>
         <ListRow
           icon="share-outline"
           title="Share my code"
-          subtitle={`For up to ${MAX_INVITE_REWARD_COUNT} friends`}
+          subtitle={
+            hasReachedInviteLimit
+              ? `You’ve had all ${MAX_INVITE_REWARD_COUNT} of your gifts`
+              : `For up to ${MAX_INVITE_REWARD_COUNT} friends`
+          }
           trailing={
             <AppText variant="headline" color="primaryText">
               {inviteCode}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PaidTier } from '../../../common/products';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { InlineMessage } from '../../../components/InlineMessage';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { usePlanOffers } from '../../../hooks/billing/usePlanOffers';
 import type { PurchaseControls } from '../../../hooks/billing/usePurchase';
@@ -29,7 +30,7 @@ export const PlanChooser: React.FC<PlanChooserProps> = ({
     offers.find(({ tier }) => tier === (chosenTier ?? subscribedTier)) ?? offers.at(0);
   if (!selectedOffer) return null;
 
-  const { product, actionLabel, terms } = selectedOffer;
+  const { product, actionLabel, terms, warning } = selectedOffer;
   return (
     <>
       <SectionHeader title="Monthly plans" />
@@ -45,6 +46,7 @@ export const PlanChooser: React.FC<PlanChooserProps> = ({
           />
         ))}
       </View>
+      {warning && <InlineMessage tone="warning" message={warning} />}
       {actionLabel && (
         <Button
           label={actionLabel}

@@ -1,6 +1,8 @@
 import type { AccountServices } from '../../../services/AccountServices';
 import type { DeviceCredential } from '../../../services/AuthService';
 import type { FakeDisk } from './fakeStorage';
+import type { EmailStatus } from '../../../services/EmailAddressService';
+import type { Services } from '../../../services/Services';
 
 export const APPLE_CREDENTIAL: DeviceCredential = {
   provider: 'apple.com',
@@ -11,6 +13,15 @@ export const APPLE_CREDENTIAL: DeviceCredential = {
 
 export function createFakeAccountServices(disk: FakeDisk) {
   return {
+    emailAddress: {
+      fetchStatus: jest.fn(async (): Promise<EmailStatus> => ({
+        email: 'mia@example.com',
+        isVerified: true,
+        hasPassword: true,
+      })),
+      sendVerification: jest.fn(async () => undefined),
+      requestChange: jest.fn(async (_newEmail: string) => undefined),
+    },
     appInfo: { version: '1.2.3', contactEmail: 'help@pixdrobe.test' },
     archiveFiles: {
       readRange: async (uri, offset, byteCount) =>
@@ -28,5 +39,5 @@ export function createFakeAccountServices(disk: FakeDisk) {
       requestCredential: jest.fn(async (): Promise<DeviceCredential | null> => APPLE_CREDENTIAL),
     },
     setNativeColorScheme: jest.fn(),
-  } satisfies AccountServices;
+  } satisfies AccountServices & Pick<Services, 'emailAddress'>;
 }

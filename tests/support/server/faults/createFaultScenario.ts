@@ -1,0 +1,162 @@
+import { AI_FUNCTION_TIMEOUT_MS } from '../../../../common/aiJobs';
+import { createAccount } from '../../../../functions/src/accounts/createAccount';
+import {
+  deleteAccount,
+  resumeAccountDeletions,
+} from '../../../../functions/src/accounts/deleteAccount';
+import { readAccount } from '../../../../functions/src/accounts/lockAccount';
+import { startTrial } from '../../../../functions/src/accounts/startTrial';
+import { cleanUpAiJobs } from '../../../../functions/src/ai/jobs/cleanUpAiJobs';
+import { refundOverdueAiJobs } from '../../../../functions/src/ai/jobs/refundOverdueAiJobs';
+import { resumeAiJob } from '../../../../functions/src/ai/jobs/resumeAiJob';
+import { settleCutoutJob } from '../../../../functions/src/ai/jobs/settleCutoutJob';
+import { redeemInvite } from '../../../../functions/src/billing/redeemInvite';
+import { DAY_MS } from '../../../../functions/src/consumeQuota';
+import { cleanUpSocialData } from '../../../../functions/src/social/cleanUpSocialData';
+import { blockUser, removeFriend } from '../../../../functions/src/social/friends/endFriendship';
+import { setLike } from '../../../../functions/src/social/snaps/likes';
+import { withdrawSnap } from '../../../../functions/src/social/snaps/snapVisibility';
+import { createTestStorefront } from '../../storefronts/createTestStorefront';
+import { createJobId, CUTOUT_INPUT } from '../aiFixtures';
+import { runJob } from '../aiJobs';
+import { createFriendship, shareSnap } from '../socialFixtures';
+import { createTestAccount } from '../testContext';
+import type { Documents } from './listViolations';
+
+export interface Operation {
+  run: () => Promise<unknown>;
+  /** Holds after the recovery if `run` resolved, whatever else ran. */
+  isApplied?: (documents: Documents) => boolean;
+}
+
+/** Two friends who like each other's snap. Mia has bought a pack and has an undecided cut-out. */
+export async function createFaultScenario() {
+  const storefront = createTestStorefront();
+  const { context } = storefront;
+  const { firestore, auth, clock } = context;
+  const [mia, zuri] = ['mia', 'zuri'];
+  const likeSnap = (uid: string, ownerId: string, snapId: string) =>
+    setLike(context, uid, { ownerId, snapId, isLiked: true });
+
+  await createTestAccount(context, {}, mia);
+  await createTestAccount(context, {}, zuri);
+  await createFriendship(context, mia, zuri);
+  await shareSnap(context, mia, 'liked');
+  await shareSnap(context, mia, 'unliked');
+  await shareSnap(context, zuri, 'liked');
+  await likeSnap(mia, zuri, 'liked');
+  await likeSnap(zuri, mia, 'liked');
+  const grantedReceipt = await storefront.buyProduct(mia, 'tokens_100');
+  const packReceipt = await storefront.createPurchase(mia, 'tokens_300');
+  const planReceipt = await storefront.createPurchase(mia, 'pro_monthly');
+  clock.advance(DAY_MS);
+  const [cutoutId, pictureId] = [createJobId(mia), createJobId(mia)];
+  await runJob(context, cutoutId, CUTOUT_INPUT);
+  const { inviteCode } = await readAccount(context, zuri);
+
+  const hasDocument = (path: string) => (documents: Documents) => documents.has(path);
+  const lacksDocument = (path: string) => (documents: Documents) => !documents.has(path);
+  const hasLedgerEntry = (reason: string, delta: number) => (documents: Documents) =>
+    [...documents.values()].some((entry) => entry.reason === reason && entry.delta === delta);
+  const deletionDependencies = {
+    getIdentityHashKey: () => 'key',
+    revokeAppleTokens: async () => {},
+  };
+
+  const operations: Record<string, Operation> = {
+    createAccount: {
+      run: () => createAccount(context, 'noor', 'noor'),
+      isApplied: hasDocument('users/noor'),
+    },
+    startTrial: {
+      run: () => startTrial(context, mia),
+      isApplied: hasLedgerEntry('trialGrant', 100),
+    },
+    redeemInvite: {
+      run: () => redeemInvite(context, mia, inviteCode),
+      isApplied: hasLedgerEntry('invite', 30),
+    },
+    buyPack: {
+      run: () => storefront.verifyReceipt(mia, packReceipt),
+      isApplied: hasLedgerEntry('pack', 300),
+    },
+    buyPlan: {
+      run: () => storefront.verifyReceipt(mia, planReceipt),
+      isApplied: hasLedgerEntry('planGrant', 300),
+    },
+    refundPack: {
+      async run() {
+        await storefront.updatePurchase(grantedReceipt, { status: 'revoked' });
+        await storefront.checkRefunds();
+      },
+      isApplied: (documents) => [...documents.values()].some((grant) => grant.revokedAt),
+    },
+    generatePicture: { run: () => runJob(context, pictureId) },
+    resumePicture: { run: () => resumeAiJob(context, pictureId) },
+    keepCutouts: {
+      run: () =>
+        settleCutoutJob(context, cutoutId, [{ candidateIndexes: [0] }, { candidateIndexes: [1] }]),
+    },
+    discardCutouts: { run: () => settleCutoutJob(context, cutoutId, []) },
+    shareSnap: {
+      run: () => shareSnap(context, mia, 'new'),
+      isApplied: hasDocument('users/mia/snaps/new'),
+    },
+    withdrawSnap: {
+      run: () => withdrawSnap(context, mia, 'liked'),
+      isApplied: lacksDocument('users/mia/snaps/liked'),
+    },
+    likeSnap: { run: () => likeSnap(zuri, mia, 'unliked') },
+    removeFriend: {
+      run: () => removeFriend(context, zuri, mia),
+      isApplied: lacksDocument('friendships/mia_zuri'),
+    },
+    blockUser: {
+      run: () => blockUser(context, mia, zuri),
+      isApplied: lacksDocument('friendships/mia_zuri'),
+    },
+    deleteAccount: {
+      run: () =>
+        deleteAccount(context, deletionDependencies, {
+          uid: zuri,
+          requestId: 'request',
+          signedInAt: clock.getNowMs(),
+        }),
+      isApplied: lacksDocument('users/zuri'),
+    },
+  };
+
+  async function readDocuments(): Promise<Documents> {
+    // The emulator answers a collection group without an ID with every document.
+    const { docs } = await firestore.collectionGroup('').get();
+    return new Map(docs.map((document) => [document.ref.path, document.data()]));
+  }
+  const initialDocuments = await readDocuments();
+  const initialTimeMs = clock.getNowMs();
+  await auth.createUser({ uid: zuri });
+
+  return {
+    firestore,
+    operations,
+    /** Runs the schedules, and resolves to every document. It then restores the initial state. */
+    async recoverAndReset(): Promise<Documents> {
+      clock.advance(DAY_MS);
+      await storefront.checkRefunds();
+      await refundOverdueAiJobs(context);
+      clock.advance(AI_FUNCTION_TIMEOUT_MS);
+      await resumeAccountDeletions(context);
+      await Promise.all([cleanUpAiJobs(context), cleanUpSocialData(context)]);
+      const documents = await readDocuments();
+
+      const batch = firestore.batch();
+      for (const path of documents.keys()) {
+        if (!initialDocuments.has(path)) batch.delete(firestore.doc(path));
+      }
+      for (const [path, data] of initialDocuments) batch.set(firestore.doc(path), data);
+      await batch.commit();
+      if (!documents.has('users/zuri')) await auth.createUser({ uid: zuri });
+      clock.advance(initialTimeMs - clock.getNowMs());
+      return documents;
+    },
+  };
+}
