@@ -112,6 +112,7 @@ it('says that restored purchases were already granted', async () => {
 });
 
 it('shows the end of the free week without a change on the server', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
   const planRenewsAt = Date.now() + 600_000;
   const account = {
     planTier: 'trial',
@@ -122,7 +123,7 @@ it('shows the end of the free week without a change on the server', async () => 
     permanentTokens: 0,
   } as const;
   await openPlanScreen(createTestDevice({ account }));
-  await screen.findByText(/100\splan/);
+  await screen.findByText(/^100\splan\s·/);
   const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(planRenewsAt);
 
   await act(() =>
@@ -131,7 +132,7 @@ it('shows the end of the free week without a change on the server', async () => 
   dateSpy.mockRestore();
 
   expect(screen.getByRole('heading', { name: 'Your plan has ended' })).toBeOnTheScreen();
-  expect(screen.getByText(/^0\splan/)).toBeOnTheScreen();
+  expect(screen.getByText(/^0\splan\s·/)).toBeOnTheScreen();
 });
 
 it('promises the inviter nothing past the limit', async () => {

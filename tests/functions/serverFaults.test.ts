@@ -16,6 +16,11 @@ const enqueue = createTaskQueue();
 const runTransaction = firestore.runTransaction.bind(firestore);
 firestore.runTransaction = (update, options) => enqueue(() => runTransaction(update, options));
 
+/** A refusal, or the injected failure, which `recursiveDelete` reports in its own words. */
+function isExpectedFailure(error: unknown) {
+  return error instanceof AppError || /Injected failure|last delete failed/.test(String(error));
+}
+
 /** Runs the operations `names` at once under `fault`, and lists what is wrong after the recovery. */
 async function runWithFault(names: string[], fault: Fault | null) {
   faults.setFault(fault);
@@ -29,7 +34,7 @@ async function runWithFault(names: string[], fault: Fault | null) {
     const name = names[index];
     if (outcome.status === 'fulfilled') {
       if (operations[name].isApplied?.(documents) === false) violations.push(`lost ${name}`);
-    } else if (!fault || !(outcome.reason instanceof AppError || /Injected/.test(outcome.reason))) {
+    } else if (!fault || !isExpectedFailure(outcome.reason)) {
       violations.push(`${name} failed with ${outcome.reason}`);
     }
   }

@@ -87,7 +87,9 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
         {job.refundedTokens > 0 ? (
           <RefundBadge tokenCount={job.refundedTokens} />
         ) : (
-          <Badge tone="success" label="No tokens were used" style={{ alignSelf: 'center' }} />
+          errorCode !== 'resultExpired' && (
+            <Badge tone="success" label="No tokens were used" style={{ alignSelf: 'center' }} />
+          )
         )}
       </StateView>
       <ConfirmationSheet
