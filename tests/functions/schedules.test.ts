@@ -1,7 +1,8 @@
 import { expect, it, vi } from 'vitest';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { readAccount } from '../../functions/src/accounts/lockAccount';
-import { startPendingJob } from '../support/server/aiJobs';
+import { createJobId } from '../support/server/aiFixtures';
+import { countBlobs, runJob, startPendingJob } from '../support/server/aiJobs';
 import { createDeployedFunctions } from '../support/server/deployedFunctions';
 import { createFakeClock } from '../support/server/fakeClock';
 import { findDocumentsContaining } from '../support/server/scanDatabase';
@@ -43,13 +44,24 @@ it('refundOverdueAiJobs refunds a job whose function has stopped', async () => {
   expect((await readBalance(context, uid)).permanentTokens).toBe(10);
 });
 
+it('cleanUpAiJobs deletes a result that was never confirmed', async () => {
+  const context = createTestContext();
+  const uid = await createTestAccount(context, { permanentTokens: 10 });
+  await runJob(context, createJobId(uid));
+  context.clock.advance(90 * DAY_MS);
+
+  await createDeployedFunctions(context).runSchedule('cleanUpAiJobs');
+
+  expect(await countBlobs(context, uid)).toBe(0);
+});
+
 it('resumeAccountDeletions finishes an interrupted deletion', async () => {
   const context = createTestContext();
   const { uid } = await context.auth.createUser({});
   await createTestAccount(context, {}, uid);
   vi.spyOn(context.auth, 'deleteUser').mockRejectedValueOnce(new Error('Test outage'));
   const dependencies = { getIdentityHashKey: () => 'test-key', revokeAppleTokens: vi.fn() };
-  const request = { uid, signedInAt: context.clock.getNowMs() };
+  const request = { uid, requestId: 'request', signedInAt: context.clock.getNowMs() };
   await expect(deleteAccount(context, dependencies, request)).rejects.toThrow('Test outage');
 
   await createDeployedFunctions(context).runSchedule('resumeAccountDeletions');
