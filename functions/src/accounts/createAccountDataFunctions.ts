@@ -37,8 +37,6 @@ export interface AccountDataDependencies extends DeletionDependencies {
 }
 
 const DELETION_TIMEOUT_SECONDS = 540;
-/** Each instance limits its own rate, so their number is limited too. */
-const PUBLIC_OPTIONS = { maxInstances: 5 };
 
 /** Creates a callable for signed-out callers. Any failure reaches them as `failureCode`. */
 function createPublicCallable<RequestSchema extends z.ZodType, ResponseSchema extends z.ZodType>(
@@ -49,24 +47,21 @@ function createPublicCallable<RequestSchema extends z.ZodType, ResponseSchema ex
   options: CallableOptions = {},
 ): FunctionMap {
   const admitRequest = createAddressLimiter(clock);
-  const callable = onCall(
-    { ...PUBLIC_OPTIONS, ...options },
-    async ({ data, rawRequest }): Promise<unknown> => {
-      if (!admitRequest(rawRequest.ip)) throw createHttpsError('rateLimited');
-      const request = definition.requestSchema.safeParse(data);
-      if (!request.success) throw createHttpsError('invalidRequest');
-      return handler(request.data).catch((error: unknown) => {
-        logError(`Callable ${definition.name} failed`, error);
-        throw createHttpsError(failureCode);
-      });
-    },
-  );
+  const callable = onCall(options, async ({ data, rawRequest }): Promise<unknown> => {
+    if (!admitRequest(rawRequest.ip)) throw createHttpsError('rateLimited');
+    const request = definition.requestSchema.safeParse(data);
+    if (!request.success) throw createHttpsError('invalidRequest');
+    return handler(request.data).catch((error: unknown) => {
+      logError(`Callable ${definition.name} failed`, error);
+      throw createHttpsError(failureCode);
+    });
+  });
   return { [definition.name]: callable };
 }
 
 function createSignInRelay(clock: Clock): FunctionMap {
   const admitRequest = createAddressLimiter(clock);
-  const relay = onRequest(PUBLIC_OPTIONS, (request, response) => {
+  const relay = onRequest((request, response) => {
     response.set('Cache-Control', 'no-store');
     if (!admitRequest(request.ip)) {
       response
