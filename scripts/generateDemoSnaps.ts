@@ -51,10 +51,10 @@ async function renderPhoto({ outfit }: DemoSnap): Promise<Buffer> {
 /** Writes each demo snap's image and thumbnail, for Metro to bundle into the dev entry. */
 export async function generateDemoSnaps(): Promise<void> {
   await mkdir(`${OUTPUT_DIRECTORY}/snaps`, { recursive: true });
-  const place = await readDemoPlace();
+  const reading = await readDemoPlace();
   await Promise.all(
     DEMO_SNAPS.map(async (snap) => {
-      const image = await (snap.isFilm ? renderFilm(snap, place) : renderPhoto(snap));
+      const image = await (snap.isFilm ? renderFilm(snap, reading) : renderPhoto(snap));
       await writeFile(`${OUTPUT_DIRECTORY}/${snap.mediaPath}`, image);
       await sharp(image)
         .resize({ width: THUMBNAIL_WIDTH_PX, kernel: snap.isFilm ? 'nearest' : 'lanczos3' })

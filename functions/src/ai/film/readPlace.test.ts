@@ -90,6 +90,17 @@ describe('segmentPeople', () => {
     expect(personMask[getIndex(100, 1100)]).toBe(0);
   });
 
+  it('marks a person whose head and legs are out of the frame', async () => {
+    const torso = { left: 200, top: 330, width: 500, height: 330 };
+    const photo = await sharp(await readDemoPhoto('full-body.jpg'))
+      .extract(torso)
+      .toBuffer();
+
+    const { image, personMask } = await segmentPeople(models, photo);
+
+    expect(personMask[100 * image.width + 240]).toBe(255);
+  });
+
   it('marks nothing on an empty floor', async () => {
     const { personMask } = await segmentPeople(models, await readDemoPhoto('no-garment.jpg'));
 

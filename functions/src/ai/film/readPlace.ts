@@ -24,16 +24,16 @@ export async function readPlace(
 ): Promise<PlaceReading> {
   const { maskedPhoto, background, result } = await removePeople(models, photo);
   const sceneNames = await rankScenes(models, maskedPhoto);
-  const place = { sceneNames, colors: measureSceneColors(background) };
-  if ('refusal' in result) return { ...place, ownScene: result };
+  const drawnScenes = { sceneNames, colors: measureSceneColors(background) };
+  if ('refusal' in result) return { ...drawnScenes, ownScene: result };
 
   const image = await stylizeBackground(result);
-  if (!image) return { ...place, ownScene: { refusal: 'possibleFace' } };
+  if (!image) return { ...drawnScenes, ownScene: { refusal: 'possibleFace' } };
   const feetColumn = Math.round((result.feetX * OWN_SCENE_WIDTH) / OWN_SCENE_SPRITE_SCALE);
   const ownScene = {
     image: convertToRgbaImage(image),
     standingX: clampValue(feetColumn, ...STANDING_X_RANGE),
     isPreferred: !isIndoorScene(sceneNames[0]) && isLively(result),
   };
-  return { ...place, ownScene };
+  return { ...drawnScenes, ownScene };
 }

@@ -28,6 +28,7 @@ import { listScanWindows, type ScanPattern } from './scanWindows';
 
 const SEGMENTATION_SIZE_PX = 512;
 const CROP_MARGIN = 0.05;
+const MAX_OTHER_PROBABILITY = 0.5;
 const HEAD_SCAN: ScanPattern = {
   scales: [1, 0.56],
   aspectRatio: PARSER_INPUT_SIZE.width / PARSER_INPUT_SIZE.height,
@@ -113,8 +114,8 @@ function markRegion(mask: Uint8Array, region: Region): void {
 }
 
 /**
- * Finds the people and faces in `photo`, upright and scaled to at most 512 px: the salient people,
- * then everyone whose head the parser finds in a scan of the whole photo. It errs towards marking
+ * Finds the people and faces in `photo`, upright and scaled to at most 512 px: the salient people
+ * and garments, then everyone whose head the parser finds in a scan of the whole photo. It errs towards marking
  * too much.
  */
 export async function segmentPeople(
@@ -133,7 +134,9 @@ export async function segmentPeople(
   const faceMask = new Uint8Array(width * height);
 
   const subjects = await findSubjects(models, image, foreground);
-  for (const { region } of subjects.filter(isPerson)) {
+  for (const { region, probabilities } of subjects) {
+    // Someone whose head is out of the frame or behind a phone is often classified as a garment.
+    if (probabilities.other > MAX_OTHER_PROBABILITY) continue;
     markRegion(personMask, region);
     const crop = expandRectangle(getBoundingRectangle(image, region), CROP_MARGIN, image);
     for (const { face, findBody } of await findCandidates(models, image, crop)) {
