@@ -32,6 +32,8 @@ export const aiJobContextSchema = z.discriminatedUnion('kind', [
     itemIds: z.array(z.string()),
     /** The edited outfit, which the result replaces. */
     outfitId: z.string().optional(),
+    /** The snap whose photo is sent. If it has no outfit, it gets the result. */
+    snapId: z.string().optional(),
   }),
   z.object({
     kind: z.literal('film'),

@@ -1,24 +1,27 @@
 import { useState } from 'react';
 import { normalizePhoto } from '../../stores/aiJobs/normalizePhoto';
+import { createSnapStore } from '../../stores/recordStores';
 import { useAsyncAction } from '../useAsyncAction';
 import { usePhotoSource, type PhotoGuide } from '../usePhotoSource';
-import { useServices } from '../useServices';
+import { useSession } from '../useSession';
 
 export interface PhotoChoice {
   photoUri: string | null;
+  /** The snap that the photo belongs to. */
+  snapId: string | undefined;
   /** True while a chosen photo is decoded. `photoUri` is still the previous one. */
   isDecoding: boolean;
   takePhoto: () => void;
   pickPhoto: () => void;
-  /** Takes a photo that the app has already decoded, such as a snap's. */
-  setPhotoUri: (uri: string) => void;
+  chooseSnap: (snapId: string) => void;
 }
 
 /** One photo from the camera or the gallery. A cancelled or unreadable choice keeps the last one. */
 export function usePhotoChoice(guide: PhotoGuide): PhotoChoice {
-  const services = useServices();
+  const session = useSession();
   const { takePhotos, pickPhotos } = usePhotoSource();
   const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const [snapId, setSnapId] = useState<string>();
   const [isDecoding, setIsDecoding] = useState(false);
 
   const choosePhoto = useAsyncAction(async (source: 'camera' | 'gallery') => {
@@ -27,16 +30,25 @@ export function usePhotoChoice(guide: PhotoGuide): PhotoChoice {
     setIsDecoding(true);
     try {
       // Decoding now reports a damaged file before the preview shows it.
-      setPhotoUri((await normalizePhoto(services, photo.uri)).uri);
+      setPhotoUri((await normalizePhoto(session.services, photo.uri)).uri);
+      setSnapId(undefined);
     } finally {
       setIsDecoding(false);
     }
   });
 
+  const chooseSnap = (id: string): void => {
+    const snap = session.getStore(createSnapStore).findRecord(id);
+    if (!snap) return;
+    setPhotoUri(session.files.getUri(snap.mediaPath));
+    setSnapId(id);
+  };
+
   return {
     photoUri,
+    snapId,
     isDecoding,
-    setPhotoUri,
+    chooseSnap,
     takePhoto: () => choosePhoto.run('camera'),
     pickPhoto: () => choosePhoto.run('gallery'),
   };

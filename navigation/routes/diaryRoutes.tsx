@@ -8,6 +8,7 @@ import { SnapReviewScreen } from '../../screens/diary/SnapReviewScreen';
 import { TripFormScreen } from '../../screens/diary/TripFormScreen';
 import { TripScreen } from '../../screens/diary/TripScreen';
 import { TripsScreen } from '../../screens/diary/TripsScreen';
+import { WeekPosterScreen } from '../../screens/diary/WeekPosterScreen';
 import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const diaryRoutes = (
@@ -34,5 +35,6 @@ export const diaryRoutes = (
       component={MonthlyPosterScreen}
       options={SLIDE_UP_OPTIONS}
     />
+    <RootStack.Screen name="WeekPoster" component={WeekPosterScreen} options={SLIDE_UP_OPTIONS} />
   </>
 );

@@ -29,3 +29,13 @@ it('offers Settings when saving the poster is denied', async () => {
   expect(services.permissions.openSettings).toHaveBeenCalledTimes(1);
   expect(services.gallery.saveImage).not.toHaveBeenCalled();
 });
+
+it('counts a private photo only once the user adds it', async () => {
+  await openMyPage({ snaps: [snap] });
+  await pressControl('Make a poster');
+  await screen.findByText('0 days');
+
+  await pressControl(/^Add private snaps/, 'switch');
+
+  expect(screen.getByText('1 day')).toBeOnTheScreen();
+});

@@ -1,18 +1,22 @@
-import React, { useRef } from 'react';
+import React, { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { getImageAccessibilityProps } from '../../components/imageAccessibility';
 import { InlineMessage } from '../../components/InlineMessage';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import type { Theme } from '../../constants/theme';
+import { useDayLooks } from '../../hooks/diary/useDayLooks';
 import { useSnapsByDate } from '../../hooks/diary/useSnapsByDate';
 import { useAccount } from '../../hooks/useAccount';
 import { useViewExport } from '../../hooks/useViewExport';
 import type { ScreenProps } from '../../types/navigation';
+import { getMonth } from '../../utils/calendarDates';
 import { formatMonth } from '../../utils/dateFormats';
+import { collectPosterDays, isPrivatePicture } from '../../utils/diary/posterLooks';
 import { useThemedStyles } from '../../utils/theme';
 import { MonthlyPoster, POSTER_SIZE } from './components/MonthlyPoster';
 
@@ -24,6 +28,11 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
   const styles = useThemedStyles(createStyles);
   const { profile } = useAccount();
   const snapsByDate = useSnapsByDate();
+  const [includesPrivate, setIncludesPrivate] = useState(false);
+  const days = collectPosterDays(month, snapsByDate, useDayLooks(), includesPrivate);
+  const hasPrivatePictures = [...snapsByDate].some(
+    ([date, snaps]) => getMonth(date) === month && snaps.some(isPrivatePicture),
+  );
   const posterRef = useRef<View>(null);
   const { share, save, galleryPermission } = useViewExport(posterRef, POSTER_SIZE);
   const isGalleryDenied = galleryPermission.status === 'denied';
@@ -59,16 +68,23 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
           action={{ label: 'Open Settings', onPress: galleryPermission.openSettings }}
         />
       )}
-      <AppText variant="footnote" color="textSecondary" align="center">
-        Your private snaps are on it too.
-      </AppText>
+      {hasPrivatePictures && (
+        <ListGroup>
+          <ListRow
+            icon="lock-closed-outline"
+            title="Add private snaps"
+            subtitle={
+              includesPrivate
+                ? 'Anyone who gets the poster sees them.'
+                : 'Those days show pixel you, or stay empty.'
+            }
+            switchValue={includesPrivate}
+            onPress={() => setIncludesPrivate(!includesPrivate)}
+          />
+        </ListGroup>
+      )}
       <View {...getImageAccessibilityProps(`Poster of ${formatMonth(month)}`)} style={styles.frame}>
-        <MonthlyPoster
-          ref={posterRef}
-          month={month}
-          handle={profile.handle}
-          snapsByDate={snapsByDate}
-        />
+        <MonthlyPoster ref={posterRef} month={month} handle={profile.handle} days={days} />
       </View>
     </Screen>
   );

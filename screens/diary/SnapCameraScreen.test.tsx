@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { buildOutfit } from '../../tests/support/app/builders';
+import { buildItem, buildOutfit } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { openSnapCamera, launchSnapCamera, takeFilm } from '../../tests/support/app/diarySteps';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
@@ -71,6 +71,17 @@ describe('permissions', () => {
 });
 
 describe('a film', () => {
+  it('can be dressed on the spot', async () => {
+    await launchSnapCamera({ items: [buildItem()] });
+    await pressControl('AI Film', 'radio');
+    await pressControl(/outfit/i);
+    await pressControl('Dress on the spot');
+
+    await pressControl('Yellow tee', 'radio');
+
+    expect(screen.getByLabelText('Sketch of your avatar in Yellow tee')).toBeOnTheScreen();
+  });
+
   it('is not started while the avatar cannot be read', async () => {
     const device = createTestDevice({ outfits: [buildOutfit()] });
     const { keyValueStore } = device.services;

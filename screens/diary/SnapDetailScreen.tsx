@@ -18,7 +18,7 @@ import { useTodayDate } from '../../hooks/useTodayDate';
 import type { ScreenProps } from '../../types/navigation';
 import type { Snap } from '../../types/records';
 import { formatDateTitle } from '../../utils/dateFormats';
-import { getSnapMimeType, isTransparentSnap } from '../../utils/snapMedia';
+import { getSnapMimeType, isOutfitRender, isTransparentSnap } from '../../utils/snapMedia';
 import { SnapSharingPanel } from '../social/components/SnapSharingPanel';
 import { SnapMedia } from './components/SnapMedia';
 import { SnapOutfitCard } from './components/SnapOutfitCard';
@@ -107,6 +107,14 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
       <SnapSharingPanel snap={snap}>
         <SnapOutfitCard wornOutfit={snap} />
       </SnapSharingPanel>
+      {snap.mediaType === 'photo' && snap.mode === 'normal' && !isOutfitRender(snap) && (
+        <Button
+          variant="aiSecondary"
+          icon="sparkles"
+          label="Dress pixel me in this"
+          onPress={() => navigation.popTo('Tabs', { screen: 'DressUp', params: { snapId } })}
+        />
+      )}
       {snap.mediaType === 'photo' && (
         <Button
           variant="secondary"

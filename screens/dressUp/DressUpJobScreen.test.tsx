@@ -1,8 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { SPRITE_CONFIG } from '../../tests/support/app/builders';
-import { DRESS_UP_ITEMS, openDressUp } from '../../tests/support/app/dressUpSteps';
+import { buildSnap, SPRITE_CONFIG } from '../../tests/support/app/builders';
+import { openMyPage } from '../../tests/support/app/diarySteps';
+import {
+  DRESS_UP_ITEMS,
+  openDressUp,
+  stubDressUpResult,
+} from '../../tests/support/app/dressUpSteps';
 import { enterText, pressControl } from '../../tests/support/app/renderApp';
 import { stubTransparentPick } from '../../tests/support/app/stubTransparentPick';
+import { getTodayDate } from '../../utils/calendarDates';
 
 async function generateOutfit() {
   const device = await openDressUp();
@@ -90,4 +96,20 @@ it('links a closet item to a garment of the photo in one tap', async () => {
   await pressControl('Save');
 
   await waitFor(() => expect(device.listRecords('outfits')).toMatchObject([{ itemIds: ['tee'] }]));
+});
+
+it('gives the result to the photo snap that it was made from', async () => {
+  const device = await openMyPage({ snaps: [buildSnap({ date: getTodayDate() })] });
+  stubDressUpResult(device);
+  await pressControl('List', 'radio');
+  await pressControl(/^Today, /);
+  await pressControl('Dress pixel me in this');
+  await pressControl('Generate, 10 tokens');
+
+  await enterText('Outfit name', 'Market run');
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(device.listRecords('snaps')).toMatchObject([{ outfitName: 'Market run' }]),
+  );
 });

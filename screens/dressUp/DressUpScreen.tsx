@@ -50,9 +50,9 @@ export const DressUpScreen: React.FC = () => {
   const { figure, itemIds } = slots;
 
   useDressUpRequest(status === 'ready', (request) => {
-    setSource(request.photoUri ? 'photo' : 'items');
+    setSource(request.snapId ? 'photo' : 'items');
     draft.detachOutfit();
-    if (request.photoUri) photoChoice.setPhotoUri(request.photoUri);
+    if (request.snapId) photoChoice.chooseSnap(request.snapId);
     if (request.editedOutfitId) draft.loadOutfit(request.editedOutfitId, 'edit');
     if (request.duplicatedOutfitId) draft.loadOutfit(request.duplicatedOutfitId, 'duplicate');
     if (request.itemIds) slots.wearItems(findItems(request.itemIds));
@@ -69,7 +69,7 @@ export const DressUpScreen: React.FC = () => {
   const handleGenerate = (): void => {
     if (!isFromItems) {
       openJob.run({
-        context: { kind: 'dressUp', figure, itemIds: [] },
+        context: { kind: 'dressUp', figure, itemIds: [], snapId: photoChoice.snapId },
         photoUri: photoChoice.photoUri,
       });
     } else if (itemIds.length === 0 && isOnline && totalTokens >= TOKENS_PER_IMAGE) {

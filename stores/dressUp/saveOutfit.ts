@@ -6,7 +6,7 @@ import { applyGarmentCorrections } from '../../utils/dressUp/garmentCorrections'
 import { hasSameItems, isGenerated } from '../../utils/outfitKinds';
 import { renderOutfitPng } from '../../utils/renderOutfitPng';
 import { deleteAiJob } from '../aiJobs/aiJobStores';
-import { createItemStore, createOutfitStore } from '../recordStores';
+import { createItemStore, createOutfitStore, createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
 /** What the user chose on the result screen. */
@@ -34,6 +34,22 @@ export function findTargetOutfit(job: AiJobRecord, outfits: Outfit[]): Outfit | 
       (outfit) => !isGenerated(outfit) && itemIds.length > 0 && hasSameItems(outfit, itemIds),
     )
   );
+}
+
+/** Gives `outfit` to the snap that `job` was made from, so that the snap counts as its wear. */
+async function attachToSnap(
+  session: UserSession,
+  { context }: AiJobRecord,
+  { id, name, itemIds }: Outfit,
+): Promise<void> {
+  if (context.kind !== 'dressUp' || !context.snapId) return;
+  await session
+    .getStore(createSnapStore)
+    .updateRecord(context.snapId, (snap) =>
+      snap.outfitName === null && snap.itemIds.length === 0
+        ? { outfitId: id, outfitName: name, itemIds }
+        : {},
+    );
 }
 
 /** Stores the result, deletes the job and resolves to the outfit's ID. A repeat adds no outfit. */
@@ -67,6 +83,7 @@ export async function saveOutfit(
       await files.copyFile(files.getUri(job.photoPath), jobPhotoPath);
     }
   });
+  await attachToSnap(session, job, outfit);
   await deleteAiJob(session, job.id);
   return outfit.id;
 }

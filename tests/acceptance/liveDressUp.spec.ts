@@ -48,8 +48,8 @@ test('live dress-up journey', async ({ page, device, openApp, server }) => {
     ]);
     expect(await sharp(await readFile(await download.path())).metadata()).toMatchObject({
       format: 'gif',
-      width: 480,
-      height: 640,
+      width: 720,
+      height: 960,
       pages: 12,
       loop: 0,
     });

@@ -12,4 +12,5 @@ export type DiaryRouteParams = {
   /** Edits `tripId`, or else creates a trip, which may start on `startDate`. */
   TripForm: { tripId?: string; startDate?: string };
   MonthlyPoster: { month: string };
+  WeekPoster: undefined;
 };

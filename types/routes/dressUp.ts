@@ -8,8 +8,8 @@ export type DressUpRequest = {
   editedOutfitId?: string;
   /** Fills the slots from the outfit, which stays as it is. */
   duplicatedOutfitId?: string;
-  /** Opens From photo with this picture. */
-  photoUri?: string;
+  /** Opens From photo with the photo of this snap. */
+  snapId?: string;
 };
 
 export type DressUpRouteParams = {

@@ -19,10 +19,6 @@ export function groupSnapsByDate(snaps: Snap[]): Map<string, Snap[]> {
   return snapsByDate;
 }
 
-export function countDaysInMonth(snapsByDate: Map<string, Snap[]>, month: string): number {
-  return [...snapsByDate.keys()].filter((date) => getMonth(date) === month).length;
-}
-
 /** Lists the snaps in order, with a heading wherever the month changes. */
 export function listDiaryRows(snapsByDate: Map<string, Snap[]>): DiaryRow[] {
   const rows: DiaryRow[] = [];

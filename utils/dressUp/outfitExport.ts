@@ -10,7 +10,7 @@ import { encodePng } from '../png';
 
 /** Output pixels per art pixel. */
 const PICTURE_SCALE = 9;
-const ANIMATION_SCALE = 4;
+const ANIMATION_SCALE = 6;
 
 /** The sprite's top-left corner on a backdrop, in art pixels. */
 export const SPRITE_ORIGIN = {
@@ -106,7 +106,7 @@ export function encodeOutfitPicture(config: SpriteConfig, backdrop: Backdrop): U
   return encodePng(enlargeImage(frame, PICTURE_SCALE));
 }
 
-/** Returns a looping GIF, 480 × 640 px, in which the avatar blinks, hops and waves. */
+/** Returns a looping GIF, 720 × 960 px, in which the avatar blinks, hops and waves. */
 export function encodeOutfitAnimation(config: SpriteConfig, backdrop: Backdrop): Uint8Array {
   const background = renderShadowedBackdrop(backdrop);
   const sprites = {

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Wordmark } from '../../../components/Wordmark';
 import { THEMES } from '../../../constants/theme';
-import type { Snap } from '../../../types/records';
 import { formatMonth } from '../../../utils/dateFormats';
-import { countDaysInMonth } from '../../../utils/diary/snapLists';
+import type { PosterDay } from '../../../utils/diary/posterLooks';
 import { formatCount } from '../../../utils/format';
 import { ThemeProvider } from '../../../utils/theme';
 import { DayTile } from './DayTile';
@@ -17,16 +16,11 @@ interface MonthlyPosterProps {
   ref: React.Ref<View>;
   month: string;
   handle: string;
-  snapsByDate: Map<string, Snap[]>;
+  days: Map<string, PosterDay>;
 }
 
 /** The exported image. It ignores the dark theme and the system's text size. */
-export const MonthlyPoster: React.FC<MonthlyPosterProps> = ({
-  ref,
-  month,
-  handle,
-  snapsByDate,
-}) => (
+export const MonthlyPoster: React.FC<MonthlyPosterProps> = ({ ref, month, handle, days }) => (
   <ThemeProvider colorScheme="light">
     <View ref={ref} collapsable={false} style={styles.poster}>
       <View style={[styles.line, styles.titleBand]}>
@@ -34,13 +28,15 @@ export const MonthlyPoster: React.FC<MonthlyPosterProps> = ({
           {formatMonth(month)}
         </AppText>
         <AppText variant="footnoteStrong" color="primaryText" maxFontSizeMultiplier={1}>
-          {formatCount(countDaysInMonth(snapsByDate, month), 'day')}
+          {formatCount(days.size, 'day')}
         </AppText>
       </View>
       <MonthGrid
         isFixedSize
         month={month}
-        renderDay={(date) => <DayTile date={date} snaps={snapsByDate.get(date) ?? []} />}
+        renderDay={(date) => (
+          <DayTile date={date} snaps={days.get(date)?.snaps ?? []} look={days.get(date)?.look} />
+        )}
       />
       <View style={styles.line}>
         <AppText

@@ -39,6 +39,11 @@ export const ProfileLinks: React.FC = () => {
       onPress: () => navigation.navigate('Statistics'),
     },
     {
+      label: 'My week',
+      icon: 'sparkles-outline',
+      onPress: () => navigation.navigate('WeekPoster'),
+    },
+    {
       label: 'Poster',
       accessibleName: 'Make a poster',
       icon: 'image-outline',

@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
-import { StyleSheet, View, type ImageStyle, type StyleProp, type ViewStyle } from 'react-native';
-import { AppImage } from '../../../components/AppImage';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppImage, type AppImageProps } from '../../../components/AppImage';
 import { Icon } from '../../../components/Icon';
 import { getTileColor } from '../../../components/OutfitTile';
 import { useFileUri } from '../../../hooks/useRecords';
@@ -16,9 +16,10 @@ interface SnapThumbnailProps {
   children?: React.ReactNode;
 }
 
-function getImageStyle(snap: Snap): StyleProp<ImageStyle> {
-  if (snap.mode === 'aiFilm') return styles.filmImage;
-  return isTransparentSnap(snap) ? styles.transparentImage : StyleSheet.absoluteFill;
+/** A crop keeps the head: it is at the top of a photo, and under a little scenery in a film. */
+function getContentPosition(snap: Snap): AppImageProps['contentPosition'] {
+  if (isTransparentSnap(snap)) return 'center';
+  return snap.mode === 'aiFilm' ? { top: '35%', left: '50%' } : 'top';
 }
 
 export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, children }) => {
@@ -36,8 +37,9 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
           source={{ uri }}
           recyclingKey={uri}
           contentFit={isTransparentSnap(snap) ? 'contain' : 'cover'}
+          contentPosition={getContentPosition(snap)}
           onError={() => setFailedUri(uri)}
-          style={getImageStyle(snap)}
+          style={isTransparentSnap(snap) ? styles.transparentImage : StyleSheet.absoluteFill}
         />
       )}
       {children}
@@ -48,6 +50,4 @@ export const SnapThumbnail: React.FC<SnapThumbnailProps> = ({ snap, style, child
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
   transparentImage: { position: 'absolute', inset: 4 },
-  // A film is enlarged towards its lower middle, where the avatar usually stands.
-  filmImage: { position: 'absolute', top: '-24%', bottom: '-2%', left: '-12%', right: '-12%' },
 });

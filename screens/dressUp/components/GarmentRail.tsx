@@ -1,4 +1,5 @@
-import React, { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import React, { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -54,6 +55,21 @@ export const GarmentRail: React.FC<GarmentRailProps> = ({
   );
   const wornItems = listWornItems(section, slots.itemsBySlot);
   const { pluralLabel } = CATEGORY_DETAILS[category];
+  const listRef = useRef<FlashListRef<Item>>(null);
+  // Several accessories can be worn, so no single one is followed.
+  const wornIndex =
+    section === 'accessory' ? -1 : items.findIndex((item) => wornItems.includes(item));
+
+  /** Shuffle and Search can select an item that is out of view. */
+  const revealWornItem = useCallback(() => {
+    const list = listRef.current;
+    if (!list || wornIndex < 0) return;
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (wornIndex < startIndex || wornIndex > endIndex) {
+      void list.scrollToIndex({ index: wornIndex, viewPosition: 0.5 });
+    }
+  }, [wornIndex]);
+  useEffect(revealWornItem, [revealWornItem]);
 
   if (items.length === 0) {
     return (
@@ -116,6 +132,8 @@ export const GarmentRail: React.FC<GarmentRailProps> = ({
     <View role="group" aria-label={pluralLabel} style={[styles.rail, { height }]}>
       <RecyclingList
         key={section}
+        ref={listRef}
+        onLoad={revealWornItem}
         horizontal
         data={items}
         keyExtractor={({ id }) => id}

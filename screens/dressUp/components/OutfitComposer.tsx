@@ -1,13 +1,11 @@
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { CATEGORY_DETAILS } from '../../../constants/categories';
 import type { OutfitSlots } from '../../../hooks/dressUp/useOutfitSlots';
 import { useItems } from '../../../hooks/useRecords';
 import { RAIL_SECTIONS, type RailSection } from '../../../utils/dressUp/railSections';
 import { GarmentRail } from './GarmentRail';
 import { PostureControls } from './PostureControls';
+import { SectionChips } from './SectionChips';
 import { SketchStage } from './SketchStage';
 import { StageButton } from './StageButton';
 import { WornItemColumn } from './WornItemColumn';
@@ -53,21 +51,7 @@ export const OutfitComposer: React.FC<OutfitComposerProps> = ({
         </View>
       </SketchStage>
       <View style={styles.picker}>
-        <ChipRow label="Category">
-          {sections.map((option) => (
-            <Chip
-              key={option}
-              {...(option === 'undershirt'
-                ? { label: 'Under', icon: 'layers-outline' }
-                : {
-                    label: CATEGORY_DETAILS[option].pluralLabel,
-                    illustration: CATEGORY_DETAILS[option].illustration,
-                  })}
-              isSelected={option === section}
-              onPress={() => setSection(option)}
-            />
-          ))}
-        </ChipRow>
+        <SectionChips sections={sections} value={section} onChange={setSection} />
         <GarmentRail
           slots={slots}
           section={section}

@@ -17,17 +17,22 @@ import { startAiJob } from '../../../../stores/aiJobs/startAiJob';
 import { deleteItems, setItemsArchived, updateItem } from '../../../../stores/closet/editItems';
 import { saveCaptureSnap, saveFilmSnap } from '../../../../stores/diary/saveSnaps';
 import { keepAvatar } from '../../../../stores/dressUp/avatarJobs';
-import { saveCombination } from '../../../../stores/dressUp/saveCombination';
-import { saveOutfit } from '../../../../stores/dressUp/saveOutfit';
+import {
+  replaceWithCombination,
+  saveCombination,
+} from '../../../../stores/dressUp/saveCombination';
+import { redrawOutfit, saveOutfit } from '../../../../stores/dressUp/saveOutfit';
 import { deleteSnap, setSnapVisibility } from '../../../../stores/social/visibilityChanges';
 import { saveReceivedSticker } from '../../../../stores/stickers/stickerFiles';
 import type { UserSession } from '../../../../stores/UserSession';
 import { startAiJobCallable } from '../../../../common/callables/aiJobs';
 import { createDrafts, listSelections } from '../../../../utils/addItem/candidateDrafts';
+import { DEFAULT_POSTURE } from '../../../../utils/outfitKinds';
 import { createControls, createFullDevice, exportBytes, PICKED_URI } from '../backups';
 import {
   buildAvatar,
   buildItem,
+  buildOutfit,
   buildResultSnapshot,
   encodeBase64,
   FIGURE,
@@ -189,6 +194,14 @@ export const OPERATIONS: Operation[] = [
       saveOutfit(session, findJob(session), DRESS_UP_RESULT, { name: 'Sunday', itemIds: [] }),
   },
   { name: 'save a combination', run: ({ session }) => saveCombination(session, ['jeans']) },
+  {
+    name: 'replace an outfit with a combination',
+    run: ({ session }) => replaceWithCombination(session, 'outfit-1', ['jeans'], DEFAULT_POSTURE),
+  },
+  {
+    name: 'redraw an outfit',
+    run: ({ session }) => redrawOutfit(session, buildOutfit(), { ...SPRITE_CONFIG, pose: 'wave' }),
+  },
   {
     name: 'keep an avatar',
     prepare: (context) => startPictureJob(context, 'avatar'),
