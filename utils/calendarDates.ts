@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
+/** `Date.parse` reads a date or month as UTC, in which every day has this length. */
 const DAY_DURATION_MS = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
@@ -20,12 +21,12 @@ export function getDayOfMonth(date: string): number {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+  const time = Date.parse(date) + dayCount * DAY_DURATION_MS;
+  return new Date(time).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Counts calendar days, whatever their length. It is negative when `endDate` is the earlier one. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  // A date without a time parses as UTC, which has no daylight saving.
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_DURATION_MS;
 }
 

@@ -1,6 +1,7 @@
 import { getSeason, suggestSeasons, suitsSeason } from './seasons';
 
 const SHORTS = {
+  name: 'Beach pair',
   category: 'bottom',
   appearance: { silhouette: 'shorts', baseColor: '#D5BF9A' },
 } as const;
@@ -24,7 +25,7 @@ it.each([
 ] as const)('suggests the seasons of a shirt with sleeveLength %s', (sleeveLength, seasons) => {
   const appearance = { silhouette: 'shirt', baseColor: '#FFFFFF', sleeveLength } as const;
 
-  expect(suggestSeasons({ category: 'top', appearance })).toEqual(seasons);
+  expect(suggestSeasons({ name: 'Oxford', category: 'top', appearance })).toEqual(seasons);
 });
 
 it('keeps shorts out of winter', () => {
@@ -37,4 +38,12 @@ it('prefers the seasons that the owner chose', () => {
 
 it('matches every season when the owner cleared the seasons', () => {
   expect(suitsSeason({ ...SHORTS, seasons: [] }, 'winter')).toBe(true);
+});
+
+it.each([
+  ['Denim SHORTS', 'bottom', ['summer']],
+  ['Flip flops', 'shoes', ['summer']],
+  ['Boot-cut trousers', 'bottom', []],
+] as const)('suggests the seasons of "%s" from its name', (name, category, seasons) => {
+  expect(suggestSeasons({ name, category, appearance: null })).toEqual(seasons);
 });

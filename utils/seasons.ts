@@ -1,8 +1,9 @@
-import { adaptAppearance, getDefaultLengths } from '../common/sprite/appearanceOptions';
+import { getDefaultLengths } from '../common/sprite/appearanceOptions';
 import type { Silhouette } from '../common/sprite/schemas';
 import type { Item, Season } from '../types/records';
+import { identifyType } from './identifyType';
 
-type SeasonalItem = Pick<Item, 'category' | 'appearance' | 'seasons'>;
+type SeasonalItem = Pick<Item, 'name' | 'category' | 'appearance' | 'seasons'>;
 
 /** By quarter, from the one that starts in December. */
 const NORTHERN_SEASONS: Season[] = ['winter', 'spring', 'summer', 'autumn'];
@@ -50,15 +51,13 @@ export function getSeason(date: string, regionCode: string | null): Season {
 }
 
 /** The seasons that the item's type implies. An empty list means all year. */
-export function suggestSeasons({ category, appearance }: Omit<SeasonalItem, 'seasons'>): Season[] {
-  if (!appearance) return [];
-  const { silhouette, sleeveLength = getDefaultLengths(silhouette).sleeveLength } = adaptAppearance(
-    appearance,
-    category,
-  );
+export function suggestSeasons(item: Omit<SeasonalItem, 'seasons'>): Season[] {
+  const silhouette = identifyType(item);
+  if (!silhouette) return [];
   const silhouetteSeasons = SEASONS_BY_SILHOUETTE[silhouette];
   if (silhouetteSeasons) return silhouetteSeasons;
-  if (category !== 'top' && category !== 'dress') return [];
+  if (item.category !== 'top' && item.category !== 'dress') return [];
+  const sleeveLength = item.appearance?.sleeveLength ?? getDefaultLengths(silhouette).sleeveLength;
   if (sleeveLength === 'none') return WARM_SEASONS;
   return sleeveLength === 'short' ? MILD_SEASONS : [];
 }

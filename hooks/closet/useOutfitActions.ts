@@ -1,3 +1,4 @@
+import { renameOutfit } from '../../stores/closet/renameOutfit';
 import { createOutfitStore } from '../../stores/recordStores';
 import type { Outfit } from '../../types/records';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
@@ -6,18 +7,21 @@ import { useToast } from '../useToast';
 import { useSaveEdit } from './useSaveEdit';
 
 interface OutfitActions {
-  updateOutfit: (changes: Partial<Pick<Outfit, 'name' | 'backdrop' | 'itemIds'>>) => void;
+  updateOutfit: (changes: Partial<Pick<Outfit, 'backdrop' | 'itemIds'>>) => void;
+  rename: (name: string) => void;
   toggleFavorite: () => void;
   deleteOutfit: AsyncAction<[]>;
 }
 
 export function useOutfitActions({ id, name }: Outfit, onDeleted: () => void): OutfitActions {
-  const outfitStore = useSession().getStore(createOutfitStore);
+  const session = useSession();
+  const outfitStore = session.getStore(createOutfitStore);
   const showToast = useToast();
   const saveEdit = useSaveEdit();
 
   return {
     updateOutfit: (changes) => saveEdit(() => outfitStore.updateRecord(id, changes)),
+    rename: (newName) => saveEdit(() => renameOutfit(session, id, newName)),
     toggleFavorite: () =>
       saveEdit(() =>
         outfitStore.updateRecord(id, (outfit) => ({ isFavorite: !outfit.isFavorite })),

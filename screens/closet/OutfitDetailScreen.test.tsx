@@ -80,3 +80,18 @@ it('redraws the picture with the current avatar, without the server', async () =
   await waitFor(() => expect(screen.queryByText('Your avatar has changed.')).toBeNull());
   expect(device.listRecords('outfits')[0].spriteConfig?.avatarTraits.hairColor).toBe('#c83c78');
 });
+
+it('plans the outfit for tomorrow, and says so in the Closet', async () => {
+  jest.useFakeTimers({ now: new Date(2027, 3, 28, 12) });
+  await renderApp({ outfits: [OUTFIT] });
+  await pressControl('Outfits', 'radio');
+  await pressControl(/^Gallery day/);
+
+  await pressControl('Plan');
+  await pressControl('Plan for Thursday');
+  await pressControl('Back');
+
+  expect(
+    await screen.findByRole('button', { name: /^Gallery day.*Planned for Thursday/ }),
+  ).toBeOnTheScreen();
+});

@@ -43,7 +43,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
   const items = useItemLookup()(outfit.itemIds);
   const wearTallies = useWearIndex()?.byOutfitId;
   const wearToday = useWearToday();
-  const { updateOutfit, toggleFavorite, deleteOutfit } = useOutfitActions(
+  const { updateOutfit, rename, toggleFavorite, deleteOutfit } = useOutfitActions(
     outfit,
     deletion.finishDeletion,
   );
@@ -142,7 +142,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
           value={outfit.name}
           maxLength={MAX_NAME_LENGTH}
           getValidationError={getNameError}
-          onSave={(name) => updateOutfit({ name })}
+          onSave={rename}
         />
         <View style={styles.items}>
           {items.length > 0 && <ItemTileGrid items={items} />}

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { Item } from '../../types/records';
 import { addDays } from '../calendarDates';
-import { formatRelativeDate } from '../dateFormats';
+import { formatDateRange, formatRelativeDate, formatWeekday } from '../dateFormats';
 import { formatCount } from '../format';
 import type { WearTally } from './wearStatistics';
 
@@ -22,6 +22,12 @@ export function formatRecentWear(wearTally: WearTally | undefined, todayDate: st
   }
   const day = formatRelativeDate(wearTally.lastWornDate, todayDate, '[On] dddd');
   return `Worn ${day[0].toLowerCase()}${day.slice(1)}`;
+}
+
+/** Returns "Planned for Saturday" or, further ahead, "Planned for 21 January". */
+export function formatNextPlan(date: string, todayDate: string): string {
+  const isNear = date <= addDays(todayDate, RECENT_DAY_COUNT);
+  return `Planned for ${isNear ? formatWeekday(date) : formatDateRange(date, date)}`;
 }
 
 /** Returns "Never", "Today", "Yesterday", "3 Jan" or, in another year, "Dec 2026". */

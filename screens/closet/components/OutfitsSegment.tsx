@@ -1,13 +1,18 @@
 import React from 'react';
 import { Button } from '../../../components/Button';
 import type { ClosetList } from '../../../hooks/closet/useClosetLists';
+import { useNextPlanDates } from '../../../hooks/closet/useNextPlanDates';
 import { useWearIndex } from '../../../hooks/closet/useWearIndex';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useItemLookup } from '../../../hooks/useRecords';
 import { useTodayDate } from '../../../hooks/useTodayDate';
 import type { Outfit } from '../../../types/records';
 import { EMPTY_FILTER, isWearOrder } from '../../../utils/closet/closetQuery';
-import { formatRecentWear, formatWearCount } from '../../../utils/closet/closetTexts';
+import {
+  formatNextPlan,
+  formatRecentWear,
+  formatWearCount,
+} from '../../../utils/closet/closetTexts';
 import { LoadFailureState } from '../../components/LoadFailureState';
 import { ScrollableState } from '../../components/ScrollableState';
 import { UnreadableNotice } from '../../components/UnreadableNotice';
@@ -27,6 +32,7 @@ export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) =>
   const findItems = useItemLookup();
   const wearIndex = useWearIndex();
   const todayDate = useTodayDate();
+  const nextPlanDates = useNextPlanDates(todayDate);
   const { loadState, allRecords, matchingRecords, query, updateQuery } = outfitList;
 
   if (loadState.status === 'loading')
@@ -60,9 +66,9 @@ export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) =>
   const getSubtitle = (outfit: Outfit): string => {
     if (!wearIndex) return 'Outfit';
     const wearTally = wearIndex.byOutfitId.get(outfit.id);
-    return isWearOrder(query.sortOrder)
-      ? formatWearCount(wearTally)
-      : formatRecentWear(wearTally, todayDate);
+    if (isWearOrder(query.sortOrder)) return formatWearCount(wearTally);
+    const planDate = nextPlanDates.get(outfit.id);
+    return planDate ? formatNextPlan(planDate, todayDate) : formatRecentWear(wearTally, todayDate);
   };
 
   return (

@@ -4,6 +4,7 @@ import { supportsPattern } from '../../../common/sprite/appearanceOptions';
 import type { Pattern, Silhouette } from '../../../common/sprite/schemas';
 import type { Item } from '../../../types/records';
 import { getPixelLook } from '../../dressUp/pixelLook';
+import { identifyType } from '../../identifyType';
 
 /** The traits of an item that decide what it goes with. */
 export interface GarmentProfile {
@@ -83,7 +84,7 @@ function getWarmth(silhouette: Silhouette): GarmentProfile['warmth'] {
 
 export function createGarmentProfile(item: Item): GarmentProfile {
   const { appearance, hiddenPattern } = getPixelLook(item);
-  const { silhouette } = appearance;
+  const silhouette = identifyType(item) ?? appearance.silhouette;
   const mainColor = parseOklch(appearance.baseColor);
   const isDenim =
     item.colour === 'Blue' && (silhouette === 'jeans' || mainColor.c < MAX_DENIM_CHROMA);

@@ -15,6 +15,10 @@ import {
 import { createAiJobProgressStore, createAiJobStore } from '../../../../stores/aiJobs/aiJobStores';
 import { startAiJob } from '../../../../stores/aiJobs/startAiJob';
 import { deleteItems, setItemsArchived, updateItem } from '../../../../stores/closet/editItems';
+import { renameOutfit } from '../../../../stores/closet/renameOutfit';
+import { saveDayOutfit } from '../../../../stores/diary/editDayOutfits';
+import { editSnap } from '../../../../stores/diary/editSnap';
+import { togglePacked } from '../../../../stores/diary/editTrips';
 import { saveCaptureSnap, saveFilmSnap } from '../../../../stores/diary/saveSnaps';
 import { keepAvatar } from '../../../../stores/dressUp/avatarJobs';
 import {
@@ -222,6 +226,17 @@ export const OPERATIONS: Operation[] = [
     name: 'save a film',
     run: ({ session }) => saveFilmSnap(session, SNAP_DRAFT, () => Buffer.from('film')),
   },
+  {
+    name: 'edit a snap',
+    run: ({ session }) =>
+      editSnap(session, 'private', { date: '2027-01-09', wornOutfit: SNAP_DRAFT }),
+  },
+  {
+    name: 'log a day',
+    run: ({ session }) => saveDayOutfit(session, '2027-01-09', { ...SNAP_DRAFT, itemIds: ['tee'] }),
+  },
+  { name: 'tick a packing entry', run: ({ session }) => togglePacked(session, 'trip-1', 'tee') },
+  { name: 'rename an outfit', run: ({ session }) => renameOutfit(session, 'outfit-1', 'Museum') },
   {
     name: 'share a snap',
     run: ({ session }) => setSnapVisibility(session, 'private', 'friends'),
