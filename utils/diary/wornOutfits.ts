@@ -23,8 +23,8 @@ export function createFilmOutfit(outfit: Outfit): FilmOutfit {
   return { wornOutfit: createWornOutfit(outfit), ...getPosture(outfit), garments };
 }
 
-export function isWornOutfitEmpty({ outfitName, itemIds }: WornOutfit): boolean {
-  return outfitName === null && itemIds.length === 0;
+export function isWornOutfitEmpty({ outfitId, outfitName, itemIds }: WornOutfit): boolean {
+  return outfitId === null && outfitName === null && itemIds.length === 0;
 }
 
 export function describeWornOutfit({ outfitName, itemIds }: WornOutfit): {
