@@ -29,8 +29,8 @@ describe('a photo', () => {
     expect(await sharp(bytes).metadata()).toMatchObject({ width: 30, height: 40 });
   });
 
-  it('is refused above 16 megapixels', async () => {
-    const create = { width: 4001, height: 4000, channels: 3, background: 'grey' } as const;
+  it('is refused above 8 megapixels', async () => {
+    const create = { width: 4001, height: 2000, channels: 3, background: 'grey' } as const;
     const photo = await sharp({ create }).jpeg().toBuffer();
 
     await expect(sanitizeMedia(photo)).rejects.toMatchObject({ code: 'mediaTooLarge' });

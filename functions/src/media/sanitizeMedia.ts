@@ -1,10 +1,11 @@
-import { MAX_PHOTO_PIXELS } from '../../../common/aiJobs';
 import { AppError } from '../../../common/errors';
 import { MAX_MEDIA_BYTES, type SharedSnap } from '../../../common/social';
 import { stripVideoMetadata } from './stripVideoMetadata';
 
 const JPEG_SIGNATURE = '\xff\xd8\xff';
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
+/** The app sends less than 3 megapixels. This bounds the memory of an instance's concurrent decodes. */
+const MAX_PHOTO_PIXELS = 8_000_000;
 const MAX_PHOTO_SIZE_PX = 2048;
 const JPEG_QUALITY = 85;
 

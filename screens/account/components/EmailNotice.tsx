@@ -26,7 +26,7 @@ export const EmailNotice: React.FC<EmailNoticeProps> = ({ email, status, request
         tone="info"
         icon="mail-unread-outline"
         title="Verify your email."
-        message="Mistyped? Tap it to change it."
+        message="If it’s mistyped, change it above."
         action={{ label: 'Send link', onPress: verificationLink.run }}
       />
     );
