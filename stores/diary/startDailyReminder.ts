@@ -2,11 +2,11 @@ import { AppState } from 'react-native';
 import type { Reminder } from '../../services/Reminders';
 import { listWears } from '../../utils/closet/wearStatistics';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { listReminders } from '../../utils/diary/dailyReminders';
 import { buildDayLooks, createLookResolver } from '../../utils/diary/dayLooks';
 import { createDayOutfitStore, createReminderSettingStore } from '../plannerStores';
 import { createItemStore, createOutfitStore, createSnapStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
+import { listReminders } from './listReminders';
 
 async function readDueReminders(session: UserSession): Promise<Reminder[]> {
   const setting = (await session.getStore(createReminderSettingStore).readRecords()).at(0);

@@ -1,6 +1,6 @@
 import type { Reminder } from '../../services/Reminders';
-import { addDays, getLocalTime, getTodayDate, listDates } from '../calendarDates';
-import { getLookName, type DayLooks } from './dayLooks';
+import { addDays, getLocalTime, getTodayDate, listDates } from '../../utils/calendarDates';
+import { getLookName, type DayLooks } from '../../utils/diary/dayLooks';
 
 /** A user who stays away this long is no longer reminded. iOS holds at most 64 notifications. */
 const SCHEDULED_DAY_COUNT = 14;

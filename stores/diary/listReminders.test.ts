@@ -1,7 +1,7 @@
 import { buildDayOutfit } from '../../tests/support/app/plannerBuilders';
 import { runInTimeZone } from '../../tests/support/app/runInTimeZone';
-import { listReminders } from './dailyReminders';
-import { buildDayLooks, createLookResolver } from './dayLooks';
+import { listReminders } from './listReminders';
+import { buildDayLooks, createLookResolver } from '../../utils/diary/dayLooks';
 
 beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 2, 26, 12) }));
 
