@@ -82,6 +82,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',
-      backgroundColor: colors.surfaceMuted,
+      // Reducing leaves hairlines between the rectangles, which a dark fill would show.
+      backgroundColor: colors.onFill,
     },
   });

@@ -7,8 +7,8 @@ import { createPatchField, improveMatches, type PatchField } from './patchField'
 
 type Level = Pick<Background, 'image' | 'mask'>;
 
-/** From the coarsest level of the pyramid to the finest. */
-const ITERATION_COUNTS = [3, 2, 1];
+/** From the coarsest level of the pyramid to the finest, which only enlarges the matches. */
+const ITERATION_COUNTS = [3, 2, 0];
 const COARSEST_PASS_COUNT = 4;
 const REFINEMENT_SEARCH_RADIUS = 16;
 const VOTE_RADIUS = 2;

@@ -3,7 +3,7 @@ import { blurPlane, copyLabImage, type LabImage } from '../labImage';
 
 const STRENGTH = 0.00018;
 /** The window within which gradients must agree to count as an edge, per iteration. */
-const WINDOW_SIGMAS = [1, 0.67, 0.6];
+const WINDOW_SIGMAS = [1, 0.6];
 /** The shares of `STRENGTH` in the alternating row and column passes. */
 const PASS_FRACTIONS = [0.76, 0.19, 0.05];
 
