@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import React, { useEffect } from 'react';
+import React, { useEffect, useState } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_FONTS } from './components/appFonts';
@@ -16,6 +16,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { CrashBoundary } from './screens/account/components/CrashBoundary';
 import { ToastHost } from './screens/components/ToastHost';
 import type { Services } from './services/Services';
+import { setRegionalFormats } from './utils/regionalFormats';
 import { ThemeProvider } from './utils/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -25,6 +26,8 @@ interface AppProps {
 }
 
 export const App: React.FC<AppProps> = ({ services }) => {
+  // Set before the first render of any screen. A changed region applies from the next launch.
+  useState(() => setRegionalFormats(services.region.getSettings()));
   const appStores = useCreatedAppStores(services);
   const colorScheme = useAppColorScheme(appStores.appearance);
   const [areFontsLoaded, fontError] = useFonts(APP_FONTS);

@@ -13,6 +13,8 @@ import { useFieldRowStyles } from './useFieldRowStyles';
 export interface InlineEditRowProps {
   label: string;
   value: string;
+  /** Shown in place of `value` while the row is not being edited. */
+  displayValue?: string;
   /** Receives the trimmed text, only when it is valid and differs from `value`. */
   onSave: (text: string) => void;
   /** Returns the message for invalid text, which stays in the input and is not saved. */
@@ -33,6 +35,7 @@ export interface InlineEditRowProps {
 export const InlineEditRow: React.FC<InlineEditRowProps> = ({
   label,
   value,
+  displayValue = value,
   onSave,
   getValidationError,
   onInvalidChange,
@@ -75,7 +78,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
     <View>
       {draft === null ? (
         <PressableScale
-          aria-label={value ? `Edit ${label}: ${value}` : `Edit ${label}`}
+          aria-label={value ? `Edit ${label}: ${displayValue}` : `Edit ${label}`}
           onPress={() => setDraft(value)}
           style={rowStyles.row}
         >
@@ -85,7 +88,7 @@ export const InlineEditRow: React.FC<InlineEditRowProps> = ({
             color={value ? 'text' : 'textSecondary'}
             style={rowStyles.value}
           >
-            {value || placeholder}
+            {displayValue || placeholder}
           </AppText>
           <Icon name="create-outline" size={18} color="textSecondary" />
         </PressableScale>

@@ -12,6 +12,12 @@ import type { UserSession } from './UserSession';
 
 export type LoadStatus = 'loading' | 'ready' | 'failed';
 
+type RecordChanges<Value> = Partial<Value> | ((record: Value) => Partial<Value>);
+
+function applyChanges<Value>(record: Value, changes: RecordChanges<Value>): Value {
+  return { ...record, ...(typeof changes === 'function' ? changes(record) : changes) };
+}
+
 export interface RecordState<Value> {
   status: LoadStatus;
   /** In no particular order. */
@@ -40,13 +46,13 @@ export interface RecordStore<Value> extends StoreApi<RecordState<Value>> {
   /** Merges changes into the latest version of the record. An absent `id` is ignored. */
   updateRecord(
     id: string,
-    changes: Partial<Value> | ((record: Value) => Partial<Value>),
+    changes: RecordChanges<Value>,
     writeFiles?: () => Promise<void>,
   ): Promise<void>;
   /** Deletes the record, then those of its files that no other record of the collection uses. */
   deleteRecord(id: string): Promise<void>;
   /** `updateRecord` for each of `ids`, with one change of the state. `changes` names no file. */
-  updateRecords(ids: string[], changes: Partial<Value>): Promise<void>;
+  updateRecords(ids: string[], changes: RecordChanges<Value>): Promise<void>;
   /** `deleteRecord` for each of `ids`, with one change of the state. */
   deleteRecords(ids: string[]): Promise<void>;
 }
@@ -142,10 +148,10 @@ export function createRecordStore<Value extends StoredRecord>(
     if (previousRecord) await deleteUnusedFiles(previousRecord);
   }
 
-  async function updateRecords(ids: string[], changes: Partial<Value>): Promise<void> {
+  async function updateRecords(ids: string[], changes: RecordChanges<Value>): Promise<void> {
     try {
       for (const record of ids.flatMap((id) => findRecord(id) ?? [])) {
-        await storeRecord({ ...record, ...changes });
+        await storeRecord(applyChanges(record, changes));
       }
     } finally {
       publishRecords();
@@ -206,8 +212,7 @@ export function createRecordStore<Value extends StoredRecord>(
       enqueueLoaded(async () => {
         const record = findRecord(id);
         if (!record) return;
-        const changedFields = typeof changes === 'function' ? changes(record) : changes;
-        await writeRecord({ ...record, ...changedFields }, writeFiles);
+        await writeRecord(applyChanges(record, changes), writeFiles);
       }),
     deleteRecord: (id) => enqueueLoaded(() => deleteRecords([id])),
     updateRecords: (ids, changes) => enqueueLoaded(() => updateRecords(ids, changes)),

@@ -16,6 +16,10 @@ import {
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 200;
 export const MAX_CAPTION_LENGTH = 80;
+export const MAX_BRAND_LENGTH = 40;
+export const MAX_SIZE_LENGTH = 12;
+export const MAX_TAG_LENGTH = 20;
+export const MAX_TAG_COUNT = 12;
 
 export const seasonSchema = z.enum(['spring', 'summer', 'autumn', 'winter']);
 export type Season = z.infer<typeof seasonSchema>;
@@ -42,6 +46,10 @@ export const itemSchema = z.object({
   isArchived: z.boolean(),
   /** Empty means all year. Until its owner chooses, `getItemSeasons` suggests them. */
   seasons: z.array(seasonSchema).optional(),
+  tags: z.array(z.string()).optional(),
+  isFavorite: z.boolean().optional(),
+  brand: z.string().optional(),
+  size: z.string().optional(),
   createdAt: z.number(),
 });
 export type Item = z.infer<typeof itemSchema>;

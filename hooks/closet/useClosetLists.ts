@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { Item, Outfit } from '../../types/records';
 import {
+  EMPTY_FILTER,
   filterItems,
   filterOutfits,
   isWearOrder,
@@ -20,6 +21,8 @@ export interface ClosetList<Value> extends ClosetQueryState {
 
 export interface ClosetItemList extends ClosetList<Item> {
   archivedCount: number;
+  /** The number of matches without the category filter. */
+  countInAllCategories: number;
 }
 
 /** A card draws on all three collections, so a retry reloads each one that failed. */
@@ -47,9 +50,25 @@ export function useClosetItems(): ClosetItemList {
       ),
     [records, query.sortOrder, wearTallies],
   );
-  const matchingRecords = useMemo(() => filterItems(allRecords, query), [allRecords, query]);
+  const filterTallies = query.isNeverWornOnly ? wearIndex?.byItemId : null;
+  const recordsInAllCategories = useMemo(
+    () => filterItems(allRecords, { ...query, category: null }, filterTallies),
+    [allRecords, query, filterTallies],
+  );
+  const matchingRecords = useMemo(
+    () => filterItems(recordsInAllCategories, { ...EMPTY_FILTER, category: query.category }),
+    [recordsInAllCategories, query.category],
+  );
+  const countInAllCategories = recordsInAllCategories.length;
   const archivedCount = records.length - allRecords.length;
-  return { ...queryState, loadState, allRecords, matchingRecords, archivedCount };
+  return {
+    ...queryState,
+    loadState,
+    allRecords,
+    matchingRecords,
+    archivedCount,
+    countInAllCategories,
+  };
 }
 
 export function useClosetOutfits(): ClosetList<Outfit> {

@@ -1,5 +1,9 @@
-import { deleteItems, setItemsArchived, updateItem } from '../../stores/closet/editItems';
-import type { ItemChanges } from '../../utils/closet/applyItemChanges';
+import {
+  deleteItems,
+  setItemsArchived,
+  updateItems,
+  type ItemEdit,
+} from '../../stores/closet/editItems';
 import type { Item } from '../../types/records';
 import { describeItems } from '../../utils/closet/closetTexts';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
@@ -7,10 +11,11 @@ import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 import { useSaveEdit } from './useSaveEdit';
 
-export function useUpdateItem(itemId: string): (changes: ItemChanges) => void {
+export function useUpdateItems(items: Item[]): (edit: ItemEdit) => void {
   const session = useSession();
   const saveEdit = useSaveEdit();
-  return (changes) => saveEdit(() => updateItem(session, itemId, changes));
+  const itemIds = items.map(({ id }) => id);
+  return (edit) => saveEdit(() => updateItems(session, itemIds, edit));
 }
 
 /** Archives or restores items, and confirms it with a toast that can undo it. */

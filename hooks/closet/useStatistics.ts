@@ -6,14 +6,22 @@ import { useTodayDate } from '../useTodayDate';
 import { useWearHistory } from './useWearIndex';
 
 /** `statistics` is complete only once `loadState` is ready. */
-export function useStatistics(): { loadState: LoadState; statistics: ClosetStatistics } {
+export function useStatistics(periodDayCount: number | null = null): {
+  loadState: LoadState;
+  statistics: ClosetStatistics;
+} {
   const items = useItems();
   const outfits = useOutfits();
   const { wears, loadState } = useWearHistory();
   const todayDate = useTodayDate();
   const statistics = useMemo(
-    () => calculateStatistics({ items: items.records, outfits: outfits.records, wears }, todayDate),
-    [items.records, outfits.records, wears, todayDate],
+    () =>
+      calculateStatistics(
+        { items: items.records, outfits: outfits.records, wears },
+        todayDate,
+        periodDayCount,
+      ),
+    [items.records, outfits.records, wears, todayDate, periodDayCount],
   );
   return { loadState: combineLoadStates([items, outfits, loadState]), statistics };
 }

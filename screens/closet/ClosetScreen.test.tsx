@@ -5,6 +5,7 @@ import { buildItem } from '../../tests/support/app/builders';
 import { JEANS, TEE } from '../../tests/support/app/closetRecords';
 import { createTestDevice, TEST_USER } from '../../tests/support/app/createTestDevice';
 import { enterText, launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
+import type { Item } from '../../types/records';
 
 it('shows a failed read as an error, and recovers on a retry', async () => {
   const device = createTestDevice({ items: [TEE] });
@@ -56,12 +57,58 @@ it('opens the Stickers segment', async () => {
 it('filters by color', async () => {
   await renderApp({ items: [TEE, JEANS] });
 
-  await pressControl('Organise');
+  await pressControl('Filter');
   await pressControl('Blue', 'radio');
   await pressControl('Show 1 item');
 
   expect(await screen.findByText('Old jeans')).toBeOnTheScreen();
   expect(screen.queryByText('Yellow tee')).not.toBeOnTheScreen();
+});
+
+it('keeps the dense view across a restart', async () => {
+  const device = createTestDevice({ items: [TEE] });
+  const app = await launchApp(device);
+  await pressControl('Show more at once');
+  await screen.findByRole('button', { name: 'Show cards' });
+  app.unmount();
+
+  await launchApp(device);
+
+  expect(await screen.findByRole('button', { name: 'Show cards' })).toBeOnTheScreen();
+});
+
+describe('editing a selection', () => {
+  async function editBothItems(items: Item[]) {
+    const device = await renderApp({ items });
+    await pressControl('Organise');
+    await pressControl('Select items');
+    await pressControl('Select all');
+    await pressControl('Edit');
+    return device;
+  }
+
+  it('adds a tag and keeps each item’s own', async () => {
+    const device = await editBothItems([{ ...TEE, tags: ['Sport'] }, JEANS]);
+
+    await pressControl('Work', 'checkbox');
+
+    await screen.findByRole('checkbox', { name: 'Work', checked: true });
+    expect(device.listRecords('items').map(({ tags }) => tags)).toEqual([
+      ['Sport', 'Work'],
+      ['Work'],
+    ]);
+  });
+
+  it('sets the price of each item', async () => {
+    const device = await editBothItems([{ ...TEE, price: 5 }, JEANS]);
+    await pressControl('Edit Price each');
+    await enterText('Price each', '19,5');
+
+    await pressControl('Save Price each');
+
+    await screen.findByRole('button', { name: 'Edit Price each: £19.50' });
+    expect(device.listRecords('items').map(({ price }) => price)).toEqual([19.5, 19.5]);
+  });
 });
 
 it('clears a search without matches', async () => {

@@ -16,10 +16,11 @@ import { useFileUri, useItems, useOutfits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import { listOutfitsWithItems } from '../../utils/closet/closetQuery';
 import { calculateCostPerWear } from '../../utils/closet/closetStatistics';
-import { formatPrice } from '../../utils/closet/prices';
+import { formatMoney } from '../../utils/regionalFormats';
 import { ItemPhotoActions } from '../addItem/components/ItemPhotoActions';
 import { MissingRecordPage } from '../components/MissingRecordPage';
 import { DeleteItemsSheet } from './components/DeleteItemsSheet';
+import { FavoriteItemsButton } from './components/FavoriteItemsButton';
 import { ItemFields } from './components/ItemFields';
 import { ItemOutfits } from './components/ItemOutfits';
 import { WearFigures } from './components/WearFigures';
@@ -42,6 +43,7 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
       isScrollable
       header={
         <Header title={item.name} onBack={() => navigation.goBack()}>
+          <FavoriteItemsButton items={[item]} />
           <IconButton icon="trash-outline" label="Delete" onPress={deletion.startDeletion} />
         </Header>
       }
@@ -91,7 +93,7 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
           <ListRow
             title="Cost per wear"
             icon="pricetag-outline"
-            value={costPerWear === null ? 'Not worn yet' : formatPrice(costPerWear)}
+            value={costPerWear === null ? 'Not worn yet' : formatMoney(costPerWear)}
           />
         </ListGroup>
       )}

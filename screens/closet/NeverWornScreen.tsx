@@ -10,7 +10,7 @@ export const NeverWornScreen: React.FC<ScreenProps<'NeverWorn'>> = ({ navigation
   return (
     <ItemListPage
       title="Never worn"
-      description="Not in any snap yet. The longest wait comes first."
+      description="Not in your diary yet. The longest wait comes first."
       items={statistics.neverWornItems}
       loadState={loadState}
       emptyState={

@@ -13,7 +13,7 @@ import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
 import { describeRestore, type RestoreSummary } from '../../utils/account/describeRestore';
 import { queueUnsentPhotos, storeUnsentPhotos } from '../addItem/unsentPhotos';
-import { updateItem } from '../closet/editItems';
+import { updateItems } from '../closet/editItems';
 import { createSnapStore } from '../recordStores';
 import { startSocialSync } from '../social/startSocialSync';
 import { setSnapVisibility } from '../social/visibilityChanges';
@@ -25,7 +25,7 @@ const getMessage = (summary: RestoreSummary) =>
 
 async function renameTee(device: TestDevice, name: string) {
   jest.advanceTimersByTime(1000);
-  await updateItem(device.startSession(), 'tee', { name });
+  await updateItems(device.startSession(), ['tee'], { name });
 }
 
 async function createTwoDevices() {

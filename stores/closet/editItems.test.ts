@@ -1,6 +1,6 @@
 import { buildItem, buildOutfit, buildSnap } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
-import { deleteItems, setItemsArchived, updateItem } from './editItems';
+import { deleteItems, setItemsArchived, updateItems } from './editItems';
 
 function createDeviceWithOutfit() {
   return createTestDevice({
@@ -10,14 +10,14 @@ function createDeviceWithOutfit() {
   });
 }
 
-describe('updateItem', () => {
+describe('updateItems', () => {
   it('restores the Pixel look when the category is changed back', async () => {
     const appearance = { silhouette: 'hoodie', baseColor: '#f0c636', hemLength: 'crop' } as const;
     const device = createTestDevice({ items: [buildItem({ id: 'tee', appearance })] });
     const session = device.startSession();
 
-    await updateItem(session, 'tee', { category: 'shoes' });
-    await updateItem(session, 'tee', { category: 'top' });
+    await updateItems(session, ['tee'], { category: 'shoes' });
+    await updateItems(session, ['tee'], { category: 'top' });
 
     expect(device.listRecords('items')[0].appearance).toEqual(appearance);
   });
@@ -27,8 +27,8 @@ describe('updateItem', () => {
     const session = device.startSession();
 
     await Promise.all([
-      updateItem(session, 'tee', { name: 'Sun tee' }),
-      updateItem(session, 'tee', { price: 12 }),
+      updateItems(session, ['tee'], { name: 'Sun tee' }),
+      updateItems(session, ['tee'], { price: 12 }),
     ]);
 
     expect(device.listRecords('items')).toMatchObject([{ name: 'Sun tee', price: 12 }]);

@@ -1,17 +1,22 @@
 import { getErrorCode } from '../../common/errors';
+import type { Item } from '../../types/records';
 import { applyItemChanges, type ItemChanges } from '../../utils/closet/applyItemChanges';
 import { listOutfitsWithItems } from '../../utils/closet/closetQuery';
 import { createItemStore, createOutfitStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
-export function updateItem(
+export type ItemEdit = ItemChanges | ((item: Item) => ItemChanges);
+
+export function updateItems(
   session: UserSession,
-  itemId: string,
-  changes: ItemChanges,
+  itemIds: string[],
+  edit: ItemEdit,
 ): Promise<void> {
   return session
     .getStore(createItemStore)
-    .updateRecord(itemId, (item) => applyItemChanges(item, changes));
+    .updateRecords(itemIds, (item) =>
+      applyItemChanges(item, typeof edit === 'function' ? edit(item) : edit),
+    );
 }
 
 export function setItemsArchived(

@@ -30,10 +30,17 @@ test('closet: items', async ({ page, openApp }) => {
   await captureScreen(page, 'closet-items');
 
   await pressButton(page, 'Organise');
-  await chooseOption(page, 'Red');
   await captureScreen(page, 'closet-organize');
 
   await pressButton(page, /^Show \d+ item/);
+  await pressButton(page, 'Show more at once');
+  await pressButton(page, 'Filter');
+  await page.getByRole('checkbox', { name: 'Winter' }).click();
+  await captureScreen(page, 'closet-filter');
+
+  await pressButton(page, /^Show \d+ item/);
+  await captureScreen(page, 'closet-dense');
+
   await pressButton(page, 'Search');
   await page.getByRole('searchbox').fill('tuxedo');
   await captureScreen(page, 'closet-no-matches');
@@ -47,6 +54,10 @@ test('closet: selection and archive', async ({ page, openApp }) => {
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'closet-selection');
 
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'closet-selection-edit');
+
+  await pressButton(page, 'Done');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'closet-selection-delete');
 

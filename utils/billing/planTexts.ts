@@ -5,6 +5,7 @@ import { TRIAL_TOKEN_COUNT } from '../../common/tokens';
 import type { IllustrationName } from '../../constants/illustrations';
 import type { StorefrontProduct } from '../../types/billing';
 import { formatCount } from '../format';
+import { formatRegionalDate } from '../regionalFormats';
 
 export const TIER_NAMES: Record<PaidTier, string> = { pro: 'Pro', proPlus: 'Pro Plus' };
 
@@ -20,7 +21,7 @@ export function canStartTrial(account: Account, isPlanActive: boolean): boolean 
 
 function formatPeriodEnd({ planRenewsAt }: Account): string {
   // A no-break space keeps the day with its month.
-  return dayjs(planRenewsAt).format('D\u00A0MMMM');
+  return formatRegionalDate(planRenewsAt ?? 0, 'D\u00A0MMMM');
 }
 
 export function formatTierTokens(tier: PaidTier): string {

@@ -13,7 +13,20 @@ import type { Item } from '../../types/records';
 import { followSuggestedName } from '../itemDetails';
 
 export type ItemChanges = Partial<
-  Pick<Item, 'name' | 'category' | 'colour' | 'secondColor' | 'notes' | 'price'>
+  Pick<
+    Item,
+    | 'name'
+    | 'category'
+    | 'colour'
+    | 'secondColor'
+    | 'notes'
+    | 'price'
+    | 'seasons'
+    | 'tags'
+    | 'isFavorite'
+    | 'brand'
+    | 'size'
+  >
 >;
 
 /** Draws the colour of `item` that its `colour` does not name in `secondColor`. */

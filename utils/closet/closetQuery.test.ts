@@ -1,3 +1,4 @@
+import type { Silhouette } from '../../common/sprite/schemas';
 import { buildItem, buildOutfit } from '../../tests/support/app/builders';
 import { EMPTY_FILTER, filterItems, filterOutfits, sortRecords } from './closetQuery';
 
@@ -30,6 +31,103 @@ describe('filterItems', () => {
     const matches = filterItems(items, { ...EMPTY_FILTER, category: 'top', color: 'Blue' });
 
     expect(listIds(matches)).toEqual(['tee']);
+  });
+});
+
+describe('the search vocabulary', () => {
+  const buildLook = (silhouette: Silhouette) => ({ silhouette, baseColor: '#f7f7f5' });
+  const items = [
+    buildItem({
+      id: 'trainers',
+      name: 'White trainers',
+      category: 'shoes',
+      colour: 'White',
+      appearance: null,
+    }),
+    buildItem({
+      id: 'trousers',
+      name: 'Flared trousers',
+      category: 'bottom',
+      colour: 'Grey',
+      appearance: null,
+    }),
+    buildItem({
+      id: 'jeans',
+      name: 'Old faithful',
+      category: 'bottom',
+      colour: 'Blue',
+      appearance: buildLook('jeans'),
+    }),
+    buildItem({
+      id: 'tee',
+      name: 'Striped tee',
+      colour: 'Red',
+      appearance: null,
+      brand: 'Uniqlo',
+      size: 'XL',
+    }),
+    buildItem({
+      id: 'jumper',
+      name: 'Wool jumper',
+      colour: 'Tan',
+      appearance: null,
+      tags: ['Cosy'],
+      seasons: ['autumn'],
+    }),
+    buildItem({
+      id: 'shirt',
+      name: 'Silk shirt',
+      colour: 'Cream',
+      secondColor: 'Teal',
+      appearance: null,
+    }),
+    buildItem({ id: 'tank', name: 'Tank 白いシャツ', colour: null, appearance: null }),
+  ];
+
+  it.each([
+    ['sneakers', ['trainers']],
+    ['gray', ['trousers']],
+    ['pants', ['trousers', 'jeans']],
+    ['jeans', ['jeans']],
+    ['t-shirt', ['tee']],
+    ['T shirts', ['tee']],
+    ['tshirt', ['tee']],
+    ['tees', ['tee']],
+    ['stripes', ['tee']],
+    ['sweater', ['jumper']],
+    ['blouses', ['shirt']],
+    ['red', ['tee']],
+    ['tan', ['jumper']],
+    ['trou', ['trousers', 'jeans']],
+    ['uniqlo xl', ['tee']],
+    ['cosy', ['jumper']],
+    ['fall', ['jumper']],
+    ['teal', ['shirt']],
+    ['シャツ', ['tank']],
+  ])('finds "%s"', (searchText, expectedIds) => {
+    expect(listIds(filterItems(items, { ...EMPTY_FILTER, searchText }))).toEqual(expectedIds);
+  });
+});
+
+describe('the Filter sheet’s choices', () => {
+  const items = [
+    buildItem({ id: 'coat', seasons: ['winter'], tags: ['Work'], isFavorite: true }),
+    buildItem({ id: 'shorts', seasons: ['summer'], tags: ['Sport'], secondColor: 'Teal' }),
+    buildItem({ id: 'jeans', seasons: [] }),
+  ];
+  const wearTallies = new Map([['coat', { wearCount: 1, lastWornDate: '2027-01-09' }]]);
+
+  it.each<[Partial<typeof EMPTY_FILTER>, string[]]>([
+    [{ seasons: ['winter'] }, ['coat', 'jeans']],
+    [{ tags: ['Work', 'Sport'] }, ['coat', 'shorts']],
+    [{ tags: ['Work', 'Sport'], seasons: ['summer'] }, ['shorts']],
+    [{ color: 'Teal' }, ['shorts']],
+    [{ isFavoriteOnly: true }, ['coat']],
+    [{ isNeverWornOnly: true }, ['shorts', 'jeans']],
+  ])('applies %j', (filter, expectedIds) => {
+    expect(listIds(filterItems(items, { ...EMPTY_FILTER, ...filter }, wearTallies))).toEqual(
+      expectedIds,
+    );
   });
 });
 

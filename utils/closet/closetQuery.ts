@@ -1,18 +1,28 @@
 import type { Category } from '../../common/category';
+import { adaptAppearance } from '../../common/sprite/appearanceOptions';
 import { CATEGORY_DETAILS } from '../../constants/categories';
-import type { Item, Outfit } from '../../types/records';
+import type { Item, Outfit, Season } from '../../types/records';
 import { isGenerated } from '../outfitKinds';
-import { createSortKey, normalizeText, splitSearchTerms } from './searchText';
+import { getItemSeasons, suitsSeason } from '../seasons';
+import { createSearchIndex, createSearchMatcher } from './searchIndex';
+import { createSortKey } from './searchText';
 import type { WearTallies } from './wearStatistics';
 
 export type SortOrder = 'newest' | 'name' | 'mostWorn' | 'leastWorn';
 
-interface ClosetFilter {
+/** The choices of the Filter sheet. An item must match one choice of each group. */
+interface ItemFilter {
+  seasons: Season[];
+  tags: string[];
+  color: string | null;
+  isFavoriteOnly: boolean;
+  isNeverWornOnly: boolean;
+}
+
+interface ClosetFilter extends ItemFilter {
   /** Null while the search field is closed. */
   searchText: string | null;
   category: Category | null;
-  color: string | null;
-  isFavoriteOnly: boolean;
   outfitKind: 'generated' | 'combination' | null;
 }
 
@@ -20,11 +30,18 @@ export interface ClosetQuery extends ClosetFilter {
   sortOrder: SortOrder;
 }
 
-export const EMPTY_FILTER: ClosetFilter = {
-  searchText: null,
-  category: null,
+export const EMPTY_ITEM_FILTER: ItemFilter = {
+  seasons: [],
+  tags: [],
   color: null,
   isFavoriteOnly: false,
+  isNeverWornOnly: false,
+};
+
+export const EMPTY_FILTER: ClosetFilter = {
+  ...EMPTY_ITEM_FILTER,
+  searchText: null,
+  category: null,
   outfitKind: null,
 };
 
@@ -46,23 +63,36 @@ function cacheByRecord<Value extends object>(
 
 const getSortKey = cacheByRecord((record: Item | Outfit) => createSortKey(record.name));
 
-const getSearchableText = cacheByRecord((item: Item) => {
+const getItemIndex = cacheByRecord((item: Item) => {
   const { label, pluralLabel } = CATEGORY_DETAILS[item.category];
-  return normalizeText([item.name, item.colour, label, pluralLabel, item.notes].join(' '));
+  const appearance = item.appearance && adaptAppearance(item.appearance, item.category);
+  const texts = [
+    ...[item.name, item.notes, item.brand, item.size, ...(item.tags ?? [])],
+    ...[item.colour, item.secondColor, label, pluralLabel, ...getItemSeasons(item)],
+    appearance?.silhouette.replace(/[A-Z]/g, ' $&'),
+    appearance?.pattern?.kind,
+    item.isFavorite ? 'favourite' : null,
+  ];
+  return createSearchIndex(texts.join(' '));
 });
 
-function includesAllTerms(text: string, terms: string[]): boolean {
-  return terms.every((term) => text.includes(term));
-}
-
-/** Every word of `searchText` must occur in the name, color, category or notes. */
-export function filterItems(items: Item[], { searchText, category, color }: ClosetFilter): Item[] {
-  const terms = splitSearchTerms(searchText ?? '');
+/** Without `wearTallies`, `isNeverWornOnly` has no effect. */
+export function filterItems(
+  items: Item[],
+  filter: ClosetFilter,
+  wearTallies?: WearTallies | null,
+): Item[] {
+  const { category, color, seasons, tags } = filter;
+  const matchesSearch = createSearchMatcher(filter.searchText ?? '');
   return items.filter(
     (item) =>
       (category === null || item.category === category) &&
-      (color === null || item.colour === color) &&
-      (terms.length === 0 || includesAllTerms(getSearchableText(item), terms)),
+      (color === null || item.colour === color || item.secondColor === color) &&
+      (!filter.isFavoriteOnly || item.isFavorite) &&
+      (!filter.isNeverWornOnly || !wearTallies?.has(item.id)) &&
+      (tags.length === 0 || tags.some((tag) => item.tags?.includes(tag))) &&
+      (seasons.length === 0 || seasons.some((season) => suitsSeason(item, season))) &&
+      (!matchesSearch || matchesSearch(getItemIndex(item))),
   );
 }
 
@@ -72,14 +102,14 @@ export function filterOutfits(
   { searchText, isFavoriteOnly, outfitKind }: ClosetFilter,
   findItems: (itemIds: string[]) => Item[],
 ): Outfit[] {
-  const terms = splitSearchTerms(searchText ?? '');
-  const getOutfitText = ({ name, itemIds }: Outfit): string =>
-    [normalizeText(name), ...findItems(itemIds).map(getSearchableText)].join(' ');
+  const matchesSearch = createSearchMatcher(searchText ?? '');
+  const getOutfitIndex = ({ name, itemIds }: Outfit): string =>
+    [createSearchIndex(name), ...findItems(itemIds).map(getItemIndex)].join('');
   return outfits.filter(
     (outfit) =>
       (outfit.isFavorite || !isFavoriteOnly) &&
       (outfitKind === null || isGenerated(outfit) === (outfitKind === 'generated')) &&
-      (terms.length === 0 || includesAllTerms(getOutfitText(outfit), terms)),
+      (!matchesSearch || matchesSearch(getOutfitIndex(outfit))),
   );
 }
 

@@ -105,3 +105,32 @@ describe('calculatePercentage', () => {
     expect(calculatePercentage(count, totalCount)).toBe(percentage);
   });
 });
+
+describe('a period of 30 days', () => {
+  const items = [buildItem({ id: 'coat', price: 90 }), buildItem({ id: 'tee', price: null })];
+  const wears = [
+    { date: '2026-12-12', itemIds: ['coat'], outfitId: null },
+    { date: '2026-12-13', itemIds: ['tee'], outfitId: null },
+  ];
+  const statistics = calculateStatistics({ items, outfits: [], wears }, '2027-01-11', 30);
+
+  it('ranks only the wears within it', () => {
+    expect(statistics.mostWornItems.map(({ record }) => record.id)).toEqual(['tee']);
+  });
+
+  it('leaves the cost per wear on all time', () => {
+    expect(statistics.itemCosts).toMatchObject([{ costPerWear: 90 }]);
+  });
+});
+
+it('values the closet without its archived items', () => {
+  const items = [
+    buildItem({ price: 90 }),
+    buildItem({ price: 9.5 }),
+    buildItem({ price: 40, isArchived: true }),
+  ];
+
+  expect(calculateStatistics({ items, outfits: [], wears: [] }, '2027-01-11').totalPrice).toBe(
+    99.5,
+  );
+});

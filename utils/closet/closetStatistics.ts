@@ -13,9 +13,14 @@ export interface ItemCost extends WearRanking<Item> {
   costPerWear: number;
 }
 
-/** The rankings are history and include archived items. The other figures exclude them. */
+/**
+ * The rankings are history and include archived items. The other figures exclude them. A period
+ * limits `wornPercentage` and the two most-worn rankings.
+ */
 export interface ClosetStatistics {
   itemCount: number;
+  pricedItemCount: number;
+  totalPrice: number;
   outfitCount: number;
   wornPercentage: number;
   streakDayCount: number;
@@ -63,29 +68,38 @@ function rankByWears<Value extends Item | Outfit>(
     .filter(({ wearCount }) => wearCount > 0);
 }
 
+/** `periodDayCount` counts back from `todayDate`, which it includes. Null means all time. */
 export function calculateStatistics(
   { items, outfits, wears }: { items: Item[]; outfits: Outfit[]; wears: Wear[] },
   todayDate: string,
+  periodDayCount: number | null = null,
 ): ClosetStatistics {
-  const { byItemId, byOutfitId } = countWears(wears);
+  const wearIndex = countWears(wears);
+  const { byItemId } = wearIndex;
+  const startDate = periodDayCount === null ? null : addDays(todayDate, 1 - periodDayCount);
+  const periodIndex = startDate
+    ? countWears(wears.filter(({ date }) => date >= startDate))
+    : wearIndex;
   const activeItems = items.filter((item) => !item.isArchived);
   const neverWornItems = listNeverWornItems(items, byItemId);
-  const mostWornItems = rankByWears(items, byItemId);
-  const itemCosts = mostWornItems.flatMap((ranking) => {
+  const prices = activeItems.flatMap(({ price }) => price ?? []);
+  const itemCosts = rankByWears(items, byItemId).flatMap((ranking) => {
     const costPerWear = calculateCostPerWear(ranking.record.price, ranking.wearCount);
     return costPerWear === null ? [] : { ...ranking, costPerWear };
   });
 
   return {
     itemCount: activeItems.length,
+    pricedItemCount: prices.length,
+    totalPrice: prices.reduce((total, price) => total + price, 0),
     outfitCount: outfits.length,
     wornPercentage: calculatePercentage(
-      activeItems.length - neverWornItems.length,
+      activeItems.filter(({ id }) => periodIndex.byItemId.has(id)).length,
       activeItems.length,
     ),
     streakDayCount: countStreakDays(wears, todayDate),
-    mostWornItems,
-    mostWornOutfits: rankByWears(outfits, byOutfitId),
+    mostWornItems: rankByWears(items, periodIndex.byItemId),
+    mostWornOutfits: rankByWears(outfits, periodIndex.byOutfitId),
     itemCosts: itemCosts.sort((first, second) => first.costPerWear - second.costPerWear),
     neverWornItems,
     colorCounts: countColors(activeItems),

@@ -1,4 +1,4 @@
-import { formatPrice, parsePrice } from './prices';
+import { formatAmount, parsePrice } from './prices';
 
 describe('parsePrice', () => {
   it.each([
@@ -49,12 +49,12 @@ describe('parsePrice', () => {
   });
 });
 
-describe('formatPrice', () => {
+describe('formatAmount', () => {
   it('shows two decimals and no currency', () => {
-    expect(formatPrice(1200.5)).toBe('1,200.50');
+    expect(formatAmount(1200.5)).toBe('1,200.50');
   });
 
   it.each([0, 58.5, 1200, 99_999_999])('gives text that parses back to %d', (price) => {
-    expect(parsePrice(formatPrice(price))).toEqual({ price });
+    expect(parsePrice(formatAmount(price))).toEqual({ price });
   });
 });

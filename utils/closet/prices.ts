@@ -1,3 +1,5 @@
+import { normalizeDigits } from '../normalizeDigits';
+
 const MAX_PRICE = 99_999_999;
 const PRICE_FORMAT = new Intl.NumberFormat('en-GB', {
   minimumFractionDigits: 2,
@@ -26,7 +28,7 @@ type PriceParseResult =
 
 /** Parses a typed price in either decimal convention. Empty `text` gives a null price. */
 export function parsePrice(text: string): PriceParseResult {
-  const input = text.normalize('NFKC').trim();
+  const input = normalizeDigits(text).trim();
   if (input === '') return { price: null };
   const amount = input.replace(CURRENCY_PATTERN, '').trim().replace(EMPTY_FRACTION_PATTERN, '');
   if (/^[-−]/.test(input) || /^[-−]/.test(amount)) {
@@ -49,6 +51,6 @@ export function parsePrice(text: string): PriceParseResult {
 }
 
 /** Formats 1200.5 as "1,200.50", without a currency. `parsePrice` reads the result back. */
-export function formatPrice(price: number): string {
+export function formatAmount(price: number): string {
   return PRICE_FORMAT.format(price);
 }

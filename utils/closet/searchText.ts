@@ -23,10 +23,6 @@ export function normalizeText(text: string): string {
     .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter]);
 }
 
-export function splitSearchTerms(searchText: string): string[] {
-  return normalizeText(searchText).split(/\s+/).filter(Boolean);
-}
-
 /**
  * Returns a key that orders names with `<`, "Tee 2" before "Tee 10". Hermes calls into the platform
  * for every `localeCompare`, which is too slow for thousands of names on Android.

@@ -1,4 +1,5 @@
 import { HEIGHT_RANGE_CM, WEIGHT_RANGE_KG } from '../../common/sprite/schemas';
+import { normalizeDigits } from '../normalizeDigits';
 
 export type UnitSystem = 'metric' | 'imperial';
 
@@ -47,10 +48,9 @@ const UNITLESS_WEIGHT_CONVERSIONS: Record<UnitSystem, Conversion[]> = {
   imperial: [[NUMBER, (pounds) => pounds * KG_PER_POUND]],
 };
 
-/** Unifies digit width, case, white space, the decimal comma and typographic quotes. */
+/** Unifies digits, case, white space, the decimal comma and typographic quotes. */
 function normalizeMeasurementText(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeDigits(text)
     .trim()
     .toLowerCase()
     .replace(/\s+/g, ' ')

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LedgerEntry } from '../../../common/account';
@@ -7,6 +6,7 @@ import type { IconName } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import type { Theme } from '../../../constants/theme';
 import { formatTokenDelta, LEDGER_REASON_TEXTS } from '../../../utils/billing/purchaseTexts';
+import { formatRegionalDate, formatRegionalTime } from '../../../utils/regionalFormats';
 import { useThemedStyles } from '../../../utils/theme';
 
 const REASON_ICONS: Record<LedgerEntry['reason'], IconName> = {
@@ -30,7 +30,7 @@ export const LedgerRow: React.FC<{ entry: LedgerEntry }> = ({ entry }) => {
       <View style={styles.texts}>
         <AppText variant="label">{LEDGER_REASON_TEXTS[reason]}</AppText>
         <AppText variant="footnote" color="textSecondary">
-          {dayjs(createdAt).format('D MMM YYYY, H:mm')}
+          {`${formatRegionalDate(createdAt, 'D MMM YYYY')}, ${formatRegionalTime(createdAt)}`}
         </AppText>
       </View>
       <View style={styles.amount}>

@@ -58,7 +58,7 @@ export const ClosetHeader: React.FC<ClosetHeaderProps> = ({
   }
 
   const { query, updateQuery } = queryState;
-  const isCustomized = query.sortOrder !== 'newest' || query.color !== null;
+  const isCustomized = query.sortOrder !== 'newest';
   const sortButton = (
     <IconButton
       icon="swap-vertical"

@@ -1,9 +1,9 @@
 import React from 'react';
 import { AppText } from '../../../components/AppText';
 import type { ItemCost } from '../../../utils/closet/closetStatistics';
-import { formatPrice } from '../../../utils/closet/prices';
 import { splitRanking } from '../../../utils/closet/splitRanking';
 import { formatCount } from '../../../utils/format';
+import { formatMoney } from '../../../utils/regionalFormats';
 import { ItemRankingRow } from './ItemRankingRow';
 import { StatisticCard } from './StatisticCard';
 
@@ -33,10 +33,10 @@ export const CostPerWearCard: React.FC<CostPerWearCardProps> = ({ itemCosts }) =
             <ItemRankingRow
               key={record.id}
               item={record}
-              value={`${formatPrice(costPerWear)} a wear`}
+              value={`${formatMoney(costPerWear)} a wear`}
             >
               <AppText variant="caption" color="textSecondary">
-                {formatPrice(record.price ?? 0)} over {formatCount(wearCount, 'wear')}
+                {formatMoney(record.price ?? 0)} over {formatCount(wearCount, 'wear')}
               </AppText>
             </ItemRankingRow>
           ))}

@@ -18,6 +18,8 @@ interface GridCardProps {
   stateLabel?: string;
   /** Makes the card a checkbox in this state. */
   isSelected?: boolean;
+  /** Shows the tile alone. The texts remain its accessible name. */
+  isDense?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
   /** The tile. */
@@ -29,6 +31,7 @@ export const GridCard: React.FC<GridCardProps> = ({
   subtitle,
   stateLabel,
   isSelected,
+  isDense = false,
   onPress,
   onLongPress,
   children,
@@ -50,17 +53,19 @@ export const GridCard: React.FC<GridCardProps> = ({
       haptic={isCheckbox ? 'selection' : 'light'}
       onPress={onPress}
       onLongPress={onLongPress && handleLongPress}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, isDense ? styles.dense : styles.raised, isSelected && styles.selected]}
     >
       {children}
-      <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={isTextLarge ? 4 : 2}>
-          {title}
-        </AppText>
-        <AppText variant="footnote" color="textSecondary">
-          {subtitle}
-        </AppText>
-      </View>
+      {!isDense && (
+        <View style={styles.texts}>
+          <AppText variant="label" numberOfLines={isTextLarge ? 4 : 2}>
+            {title}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </View>
+      )}
       {isCheckbox && <TileCheckIndicator isChecked={isSelected} style={styles.indicator} />}
     </PressableScale>
   );
@@ -69,14 +74,12 @@ export const GridCard: React.FC<GridCardProps> = ({
 const createStyles = ({ colors, radii, shadow, spacing }: Theme) =>
   StyleSheet.create({
     card: {
-      ...shadow,
       flexGrow: 1,
-      padding: 2,
       borderWidth: 2,
-      borderColor: colors.surface,
       borderRadius: radii.card,
-      backgroundColor: colors.surface,
     },
+    raised: { ...shadow, padding: 2, borderColor: colors.surface, backgroundColor: colors.surface },
+    dense: { borderColor: 'transparent', borderRadius: radii.tile + 2 },
     selected: { borderColor: colors.primary },
     texts: { padding: spacing.sm, paddingBottom: 6 },
     indicator: { position: 'absolute', top: spacing.sm, right: spacing.sm },

@@ -1,5 +1,6 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { ItemTile } from '../../../components/ItemTile';
 import { CATEGORY_DETAILS } from '../../../constants/categories';
 import type { ItemSelection } from '../../../hooks/closet/useItemSelection';
@@ -16,6 +17,7 @@ interface ItemCardProps {
   subtitle: string;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
+  isDense: boolean;
   onToggle: (itemId: string) => void;
 }
 
@@ -23,6 +25,7 @@ const ItemCard = React.memo<ItemCardProps>(function ItemCard({
   item,
   subtitle,
   isSelected,
+  isDense,
   onToggle,
 }) {
   const navigation = useAppNavigation();
@@ -33,15 +36,22 @@ const ItemCard = React.memo<ItemCardProps>(function ItemCard({
     <GridCard
       title={item.name}
       subtitle={subtitle}
+      stateLabel={item.isFavorite ? 'Favourite' : undefined}
       isSelected={isSelected}
+      isDense={isDense}
       onPress={isSelected === undefined ? openItem : toggleItem}
       onLongPress={toggleItem}
     >
       <ItemTile
         category={item.category}
         imageUri={getFileUri(item.thumbnailPath)}
-        style={styles.tile}
+        style={isDense ? styles.denseTile : styles.tile}
       />
+      {item.isFavorite && isSelected === undefined && (
+        <View style={styles.favorite}>
+          <Icon name="heart" size={16} color="like" />
+        </View>
+      )}
     </GridCard>
   );
 });
@@ -50,6 +60,7 @@ interface ItemGridProps {
   items: Item[];
   selection: ItemSelection;
   scrollResetKey?: string;
+  isDense?: boolean;
   header?: React.ReactElement;
   footer?: React.ReactElement;
 }
@@ -70,6 +81,7 @@ export const ItemGrid: React.FC<ItemGridProps> = ({ items, selection, ...gridPro
               : CATEGORY_DETAILS[item.category].label
           }
           isSelected={selection.selectedIds?.has(item.id)}
+          isDense={gridProps.isDense ?? false}
           onToggle={selection.toggleItem}
         />
       )}
@@ -77,4 +89,8 @@ export const ItemGrid: React.FC<ItemGridProps> = ({ items, selection, ...gridPro
   );
 };
 
-const styles = StyleSheet.create({ tile: { aspectRatio: ITEM_TILE_ASPECT_RATIO } });
+const styles = StyleSheet.create({
+  tile: { aspectRatio: ITEM_TILE_ASPECT_RATIO },
+  denseTile: { aspectRatio: 1 },
+  favorite: { position: 'absolute', top: 8, right: 8 },
+});

@@ -4,12 +4,14 @@ import { useAddItemActions } from '../../../hooks/addItem/useAddItemActions';
 import type { ClosetItemList } from '../../../hooks/closet/useClosetLists';
 import type { ItemSelection } from '../../../hooks/closet/useItemSelection';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { usePreferences } from '../../../hooks/usePreferences';
 import { EMPTY_FILTER } from '../../../utils/closet/closetQuery';
 import { formatCount } from '../../../utils/format';
 import { LoadFailureState } from '../../components/LoadFailureState';
 import { ScrollableState } from '../../components/ScrollableState';
 import { UnreadableNotice } from '../../components/UnreadableNotice';
 import { GridSkeleton } from './GridSkeleton';
+import { ItemCountBar } from './ItemCountBar';
 import { ItemFilterChips } from './ItemFilterChips';
 import { ItemGrid } from './ItemGrid';
 import { NoMatchesState } from './NoMatchesState';
@@ -22,6 +24,7 @@ interface ItemsSegmentProps {
 export const ItemsSegment: React.FC<ItemsSegmentProps> = ({ itemList, selection }) => {
   const navigation = useAppNavigation();
   const { takePhotos, pickPhotos } = useAddItemActions();
+  const { isClosetDense } = usePreferences();
   const { loadState, allRecords, matchingRecords, archivedCount } = itemList;
 
   if (loadState.status === 'loading') return <GridSkeleton hasChips />;
@@ -62,12 +65,14 @@ export const ItemsSegment: React.FC<ItemsSegmentProps> = ({ itemList, selection 
     <>
       {notice}
       <ItemFilterChips itemList={itemList} />
+      <ItemCountBar matchingCount={matchingRecords.length} totalCount={allRecords.length} />
       {matchingRecords.length === 0 ? (
         <NoMatchesState onClearFilters={() => itemList.updateQuery(EMPTY_FILTER)} />
       ) : (
         <ItemGrid
           items={matchingRecords}
           selection={selection}
+          isDense={isClosetDense}
           scrollResetKey={itemList.scrollResetKey}
           footer={archiveLink}
         />

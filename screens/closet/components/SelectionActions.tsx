@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { useSetArchived } from '../../../hooks/closet/useItemActions';
 import type { ItemSelection } from '../../../hooks/closet/useItemSelection';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Item } from '../../../types/records';
 import { DeleteItemsSheet } from './DeleteItemsSheet';
 
@@ -16,6 +17,7 @@ export const SelectionActions: React.FC<SelectionActionsProps> = ({
   selection,
   isArchive = false,
 }) => {
+  const navigation = useAppNavigation();
   const { selectedItems, endSelection } = selection;
   const setArchived = useSetArchived(endSelection);
   // A copy, because the selection shrinks while its items are being deleted.
@@ -26,8 +28,16 @@ export const SelectionActions: React.FC<SelectionActionsProps> = ({
     <>
       <ButtonRow>
         <Button
+          label="Edit"
+          variant="secondary"
+          size="small"
+          isDisabled={isEmpty}
+          onPress={() =>
+            navigation.navigate('EditItems', { itemIds: selectedItems.map(({ id }) => id) })
+          }
+        />
+        <Button
           label={isArchive ? 'Restore' : 'Archive'}
-          icon={isArchive ? 'arrow-undo-outline' : 'archive-outline'}
           variant="secondary"
           size="small"
           isBusy={setArchived.isRunning}
@@ -36,7 +46,6 @@ export const SelectionActions: React.FC<SelectionActionsProps> = ({
         />
         <Button
           label="Delete"
-          icon="trash-outline"
           variant="destructive"
           size="small"
           isDisabled={isEmpty || setArchived.isRunning}

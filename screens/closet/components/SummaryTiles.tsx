@@ -41,9 +41,10 @@ const SummaryTile: React.FC<SummaryTileProps> = ({ value, label, illustration, t
 
 interface SummaryTilesProps {
   statistics: ClosetStatistics;
+  wornLabel: string;
 }
 
-export const SummaryTiles: React.FC<SummaryTilesProps> = ({ statistics }) => {
+export const SummaryTiles: React.FC<SummaryTilesProps> = ({ statistics, wornLabel }) => {
   const { itemCount, outfitCount, wornPercentage, streakDayCount } = statistics;
   return (
     <View style={styles.grid}>
@@ -61,7 +62,7 @@ export const SummaryTiles: React.FC<SummaryTilesProps> = ({ statistics }) => {
       />
       <SummaryTile
         value={`${wornPercentage}%`}
-        label="worn so far"
+        label={wornLabel}
         illustration="statistic-worn"
         tileColor="tilePink"
       />

@@ -18,6 +18,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useToast } from '../../../hooks/useToast';
 import { HEIGHT, WEIGHT, type UnitSystem } from '../../../utils/dressUp/measurements';
+import { useServices } from '../../../hooks/useServices';
 import { useThemedStyles } from '../../../utils/theme';
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { BodyTypePicker } from './BodyTypePicker';
@@ -41,7 +42,10 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
   const openJob = useOpenAiJob('navigate');
   const photoChoice = usePhotoChoice('face');
   const { avatar, avatarTraits, bodyShape: currentBodyShape } = useCurrentAvatar();
-  const [unitSystem, setUnitSystem] = useState<UnitSystem>('metric');
+  const { region } = useServices();
+  const [unitSystem, setUnitSystem] = useState<UnitSystem>(
+    region.getSettings().measurementSystem === 'us' ? 'imperial' : 'metric',
+  );
   const height = useMeasurementField(HEIGHT, currentBodyShape.heightCm, unitSystem);
   const weight = useMeasurementField(WEIGHT, currentBodyShape.weightKg, unitSystem);
   const [bodyType, setBodyType] = useState(currentBodyShape.bodyType);

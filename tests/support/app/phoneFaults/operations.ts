@@ -14,7 +14,7 @@ import {
 } from '../../../../stores/addItem/unsentPhotos';
 import { createAiJobProgressStore, createAiJobStore } from '../../../../stores/aiJobs/aiJobStores';
 import { startAiJob } from '../../../../stores/aiJobs/startAiJob';
-import { deleteItems, setItemsArchived, updateItem } from '../../../../stores/closet/editItems';
+import { deleteItems, setItemsArchived, updateItems } from '../../../../stores/closet/editItems';
 import { renameOutfit } from '../../../../stores/closet/renameOutfit';
 import { saveDayOutfit } from '../../../../stores/diary/editDayOutfits';
 import { editSnap } from '../../../../stores/diary/editSnap';
@@ -175,7 +175,7 @@ export const OPERATIONS: Operation[] = [
   },
   {
     name: 'edit an item',
-    run: ({ session }) => updateItem(session, 'tee', { notes: 'Cold wash' }),
+    run: ({ session }) => updateItems(session, ['tee'], { notes: 'Cold wash' }),
   },
   {
     name: 'archive items',

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getUserKeyPrefix } from '../services/storage/RecordRepository';
+import type { UserSession } from './UserSession';
+
+const preferencesSchema = z.object({
+  isClosetDense: z.boolean().default(false),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+interface PreferenceState extends Preferences {
+  isLoaded: boolean;
+}
+
+interface PreferenceStore extends StoreApi<PreferenceState> {
+  updatePreferences(changes: Partial<Preferences>): void;
+}
+
+/** The user's settings on this phone. They are not backed up, and a failed write is only reported. */
+export function createPreferenceStore(session: UserSession): PreferenceStore {
+  const { keyValueStore, reportError } = session.services;
+  const key = `${getUserKeyPrefix(session.user.uid)}cache/preferences`;
+  const store = createStore<PreferenceState>(() => ({
+    ...preferencesSchema.parse({}),
+    isLoaded: false,
+  }));
+
+  async function loadPreferences(): Promise<void> {
+    const [json] = await keyValueStore.readValues([key]);
+    if (json) store.setState(preferencesSchema.parse(JSON.parse(json)));
+  }
+
+  const loading = loadPreferences()
+    .catch(reportError)
+    .then(() => store.setState({ isLoaded: true }));
+
+  async function savePreferences(changes: Partial<Preferences>): Promise<void> {
+    await loading;
+    store.setState(changes);
+    await keyValueStore.writeValue(key, JSON.stringify(preferencesSchema.parse(store.getState())));
+  }
+
+  return {
+    ...store,
+    updatePreferences: (changes) => void savePreferences(changes).catch(reportError),
+  };
+}
