@@ -5,6 +5,10 @@ import type { UserSession } from './UserSession';
 
 const preferencesSchema = z.object({
   isClosetDense: z.boolean().default(false),
+  isGettingStartedDismissed: z.boolean().default(false),
+  /** When the last part of a backup last reached the share sheet. */
+  lastBackupAt: z.number().nullable().default(null),
+  backupPostponedAt: z.number().nullable().default(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -16,10 +20,14 @@ interface PreferenceStore extends StoreApi<PreferenceState> {
   updatePreferences(changes: Partial<Preferences>): void;
 }
 
+export function getPreferencesKey(uid: string): string {
+  return `${getUserKeyPrefix(uid)}cache/preferences`;
+}
+
 /** The user's settings on this phone. They are not backed up, and a failed write is only reported. */
 export function createPreferenceStore(session: UserSession): PreferenceStore {
   const { keyValueStore, reportError } = session.services;
-  const key = `${getUserKeyPrefix(session.user.uid)}cache/preferences`;
+  const key = getPreferencesKey(session.user.uid);
   const store = createStore<PreferenceState>(() => ({
     ...preferencesSchema.parse({}),
     isLoaded: false,

@@ -20,19 +20,23 @@ describe('getTodayDate', () => {
 });
 
 describe('listWeeks', () => {
+  it('starts a week on Sunday where the region does', () => {
+    expect(listWeeks('2027-02', 0)[0].slice(0, 2)).toEqual([null, '2027-02-01']);
+  });
+
   it('starts each week on Monday and leaves adjacent months empty', () => {
-    const weeks = listWeeks('2027-04');
+    const weeks = listWeeks('2027-04', 1);
 
     expect(weeks[0]).toEqual([null, null, null, ...listDates('2027-04', 4)]);
     expect(weeks.at(-1)).toEqual([...listDates('2027-04', 30).slice(25), null, null]);
   });
 
   it('puts 29 February 2028 on a Tuesday', () => {
-    expect(listWeeks('2028-02').at(-1)!.slice(0, 3)).toEqual(['2028-02-28', '2028-02-29', null]);
+    expect(listWeeks('2028-02', 1).at(-1)!.slice(0, 3)).toEqual(['2028-02-28', '2028-02-29', null]);
   });
 
   it('has exactly four weeks in February 2027', () => {
-    expect(listWeeks('2027-02').flat()).toEqual(listDates('2027-02', 28));
+    expect(listWeeks('2027-02', 1).flat()).toEqual(listDates('2027-02', 28));
   });
 
   it.each([
@@ -44,7 +48,7 @@ describe('listWeeks', () => {
   ])(
     'lists each day once when %s changes its clocks in %s',
     async (timeZone, month, dayCount, firstIndex) => {
-      const dates = await runInTimeZone(timeZone, () => listWeeks(month).flat());
+      const dates = await runInTimeZone(timeZone, () => listWeeks(month, 1).flat());
 
       expect(dates.slice(firstIndex, firstIndex + dayCount)).toEqual(listDates(month, dayCount));
     },

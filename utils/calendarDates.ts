@@ -45,10 +45,10 @@ export function addMonths(month: string, monthCount: number): string {
   return dayjs(month).add(monthCount, 'month').format(MONTH_FORMAT);
 }
 
-/** Lists the weeks of `month`, Monday first. A day of an adjacent month is null. */
-export function listWeeks(month: string): (string | null)[][] {
+/** Lists the weeks of `month` from `firstWeekday`, of which 0 is Sunday. A day of an adjacent month is null. */
+export function listWeeks(month: string, firstWeekday: number): (string | null)[][] {
   const firstDay = dayjs(month);
-  const leadingDayCount = (firstDay.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  const leadingDayCount = (firstDay.day() + DAYS_PER_WEEK - firstWeekday) % DAYS_PER_WEEK;
   const weekCount = Math.ceil((leadingDayCount + firstDay.daysInMonth()) / DAYS_PER_WEEK);
   return Array.from({ length: weekCount }, (_week, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) => {

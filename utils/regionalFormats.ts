@@ -11,7 +11,7 @@ function createConventions({ languageTag, uses24HourClock, currencyCode }: Regio
   // The app's text is English, so its digits are Latin in every region.
   const locale = `${languageTag.split('-u-')[0]}-u-ca-gregory-nu-latn`;
   const lastDayOfYear = new Intl.DateTimeFormat(locale, {
-    month: 'numeric',
+    month: 'long',
     day: 'numeric',
   }).format(new Date(2000, 11, 31));
   return {

@@ -6,6 +6,7 @@ import { createAvatarStore } from '../../stores/recordStores';
 import type { Avatar } from '../../types/records';
 import type { RestoreSummary } from '../../utils/account/describeRestore';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { usePreferences } from '../usePreferences';
 import { useItems, useOutfits, useRecords, useSnaps, useStickers } from '../useRecords';
 import { useSession } from '../useSession';
 import { useBackupTask, type BackupTask } from './useBackupTask';
@@ -29,6 +30,7 @@ interface BackupExport extends BackupTask<ExportedBackup> {
 /** Each `start` makes the next part, in place of the previous one. */
 export function useBackupExport(): BackupExport {
   const session = useSession();
+  const { updatePreferences } = usePreferences();
   const [sharedUri, setSharedUri] = useState<string | null>(null);
   const task = useBackupTask<ExportedBackup>((controls, previousPart) => {
     controls.onProgress(0);
@@ -37,6 +39,8 @@ export function useBackupExport(): BackupExport {
   const share = useAsyncAction(async (uri: string) => {
     await session.services.sharing.shareFile(uri, ZIP_MIME_TYPE);
     setSharedUri(uri);
+    const part = task.result?.part;
+    if (part && part.number === part.count) updatePreferences({ lastBackupAt: Date.now() });
   });
   return { ...task, share, hasShared: task.result?.uri === sharedUri };
 }
@@ -53,6 +57,7 @@ interface BackupRestore extends BackupTask<RestoreSummary> {
 export function useBackupRestore(): BackupRestore {
   const session = useSession();
   const { archiveFiles, reportError, sharing } = session.services;
+  const { updatePreferences } = usePreferences();
   const [avatarQuestion, setAvatarQuestion] = useState<AvatarQuestion | null>(null);
 
   const askForAvatar = (conflict: AvatarConflict, signal: AbortSignal): Promise<Avatar> =>
@@ -68,10 +73,12 @@ export function useBackupRestore(): BackupRestore {
     if (!file) return null;
     controls.onProgress(0);
     try {
-      return await restoreBackup(session, file.uri, {
+      const summary = await restoreBackup(session, file.uri, {
         ...controls,
         chooseAvatar: (conflict) => askForAvatar(conflict, controls.signal),
       });
+      updatePreferences({ backupPostponedAt: Date.now() });
+      return summary;
     } finally {
       await archiveFiles.deletePickedCopy(file.uri).catch(reportError);
     }

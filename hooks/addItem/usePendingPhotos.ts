@@ -3,7 +3,6 @@ import { createBatchPhotoStore } from '../../stores/addItem/batchStores';
 import type { BatchPhoto } from '../../types/aiJobRecords';
 import { listUnsentPhotos } from '../../utils/addItem/batchEntries';
 import { useAiJobs } from '../aiJobs/useAiJob';
-import { useLastDefined } from '../useLastDefined';
 import { useFileUri, useRecords } from '../useRecords';
 
 /** The photos that wait on Add Item. */
@@ -12,10 +11,12 @@ export function useUnsentPhotos(): BatchPhoto[] {
   return useMemo(() => listUnsentPhotos(records), [records]);
 }
 
-/** Follows the photo `id` from the batch into its job. Undefined if it could not be copied. */
-export function usePendingPhotoUri(id: string): string | undefined {
+/** Finds a photo in the batch or in its job. The URI is undefined if it could not be copied. */
+export function usePendingPhotoLookup(): (id: string) => string | undefined {
   const getFileUri = useFileUri();
   const owners = [...useAiJobs(), ...useRecords(createBatchPhotoStore).records];
-  const owner = useLastDefined(owners.find((record) => record.id === id));
-  return owner?.photoPath ? getFileUri(owner.photoPath) : undefined;
+  return (id) => {
+    const photoPath = owners.find((record) => record.id === id)?.photoPath;
+    return photoPath ? getFileUri(photoPath) : undefined;
+  };
 }

@@ -1,3 +1,4 @@
+import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import {
   discardUnsentPhotos,
   queueUnsentPhotos,
@@ -7,6 +8,7 @@ import {
 } from '../../stores/addItem/unsentPhotos';
 import type { Photo } from '../../types/media';
 import { useAiGate } from '../aiJobs/useAiGate';
+import { useAccount } from '../useAccount';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
@@ -18,9 +20,12 @@ interface SubmissionCallbacks {
   onStored: () => void;
 }
 
+/** 'aiIfSingle' sends one photo at once, and leaves several for the user to confirm their quote. */
+type Destination = 'ai' | 'aiIfSingle' | 'withoutAi';
+
 interface PhotoSubmission {
   /** Stores `newPhotos` beside the unsent ones, then sends all to AI or to Add without AI. */
-  submit: AsyncAction<[newPhotos: Photo[], destination: 'ai' | 'withoutAi']>;
+  submit: AsyncAction<[newPhotos: Photo[], destination: Destination]>;
   discard: AsyncAction<[onDiscarded: () => void]>;
 }
 
@@ -28,10 +33,13 @@ interface PhotoSubmission {
 export function usePhotoSubmission({ allowLeave, onStored }: SubmissionCallbacks): PhotoSubmission {
   const session = useSession();
   const navigation = useAppNavigation();
+  const { totalTokens } = useAccount();
   const checkAiAction = useAiGate();
 
-  const sendToAi = async (): Promise<void> => {
-    if (!(await checkAiAction('cutout'))) return;
+  const sendToAi = async (photoCount: number): Promise<void> => {
+    // A batch starts with tokens for one photo. Without them, the gate quotes all the photos.
+    const tokenCost = TOKENS_PER_IMAGE * (totalTokens < TOKENS_PER_IMAGE ? photoCount : 1);
+    if (!(await checkAiAction('cutout', { tokenCost, heldTokens: 0 }))) return;
     const photos = await readUnsentPhotos(session);
     const isSinglePhoto = photos.length === 1;
     await (isSinglePhoto ? sendUnsentPhoto(session, photos[0]) : queueUnsentPhotos(session));
@@ -43,12 +51,12 @@ export function usePhotoSubmission({ allowLeave, onStored }: SubmissionCallbacks
   };
 
   return {
-    submit: useAsyncAction(async (newPhotos: Photo[], destination: 'ai' | 'withoutAi') => {
+    submit: useAsyncAction(async (newPhotos: Photo[], destination: Destination) => {
       await storeUnsentPhotos(session, newPhotos);
       onStored();
-      if (destination === 'ai') return sendToAi();
-      const photos = await readUnsentPhotos(session);
-      navigation.navigate('AddWithoutAi', { photoIds: photos.map(({ id }) => id) });
+      const photoIds = (await readUnsentPhotos(session)).map(({ id }) => id);
+      if (destination === 'withoutAi') navigation.navigate('AddWithoutAi', { photoIds });
+      else if (destination === 'ai' || photoIds.length === 1) await sendToAi(photoIds.length);
     }, 'inline'),
     discard: useAsyncAction(async (onDiscarded: () => void) => {
       await discardUnsentPhotos(session);

@@ -5,7 +5,7 @@ import { pressControl } from '../../tests/support/app/renderApp';
 
 async function makeBackup() {
   await openSettings(createFullDevice());
-  await pressControl('Export all data');
+  await pressControl(/^Export all data/);
   await pressControl('Make a backup');
 }
 
@@ -32,7 +32,7 @@ it('makes a big backup part by part, and asks before leaving it incomplete', asy
   const paths = ['users/mia/items/tee.png', 'users/mia/items/jeans.png'];
   const files = paths.map((path) => ({ path, byteCount: 1.5e9 }));
   jest.spyOn(device.services.fileStore, 'listFiles').mockResolvedValue(files);
-  await pressControl('Export all data');
+  await pressControl(/^Export all data/);
   await pressControl('Make a backup');
   await pressControl('Save or share');
   await pressControl('Make part 2');
@@ -41,4 +41,15 @@ it('makes a big backup part by part, and asks before leaving it incomplete', asy
   await pressControl('Done');
 
   expect(await screen.findByText(/You’ve saved 1 of 2 parts/)).toBeOnTheScreen();
+});
+
+it('shows the date of the last backup in Settings', async () => {
+  await openSettings();
+  await pressControl(/No backup yet/);
+  await pressControl('Make a backup');
+
+  await pressControl('Save or share');
+  await pressControl('Done');
+
+  expect(await screen.findByText(/^Last backup \d+ \w+ \d{4}$/)).toBeOnTheScreen();
 });

@@ -6,6 +6,8 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { useAiConsentSwitch } from '../../hooks/account/useAiConsentSwitch';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePreferences } from '../../hooks/usePreferences';
+import { formatRegionalDate } from '../../utils/regionalFormats';
 import type { ScreenProps } from '../../types/navigation';
 import { DailyReminderRows } from '../diary/components/DailyReminderRows';
 import { AppearanceRow } from './components/AppearanceRow';
@@ -14,6 +16,7 @@ import { ProfileCard } from './components/ProfileCard';
 import { SignOutRow } from './components/SignOutRow';
 
 export const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
+  const { lastBackupAt } = usePreferences();
   const isOnline = useIsOnline();
   const aiConsent = useAiConsentSwitch();
   return (
@@ -46,6 +49,11 @@ export const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }
         <ListRow
           icon="download-outline"
           title="Export all data"
+          subtitle={
+            lastBackupAt === null
+              ? 'No backup yet'
+              : `Last backup ${formatRegionalDate(lastBackupAt, 'D MMM YYYY')}`
+          }
           onPress={() => navigation.navigate('ExportData')}
         />
         <ListRow

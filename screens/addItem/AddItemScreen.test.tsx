@@ -22,6 +22,16 @@ it('offers free tokens in place of a top-up while the storefront is unavailable'
   expect(await screen.findByRole('button', { name: 'Get free tokens' })).toBeOnTheScreen();
 });
 
+it('quotes several photos before it sends any', async () => {
+  const { device } = await openAddItem(['tee', 'tee', 'tee'], { account: { permanentTokens: 20 } });
+
+  await pressControl(/Pick photos/);
+
+  await screen.findByRole('button', { name: 'Find my clothes', busy: false });
+  expect(screen.getByText(/About 30 tokens.*Your 20 cover 2 items/)).toBeOnTheScreen();
+  expect(device.services.functions.listRequests(startAiJobCallable)).toEqual([]);
+});
+
 it('sends nothing when consent is cancelled, and keeps the photo', async () => {
   const { device } = await pickPhotos(['tee'], { account: { aiConsentVersion: null } });
 

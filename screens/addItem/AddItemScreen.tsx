@@ -49,7 +49,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
 
   const submitPhotos = useEffectEvent(submit.run);
   useEffect(() => {
-    if (newPhotos.length > 0) submitPhotos(newPhotos, 'ai');
+    if (newPhotos.length > 0) submitPhotos(newPhotos, 'aiIfSingle');
   }, [newPhotos]);
 
   const addWithoutAi = (photos: Photo[]): void => submit.run(photos, 'withoutAi');

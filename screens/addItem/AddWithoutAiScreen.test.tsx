@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { listItemNames, openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
 import { enterText, pressControl } from '../../tests/support/app/renderApp';
 
@@ -31,13 +31,24 @@ it('adds without AI while offline, without consent or tokens', async () => {
   await pressControl(/Add without AI/);
   await pressControl(/Pick from photos/);
 
-  await enterText('Name', 'Band tee');
-  await pressControl('Add and go to next');
-  await screen.findByText('Photo 2 of 2');
   await pressControl('Shoes', 'radio');
-  await pressControl('White', 'radio');
-  await pressControl('Add to closet');
+  await pressControl('Edit photo 1');
+  await enterText('Name', 'Band tee');
+  await pressControl('Done');
+  await pressControl('Add 2 items');
 
   await screen.findByText('2 items added');
-  expect(listItemNames(device)).toEqual(['Band tee', 'White shoes']);
+  expect(listItemNames(device)).toEqual(['Band tee', 'Shoes']);
+});
+
+it('leaves a skipped photo waiting', async () => {
+  const { device } = await openAddItem(['tee', 'tee']);
+  await pressControl(/Add without AI/);
+  await pressControl(/Pick from photos/);
+
+  await pressControl('Skip photo 2');
+  await pressControl('Add to closet');
+
+  await waitFor(() => expect(listItemNames(device)).toEqual(['Top']));
+  await waitFor(() => expect(device.listRecords('batchPhotos')).toHaveLength(1));
 });

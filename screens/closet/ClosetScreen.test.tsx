@@ -82,7 +82,7 @@ describe('editing a selection', () => {
     const device = await renderApp({ items });
     await pressControl('Organise');
     await pressControl('Select items');
-    await pressControl('Select all');
+    await pressControl('All');
     await pressControl('Edit');
     return device;
   }
@@ -151,10 +151,34 @@ it('deletes every item that matches the filter', async () => {
   await userEvent.longPress(await screen.findByRole('button', { name: /^Yellow tee/ }));
   await pressControl('Tops', 'radio');
   await pressControl('Select none');
-  await pressControl('Select all');
+  await pressControl('All');
 
   await pressControl('Delete');
   await pressControl('Delete item');
 
   await waitFor(() => expect(device.listRecords('items')).toEqual([JEANS]));
+});
+
+it('offers a restore while the closet is empty', async () => {
+  await renderApp();
+
+  await pressControl('New phone? Restore a backup');
+
+  expect(await screen.findByRole('heading', { name: /Restore/ })).toBeOnTheScreen();
+});
+
+it('hides Getting started when it is closed', async () => {
+  await renderApp();
+
+  await pressControl('Hide Getting started');
+
+  await waitFor(() => expect(screen.queryByText('Getting started')).not.toBeOnTheScreen());
+});
+
+it('postpones the backup reminder', async () => {
+  await renderApp({ items: [{ ...TEE, createdAt: 1 }] });
+
+  await pressControl('Next month');
+
+  await waitFor(() => expect(screen.queryByText('Time for a backup?')).not.toBeOnTheScreen());
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildItem, buildOutfit } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
@@ -95,5 +95,31 @@ describe('a film', () => {
 
     await screen.findByText('We couldn’t use this phone’s storage. Try again.');
     expect(device.listRecords('aiJobs')).toEqual([]);
+  });
+});
+
+describe('the microphone', () => {
+  async function openCamera(status: 'requestable' | 'denied') {
+    const device = createTestDevice();
+    device.services.permissions.statuses.microphone = status;
+    await launchApp(device);
+    await pressControl('Today', 'tab');
+    await pressControl('Open camera');
+    await screen.findByText('Tap for a photo, hold for a silent video');
+    return device.services.permissions;
+  }
+
+  it('is requested again after a grant for one time', async () => {
+    const { requestPermission } = await openCamera('requestable');
+
+    await waitFor(() => expect(requestPermission.mock.calls).toEqual([['microphone']]));
+  });
+
+  it('links to Settings when it is blocked', async () => {
+    const { openSettings } = await openCamera('denied');
+
+    await pressControl('Turn on sound in Settings');
+
+    expect(openSettings).toHaveBeenCalled();
   });
 });

@@ -1,15 +1,16 @@
 import React, { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Chip } from '../../components/Chip';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { useAiGate } from '../../hooks/aiJobs/useAiGate';
 import { useFilmOutfit } from '../../hooks/diary/useFilmOutfit';
 import { useOutfitOfDay } from '../../hooks/diary/useOutfitOfDay';
+import { useMicrophone } from '../../hooks/diary/useMicrophone';
 import { useSnapShutter } from '../../hooks/diary/useSnapShutter';
 import { useStartFilm } from '../../hooks/diary/useStartFilm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePermission } from '../../hooks/usePermission';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { useTodayDate } from '../../hooks/useTodayDate';
 import type { CameraHandle } from '../../services/Camera';
@@ -44,7 +45,7 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
   const todayDate = useTodayDate();
   const isOnline = useIsOnline();
   const checkAiAction = useAiGate();
-  const microphone = usePermission('microphone');
+  const microphone = useMicrophone();
   const { pickPhotos } = usePhotoSource();
   const { startFilm, isStarting } = useStartFilm();
   const outfitOfDay = useOutfitOfDay(chosenDate ?? todayDate);
@@ -94,9 +95,7 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
     ) : (
       <>
         <NormalShutter controls={shutter} isCameraReady={isCameraReady} />
-        {isCameraReady && microphone.status === 'undetermined' && (
-          <MicrophonePrompt requestPermission={microphone.requestPermission} />
-        )}
+        {isCameraReady && <MicrophonePrompt requestOnce={microphone.requestOnce} />}
       </>
     );
 
@@ -105,7 +104,11 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
       <CameraLayout
         cameraRef={cameraRef}
         purpose="snap your outfits"
-        hint={getHint(isFilmMode, shutter.isRecording, microphone.status === 'denied')}
+        hint={getHint(
+          isFilmMode,
+          shutter.isRecording,
+          microphone.status === 'denied' || microphone.status === 'requestable',
+        )}
         isCapturing={isBusy}
         isMuted={microphone.status !== 'granted'}
         overlay={shutter.isTakingPhoto && <ShutterFlash />}
@@ -122,6 +125,14 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
               onPress={openOutfitSheet}
             />
           </View>
+        )}
+        {!isFilmMode && microphone.status === 'denied' && (
+          <Chip
+            role="button"
+            icon="mic-off-outline"
+            label="Turn on sound in Settings"
+            onPress={microphone.openSettings}
+          />
         )}
         <SegmentedControl
           label="Camera mode"

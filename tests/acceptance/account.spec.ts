@@ -31,7 +31,7 @@ test('backup journey: export, delete all data, new account, restore', async ({
 }) => {
   const user = await openApp({ hasDemoData: true });
   await openSettings(page);
-  await pressButton(page, 'Export all data');
+  await pressButton(page, /^Export all data/);
   await pressButton(page, 'Make a backup');
   const backupPath = await saveBackup(page);
   const dataBefore = await readDeviceData(page, user.uid);

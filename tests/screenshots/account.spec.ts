@@ -64,7 +64,7 @@ test('account: settings', async ({ page, device, openApp }) => {
 test('account: export and restore', async ({ page, device, openApp, openSecondDevice, server }) => {
   await openApp({ hasDemoData: true });
   await openSettings(page);
-  await pressButton(page, 'Export all data');
+  await pressButton(page, /^Export all data/);
   await captureHeading(page, 'Take it all with you', 'export');
   const pendingRequest = page.waitForRequest('**/exportAccountData');
   await page.route('**/exportAccountData', () => undefined);
@@ -76,7 +76,7 @@ test('account: export and restore', async ({ page, device, openApp, openSecondDe
   await pressButton(page, 'Stop');
   await page.unroute('**/exportAccountData');
   await device.setOffline(true);
-  await pressButton(page, 'Export all data');
+  await pressButton(page, /^Export all data/);
   await pressButton(page, 'Make a backup');
   await captureHeading(page, 'Your backup is ready', 'export-ready-offline');
   await pressButton(page, 'Done');
@@ -103,7 +103,7 @@ test('account: two avatars, then a deletion on another phone', async ({
 }) => {
   const user = await openApp({ hasDemoData: true });
   await openSettings(page);
-  await pressButton(page, 'Export all data');
+  await pressButton(page, /^Export all data/);
   await pressButton(page, 'Make a backup');
   const entries = unzipSync(readFileSync(await saveBackup(page)));
   const editEntry = (name: string, edit: (value: any) => unknown) =>

@@ -126,12 +126,28 @@ test('add item: unreadable photos, then empty batch', async ({ page, device, ope
     CORRUPT_PHOTO,
     CORRUPT_PHOTO,
   ]);
+  await pressButton(page, 'Find my clothes');
   for (const photoNumber of [1, 2]) {
     await pressButton(page, `Photo ${photoNumber}: That photo won’t open`);
     await pressButton(page, 'Remove photo');
   }
   await expect(page.getByText('No photos are left in this batch.')).toBeVisible();
   await captureScreen(page, 'add-item-batch-empty');
+});
+
+test('add item: several photos', async ({ page, device, openApp }) => {
+  await openApp({ planTier: 'trial', planTokens: 20 });
+  await pressButton(page, 'Add item');
+  await device.pickFiles(page.getByRole('button', { name: 'Pick photos' }), [
+    TWO_GARMENTS,
+    FOUR_GARMENTS,
+    NO_GARMENT,
+  ]);
+  await expect(page.getByRole('button', { name: 'Find my clothes' })).toBeEnabled();
+  await captureScreen(page, 'add-item-quote');
+
+  await pressButton(page, /^Add without AI/);
+  await captureScreen(page, 'add-item-several-without-ai');
 });
 
 test('add item: offline', async ({ page, device, openApp }) => {

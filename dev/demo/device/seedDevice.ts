@@ -1,5 +1,6 @@
 import type { Services } from '../../../services/Services';
 import { getUserKeyPrefix } from '../../../services/storage/RecordRepository';
+import { getPreferencesKey } from '../../../stores/preferenceStore';
 import { seedAvatar } from './seedAvatar';
 import { seedItems } from './seedItems';
 import { seedOutfits } from './seedOutfits';
@@ -17,6 +18,8 @@ const DEVICE_SEED_STEPS: Record<string, DeviceSeedStep> = {
   snaps: seedSnaps,
   planner: seedPlanner,
   stickers: seedStickers,
+  preferences: ({ keyValueStore }, uid) =>
+    keyValueStore.writeValue(getPreferencesKey(uid), JSON.stringify({ lastBackupAt: Date.now() })),
 };
 
 /** Runs the steps that have not yet completed on this device for `uid`. */

@@ -3,6 +3,7 @@ import type { Services } from '../../../services/Services';
 import { ITEM_COLLECTION } from '../../../services/storage/collections';
 import { createRecordRepository } from '../../../services/storage/RecordRepository';
 import { createUserFiles } from '../../../services/storage/UserFiles';
+import type { Item } from '../../../types/records';
 import { DEMO_GARMENTS } from '../demoGarments';
 import { loadDemoAsset } from './loadDemoAsset';
 
@@ -19,6 +20,15 @@ const PRICES_BY_ID: Partial<Record<string, number>> = {
   'gold-pleated-skirt': 45,
   'striped-tee': 18,
   'white-trainers': 65,
+};
+
+const DETAILS_BY_ID: Partial<Record<string, Partial<Item>>> = {
+  'black-loafers': { tags: ['Work'], size: '38' },
+  'brown-boots': { tags: ['Weekend'], isFavorite: true },
+  'cherry-bomber': { tags: ['Going out', 'Weekend'], isFavorite: true, size: 'M' },
+  'lilac-hoodie': { tags: ['Cosy'] },
+  'red-cable-knit': { tags: ['Cosy'], isFavorite: true },
+  'white-shirt': { tags: ['Work'] },
 };
 
 export async function seedItems(services: Services, uid: string): Promise<void> {
@@ -46,6 +56,7 @@ export async function seedItems(services: Services, uid: string): Promise<void> 
         isCutOut: true,
         price: PRICES_BY_ID[garment.id] ?? null,
         isArchived: false,
+        ...DETAILS_BY_ID[garment.id],
         createdAt: dayjs().subtract(ageInDays, 'day').valueOf(),
       });
     }),

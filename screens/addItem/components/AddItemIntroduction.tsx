@@ -9,6 +9,8 @@ import { TokenAmount } from '../../../components/TokenAmount';
 import { SAMPLE_IMAGES } from '../../../constants/illustrations';
 import type { Theme } from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
+import { useCurrentAvatar } from '../../../hooks/useCurrentAvatar';
+import { describeBatchQuote } from '../../../utils/addItem/describeBatchQuote';
 import { formatTokenCount } from '../../../utils/format';
 import { useThemedStyles } from '../../../utils/theme';
 
@@ -28,7 +30,14 @@ interface AddItemIntroductionProps {
 /** What AI does with a photo, its cost, and the balance. */
 export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photoUris }) => {
   const styles = useThemedStyles(createStyles);
-  const { totalTokens } = useAccount();
+  const { account, totalTokens } = useAccount();
+  const { avatar } = useCurrentAvatar();
+  const spendsAvatarTokens =
+    account.planTier === 'trial' &&
+    !avatar &&
+    photoUris.length > 1 &&
+    totalTokens >= TOKENS_PER_IMAGE &&
+    totalTokens < (photoUris.length + 1) * TOKENS_PER_IMAGE;
   return (
     <Card color="aiTint" style={styles.card}>
       <View aria-hidden style={styles.pictures}>
@@ -60,8 +69,15 @@ export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photoU
         {getTitle(photoUris.length)}
       </AppText>
       <TokenAmount variant="footnote" color="textSecondary" style={styles.cost}>
-        {`${TOKENS_PER_IMAGE} tokens for each item you keep. You have ${formatTokenCount(totalTokens)}.`}
+        {photoUris.length > 1
+          ? describeBatchQuote(photoUris.length, totalTokens)
+          : `${TOKENS_PER_IMAGE} tokens for each item you keep. You have ${formatTokenCount(totalTokens)}.`}
       </TokenAmount>
+      {spendsAvatarTokens && (
+        <AppText variant="footnote" color="textSecondary" align="center">
+          That would leave nothing for your avatar. You can make it first.
+        </AppText>
+      )}
     </Card>
   );
 };

@@ -1,16 +1,14 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORIES } from '../../../common/category';
 import { ITEM_COLOR_NAMES, ITEM_COLORS } from '../../../common/itemColors';
 import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
 import { ColorSwatchPicker, type SwatchOption } from '../../../components/ColorSwatchPicker';
 import { TextField } from '../../../components/TextField';
-import { CATEGORY_DETAILS } from '../../../constants/categories';
 import type { Theme } from '../../../constants/theme';
 import { MAX_NAME_LENGTH } from '../../../types/records';
 import { getDefaultName, type ItemDetails } from '../../../utils/itemDetails';
 import { useThemedStyles } from '../../../utils/theme';
+import { CategoryChips } from './CategoryChips';
 
 const COLOR_OPTIONS: SwatchOption<string>[] = ITEM_COLOR_NAMES.map((name) => ({
   value: name,
@@ -36,20 +34,11 @@ export const ItemDetailsFields: React.FC<ItemDetailsFieldsProps> = ({ details, o
         returnKeyType="done"
         onChangeText={(name) => onChange({ name })}
       />
-      <View style={styles.field}>
-        <AppText variant="footnoteStrong">Category</AppText>
-        <View role="radiogroup" aria-label="Category" style={styles.chips}>
-          {CATEGORIES.map((category) => (
-            <Chip
-              key={category}
-              label={CATEGORY_DETAILS[category].label}
-              illustration={CATEGORY_DETAILS[category].illustration}
-              isSelected={category === details.category}
-              onPress={() => onChange({ category })}
-            />
-          ))}
-        </View>
-      </View>
+      <CategoryChips
+        label="Category"
+        value={details.category}
+        onChange={(category) => onChange({ category })}
+      />
       <View style={styles.field}>
         <AppText variant="footnoteStrong">
           {details.colour ? `Colour: ${details.colour}` : 'Colour'}
@@ -68,5 +57,4 @@ export const ItemDetailsFields: React.FC<ItemDetailsFieldsProps> = ({ details, o
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     field: { gap: spacing.xs },
-    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   });

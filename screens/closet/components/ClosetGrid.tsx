@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: GRID_GAP / 2 },
   denseContent: { paddingHorizontal: 16 - DENSE_GRID_GAP / 2, paddingBottom: 24 },
   denseCell: { padding: DENSE_GRID_GAP / 2 },
-  section: { padding: GRID_GAP / 2 },
+  section: { paddingHorizontal: GRID_GAP / 2 },
 });

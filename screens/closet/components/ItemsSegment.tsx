@@ -1,15 +1,17 @@
 import React from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { useAddItemActions } from '../../../hooks/addItem/useAddItemActions';
 import type { ClosetItemList } from '../../../hooks/closet/useClosetLists';
 import type { ItemSelection } from '../../../hooks/closet/useItemSelection';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { EMPTY_FILTER } from '../../../utils/closet/closetQuery';
 import { formatCount } from '../../../utils/format';
+import { GettingStartedCard } from '../../components/GettingStartedCard';
 import { LoadFailureState } from '../../components/LoadFailureState';
-import { ScrollableState } from '../../components/ScrollableState';
 import { UnreadableNotice } from '../../components/UnreadableNotice';
+import { BackupReminder } from './BackupReminder';
+import { EmptyCloset } from './EmptyCloset';
 import { GridSkeleton } from './GridSkeleton';
 import { ItemCountBar } from './ItemCountBar';
 import { ItemFilterChips } from './ItemFilterChips';
@@ -23,7 +25,6 @@ interface ItemsSegmentProps {
 
 export const ItemsSegment: React.FC<ItemsSegmentProps> = ({ itemList, selection }) => {
   const navigation = useAppNavigation();
-  const { takePhotos, pickPhotos } = useAddItemActions();
   const { isClosetDense } = usePreferences();
   const { loadState, allRecords, matchingRecords, archivedCount } = itemList;
 
@@ -32,6 +33,7 @@ export const ItemsSegment: React.FC<ItemsSegmentProps> = ({ itemList, selection 
     return <LoadFailureState subject="your closet" onRetry={loadState.reload} />;
   }
 
+  const isBrowsing = matchingRecords.length === allRecords.length;
   const notice = <UnreadableNotice unreadableCount={loadState.unreadableCount} recordName="item" />;
   const archiveLink =
     archivedCount > 0 && selection.selectedIds === null ? (
@@ -48,15 +50,7 @@ export const ItemsSegment: React.FC<ItemsSegmentProps> = ({ itemList, selection 
     return (
       <>
         {notice}
-        <ScrollableState
-          illustration="empty-closet"
-          title={isFirstItem ? 'Add your first item' : 'Add something new'}
-          message="Take a photo of something you love to wear. We’ll hang it up for you."
-        >
-          <Button label="Take a photo" icon="camera" onPress={takePhotos} />
-          <Button label="Pick from photos" variant="text" onPress={pickPhotos} />
-          {archiveLink}
-        </ScrollableState>
+        <EmptyCloset isFirstItem={isFirstItem} archiveLink={archiveLink} />
       </>
     );
   }
@@ -74,9 +68,19 @@ export const ItemsSegment: React.FC<ItemsSegmentProps> = ({ itemList, selection 
           selection={selection}
           isDense={isClosetDense}
           scrollResetKey={itemList.scrollResetKey}
+          header={
+            isBrowsing ? (
+              <>
+                <GettingStartedCard style={styles.card} />
+                <BackupReminder />
+              </>
+            ) : undefined
+          }
           footer={archiveLink}
         />
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({ card: { marginBottom: 6 } });

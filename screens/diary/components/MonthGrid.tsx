@@ -2,9 +2,10 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
+import { useServices } from '../../../hooks/useServices';
 import { listWeeks } from '../../../utils/calendarDates';
 
-const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 
 interface MonthGridProps {
   month: string;
@@ -20,36 +21,43 @@ export const MonthGrid: React.FC<MonthGridProps> = ({
   renderDay,
   renderWeekHeader,
   isFixedSize = false,
-}) => (
-  <View style={isFixedSize && styles.fill}>
-    <View aria-hidden style={[styles.week, styles.weekdays]}>
-      {WEEKDAY_INITIALS.map((initial, dayIndex) => (
-        <AppText
-          key={dayIndex}
-          variant="micro"
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={isFixedSize ? 1 : COMPACT_FONT_SCALE_LIMIT}
-          style={styles.fill}
-        >
-          {initial}
-        </AppText>
+}) => {
+  const { firstWeekday } = useServices().region.getSettings();
+  const initials = [
+    ...WEEKDAY_INITIALS.slice(firstWeekday),
+    ...WEEKDAY_INITIALS.slice(0, firstWeekday),
+  ];
+  return (
+    <View style={isFixedSize && styles.fill}>
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
+        {initials.map((initial, dayIndex) => (
+          <AppText
+            key={dayIndex}
+            variant="micro"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={isFixedSize ? 1 : COMPACT_FONT_SCALE_LIMIT}
+            style={styles.fill}
+          >
+            {initial}
+          </AppText>
+        ))}
+      </View>
+      {listWeeks(month, firstWeekday).map((dates, weekIndex) => (
+        <React.Fragment key={weekIndex}>
+          {renderWeekHeader?.(dates)}
+          <View style={[styles.week, isFixedSize && styles.fill]}>
+            {dates.map((date, dayIndex) => (
+              <View key={date ?? dayIndex} style={styles.fill}>
+                {date && renderDay(date)}
+              </View>
+            ))}
+          </View>
+        </React.Fragment>
       ))}
     </View>
-    {listWeeks(month).map((dates, weekIndex) => (
-      <React.Fragment key={weekIndex}>
-        {renderWeekHeader?.(dates)}
-        <View style={[styles.week, isFixedSize && styles.fill]}>
-          {dates.map((date, dayIndex) => (
-            <View key={date ?? dayIndex} style={styles.fill}>
-              {date && renderDay(date)}
-            </View>
-          ))}
-        </View>
-      </React.Fragment>
-    ))}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -6,6 +6,7 @@ import { useDayLooks, useDiaryLoadState } from '../../../hooks/diary/useDayLooks
 import { useStreak } from '../../../hooks/diary/useStreak';
 import { useTodayDate } from '../../../hooks/useTodayDate';
 import { useThemedStyles } from '../../../utils/theme';
+import { GettingStartedCard } from '../../components/GettingStartedCard';
 import { DaySheet } from './DaySheet';
 import { DiaryPlaceholder } from './DiaryPlaceholder';
 import { SuggestionCarousel } from './SuggestionCarousel';
@@ -44,6 +45,7 @@ export const TodayOverview: React.FC = () => {
       ) : (
         <SuggestionCarousel key={todayDate} todayDate={todayDate} dayLooks={dayLooks} />
       )}
+      <GettingStartedCard style={styles.card} />
       <UpcomingRows todayDate={todayDate} dayLooks={dayLooks} onOpenDay={setOpenDate} />
       {openDate && (
         <DaySheet date={openDate} dayLooks={dayLooks} onClose={() => setOpenDate(null)} />
@@ -55,5 +57,6 @@ export const TodayOverview: React.FC = () => {
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     overview: { gap: spacing.md },
+    card: { marginHorizontal: spacing.lg },
     placeholder: { paddingHorizontal: spacing.lg },
   });

@@ -18,6 +18,7 @@ export function readDemoPhoto(name: string) {
 export async function pickPhotosForAi(device: BrowserDevice, photos: (typeof CORRUPT_PHOTO)[]) {
   await pressButton(device.page, 'Add item');
   await device.pickFiles(device.page.getByRole('button', { name: 'Pick photos' }), photos);
+  if (photos.length > 1) await pressButton(device.page, 'Find my clothes');
 }
 
 /** Opens Add Item from a tab and picks the image at `sourcePath`, as a PNG with an alpha channel. */

@@ -1,3 +1,4 @@
+import { screen, userEvent } from '@testing-library/react-native';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './createTestDevice';
 import { installCutoutServer } from './fakeCutoutServer';
 import { addFakePhoto } from './fakeDevice';
@@ -13,9 +14,16 @@ export async function openAddItem(photoContents: string[], options?: TestDeviceO
   return { device, server, app };
 }
 
+async function confirmQuote() {
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Find my clothes', busy: false }),
+  );
+}
+
 export async function pickPhotos(photoContents: string[], options?: TestDeviceOptions) {
   const context = await openAddItem(photoContents, options);
   await pressControl(/Pick photos/);
+  if (photoContents.length > 1) await confirmQuote();
   return context;
 }
 
