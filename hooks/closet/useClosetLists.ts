@@ -8,9 +8,9 @@ import {
   sortRecords,
 } from '../../utils/closet/closetQuery';
 import { combineLoadStates, type LoadState } from '../combineLoadStates';
-import { useItemLookup, useItems, useOutfits, useSnaps } from '../useRecords';
+import { useItemLookup, useItems, useOutfits } from '../useRecords';
 import { useClosetQuery, type ClosetQueryState } from './useClosetQuery';
-import { useWearIndex } from './useWearIndex';
+import { useWearHistory, useWearIndex } from './useWearIndex';
 
 export interface ClosetList<Value> extends ClosetQueryState {
   loadState: LoadState;
@@ -25,9 +25,9 @@ export interface ClosetItemList extends ClosetList<Item> {
   countInAllCategories: number;
 }
 
-/** A card draws on all three collections, so a retry reloads each one that failed. */
+/** A card draws on the items, the outfits and the wears, so a retry reloads each one that failed. */
 function useSharedReload(loadState: LoadState): LoadState {
-  const { reload } = combineLoadStates([useItems(), useOutfits(), useSnaps()]);
+  const { reload } = combineLoadStates([useItems(), useOutfits(), useWearHistory().loadState]);
   return { ...loadState, reload };
 }
 

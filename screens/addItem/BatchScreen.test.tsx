@@ -1,6 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { startAiJobCallable } from '../../common/callables/aiJobs';
-import { listItemNames, openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
+import {
+  confirmQuote,
+  listItemNames,
+  openAddItem,
+  pickPhotos,
+} from '../../tests/support/app/addItemSteps';
 import { buildFailureSnapshot } from '../../tests/support/app/builders';
 import { pressControl } from '../../tests/support/app/renderApp';
 
@@ -31,6 +36,7 @@ it('retries all photos that the AI failed on with one tap', async () => {
   const { device, server } = await openAddItem(['tee', 'tee']);
   device.services.functions.handle(startAiJobCallable, () => buildFailureSnapshot('aiFailed'));
   await pressControl(/Pick photos/);
+  await confirmQuote();
   await screen.findByText(/2 photos didn’t work/);
   server.installHandlers();
 

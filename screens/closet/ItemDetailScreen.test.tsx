@@ -60,7 +60,7 @@ it('shows the cost per wear of a typed price', async () => {
 
   await editField('Price', '58,5');
 
-  expect(await screen.findByText('29.25')).toBeOnTheScreen();
+  expect(await screen.findByText('£29.25')).toBeOnTheScreen();
 });
 
 it('offers to retry an edit that was not saved', async () => {

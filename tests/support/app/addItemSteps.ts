@@ -14,7 +14,7 @@ export async function openAddItem(photoContents: string[], options?: TestDeviceO
   return { device, server, app };
 }
 
-async function confirmQuote() {
+export async function confirmQuote() {
   await userEvent.press(
     await screen.findByRole('button', { name: 'Find my clothes', busy: false }),
   );
