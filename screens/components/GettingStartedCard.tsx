@@ -145,5 +145,11 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     portrait: { justifyContent: 'flex-start' },
     nextTile: { borderColor: colors.primary },
-    check: { position: 'absolute', top: 2, right: 2 },
+    check: {
+      position: 'absolute',
+      top: 2,
+      right: 2,
+      borderRadius: radii.pill,
+      backgroundColor: colors.surface,
+    },
   });

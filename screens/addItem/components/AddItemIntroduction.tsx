@@ -68,11 +68,15 @@ export const AddItemIntroduction: React.FC<AddItemIntroductionProps> = ({ photoU
       <AppText role="heading" variant="headline" align="center">
         {getTitle(photoUris.length)}
       </AppText>
-      <TokenAmount variant="footnote" color="textSecondary" style={styles.cost}>
-        {photoUris.length > 1
-          ? describeBatchQuote(photoUris.length, totalTokens)
-          : `${TOKENS_PER_IMAGE} tokens for each item you keep. You have ${formatTokenCount(totalTokens)}.`}
-      </TokenAmount>
+      {photoUris.length > 1 ? (
+        <AppText variant="footnoteStrong" align="center">
+          {describeBatchQuote(photoUris.length, totalTokens)}
+        </AppText>
+      ) : (
+        <TokenAmount variant="footnote" color="textSecondary" style={styles.cost}>
+          {`${TOKENS_PER_IMAGE} tokens for each item you keep. You have ${formatTokenCount(totalTokens)}.`}
+        </TokenAmount>
+      )}
       {spendsAvatarTokens && (
         <AppText variant="footnote" color="textSecondary" align="center">
           That would leave nothing for your avatar. You can make it first.
