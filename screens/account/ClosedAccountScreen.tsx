@@ -28,7 +28,6 @@ export const ClosedAccountScreen: React.FC<ClosedAccountScreenProps> = ({ onSign
     <Screen isScrollable footer={onSignIn && <Button label="Sign in again" onPress={onSignIn} />}>
       <StateView
         isAlert
-        size="section"
         illustration="empty-closet"
         title={onSignIn ? 'You were signed out' : 'This account was deleted'}
         message={`${accountName} was deleted on another phone${onSignIn ? ', or its sign-in changed' : ''}. This phone still has its own copy of your closet and photos.`}

@@ -84,7 +84,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         icon="camera"
         tone="ai"
         title="Take a photo"
-        subtitle={hasPhotos ? 'Add another to these' : 'Laid flat, or while you wear it'}
+        subtitle={hasPhotos ? 'Add one more' : 'Laid flat, or while you wear it'}
         isDisabled={submit.isRunning}
         onPress={takePhotos}
       />
@@ -92,9 +92,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
         icon="images"
         tone="ai"
         title="Pick photos"
-        subtitle={
-          hasPhotos ? 'Add more to these' : `One, or up to ${MAX_BATCH_PHOTO_COUNT} at once`
-        }
+        subtitle={hasPhotos ? 'Add a few more' : `One, or up to ${MAX_BATCH_PHOTO_COUNT} at once`}
         isDisabled={submit.isRunning}
         onPress={pickPhotos}
       />

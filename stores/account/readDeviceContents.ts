@@ -11,6 +11,8 @@ import { listUserFiles } from './listUserFiles';
 
 /** Matches a JSON string that could be a file's path. */
 const QUOTED_PATH_PATTERN = /"[^"/\s]+\/[^"\s]+"/g;
+/** Touches get through between two reads, while a large closet is parsed. */
+const KEYS_PER_READ = 100;
 
 export interface DeviceRecord extends RecordVersion<StoredRecord> {
   /** Relative to the user's key prefix. */
@@ -28,19 +30,21 @@ export interface DeviceContents {
 }
 
 /** Work in progress can move a record between collections, so this reads until no key is new. */
-async function readValues({
-  services: { keyValueStore },
-  user,
-}: UserSession): Promise<Map<string, string>> {
+async function readValues(
+  { services: { keyValueStore }, user }: UserSession,
+  onValue: (relativeKey: string, json: string) => void,
+): Promise<void> {
   const prefix = getUserKeyPrefix(user.uid);
-  const valuesByKey = new Map<string, string>();
   const readKeys = new Set<string>();
   for (;;) {
-    const keys = (await keyValueStore.listKeys(prefix)).filter((key) => !readKeys.has(key));
-    if (keys.length === 0) return valuesByKey;
-    for (const [index, value] of (await keyValueStore.readValues(keys)).entries()) {
-      readKeys.add(keys[index]);
-      if (value !== null) valuesByKey.set(keys[index].slice(prefix.length), value);
+    const newKeys = (await keyValueStore.listKeys(prefix)).filter((key) => !readKeys.has(key));
+    if (newKeys.length === 0) return;
+    for (let offset = 0; offset < newKeys.length; offset += KEYS_PER_READ) {
+      const keys = newKeys.slice(offset, offset + KEYS_PER_READ);
+      for (const [index, json] of (await keyValueStore.readValues(keys)).entries()) {
+        readKeys.add(keys[index]);
+        if (json !== null) onValue(keys[index].slice(prefix.length), json);
+      }
     }
   }
 }
@@ -54,7 +58,7 @@ export async function readDeviceContents(session: UserSession): Promise<DeviceCo
   const contents: DeviceContents = { records: [], otherValues: {}, files: [], orphanPaths: [] };
   const namedPaths = new Set<string>();
   const protectedDirectoryNames = new Set<string>();
-  for (const [key, json] of await readValues(session)) {
+  await readValues(session, (key, json) => {
     for (const quotedPath of json.match(QUOTED_PATH_PATTERN) ?? [])
       namedPaths.add(quotedPath.slice(1, -1));
     const collection = BACKUP_COLLECTIONS.find(({ name }) => name === getDirectoryName(key));
@@ -65,7 +69,7 @@ export async function readDeviceContents(session: UserSession): Promise<DeviceCo
       contents.otherValues[key] = json;
       protectedDirectoryNames.add(collection?.directoryName ?? getDirectoryName(key));
     }
-  }
+  });
   for (const file of await listUserFiles(session)) {
     const hasOwner =
       namedPaths.has(file.path) || protectedDirectoryNames.has(getDirectoryName(file.path));
