@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { writeBackupArchive, type ExportedBackup } from '../../stores/account/writeBackupArchive';
 import type { AvatarConflict } from '../../stores/account/mergeCollections';
 import { restoreBackup } from '../../stores/account/restoreBackup';
+import { createDayOutfitStore, createTripStore } from '../../stores/plannerStores';
 import { createAvatarStore } from '../../stores/recordStores';
 import type { Avatar } from '../../types/records';
 import type { RestoreSummary } from '../../utils/account/describeRestore';
@@ -94,5 +95,7 @@ export function useRecordCounts(): Record<string, number> {
     avatars: useRecords(createAvatarStore).records.length,
     snaps: useSnaps().records.length,
     stickers: useStickers().records.length,
+    dayOutfits: useRecords(createDayOutfitStore).records.length,
+    trips: useRecords(createTripStore).records.length,
   };
 }

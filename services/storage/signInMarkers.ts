@@ -16,17 +16,21 @@ export function markSignIns(auth: AuthService, keyValueStore: KeyValueStore): Au
   const deleteMarker = (): Promise<void> =>
     keyValueStore.deleteKeys(markerKey ? [markerKey] : []).catch(ignoreError);
 
-  auth.watchUser((user) => {
-    const newKey = user && getUserKeyPrefix(user.uid) + MARKER_NAME;
-    if (newKey && newKey !== markerKey) {
-      void deleteMarker();
-      keyValueStore.writeValue(newKey, JSON.stringify(user)).catch(ignoreError);
-    }
-    markerKey = newKey;
-  });
+  const firstEvent = new Promise<void>((resolve) =>
+    auth.watchUser((user) => {
+      const newKey = user && getUserKeyPrefix(user.uid) + MARKER_NAME;
+      if (newKey && newKey !== markerKey) {
+        void deleteMarker();
+        keyValueStore.writeValue(newKey, JSON.stringify(user)).catch(ignoreError);
+      }
+      markerKey = newKey;
+      resolve();
+    }),
+  );
   return {
     ...auth,
     async signOut() {
+      await firstEvent;
       await deleteMarker();
       await auth.signOut();
     },

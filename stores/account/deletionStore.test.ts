@@ -47,6 +47,16 @@ it('erases the records, files and exports, and signs out', async () => {
   expect(device.services.auth.signOut).toHaveBeenCalled();
 });
 
+it('deletes the account on a full disk', async () => {
+  const device = createFullDevice();
+  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.disk.isFull = true;
+
+  await (await launchStore(device)).deleteAccount('mia');
+
+  expect(readDisk(device)).toEqual(EMPTY_DISK);
+});
+
 it('erases the cached copies of photos', async () => {
   const device = createFullDevice();
   device.services.functions.handle(deleteAccountCallable, () => ({}));

@@ -9,6 +9,7 @@ import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { getUserDirectoryPath } from '../../services/storage/UserFiles';
 import type { Unsubscribe } from '../../types/subscription';
 import { createTaskQueue } from '../../utils/createTaskQueue';
+import { ignoreDiskFull } from '../../utils/ignoreDiskFull';
 import { assertOnline, isOutcomeUnknown } from '../connection';
 
 /** A marker is this prefix and a uid. Its value is `CONFIRMED`, or the request's time and ID. */
@@ -94,7 +95,10 @@ export function createDeletionStore(services: Services): DeletionStore {
     // An earlier request whose reply was lost may have been accepted, so its ID is kept.
     const [marker] = await keyValueStore.readValues([MARKER_PREFIX + uid]);
     const { requestId = services.createId() } = parseMarker(marker);
-    await keyValueStore.writeValue(MARKER_PREFIX + uid, `${Date.now()} ${requestId}`);
+    // Without the marker, an interrupted deletion ends like one from another phone.
+    await keyValueStore
+      .writeValue(MARKER_PREFIX + uid, `${Date.now()} ${requestId}`)
+      .catch(ignoreDiskFull);
     store.setState(({ pendingUids }) => ({ pendingUids: [...pendingUids, uid] }));
     try {
       await functions.callFunction(deleteAccountCallable, { requestId, appleAuthorization });

@@ -1,7 +1,7 @@
-import { getErrorCode } from '../../common/errors';
 import type { Item } from '../../types/records';
 import { applyItemChanges, type ItemChanges } from '../../utils/closet/applyItemChanges';
 import { listOutfitsWithItems } from '../../utils/closet/closetQuery';
+import { ignoreDiskFull } from '../../utils/ignoreDiskFull';
 import { createItemStore, createOutfitStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
 
@@ -43,9 +43,6 @@ export async function deleteItems(session: UserSession, itemIds: string[]): Prom
       .updateRecord(outfitId, (outfit) => ({
         itemIds: outfit.itemIds.filter((id) => !deletedIds.has(id)),
       }))
-      .catch((error: unknown) => {
-        // Deleting needs no free space.
-        if (getErrorCode(error) !== 'diskFull') throw error;
-      });
+      .catch(ignoreDiskFull);
   }
 }

@@ -18,7 +18,7 @@ import { deleteItems, setItemsArchived, updateItems } from '../../../../stores/c
 import { renameOutfit } from '../../../../stores/closet/renameOutfit';
 import { saveDayOutfit } from '../../../../stores/diary/editDayOutfits';
 import { editSnap } from '../../../../stores/diary/editSnap';
-import { togglePacked } from '../../../../stores/diary/editTrips';
+import { saveTrip, togglePacked } from '../../../../stores/diary/editTrips';
 import { saveCaptureSnap, saveFilmSnap } from '../../../../stores/diary/saveSnaps';
 import { keepAvatar } from '../../../../stores/dressUp/avatarJobs';
 import {
@@ -44,6 +44,7 @@ import {
 } from '../builders';
 import type { TestDevice } from '../createTestDevice';
 import { addFakePhoto } from '../fakeDevice';
+import { buildTrip } from '../plannerBuilders';
 
 export interface OperationContext {
   device: TestDevice;
@@ -59,6 +60,8 @@ export interface Operation {
   run: (context: OperationContext) => Promise<unknown>;
   /** The operation must succeed on a full disk. */
   needsNoSpace?: boolean;
+  /** On a full disk other records keep the deleted ID, which their readers skip. */
+  leavesReferences?: boolean;
   /** A kill after this many steps must not stop the operation from finishing by itself. */
   commitStepCount?: number;
 }
@@ -187,6 +190,7 @@ export const OPERATIONS: Operation[] = [
   },
   {
     name: 'delete an item of an outfit',
+    leavesReferences: true,
     needsNoSpace: true,
     run: ({ session }) => deleteItems(session, ['tee']),
   },
@@ -262,6 +266,7 @@ export const OPERATIONS: Operation[] = [
     name: 'save a received sticker',
     run: ({ device, session }) => saveReceivedSticker(session, addFakePhoto(device.disk).uri),
   },
+  { name: 'save a trip', run: ({ session }) => saveTrip(session, 'new-trip', buildTrip()) },
   { name: 'export a backup', run: ({ session }) => writeBackupArchive(session, createControls()) },
   {
     name: 'restore a backup',
