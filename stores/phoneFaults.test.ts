@@ -9,6 +9,7 @@ import { serveVisibility } from '../tests/support/app/fakeSocialServer';
 import { launchWithFault, type Fault } from '../tests/support/app/phoneFaults/launchWithFault';
 import { OPERATIONS } from '../tests/support/app/phoneFaults/operations';
 import { BACKUP_COLLECTIONS, listRecordPaths } from './account/backupCollections';
+import { REMINDER_SETTING_COLLECTION } from './plannerStores';
 import { createSharingAttemptStore } from './social/sharingStores';
 
 const SEED = 20_270_111;
@@ -33,6 +34,9 @@ function createWorld() {
   const device = createFullDevice({
     snaps: [buildSnap({ id: 'private' }), buildSnap({ id: 'shared', ...sharing })],
   });
+  device.addRecords(REMINDER_SETTING_COLLECTION, [
+    { id: 'daily', isEnabled: false, time: '08:00' },
+  ]);
   let idCount = 0;
   device.services.createId = () => `id${++idCount}x`;
   const snapServer = serveVisibility(device);
@@ -158,6 +162,8 @@ it.each(scenarios)(
       faultOutcome,
     } = await runScenario(scenario, null);
     expect(faultOutcome.isAcknowledged).toBe(true);
+    // A new collection needs a record in `createWorld`.
+    expect(totalStepCount).toBeGreaterThan(0);
 
     for (const kind of ['kill', 'diskFull'] as const) {
       for (let stepCount = 0; stepCount < totalStepCount; stepCount += 1) {

@@ -129,17 +129,17 @@ async function pickBackup({ device }: OperationContext) {
   device.disk.externalFiles.set(PICKED_URI, await exportBytes(oldDevice));
 }
 
-/** Deleting every record, for each collection that backups hold. */
-const COLLECTION_OPERATIONS = BACKUP_COLLECTIONS.filter(({ name }) => name !== 'snaps').map(
-  ({ name, createStore }): Operation => ({
-    name: `delete the ${name}`,
-    needsNoSpace: true,
-    async run({ session }) {
-      const store = session.getStore(createStore);
-      await store.deleteRecords((await store.readVersions()).map(({ record }) => record.id));
-    },
-  }),
-);
+/** Deleting the records of each collection. Pending work and sharing have their own operations. */
+const COLLECTION_OPERATIONS = BACKUP_COLLECTIONS.filter(
+  ({ name, isPendingWork }) => !isPendingWork && !['snaps', 'visibilityChanges'].includes(name),
+).map(({ name, createStore }): Operation => ({
+  name: `delete the ${name}`,
+  needsNoSpace: true,
+  async run({ session }) {
+    const store = session.getStore(createStore);
+    await store.deleteRecords((await store.readVersions()).map(({ record }) => record.id));
+  },
+}));
 
 export const OPERATIONS: Operation[] = [
   ...COLLECTION_OPERATIONS,
