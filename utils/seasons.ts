@@ -23,7 +23,7 @@ const SEASONS_BY_SILHOUETTE: Partial<Record<Silhouette, Season[]>> = {
   sweater: COOL_SEASONS,
   vNeckSweater: COOL_SEASONS,
   turtleneck: COLD_SEASONS,
-  gilet: COOL_SEASONS,
+  gilet: ['spring', 'autumn'],
   kneeBoot: COLD_SEASONS,
   bucketHat: WARM_SEASONS,
   brimmedHat: MILD_SEASONS,

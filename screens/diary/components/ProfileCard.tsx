@@ -29,8 +29,8 @@ const StrongText: React.FC<{ children: string }> = ({ children }) => (
   </AppText>
 );
 
-function describeToday(look: DayLook | undefined): string {
-  if (!look) return 'No outfit yet today';
+function describeToday(look: DayLook | undefined, hasStreak: boolean): string {
+  if (!look) return hasStreak ? 'No outfit yet today' : 'Log a day to start a streak';
   return `${look.status === 'worn' ? 'Wearing' : 'Planned:'} ${getLookName(look)}`;
 }
 
@@ -87,7 +87,7 @@ export const ProfileCard: React.FC<{ look: DayLook | undefined }> = ({ look }) =
             {streakDayCount > 0 && (
               <StrongText>{`${formatCount(streakDayCount, 'day')} · `}</StrongText>
             )}
-            {describeToday(look)}
+            {describeToday(look, streakDayCount > 0)}
           </StreakLabel>
           <PressableScale
             aria-label={`Plan and Tokens: ${planTokens} plan, ${permanentTokens} permanent`}

@@ -133,7 +133,8 @@ function completeDraft(
   let draft = addGarment(base, shortlists.shoes, usedItems, Infinity);
   if (!isWarmEnough) draft = addGarment(draft, shortlists.outer, usedItems, outerClashLimit);
   draft = addGarment(draft, shortlists.bag, usedItems, 1);
-  return hasAccessory ? addGarment(draft, shortlists.accessory, usedItems, 1) : draft;
+  const accessories = shortlists.accessory.filter(({ item }) => !usedItems.includes(item));
+  return hasAccessory ? addGarment(draft, accessories, usedItems, 1) : draft;
 }
 
 /**

@@ -13,7 +13,7 @@ export interface GarmentProfile {
   lightness: number;
   /** False when the main color is a neutral. */
   isColorful: boolean;
-  /** The main color and the colors of a bold pattern, without the neutrals. */
+  /** The main color and those of any pattern except a graphic, without the neutrals. */
   accentColors: Oklch[];
   pattern: 'none' | 'subtle' | 'bold';
   style: 'sporty' | 'casual' | 'smart';
@@ -85,19 +85,19 @@ function getWarmth(silhouette: Silhouette): GarmentProfile['warmth'] {
 export function createGarmentProfile(item: Item): GarmentProfile {
   const { appearance, hiddenPattern } = getPixelLook(item);
   const silhouette = identifyType(item) ?? appearance.silhouette;
-  const mainColor = parseOklch(appearance.baseColor);
-  const isDenim =
-    item.colour === 'Blue' && (silhouette === 'jeans' || mainColor.c < MAX_DENIM_CHROMA);
-  const isColorful =
-    item.colour === null
-      ? mainColor.c >= MIN_ACCENT_CHROMA
-      : !isDenim && !NEUTRAL_COLOR_NAMES.includes(item.colour);
   // A pattern that is hidden on the avatar is still on the real garment.
   const pattern = supportsPattern(item.category)
     ? (appearance.pattern ?? hiddenPattern)
     : undefined;
-  const patternStrength = getPatternStrength(pattern);
-  const patternColors = pattern && patternStrength === 'bold' ? pattern.colors.map(parseOklch) : [];
+  const mainColor = parseOklch(appearance.baseColor);
+  const isDenim =
+    item.colour === 'Blue' &&
+    (silhouette === 'jeans' || (!pattern && mainColor.c < MAX_DENIM_CHROMA));
+  const isColorful =
+    item.colour === null
+      ? mainColor.c >= MIN_ACCENT_CHROMA
+      : !isDenim && !NEUTRAL_COLOR_NAMES.includes(item.colour);
+  const patternColors = pattern && pattern.kind !== 'graphic' ? pattern.colors.map(parseOklch) : [];
 
   return {
     item,
@@ -108,7 +108,7 @@ export function createGarmentProfile(item: Item): GarmentProfile {
       ...(isColorful || (!isDenim && mainColor.c >= MIN_VIVID_CHROMA) ? [mainColor] : []),
       ...patternColors.filter(({ c }) => c >= MIN_ACCENT_CHROMA),
     ],
-    pattern: patternStrength,
+    pattern: getPatternStrength(pattern),
     style: getStyle(silhouette),
     warmth: getWarmth(silhouette),
   };

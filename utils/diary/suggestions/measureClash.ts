@@ -14,6 +14,7 @@ const MAX_DARK_LIGHTNESS = 0.36;
 
 const BULKY_TOPS: Silhouette[] = ['hoodie', 'knit'];
 const FITTED_OUTERS: Silhouette[] = ['cardigan', 'blazer', 'zipJacket'];
+const SPORTSWEAR: Silhouette[] = ['zipJacket', 'gilet', 'cap', 'bucketHat', 'backpack'];
 const TIES: Silhouette[] = ['tie', 'bowTie'];
 
 type ClashRule = (first: GarmentProfile, second: GarmentProfile) => number;
@@ -28,7 +29,9 @@ const measureAccentClash: ClashRule = (first, second) => {
   const hueDistances = first.accentColors.flatMap((firstColor) =>
     second.accentColors.map((secondColor) => getHueDistance(firstColor, secondColor)),
   );
-  if (hueDistances.length === 0) return 0;
+  // The colors of a busy fabric are measured least reliably, so a neutral is the safer partner.
+  if (hueDistances.length === 0)
+    return first.pattern === 'bold' && second.isColorful ? SLIGHT_CLASH : 0;
   if (Math.min(...hueDistances) > MAX_TONAL_HUE_DISTANCE) return SEVERE_CLASH;
   // A pattern that repeats a color is a match, but two large areas of nearly one color compete.
   return first.isColorful && second.isColorful ? MODERATE_CLASH : 0;
@@ -46,6 +49,9 @@ const measureFlatness: ClashRule = (first, second) => {
 
 const measureStyleClash: ClashRule = (first, second) =>
   first.style === 'sporty' && second.style === 'smart' ? MODERATE_CLASH : 0;
+
+const measureDressClash: ClashRule = (first, second) =>
+  first.item.category === 'dress' && SPORTSWEAR.includes(second.silhouette) ? SLIGHT_CLASH : 0;
 
 const measureWarmthClash: ClashRule = (first, second) =>
   first.warmth === 'light' && second.warmth === 'warm' ? SEVERE_CLASH : 0;
@@ -67,6 +73,7 @@ const CLASH_RULES = [
   measureAccentClash,
   measureFlatness,
   measureStyleClash,
+  measureDressClash,
   measureWarmthClash,
   measureLayerClash,
   measureCollarClash,

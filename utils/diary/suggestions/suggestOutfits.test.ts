@@ -80,6 +80,18 @@ it('keeps clashing colors apart', () => {
   expect(listNames([redKnit, greenSkirt, jeans])).toEqual([['Red knit', 'Blue jeans']]);
 });
 
+it('counts the colored panel of a neutral jacket', () => {
+  const jacket = buildGarment('outer', 'Black', 'jacket', {
+    kind: 'blocks',
+    colors: [ITEM_COLORS.Blue],
+  });
+  const yellowTee = buildGarment('top', 'Yellow', 'tee');
+
+  expect(listNames([yellowTee, jeans, jacket], { season: 'spring' })).toEqual([
+    ['Yellow tee', 'Blue jeans'],
+  ]);
+});
+
 it('keeps two patterns apart', () => {
   const stripedKnit = buildGarment('top', 'White', 'knit', STRIPES);
   const stripedSkirt = buildGarment('bottom', 'Grey', 'skirt', STRIPES);
