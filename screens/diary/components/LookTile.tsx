@@ -19,10 +19,10 @@ interface LookTileProps {
 
 export const LookTile: React.FC<LookTileProps> = ({ look, scale, isCollage = false, style }) => {
   const { colors, radii } = useTheme();
-  const sprite = <LookSprite isDeferred look={look} scale={scale} />;
+  const sprite = <LookSprite isDeferred look={look} scale={scale} style={styles.sprite} />;
   if (!look.outfit?.spriteConfig) {
     return (
-      <SketchPaper style={style}>
+      <SketchPaper style={[styles.tile, style]}>
         {isCollage ? <OutfitCollage items={look.items} style={styles.collage} /> : sprite}
       </SketchPaper>
     );
@@ -36,6 +36,8 @@ export const LookTile: React.FC<LookTileProps> = ({ look, scale, isCollage = fal
 };
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  tile: { alignItems: 'center', justifyContent: 'flex-start', overflow: 'hidden' },
+  // Automatic margins centre a sprite that fits, and crop the feet of one that does not.
+  sprite: { marginVertical: 'auto' },
   collage: { position: 'absolute', inset: 6 },
 });

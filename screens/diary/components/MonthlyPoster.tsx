@@ -24,10 +24,16 @@ export const MonthlyPoster: React.FC<MonthlyPosterProps> = ({ ref, month, handle
   <ThemeProvider colorScheme="light">
     <View ref={ref} collapsable={false} style={styles.poster}>
       <View style={[styles.line, styles.titleBand]}>
-        <AppText variant="title" maxFontSizeMultiplier={1}>
+        <AppText variant="title" maxFontSizeMultiplier={1} style={styles.fill}>
           {formatMonth(month)}
         </AppText>
-        <AppText variant="footnoteStrong" color="primaryText" maxFontSizeMultiplier={1}>
+        <AppText
+          variant="footnoteStrong"
+          color="primaryText"
+          align="right"
+          maxFontSizeMultiplier={1}
+          style={styles.dayCount}
+        >
           {formatCount(days.size, 'day')}
         </AppText>
       </View>
@@ -39,12 +45,7 @@ export const MonthlyPoster: React.FC<MonthlyPosterProps> = ({ ref, month, handle
         )}
       />
       <View style={styles.line}>
-        <AppText
-          variant="caption"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1}
-          style={styles.handle}
-        >
+        <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.fill}>
           {`@${handle}`}
         </AppText>
         <Wordmark fontSize={18} />
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     backgroundColor: colors.tilePink,
   },
-  handle: { flexShrink: 1 },
+  fill: { flex: 1 },
+  dayCount: { minWidth: 64 },
 });

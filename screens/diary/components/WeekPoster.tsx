@@ -67,7 +67,7 @@ export const WeekPoster: React.FC<WeekPosterProps> = ({ subtitle, looks, pointsP
         <Text
           allowFontScaling={false}
           numberOfLines={2}
-          style={[styles.text, { fontSize: 7 * scale }]}
+          style={[styles.text, styles.subtitle, { fontSize: 7 * scale }]}
         >
           {subtitle}
         </Text>
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
   line: { position: 'absolute', right: 0, left: 0, flexDirection: 'row', justifyContent: 'center' },
   cell: { alignItems: 'center' },
   text: { color: INK_COLOR, fontWeight: '700', textAlign: 'center' },
+  subtitle: { flex: 1 },
   dayLabel: { justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.surface },
   wordmark: { color: WORDMARK_COLOR, fontFamily: WORDMARK_FONT_FAMILY },
 });

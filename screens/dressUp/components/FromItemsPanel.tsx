@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { InlineMessage } from '../../../components/InlineMessage';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import { useIsWindowShort } from '../../../components/useIsWindowShort';
 import type { OutfitDraft } from '../../../hooks/dressUp/useOutfitDraft';
 import type { OutfitSlots } from '../../../hooks/dressUp/useOutfitSlots';
 import { useShuffle } from '../../../hooks/dressUp/useShuffle';
@@ -20,6 +22,19 @@ export const FromItemsPanel: React.FC<FromItemsPanelProps> = ({ slots, draft }) 
   const { avatar } = useCurrentAvatar();
   const shuffle = useShuffle(slots);
   const { editedOutfit, detachOutfit } = draft;
+  const isWindowShort = useIsWindowShort();
+  // Above the stage, the invitation would then push the rail off the screen.
+  const isSpaceShort = useIsTextLarge() || isWindowShort;
+
+  const avatarInvitation = !editedOutfit && !avatar && (
+    <InlineMessage
+      tone="info"
+      icon="sparkles"
+      message="Not you yet?"
+      action={{ label: 'Make it you', onPress: () => navigation.navigate('AvatarBuilder') }}
+      style={styles.message}
+    />
+  );
 
   return (
     <>
@@ -32,21 +47,14 @@ export const FromItemsPanel: React.FC<FromItemsPanelProps> = ({ slots, draft }) 
           style={styles.message}
         />
       )}
-      {!editedOutfit && !avatar && (
-        <InlineMessage
-          tone="info"
-          icon="sparkles"
-          message="Not you yet?"
-          action={{ label: 'Make it you', onPress: () => navigation.navigate('AvatarBuilder') }}
-          style={styles.message}
-        />
-      )}
+      {!isSpaceShort && avatarInvitation}
       <OutfitComposer
         slots={slots}
         isPaused={!isFocused}
         onShuffle={shuffle}
         onAddItem={() => navigation.navigate('AddItem')}
       />
+      {isSpaceShort && avatarInvitation}
     </>
   );
 };

@@ -86,7 +86,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     panel: {
       flexGrow: 1,
       minHeight: 228,
-      maxHeight: 480,
+      maxHeight: 560,
       padding: spacing.sm,
       gap: spacing.sm,
       overflow: 'hidden',

@@ -20,7 +20,7 @@ interface RailTileProps {
 export const RailTile: React.FC<RailTileProps> = ({ item, size, isWorn, onPress, lock }) => {
   const getFileUri = useFileUri();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { height: size }]}>
       <SelectableTile
         hasCheckMark
         role={item.category === 'accessory' ? 'checkbox' : 'radio'}
