@@ -38,7 +38,7 @@ function createWorld() {
     { id: 'daily', isEnabled: false, time: '08:00' },
   ]);
   let idCount = 0;
-  device.services.createId = () => `id${++idCount}x`;
+  device.services.createId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
   const snapServer = serveVisibility(device);
   snapServer.setSnap('shared');
   return {
@@ -141,6 +141,8 @@ function expectConsistent(state: State, stateBefore: State, finalState: State) {
   );
   expect([stateBefore.sharedIds, finalState.sharedIds]).toContainEqual(state.sharedIds);
 
+  const phases = state.records.aiJobs.map(({ phase }) => phase);
+  expect(phases.filter((phase) => phase === 'running' || phase === 'settling')).toEqual([]);
   const paidItems = state.records.items.filter(({ id }) => /-\d$/.test(id));
   const heldJobs = state.records.aiJobs.filter(({ phase }) => phase === 'awaitingSelection');
   expect(state.balance).toBe(100 - 10 * (paidItems.length + heldJobs.length));

@@ -66,6 +66,7 @@ export interface Operation {
   commitStepCount?: number;
 }
 
+const JOB_ID = '11111111-1111-4111-8111-111111111111';
 const SNAP_DRAFT = {
   id: 'new-snap',
   date: '2027-01-10',
@@ -102,7 +103,7 @@ async function keepBatch({ session }: OperationContext) {
   await keepBatchItems(session, jobs);
 }
 
-/** Starts the job 'job', which the server answers with a picture. */
+/** Starts the job `JOB_ID`, which the server answers with a picture. */
 function startPictureJob({ device, session }: OperationContext, kind: 'avatar' | 'dressUp') {
   device.services.functions.handle(startAiJobCallable, () =>
     buildResultSnapshot({ ...DRESS_UP_RESULT, kind }),
@@ -114,11 +115,11 @@ function startPictureJob({ device, session }: OperationContext, kind: 'avatar' |
   return startAiJob(
     session,
     { context, photoUri: addFakePhoto(device.disk, kind).uri },
-    { id: 'job' },
+    { id: JOB_ID },
   );
 }
 
-const findJob = (session: UserSession) => session.getStore(createAiJobStore).findRecord('job')!;
+const findJob = (session: UserSession) => session.getStore(createAiJobStore).findRecord(JOB_ID)!;
 
 async function pickBackup({ device }: OperationContext) {
   const items = [buildItem({ id: 'coat', name: 'Coat' })];
