@@ -99,24 +99,23 @@ describe('a film', () => {
 });
 
 describe('the microphone', () => {
-  async function openCamera(status: 'requestable' | 'denied') {
+  async function launchWithMicrophone(status: 'requestable' | 'denied') {
     const device = createTestDevice();
     device.services.permissions.statuses.microphone = status;
     await launchApp(device);
-    await pressControl('Today', 'tab');
-    await pressControl('Open camera');
+    await openSnapCamera();
     await screen.findByText('Tap for a photo, hold for a silent video');
     return device.services.permissions;
   }
 
   it('is requested again after a grant for one time', async () => {
-    const { requestPermission } = await openCamera('requestable');
+    const { requestPermission } = await launchWithMicrophone('requestable');
 
     await waitFor(() => expect(requestPermission.mock.calls).toEqual([['microphone']]));
   });
 
   it('links to Settings when it is blocked', async () => {
-    const { openSettings } = await openCamera('denied');
+    const { openSettings } = await launchWithMicrophone('denied');
 
     await pressControl('Turn on sound in Settings');
 

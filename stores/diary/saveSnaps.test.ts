@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { AppError } from '../../common/errors';
-import { buildItem, buildOutfit, encodeBase64 } from '../../tests/support/app/builders';
+import { buildItem, buildOutfit } from '../../tests/support/app/builders';
 import { createTestDevice, type TestDevice } from '../../tests/support/app/createTestDevice';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { runInTimeZone } from '../../tests/support/app/runInTimeZone';
