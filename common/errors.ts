@@ -41,6 +41,7 @@ export const errorCodeSchema = z.enum([
   'imageTooLarge',
   'noClothingFound',
   'noFaceFound',
+  'noPersonFound',
   'moderationRefused',
   'aiFailed',
   'aiTimeout',

@@ -40,6 +40,7 @@ export const AI_JOB_TEXTS: Record<AiJobKind, AiJobTexts> = {
 export const PHOTO_FAILURE_TITLES: Partial<Record<ErrorCode, string>> = {
   noClothingFound: 'No clothing found',
   noFaceFound: 'No face found',
+  noPersonFound: 'Nobody in this photo',
   moderationRefused: 'That photo wasn’t accepted',
   unsupportedImage: 'That photo won’t open',
   imageTooLarge: 'That photo is too big',

@@ -39,6 +39,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   imageTooLarge: 'That photo is too big. The limit is 8 MB and 16 megapixels.',
   noClothingFound: 'Try a plain background, with the whole piece in view.',
   noFaceFound: 'Look straight at the camera, in good light, with your face in the middle.',
+  noPersonFound:
+    'Use a photo of you wearing the outfit, from head to knees or more. A mirror is fine.',
   moderationRefused: 'The AI service wouldn’t accept this photo. Try a different one.',
   aiFailed: 'We couldn’t make your picture this time.',
   aiTimeout: 'It took longer than 90 seconds, so we stopped.',

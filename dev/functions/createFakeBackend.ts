@@ -42,6 +42,8 @@ export function createFakeBackend(garmentsDirectory: string): InferenceBackend {
   return {
     extractGarments: () => Promise.all(FAKE_GARMENTS.map(loadGarment)),
     extractMarkedGarment: (_photo, box) => loadGarment({ ...FAKE_GARMENTS[0], box }),
+    detectOutfit: () =>
+      Promise.resolve(FAKE_GARMENTS.map(({ category, appearance }) => ({ category, appearance }))),
     describeGarments: (garments) =>
       Promise.resolve(
         garments.map(({ category }) => ({

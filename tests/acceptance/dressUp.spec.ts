@@ -81,3 +81,16 @@ test('avatar journey: trial, face photo, touch-up, Keep, From photo, Save', asyn
   await expect(page.getByRole('button', { name: 'First look' }).first()).toBeVisible();
   expect(await server.readBalance(user.uid)).toBe(70);
 });
+
+test('From photo refunds a photo without a person', async ({ page, device, openApp, server }) => {
+  const user = await openApp({ aiMode: 'real' });
+  await openDressUp(page);
+  await chooseOption(page, 'From photo');
+  await device.pickFiles(getButton(page, 'Pick one'), getDemoPhotoPath('two-garments.jpg'));
+
+  await pressButton(page, 'Generate, 10 tokens');
+
+  await expect(page.getByRole('heading', { name: 'Nobody in this photo' })).toBeVisible();
+  await expect(page.getByText('Your 10 tokens are back')).toBeVisible();
+  expect(await server.readBalance(user.uid)).toBe(100);
+});

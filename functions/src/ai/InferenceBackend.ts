@@ -1,5 +1,5 @@
 import type { Box } from '../../../common/aiJobs';
-import type { AvatarTraits, GarmentAppearance } from '../../../common/sprite/schemas';
+import type { AvatarTraits, GarmentAppearance, WornGarment } from '../../../common/sprite/schemas';
 import type { ExtractedGarment, GarmentImage } from './AiProvider';
 import type { PlaceReading } from './film/PlaceReading';
 
@@ -11,20 +11,14 @@ export interface InferenceBackend {
   extractGarments(photo: Buffer, signal: AbortSignal): Promise<ExtractedGarment[]>;
   /** Cuts out the item that the user marked with `box`, even if it does not look like clothing. */
   extractMarkedGarment(photo: Buffer, box: Box, signal: AbortSignal): Promise<ExtractedGarment>;
-  /** `extractGarments` without the cut-outs, for a backend on which they take extra requests. */
-  detectGarments?(photo: Buffer, signal: AbortSignal): Promise<GarmentDetection[]>;
+  /**
+   * Resolves to what the main person wears, an undershirt before its top.
+   * Resolves to null when the photo shows nobody.
+   */
+  detectOutfit(photo: Buffer, signal: AbortSignal): Promise<WornGarment[] | null>;
   /** Resolves to one appearance per entry of `garments`, in order. Images may have a background. */
   describeGarments(garments: GarmentImage[], signal: AbortSignal): Promise<GarmentAppearance[]>;
   /** Resolves to looks that resemble the face, the likeliest first; to none without a face. */
   describeFace(photo: Buffer, signal: AbortSignal): Promise<AvatarTraits[]>;
   readPlace(photo: Buffer, signal: AbortSignal): Promise<PlaceReading>;
-}
-
-/** Finds the garments of `photo` with the cheapest method that `backend` has. */
-export function detectGarments(
-  backend: InferenceBackend,
-  photo: Buffer,
-  signal: AbortSignal,
-): Promise<GarmentDetection[]> {
-  return backend.detectGarments?.(photo, signal) ?? backend.extractGarments(photo, signal);
 }

@@ -16,7 +16,7 @@ import type {
   RenderOutput,
 } from './AiProvider';
 import { selectLooks } from './face/selectLooks';
-import { detectGarments, type InferenceBackend } from './InferenceBackend';
+import type { InferenceBackend } from './InferenceBackend';
 import { renderFilm } from './render/renderFilm';
 import { renderSpritePng } from './render/renderSpritePng';
 import { selectOutfit } from './render/selectOutfit';
@@ -78,6 +78,12 @@ export function createAiProvider({ backend }: AiProviderOptions): AiProvider {
     return { ...output, looks };
   }
 
+  async function readOutfit(photo: Buffer, signal: AbortSignal): Promise<WornGarment[]> {
+    const garments = await backend.detectOutfit(photo, signal);
+    if (!garments) throw new AppError('noPersonFound', 'photo shows no dressed person');
+    return selectOutfit(requireGarments(garments));
+  }
+
   async function generateDressUp(
     { figure, source }: DressUpRequest,
     signal: AbortSignal,
@@ -85,7 +91,7 @@ export function createAiProvider({ backend }: AiProviderOptions): AiProvider {
     const garments =
       'items' in source
         ? await resolveItems(source.items, signal)
-        : selectOutfit(requireGarments(await detectGarments(backend, source.photo, signal)));
+        : await readOutfit(source.photo, signal);
     return renderAvatar({ ...figure, garments });
   }
 
@@ -97,7 +103,7 @@ export function createAiProvider({ backend }: AiProviderOptions): AiProvider {
       backend.readPlace(photo, signal),
       items
         ? resolveItems(items, signal)
-        : detectGarments(backend, photo, signal).then(selectOutfit),
+        : backend.detectOutfit(photo, signal).then((outfit) => selectOutfit(outfit ?? [])),
     ]);
     return renderFilm(reading, timeOfDay, { ...figure, garments });
   }

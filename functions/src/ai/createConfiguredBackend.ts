@@ -1,4 +1,4 @@
-import { detectGarments, type InferenceBackend } from './InferenceBackend';
+import type { InferenceBackend } from './InferenceBackend';
 import { parseAiServiceSettings, type Environment } from './remote/aiServiceSettings';
 
 interface ConfiguredBackendOptions {
@@ -34,7 +34,7 @@ export function createConfiguredBackend(options: ConfiguredBackendOptions): Infe
     extractGarments: async (...request) => (await getBackend()).extractGarments(...request),
     extractMarkedGarment: async (...request) =>
       (await getBackend()).extractMarkedGarment(...request),
-    detectGarments: async (...request) => detectGarments(await getBackend(), ...request),
+    detectOutfit: async (...request) => (await getBackend()).detectOutfit(...request),
     describeGarments: async (...request) => (await getBackend()).describeGarments(...request),
     describeFace: async (...request) => (await getBackend()).describeFace(...request),
     readPlace: async (...request) => (await getBackend()).readPlace(...request),

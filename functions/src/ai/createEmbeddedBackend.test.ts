@@ -197,6 +197,18 @@ describe('extractMarkedGarment', () => {
   });
 });
 
+describe('detectOutfit', () => {
+  it('reads the clothes of a person', async () => {
+    const outfit = await backend.detectOutfit(await readPhoto('full-body'), signal);
+
+    expect(outfit?.map(({ category }) => category)).toEqual(['top', 'bottom', 'shoes']);
+  });
+
+  it.each(['no-garment', 'two-garments'])('finds nobody in %s', async (name) => {
+    expect(await backend.detectOutfit(await readPhoto(name), signal)).toBeNull();
+  });
+});
+
 describe('describeGarments', () => {
   it('reads a transparent cut-out', async () => {
     const image = await readGarment('beige-shorts', 400);

@@ -5,6 +5,7 @@ import { encodePng } from './embedded/cutouts';
 import { describeGarment } from './embedded/describeGarment';
 import { detectGarments, type DetectedGarment } from './embedded/detectGarments';
 import { detectMarkedGarment } from './embedded/detectMarkedGarment';
+import { detectOutfit } from './embedded/detectOutfit';
 import { listLikelyLooks } from './face/listLikelyLooks';
 import { readFace } from './face/readFace';
 import { filterBackground } from './film/filter/filterBackground';
@@ -39,6 +40,10 @@ export function createEmbeddedBackend(models: VisionModels): InferenceBackend {
       return convertToExtractedGarment(
         await detectMarkedGarment(bindAbortSignal(models, signal), photo, box),
       );
+    },
+
+    detectOutfit(photo, signal) {
+      return detectOutfit(bindAbortSignal(models, signal), photo);
     },
 
     async describeGarments(garments, signal) {

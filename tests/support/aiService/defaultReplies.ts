@@ -49,6 +49,10 @@ function createAnswer({ schemaName, images }: ChatRequest): object {
       return { garments: [STRIPED_TEE_DETECTION] };
     case 'marked_garment':
       return { category: 'top', appearance: STRIPED_TEE_DETECTION.appearance };
+    case 'worn_outfit': {
+      const { category, appearance } = STRIPED_TEE_DETECTION;
+      return { hasPerson: true, garments: [{ category, appearance }] };
+    }
     case 'garment_appearances':
       return { appearances: images.map(() => STRIPED_TEE_DETECTION.appearance) };
     case 'face_traits':

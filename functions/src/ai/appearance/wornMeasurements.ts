@@ -2,6 +2,9 @@ import type { SleeveLength } from '../../../../common/sprite/schemas';
 import { getBounds, type Point } from '../image/points';
 import { classifyValue, getQuantile } from '../image/statistics';
 import { PARSER_LABELS } from '../models/modelClasses';
+import type { ParserType } from '../models/parserTypes';
+
+export type Neckline = 'high' | 'round' | 'vNeck';
 
 export interface PersonParsing {
   width: number;
@@ -12,6 +15,8 @@ export interface PersonParsing {
 
 /** Lengths are fractions of the wearer's full height, and positions count down from the crown. */
 export interface WornMeasurements {
+  /** Absent when the parser is undecided, or knows no types of this part. */
+  type?: ParserType;
   topPosition: number;
   hemPosition: number;
   /** Whether the photo ends above the hem, so that the garment is longer than `hemPosition`. */
@@ -25,11 +30,15 @@ export interface WornMeasurements {
   skinRatio: number;
   /** Whether the hem is tucked into boots or ends on the shoes. */
   reachesShoes: boolean;
+  /** Between the outermost points of the garment. */
+  width: number;
+  neckline: Neckline;
 }
 
 const MAX_GRID_SIZE = 256;
 /** Typical height of standing adults, in multiples of the distance from crown to chin. */
-const BODY_HEIGHT_IN_HEADS = 7.8;
+const BODY_HEIGHT_IN_HEADS = 7.4;
+const NECKLINE_HALF_WIDTH = 0.07;
 const CHIN_POSITION = 1 / BODY_HEIGHT_IN_HEADS;
 
 /** Returns the points of each class on a grid of at most `MAX_GRID_SIZE`, in row-major order. */
@@ -72,7 +81,7 @@ function estimateBodyRows(
 
 /** Both areas are of visible skin, as fractions of the square of the wearer's height. */
 function classifySleeves(shoulderSkinArea: number, armSkinArea: number): SleeveLength {
-  if (armSkinArea > 0.008 && shoulderSkinArea > 0.0032) return 'none';
+  if (armSkinArea > 0.008 && shoulderSkinArea > 0.0009) return 'none';
   return classifyValue(
     armSkinArea,
     [
@@ -81,6 +90,25 @@ function classifySleeves(shoulderSkinArea: number, armSkinArea: number): SleeveL
     ],
     'short',
   );
+}
+
+/** Reads the skin below `face`: none under a roll neck, and a deep, narrowing patch in a V. */
+function classifyNeckline(face: Point[], skin: Point[], bodyHeight: number): Neckline {
+  if (face.length === 0) return 'round';
+  const { left, top, width, height } = getBounds(face, 0.02);
+  const getSkinWidth = (start: number, end: number): number =>
+    skin.filter(({ x, y }) => {
+      const depth = (y - top - height) / bodyHeight;
+      return (
+        Math.abs(x - left - width / 2) < NECKLINE_HALF_WIDTH * bodyHeight &&
+        depth >= start &&
+        depth < end
+      );
+    }).length /
+    ((end - start) * bodyHeight ** 2);
+  if (getSkinWidth(0, 0.04) < 0.008) return 'high';
+  const [upperWidth, lowerWidth] = [getSkinWidth(0.03, 0.06), getSkinWidth(0.07, 0.1)];
+  return lowerWidth > 0.012 && lowerWidth < upperWidth * 0.6 ? 'vNeck' : 'round';
 }
 
 /** Measures the garment of parser class `label` against the body that wears it. */
@@ -92,7 +120,8 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
   const garment = getPoints(label);
   const shoes = getPoints('shoes');
   const skin = getPoints('skin');
-  const { crownY, bodyHeight } = estimateBodyRows(person, getPoints('face'), shoes);
+  const face = getPoints('face');
+  const { crownY, bodyHeight } = estimateBodyRows(person, face, shoes);
 
   const getPosition = (points: Point[], fraction: number): number =>
     (getRowQuantile(points, fraction) - crownY) / bodyHeight;
@@ -101,6 +130,14 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
       .length /
     bodyHeight ** 2;
 
+  const centerX = getQuantile(
+    person.map(({ x }) => x),
+    0.5,
+  );
+  const outerSkin = skin.filter(
+    ({ x }) => Math.abs(x - centerX) > NECKLINE_HALF_WIDTH * bodyHeight,
+  );
+  const chinPosition = face.length > 0 ? getPosition(face, 0.97) : CHIN_POSITION;
   const hemPosition = getPosition(garment, 0.985);
   const isCropped = hemPosition < 0.85 && getPosition(person, 1) - hemPosition < 0.02;
   const area = getArea(garment);
@@ -110,8 +147,13 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
     isCropped,
     hemWidth: getArea(garment, hemPosition - 0.1, hemPosition - 0.03) / 0.07,
     area,
-    sleeveLength: classifySleeves(getArea(skin, 0.21, 0.27), getArea(skin, 0.25, 0.43)),
+    sleeveLength: classifySleeves(
+      getArea(outerSkin, chinPosition + 0.04, chinPosition + 0.09),
+      getArea(skin, 0.25, 0.43),
+    ),
     skinRatio: area > 0 ? getArea(skin, getPosition(garment, 0.2), hemPosition) / area : 0,
     reachesShoes: shoes.length > 0 && getPosition(shoes, 0.05) - hemPosition < 0.03,
+    width: getBounds(garment, 0.01).width / bodyHeight,
+    neckline: classifyNeckline(face, skin, bodyHeight),
   };
 }

@@ -1,5 +1,5 @@
 import type { Category } from '../../../../common/category';
-import type { HemLength } from '../../../../common/sprite/schemas';
+import type { HemLength, Silhouette } from '../../../../common/sprite/schemas';
 import { classifyValue } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
@@ -20,38 +20,69 @@ function classifyLegHem({ hemPosition, isCropped }: WornMeasurements): HemLength
   );
 }
 
-function selectTopShape({ sleeveLength, hemPosition }: WornMeasurements): GarmentShape {
+function selectLongSleeveTop({ type, neckline }: WornMeasurements): Silhouette {
+  if (neckline === 'high') return type === 'sweater' ? 'knit' : 'turtleneck';
+  if (type === 'tee' || type === 'blouse') return neckline === 'vNeck' ? 'vNeckTee' : 'tee';
+  return neckline === 'vNeck' ? 'vNeckSweater' : 'sweater';
+}
+
+function selectTopShape(worn: WornMeasurements): GarmentShape {
+  const { type, sleeveLength, hemPosition, neckline, isCropped } = worn;
   const hemLength = hemPosition < 0.46 ? 'waist' : 'hip';
   if (sleeveLength === 'none') return { silhouette: 'sleevelessTop', hemLength };
-  return { silhouette: 'tee', sleeveLength, hemLength };
+  if (type === 'shirt') return { silhouette: 'shirt', sleeveLength, hemLength };
+  if (sleeveLength === 'long') {
+    return { silhouette: selectLongSleeveTop(worn), sleeveLength, hemLength };
+  }
+  if (hemPosition < 0.37 && !isCropped) return { silhouette: 'cropTop', sleeveLength };
+  if (hemPosition > 0.55) return { silhouette: 'looseTee', sleeveLength };
+  return { silhouette: neckline === 'vNeck' ? 'vNeckTee' : 'tee', sleeveLength, hemLength };
 }
 
 function selectOuterShape(worn: WornMeasurements): GarmentShape {
-  const { hemPosition, isCropped } = worn;
+  const { type, hemPosition, isCropped } = worn;
+  if (worn.sleeveLength === 'none' && hemPosition < 0.59) return { silhouette: 'gilet' };
   // Bare forearms below an outer garment are mostly pushed-up sleeves.
   const sleeveLength = worn.sleeveLength === 'elbow' ? 'long' : worn.sleeveLength;
-  if (hemPosition > (isCropped ? 0.54 : 0.59)) {
+  if (type === 'cardigan') return { silhouette: 'cardigan', sleeveLength };
+  if (hemPosition > (isCropped ? 0.54 : 0.61)) {
     return { silhouette: 'coat', sleeveLength, hemLength: classifyLegHem(worn) };
   }
-  const isShort = !isCropped && hemPosition < 0.49;
-  return { silhouette: isShort ? 'jacket' : 'blazer', sleeveLength };
+  return { silhouette: type === 'blazer' ? 'blazer' : 'jacket', sleeveLength };
 }
 
 function selectTrouserShape(worn: WornMeasurements): GarmentShape {
-  const { hemPosition, hemWidth, isCropped, reachesShoes } = worn;
-  if (isCropped) return { silhouette: 'slimTrousers' };
-  if (hemPosition < 0.72 && !reachesShoes) {
+  const { type, hemPosition, hemWidth, isCropped, reachesShoes } = worn;
+  const endsAboveKnee = !isCropped && !reachesShoes && hemPosition < 0.72;
+  if (endsAboveKnee || (type === 'shorts' && hemPosition < 0.8)) {
     return { silhouette: 'shorts', hemLength: classifyLegHem(worn) };
   }
+  const narrowSilhouette = type === 'leggings' ? 'leggings' : 'slimTrousers';
+  if (isCropped) return { silhouette: narrowSilhouette };
   return {
-    silhouette: hemWidth > 0.155 ? 'wideTrousers' : 'slimTrousers',
+    silhouette: hemWidth > 0.155 ? 'wideTrousers' : narrowSilhouette,
     hemLength: reachesShoes ? 'ankle' : classifyLegHem(worn),
   };
 }
 
-function selectShoeShape(sample: GarmentSample, worn: WornMeasurements): GarmentShape {
-  if (worn.skinRatio > 0.12) return { silhouette: 'heel' };
-  return { silhouette: worn.topPosition < 0.875 ? 'boot' : classifyLowShoes(sample) };
+function selectShoeShape(sample: GarmentSample, worn: WornMeasurements): Silhouette {
+  if (worn.topPosition < 0.82) return 'kneeBoot';
+  const { type, topPosition, skinRatio } = worn;
+  const isOpen = skinRatio > 0.25;
+  // A sock in a slipper has the type of a boot, but not its height.
+  if (topPosition < (type === 'boots' || !isOpen ? 0.905 : 0.875)) return 'boot';
+  if (type === 'heels') return 'heel';
+  if (type === 'sneakers') return 'sneaker';
+  if (type === 'sandals' && isOpen) return 'sandal';
+  return type === 'flats' && isOpen ? 'maryJane' : classifyLowShoes(sample);
+}
+
+/** A head is about a tenth of its body's height wide. */
+function selectHatShape({ width, area }: WornMeasurements): Silhouette {
+  if (width > 0.14) return 'brimmedHat';
+  if (width > 0.125) return 'bucketHat';
+  const isFlat = area / width ** 2 < 0.3;
+  return isFlat ? 'beret' : 'beanie';
 }
 
 /** Selects the cut of a garment from how it sits on its wearer. */
@@ -72,15 +103,15 @@ export function selectWornShape(
       return { silhouette: isFlared ? 'skirt' : 'straightSkirt', hemLength: classifyLegHem(worn) };
     case 'dress':
       return {
-        silhouette: isFlared ? 'dress' : 'straightDress',
+        silhouette: worn.type === 'romper' ? 'jumpsuit' : isFlared ? 'dress' : 'straightDress',
         sleeveLength: worn.sleeveLength,
         hemLength: classifyLegHem(worn),
       };
     case 'shoes':
-      return selectShoeShape(sample, worn);
+      return { silhouette: selectShoeShape(sample, worn) };
     case 'bag':
       return { silhouette: worn.area > 0.018 ? 'tote' : 'handbag' };
     case 'accessory':
-      return { silhouette: 'beanie' };
+      return { silhouette: selectHatShape(worn) };
   }
 }

@@ -2,20 +2,24 @@ import { measureWornGarment, type WornMeasurements } from '../appearance/wornMea
 import type { Region } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
 import { PARSER_LABELS } from '../models/modelClasses';
+import { selectPartType } from '../models/parserTypes';
 import type { VisionModels } from '../models/visionModels';
 import { compareColors } from './colorHistogram';
-import { parsePerson, type PersonParts } from './parsePerson';
+import { parsePerson, type ParsedPerson, type PersonParts } from './parsePerson';
 
-/** The garments that the parser reports, each with its minimum share of the person's area. */
+/**
+ * The garments that the parser reports, each with its minimum share of the person's area. Those
+ * that an outfit can lack also need a minimum mean probability.
+ */
 const WORN_GARMENTS = [
-  { label: 'top', minFraction: 0.03 },
-  { label: 'outer', minFraction: 0.06 },
-  { label: 'dress', minFraction: 0.05 },
-  { label: 'pants', minFraction: 0.03 },
-  { label: 'skirt', minFraction: 0.03 },
-  { label: 'shoes', minFraction: 0.005 },
-  { label: 'bag', minFraction: 0.015 },
-  { label: 'hat', minFraction: 0.01 },
+  { label: 'top', minFraction: 0.03, minScore: 0 },
+  { label: 'outer', minFraction: 0.06, minScore: 0 },
+  { label: 'dress', minFraction: 0.05, minScore: 0 },
+  { label: 'pants', minFraction: 0.03, minScore: 0 },
+  { label: 'skirt', minFraction: 0.03, minScore: 0 },
+  { label: 'shoes', minFraction: 0.005, minScore: 0 },
+  { label: 'bag', minFraction: 0.015, minScore: 0.6 },
+  { label: 'hat', minFraction: 0.01, minScore: 0.7 },
 ] as const;
 const MIN_DRESS_COLOR_OVERLAP = 0.7;
 const MIN_JACKET_COLOR_OVERLAP = 0.6;
@@ -52,25 +56,28 @@ export function joinDressLayers(image: RgbImage, parts: PersonParts): PersonPart
   return { ...parts, outer: [], dress: parts.dress.concat(parts.outer) };
 }
 
-/** Finds the garments on `person`, a foreground region of `image`. */
-export async function findWornGarments(
-  models: VisionModels,
-  image: RgbImage,
-  person: Region,
-): Promise<WornGarmentRegion[]> {
+/** Lists the garments of `person` for which there is enough evidence. */
+export function listWornGarments(image: RgbImage, person: ParsedPerson): WornGarmentRegion[] {
   const { width, height } = image;
-  const parsedParts = await parsePerson(models, image, person);
-  const parts = joinDressLayers(image, joinSplitJacket(image, joinSplitDress(image, parsedParts)));
+  const parts = joinDressLayers(image, joinSplitJacket(image, joinSplitDress(image, person.parts)));
   const labels = new Uint8Array(width * height);
   PARSER_LABELS.forEach((label, labelIndex) => {
     for (const index of parts[label]) labels[index] = labelIndex;
   });
-  const personArea = Object.values(parts).reduce((area, region) => area + region.length, 0);
-  return WORN_GARMENTS.filter(
-    ({ label, minFraction }) => parts[label].length > minFraction * personArea,
-  ).map(({ label }) => ({
-    label,
-    region: parts[label],
-    worn: measureWornGarment({ width, height, labels }, label),
-  }));
+  return WORN_GARMENTS.flatMap(({ label, minFraction, minScore }) => {
+    const region = parts[label];
+    const scores = person.measureScores(region);
+    if (region.length <= minFraction * person.area || scores.parts[label] < minScore) return [];
+    const measurements = measureWornGarment({ width, height, labels }, label);
+    return [{ label, region, worn: { ...measurements, type: selectPartType(label, scores) } }];
+  });
+}
+
+/** Finds the garments on the person in `subject`, a foreground region of `image`. */
+export async function findWornGarments(
+  models: VisionModels,
+  image: RgbImage,
+  subject: Region,
+): Promise<WornGarmentRegion[]> {
+  return listWornGarments(image, await parsePerson(models, image, subject));
 }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { expandRectangle, type Rectangle } from '../image/geometry';
 import {
   createMask,
@@ -9,32 +10,44 @@ import {
 } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
 import { PARSER_LABELS, type ParserLabel } from '../models/modelClasses';
+import { measureRegionScores, type RegionScores } from '../models/parserTypes';
 import { readScores, runParser, type ParserOutput } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
 import { resolveOutfit, type PartScores } from './resolveOutfit';
 
 const CROP_MARGIN = 0.05;
-const FOREGROUND_WEIGHT = 0.7;
+const FOREGROUND_WEIGHT = 0.5;
+/** Intersection over union of the salient region and the parser's foreground. */
+const MIN_OUTLINE_OVERLAP = 0.8;
+const MIN_PERSON_FRAGMENT_FRACTION = 0.3;
 const MIN_FRAGMENT_FRACTION = 0.1;
 
 /** The pixels of each part of one person. `background` is empty. */
 export type PersonParts = Record<ParserLabel, Region>;
+
+export interface ParsedPerson {
+  parts: PersonParts;
+  /** The pixel count of all parts. */
+  area: number;
+  /** Averages the parser's output over a region of the person. */
+  measureScores: (region: Region) => RegionScores;
+}
 
 async function readPartScores(output: ParserOutput): Promise<PartScores> {
   const entries = PARSER_LABELS.map(async (label) => [label, await readScores(output, [label])]);
   return Object.fromEntries(await Promise.all(entries)) as PartScores;
 }
 
-/** Moves `background` towards the outline of `person`, which is sharper than the parser's. */
+/** Moves `background` towards the outline of `subject`, which is sharper than the parser's. */
 function blendOutline(
   background: Uint8Array,
   image: RgbImage,
   crop: Rectangle,
-  person: Region,
+  subject: Region,
 ): void {
-  const personMask = createMask(image, person);
+  const subjectMask = createMask(image, subject);
   for (let index = 0; index < background.length; index++) {
-    const outlineScore = 255 - personMask.data[getImageIndex(image, crop, index)];
+    const outlineScore = 255 - subjectMask.data[getImageIndex(image, crop, index)];
     background[index] += FOREGROUND_WEIGHT * (outlineScore - background[index]);
   }
 }
@@ -54,15 +67,45 @@ function selectLabels(scores: PartScores): Uint8Array {
   return labelIndices;
 }
 
-/** Splits `person`, a foreground region of `image`, into body parts and garments. */
+/** Returns the parser's own foreground in `crop`, without its fragments. */
+async function findParsedRegion(
+  output: ParserOutput,
+  image: RgbImage,
+  crop: Rectangle,
+): Promise<Region> {
+  const background = await readScores(output, ['background']);
+  const components = findComponents(crop, (index) => background[index] < 128);
+  const cropIndices = dropFragments(components, MIN_PERSON_FRAGMENT_FRACTION).flat();
+  return cropIndices.map((index) => getImageIndex(image, crop, index));
+}
+
+function measureOverlap(image: RgbImage, first: Region, second: Region): number {
+  const firstMask = createMask(image, first);
+  const sharedArea = sum(second, (index) => firstMask.data[index] / 255);
+  return sharedArea / (first.length + second.length - sharedArea);
+}
+
+/** Splits the person in `subject`, a foreground region of `image`, into body parts and garments. */
 export async function parsePerson(
   models: VisionModels,
   image: RgbImage,
-  person: Region,
-): Promise<PersonParts> {
-  const crop = expandRectangle(getBoundingRectangle(image, person), CROP_MARGIN, image);
-  const scores = await readPartScores(await runParser(models, image, crop));
-  blendOutline(scores.background, image, crop, person);
+  subject: Region,
+): Promise<ParsedPerson> {
+  const frameRegion = (region: Region): Rectangle =>
+    expandRectangle(getBoundingRectangle(image, region), CROP_MARGIN, image);
+  let crop = frameRegion(subject);
+  let output = await runParser(models, image, crop);
+  // The salient region can include a mirror's frame, or miss a dark garment. The parser then
+  // frames the person itself, and its own outline stands.
+  const parsedRegion = await findParsedRegion(output, image, crop);
+  const hasReliableOutline = measureOverlap(image, subject, parsedRegion) > MIN_OUTLINE_OVERLAP;
+  if (!hasReliableOutline && parsedRegion.length > 0) {
+    crop = frameRegion(parsedRegion);
+    output = await runParser(models, image, crop);
+  }
+
+  const scores = await readPartScores(output);
+  if (hasReliableOutline) blendOutline(scores.background, image, crop, subject);
   resolveOutfit(scores);
   const labelIndices = selectLabels(scores);
   const entries = PARSER_LABELS.map((label, labelIndex) => {
@@ -71,5 +114,10 @@ export async function parsePerson(
     const cropIndices = dropFragments(components, MIN_FRAGMENT_FRACTION).flat();
     return [label, cropIndices.map((index) => getImageIndex(image, crop, index))];
   });
-  return Object.fromEntries(entries) as PersonParts;
+  const parts = Object.fromEntries(entries) as PersonParts;
+  return {
+    parts,
+    area: sum(Object.values(parts), ({ length }) => length),
+    measureScores: (region) => measureRegionScores(output, image, crop, region),
+  };
 }

@@ -13,7 +13,7 @@ import type { VisionModel, VisionModels } from './visionModels';
 const FOREGROUND_INPUT_SIZE: Size = { width: 320, height: 320 };
 const CLASSIFIER_INPUT_SIZE: Size = { width: 160, height: 160 };
 export const PARSER_INPUT_SIZE: Size = { width: 192, height: 352 };
-const PARSER_OUTPUT_SIZE: Size = { width: 48, height: 88 };
+export const PARSER_OUTPUT_SIZE: Size = { width: 48, height: 88 };
 const IMAGENET_MEAN = [0.485, 0.456, 0.406];
 const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
 const LETTERBOX_COLOR = '#808080';

@@ -16,7 +16,17 @@ import { createVisionModels } from '../models/visionModels';
 
 const SIGNAL = new AbortController().signal;
 
-describe('detectGarments', () => {
+describe('detectOutfit', () => {
+  it('finds no outfit in a photo without a person', async () => {
+    const { backend, server } = await startRemoteProvider();
+    const reply = createCompletionReply({ hasPerson: false, garments: [] });
+    server.enqueueReplies('chat/completions', reply);
+
+    const outfit = backend.detectOutfit(await readDemoPhoto('one-garment.jpg'), SIGNAL);
+
+    await expect(outfit).resolves.toBeNull();
+  });
+
   it('dresses the avatar from a photo without an image edit', async () => {
     const { aiProvider, server } = await startRemoteProvider();
     const figure = {

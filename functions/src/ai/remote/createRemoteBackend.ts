@@ -4,11 +4,8 @@ import type { AvatarTraits, GarmentAppearance } from '../../../../common/sprite/
 import type { GarmentImage } from '../AiProvider';
 import type { InferenceBackend } from '../InferenceBackend';
 import type { AiServiceSettings } from './aiServiceSettings';
-import {
-  detectRemoteGarments,
-  extractMarkedRemoteGarment,
-  extractRemoteGarments,
-} from './extractRemoteGarments';
+import { detectRemoteOutfit } from './detectRemoteOutfit';
+import { extractMarkedRemoteGarment, extractRemoteGarments } from './extractRemoteGarments';
 import { createAppearancesPrompt, FACE_PROMPT } from './prompts';
 import { readRemotePlace } from './readRemotePlace';
 import type { RemoteBackendOptions } from './RemoteBackendOptions';
@@ -64,7 +61,7 @@ export function createRemoteBackend(options: RemoteBackendOptions): InferenceBac
     extractGarments: (photo, signal) => extractRemoteGarments(options, photo, signal),
     extractMarkedGarment: (photo, box, signal) =>
       extractMarkedRemoteGarment(options, photo, box, signal),
-    detectGarments: (photo, signal) => detectRemoteGarments(settings, photo, signal),
+    detectOutfit: (photo, signal) => detectRemoteOutfit(settings, photo, signal),
     describeGarments: (garments, signal) => describeRemoteGarments(settings, garments, signal),
     describeFace: (photo, signal) => describeRemoteFace(settings, photo, signal),
     readPlace: (photo, signal) => readRemotePlace(options, photo, signal),

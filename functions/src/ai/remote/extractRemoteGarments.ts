@@ -17,6 +17,7 @@ import type { RemoteBackendOptions } from './RemoteBackendOptions';
 import { detectionsReplySchema, garmentReplySchema } from './replySchemas';
 import { requestCompletion } from './requestCompletion';
 import { requestImageEdit } from './requestImageEdit';
+import { sampleFabric } from './sampleFabric';
 import { encodeCropUpload, encodePhotoUpload } from './uploadImages';
 
 const CUTOUT_SIZE_PX = 1024;
@@ -70,7 +71,7 @@ async function cutOutGarment(
   signal: AbortSignal,
   editTimeoutSignal = AbortSignal.timeout(EDITS_TIMEOUT_MS),
 ): Promise<ExtractedGarment> {
-  const { category, appearance } = detection;
+  const { category } = detection;
   const editSignal = AbortSignal.any([signal, editTimeoutSignal]);
   const { image, box, rotationDegrees } = await requestCutout(
     options,
@@ -82,6 +83,8 @@ async function cutOutGarment(
     logError('An image edit failed; the embedded models cut out the garment', error);
     return createEmbeddedBackend(options.models).extractMarkedGarment(photo, detection.box, signal);
   });
+  const appearance =
+    rotationDegrees === 0 ? await sampleFabric(detection, image) : detection.appearance;
   return {
     ...nameGarment(category, appearance),
     category,
@@ -92,7 +95,7 @@ async function cutOutGarment(
   };
 }
 
-export async function detectRemoteGarments(
+async function detectRemoteGarments(
   settings: AiServiceSettings,
   photo: Buffer,
   signal: AbortSignal,

@@ -30,6 +30,13 @@ export const MARKED_ITEM_PROMPT = [
   APPEARANCE_RULES,
 ].join('\n');
 
+export const OUTFIT_PROMPT = [
+  'List the clothes, shoes, bags and accessories that the most prominent person in this photo wears.',
+  'List only what is clearly visible, and a top before the top that is worn over it.',
+  'A phone is no accessory. Set hasPerson to false if the photo shows nobody wearing clothes.',
+  APPEARANCE_RULES,
+].join('\n');
+
 export const FACE_PROMPT = [
   'Choose the settings of a cartoon avatar that resembles the most prominent face in this photo.',
   'Do not identify the person. Write colors as #rrggbb. Match the skin tone; never lighten it.',

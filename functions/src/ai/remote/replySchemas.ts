@@ -40,6 +40,11 @@ export const garmentReplySchema = z.object({
 
 const detectionSchema = garmentReplySchema.extend({ box: photoBoxSchema });
 
+export const outfitReplySchema = z.object({
+  hasPerson: z.boolean(),
+  garments: z.array(garmentReplySchema),
+});
+
 export const detectionsReplySchema = z.object({ garments: z.array(detectionSchema) });
 
 export const faceReplySchema = z.object({ traits: avatarTraitsSchema.optional() });

@@ -1,20 +1,10 @@
 import { expect, it } from 'vitest';
 import type { Category } from '../../../../common/category';
-import type { GarmentAppearance } from '../../../../common/sprite/schemas';
-import type { ExtractedGarment } from '../AiProvider';
+import type { GarmentAppearance, WornGarment } from '../../../../common/sprite/schemas';
 import { selectOutfit } from './selectOutfit';
 
-function createGarment(category: Category, appearance: GarmentAppearance): ExtractedGarment {
-  const box = { x: 0, y: 0, width: 0.5, height: 0.5 };
-  return {
-    name: category,
-    colour: 'Black',
-    category,
-    appearance,
-    box,
-    rotationDegrees: 0,
-    image: Buffer.alloc(0),
-  };
+function createGarment(category: Category, appearance: GarmentAppearance): WornGarment {
+  return { category, appearance };
 }
 
 const COAT = createGarment('outer', {
