@@ -18,11 +18,7 @@ const BODY: Band[] = [
 const RED_PIXEL = { width: 1, height: 1, data: new Uint8Array([190, 35, 50, 255]) };
 
 /** Later bands cover earlier ones. */
-function measureShape(
-  label: ParserLabel & keyof typeof CATEGORY_BY_LABEL,
-  bands: Band[],
-  height = 200,
-) {
+function createLabels(bands: Band[], height: number) {
   const labels = new Uint8Array(IMAGE_WIDTH * height);
   for (const [bandLabel, top, bottom, width] of [...BODY, ...bands]) {
     for (let y = top; y < bottom; y++) {
@@ -30,6 +26,15 @@ function measureShape(
       labels.fill(PARSER_LABELS.indexOf(bandLabel), start, start + width);
     }
   }
+  return labels;
+}
+
+function measureShape(
+  label: ParserLabel & keyof typeof CATEGORY_BY_LABEL,
+  bands: Band[],
+  height = 200,
+) {
+  const labels = createLabels(bands, height);
   const worn = measureWornGarment({ width: IMAGE_WIDTH, height, labels }, label);
   return measureAppearance({
     image: RED_PIXEL,
@@ -62,6 +67,23 @@ describe.each([
       silhouette: 'sleevelessTop',
     });
   });
+});
+
+it('does not take a hand in front of one shoulder for a sleeveless top', () => {
+  const labels = createLabels(
+    [
+      ['top', 34, 100, 36],
+      ['top', 34, 58, 52],
+    ],
+    200,
+  );
+  for (let y = 34; y < 46; y++) {
+    labels.fill(PARSER_LABELS.indexOf('skin'), y * IMAGE_WIDTH + 66, y * IMAGE_WIDTH + 76);
+  }
+
+  const worn = measureWornGarment({ width: IMAGE_WIDTH, height: 200, labels }, 'top');
+
+  expect(worn.sleeveLength).toBe('short');
 });
 
 describe('hems', () => {

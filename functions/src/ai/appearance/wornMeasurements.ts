@@ -81,7 +81,7 @@ function estimateBodyRows(
 
 /** Both areas are of visible skin, as fractions of the square of the wearer's height. */
 function classifySleeves(shoulderSkinArea: number, armSkinArea: number): SleeveLength {
-  if (armSkinArea > 0.008 && shoulderSkinArea > 0.0009) return 'none';
+  if (armSkinArea > 0.008 && shoulderSkinArea > 0.0003) return 'none';
   return classifyValue(
     armSkinArea,
     [
@@ -134,10 +134,14 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
     person.map(({ x }) => x),
     0.5,
   );
-  const outerSkin = skin.filter(
-    ({ x }) => Math.abs(x - centerX) > NECKLINE_HALF_WIDTH * bodyHeight,
-  );
   const chinPosition = face.length > 0 ? getPosition(face, 0.97) : CHIN_POSITION;
+  // Each side counts alone, because the hand that holds a phone covers one shoulder.
+  const getShoulderSkinArea = (direction: number): number =>
+    getArea(
+      skin.filter(({ x }) => (x - centerX) * direction > NECKLINE_HALF_WIDTH * bodyHeight),
+      chinPosition + 0.04,
+      chinPosition + 0.09,
+    );
   const hemPosition = getPosition(garment, 0.985);
   const isCropped = hemPosition < 0.85 && getPosition(person, 1) - hemPosition < 0.02;
   const area = getArea(garment);
@@ -148,7 +152,7 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
     hemWidth: getArea(garment, hemPosition - 0.1, hemPosition - 0.03) / 0.07,
     area,
     sleeveLength: classifySleeves(
-      getArea(outerSkin, chinPosition + 0.04, chinPosition + 0.09),
+      Math.min(getShoulderSkinArea(-1), getShoulderSkinArea(1)),
       getArea(skin, 0.25, 0.43),
     ),
     skinRatio: area > 0 ? getArea(skin, getPosition(garment, 0.2), hemPosition) / area : 0,
