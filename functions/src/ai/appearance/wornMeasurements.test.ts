@@ -127,9 +127,9 @@ describe('hems', () => {
     });
   });
 
-  it('reads shoes that cover the calf as boots', async () => {
+  it('reads shoes that cover the calf as knee boots', async () => {
     expect(await measureShape('shoes', [['shoes', 160, 200, 26]])).toMatchObject({
-      silhouette: 'boot',
+      silhouette: 'kneeBoot',
     });
   });
 });

@@ -11,6 +11,7 @@ const CLOTHING_LABELS: ParserLabel[] = ['top', 'outer', 'dress', 'pants', 'skirt
 /** A smaller person is too distant to read. */
 const MIN_IMAGE_FRACTION = 0.01;
 const MAX_SUBJECT_COUNT = 2;
+const MAX_OTHER_PROBABILITY = 0.5;
 
 /**
  * The parser finds doubtful hair and clothes on pets and furniture too. A person has a certain
@@ -39,9 +40,10 @@ export async function findDressedPerson(
   for (const candidate of candidates) {
     const person = await parsePerson(models, image, candidate);
     if (person.area < MIN_IMAGE_FRACTION * pixelCount) continue;
-    if (isDressedPerson(person)) return person;
-    // A hood or a turned head can hide both face and skin from the parser.
-    if (isPerson(await classifyRegion(models, image, candidate))) return person;
+    // The classifier knows pets, toys and hooded people, but no headless ones.
+    const subject = await classifyRegion(models, image, Object.values(person.parts).flat());
+    const isObject = subject.probabilities.other > MAX_OTHER_PROBABILITY;
+    if (isPerson(subject) || (!isObject && isDressedPerson(person))) return person;
   }
   return null;
 }
