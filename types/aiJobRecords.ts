@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boxSchema } from '../common/aiJobs';
 import { categorySchema } from '../common/category';
 import { errorCodeSchema } from '../common/errors';
 import { filmSceneNameSchema } from '../common/film/filmPlace';
@@ -18,6 +19,8 @@ export const aiJobContextSchema = z.discriminatedUnion('kind', [
     kind: z.literal('cutout'),
     /** The item whose image the cut-out replaces. Without it the cut-outs become new items. */
     itemId: z.string().optional(),
+    /** The item that the user marked in a photo in which none was found. */
+    box: boxSchema.optional(),
   }),
   z.object({
     kind: z.literal('avatar'),

@@ -51,10 +51,10 @@ export function useCandidateReview(
   const storedJob = useAiJobs().find(({ id }) => id === job.id);
   const targetItemId = job.context.kind === 'cutout' ? job.context.itemId : undefined;
   const targetItem = useItems().records.find(({ id }) => id === targetItemId);
-  const drafts =
-    editedDrafts ??
-    job.drafts ??
-    (targetItem ? createDraftsForItem(candidates, targetItem) : createDrafts(candidates));
+  const drafts = createDrafts(
+    candidates,
+    editedDrafts ?? job.drafts ?? (targetItem && createDraftsForItem(candidates, targetItem)),
+  );
   const selections = targetItem
     ? listSelectionsForItem(drafts, targetItem)
     : listSelections(drafts);

@@ -3,6 +3,7 @@ import { AddItemScreen } from '../../screens/addItem/AddItemScreen';
 import { AddWithoutAiScreen } from '../../screens/addItem/AddWithoutAiScreen';
 import { BatchScreen } from '../../screens/addItem/BatchScreen';
 import { CutoutJobScreen } from '../../screens/addItem/CutoutJobScreen';
+import { MarkItemScreen } from '../../screens/addItem/MarkItemScreen';
 import { getJobScreenId, JOB_SCREEN_OPTIONS, RootStack, SLIDE_UP_OPTIONS } from '../rootStack';
 
 export const addItemRoutes = (
@@ -15,6 +16,11 @@ export const addItemRoutes = (
       getId={getJobScreenId}
     />
     <RootStack.Screen name="Batch" component={BatchScreen} options={SLIDE_UP_OPTIONS} />
+    <RootStack.Screen
+      name="MarkItem"
+      component={MarkItemScreen}
+      options={{ gestureEnabled: false }}
+    />
     <RootStack.Screen name="AddWithoutAi" component={AddWithoutAiScreen} />
   </>
 );

@@ -4,16 +4,21 @@ import { useAiJob } from '../../hooks/aiJobs/useAiJob';
 import type { ScreenProps } from '../../types/navigation';
 import { AiJobFrame } from '../aiJobs/components/AiJobFrame';
 import { CandidateReview } from './components/CandidateReview';
+import { NoClothingView } from './components/NoClothingView';
 
 export const CutoutJobScreen: React.FC<ScreenProps<'CutoutJob'>> = ({ navigation, route }) => {
   const { jobId } = route.params;
   const { job } = useAiJob(jobId);
   const isForNewItems = job?.context.kind === 'cutout' && !job.context.itemId;
+  const title = isForNewItems ? 'Add Item' : 'Remove background';
 
+  if (job?.errorCode === 'noClothingFound') {
+    return <NoClothingView title={title} job={job} isForNewItems={isForNewItems} />;
+  }
   return (
     <AiJobFrame
       jobId={jobId}
-      title={isForNewItems ? 'Add Item' : 'Remove background'}
+      title={title}
       resultKind="candidates"
       renderResult={(finishedJob) => <CandidateReview finishedJob={finishedJob} />}
       onChangePhoto={isForNewItems ? () => navigation.replace('AddItem') : undefined}

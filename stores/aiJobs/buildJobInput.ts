@@ -36,7 +36,7 @@ export async function buildJobInput(
   if (!photo) throw new Error(`A job of kind ${context.kind} needs a photo`);
   switch (context.kind) {
     case 'cutout':
-      return { kind: 'cutout', photo };
+      return { kind: 'cutout', photo, box: context.box };
     case 'avatar':
       return { ...context, photo };
     case 'film': {

@@ -150,6 +150,26 @@ test('add item: several photos', async ({ page, device, openApp }) => {
   await captureScreen(page, 'add-item-several-without-ai');
 });
 
+test('add item: marking an item', async ({ page, device, openApp }) => {
+  await openApp({ hasDemoData: true, aiMode: 'real' });
+  await pickPhotosForAi(device, [TWO_GARMENTS]);
+  await pressButton(page, 'Mark a piece we missed');
+  await page
+    .getByRole('img', { name: 'Your photo', exact: true })
+    .click({ position: { x: 90, y: 90 } });
+  await captureScreen(page, 'add-item-mark');
+
+  await pressButton(page, 'Cut out this item');
+  await expect(page.getByRole('heading', { name: 'We found 3 pieces' })).toBeVisible();
+  await captureScreen(page, 'add-item-marked');
+
+  await page
+    .getByRole('button', { name: /^Enlarge/ })
+    .first()
+    .click();
+  await captureScreen(page, 'add-item-enlarged');
+});
+
 test('add item: offline', async ({ page, device, openApp }) => {
   await openApp();
   await device.setOffline(true);

@@ -54,10 +54,6 @@ test('closet: selection and archive', async ({ page, openApp }) => {
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'closet-selection');
 
-  await pressButton(page, 'Edit');
-  await captureScreen(page, 'closet-selection-edit');
-
-  await pressButton(page, 'Done');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'closet-selection-delete');
 
@@ -69,6 +65,15 @@ test('closet: selection and archive', async ({ page, openApp }) => {
 
   await page.getByRole('button', { name: /worn/i }).first().click();
   await captureScreen(page, 'closet-item-archived');
+});
+
+test('closet: editing a selection', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await pressButton(page, 'Organise');
+  await pressButton(page, 'Select items');
+  await pressButton(page, 'All');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'closet-selection-edit');
 });
 
 test('closet: empty archive', async ({ page, openApp }) => {

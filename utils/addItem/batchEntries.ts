@@ -37,7 +37,7 @@ function createJobEntry(job: AiJobRecord, index: number, state: LoadedJobState =
   const candidates = state.result?.kind === 'candidates' ? state.result.candidates : [];
   const status = getJobStatus(job, candidates.length > 0);
   const hasDrafts = status === 'ready' || status === 'settling';
-  const drafts = hasDrafts ? (state.drafts ?? job.drafts ?? createDrafts(candidates)) : [];
+  const drafts = hasDrafts ? createDrafts(candidates, state.drafts ?? job.drafts) : [];
   const { id, photoPath, errorCode } = job;
   return { id, index, status, photoPath, errorCode, candidates, drafts };
 }

@@ -24,15 +24,22 @@ export function getDraftKey({ candidateIndexes }: CutoutSelection): number {
   return Math.min(...candidateIndexes);
 }
 
-export function createDrafts(candidates: Candidate[]): CandidateDraft[] {
-  return candidates.map(({ name, category, colour }, index) =>
-    createDraft({
+/** Returns `editedDrafts`, and a new draft for each other candidate. A doubtful one is not kept. */
+export function createDrafts(
+  candidates: Candidate[],
+  editedDrafts: CandidateDraft[] = [],
+): CandidateDraft[] {
+  const editedIndexes = editedDrafts.flatMap(({ candidateIndexes }) => candidateIndexes);
+  const newDrafts = candidates.map(({ name, category, colour, doubt }, index) => ({
+    ...createDraft({
       candidateIndexes: [index],
       name: resolveName({ name, category, colour }),
       category,
       colour,
     }),
-  );
+    isKept: doubt === undefined,
+  }));
+  return [...editedDrafts, ...newDrafts.filter((_draft, index) => !editedIndexes.includes(index))];
 }
 
 /** Keeps only the candidate that most likely shows `item`: the largest, preferring its category. */

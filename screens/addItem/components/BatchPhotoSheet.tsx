@@ -48,6 +48,13 @@ export const BatchPhotoSheet: React.FC<BatchPhotoSheetProps> = ({
             onPress={closeAndRun(() => onRetry(id))}
           />
         )}
+        {errorCode === 'noClothingFound' && (
+          <ListRow
+            icon="scan-outline"
+            title="Show us where it is"
+            onPress={closeAndRun(() => navigation.navigate('MarkItem', { jobId: id }))}
+          />
+        )}
         {photoPath && errorCode !== 'unsupportedImage' && (
           <ListRow
             icon="create-outline"

@@ -1,7 +1,9 @@
 import React, { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_CANDIDATE_COUNT } from '../../../common/aiJobs';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { FadeInView } from '../../../components/FadeInView';
 import { Header } from '../../../components/Header';
 import { InlineMessage } from '../../../components/InlineMessage';
@@ -116,9 +118,18 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
           </View>
         ))}
       </FadeInView>
-      <AppText variant="footnote" color="textSecondary" align="center" style={styles.hint}>
+      <AppText variant="footnote" color="textSecondary" align="center">
         {describeChoice(drafts.length, targetItem !== undefined)}
       </AppText>
+      {candidates.length < MAX_CANDIDATE_COUNT && (
+        <Button
+          variant="text"
+          icon="scan-outline"
+          label="Mark a piece we missed"
+          isDisabled={isBusy}
+          onPress={() => navigation.navigate('MarkItem', { jobId: job.id })}
+        />
+      )}
       <CandidateSheet {...draftList} draftKey={editedKey} onClose={() => setEditedKey(null)} />
       <KeepForLaterSheet
         guard={leaveGuard}
@@ -135,5 +146,4 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
   wideCell: { width: '100%' },
-  hint: { marginBottom: CELL_PADDING },
 });

@@ -22,6 +22,7 @@ export const createCardStyles = ({ colors, radii, spacing }: Theme) =>
     largePicture: { height: 2 * PICTURE_HEIGHT },
     tag: { position: 'absolute', top: 6, left: 6 },
     indicator: { position: 'absolute', top: 4, right: 4 },
+    enlargeButton: { position: 'absolute', right: -2, bottom: -2 },
     caption: {
       minHeight: MIN_TOUCH_TARGET + spacing.xs,
       flexDirection: 'row',

@@ -3,7 +3,6 @@ import React, { useEffect } from 'react';
 import { TOKENS_PER_IMAGE } from '../../../common/tokens';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { Header } from '../../../components/Header';
 import { RefundBadge } from '../../../components/RefundBadge';
 import { Screen } from '../../../components/Screen';
@@ -16,6 +15,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 import type { AiJobRecord } from '../../../types/aiJobRecords';
 import { BalanceButton } from '../../components/BalanceButton';
+import { DiscardPhotoSheet } from './DiscardPhotoSheet';
 
 interface AiJobFailureViewProps {
   title: string;
@@ -92,16 +92,7 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
           )
         )}
       </StateView>
-      <ConfirmationSheet
-        isDestructive
-        isVisible={leaveGuard.isConfirming}
-        title="Discard this photo?"
-        message="If you took it in Pixdrobe, it isn’t saved anywhere else."
-        confirmLabel="Discard photo"
-        cancelLabel="Go back"
-        onConfirm={leaveGuard.confirmLeave}
-        onCancel={leaveGuard.cancelLeave}
-      />
+      <DiscardPhotoSheet guard={leaveGuard} />
     </Screen>
   );
 };

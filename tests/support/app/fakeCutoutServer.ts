@@ -1,5 +1,6 @@
 import type { AiJobSnapshot, Candidate } from '../../../common/aiJobs';
 import {
+  addCandidateCallable,
   resumeAiJobCallable,
   settleCutoutJobCallable,
   startAiJobCallable,
@@ -32,6 +33,10 @@ export const SKIRT: Candidate = {
 const CANDIDATES_BY_PHOTO: Record<string, Candidate[] | undefined> = {
   tee: [TEE],
   outfit: [TEE, SKIRT],
+  hiddenSkirt: [
+    { ...TEE, appearance: CUTOUT_APPEARANCE },
+    { ...SKIRT, doubt: 'mostlyHidden' },
+  ],
 };
 
 /** Handles the cut-out callables of `phone`, holding and charging its permanent tokens. */
@@ -52,11 +57,19 @@ export function installCutoutServer({ services: { database, functions } }: TestD
     functions.handle(startAiJobCallable, ({ jobId, input }) => {
       if (snapshotsByJobId.has(jobId)) return snapshotsByJobId.get(jobId)!;
       const content = 'photo' in input ? Buffer.from(input.photo, 'base64').toString() : '';
-      const candidates = CANDIDATES_BY_PHOTO[content];
+      const candidates =
+        'box' in input && input.box ? [{ ...TEE, box: input.box }] : CANDIDATES_BY_PHOTO[content];
       if (!candidates) return buildFailureSnapshot('noClothingFound');
       spendTokens(10);
       snapshotsByJobId.set(jobId, buildResultSnapshot({ kind: 'candidates', candidates }));
       return snapshotsByJobId.get(jobId)!;
+    });
+    functions.handle(addCandidateCallable, ({ jobId, box }) => {
+      const { candidates } = snapshotsByJobId.get(jobId)!.result as { candidates: Candidate[] };
+      return buildResultSnapshot({
+        kind: 'candidates',
+        candidates: [...candidates, { ...SKIRT, box }],
+      });
     });
     functions.handle(
       resumeAiJobCallable,
