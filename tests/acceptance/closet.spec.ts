@@ -22,7 +22,7 @@ test('an edited item is found by its new name after a restart', async ({
   await page.getByRole('button', { name: /^Cherry bomber/ }).click();
   await editField(page, 'Name', 'Blouson préféré');
   await editField(page, 'Price', '1.200,50');
-  await expect(page.getByRole('button', { name: 'Edit Price: £1,200.50' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit Price: 1,200.50' })).toBeVisible();
 
   await device.restart();
   await page.getByRole('button', { name: 'Search' }).click();
