@@ -24,6 +24,10 @@ service cloud.firestore {
       return isOwner(uid) || hasFriendshipStatus(uid, 'accepted');
     }
 
+    function isSuspended(uid) {
+      return get(/databases/$(database)/documents/users/$(uid)).data.get('isSuspended', false);
+    }
+
     function hasPendingRequestFrom(uid) {
       return hasFriendshipStatus(uid, 'pending')
         && get(getFriendshipPath(uid)).data.requesterId == uid;
@@ -108,7 +112,7 @@ service cloud.firestore {
       }
 
       match /snaps/{snapId} {
-        allow read: if isOwnerOrFriend(uid);
+        allow read: if isOwner(uid) || (hasFriendshipStatus(uid, 'accepted') && !isSuspended(uid));
 
         // A friend sees the count and their own like, but not who else liked.
         match /likes/{likerUid} {
@@ -125,6 +129,10 @@ service cloud.firestore {
         && (changesOnly(['portrait']) || isDisplayName(request.resource.data.displayName))
         && (request.resource.data.portrait == null
           || isAvatarTraits(request.resource.data.portrait));
+    }
+
+    match /reports/{reportId} {
+      allow read: if isOwner(resource.data.reporterId);
     }
 
     match /friendships/{friendshipId} {

@@ -57,6 +57,7 @@ export const errorCodeSchema = z.enum([
   'userBlocked',
   'notFriends',
   'ownSnap',
+  'accountSuspended',
   'foreignQrCode',
   'unsupportedMedia',
   'mediaTooLarge',

@@ -2,6 +2,7 @@
 
 export const ACCOUNTS_PATH = 'users';
 export const FRIENDSHIPS_PATH = 'friendships';
+export const REPORTS_PATH = 'reports';
 export const LIKE_COLLECTION_ID = 'likes';
 
 /** The subcollections of `users/{uid}`. */

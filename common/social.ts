@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 export const MAX_MEDIA_BYTES = 12 * 1024 * 1024;
+export const MAX_CAPTION_LENGTH = 80;
 
 /** A uid or snap ID from a request. It is safe as a segment of a document path. */
 export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
@@ -34,6 +35,9 @@ export const snapDescriptionSchema = z.object({
   aspectRatio: z.number().positive(),
   durationMs: z.number().nonnegative().nullable(),
   createdAt: z.number(),
+  /** True if `createdAt` is not on `date` in the owner's time zone. */
+  isBackdated: z.boolean().optional(),
+  caption: z.string().max(MAX_CAPTION_LENGTH).optional(),
 });
 export type SnapDescription = z.infer<typeof snapDescriptionSchema>;
 
@@ -57,6 +61,17 @@ export type Like = z.infer<typeof likeSchema>;
 
 export const reportReasonSchema = z.enum(['spam', 'harassment', 'sexual', 'violence', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+/** The document `reports/{id}`. It hides the snap `snapId` from its reporter. */
+export const reportSchema = z.object({
+  reporterId: z.string(),
+  reportedId: z.string(),
+  /** Null for a report of the person. */
+  snapId: z.string().nullable(),
+  reason: reportReasonSchema,
+  createdAt: z.number(),
+});
+export type Report = z.infer<typeof reportSchema>;
 
 export const pushMessageSchema = z.object({
   senderName: z.string(),

@@ -55,6 +55,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   alreadyFriends: 'You’re already friends.',
   userBlocked: 'You’ve blocked this person. Unblock them in Settings first.',
   notFriends: 'You’re not friends any more.',
+  accountSuspended:
+    'Sharing and friend requests are suspended for your account. Your closet and diary still work.',
   ownSnap: 'You can’t like your own snap.',
   foreignQrCode: 'That isn’t a Pixdrobe friend code.',
   unsupportedMedia: 'Only photos and videos can be shared.',

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { categorySchema } from '../common/category';
 import { backdropSchema } from '../common/scenes/backdrops';
+import { MAX_CAPTION_LENGTH } from '../common/social';
 import {
   avatarTraitsSchema,
   bodyShapeSchema,
@@ -15,7 +16,6 @@ import {
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 200;
-export const MAX_CAPTION_LENGTH = 80;
 export const MAX_BRAND_LENGTH = 40;
 export const MAX_SIZE_LENGTH = 12;
 export const MAX_TAG_LENGTH = 20;

@@ -34,6 +34,13 @@ export const setVisibilityCallable = defineCallable(
   visibilityResponseSchema,
 );
 
+/** Replaces the day and caption of a shared snap. A private snap stays private. */
+export const editSharedSnapCallable = defineCallable(
+  'editSharedSnap',
+  snapRequestSchema.extend({ description: snapDescriptionSchema }),
+  visibilityResponseSchema,
+);
+
 export const setLikeCallable = defineCallable(
   'setLike',
   snapRequestSchema.extend({ ownerId: documentIdSchema, isLiked: z.boolean() }),

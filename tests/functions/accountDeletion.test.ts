@@ -15,7 +15,7 @@ import { startTrial } from '../../functions/src/accounts/startTrial';
 import { issueAccountToken } from '../../functions/src/billing/accountTokens';
 import { redeemInvite } from '../../functions/src/billing/redeemInvite';
 import { blockUser } from '../../functions/src/social/friends/endFriendship';
-import { reportUser } from '../../functions/src/social/friends/reportUser';
+import { reportUser } from '../../functions/src/social/moderation/reportUser';
 import { setLike } from '../../functions/src/social/snaps/likes';
 import { createJobId } from '../support/server/aiFixtures';
 import { runJob, startPendingJob } from '../support/server/aiJobs';

@@ -46,6 +46,7 @@ describe('claimHandle', () => {
       handle: 'noor',
       displayName: 'noor',
       portrait: null,
+      recentSnapTimes: [],
     });
   });
 

@@ -10,7 +10,7 @@ import {
   respondToFriendRequest,
   sendFriendRequest,
 } from '../../functions/src/social/friends/friendRequests';
-import { reportUser } from '../../functions/src/social/friends/reportUser';
+import { reportUser } from '../../functions/src/social/moderation/reportUser';
 import { RATE_LIMITS } from '../../functions/src/social/rateLimits';
 import { setLike } from '../../functions/src/social/snaps/likes';
 import { withdrawSnap } from '../../functions/src/social/snaps/snapVisibility';

@@ -35,7 +35,7 @@ const READERS_BY_PATH: Record<string, string[]> = {
   'billingAccounts/owner': [],
   'accountDeletions/owner': [],
   'identityHashes/hash': [],
-  'reports/report': [],
+  'reports/report': OWNER,
   'media/key': [],
   'media/key/chunks/0': [],
 };
@@ -43,6 +43,7 @@ const PATHS = Object.keys(READERS_BY_PATH);
 
 const { getClient, serverFirestore, cleanUp } = await createRulesEnvironment({
   ...Object.fromEntries(PATHS.map((path) => [path, { uid: 'owner', ownerId: 'owner' }])),
+  'reports/report': { reporterId: 'owner', reportedId: 'friend' },
   ...createFriendship('friend', 'owner', 'accepted'),
   ...createFriendship('owner', 'secondFriend', 'accepted'),
   ...createFriendship('owner', 'addressee', 'pending'),
@@ -116,6 +117,7 @@ it.each([
   ['profiles', []],
   ['friendships', []],
   ['handles', []],
+  ['reports', []],
 ])('%s is listed by %j only', async (path, expectedCallers) => {
   expect(await listAllowedCallers((client) => client.collection(path).get())).toEqual(
     expectedCallers,

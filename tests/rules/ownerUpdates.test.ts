@@ -32,6 +32,7 @@ describe('users/{uid}', () => {
     { aiConsentVersion: 1, permanentTokens: 100 },
     { planTier: 'pro' },
     { trialUsed: false },
+    { isSuspended: false },
   ])('denies the owner %j', async (fields) => {
     expect(await isAllowed(account.update(fields))).toBe(false);
   });

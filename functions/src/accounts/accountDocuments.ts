@@ -13,6 +13,8 @@ export interface AccountRecord extends Account {
   extendedPeriodId?: number | null;
   /** The `identityHashes` of the sign-up, which a later change of address does not shed. */
   signUpHashes?: string[];
+  /** Set by the operator. It hides the user's snaps, and stops sharing, likes and requests. */
+  isSuspended?: boolean;
 }
 
 /** The documents `handles/{handle}` and `inviteCodes/{inviteCode}`. */

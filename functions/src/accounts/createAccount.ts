@@ -78,7 +78,12 @@ export function createAccount(
       .create(accountReference, account)
       .create(handleReference, { uid })
       .create(getInviteCodeReference(firestore, account.inviteCode), { uid })
-      .set(getProfileReference(firestore, uid), { handle, displayName: handle, portrait: null });
+      .set(getProfileReference(firestore, uid), {
+        handle,
+        displayName: handle,
+        portrait: null,
+        recentSnapTimes: [],
+      });
     return account;
   });
 }

@@ -6,8 +6,9 @@ const JPEG_SIGNATURE = '\xff\xd8\xff';
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 /** The app sends less than 3 megapixels. This bounds the memory of an instance's concurrent decodes. */
 const MAX_PHOTO_PIXELS = 8_000_000;
-const MAX_PHOTO_SIZE_PX = 2048;
-const JPEG_QUALITY = 85;
+/** A shared photo is shown only on a feed card. The original stays on its owner's phone. */
+const MAX_PHOTO_SIZE_PX = 1200;
+const JPEG_QUALITY = 78;
 
 interface SanitizedMedia {
   bytes: Buffer;

@@ -8,12 +8,14 @@ import {
   setBlockedCallable,
 } from '../../../common/callables/friends';
 import {
+  editSharedSnapCallable,
   getSnapStateCallable,
   setLikeCallable,
   setVisibilityCallable,
   SNAP_MEDIA_FUNCTION_NAME,
 } from '../../../common/callables/snaps';
 import type { PushMessage } from '../../../common/social';
+import { maskOffensiveWords } from '../../../common/wordFilter';
 import { getProfileReference } from '../accounts/accountDocuments';
 import { createCallable } from '../createCallable';
 import type { FunctionMap } from '../FunctionMap';
@@ -22,10 +24,10 @@ import type { ServerContext } from '../ServerContext';
 import { cleanUpSocialData } from './cleanUpSocialData';
 import { blockUser, removeFriend, unblockUser } from './friends/endFriendship';
 import { respondToFriendRequest, sendFriendRequest } from './friends/friendRequests';
-import { reportUser } from './friends/reportUser';
+import { reportUser } from './moderation/reportUser';
 import type { PushSender } from './PushSender';
 import { setLike } from './snaps/likes';
-import { getSnapState, publishSnap, withdrawSnap } from './snaps/snapVisibility';
+import { editSharedSnap, getSnapState, publishSnap, withdrawSnap } from './snaps/snapVisibility';
 import { handleMediaRequest } from './uploads/handleMediaRequest';
 
 export interface SocialDependencies {
@@ -46,7 +48,9 @@ export function createSocialFunctions(
     if (!pushSender) return;
     try {
       const sender = (await getProfileReference(context.firestore, senderId).get()).data();
-      if (sender) await pushSender.send(recipientId, { senderName: sender.displayName, subject });
+      if (!sender) return;
+      const senderName = maskOffensiveWords(sender.displayName);
+      await pushSender.send(recipientId, { senderName, subject });
     } catch (error) {
       logError(`Push message ${subject.kind} failed`, error);
     }
@@ -82,6 +86,9 @@ export function createSocialFunctions(
       await withdrawSnap(context, uid, request.snapId);
       return { sharedSnap: null };
     }),
+    ...createCallable(editSharedSnapCallable, async (uid, { snapId, description }) => ({
+      sharedSnap: await editSharedSnap(context, uid, snapId, description),
+    })),
     ...createCallable(setLikeCallable, async (uid, request) => {
       const { ownerId, snapId, isLiked } = request;
       const hasChanged = await setLike(context, uid, request);

@@ -10,14 +10,9 @@ import {
   FRIENDSHIPS_PATH,
   getUserCollectionPath,
   LIKE_COLLECTION_ID,
+  REPORTS_PATH,
 } from '../../../common/firestorePaths';
-import type {
-  BlockedUser,
-  Friendship,
-  Like,
-  ReportReason,
-  SharedSnap,
-} from '../../../common/social';
+import type { BlockedUser, Friendship, Like, Report, SharedSnap } from '../../../common/social';
 import type { QuotaUsage } from '../consumeQuota';
 
 /** The document `users/{uid}/uploads/{mediaKey}`. Its blob is deleted before it. */
@@ -29,12 +24,9 @@ interface UploadRecord {
 }
 
 /** The document `reports/{id}`. */
-export interface ReportRecord {
-  reporterId: string;
-  reportedId: string;
-  snapId: string | null;
-  reason: ReportReason;
-  createdAt: number;
+export interface ReportRecord extends Report {
+  /** True once the operator has dealt with it. */
+  isClosed?: boolean;
 }
 
 /** The document `friendshipCleanups/{friendshipId}`, which exists until an ended friendship has no likes. */
@@ -115,5 +107,5 @@ export function getCleanupCollection(firestore: Firestore): CollectionReference<
 }
 
 export function getReportCollection(firestore: Firestore): CollectionReference<ReportRecord> {
-  return firestore.collection('reports').withConverter(createConverter<ReportRecord>());
+  return firestore.collection(REPORTS_PATH).withConverter(createConverter<ReportRecord>());
 }

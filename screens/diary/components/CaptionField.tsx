@@ -1,8 +1,8 @@
 import React from 'react';
+import { MAX_CAPTION_LENGTH } from '../../../common/social';
 import { AppText } from '../../../components/AppText';
 import { TextField } from '../../../components/TextField';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
-import { MAX_CAPTION_LENGTH } from '../../../types/records';
 
 interface CaptionFieldProps {
   caption: string | undefined;

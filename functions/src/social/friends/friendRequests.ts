@@ -2,6 +2,7 @@ import { AppError } from '../../../../common/errors';
 import { getHandleReference } from '../../accounts/accountDocuments';
 import { runAccountTransaction } from '../../accounts/lockAccount';
 import type { ServerContext } from '../../ServerContext';
+import { assertNotSuspended, runUnlessSuspended } from '../moderation/suspension';
 import { enforceRateLimit } from '../rateLimits';
 import { getFriendshipReference, getUserCollection } from '../socialDocuments';
 
@@ -13,7 +14,7 @@ export async function sendFriendRequest(
 ): Promise<{ addresseeId: string; status: 'pending' | 'accepted' }> {
   const { firestore } = context;
   await enforceRateLimit(context, uid, 'friendRequest');
-  return runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
+  return runUnlessSuspended(context, uid, async ({ transaction, nowMs }) => {
     const isBlocking = async (blockerId: string, blockedId: string): Promise<boolean> => {
       const blockedUsers = getUserCollection(firestore, blockerId, 'blockedUsers');
       return (await transaction.get(blockedUsers.doc(blockedId))).exists;
@@ -61,7 +62,9 @@ export function respondToFriendRequest(
 ): Promise<boolean> {
   const reference = getFriendshipReference(context.firestore, uid, requesterId);
   const status = isAccepted ? 'accepted' : 'declined';
-  return runAccountTransaction(context, uid, async ({ transaction }) => {
+  return runAccountTransaction(context, uid, async (account) => {
+    const { transaction } = account;
+    if (isAccepted) assertNotSuspended(account);
     const friendship = (await transaction.get(reference)).data();
     if (friendship?.status === status) return false;
     if (friendship?.status !== 'pending' || friendship.addresseeId !== uid) {

@@ -1,8 +1,8 @@
 import { FieldValue, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../../common/errors';
 import type { Like } from '../../../../common/social';
-import { runAccountTransaction } from '../../accounts/lockAccount';
 import type { ServerContext } from '../../ServerContext';
+import { runUnlessSuspended } from '../moderation/suspension';
 import { getFriendshipReference, getLikeCollection, getUserCollection } from '../socialDocuments';
 
 const DELETION_PAGE_SIZE = 200;
@@ -24,7 +24,7 @@ export async function setLike(
   const snapReference = getUserCollection(firestore, ownerId, 'snaps').doc(snapId);
   const likeReference = getLikeCollection(snapReference).doc(uid);
 
-  return runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
+  return runUnlessSuspended(context, uid, async ({ transaction, nowMs }) => {
     const friendship = await transaction.get(getFriendshipReference(firestore, uid, ownerId));
     if (friendship.data()?.status !== 'accepted') {
       throw new AppError('notFriends', `friendship ${friendship.id} is not accepted`);

@@ -10,6 +10,7 @@ import { authorizeDownload, discardUpload, storeUpload } from './uploads';
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   unauthenticated: 401,
   accountNotFound: 403,
+  accountSuspended: 403,
   notFound: 404,
   mediaTooLarge: 413,
   unsupportedMedia: 415,

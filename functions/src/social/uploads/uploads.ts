@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '../../../../common/errors';
-import { readAccount, runAccountTransaction } from '../../accounts/lockAccount';
+import { getAccountReference } from '../../accounts/accountDocuments';
+import { readAccount } from '../../accounts/lockAccount';
 import type { BlobMetadata } from '../../media/BlobStore';
 import { sanitizeMedia } from '../../media/sanitizeMedia';
 import { processDueDocuments } from '../../processDueDocuments';
 import type { ServerContext } from '../../ServerContext';
+import { runUnlessSuspended } from '../moderation/suspension';
 import { countRequest, enforceRateLimit } from '../rateLimits';
 import { getFriendshipReference, getUserCollection, queryExpiredUploads } from '../socialDocuments';
 
@@ -23,7 +25,7 @@ export async function storeUpload(
   const { mediaType, contentType, bytes: sanitizedBytes } = await sanitizeMedia(bytes);
   const mediaKey = `snap-${randomUUID()}`;
   // The record comes first, so that the schedule finds the blob of an interrupted upload.
-  await runAccountTransaction(context, uid, async ({ transaction, nowMs }) => {
+  await runUnlessSuspended(context, uid, async ({ transaction, nowMs }) => {
     await countRequest(context, transaction, uid, 'storedUpload', sanitizedBytes.length);
     const upload = { ownerId: uid, mediaType, expiresAt: nowMs + UPLOAD_LIFETIME_MS };
     transaction.set(getUserCollection(firestore, uid, 'uploads').doc(mediaKey), upload);
@@ -64,7 +66,7 @@ export function deleteAbandonedUploads(context: ServerContext): Promise<void> {
   );
 }
 
-/** Rejects with 'notFound' unless `mediaKey` is shared now, by `uid` or by a friend of `uid`. */
+/** Rejects with 'notFound' unless `mediaKey` is shared now, by `uid` or by a friend who is not suspended. */
 export async function authorizeDownload(
   { firestore, blobStore }: ServerContext,
   uid: string,
@@ -72,12 +74,14 @@ export async function authorizeDownload(
 ): Promise<BlobMetadata> {
   const metadata = await blobStore.getMetadata(mediaKey);
   if (metadata) {
-    const [upload, friendship] = await Promise.all([
+    const [upload, friendship, owner] = await Promise.all([
       getUserCollection(firestore, metadata.ownerId, 'uploads').doc(mediaKey).get(),
       getFriendshipReference(firestore, uid, metadata.ownerId).get(),
+      getAccountReference(firestore, metadata.ownerId).get(),
     ]);
     const isShared = upload.data()?.expiresAt === null;
-    const isReader = uid === metadata.ownerId || friendship.data()?.status === 'accepted';
+    const isOpenToFriend = friendship.data()?.status === 'accepted' && !owner.data()?.isSuspended;
+    const isReader = uid === metadata.ownerId || isOpenToFriend;
     if (isShared && isReader) return metadata;
   }
   throw new AppError('notFound', `mediaKey ${mediaKey} is not shared with uid ${uid}`);

@@ -14,12 +14,17 @@ import { redeemInvite } from '../../../../functions/src/billing/redeemInvite';
 import { DAY_MS } from '../../../../functions/src/consumeQuota';
 import { cleanUpSocialData } from '../../../../functions/src/social/cleanUpSocialData';
 import { blockUser, removeFriend } from '../../../../functions/src/social/friends/endFriendship';
+import { reportUser } from '../../../../functions/src/social/moderation/reportUser';
+import { setSuspended } from '../../../../functions/src/social/moderation/suspension';
 import { setLike } from '../../../../functions/src/social/snaps/likes';
-import { withdrawSnap } from '../../../../functions/src/social/snaps/snapVisibility';
+import {
+  editSharedSnap,
+  withdrawSnap,
+} from '../../../../functions/src/social/snaps/snapVisibility';
 import { createTestStorefront } from '../../storefronts/createTestStorefront';
 import { createJobId, CUTOUT_INPUT } from '../aiFixtures';
 import { runJob } from '../aiJobs';
-import { createFriendship, shareSnap } from '../socialFixtures';
+import { createFriendship, shareSnap, SNAP_DESCRIPTION } from '../socialFixtures';
 import { createTestAccount } from '../testContext';
 import type { Documents } from './listViolations';
 
@@ -105,6 +110,22 @@ export async function createFaultScenario() {
     withdrawSnap: {
       run: () => withdrawSnap(context, mia, 'liked'),
       isApplied: lacksDocument('users/mia/snaps/liked'),
+    },
+    editSnap: {
+      run: () =>
+        editSharedSnap(context, mia, 'liked', {
+          ...SNAP_DESCRIPTION,
+          isBackdated: true,
+          date: '2027-01-05',
+        }),
+    },
+    reportSnap: {
+      run: () =>
+        reportUser(context, { reporterId: zuri, reportedId: mia, snapId: 'liked', reason: 'spam' }),
+    },
+    suspendAccount: {
+      run: () => setSuspended(context, mia, true),
+      isApplied: (documents) => documents.get('users/mia')?.isSuspended === true,
     },
     likeSnap: { run: () => likeSnap(zuri, mia, 'unliked') },
     removeFriend: {

@@ -1,3 +1,6 @@
+import { getSnapTime } from '../../../../common/feedOrder';
+import { sharedSnapSchema } from '../../../../common/social';
+
 /** Every document of a database, by path. */
 export type Documents = Map<string, Record<string, any>>;
 
@@ -80,6 +83,18 @@ function* checkFriendships(documents: Documents) {
   }
 }
 
+function* checkRecentSnapTimes(documents: Documents) {
+  for (const { path, data, ids } of matchDocuments(documents, 'profiles/*')) {
+    const snaps = documents.get(`users/${ids[0]}`)?.isSuspended
+      ? []
+      : matchDocuments(documents, `users/${ids[0]}/snaps/*`);
+    const expectedTimes = snaps.map((snap) => getSnapTime(sharedSnapSchema.parse(snap.data)));
+    if (`${[...data.recentSnapTimes].sort()}` !== `${expectedTimes.sort()}`) {
+      yield `recentSnapTimes of ${path}`;
+    }
+  }
+}
+
 function* checkDeletions(documents: Documents) {
   const absentIds = USER_IDS.filter((uid) => !documents.has(`users/${uid}`));
   for (const [path, data] of documents) {
@@ -91,6 +106,6 @@ function* checkDeletions(documents: Documents) {
 
 /** Lists what is lost, orphaned, wrongly charged or visible to the wrong person. */
 export function listViolations(documents: Documents): string[] {
-  const checks = [checkTokens, checkMedia, checkFriendships, checkDeletions];
+  const checks = [checkTokens, checkMedia, checkFriendships, checkRecentSnapTimes, checkDeletions];
   return checks.flatMap((check) => [...check(documents)]);
 }
