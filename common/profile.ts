@@ -5,11 +5,10 @@ import { avatarTraitsSchema, type AvatarTraits } from './sprite/schemas';
 import { maskOffensiveWords } from './wordFilter';
 
 function replaceUnknownTraits(storedTraits: Record<string, unknown>): AvatarTraits {
-  const knownEntries = Object.entries(avatarTraitsSchema.shape)
-    .filter(
-      ([name, schema]) => name in storedTraits && schema.safeParse(storedTraits[name]).success,
-    )
-    .map(([name]) => [name, storedTraits[name]]);
+  const knownEntries = Object.entries(avatarTraitsSchema.shape).flatMap(([name, schema]) => {
+    const { data: value } = schema.safeParse(storedTraits[name]);
+    return value === undefined ? [] : [[name, value] as const];
+  });
   return { ...DEFAULT_AVATAR_TRAITS, ...Object.fromEntries(knownEntries) };
 }
 

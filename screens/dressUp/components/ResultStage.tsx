@@ -19,9 +19,8 @@ const BLINK_TWICE = {
   animationIterationCount: 2,
 };
 const SPARKLES = [
-  { position: { left: '8%', top: '16%' }, scaleOffset: 0 },
-  { position: { right: '9%', top: '10%' }, scaleOffset: -1 },
-  { position: { left: '6%', top: '45%' }, scaleOffset: -1 },
+  { position: { right: '9%', top: '10%' }, scaleOffset: 0 },
+  { position: { right: '3%', top: '30%' }, scaleOffset: -1 },
   { position: { right: '6%', top: '50%' }, scaleOffset: -1 },
 ] as const;
 
