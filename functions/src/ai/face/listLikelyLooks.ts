@@ -16,7 +16,7 @@ import { getLikeliestClass, type TraitClass, type TraitProbabilities } from './t
 /** Enough for a result and four retries. */
 const HAIR_STYLE_COUNT = 15;
 /** The headscarf probabilities from which it is the third look, the first, and in every look. */
-const HEADSCARF_PROBABILITIES = { possible: 0.15, likely: 0.4, certain: 0.75 };
+const HEADSCARF_PROBABILITIES = { possible: 0.15, likely: 0.27, certain: 0.75 };
 /** A class that is not the likeliest is offered in another look from this probability. */
 const MIN_ALTERNATIVE_PROBABILITY = 0.2;
 
@@ -36,7 +36,9 @@ function listPlausibleClasses<Class extends string>(probabilities: Record<Class,
 }
 
 function selectFacialHair({ facialHair, beard }: TraitProbabilities): AvatarTraits['facialHair'] {
-  const kind = getLikeliestClass(facialHair);
+  const { none, ...kinds } = facialHair;
+  if (none >= 0.5) return 'none';
+  const kind = getLikeliestClass(kinds);
   if (kind === 'beard') return BEARDS[getLikeliestClass(beard)];
   return kind === 'moustache' ? 'fullMoustache' : kind;
 }

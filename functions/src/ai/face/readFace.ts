@@ -13,11 +13,11 @@ const MAX_FACES_PER_VIEW = 2;
 
 /** Tried in order. The rotations are for a sideways photo without an orientation tag. */
 const VIEWS = [
-  { angle: 0, fillFraction: 1, minFaceProbability: 0.5 },
-  { angle: 0, fillFraction: 0.5, minFaceProbability: 0.5 },
-  { angle: 90, fillFraction: 1, minFaceProbability: 0.9 },
-  { angle: 270, fillFraction: 1, minFaceProbability: 0.9 },
-  { angle: 180, fillFraction: 1, minFaceProbability: 0.9 },
+  { angle: 0, fillFraction: 1, minFaceProbability: 0.9 },
+  { angle: 0, fillFraction: 0.5, minFaceProbability: 0.97 },
+  { angle: 90, fillFraction: 1, minFaceProbability: 0.99 },
+  { angle: 270, fillFraction: 1, minFaceProbability: 0.99 },
+  { angle: 180, fillFraction: 1, minFaceProbability: 0.99 },
 ];
 
 export interface FaceReading {

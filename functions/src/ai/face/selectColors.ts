@@ -13,12 +13,12 @@ const SKIN_TONE_LIMITS = [
   ['Porcelain', 1.06],
   ['Ivory', 1.3],
   ['Peach', 1.6],
-  ['Sand', 2.05],
+  ['Sand', 2.0],
   ['Honey', 2.4],
-  ['Golden', 2.65],
-  ['Bronze', 3.0],
-  ['Sienna', 3.7],
-  ['Umber', 4.25],
+  ['Golden', 2.54],
+  ['Bronze', 2.68],
+  ['Sienna', 3.8],
+  ['Umber', 4.3],
   ['Mahogany', 4.65],
 ] as const;
 
@@ -27,11 +27,15 @@ const HAIR_COLOR_NAMES: Record<TraitClass<'hairColor'>, string[]> = {
   black: ['Black', 'Soft black'],
   darkBrown: ['Dark brown', 'Ash brown'],
   lightBrown: ['Light ash brown', 'Ash brown', 'Chestnut', 'Brown'],
-  red: ['Auburn', 'Ginger'],
+  red: ['Auburn', 'Ginger', 'Chestnut'],
   blonde: ['Dark blonde', 'Ash blonde', 'Blonde', 'Pale blonde'],
   grey: ['Grey', 'Salt and pepper', 'Greying brown', 'Silver', 'White'],
   dyed: ['Pink'],
 };
+
+/** Shadows between strands make hair measure darker and duller than a sprite's base colour. */
+const HAIR_LIGHTNESS_GAIN = 1.22;
+const HAIR_CHROMA_GAIN = 1.8;
 
 export function getPaletteColor(palette: readonly PaletteColor[], colorName: string): string {
   const entry = palette.find(({ name }) => name === colorName);
@@ -51,7 +55,9 @@ export function selectHairColor(
 ): string {
   const colors = HAIR_COLOR_NAMES[colorClass].map((name) => getPaletteColor(HAIR_COLORS, name));
   if (!measuredColor) return colors[0];
+  const [lightness, a, b] = measuredColor;
+  const litLightness = lightness * HAIR_LIGHTNESS_GAIN;
   return colorClass === 'dyed'
-    ? formatFabricColor(measuredColor)
-    : findNearestColor(colors, measuredColor);
+    ? formatFabricColor([litLightness, a, b])
+    : findNearestColor(colors, [litLightness, a * HAIR_CHROMA_GAIN, b * HAIR_CHROMA_GAIN]);
 }
