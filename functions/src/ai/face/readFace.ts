@@ -11,14 +11,13 @@ const DECODED_SIZE_PX = 768;
 const MAX_SCORE_DEFICIT = 0.2;
 const MAX_FACES_PER_VIEW = 2;
 
-/** Tried in order. The rotations are for a sideways photo without an orientation tag. */
+/** Tried in order. The second finds a face that fills the photo. */
 const VIEWS = [
-  { angle: 0, fillFraction: 1, minFaceProbability: 0.9 },
-  { angle: 0, fillFraction: 0.5, minFaceProbability: 0.97 },
-  { angle: 90, fillFraction: 1, minFaceProbability: 0.99 },
-  { angle: 270, fillFraction: 1, minFaceProbability: 0.99 },
-  { angle: 180, fillFraction: 1, minFaceProbability: 0.99 },
+  { fillFraction: 1, minFaceProbability: 0.9 },
+  { fillFraction: 0.5, minFaceProbability: 0.97 },
 ];
+/** The detector underestimates a larger roll, so the photo is turned and searched again. */
+const MAX_ROLL = Math.PI / 4;
 
 export interface FaceReading {
   probabilities: TraitProbabilities;
@@ -32,15 +31,30 @@ function sortByProminence(faces: Face[]): Face[] {
   return [...faces].sort((first, second) => getProminence(second) - getProminence(first));
 }
 
+/** Resolves to `image`, turned if its main face lies sideways, and to the faces in that image. */
+async function findUprightFaces(
+  models: VisionModels,
+  image: RgbImage,
+  fillFraction: number,
+): Promise<{ image: RgbImage; faces: Face[] }> {
+  const faces = sortByProminence(await detectFaces(models, image, fillFraction));
+  const roll = faces.at(0)?.roll ?? 0;
+  if (Math.abs(roll) <= MAX_ROLL) return { image, faces };
+  const turned = await readRgbImage(openRgbImage(image).rotate(-90 * Math.sign(roll)));
+  return {
+    image: turned,
+    faces: sortByProminence(await detectFaces(models, turned, fillFraction)),
+  };
+}
+
 /**
  * Resolves to the trait probabilities of the most prominent face of `photo`, or to null if it has
  * none. The detector also fires on pets and objects, so the trait network confirms each face.
  */
 export async function readFace(models: VisionModels, photo: Buffer): Promise<FaceReading | null> {
   const decoded = await decodePhoto(photo, DECODED_SIZE_PX);
-  for (const { angle, fillFraction, minFaceProbability } of VIEWS) {
-    const image = angle === 0 ? decoded : await readRgbImage(openRgbImage(decoded).rotate(angle));
-    const faces = sortByProminence(await detectFaces(models, image, fillFraction));
+  for (const { fillFraction, minFaceProbability } of VIEWS) {
+    const { image, faces } = await findUprightFaces(models, decoded, fillFraction);
     for (const face of faces.slice(0, MAX_FACES_PER_VIEW)) {
       const canvas = await createFaceCanvas(image, face);
       const input = convertToPlanar(canvas.data, (value) => value / 127.5 - 1);
