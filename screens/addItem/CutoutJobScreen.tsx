@@ -12,15 +12,17 @@ export const CutoutJobScreen: React.FC<ScreenProps<'CutoutJob'>> = ({ navigation
   const isForNewItems = job?.context.kind === 'cutout' && !job.context.itemId;
   const title = isForNewItems ? 'Add Item' : 'Remove background';
 
-  if (job?.errorCode === 'noClothingFound') {
-    return <NoClothingView title={title} job={job} isForNewItems={isForNewItems} />;
-  }
   return (
     <AiJobFrame
       jobId={jobId}
       title={title}
       resultKind="candidates"
       renderResult={(finishedJob) => <CandidateReview finishedJob={finishedJob} />}
+      renderFailure={(failedJob) =>
+        failedJob.errorCode === 'noClothingFound' && (
+          <NoClothingView title={title} job={failedJob} isForNewItems={isForNewItems} />
+        )
+      }
       onChangePhoto={isForNewItems ? () => navigation.replace('AddItem') : undefined}
       renderFailureAction={() =>
         isForNewItems && (

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { startAiJobCallable } from '../../common/callables/aiJobs';
-import { listItemNames, pickPhotos } from '../../tests/support/app/addItemSteps';
-import { buildItem } from '../../tests/support/app/builders';
+import { listItemNames, openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
+import { buildFailureSnapshot, buildItem } from '../../tests/support/app/builders';
 import { CUTOUT_APPEARANCE } from '../../tests/support/app/fakeCutoutServer';
 import { pressControl } from '../../tests/support/app/renderApp';
 
@@ -21,6 +21,22 @@ it('cuts out the box that is marked in a rejected photo', async () => {
     box: { x: 0, y: 0, width: 1, height: 1 },
   });
   expect(server.getBalance()).toBe(90);
+});
+
+it('keeps the photo when the rejection arrives after the progress was shown', async () => {
+  const { device } = await openAddItem(['teapot']);
+  let sendReply = () => {};
+  device.services.functions.handle(startAiJobCallable, async () => {
+    await new Promise<void>((resolve) => (sendReply = resolve));
+    return buildFailureSnapshot('noClothingFound');
+  });
+  await pressControl(/Pick photos/);
+  await screen.findByText('Sending your photo');
+
+  sendReply();
+  await pressControl('Use the whole photo');
+
+  expect(device.listRecords('aiJobs')).toMatchObject([{ phase: 'failed' }]);
 });
 
 it('takes a rejected photo out of the batch once it is marked', async () => {

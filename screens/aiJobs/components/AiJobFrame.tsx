@@ -21,6 +21,8 @@ interface AiJobFrameProps<Kind extends AiJobResult['kind']> {
   renderResult: (finishedJob: FinishedAiJob<Kind>) => React.ReactNode;
   /** Handles "Try another photo". By default it goes back. */
   onChangePhoto?: () => void;
+  /** Replaces the standard failure view, unless it returns false. */
+  renderFailure?: (job: AiJobRecord) => React.ReactElement | false;
   renderFailureAction?: (jobView: AiJobView) => React.ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function AiJobFrame<Kind extends AiJobResult['kind']>({
   resultKind,
   renderResult,
   onChangePhoto,
+  renderFailure,
   renderFailureAction,
 }: AiJobFrameProps<Kind>): React.ReactNode {
   const navigation = useAppNavigation();
@@ -41,13 +44,15 @@ export function AiJobFrame<Kind extends AiJobResult['kind']>({
   if (!job) return <Screen header={<Header title={title} onClose={goBack} />} />;
   if (job.phase === 'failed') {
     return (
-      <AiJobFailureView
-        title={title}
-        job={job}
-        photoUri={photoUri}
-        onChangePhoto={onChangePhoto ?? goBack}
-        secondaryAction={renderFailureAction?.(jobView)}
-      />
+      renderFailure?.(job) || (
+        <AiJobFailureView
+          title={title}
+          job={job}
+          photoUri={photoUri}
+          onChangePhoto={onChangePhoto ?? goBack}
+          secondaryAction={renderFailureAction?.(jobView)}
+        />
+      )
     );
   }
   if (job.phase === 'running' || result?.kind !== resultKind) {
