@@ -24,8 +24,8 @@ export interface AuthService {
   signUp(email: string, password: string): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   signInWithDevice(credential: DeviceCredential): Promise<void>;
-  /** Whether the signed-in user's account is linked to `provider`. */
-  hasProvider(provider: DeviceSignInProvider): boolean;
+  /** Resolves, once the session is restored, to whether its account is linked to `provider`. */
+  hasProvider(provider: DeviceSignInProvider): Promise<boolean>;
   /** Renews the sign-in time of the current user's ID token. */
   reauthenticate(proof: { password: string } | DeviceCredential): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { getErrorCode } from '../../common/errors';
@@ -6,10 +7,24 @@ import { createAccountStore } from '../../stores/accountStore';
 import { assertOnline } from '../../stores/connection';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useServerForm, type ServerForm } from '../useServerForm';
+import { useServices } from '../useServices';
 import { useSession, useSessionState } from '../useSession';
 import { useAppStores } from './useAppStores';
 
 const passwordFormSchema = z.object({ password: z.string().min(1, 'Enter your password.') });
+
+/**
+ * Whether the account is linked to Apple or Google; null until Auth has restored the user. It is
+ * read once, because the deletion signs the user out while the component is mounted.
+ */
+export function useHasDeviceSignIn(): boolean | null {
+  const { auth, deviceSignIn, reportError } = useServices();
+  const [hasDeviceSignIn, setHasDeviceSignIn] = useState<boolean | null>(null);
+  useEffect(() => {
+    auth.hasProvider(deviceSignIn.provider).then(setHasDeviceSignIn, reportError);
+  }, [auth, deviceSignIn, reportError]);
+  return hasDeviceSignIn;
+}
 
 /** Deletes the account of a user who confirms with their password. */
 export function usePasswordDeletion(): ServerForm<{ password: string }> {

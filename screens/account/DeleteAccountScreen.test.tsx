@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { deleteAccountCallable } from '../../common/callables/accountData';
 import { AppError } from '../../common/errors';
 import { openSettings } from '../../tests/support/app/accountSteps';
@@ -22,7 +22,7 @@ it('deletes nothing after a wrong password', async () => {
 
 it('deletes an Apple user’s account with a code for revoking the tokens', async () => {
   const device = createFullDevice();
-  device.services.auth.hasProvider.mockReturnValue(true);
+  device.services.auth.hasProvider.mockResolvedValue(true);
   device.services.functions.handle(deleteAccountCallable, () => {
     device.services.database.setDocument('users/mia', null);
     return {};
@@ -37,6 +37,22 @@ it('deletes an Apple user’s account with a code for revoking the tokens', asyn
   expect(device.services.functions.listRequests(deleteAccountCallable)).toEqual([
     { requestId: expect.any(String), appleAuthorization: APPLE_CREDENTIAL.appleAuthorization },
   ]);
+});
+
+it('asks an Apple user for no password when Auth restores the user late', async () => {
+  const device = createFullDevice();
+  let resolveProvider = (_isLinked: boolean) => {};
+  device.services.auth.hasProvider.mockReturnValue(
+    new Promise((resolve) => (resolveProvider = resolve)),
+  );
+  await openSettings(device);
+  await pressControl('Delete all data');
+  await pressControl('Delete my account');
+  expect(await screen.findByRole('button', { name: 'Delete forever' })).toBeDisabled();
+
+  await act(async () => resolveProvider(true));
+
+  expect(await screen.findByText(/Apple will ask you to confirm/)).toBeOnTheScreen();
 });
 
 it('leaves no record or file on the device', async () => {

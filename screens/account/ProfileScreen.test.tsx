@@ -75,7 +75,7 @@ describe('an unverified email', () => {
 it('explains a password that Apple’s sign-in removed, and sends a link for a new one', async () => {
   const device = createTestDevice({ account: { hadPassword: true } });
   const { auth, emailAddress } = device.services;
-  auth.hasProvider.mockReturnValue(true);
+  auth.hasProvider.mockResolvedValue(true);
   emailAddress.fetchStatus.mockResolvedValue({
     email: 'mia@example.com',
     isVerified: true,

@@ -42,8 +42,11 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
       const credential = createOAuthCredential(deviceCredential);
       await awaitFirebase(signInWithCredential(auth, credential)).catch(throwDeviceSignInError);
     },
-    hasProvider: (provider) =>
-      auth.currentUser?.providerData.some(({ providerId }) => providerId === provider) ?? false,
+    async hasProvider(provider) {
+      await auth.authStateReady();
+      const linkedProviders = auth.currentUser?.providerData ?? [];
+      return linkedProviders.some(({ providerId }) => providerId === provider);
+    },
     async reauthenticate(proof) {
       await auth.authStateReady();
       const user = auth.currentUser;

@@ -158,3 +158,21 @@ it('finishes an interrupted erasure without a connection', async () => {
 
   expect(readDisk(device)).toEqual(EMPTY_DISK);
 });
+
+it('signs the deleted user out when the connection returns before Auth has answered', async () => {
+  const device = createFullDevice();
+  const { auth, connectivity } = device.services;
+  failDeletion(device, 'serverUnreachable');
+  await expect(createDeletionStore(device.services).deleteAccount('mia')).rejects.toThrow();
+  mockDeletionCheck(device, true);
+  const watchUser = jest.spyOn(auth, 'watchUser').mockReturnValue(() => undefined);
+  createDeletionStore(device.services).watchDeletions();
+  connectivity.setOnline(false);
+  connectivity.setOnline(true);
+  await new Promise((resolve) => setTimeout(resolve));
+
+  const [reportUser] = watchUser.mock.calls[0];
+  reportUser({ uid: 'mia', email: 'mia@example.com' });
+
+  await waitFor(() => expect(auth.signOut).toHaveBeenCalled());
+});

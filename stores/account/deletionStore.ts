@@ -133,12 +133,17 @@ export function createDeletionStore(services: Services): DeletionStore {
     eraseLocalData: (uid) => runSerially(() => eraseLocalData(uid)),
     resumeDeletions: () => runSerially(resumeDeletions),
     watchDeletions() {
+      let isAuthRestored = false;
       const unwatchUser = auth.watchUser((user) => {
+        isAuthRestored = true;
         signedInUid = user?.uid;
         if (user) store.setState({ hasFinished: false });
         resumeInBackground();
       });
-      const unwatchConnection = connectivity.subscribe(resumeInBackground);
+      const unwatchConnection = connectivity.subscribe(() => {
+        // Without `signedInUid`, an erasure would not sign its user out.
+        if (isAuthRestored) resumeInBackground();
+      });
       return () => {
         unwatchUser();
         unwatchConnection();

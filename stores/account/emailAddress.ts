@@ -27,7 +27,7 @@ function getNoticeKey({ user }: UserSession): string {
  */
 export async function checkPasswordRemoval(session: UserSession): Promise<boolean> {
   const { auth, deviceSignIn, emailAddress, keyValueStore } = session.services;
-  if (!auth.hasProvider(deviceSignIn.provider)) return false;
+  if (!(await auth.hasProvider(deviceSignIn.provider))) return false;
   const [dismissal] = await keyValueStore.readValues([getNoticeKey(session)]);
   return !dismissal && !(await emailAddress.fetchStatus()).hasPassword;
 }

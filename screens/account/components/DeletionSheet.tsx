@@ -1,7 +1,8 @@
-import React, { useState } from 'react';
+import React from 'react';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import {
   useDeviceSignInDeletion,
+  useHasDeviceSignIn,
   usePasswordDeletion,
 } from '../../../hooks/account/useAccountDeletion';
 import { useServices } from '../../../hooks/useServices';
@@ -65,9 +66,18 @@ const DeviceSignInDeletionSheet: React.FC<DeletionSheetProps> = (sheetProps) => 
 
 /** Reauthenticates the user with the provider that they signed up with, then deletes the account. */
 export const DeletionSheet: React.FC<DeletionSheetProps> = (sheetProps) => {
-  const { auth, deviceSignIn } = useServices();
-  // Read once, because the deletion signs the user out while the sheet is mounted.
-  const [hasDeviceSignIn] = useState(() => auth.hasProvider(deviceSignIn.provider));
+  const hasDeviceSignIn = useHasDeviceSignIn();
+  if (hasDeviceSignIn === null) {
+    return (
+      <ConfirmationSheet
+        {...SHEET_PROPS}
+        {...sheetProps}
+        message="Checking how you sign in…"
+        isConfirmDisabled
+        onConfirm={() => undefined}
+      />
+    );
+  }
   const ProviderSheet = hasDeviceSignIn ? DeviceSignInDeletionSheet : PasswordDeletionSheet;
   return <ProviderSheet {...sheetProps} />;
 };

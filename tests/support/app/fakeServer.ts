@@ -130,7 +130,7 @@ export function createFakeAuth(initialUser: AuthUser | null) {
     signUp: jest.fn(signIn),
     signIn: jest.fn(signIn),
     signInWithDevice: jest.fn(({ idToken }: DeviceCredential) => signIn(idToken, '')),
-    hasProvider: jest.fn((_provider: string) => false as boolean),
+    hasProvider: jest.fn(async (_provider: string) => false as boolean),
     reauthenticate: jest.fn(async (_proof: object) => undefined),
     sendPasswordReset: jest.fn(async (_email: string) => undefined),
     signOut: jest.fn(() => setUser(null)),
