@@ -227,3 +227,13 @@ describe('camera availability', () => {
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
   });
 });
+
+it('asks again for a permission that the system has not blocked', async () => {
+  const { services } = await renderPhotoCamera({ permission: 'requestable' });
+  await screen.findByText('The camera is off');
+  services.permissions.requestPermission.mockResolvedValue('granted');
+
+  await pressControl('Allow camera');
+
+  expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { generateDemoAssets } from './generateDemoAssets';
-import { OFFLINE_EXPO_ENVIRONMENT } from './offlineExpoEnvironment';
+import { getMetroEnvironment } from './offlineExpoEnvironment';
 import { startDevEmulators } from './startDevEmulators';
 
 const DEFAULT_APP_PORT = 8081;
@@ -12,13 +12,10 @@ const DEFAULT_APP_PORT = 8081;
 async function runMetro(appPort: number, isLan: boolean, stopSignal: AbortSignal): Promise<number> {
   console.log(`\nOpen Pixdrobe at http://localhost:${appPort}`);
   console.log('The dev panel signs in to the demo accounts. Ctrl-C saves the data and stops.\n');
-  // Expo Go opens a project only for the account that the CLI is logged in to, and the CLI ignores
-  // that login while it is offline.
-  const expoEnvironment = isLan ? { EXPO_NO_TELEMETRY: '1' } : OFFLINE_EXPO_ENVIRONMENT;
   const expoProcess = spawn(
     'expo',
     ['start', 'dev', '--go', '--port', String(appPort), isLan ? '--lan' : '--localhost'],
-    { stdio: 'inherit', env: { ...process.env, ...expoEnvironment } },
+    { stdio: 'inherit', env: getMetroEnvironment(isLan) },
   );
   stopSignal.addEventListener('abort', () => expoProcess.kill());
   const [exitCode] = (await once(expoProcess, 'exit')) as [number | null];

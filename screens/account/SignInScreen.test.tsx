@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Button } from 'react-native';
 import { AppError } from '../../common/errors';
+import type { SignInButtonProps } from '../../services/AccountServices';
 import { enterText, pressControl, renderApp } from '../../tests/support/app/renderApp';
 
 async function submitSignIn(email: string, password: string) {
@@ -19,6 +21,19 @@ it('shows no error after a cancelled device sign-in', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
   expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeEnabled();
   expect(services.auth.signInWithDevice).not.toHaveBeenCalled();
+});
+
+it('signs in through the provider’s own button', async () => {
+  const { services } = await renderApp({ isSignedIn: false });
+  const SystemButton = ({ onPress }: SignInButtonProps) => (
+    <Button title="System button" onPress={onPress} />
+  );
+  Object.assign(services.deviceSignIn, { Button: SystemButton });
+  await pressControl('I already have an account');
+
+  await pressControl('System button');
+
+  expect(services.auth.signInWithDevice).toHaveBeenCalledTimes(1);
 });
 
 it('explains a refused device sign-in', async () => {

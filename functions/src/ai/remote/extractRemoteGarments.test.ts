@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   drawGarment,
   STRIPED_TEE_DETECTION,
@@ -175,6 +175,23 @@ describe('extractGarments', () => {
     const [garment] = await backend.extractGarments(await readDemoPhoto('one-garment.jpg'), SIGNAL);
 
     expect(garment.name).toBe('Navy striped tee');
+    expect(await readCornerAndCenterAlpha(garment.image)).toEqual([0, 255]);
+  });
+
+  it('cuts out locally when an edit exceeds its timeout', async () => {
+    const { backend, server } = await startRemoteProvider();
+    const garments = [{ ...STRIPED_TEE_DETECTION, box: { x: 0, y: 0, width: 1, height: 1 } }];
+    server.enqueueReplies('chat/completions', createCompletionReply({ garments }));
+    server.enqueueReplies('images/edits', 'stall');
+    const editTimeout = new AbortController();
+    const timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(editTimeout.signal);
+    onTestFinished(() => timeoutSpy.mockRestore());
+
+    const extraction = backend.extractGarments(await readDemoPhoto('one-garment.jpg'), SIGNAL);
+    await expect.poll(server.countStalledRequests, POLL_OPTIONS).toBe(1);
+    editTimeout.abort(new DOMException('The edit timed out', 'TimeoutError'));
+
+    const [garment] = await extraction;
     expect(await readCornerAndCenterAlpha(garment.image)).toEqual([0, 255]);
   });
 
