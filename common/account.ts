@@ -30,7 +30,9 @@ export const accountSchema = z.object({
   planTier: planTierSchema,
   /** End of the current plan period; null while `planTier` is 'none'. */
   planRenewsAt: z.number().nullable(),
-  /** The tier that the store will charge for at `planRenewsAt`; null when the plan ends then. */
+  /**
+   * The tier that the storefront will charge for at `planRenewsAt`; null when the plan ends then.
+   */
   renewalTier: z.enum(['pro', 'proPlus']).nullable(),
   trialUsed: z.boolean(),
   hasRedeemedInvite: z.boolean(),

@@ -13,11 +13,15 @@ export interface PurchaseOptions {
 export type PurchaseResult =
   { status: 'purchased'; receipt: Receipt } | { status: 'pending' } | { status: 'cancelled' };
 
-/** The phone's store. Each promise rejects with 'storeUnavailable' when it cannot be reached. */
+/**
+ * The phone's storefront. Each promise rejects with 'storeUnavailable' when it cannot be reached.
+ */
 export interface Billing {
-  /** With `isTrialUsed`, a free trial is offered only if the store applies it regardless. */
+  /** With `isTrialUsed`, a free trial is offered only if the storefront applies it regardless. */
   getProducts(options: { isTrialUsed: boolean }): Promise<StorefrontProduct[]>;
-  /** Opens the store's payment sheet. Rejects with 'purchaseRefused' for a declined payment. */
+  /**
+   * Opens the storefront's payment sheet. Rejects with 'purchaseRefused' for a declined payment.
+   */
   purchase(id: ProductId, options: PurchaseOptions): Promise<PurchaseResult>;
   /** Resolves to the running subscriptions and the unfinished purchases. */
   restore(): Promise<Receipt[]>;
@@ -25,7 +29,7 @@ export interface Billing {
   onUpdate(listener: (receipt: Receipt) => void): Unsubscribe;
   /** Stops the redelivery of a purchase that the server has processed. */
   finishPurchase(receipt: Receipt): Promise<void>;
-  /** Opens the store's page for changing or cancelling the subscription. */
+  /** Opens the storefront's page for changing or cancelling the subscription. */
   openSubscriptionSettings(): Promise<void>;
 }
 

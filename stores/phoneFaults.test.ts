@@ -27,7 +27,7 @@ const scenarios = sample(
 }));
 type Scenario = (typeof scenarios)[number];
 
-const settle = () => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS);
+const waitUntilIdle = () => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS);
 
 function createWorld() {
   const sharing = { visibility: 'friends', remoteKey: 'media-0' } as const;
@@ -76,13 +76,13 @@ function readState({ device, getBalance, listSharedIds }: ReturnType<typeof crea
 type State = ReturnType<typeof readState>;
 
 /** Restarts twice: a second kill interrupts the first recovery. */
-async function recover(device: TestDevice, stepCount: number) {
+async function runRecovery(device: TestDevice, stepCount: number) {
   const interruptedLaunch = launchWithFault(device);
   interruptedLaunch.armFault({ kind: 'kill', stepCount });
-  await settle();
+  await waitUntilIdle();
   interruptedLaunch.kill();
   const launch = launchWithFault(device);
-  await settle();
+  await waitUntilIdle();
   launch.kill();
 }
 
@@ -95,7 +95,7 @@ async function runScenario(
   const launch = launchWithFault(device);
   const context = { device, session: launch.session, photoContents };
   await prepare?.(context);
-  await settle();
+  await waitUntilIdle();
   const stateBefore = readState(world);
 
   let isAcknowledged = false;
@@ -104,16 +104,16 @@ async function runScenario(
     () => (isAcknowledged = true),
     () => undefined,
   );
-  await settle();
+  await waitUntilIdle();
   const stepCount = launch.getStepCount();
   // The user is told of a refused share by a toast.
   const attempts = Object.values(launch.session.getStore(createSharingAttemptStore).getState());
   if (attempts.some((attempt) => attempt?.phase === 'refused')) isAcknowledged = false;
   const faultOutcome = { isAcknowledged, sharedIds: world.listSharedIds() };
   device.disk.isFull = false;
-  await settle();
+  await waitUntilIdle();
   launch.kill();
-  await recover(device, recoveryStepCount);
+  await runRecovery(device, recoveryStepCount);
   return { stateBefore, state: readState(world), stepCount, faultOutcome };
 }
 

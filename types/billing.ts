@@ -4,7 +4,7 @@ import type { ProductId } from '../common/products';
 export interface StorefrontProduct {
   id: ProductId;
   store: StorefrontName;
-  /** Formatted by the store, in the user's currency. */
+  /** Formatted by the storefront, in the user's currency. */
   price: string;
   /** Whether a purchase would start with a free week. */
   hasFreeTrial: boolean;

@@ -31,7 +31,7 @@ const BASE_OUTFIT: Outfit = {
   shoes: { silhouette: 'sneaker', baseColor: '#ffffff' },
 };
 
-/** Assigns `garments` to layers over the base outfit. The last garment of a layer wins. */
+/** Assigns `garments` to layers over the base outfit. A later garment replaces an earlier one. */
 export function resolveOutfit(garments: readonly WornGarment[]): Outfit {
   const entries = garments.map((garment) => {
     const { category, appearance, isOpen } = garment;

@@ -20,9 +20,9 @@ const fakeStorefrontRequestSchema = z.union([
 ]);
 export type FakeStorefrontRequest = z.infer<typeof fakeStorefrontRequestSchema>;
 
-/** The whole fake store is one function, because the emulator starts a process for each. */
+/** The whole fake storefront is one function, because the emulator starts a process for each. */
 export const fakeStorefrontCallable = defineCallable(
-  'devFakeStore',
+  'devFakeStorefront',
   fakeStorefrontRequestSchema,
   z.object({ receipts: z.array(receiptSchema) }),
 );

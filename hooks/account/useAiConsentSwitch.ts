@@ -8,7 +8,7 @@ import { useSession } from '../useSession';
 interface AiConsentSwitch {
   isOn: boolean;
   isBusy: boolean;
-  toggle: () => void;
+  toggleConsent: () => void;
 }
 
 /** Switching off withdraws the consent at once. Switching on opens the consent sheet. */
@@ -16,9 +16,9 @@ export function useAiConsentSwitch(): AiConsentSwitch {
   const session = useSession();
   const isOn = hasAiConsent(useAccount().account);
   const withdraw = useAsyncAction(() => withdrawAiConsent(session));
-  const toggle = (): void => {
+  const toggleConsent = (): void => {
     if (isOn) withdraw.run();
     else void showAiPrompt(session, { blocker: 'consent', tokenCost: 0, heldTokens: 0 });
   };
-  return { isOn, isBusy: withdraw.isRunning, toggle };
+  return { isOn, isBusy: withdraw.isRunning, toggleConsent };
 }

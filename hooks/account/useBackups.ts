@@ -63,9 +63,9 @@ export function useBackupRestore(): BackupRestore {
 
   const askForAvatar = (conflict: AvatarConflict, signal: AbortSignal): Promise<Avatar> =>
     new Promise<Avatar>((answer, reject) => {
-      const cancel = (): void => reject(new Error('The task was cancelled'));
-      if (signal.aborted) cancel();
-      signal.addEventListener('abort', cancel);
+      const rejectAsCancelled = (): void => reject(new Error('The task was cancelled'));
+      if (signal.aborted) rejectAsCancelled();
+      signal.addEventListener('abort', rejectAsCancelled);
       setAvatarQuestion({ ...conflict, answer });
     }).finally(() => setAvatarQuestion(null));
 

@@ -5,7 +5,7 @@ import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 
-/** Returns null while loading, and no products when the store is unavailable. */
+/** Returns null while loading, and no products when the storefront is unavailable. */
 export function useStorefrontProducts(): StorefrontProduct[] | null {
   const { billing, reportError } = useServices();
   const isTrialUsed = useAccount().account.trialUsed;

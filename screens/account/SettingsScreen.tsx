@@ -35,7 +35,7 @@ export const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }
           subtitle={aiConsent.isOn ? 'Turn off to withdraw consent' : 'Nothing is sent to AI'}
           switchValue={aiConsent.isOn}
           isBusy={aiConsent.isBusy}
-          onPress={aiConsent.toggle}
+          onPress={aiConsent.toggleConsent}
         />
         <DailyReminderRows />
         <AppearanceRow />

@@ -2,10 +2,13 @@ import { AppError } from '../../common/errors';
 import type { BillingServices } from '../BillingServices';
 
 function rejectAsUnavailable(): Promise<never> {
-  return Promise.reject(new AppError('storeUnavailable', 'This build has no store adapter'));
+  return Promise.reject(new AppError('storeUnavailable', 'This build has no storefront adapter'));
 }
 
-/** Reports the store as unavailable. docs/billing.md gives the contract for a store adapter. */
+/**
+ * Reports the storefront as unavailable. docs/billing.md gives the contract for a storefront
+ * adapter.
+ */
 export function createBillingServices(): BillingServices {
   return {
     billing: {

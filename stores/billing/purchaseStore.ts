@@ -16,7 +16,7 @@ interface PurchaseStore extends StoreApi<PurchaseState> {
   setStatus(productId: ProductId, status: OpenPurchaseStatus | undefined): void;
 }
 
-/** Holds nothing durable: the phone's store redelivers unfinished purchases at each launch. */
+/** Holds nothing durable: the phone's storefront redelivers unfinished purchases at each launch. */
 export function createPurchaseStore(): PurchaseStore {
   const store = createStore<PurchaseState>(() => ({ openPurchases: {}, unannouncedGrant: null }));
   return {

@@ -4,7 +4,9 @@ import { verifyPurchase } from './verifyPurchase';
 
 export type RestoreOutcome = 'restored' | 'upToDate' | 'nothingFound';
 
-/** Verifies every receipt that the store returns. Rejects if one failed and none was granted. */
+/**
+ * Verifies every receipt that the storefront returns. Rejects if one failed and none was granted.
+ */
 export async function restorePurchases(session: UserSession): Promise<RestoreOutcome> {
   assertOnline(session.services);
   const receipts = await session.services.billing.restore();

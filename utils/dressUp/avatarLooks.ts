@@ -34,7 +34,7 @@ export function touchUpLook(
 
 /**
  * Returns what a Retry keeps: `earlierCorrections` and the touch-ups of every look. Where two looks
- * disagree, the selected one wins.
+ * disagree, the selected one takes precedence.
  */
 export function collectCorrections(
   resultLooks: AvatarTraits[],

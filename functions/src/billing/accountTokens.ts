@@ -3,7 +3,7 @@ import { runAccountTransaction } from '../accounts/lockAccount';
 import type { ServerContext } from '../ServerContext';
 import { getBillingAccounts } from './billingDocuments';
 
-/** Resolves to the UUID that binds store purchases to `uid`, creating it on first use. */
+/** Resolves to the UUID that binds storefront purchases to `uid`, creating it on first use. */
 export function issueAccountToken(context: ServerContext, uid: string): Promise<string> {
   const reference = getBillingAccounts(context.firestore).doc(uid);
   return runAccountTransaction(context, uid, async ({ transaction }) => {

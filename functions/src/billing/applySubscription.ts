@@ -20,7 +20,7 @@ function getRenewalTier(
 }
 
 /**
- * Applies the store's state of a subscription to `account`. `buyerUid` is the owner of the
+ * Applies the storefront's state of a subscription to `account`. `buyerUid` is the owner of the
  * purchase's account token; it takes precedence over the subscription's previous owner.
  */
 export async function applySubscription(

@@ -7,7 +7,7 @@ import type { GrantReference, PurchaseReference } from './ReceiptVerifier';
 
 /** The document `billingAccounts/{uid}`. A field is absent until its first use. */
 interface BillingAccountRecord {
-  /** A random UUID that the stores attach to this account's purchases. */
+  /** A random UUID that the storefronts attach to this account's purchases. */
   accountToken?: string;
   /** Null after the inviter's account was deleted. */
   inviterUid?: string | null;
@@ -25,11 +25,13 @@ export interface GrantRecord extends GrantReference {
   revokedAt: number | null;
   /** The tokens that the revocation took, which a reversal of the refund returns. */
   revokedTokenCount?: number;
-  /** The time at which the scheduled job next asks the store about a refund or its reversal. */
+  /**
+   * The time at which the scheduled job next asks the storefront about a refund or its reversal.
+   */
   refundCheckAt: number | null;
 }
 
-/** The document `subscriptions/{id}`: the last known state of a store subscription. */
+/** The document `subscriptions/{id}`: the last known state of a storefront subscription. */
 export interface SubscriptionRecord extends PurchaseReference {
   /** Null after the account was deleted. */
   uid: string | null;
@@ -37,7 +39,7 @@ export interface SubscriptionRecord extends PurchaseReference {
   renewalTier: PaidTier | null;
   /** Only an 'open' subscription is polled. A 'replaced' one never grants again. */
   status: 'open' | 'closed' | 'replaced';
-  /** The time since which the store has rejected each poll. Absent after a successful one. */
+  /** The time since which the storefront has rejected each poll. Absent after a successful one. */
   firstRejectedAt?: number;
 }
 
@@ -55,7 +57,7 @@ export function getSubscriptions(firestore: Firestore): CollectionReference<Subs
   return firestore.collection('subscriptions') as CollectionReference<SubscriptionRecord>;
 }
 
-/** Hashes a store's `key`, which can be longer than a document ID or contain slashes. */
+/** Hashes a storefront's `key`, which can be longer than a document ID or contain slashes. */
 export function createDocumentId(storefront: StorefrontName, key: string): string {
   return createHash('sha256').update(`${storefront}:${key}`).digest('hex');
 }

@@ -19,14 +19,15 @@ async function pollSubscription(
 ): Promise<void> {
   const verifier = await loadReceiptVerifier(subscription.store);
   const purchase = await verifier.fetchPurchase(subscription);
-  // One store account can resubscribe from another app account, which then owns the subscription.
+  // One storefront account can resubscribe from another app account, which then owns the
+  // subscription.
   const buyerUid = await findBuyerUid(context, purchase.accountToken);
   await applyPurchase(context, verifier, purchase, { uid: buyerUid ?? uid, buyerUid });
 }
 
 /**
- * Renews, changes or ends the plan of `uid` as the store reports. A subscription whose store does
- * not answer keeps its last known state and is polled again.
+ * Renews, changes or ends the plan of `uid` as the storefront reports. A subscription whose
+ * storefront does not answer keeps its last known state and is polled again.
  */
 export async function checkPlan(
   context: ServerContext,

@@ -11,7 +11,7 @@ const APP_STORE_SETTINGS = {
   APP_STORE_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
 };
 
-// The release verifiers hold the stores' real addresses, so no request may leave the process.
+// The release verifiers hold the storefronts' real addresses, so no request may leave the process.
 beforeEach(() => void vi.stubGlobal('fetch', vi.fn()));
 afterEach(() => void vi.unstubAllGlobals());
 

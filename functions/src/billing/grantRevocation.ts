@@ -50,7 +50,7 @@ function restoreTokens(account: LockedAccount, grant: GrantRecord, refId: string
   }
 }
 
-/** Undoes `revokeGrant`, after the store has reversed its refund. */
+/** Undoes `revokeGrant`, after the storefront has reversed its refund. */
 export function reinstateGrant(
   context: ServerContext,
   uid: string,

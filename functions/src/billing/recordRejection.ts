@@ -9,8 +9,8 @@ import type { SubscriptionRecord } from './billingDocuments';
 export const MAX_REJECTION_DURATION_MS = 30 * DAY_MS;
 
 /**
- * Records that the store rejected a poll of the subscription `reference`. Once the paid period has
- * ended, no renewal is expected any more. The next successful poll replaces the record.
+ * Records that the storefront rejected a poll of the subscription `reference`. Once the paid period
+ * has ended, no renewal is expected any more. The next successful poll replaces the record.
  */
 export function recordRejection(
   context: ServerContext,

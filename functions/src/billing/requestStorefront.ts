@@ -3,7 +3,9 @@ import { AppError } from '../../../common/errors';
 import { logError } from '../logError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-/** The statuses with which both stores refuse a malformed, unknown or long-expired purchase. */
+/**
+ * The statuses with which both storefronts refuse a malformed, unknown or long-expired purchase.
+ */
 const INVALID_PURCHASE_STATUSES = [400, 404, 410];
 
 interface StorefrontRequest {
@@ -12,7 +14,9 @@ interface StorefrontRequest {
   getBearerToken: () => Promise<string>;
 }
 
-/** Resolves to the store's parsed reply. Rejects with 'invalidReceipt' or 'storeUnavailable'. */
+/**
+ * Resolves to the storefront's parsed reply. Rejects with 'invalidReceipt' or 'storeUnavailable'.
+ */
 export async function requestStorefront<Reply>(
   { url, method = 'GET', getBearerToken }: StorefrontRequest,
   replySchema: z.ZodType<Reply>,

@@ -12,7 +12,10 @@ import { acknowledgePurchase } from './verifyReceipt';
 const ACKNOWLEDGEMENT_WINDOW_MS = 3 * DAY_MS;
 const FAILURE_RETRY_MS = HOUR_MS;
 
-/** Follows the store's refund of the grant `document`, or its reversal, and schedules the next check. */
+/**
+ * Follows the storefront's refund of the grant `document`, or its reversal, and schedules the next
+ * check.
+ */
 export async function checkRefund(
   context: ServerContext,
   loadReceiptVerifier: ReceiptVerifierLoader,

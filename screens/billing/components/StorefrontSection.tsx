@@ -9,7 +9,7 @@ import { StorefrontSkeleton } from './StorefrontSkeleton';
 import { TokenPacks } from './TokenPacks';
 
 interface StorefrontSectionProps {
-  /** Null while loading; empty when the store is unavailable. */
+  /** Null while loading; empty when the storefront is unavailable. */
   products: StorefrontProduct[] | null;
   purchase: PurchaseControls;
   isTrialOffered: boolean;

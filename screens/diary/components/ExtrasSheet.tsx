@@ -24,7 +24,7 @@ export const ExtrasSheet: React.FC<ExtrasSheetProps> = ({ isVisible, trip, onClo
     setChosenItemIds(null);
     onClose();
   });
-  const submit = (): void => save.run(itemIds, text);
+  const handleSubmit = (): void => save.run(itemIds, text);
 
   return (
     <Sheet
@@ -40,7 +40,7 @@ export const ExtrasSheet: React.FC<ExtrasSheetProps> = ({ isVisible, trip, onClo
             label="Add to list"
             isDisabled={text.trim() === '' && chosenItemIds === null}
             isBusy={save.isRunning}
-            onPress={submit}
+            onPress={handleSubmit}
           />
         </>
       }
@@ -54,7 +54,7 @@ export const ExtrasSheet: React.FC<ExtrasSheetProps> = ({ isVisible, trip, onClo
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="done"
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={handleSubmit}
       />
       <ItemPickerGrid selectedItemIds={itemIds} onChange={setChosenItemIds} />
     </Sheet>

@@ -3,7 +3,7 @@ import type { ProductId } from '../../../common/products';
 import { listFakeProducts } from '../../../dev/billing/fakeProducts';
 import type { Billing, PurchaseOptions, PurchaseResult } from '../../../services/BillingServices';
 
-/** A store that accepts every payment and redelivers each receipt until it is finished. */
+/** A storefront that accepts every payment and redelivers each receipt until it is finished. */
 export function createFakeBillingServices() {
   const unfinishedReceipts = new Map<string, Receipt>();
   const listeners = new Set<(receipt: Receipt) => void>();

@@ -23,7 +23,7 @@ export function injectFaults(firestore: Firestore) {
   for (const requestMethodName of REQUEST_METHOD_NAMES) {
     const sendRequest = client[requestMethodName].bind(client);
     client[requestMethodName] = async (methodName: string, ...parameters: any[]) => {
-      // A rollback stands for the expiry of a dead instance's locks.
+      // A rollback stands for the expiry of a terminated instance's locks.
       if (methodName === 'rollback') return sendRequest(methodName, ...parameters);
       const callIndex = callCount++;
       const isFailing =

@@ -29,7 +29,7 @@ const shorts = buildGarment('bottom', 'Beige', 'shorts');
 const trainers = buildGarment('shoes', 'White', 'sneaker');
 const coat = buildGarment('outer', 'Tan', 'coat');
 
-function suggest(items: Item[], input: Partial<SuggestionInput> = {}) {
+function listSuggestions(items: Item[], input: Partial<SuggestionInput> = {}) {
   return suggestOutfits({
     items,
     outfits: [],
@@ -42,7 +42,9 @@ function suggest(items: Item[], input: Partial<SuggestionInput> = {}) {
 }
 
 function listNames(items: Item[], input?: Partial<SuggestionInput>) {
-  return suggest(items, input).map((suggestion) => suggestion.items.map(({ name }) => name));
+  return listSuggestions(items, input).map((suggestion) =>
+    suggestion.items.map(({ name }) => name),
+  );
 }
 
 function buildWearIndex(datesByItemId: Record<string, string>) {
@@ -65,7 +67,7 @@ it('uses an item of another season when the outfit needs it', () => {
 });
 
 it('suggests nothing without a bottom or a dress', () => {
-  expect(suggest([redKnit, trainers, coat])).toEqual([]);
+  expect(listSuggestions([redKnit, trainers, coat])).toEqual([]);
 });
 
 it('leaves out archived items', () => {
@@ -108,7 +110,7 @@ it('leads with a neglected item, and says since when', () => {
     'Blue jeans': '2027-01-06',
   });
 
-  expect(suggest([greyKnit, redKnit, jeans], { wearIndex })[0].reason).toEqual({
+  expect(listSuggestions([greyKnit, redKnit, jeans], { wearIndex })[0].reason).toEqual({
     title: 'Not worn since October',
     detail: 'Your red knit, with the blue jeans',
   });
@@ -133,7 +135,9 @@ it('includes a saved outfit that is complete and in season', () => {
     buildOutfit({ id: 'winter', itemIds: [redKnit.id, jeans.id, trainers.id] }),
   ];
 
-  const suggestions = suggest([redKnit, greyKnit, whiteTee, jeans, shorts, trainers], { outfits });
+  const suggestions = listSuggestions([redKnit, greyKnit, whiteTee, jeans, shorts, trainers], {
+    outfits,
+  });
 
   expect(suggestions.map(({ outfit }) => outfit?.id)).toEqual([undefined, 'winter']);
 });
@@ -141,7 +145,7 @@ it('includes a saved outfit that is complete and in season', () => {
 describe('a closet with many equal choices', () => {
   const tops = Array.from({ length: 30 }, (_, index) => ({ ...greyKnit, id: `top-${index}` }));
   const listTopIds = (items: Item[], date: string) =>
-    suggest([...items, jeans], { date }).map(({ items: [top] }) => top.id);
+    listSuggestions([...items, jeans], { date }).map(({ items: [top] }) => top.id);
 
   it('gives three different tops', () => {
     expect(new Set(listTopIds(tops, '2027-01-14')).size).toBe(3);

@@ -17,7 +17,10 @@ const PACK = {
 };
 const PLAN = { ...PACK, productId: 'pro_monthly', webOrderLineItemId: '70', expiresDate: 1000 };
 
-/** Starts a store that holds `transaction`, changed by `currentFields` since its receipt was signed. */
+/**
+ * Starts a storefront that holds `transaction`, changed by `currentFields` since its receipt was
+ * signed.
+ */
 async function startAppStore(transaction: object, currentFields = {}) {
   const server = await startStorefrontServer();
   const signedTransactionInfo = await signPayload({ ...transaction, ...currentFields });

@@ -122,7 +122,8 @@ export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifie
   }
 
   return {
-    // A transaction signed before a refund or a renewal still verifies, so the store is asked too.
+    // A transaction signed before a refund or a renewal still verifies, so the storefront is asked
+    // too.
     verifyReceipt: async ({ token }) =>
       fetchPurchase(getCommonFields(await verifyTransaction(token))),
     fetchPurchase,

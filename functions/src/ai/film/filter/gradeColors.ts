@@ -3,7 +3,7 @@ import { blurPlane, copyLabImage, type LabImage } from '../labImage';
 
 const MIN_LIGHTNESS = 0.31;
 const MAX_LIGHTNESS = 0.975;
-/** Where the median lands between the two. */
+/** The position of the median between the two. */
 const TARGET_MEDIAN_LEVEL = 0.66;
 /** A flat photo is stretched no further than this range would be. */
 const MIN_INPUT_RANGE = 0.68;
