@@ -82,7 +82,7 @@ describe('editing a selection', () => {
     const device = await renderApp({ items });
     await pressControl('Organise');
     await pressControl('Select items');
-    await pressControl('All');
+    await pressControl('Select all');
     await pressControl('Edit');
     return device;
   }
@@ -150,7 +150,7 @@ it('deletes every item that matches the filter', async () => {
   await userEvent.longPress(await screen.findByRole('button', { name: /^Yellow tee/ }));
   await pressControl('Tops', 'radio');
   await pressControl('Select none');
-  await pressControl('All');
+  await pressControl('Select all');
 
   await pressControl('Delete');
   await pressControl('Delete item');

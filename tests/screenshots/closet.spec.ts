@@ -71,7 +71,7 @@ test('closet: editing a selection', async ({ page, openApp }) => {
   await openApp({ hasDemoData: true });
   await pressButton(page, 'Organise');
   await pressButton(page, 'Select items');
-  await pressButton(page, 'All');
+  await pressButton(page, 'Select all');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'closet-selection-edit');
 });

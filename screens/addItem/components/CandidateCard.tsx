@@ -77,7 +77,7 @@ export const CandidateCard: React.FC<CandidateCardProps> = ({
           <TileCheckIndicator isChecked={isKept} style={styles.indicator} />
         </PressableScale>
         <IconButton
-          variant="overlay"
+          color="primary"
           icon="expand-outline"
           label={`Enlarge ${name}`}
           onPress={() => setIsEnlarged(true)}
