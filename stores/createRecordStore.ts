@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { AppError } from '../common/errors';
+import { AppError, getErrorCode } from '../common/errors';
 import {
   isEdited,
   type CollectionDefinition,
   type RecordVersion,
   type StoredRecord,
 } from '../services/storage/RecordRepository';
+import { releaseReservedSpace } from '../services/storage/reservedSpace';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { createDeferringRepository } from './createDeferringRepository';
 import type { UserSession } from './UserSession';
@@ -39,7 +40,7 @@ export interface RecordStore<Value> extends StoreApi<RecordState<Value>> {
   findRecord(id: string): Value | undefined;
   /** Runs `writeFiles`, then writes `record`. If either fails, the new files are deleted. */
   saveRecord(record: Value, writeFiles?: () => Promise<void>): Promise<void>;
-  /** Saves a record without files. On a full disk it is kept in memory until it fits. */
+  /** Saves a record without files. A full disk frees the reserve, or else defers the write. */
   saveUrgentRecord(record: Value): Promise<void>;
   /** Stores `versions` with their own edit times. An existing record keeps its `serverFields`. */
   importVersions(versions: RecordVersion<Value>[]): Promise<void>;
@@ -148,6 +149,17 @@ export function createRecordStore<Value extends StoredRecord>(
     if (previousRecord) await deleteUnusedFiles(previousRecord);
   }
 
+  async function saveUrgentRecord(record: Value): Promise<void> {
+    try {
+      await storeRecord(record);
+    } catch (error) {
+      if (getErrorCode(error) !== 'diskFull') throw error;
+      await releaseReservedSpace(session.services.fileStore).catch(reportError);
+      await storeRecord(record, true);
+    }
+    publishRecords();
+  }
+
   async function updateRecords(ids: string[], changes: RecordChanges<Value>): Promise<void> {
     try {
       for (const record of ids.flatMap((id) => findRecord(id) ?? [])) {
@@ -204,8 +216,7 @@ export function createRecordStore<Value extends StoredRecord>(
           store.getState().records.map((record) => ({ record, editedAt: getEditTime(record.id) })),
         ),
       ),
-    saveUrgentRecord: (record) =>
-      enqueueLoaded(() => storeRecord(record, true).then(publishRecords)),
+    saveUrgentRecord: (record) => enqueueLoaded(() => saveUrgentRecord(record)),
     importVersions: (versions) => enqueueLoaded(() => importVersions(versions)),
     saveRecord: (record, writeFiles) => enqueueLoaded(() => writeRecord(record, writeFiles)),
     updateRecord: (id, changes, writeFiles) =>

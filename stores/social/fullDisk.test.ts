@@ -1,4 +1,5 @@
 import { AppError } from '../../common/errors';
+import { reserveSpace } from '../../services/storage/reservedSpace';
 import { buildSnap } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
@@ -19,6 +20,25 @@ it('does not publish, after a restart, a snap that was hidden again on a full di
 
   startSocialSync(device.startSession());
   await jest.runAllTimersAsync();
+
+  expect(server.findSnap('snap-1')).toBeNull();
+});
+
+it('withdraws, after a restart, a snap that was hidden offline on a full disk', async () => {
+  const snap = buildSnap({ visibility: 'friends', remoteKey: 'media-0' });
+  const device = createTestDevice({ snaps: [snap] });
+  const server = serveVisibility(device);
+  server.setSnap('snap-1');
+  await reserveSpace(device.services.fileStore);
+  Object.defineProperty(device.disk, 'isFull', {
+    get: () => device.disk.files.has('reserve/space.bin'),
+  });
+  const session = device.startSession();
+  await setSnapVisibility(session, 'snap-1', 'private');
+  session.end();
+
+  startSocialSync(device.startSession());
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(server.findSnap('snap-1')).toBeNull();
 });
