@@ -16,7 +16,9 @@ import { createBillingServices } from './services/release/createBillingServices'
 import { createSocialServices } from './services/release/createSocialServices';
 import { parseReleaseConfig, readReleaseSettings } from './services/releaseConfig';
 import type { Services } from './services/Services';
+import { reserveSpace } from './services/storage/reservedSpace';
 import { markSignIns } from './services/storage/signInMarkers';
+import { ignoreDiskFull } from './utils/ignoreDiskFull';
 
 const config = parseReleaseConfig(readReleaseSettings());
 Sentry.init(createSentryOptions(config.sentryDsn, config.appInfo.version));
@@ -30,6 +32,10 @@ const firebaseClients = {
   firestore: getFirestore(firebaseApp),
   functions,
   functionsBaseUrl: `https://${functions.region}-${firebaseOptions.projectId}.cloudfunctions.net`,
+  secureTokenApi: {
+    baseUrl: 'https://securetoken.googleapis.com',
+    deletedUserMessage: 'USER_NOT_FOUND',
+  },
 };
 const baseServices = { ...createDeviceServices(), ...createServerServices(firebaseClients) };
 followConnectivity(firebaseClients.firestore, baseServices.connectivity);
@@ -40,12 +46,13 @@ const services: Services = {
   ...createAccountServices(featureContext, config),
   ...createBillingServices(),
   ...createSocialServices(featureContext),
-  auth: markSignIns(baseServices.auth, baseServices.keyValueStore),
+  auth: markSignIns(baseServices),
   reportError: (error) => void Sentry.captureException(error),
 };
 
 // No stored record refers to the cache, so at launch its photos and videos are unused copies.
 services.archiveFiles.deleteCachedMedia().catch(services.reportError);
+reserveSpace(services.fileStore).catch(ignoreDiskFull).catch(services.reportError);
 
 const ReleaseRoot: React.FC = () => <App services={services} />;
 

@@ -11,7 +11,7 @@ import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { Platform } from 'react-native';
 import type { FirebaseClients } from '../services/firebase/FirebaseClients';
-import { DEV_PROJECT_ID, getEmulatorPorts, getFunctionsBaseUrl } from './ports';
+import { DEV_PROJECT_ID, getEmulatorPorts, getFunctionsBaseUrl, getSecureTokenApi } from './ports';
 
 export interface AppAddress {
   host: string;
@@ -40,5 +40,11 @@ export function connectEmulators({ host, appPort }: AppAddress): FirebaseClients
   const functions = getFunctions(firebaseApp);
   connectFunctionsEmulator(functions, host, ports.functions);
 
-  return { auth, firestore, functions, functionsBaseUrl: getFunctionsBaseUrl(host, appPort) };
+  return {
+    auth,
+    firestore,
+    functions,
+    functionsBaseUrl: getFunctionsBaseUrl(host, appPort),
+    secureTokenApi: getSecureTokenApi(host, appPort),
+  };
 }

@@ -47,7 +47,7 @@ export async function createDevServices(settings: DevSettingsStore): Promise<Ser
     ...createDevAccountServices(featureContext),
     ...createDevBillingServices(featureContext),
     ...createDevSocialServices(featureContext),
-    auth: markSignIns(baseServices.auth, baseServices.keyValueStore),
+    auth: markSignIns(baseServices),
     reportError: (error) => console.error(error),
   };
 }

@@ -29,3 +29,14 @@ export function getEmulatorPorts(appPort: number): EmulatorPorts {
 export function getFunctionsBaseUrl(host: string, appPort: number): string {
   return `http://${host}:${getEmulatorPorts(appPort).functions}/${DEV_PROJECT_ID}/us-central1`;
 }
+
+/** The Auth emulator refuses a deleted user's refresh token with another message than Firebase. */
+export function getSecureTokenApi(
+  host: string,
+  appPort: number,
+): { baseUrl: string; deletedUserMessage: string } {
+  return {
+    baseUrl: `http://${host}:${getEmulatorPorts(appPort).auth}/securetoken.googleapis.com`,
+    deletedUserMessage: 'INVALID_REFRESH_TOKEN',
+  };
+}

@@ -5,7 +5,7 @@ import {
   useIsAccountDeleted,
   useIsDeletingAccount,
 } from '../hooks/account/useAccountDeletion';
-import { useRevokedSession } from '../hooks/account/useRevokedSession';
+import { useDeletedUserSession } from '../hooks/account/useDeletedUserSession';
 import { useAccountStatus } from '../hooks/useAccount';
 import { SessionContext } from '../hooks/useSession';
 import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
@@ -27,11 +27,11 @@ const SignedInNavigator: React.FC = () => {
 };
 
 const VisitorNavigator: React.FC = () => {
-  const { session, dismiss } = useRevokedSession();
+  const { session, dismiss } = useDeletedUserSession();
   if (!session) return <OnboardingNavigator />;
   return (
     <SessionContext value={session}>
-      <ClosedAccountNavigator onSignIn={dismiss} />
+      <ClosedAccountNavigator onDismiss={dismiss} />
     </SessionContext>
   );
 };

@@ -12,6 +12,7 @@ import type { Haptics } from './Haptics';
 import type { ImageProcessor } from './ImageProcessor';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Permissions } from './Permissions';
+import type { RefreshTokenService } from './RefreshTokenService';
 import type { Region } from './Region';
 import type { Reminders } from './Reminders';
 import type { Sharing } from './Sharing';
@@ -40,6 +41,7 @@ export interface ServerServices {
   database: Database;
   emailAddress: EmailAddressService;
   functions: FunctionCaller;
+  refreshTokens: RefreshTokenService;
 }
 
 /** Everything that an entry point hands to `App`. */

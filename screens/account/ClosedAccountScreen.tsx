@@ -12,12 +12,12 @@ import { useSession } from '../../hooks/useSession';
 import { formatRecordCounts } from '../../utils/account/describeBackup';
 
 export interface ClosedAccountScreenProps {
-  /** Given when the account may still exist: the server does not say why it ended a sign-in. */
-  onSignIn?: () => void;
+  /** Given once the sign-in has ended, when the phone is free for another account. */
+  onDismiss?: () => void;
 }
 
-/** Offers to export or erase this phone's copy of an account that was closed elsewhere. */
-export const ClosedAccountScreen: React.FC<ClosedAccountScreenProps> = ({ onSignIn }) => {
+/** Offers to export or erase this phone's copy of an account that was deleted elsewhere. */
+export const ClosedAccountScreen: React.FC<ClosedAccountScreenProps> = ({ onDismiss }) => {
   const navigation = useAppNavigation();
   const accountName = useSession().user.email ?? 'Your account';
   const recordSummary = formatRecordCounts(useRecordCounts());
@@ -25,12 +25,12 @@ export const ClosedAccountScreen: React.FC<ClosedAccountScreenProps> = ({ onSign
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <Screen isScrollable footer={onSignIn && <Button label="Sign in again" onPress={onSignIn} />}>
+    <Screen isScrollable footer={onDismiss && <Button label="Decide later" onPress={onDismiss} />}>
       <StateView
         isAlert
         illustration="empty-closet"
-        title={onSignIn ? 'You were signed out' : 'This account was deleted'}
-        message={`${accountName} was deleted on another phone${onSignIn ? ', or its sign-in changed' : ''}. This phone still has its own copy of your closet and photos.`}
+        title="This account was deleted"
+        message={`${accountName} was deleted on another phone. This phone still has its own copy of your closet and photos.`}
       />
       <ListGroup>
         <ListRow

@@ -9,4 +9,6 @@ export interface FirebaseClients {
   functions: Functions;
   /** The URL that the HTTP functions' names are appended to, without a trailing slash. */
   functionsBaseUrl: string;
+  /** Auth's REST API for refresh tokens, and the error message that it gives for a deleted user. */
+  secureTokenApi: { baseUrl: string; deletedUserMessage: string };
 }

@@ -2,6 +2,7 @@ import type { ServerServices } from '../Services';
 import { createFirebaseAuthService } from './createFirebaseAuthService';
 import { createFirebaseEmailAddressService } from './createFirebaseEmailAddressService';
 import { createFirebaseFunctionCaller } from './createFirebaseFunctionCaller';
+import { createFirebaseRefreshTokenService } from './createFirebaseRefreshTokenService';
 import { createFirestoreDatabase } from './createFirestoreDatabase';
 import type { FirebaseClients } from './FirebaseClients';
 
@@ -11,5 +12,6 @@ export function createServerServices(clients: FirebaseClients): ServerServices {
     database: createFirestoreDatabase(clients.firestore),
     emailAddress: createFirebaseEmailAddressService(clients.auth),
     functions: createFirebaseFunctionCaller(clients.functions),
+    refreshTokens: createFirebaseRefreshTokenService(clients),
   };
 }

@@ -5,6 +5,7 @@ import {
   type RecordVersion,
   type StoredRecord,
 } from '../../services/storage/RecordRepository';
+import { SIGN_IN_MARKER_KEY } from '../../services/storage/signInMarkers';
 import type { UserSession } from '../UserSession';
 import { BACKUP_COLLECTIONS, type BackupCollection } from './backupCollections';
 import { listUserFiles } from './listUserFiles';
@@ -53,12 +54,13 @@ function getDirectoryName(path: string): string {
   return path.split('/')[0];
 }
 
-/** Reads all that the phone stores for the user, and works out which files have no owner. */
+/** Reads all of the user's data except credentials, and works out which files have no owner. */
 export async function readDeviceContents(session: UserSession): Promise<DeviceContents> {
   const contents: DeviceContents = { records: [], otherValues: {}, files: [], orphanPaths: [] };
   const namedPaths = new Set<string>();
   const protectedDirectoryNames = new Set<string>();
   await readValues(session, (key, json) => {
+    if (key === SIGN_IN_MARKER_KEY) return;
     for (const quotedPath of json.match(QUOTED_PATH_PATTERN) ?? [])
       namedPaths.add(quotedPath.slice(1, -1));
     const collection = BACKUP_COLLECTIONS.find(({ name }) => name === getDirectoryName(key));

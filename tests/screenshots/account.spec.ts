@@ -127,7 +127,7 @@ test('account: two avatars, then a deletion on another phone', async ({
   await captureHeading(page, 'This account was deleted', 'closed');
   await server.context.auth.deleteUser(user.uid);
   await page.reload();
-  await captureHeading(page, 'You were signed out', 'revoked');
+  await captureHeading(page, 'This account was deleted', 'closed-signed-out');
 });
 
 test('account: deletion', async ({ page, openApp }) => {

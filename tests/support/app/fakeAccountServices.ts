@@ -38,6 +38,10 @@ export function createFakeAccountServices(disk: FakeDisk) {
       provider: 'apple.com',
       requestCredential: jest.fn(async (): Promise<DeviceCredential | null> => APPLE_CREDENTIAL),
     },
+    refreshTokens: {
+      getCurrentToken: jest.fn((): string | null => 'refresh-token'),
+      isUserDeleted: jest.fn(async (_refreshToken: string) => false as boolean),
+    },
     setNativeColorScheme: jest.fn(),
-  } satisfies AccountServices & Pick<Services, 'emailAddress'>;
+  } satisfies AccountServices & Pick<Services, 'emailAddress' | 'refreshTokens'>;
 }
