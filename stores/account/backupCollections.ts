@@ -8,6 +8,7 @@ import {
 import type { CollectionDefinition, StoredRecord } from '../../services/storage/RecordRepository';
 import type { AiJobRecord, BatchPhoto } from '../../types/aiJobRecords';
 import type { Snap } from '../../types/records';
+import { hasOnlyPhotoCopy, isBeingDiscarded } from '../../utils/aiJobs/jobStates';
 import { BATCH_PHOTO_COLLECTION, createBatchPhotoStore } from '../addItem/batchStores';
 import { AI_JOB_COLLECTION, createAiJobStore } from '../aiJobs/aiJobStores';
 import type { RecordStore } from '../createRecordStore';
@@ -71,6 +72,23 @@ function prepareChange(
   return change.visibility === 'private' && !isSharedAgain ? change : null;
 }
 
+/**
+ * A finished job is paid for and needs no server. Only its own phone can settle any other, so that
+ * one is restored as failed if its photo would otherwise be lost.
+ */
+function prepareJob(job: AiJobRecord): AiJobRecord | null {
+  if (job.phase === 'done') return job;
+  if (!job.photoPath || !hasOnlyPhotoCopy(job) || isBeingDiscarded(job)) return null;
+  return {
+    ...job,
+    phase: 'failed',
+    resultPath: null,
+    selections: [],
+    drafts: undefined,
+    batch: undefined,
+  };
+}
+
 /** Every collection that holds what the user made. Backups and the orphan sweep follow this list. */
 export const BACKUP_COLLECTIONS: BackupCollection[] = [
   { ...ITEM_COLLECTION, createStore: createItemStore },
@@ -96,8 +114,7 @@ export const BACKUP_COLLECTIONS: BackupCollection[] = [
     createStore: createAiJobStore,
     directoryName: 'jobs',
     isPendingWork: true,
-    // A finished job is paid for and needs no server. Only its own phone can settle any other.
-    prepareRecord: (job: AiJobRecord) => (job.phase === 'done' ? job : null),
+    prepareRecord: prepareJob,
   },
   {
     ...BATCH_PHOTO_COLLECTION,

@@ -13,6 +13,7 @@ import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
 import { describeRestore, type RestoreSummary } from '../../utils/account/describeRestore';
 import { queueUnsentPhotos, storeUnsentPhotos } from '../addItem/unsentPhotos';
+import { AI_JOB_COLLECTION } from '../aiJobs/aiJobStores';
 import { updateItems } from '../closet/editItems';
 import { createSnapStore } from '../recordStores';
 import { startSocialSync } from '../social/startSocialSync';
@@ -109,6 +110,32 @@ it('restores the waiting photos of a batch as unsent', async () => {
 
   expect(newDevice.listRecords('batchPhotos')).toMatchObject([{ isUnsent: true }]);
   expect(getMessage(summary)).toBe('We added 1 waiting photo.');
+});
+
+it('restores the photo of an undecided cut-out as a failed job outside the batch', async () => {
+  const oldDevice = createTestDevice();
+  const [photoPath, resultPath] = ['jobs/job-photo.jpg', 'jobs/job-result.json'];
+  oldDevice.addRecords(AI_JOB_COLLECTION, [
+    {
+      id: 'job',
+      context: { kind: 'cutout' },
+      phase: 'awaitingSelection',
+      photoPath,
+      resultPath,
+      selections: [],
+      batch: { index: 0, attemptCount: 1, isDiscarded: false },
+      errorCode: null,
+      refundedTokens: 0,
+      createdAt: 0,
+    },
+  ]);
+  const newDevice = createTestDevice();
+
+  await restoreBytes(newDevice, await exportBytes(oldDevice));
+
+  const [job] = newDevice.listRecords('aiJobs');
+  expect([job.phase, job.batch]).toEqual(['failed', undefined]);
+  expect([...newDevice.disk.files.keys()]).toEqual(['users/mia/jobs/job-photo.jpg']);
 });
 
 describe('a snap that was hidden offline', () => {

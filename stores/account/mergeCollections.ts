@@ -83,7 +83,7 @@ function mergeByEditTime({
 
 /** Such a job may have saved only some of its items so far. */
 function isUnfinishedJob(record: StoredRecord): boolean {
-  return 'phase' in record && record.phase !== 'done';
+  return 'phase' in record && record.phase !== 'done' && record.phase !== 'failed';
 }
 
 /** Work that either side has saved is over, and work that the phone has goes on from its state. */

@@ -46,18 +46,22 @@ function assertUnsharedPaths(allSides: CollectionSides[]): void {
   }
 }
 
-/** Reads the result of each job that `merge` adds, and drops the jobs whose result was lost. */
+/** Reads the result of each job that `merge` adds, and drops the jobs whose content was lost. */
 async function takeJobResults(
   archive: BackupArchive,
   merge: CollectionMerge,
 ): Promise<Map<string, AiJobResult>> {
   const resultsById = new Map<string, AiJobResult>();
+  const lostIds = new Set<string>();
   for (const { record } of merge.additions) {
-    const { id, resultPath } = AI_JOB_COLLECTION.schema.parse(record);
-    if (!resultPath || archive.manifest.missingPaths.includes(resultPath)) continue;
-    resultsById.set(id, await archive.readJson(getFileEntryName(resultPath), aiJobResultSchema));
+    const { id, photoPath, resultPath } = AI_JOB_COLLECTION.schema.parse(record);
+    const requiredPath = resultPath ?? photoPath;
+    if (!requiredPath || archive.manifest.missingPaths.includes(requiredPath)) lostIds.add(id);
+    else if (resultPath) {
+      resultsById.set(id, await archive.readJson(getFileEntryName(resultPath), aiJobResultSchema));
+    }
   }
-  merge.additions = merge.additions.filter(({ record }) => resultsById.has(record.id));
+  merge.additions = merge.additions.filter(({ record }) => !lostIds.has(record.id));
   return resultsById;
 }
 

@@ -8,7 +8,7 @@ const RECORD_NOUNS = {
   trips: 'trip',
   stickers: 'sticker',
   avatars: 'avatar',
-  aiJobs: 'unsaved AI picture',
+  aiJobs: 'unsaved picture',
   batchPhotos: 'waiting photo',
   reminderSettings: 'reminder',
 };

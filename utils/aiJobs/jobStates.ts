@@ -16,6 +16,11 @@ export function isJobForItem({ context }: AiJobRecord, itemId: string): boolean 
   return context.kind === 'cutout' && context.itemId === itemId;
 }
 
+/** Every other job's photo also stays with the screen or the item that it came from. */
+export function hasOnlyPhotoCopy({ context }: AiJobRecord): boolean {
+  return context.kind === 'film' || (context.kind === 'cutout' && !context.itemId);
+}
+
 /** True for a job that only awaits its refund. */
 export function isBeingDiscarded({ batch, phase, selections }: AiJobRecord): boolean {
   return batch?.isDiscarded === true || (phase === 'settling' && selections.length === 0);

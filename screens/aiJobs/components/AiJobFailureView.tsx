@@ -14,8 +14,11 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 import type { AiJobRecord } from '../../../types/aiJobRecords';
+import { hasOnlyPhotoCopy } from '../../../utils/aiJobs/jobStates';
 import { BalanceButton } from '../../components/BalanceButton';
 import { DiscardPhotoSheet } from './DiscardPhotoSheet';
+
+const RESTORED_MESSAGE = 'This photo wasn’t finished when the backup was made.';
 
 interface AiJobFailureViewProps {
   title: string;
@@ -39,9 +42,9 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
   const errorCode = job.errorCode ?? 'unknown';
   const photoFailureTitle = PHOTO_FAILURE_TITLES[errorCode];
   const { context } = job;
-  // Every other job's photo also stays with the screen or the item that it came from.
-  const hasOnlyCopy = context.kind === 'film' || (context.kind === 'cutout' && !context.itemId);
-  const leaveGuard = useLeaveGuard(useIsFocused() && hasOnlyCopy && !repeatJob.isRunning);
+  // Only a restore stores a failed job without a code.
+  const isRestored = job.errorCode === null;
+  const leaveGuard = useLeaveGuard(useIsFocused() && hasOnlyPhotoCopy(job) && !repeatJob.isRunning);
 
   const changePhoto = (): void => {
     leaveGuard.allowLeave();
@@ -82,11 +85,12 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
         isAlert
         illustration={errorCode === 'noClothingFound' ? 'state-no-clothing-found' : 'state-failed'}
         title={photoFailureTitle ?? 'That didn’t work'}
-        message={ERROR_MESSAGES[errorCode]}
+        message={isRestored ? RESTORED_MESSAGE : ERROR_MESSAGES[errorCode]}
       >
         {job.refundedTokens > 0 ? (
           <RefundBadge tokenCount={job.refundedTokens} />
         ) : (
+          !isRestored &&
           errorCode !== 'resultExpired' && (
             <Badge tone="success" label="No tokens were used" style={{ alignSelf: 'center' }} />
           )
