@@ -11,7 +11,7 @@ interface ReadableStore {
 
 export type StoreFactory<Store extends ReadableStore> = (session: UserSession) => Store;
 
-type QueueName = 'batch' | 'likes' | 'userFiles' | 'visibilityChanges';
+type QueueName = 'batch' | 'likes' | 'outfitLinks' | 'userFiles' | 'visibilityChanges';
 
 /** The lifetime of one sign-in. It owns all user data in memory, which is released when it ends. */
 export interface UserSession {

@@ -1,3 +1,4 @@
+import { linkOutfitItems } from '../../stores/closet/linkOutfitItems';
 import { renameOutfit } from '../../stores/closet/renameOutfit';
 import { createOutfitStore } from '../../stores/recordStores';
 import type { Outfit } from '../../types/records';
@@ -7,7 +8,8 @@ import { useToast } from '../useToast';
 import { useSaveEdit } from './useSaveEdit';
 
 interface OutfitActions {
-  updateOutfit: (changes: Partial<Pick<Outfit, 'backdrop' | 'itemIds'>>) => void;
+  setBackdrop: (backdrop: Outfit['backdrop']) => void;
+  linkItems: (itemIds: string[]) => void;
   rename: (name: string) => void;
   toggleFavorite: () => void;
   deleteOutfit: AsyncAction<[]>;
@@ -20,7 +22,8 @@ export function useOutfitActions({ id, name }: Outfit, onDeleted: () => void): O
   const saveEdit = useSaveEdit();
 
   return {
-    updateOutfit: (changes) => saveEdit(() => outfitStore.updateRecord(id, changes)),
+    setBackdrop: (backdrop) => saveEdit(() => outfitStore.updateRecord(id, { backdrop })),
+    linkItems: (itemIds) => saveEdit(() => linkOutfitItems(session, id, itemIds)),
     rename: (newName) => saveEdit(() => renameOutfit(session, id, newName)),
     toggleFavorite: () =>
       saveEdit(() =>

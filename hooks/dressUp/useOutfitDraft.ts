@@ -5,6 +5,7 @@ import {
   saveCombination,
 } from '../../stores/dressUp/saveCombination';
 import type { Outfit } from '../../types/records';
+import { findOutfitOfPicture } from '../../utils/dressUp/findOutfitOfPicture';
 import { listWearableIds } from '../../utils/dressUp/outfitSlots';
 import { getPosture, isGenerated } from '../../utils/outfitKinds';
 import { useAppNavigation } from '../useAppNavigation';
@@ -16,6 +17,9 @@ import type { OutfitSlots } from './useOutfitSlots';
 
 type DraftMode = 'edit' | 'duplicate';
 
+/** The outfit that receives the slots. */
+export type DraftTarget = 'edited' | 'new';
+
 export interface OutfitDraft {
   /** The outfit that Save and Generate replace. */
   editedOutfit: Outfit | undefined;
@@ -26,7 +30,9 @@ export interface OutfitDraft {
   /** Keeps the slots, but makes them a new outfit. */
   detachOutfit: () => void;
   /** Saves the slots as a free combination. */
-  save: AsyncAction<[target: 'edited' | 'new']>;
+  save: AsyncAction<[target: DraftTarget]>;
+  /** If a saved outfit already has the picture of the slots, says so and returns true. */
+  reportSavedPicture: () => boolean;
 }
 
 function describeLook(itemIds: string[], { pose, expression }: OutfitSlots['posture']): string {
@@ -61,13 +67,23 @@ export function useOutfitDraft(slots: OutfitSlots): OutfitDraft {
     setOrigin({ outfit, mode });
   };
 
-  const finishSave = ({ id: outfitId }: Outfit, message: string): void => {
-    setOrigin(null);
+  const showOutfitToast = ({ id: outfitId }: Outfit, message: string): void => {
     const onPress = (): void => navigation.navigate('OutfitDetail', { outfitId });
     showToast({ message, tone: 'success', action: { label: 'View', onPress } });
   };
 
-  const save = useAsyncAction(async (target: 'edited' | 'new') => {
+  const finishSave = (outfit: Outfit, message: string): void => {
+    setOrigin(null);
+    showOutfitToast(outfit, message);
+  };
+
+  const reportSavedPicture = (): boolean => {
+    const outfit = findOutfitOfPicture(outfits, slots.figure, slots.items);
+    if (outfit) showOutfitToast(outfit, `You already have this picture: ${outfit.name}`);
+    return outfit !== undefined;
+  };
+
+  const save = useAsyncAction(async (target: DraftTarget) => {
     if (editedOutfit && target === 'edited') {
       if (isChanged) await replaceWithCombination(session, editedOutfit.id, itemIds, posture);
       return finishSave(editedOutfit, `${editedOutfit.name} saved`);
@@ -83,5 +99,6 @@ export function useOutfitDraft(slots: OutfitSlots): OutfitDraft {
     loadOutfit,
     detachOutfit: () => setOrigin(null),
     save,
+    reportSavedPicture,
   };
 }

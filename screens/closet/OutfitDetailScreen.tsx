@@ -43,7 +43,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
   const items = useItemLookup()(outfit.itemIds);
   const wearTallies = useWearIndex()?.byOutfitId;
   const wearToday = useWearToday();
-  const { updateOutfit, rename, toggleFavorite, deleteOutfit } = useOutfitActions(
+  const { setBackdrop, linkItems, rename, toggleFavorite, deleteOutfit } = useOutfitActions(
     outfit,
     deletion.finishDeletion,
   );
@@ -119,10 +119,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
       }
     >
       {isGenerated(outfit) ? (
-        <GeneratedOutfitPanel
-          outfit={outfit}
-          onBackdropChange={(backdrop) => updateOutfit({ backdrop })}
-        />
+        <GeneratedOutfitPanel outfit={outfit} onBackdropChange={setBackdrop} />
       ) : (
         <CombinationPanel outfit={outfit} items={items} />
       )}
@@ -159,7 +156,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
         <ClosetMatches
           garments={outfit.spriteConfig.garments}
           itemIds={outfit.itemIds}
-          onChange={(itemIds) => updateOutfit({ itemIds })}
+          onChange={linkItems}
         />
       )}
       {isPlanning && <PlanOutfitSheet outfit={outfit} onClose={() => setIsPlanning(false)} />}

@@ -1,10 +1,15 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { startAiJobCallable } from '../../common/callables/aiJobs';
-import { buildCombination, buildItem, buildOutfit } from '../../tests/support/app/builders';
+import { buildCombination, buildItem, buildOutfit, FIGURE } from '../../tests/support/app/builders';
 import { createTestDevice } from '../../tests/support/app/createTestDevice';
-import { DRESS_UP_ITEMS, openDressUp } from '../../tests/support/app/dressUpSteps';
+import {
+  DRESS_UP_ITEMS,
+  openDressUp,
+  stubDressUpResult,
+} from '../../tests/support/app/dressUpSteps';
 import { enterText, launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
 import type { Outfit } from '../../types/records';
+import { convertToGarment } from '../../utils/dressUp/outfitSlots';
 
 it('leaves archived items out of the rail', async () => {
   await openDressUp();
@@ -133,5 +138,51 @@ describe('with the items of a saved outfit', () => {
 
     await screen.findByRole('heading', { name: 'Keep the old picture?' });
     expect(device.listRecords('outfits')).toEqual([outfit]);
+  });
+});
+
+describe('Generate in an edit of a paid outfit', () => {
+  const outfit = buildOutfit({
+    itemIds: ['tee'],
+    spriteConfig: { ...FIGURE, garments: [convertToGarment(DRESS_UP_ITEMS[0])] },
+  });
+
+  async function openEdit() {
+    const device = await renderApp({ items: DRESS_UP_ITEMS, outfits: [outfit] });
+    stubDressUpResult(device);
+    await pressControl('Outfits', 'radio');
+    await pressControl(/^Gallery day/);
+    await pressControl('Edit');
+    return device;
+  }
+
+  it('does not charge for the same picture again', async () => {
+    const { services } = await openEdit();
+
+    await pressControl('Generate, 10 tokens');
+
+    await screen.findByText('You already have this picture: Gallery day');
+    expect(services.functions.listRequests(startAiJobCallable)).toEqual([]);
+  });
+
+  it.each([
+    ['Generate a new outfit', [['tee'], ['tee', 'jeans']]],
+    ['Replace the picture', [['tee', 'jeans']]],
+  ])('follows the answer "%s"', async (answerLabel, expectedItemIds) => {
+    const device = await openEdit();
+    await pressControl('Bottoms', 'radio');
+    await pressControl('Blue jeans', 'radio');
+    await pressControl('Generate, 10 tokens');
+
+    await pressControl(answerLabel);
+    await pressControl('Save');
+
+    await screen.findByText('Outfit saved to your closet');
+    expect(
+      device
+        .listRecords('outfits')
+        .map(({ itemIds }) => itemIds)
+        .sort(),
+    ).toEqual(expectedItemIds);
   });
 });

@@ -10,13 +10,14 @@ import { useOpenAiJob } from '../../hooks/aiJobs/useOpenAiJob';
 import { combineLoadStates } from '../../hooks/combineLoadStates';
 import { useAvatarLoadState } from '../../hooks/dressUp/useAvatarLoadState';
 import { useDressUpRequest } from '../../hooks/dressUp/useDressUpRequest';
-import { useOutfitDraft } from '../../hooks/dressUp/useOutfitDraft';
+import { useOutfitDraft, type DraftTarget } from '../../hooks/dressUp/useOutfitDraft';
 import { useOutfitSlots } from '../../hooks/dressUp/useOutfitSlots';
 import { usePhotoChoice } from '../../hooks/dressUp/usePhotoChoice';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useItemLookup, useItems } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
+import { isGenerated } from '../../utils/outfitKinds';
 import { BalanceButton } from '../components/BalanceButton';
 import { LoadFailureState } from '../components/LoadFailureState';
 import { TabBanner } from '../components/TabBanner';
@@ -24,7 +25,7 @@ import { DressUpSkeleton } from './components/DressUpSkeleton';
 import { FromItemsPanel } from './components/FromItemsPanel';
 import { OutfitPhotoPanel } from './components/OutfitPhotoPanel';
 import { PostureControls } from './components/PostureControls';
-import { ReplacePictureSheet } from './components/ReplacePictureSheet';
+import { ReplacePictureSheet, type ReplacingAction } from './components/ReplacePictureSheet';
 
 const SOURCE_OPTIONS = [
   { value: 'items', label: 'From items' },
@@ -41,7 +42,7 @@ export const DressUpScreen: React.FC = () => {
   const findItems = useItemLookup();
   const { status, reload } = combineLoadStates([itemList, useAvatarLoadState()]);
   const [source, setSource] = useState<'items' | 'photo'>('items');
-  const [isReplacementAsked, setIsReplacementAsked] = useState(false);
+  const [replacingAction, setReplacingAction] = useState<ReplacingAction | null>(null);
   const slots = useOutfitSlots();
   const draft = useOutfitDraft(slots);
   const photoChoice = usePhotoChoice('body');
@@ -62,8 +63,14 @@ export const DressUpScreen: React.FC = () => {
 
   const handleSave = (): void => {
     if (itemIds.length === 0) showToast(EMPTY_SLOTS_TOAST);
-    else if (draft.losesPicture) setIsReplacementAsked(true);
+    else if (draft.losesPicture) setReplacingAction('save');
     else draft.save.run('edited');
+  };
+
+  const generateFromItems = (target: DraftTarget): void => {
+    if (target === 'new') draft.detachOutfit();
+    const outfitId = target === 'edited' ? draft.editedOutfit?.id : undefined;
+    openJob.run({ context: { kind: 'dressUp', figure, itemIds, outfitId }, photoUri: null });
   };
 
   const handleGenerate = (): void => {
@@ -75,9 +82,9 @@ export const DressUpScreen: React.FC = () => {
     } else if (itemIds.length === 0 && isOnline && totalTokens >= TOKENS_PER_IMAGE) {
       // Offline or without tokens the AI gate answers first. Empty slots are never charged for.
       showToast(EMPTY_SLOTS_TOAST);
-    } else {
-      const outfitId = draft.editedOutfit?.id;
-      openJob.run({ context: { kind: 'dressUp', figure, itemIds, outfitId }, photoUri: null });
+    } else if (!draft.reportSavedPicture()) {
+      if (draft.editedOutfit && isGenerated(draft.editedOutfit)) setReplacingAction('generate');
+      else generateFromItems('edited');
     }
   };
 
@@ -149,14 +156,16 @@ export const DressUpScreen: React.FC = () => {
           </View>
         </>
       )}
-      {isReplacementAsked && draft.editedOutfit && (
+      {replacingAction && draft.editedOutfit && (
         <ReplacePictureSheet
+          action={replacingAction}
           outfitName={draft.editedOutfit.name}
-          onSave={(target) => {
-            setIsReplacementAsked(false);
-            draft.save.run(target);
+          onSelect={(target) => {
+            setReplacingAction(null);
+            if (replacingAction === 'save') draft.save.run(target);
+            else generateFromItems(target);
           }}
-          onCancel={() => setIsReplacementAsked(false)}
+          onCancel={() => setReplacingAction(null)}
         />
       )}
     </Screen>

@@ -1,8 +1,8 @@
-import { buildItem, buildOutfit, buildSnap } from '../../tests/support/app/builders';
+import { buildItem, buildOutfit, buildSnap, SPRITE_CONFIG } from '../../tests/support/app/builders';
 import { buildDayOutfit } from '../../tests/support/app/plannerBuilders';
 import type { DayOutfit } from '../../types/plannerRecords';
 import type { Snap } from '../../types/records';
-import { buildDayLooks, createLookResolver, getLookName } from './dayLooks';
+import { buildDayLooks, createLookResolver, getLookName, getLookSpriteConfig } from './dayLooks';
 
 const DATE = '2027-01-10';
 const OLD_OUTFIT = { outfitId: 'outfit-1', outfitName: 'Old name', itemIds: ['tee'] };
@@ -23,6 +23,16 @@ it('keeps the items of a wear, under the current name of its outfit', () => {
   const { wornOutfit } = getLook(buildDayOutfit(DATE, { ...OLD_OUTFIT, status: 'worn' }));
 
   expect(wornOutfit).toMatchObject({ outfitName: 'New name', itemIds: ['tee'] });
+});
+
+it.each([
+  [['tee'], null],
+  [['tee', 'jeans'], SPRITE_CONFIG],
+  [['tee', 'jeans', 'deleted'], SPRITE_CONFIG],
+])('draws a wear of %j with its outfit’s picture only if that shows them', (itemIds, expected) => {
+  const look = getLook(buildDayOutfit(DATE, { ...OLD_OUTFIT, itemIds, status: 'worn' }));
+
+  expect(getLookSpriteConfig(look)).toEqual(expected);
 });
 
 it('prefers the outfit of a snap to the plan', () => {

@@ -1,7 +1,9 @@
+import type { SpriteConfig } from '../../common/sprite/schemas';
 import type { DayOutfit } from '../../types/plannerRecords';
 import type { Item, Outfit, Snap, WornOutfit } from '../../types/records';
 import { addDays, DAYS_PER_WEEK, listDates } from '../calendarDates';
 import { formatCount } from '../format';
+import { hasSameItems } from '../outfitKinds';
 import { createWornOutfit, isSameWornOutfit, isWornOutfitEmpty } from './wornOutfits';
 
 /** A `WornOutfit` with the records that it names, as far as they still exist. */
@@ -74,6 +76,14 @@ export function collectPlannedItemIds(dayLooks: DayLooks, date: string): Set<str
     .flatMap((nearDate) => dayLooks.get(nearDate) ?? [])
     .filter(({ status }) => status === 'planned');
   return new Set(plans.flatMap(({ wornOutfit }) => wornOutfit.itemIds));
+}
+
+/** The picture of the look's outfit, unless an edit since the wear gave that outfit other items. */
+export function getLookSpriteConfig({ outfit, items }: Look): SpriteConfig | null {
+  const itemIds = items.map(({ id }) => id);
+  return outfit && (itemIds.length === 0 || hasSameItems(outfit, itemIds))
+    ? outfit.spriteConfig
+    : null;
 }
 
 /** The outfit's name, or else "Red knit look" after its dress or top. */

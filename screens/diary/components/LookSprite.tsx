@@ -1,6 +1,6 @@
 import React from 'react';
 import { SpriteView, type SpriteViewProps } from '../../../components/SpriteView';
-import type { Look } from '../../../utils/diary/dayLooks';
+import { getLookSpriteConfig, type Look } from '../../../utils/diary/dayLooks';
 import { getPosture } from '../../../utils/outfitKinds';
 import { SketchView } from '../../components/SketchView';
 
@@ -9,9 +9,12 @@ interface LookSpriteProps extends Omit<SpriteViewProps, 'config' | 'isSketch'> {
 }
 
 /** The sprite of a generated outfit, or else a sketch of the look's items. */
-export const LookSprite: React.FC<LookSpriteProps> = ({ look: { outfit, items }, ...props }) =>
-  outfit?.spriteConfig ? (
-    <SpriteView config={outfit.spriteConfig} {...props} />
+export const LookSprite: React.FC<LookSpriteProps> = ({ look, ...props }) => {
+  const { outfit, items } = look;
+  const spriteConfig = getLookSpriteConfig(look);
+  return spriteConfig ? (
+    <SpriteView config={spriteConfig} {...props} />
   ) : (
     <SketchView items={items} posture={outfit ? getPosture(outfit) : undefined} {...props} />
   );
+};

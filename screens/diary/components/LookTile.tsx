@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getTileColor } from '../../../components/OutfitTile';
 import { SketchPaper } from '../../../components/SketchPaper';
-import type { Look } from '../../../utils/diary/dayLooks';
+import { getLookSpriteConfig, type Look } from '../../../utils/diary/dayLooks';
 import { useTheme } from '../../../utils/theme';
 import { OutfitCollage } from '../../components/OutfitCollage';
 import { LookSprite } from './LookSprite';
@@ -20,7 +20,7 @@ interface LookTileProps {
 export const LookTile: React.FC<LookTileProps> = ({ look, scale, isCollage = false, style }) => {
   const { colors, radii } = useTheme();
   const sprite = <LookSprite isDeferred look={look} scale={scale} style={styles.sprite} />;
-  if (!look.outfit?.spriteConfig) {
+  if (!look.outfit || !getLookSpriteConfig(look)) {
     return (
       <SketchPaper style={[styles.tile, style]}>
         {isCollage ? <OutfitCollage items={look.items} style={styles.collage} /> : sprite}
