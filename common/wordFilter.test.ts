@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { displayNameSchema } from './displayName';
 import { profileSchema } from './profile';
 import { maskOffensiveWords } from './wordFilter';

@@ -1,4 +1,4 @@
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import type * as Obscenity from 'obscenity';
 
 const ALLOWED_TERMS = ['boob tube', 'cum laude', 'pussy bow', 'pussy-bow', 'sexy'];
 /** The library also lists abbreviations of two letters, such as the surname Fu. */
@@ -7,10 +7,13 @@ const MIN_MATCH_LENGTH = 3;
 const PREFIX_PATTERN = /(^|\P{L})(bull|dumb|jack|mother)?$/iu;
 const SUFFIX_PATTERN = /^(e?s|ed|ers?|ing?|t?y|(face|head|hole|off|you)s?)?($|\P{L})/iu;
 
-let matcher: RegExpMatcher | undefined;
+let matcher: Obscenity.Matcher | undefined;
 
-function getMatcher(): RegExpMatcher {
+function getMatcher(): Obscenity.Matcher {
   if (matcher) return matcher;
+  const { englishDataset, englishRecommendedTransformers, RegExpMatcher } =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Its ES module entry throws in Metro's web build.
+    require('obscenity') as typeof Obscenity;
   const { blacklistedTerms, whitelistedTerms = [] } = englishDataset.build();
   matcher = new RegExpMatcher({
     ...englishRecommendedTransformers,
@@ -23,7 +26,9 @@ function getMatcher(): RegExpMatcher {
 /** Replaces each offensive English word in `text` by asterisks. The length stays the same. */
 export function maskOffensiveWords(text: string): string {
   let maskedText = text;
-  for (const { startIndex, endIndex } of getMatcher().getAllMatches(text)) {
+  // The library reads "!" as "i", which would hide the end of a word.
+  const searchedText = text.replace(/!(?!\p{L})/gu, ' ');
+  for (const { startIndex, endIndex } of getMatcher().getAllMatches(searchedText)) {
     const [start, end] = [startIndex, endIndex + 1];
     const isWord =
       PREFIX_PATTERN.test(text.slice(0, start)) && SUFFIX_PATTERN.test(text.slice(end));
