@@ -1,4 +1,5 @@
 import type { Category } from '../../../common/category';
+import type { Silhouette } from '../../../common/sprite/schemas';
 import type { Item } from '../../../types/records';
 import { suitsSeason } from '../../seasons';
 import { createGarmentProfile, type GarmentProfile } from './garmentProfile';
@@ -18,8 +19,9 @@ const REUSE_PENALTIES: Record<Category, number> = {
   bag: 1,
   accessory: 2,
 };
-/** Prefers a coat to a cardigan in winter. */
-const WINTER_COAT_BONUS = 3;
+/** Prefers a coat to a jacket, and boots to trainers, in winter. */
+const WINTER_WARMTH_BONUS = 3;
+const THIN_OUTERS: Silhouette[] = ['blazer', 'cardigan', 'gilet'];
 /** The share of outfits that get an accessory, if one goes with them. */
 const ACCESSORY_PROBABILITY = 0.5;
 
@@ -43,15 +45,16 @@ const findBest = <Value extends { score: number }>(values: Value[], count: numbe
 function createShortlists(input: SuggestionInput): Shortlists {
   const items = input.items.filter(({ isArchived }) => !isArchived);
   const seasonalItems = items.filter((item) => suitsSeason(item, input.season));
+  const isWinter = input.season === 'winter';
   const listCandidates = (category: Category, sourceItems = seasonalItems): Candidate[] => {
     const scoredItems = sourceItems
       .filter((item) => item.category === category)
       .map((item) => ({ item, score: scoreItem(item, input) }));
     return findBest(scoredItems, SHORTLIST_LENGTH).map(({ item, score }) => {
       const profile = createGarmentProfile(item);
-      const isWinterLayer =
-        input.season === 'winter' && category === 'outer' && profile.warmth === 'warm';
-      return { ...profile, score: score + (isWinterLayer ? WINTER_COAT_BONUS : 0) };
+      const isWinterWear =
+        isWinter && ['outer', 'shoes'].includes(category) && profile.warmth === 'warm';
+      return { ...profile, score: score + (isWinterWear ? WINTER_WARMTH_BONUS : 0) };
     });
   };
   const hasSeasonal = (category: Category): boolean =>
@@ -59,13 +62,15 @@ function createShortlists(input: SuggestionInput): Shortlists {
   const hasSeasonalBase = hasSeasonal('dress') || (hasSeasonal('top') && hasSeasonal('bottom'));
   const listBaseCandidates = (category: Category): Candidate[] =>
     listCandidates(category, hasSeasonalBase || hasSeasonal(category) ? seasonalItems : items);
+  const outers = listCandidates('outer');
+  const thickOuters = outers.filter(({ silhouette }) => !THIN_OUTERS.includes(silhouette));
 
   return {
     top: listBaseCandidates('top'),
     bottom: listBaseCandidates('bottom'),
     dress: listBaseCandidates('dress'),
     shoes: listCandidates('shoes', hasSeasonal('shoes') ? seasonalItems : items),
-    outer: listCandidates('outer'),
+    outer: isWinter && thickOuters.length > 0 ? thickOuters : outers,
     bag: listCandidates('bag'),
     accessory: listCandidates('accessory'),
   };

@@ -29,6 +29,7 @@ const NEUTRAL_COLOR_NAMES: (string | null)[] = [
   'Tan',
   'Brown',
   'Navy',
+  'Olive',
 ] satisfies ItemColorName[];
 /** Blue below this Oklch chroma is denim or chambray, which goes with anything. */
 const MAX_DENIM_CHROMA = 0.075;

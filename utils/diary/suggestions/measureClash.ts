@@ -15,6 +15,7 @@ const MAX_DARK_LIGHTNESS = 0.36;
 const BULKY_TOPS: Silhouette[] = ['hoodie', 'knit'];
 const FITTED_OUTERS: Silhouette[] = ['cardigan', 'blazer', 'zipJacket'];
 const SPORTSWEAR: Silhouette[] = ['zipJacket', 'gilet', 'cap', 'bucketHat', 'backpack'];
+const SKIRTS: Silhouette[] = ['skirt', 'straightSkirt'];
 const TIES: Silhouette[] = ['tie', 'bowTie'];
 
 type ClashRule = (first: GarmentProfile, second: GarmentProfile) => number;
@@ -50,8 +51,17 @@ const measureFlatness: ClashRule = (first, second) => {
 const measureStyleClash: ClashRule = (first, second) =>
   first.style === 'sporty' && second.style === 'smart' ? MODERATE_CLASH : 0;
 
-const measureDressClash: ClashRule = (first, second) =>
-  first.item.category === 'dress' && SPORTSWEAR.includes(second.silhouette) ? SLIGHT_CLASH : 0;
+const measureSportswearClash: ClashRule = (first, second) => {
+  const isDressOrSkirt = first.item.category === 'dress' || SKIRTS.includes(first.silhouette);
+  return isDressOrSkirt && SPORTSWEAR.includes(second.silhouette) ? SLIGHT_CLASH : 0;
+};
+
+/** Trousers in a vivid color or with a pattern are mostly leisure wear. */
+const measureLeisureClash: ClashRule = (first, second) => {
+  const isTrousers = first.item.category === 'bottom' && !SKIRTS.includes(first.silhouette);
+  const isLeisureWear = isTrousers && (first.isColorful || first.pattern !== 'none');
+  return isLeisureWear && second.style === 'smart' ? MODERATE_CLASH : 0;
+};
 
 const measureWarmthClash: ClashRule = (first, second) =>
   first.warmth === 'light' && second.warmth === 'warm' ? SEVERE_CLASH : 0;
@@ -73,7 +83,8 @@ const CLASH_RULES = [
   measureAccentClash,
   measureFlatness,
   measureStyleClash,
-  measureDressClash,
+  measureSportswearClash,
+  measureLeisureClash,
   measureWarmthClash,
   measureLayerClash,
   measureCollarClash,

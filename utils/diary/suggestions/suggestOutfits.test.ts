@@ -103,6 +103,52 @@ it('keeps two patterns apart', () => {
   ]);
 });
 
+it('repeats a jacket in winter rather than offer a blazer', () => {
+  const jacket = buildGarment('outer', 'Black', 'jacket');
+  const blazer = buildGarment('outer', 'Navy', 'blazer');
+  const shirts = (['White', 'Grey', 'Cream'] as const).map((colour) =>
+    buildGarment('top', colour, 'shirt'),
+  );
+
+  const outerNames = listNames([...shirts, jeans, blazer, jacket]).map((names) => names.at(-1));
+
+  expect(outerNames).toEqual(['Black jacket', 'Black jacket', 'Black jacket']);
+});
+
+it('prefers boots in winter', () => {
+  const boots = buildGarment('shoes', 'Brown', 'boot');
+  const wearIndex = buildWearIndex({ 'Brown boot': '2026-12-14' });
+
+  expect(listNames([greyKnit, jeans, trainers, boots], { wearIndex })[0]).toContain('Brown boot');
+});
+
+it('treats olive as a neutral', () => {
+  const oliveTrousers = buildGarment('bottom', 'Olive', 'slimTrousers');
+
+  expect(listNames([redKnit, greyKnit, oliveTrousers])).toHaveLength(2);
+});
+
+it('keeps a sports jacket off a skirt', () => {
+  const skirt = buildGarment('bottom', 'Black', 'skirt');
+  const zipJacket = buildGarment('outer', 'Grey', 'zipJacket');
+
+  expect(listNames([whiteTee, skirt, zipJacket], { season: 'spring' })).toEqual([
+    ['White tee', 'Black skirt'],
+  ]);
+});
+
+it('keeps smart pieces off trousers in a vivid color', () => {
+  const trousers = buildGarment('bottom', 'Green', 'wideTrousers');
+  const smartPieces = [
+    buildGarment('shoes', 'Black', 'loafer'),
+    buildGarment('outer', 'Black', 'blazer'),
+  ];
+
+  expect(listNames([whiteTee, trousers, trainers, ...smartPieces], { season: 'spring' })).toEqual([
+    ['White tee', 'Green wideTrousers', 'White sneaker'],
+  ]);
+});
+
 it('leads with a neglected item, and says since when', () => {
   const wearIndex = buildWearIndex({
     'Red knit': '2026-10-03',
