@@ -4,6 +4,7 @@ import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import { buildItem } from '../../tests/support/app/builders';
 import { JEANS, TEE } from '../../tests/support/app/closetRecords';
 import { createTestDevice, TEST_USER } from '../../tests/support/app/createTestDevice';
+import { buildDayOutfit } from '../../tests/support/app/plannerBuilders';
 import { enterText, launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
 import type { Item } from '../../types/records';
 
@@ -172,6 +173,15 @@ it('hides Getting started when it is closed', async () => {
   await pressControl('Hide Getting started');
 
   await waitFor(() => expect(screen.queryByText('Getting started')).not.toBeOnTheScreen());
+});
+
+it('suggests a backup when only a logged day is a month old', async () => {
+  await renderApp({
+    items: [{ ...TEE, createdAt: Date.now() }],
+    dayOutfits: [buildDayOutfit('2026-01-05', { status: 'worn', itemIds: ['tee'], createdAt: 1 })],
+  });
+
+  expect(await screen.findByText('Time for a backup?')).toBeOnTheScreen();
 });
 
 it('postpones the backup reminder', async () => {

@@ -1,23 +1,19 @@
-import React, { useState } from 'react';
+import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
+import { useIsBackupDue } from '../../../hooks/closet/useIsBackupDue';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePreferences } from '../../../hooks/usePreferences';
-import { useItems, useSnaps } from '../../../hooks/useRecords';
-import { isBackupDue } from '../../../utils/closet/isBackupDue';
 
-/** Appears when a month of items or snaps is in no backup. */
+/** Appears when a month of the closet or diary is in no backup. */
 export const BackupReminder: React.FC = () => {
   const navigation = useAppNavigation();
-  const preferences = usePreferences();
-  const [mountedAt] = useState(Date.now);
-  const isDue = [useItems(), useSnaps()].some(({ records }) =>
-    isBackupDue(records, preferences, mountedAt),
-  );
-  if (!preferences.isLoaded || !isDue) return null;
+  const { updatePreferences } = usePreferences();
+  const isDue = useIsBackupDue();
+  if (!isDue) return null;
 
   return (
     <Card padding={12} style={styles.card}>
@@ -34,7 +30,7 @@ export const BackupReminder: React.FC = () => {
           variant="text"
           size="small"
           label="Next month"
-          onPress={() => preferences.updatePreferences({ backupPostponedAt: Date.now() })}
+          onPress={() => updatePreferences({ backupPostponedAt: Date.now() })}
         />
         <Button
           variant="secondary"
