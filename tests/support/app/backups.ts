@@ -23,7 +23,17 @@ export function createFullDevice(options: TestDeviceOptions = {}) {
   const device = createTestDevice({
     items: [
       buildItem({ id: 'tee', name: 'Café tee 👕', sourcePhotoPath }),
-      buildItem({ id: 'jeans', category: 'bottom', sourcePhotoPath }),
+      buildItem({
+        id: 'jeans',
+        category: 'bottom',
+        sourcePhotoPath,
+        secondColor: 'White',
+        seasons: ['winter'],
+        tags: ['Work'],
+        isFavorite: true,
+        brand: 'Acme',
+        size: 'W30',
+      }),
     ],
     outfits: [buildOutfit({ itemIds: ['tee', 'jeans'] })],
     avatars: [buildAvatar()],
