@@ -1,5 +1,6 @@
 import type React from 'react';
 import type { View } from 'react-native';
+import type { Box } from '../common/aiJobs';
 import type { Photo } from '../types/media';
 
 export type ImageFormat = 'jpeg' | 'png';
@@ -22,6 +23,8 @@ export interface ImageProcessor {
    * metadata. 'png' keeps transparency. Rejects with 'unsupportedImage'.
    */
   resizeImage(uri: string, options: ResizeOptions): Promise<Photo>;
+  /** Writes the part `boxPx` of an image, in whole pixels, to a temporary PNG. */
+  cropImage(uri: string, boxPx: Box): Promise<Photo>;
   /** Renders a mounted view into a temporary file of exactly the given pixel size. */
   captureView(viewRef: React.RefObject<View | null>, options: CaptureOptions): Promise<Photo>;
 }

@@ -1,6 +1,7 @@
 // The records that the phone stores. Every `…Path` is relative to the user's directory, and every
 // time is in epoch milliseconds. A change here must still parse the records of earlier releases.
 import { z } from 'zod';
+import { cutoutSourceSchema } from '../common/aiJobs';
 import { categorySchema } from '../common/category';
 import { backdropSchema } from '../common/scenes/backdrops';
 import { MAX_CAPTION_LENGTH } from '../common/social';
@@ -36,6 +37,8 @@ export const itemSchema = z.object({
   thumbnailPath: z.string(),
   /** The photo that the item was cut out of. Items from one photo share the file. */
   sourcePhotoPath: z.string().nullable(),
+  /** Where the image lies in that photo. A cut-out of format 1 has none. */
+  cutoutSource: cutoutSourceSchema.optional(),
   /** Null until AI has read the item or its owner has set a pixel look. */
   appearance: garmentAppearanceSchema.nullable(),
   /** The photo's pattern while its owner has chosen another or none. */

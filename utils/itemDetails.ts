@@ -8,7 +8,10 @@ import { MAX_NAME_LENGTH, type Item } from '../types/records';
 /** What the user sets while adding an item. */
 export type ItemDetails = Pick<Item, 'name' | 'category' | 'colour'>;
 
-export type ItemImage = Pick<Item, 'imagePath' | 'thumbnailPath' | 'sourcePhotoPath' | 'isCutOut'>;
+export type ItemImage = Pick<
+  Item,
+  'imagePath' | 'thumbnailPath' | 'sourcePhotoPath' | 'cutoutSource' | 'isCutOut'
+>;
 
 /** Returns "Navy top", or "Top" without a colour. */
 export function getDefaultName({ category, colour }: Omit<ItemDetails, 'name'>): string {

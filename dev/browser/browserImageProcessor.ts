@@ -12,6 +12,11 @@ export const browserImageProcessor: ImageProcessor = {
     return encodePhoto(image, fitImageSize(image, maxSizePx), format);
   },
 
+  async cropImage(uri, { x, y, width, height }) {
+    const bitmap = await createImageBitmap(await loadImage(uri), x, y, width, height);
+    return encodePhoto(bitmap, { width, height }, 'png');
+  },
+
   async captureView(viewRef, { widthPx, heightPx, format }) {
     const element: unknown = viewRef.current;
     if (!(element instanceof HTMLElement)) throw new Error('viewRef is not mounted');

@@ -23,6 +23,9 @@ function mockManipulator(sizesByUri: Record<string, Size>) {
     let size = typeof source === 'string' ? sizesByUri[source] : undefined;
     return {
       ...createNativeObject(),
+      crop({ width, height }: Size) {
+        size = { width, height };
+      },
       resize(targetSize: Size) {
         size = targetSize;
         stats.resizeWidths.push(targetSize.width);
@@ -42,6 +45,19 @@ function mockManipulator(sizesByUri: Record<string, Size>) {
 
 const resizeToJpeg = (uri: string) =>
   deviceImageProcessor.resizeImage(uri, { maxSizePx: 1536, format: 'jpeg' });
+
+it('crops an image to a PNG', async () => {
+  mockManipulator({ 'file:///a.png': { width: 300, height: 200 } });
+
+  const photo = await deviceImageProcessor.cropImage('file:///a.png', {
+    x: 10,
+    y: 20,
+    width: 100,
+    height: 50,
+  });
+
+  expect(photo).toMatchObject({ width: 100, height: 50, mimeType: 'image/png' });
+});
 
 describe('resizeImage', () => {
   const largePhoto = { 'file:///a.heic': { width: 6048, height: 8064 } };

@@ -13,6 +13,8 @@ export const deviceImageProcessor: ImageProcessor = {
   resizeImage: (uri, { maxSizePx, format }) =>
     enqueueResize(() => encodeImage(uri, format, (size) => fitImageSize(size, maxSizePx))),
 
+  cropImage: (uri, boxPx) => encodeImage(uri, 'png', (size) => size, boxPx),
+
   async captureView(viewRef, { widthPx, heightPx, format }) {
     // view-shot takes points on iOS and pixels on Android.
     const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;

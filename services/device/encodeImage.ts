@@ -1,5 +1,6 @@
 import type { SharedRef } from 'expo';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import type { Box } from '../../common/aiJobs';
 import { AppError } from '../../common/errors';
 import type { Photo } from '../../types/media';
 import { fitImageSize, type ImageSize } from '../../utils/fitImageSize';
@@ -15,9 +16,17 @@ const SAVE_FORMATS: Record<ImageFormat, SaveFormat> = {
 };
 
 /** The caller releases the result: the garbage collector is too late for bitmaps of 200 MB. */
-async function renderImage(source: ImageSource, sizes: ImageSize[] = []): Promise<ImageRef> {
+async function renderImage(
+  source: ImageSource,
+  sizes: ImageSize[] = [],
+  cropBox?: Box,
+): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
+    if (cropBox) {
+      const { x, y, width, height } = cropBox;
+      context.crop({ originX: x, originY: y, width, height });
+    }
     sizes.forEach((size) => context.resize(size));
     return await context.renderAsync();
   } catch (error) {
@@ -37,14 +46,15 @@ function getResizeSteps(sourceSize: ImageSize, targetSize: ImageSize): ImageSize
 
 /**
  * Decodes `source`, which applies its EXIF orientation, and writes it without metadata to a cache
- * file. `getTargetSize` receives the upright size.
+ * file. `getTargetSize` receives the upright size, after cropping to `cropBox` in pixels.
  */
 export async function encodeImage(
   source: ImageSource,
   format: ImageFormat,
   getTargetSize: (sourceSize: ImageSize) => ImageSize,
+  cropBox?: Box,
 ): Promise<Photo> {
-  const sourceImage = await renderImage(source);
+  const sourceImage = await renderImage(source, [], cropBox);
   let resizedImage: ImageRef | undefined;
   try {
     const sourceSize = { width: sourceImage.width, height: sourceImage.height };

@@ -129,6 +129,7 @@ describe('removing an item’s background', () => {
         imagePath: `items/${jobId}-0.png`,
         thumbnailPath: `items/${jobId}-0-thumbnail.png`,
         sourcePhotoPath: jpegFile,
+        cutoutSource: { box: expect.any(Object), rotationDegrees: 0 },
         isCutOut: true,
         appearance: CUTOUT_APPEARANCE,
       },

@@ -2,7 +2,7 @@ import { isJobForItem } from '../../utils/aiJobs/jobStates';
 import { createItem, type ItemDetails, type ItemImage } from '../../utils/itemDetails';
 import { createAiJobStore } from '../aiJobs/aiJobStores';
 import { runInBackground } from '../aiJobs/followAiJob';
-import { normalizePhoto } from '../aiJobs/normalizePhoto';
+import { normalizePhoto, type NormalizedPhoto } from '../aiJobs/normalizePhoto';
 import { settleCutoutJob } from '../aiJobs/settleCutoutJob';
 import { createItemStore } from '../recordStores';
 import type { UserSession } from '../UserSession';
@@ -16,15 +16,22 @@ export interface PendingPhoto {
   uri: string;
 }
 
+type ImageSource = Pick<ItemImage, 'sourcePhotoPath' | 'cutoutSource'>;
+
+const NO_SOURCE: ImageSource = { sourcePhotoPath: null, cutoutSource: undefined };
+
 interface PreparedImage {
   image: ItemImage;
   writeFiles: () => Promise<void>;
 }
 
 /** Each call uses new paths, so that no image cache shows a replaced photo. */
-async function prepareImage(session: UserSession, photoUri: string): Promise<PreparedImage> {
+async function prepareImage(
+  session: UserSession,
+  { uri, format, extension }: NormalizedPhoto,
+  source: ImageSource,
+): Promise<PreparedImage> {
   const { files, services } = session;
-  const { uri, format, extension } = await normalizePhoto(services, photoUri);
   const thumbnail = await services.imageProcessor.resizeImage(uri, {
     maxSizePx: THUMBNAIL_SIZE_PX,
     format,
@@ -33,7 +40,7 @@ async function prepareImage(session: UserSession, photoUri: string): Promise<Pre
   const image: ItemImage = {
     imagePath: `items/${fileId}.${extension}`,
     thumbnailPath: `items/${fileId}-thumbnail.${extension}`,
-    sourcePhotoPath: null,
+    ...source,
     isCutOut: format === 'png',
   };
   const writeFiles = async (): Promise<void> => {
@@ -52,7 +59,8 @@ export async function addPhotoItem(
   { id, uri }: PendingPhoto,
   details: ItemDetails,
 ): Promise<void> {
-  const { image, writeFiles } = await prepareImage(session, uri);
+  const photo = await normalizePhoto(session.services, uri);
+  const { image, writeFiles } = await prepareImage(session, photo, NO_SOURCE);
   await session.getStore(createItemStore).saveRecord(createItem(id, details, image), writeFiles);
   await removePendingPhoto(session, id);
 }
@@ -65,12 +73,22 @@ async function discardItemCandidates(session: UserSession, itemId: string): Prom
 }
 
 /** Changes only the item's images, so its outfits, history and pixel look stay. */
+export async function replaceItemImage(
+  session: UserSession,
+  itemId: string,
+  photo: NormalizedPhoto,
+  source: ImageSource,
+): Promise<void> {
+  const { image, writeFiles } = await prepareImage(session, photo, source);
+  await session.getStore(createItemStore).updateRecord(itemId, image, writeFiles);
+  runInBackground(session, discardItemCandidates(session, itemId));
+}
+
 export async function replaceItemPhoto(
   session: UserSession,
   itemId: string,
   photoUri: string,
 ): Promise<void> {
-  const { image, writeFiles } = await prepareImage(session, photoUri);
-  await session.getStore(createItemStore).updateRecord(itemId, image, writeFiles);
-  runInBackground(session, discardItemCandidates(session, itemId));
+  const photo = await normalizePhoto(session.services, photoUri);
+  await replaceItemImage(session, itemId, photo, NO_SOURCE);
 }

@@ -9,7 +9,7 @@ const JPEG_URI_PATTERN = /\.jpe?g$/i;
 const MIN_OPAQUE_ALPHA = 254;
 const PNG_SIZE_REDUCTION = 0.8;
 
-interface NormalizedPhoto extends Photo {
+export interface NormalizedPhoto extends Photo {
   /** 'png' if and only if the image has transparency. */
   format: ImageFormat;
   extension: 'jpg' | 'png';
@@ -30,15 +30,31 @@ async function encodePng(services: Services, uri: string, maxSizePx: number): Pr
     : encodePng(services, photo.uri, Math.floor(maxSizePx * PNG_SIZE_REDUCTION));
 }
 
+export async function normalizeTransparentPhoto(
+  services: Services,
+  uri: string,
+): Promise<NormalizedPhoto> {
+  const photo = await encodePng(services, uri, UPLOAD_PHOTO_SIZE_PX);
+  return { ...photo, format: 'png', extension: 'png' };
+}
+
+export async function normalizeOpaquePhoto(
+  services: Services,
+  uri: string,
+): Promise<NormalizedPhoto> {
+  const photo = await services.imageProcessor.resizeImage(uri, {
+    maxSizePx: UPLOAD_PHOTO_SIZE_PX,
+    format: 'jpeg',
+  });
+  return { ...photo, format: 'jpeg', extension: 'jpg' };
+}
+
 /**
  * Re-encodes any image upright, without metadata and within the server's limits. A transparent
  * image becomes a PNG, because Android fills the transparency of a JPEG with black.
  */
 export async function normalizePhoto(services: Services, uri: string): Promise<NormalizedPhoto> {
-  const maxSizePx = UPLOAD_PHOTO_SIZE_PX;
-  if (await hasTransparency(services, uri)) {
-    return { ...(await encodePng(services, uri, maxSizePx)), format: 'png', extension: 'png' };
-  }
-  const photo = await services.imageProcessor.resizeImage(uri, { maxSizePx, format: 'jpeg' });
-  return { ...photo, format: 'jpeg', extension: 'jpg' };
+  return (await hasTransparency(services, uri))
+    ? normalizeTransparentPhoto(services, uri)
+    : normalizeOpaquePhoto(services, uri);
 }

@@ -5,6 +5,7 @@ export type AddItemRouteParams = {
   AddItem: { photos: Photo[] } | undefined;
   CutoutJob: { jobId: string };
   Batch: undefined;
+  CutoutEditor: { itemId: string };
   /** The job has candidates that miss a piece, or is of the batch and found no clothing. */
   MarkItem: { jobId: string };
   /** Each ID names an unsent photo, an entry of the batch or a failed job. */

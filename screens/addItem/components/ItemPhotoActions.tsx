@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { TokenAmount } from '../../../components/TokenAmount';
 import { useGarmentPhotoPicker } from '../../../hooks/addItem/useGarmentPhotoPicker';
 import { useItemPhotoActions } from '../../../hooks/addItem/useItemPhotoActions';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Item } from '../../../types/records';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 
@@ -16,8 +17,9 @@ interface ItemPhotoActionsProps {
   item: Item;
 }
 
-/** A list group of its own: "Remove background", unless the item is cut out, and "Replace photo". */
+/** A list group of its own, with the actions that change the item’s image. */
 export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
+  const navigation = useAppNavigation();
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
   const [newPhotoUri, setNewPhotoUri] = useState<string | null>(null);
   const photoPicker = useGarmentPhotoPicker(1, ([photo]) => setNewPhotoUri(photo.uri));
@@ -43,6 +45,11 @@ export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
             onPress={removeBackground}
           />
         )}
+        <ListRow
+          icon="brush-outline"
+          title={item.isCutOut ? 'Edit cut-out' : 'Cut out by hand'}
+          onPress={() => navigation.navigate('CutoutEditor', { itemId: item.id })}
+        />
         <ListRow
           icon="image-outline"
           title="Replace photo"

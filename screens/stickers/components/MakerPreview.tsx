@@ -10,7 +10,7 @@ import type { StickerSource } from '../../../hooks/stickers/useStickerSource';
 import type { SpriteFraming } from '../../../utils/stickers/stickerArtwork';
 import { useTheme, useThemedStyles } from '../../../utils/theme';
 import { ArtworkView } from './ArtworkView';
-import { CheckeredPanel } from './CheckeredPanel';
+import { CheckeredPanel } from '../../../components/CheckeredPanel';
 import { FittedArea } from '../../../components/FittedArea';
 
 const FRAMING_OPTIONS: SegmentOption<SpriteFraming>[] = [

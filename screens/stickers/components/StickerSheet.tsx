@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useStickerActions } from '../../../hooks/stickers/useStickerActions';
 import { useFileUri } from '../../../hooks/useRecords';
 import type { LabeledSticker } from '../../../utils/stickers/labelStickers';
-import { CheckeredPanel } from './CheckeredPanel';
+import { CheckeredPanel } from '../../../components/CheckeredPanel';
 
 interface StickerSheetProps {
   sticker: LabeledSticker;

@@ -38,14 +38,18 @@ export function getClosetCard(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name},`) });
 }
 
-/** Resolves to whether the image that `card` displays is free of transparency. */
-export async function isCardImageOpaque(card: Locator): Promise<boolean> {
+export async function readCardImage(card: Locator): Promise<Buffer> {
   const image = card.locator('img[src^="blob:"]').first();
   await expect(image).toBeVisible();
   const bytes = await image.evaluate(async ({ src }: HTMLImageElement) => [
     ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
   ]);
-  return (await sharp(Buffer.from(bytes)).stats()).isOpaque;
+  return Buffer.from(bytes);
+}
+
+/** Resolves to whether the image that `card` displays is free of transparency. */
+export async function isCardImageOpaque(card: Locator): Promise<boolean> {
+  return (await sharp(await readCardImage(card)).stats()).isOpaque;
 }
 
 /**

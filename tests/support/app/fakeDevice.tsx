@@ -99,8 +99,9 @@ function createFakeReminders() {
 
 export function createFakeDevice(disk: FakeDisk) {
   const fileStore = createFakeFileStore(disk);
-  const resizeImage: ImageProcessor['resizeImage'] = async (uri) =>
-    addFakePhoto(disk, await fileStore.readBytes(uri));
+  const copyImage = async (uri: string) => addFakePhoto(disk, await fileStore.readBytes(uri));
+  const resizeImage: ImageProcessor['resizeImage'] = copyImage;
+  const cropImage: ImageProcessor['cropImage'] = copyImage;
   const captureView: ImageProcessor['captureView'] = async () => addFakePhoto(disk, 'capture');
 
   return {
@@ -113,7 +114,11 @@ export function createFakeDevice(disk: FakeDisk) {
       saveImage: jest.fn(async (_uri: string) => undefined),
     },
     haptics: { playEffect: jest.fn() },
-    imageProcessor: { resizeImage: jest.fn(resizeImage), captureView: jest.fn(captureView) },
+    imageProcessor: {
+      resizeImage: jest.fn(resizeImage),
+      cropImage: jest.fn(cropImage),
+      captureView: jest.fn(captureView),
+    },
     keyValueStore: createFakeKeyValueStore(disk),
     permissions: createFakePermissions(),
     region: createFakeRegion(),

@@ -5,6 +5,7 @@ import { readBatchJobs } from '../../../../stores/addItem/batchStores';
 import { discardBatch, retryFailedEntries } from '../../../../stores/addItem/editBatch';
 import { addPhotoItem, replaceItemPhoto } from '../../../../stores/addItem/itemPhotos';
 import { keepBatchItems } from '../../../../stores/addItem/keepBatchItems';
+import { saveCutoutEdit } from '../../../../stores/addItem/saveCutoutEdit';
 import {
   discardUnsentPhotos,
   queueUnsentPhotos,
@@ -33,6 +34,7 @@ import { startAiJobCallable } from '../../../../common/callables/aiJobs';
 import { createDrafts, listSelections } from '../../../../utils/addItem/candidateDrafts';
 import { DEFAULT_POSTURE } from '../../../../utils/outfitKinds';
 import { createControls, createFullDevice, exportBytes, PICKED_URI } from '../backups';
+import { buildEditedCutout } from '../buildEditedCutout';
 import {
   buildAvatar,
   buildItem,
@@ -188,6 +190,11 @@ export const OPERATIONS: Operation[] = [
   {
     name: 'replace an item’s photo',
     run: ({ device, session }) => replaceItemPhoto(session, 'tee', addFakePhoto(device.disk).uri),
+  },
+  {
+    name: 'save an edited cut-out',
+    run: ({ device, session }) =>
+      saveCutoutEdit(session, buildEditedCutout(device, buildItem({ id: 'tee' }))),
   },
   {
     name: 'delete an item of an outfit',

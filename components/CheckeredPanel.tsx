@@ -1,9 +1,9 @@
 import React, { useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import { useTheme } from '../../../utils/theme';
+import { useTheme } from '../utils/theme';
 
-/** A panel whose checkerboard shows through the transparent parts of a sticker. */
+/** A panel whose checkerboard shows through the transparent parts of an image. */
 export const CheckeredPanel: React.FC<ViewProps> = ({ style, children, ...viewProps }) => {
   const { colors, radii } = useTheme();
   const patternId = useId();
