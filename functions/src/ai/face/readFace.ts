@@ -18,6 +18,16 @@ const VIEWS = [
 ];
 /** The detector underestimates a larger roll, so the photo is turned and searched again. */
 const MAX_ROLL = Math.PI / 4;
+/** The detector gives an inverted face a small roll and a lower score, rarely above this one. */
+const MAX_INVERTED_SCORE = 0.85;
+const MIN_INVERTED_SCORE_GAIN = 0.08;
+
+interface Detection {
+  image: RgbImage;
+  /** The most prominent comes first. */
+  faces: Face[];
+  bestScore: number;
+}
 
 export interface FaceReading {
   probabilities: TraitProbabilities;
@@ -31,20 +41,23 @@ function sortByProminence(faces: Face[]): Face[] {
   return [...faces].sort((first, second) => getProminence(second) - getProminence(first));
 }
 
-/** Resolves to `image`, turned if its main face lies sideways, and to the faces in that image. */
+/** Resolves to `image`, turned if its main face is sideways or inverted, and to the faces in it. */
 async function findUprightFaces(
   models: VisionModels,
   image: RgbImage,
   fillFraction: number,
-): Promise<{ image: RgbImage; faces: Face[] }> {
-  const faces = sortByProminence(await detectFaces(models, image, fillFraction));
-  const roll = faces.at(0)?.roll ?? 0;
-  if (Math.abs(roll) <= MAX_ROLL) return { image, faces };
-  const turned = await readRgbImage(openRgbImage(image).rotate(-90 * Math.sign(roll)));
-  return {
-    image: turned,
-    faces: sortByProminence(await detectFaces(models, turned, fillFraction)),
-  };
+): Promise<Detection> {
+  async function detectAtAngle(degrees: number): Promise<Detection> {
+    const turned = degrees === 0 ? image : await readRgbImage(openRgbImage(image).rotate(degrees));
+    const faces = await detectFaces(models, turned, fillFraction);
+    return { image: turned, faces: sortByProminence(faces), bestScore: faces.at(0)?.score ?? 0 };
+  }
+  const original = await detectAtAngle(0);
+  const roll = original.faces.at(0)?.roll ?? 0;
+  if (Math.abs(roll) > MAX_ROLL) return detectAtAngle(-90 * Math.sign(roll));
+  if (original.bestScore > MAX_INVERTED_SCORE) return original;
+  const inverted = await detectAtAngle(180);
+  return inverted.bestScore > original.bestScore + MIN_INVERTED_SCORE_GAIN ? inverted : original;
 }
 
 /**
