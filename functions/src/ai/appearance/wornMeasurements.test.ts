@@ -56,6 +56,14 @@ describe.each([
     });
   });
 
+  it('are long when only hands on the hips are visible', async () => {
+    const hands: Band = ['skin', 75, 86, 30];
+
+    expect(await measureShape('top', [['top', 34, 100, 52], hands], height)).toMatchObject({
+      sleeveLength: 'long',
+    });
+  });
+
   it('are short when only the shoulders are covered', async () => {
     expect(await measureShape('top', [torso, ['top', 34, 58, 52]], height)).toMatchObject({
       sleeveLength: 'short',

@@ -40,6 +40,8 @@ const MAX_GRID_SIZE = 256;
 const BODY_HEIGHT_IN_HEADS = 7.4;
 const NECKLINE_HALF_WIDTH = 0.07;
 const CHIN_POSITION = 1 / BODY_HEIGHT_IN_HEADS;
+/** Skin below it does not indicate the sleeve length, because it can be hands on the hips. */
+const ELBOW_POSITION = 0.37;
 
 /** Returns the points of each class on a grid of at most `MAX_GRID_SIZE`, in row-major order. */
 function collectClassPoints({ width, height, labels }: PersonParsing): Point[][] {
@@ -80,13 +82,13 @@ function estimateBodyRows(
 }
 
 /** Both areas are of visible skin, as fractions of the square of the wearer's height. */
-function classifySleeves(shoulderSkinArea: number, armSkinArea: number): SleeveLength {
-  if (armSkinArea > 0.008 && shoulderSkinArea > 0.0003) return 'none';
+function classifySleeves(shoulderSkinArea: number, upperArmSkinArea: number): SleeveLength {
+  if (upperArmSkinArea > 0.0055 && shoulderSkinArea > 0.0003) return 'none';
   return classifyValue(
-    armSkinArea,
+    upperArmSkinArea,
     [
-      ['long', 0.0028],
-      ['elbow', 0.0068],
+      ['long', 0.0018],
+      ['elbow', 0.0035],
     ],
     'short',
   );
@@ -153,7 +155,7 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
     area,
     sleeveLength: classifySleeves(
       Math.min(getShoulderSkinArea(-1), getShoulderSkinArea(1)),
-      getArea(skin, 0.25, 0.43),
+      getArea(skin, 0.25, ELBOW_POSITION),
     ),
     skinRatio: area > 0 ? getArea(skin, getPosition(garment, 0.2), hemPosition) / area : 0,
     reachesShoes: shoes.length > 0 && getPosition(shoes, 0.05) - hemPosition < 0.03,
