@@ -11,7 +11,7 @@ jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: je
 jest.mock('expo-linking', () => ({ getInitialURL: async () => null, addEventListener: jest.fn() }));
 // jest-expo lacks the native classes that these packages extend at import.
 jest.mock('expo-media-library', () => ({}));
-jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-notifications', () => ({ cancelAllScheduledNotificationsAsync: jest.fn() }));
 jest.mock('expo-video', () => ({}));
 
 const SENTRY_DSN = 'https://key@sentry.test/1';
