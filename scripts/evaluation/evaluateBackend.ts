@@ -6,8 +6,24 @@ import { CATEGORIES, type Category } from '../../common/category';
 import type { ExtractedGarment } from '../../functions/src/ai/AiProvider';
 import { readMask } from '../../functions/src/ai/image/masks';
 import type { InferenceBackend } from '../../functions/src/ai/InferenceBackend';
-import { CATEGORY_BY_LABEL, type GarmentLabel } from '../../functions/src/ai/models/modelClasses';
+import { formatRate } from './formatRate';
+import { formatScores, labelledPhotosSchema, scoreLabelledPhoto } from './labelledScores';
 import { scoreWornPhoto, WORN_GROUPS, type WornScore } from './wornScores';
+
+/** The labels of clothing-dataset-small. */
+const CATEGORIES_BY_DIRECTORY: Partial<Record<string, Category>> = {
+  't-shirt': 'top',
+  shirt: 'top',
+  longsleeve: 'top',
+  outwear: 'outer',
+  pants: 'bottom',
+  shorts: 'bottom',
+  skirt: 'bottom',
+  dress: 'dress',
+  shoes: 'shoes',
+  bag: 'bag',
+  hat: 'accessory',
+};
 
 export type GarmentExtractor = Pick<InferenceBackend, 'extractGarments'>;
 
@@ -41,20 +57,15 @@ async function scorePhotos<Row>(
   return { rows, failureLines };
 }
 
-function formatRate<Row>(rows: Row[], isCounted: (row: Row) => boolean): string {
-  const count = rows.filter(isCounted).length;
-  return `${count}/${rows.length} (${rows.length > 0 ? (count / rows.length).toFixed(3) : 'n/a'})`;
-}
-
 function getLargestCategory(garments: ExtractedGarment[]): Category | undefined {
   const getArea = ({ box }: ExtractedGarment): number => box.width * box.height;
   return [...garments].sort((first, second) => getArea(second) - getArea(first))[0]?.category;
 }
 
-/** The name of each photo's directory is its classifier label. A rejection counts as an error. */
+/** The name of each photo's directory is its label. A rejection counts as an error. */
 export const evaluateGarments: Evaluation = async (backend, directory) => {
   const { rows, failureLines } = await scorePhotos(backend, directory, (garments, photoPath) => {
-    const expected = CATEGORY_BY_LABEL[path.basename(path.dirname(photoPath)) as GarmentLabel];
+    const expected = CATEGORIES_BY_DIRECTORY[path.basename(path.dirname(photoPath))];
     const isCorrect = garments.length > 0 && getLargestCategory(garments) === expected;
     return { expected, isCorrect, candidateCount: garments.length };
   });
@@ -70,6 +81,18 @@ export const evaluateGarments: Evaluation = async (backend, directory) => {
     `Garments with extra candidates: ${formatRate(rows, (row) => row.candidateCount > 1)}`,
     ...failureLines,
   ];
+};
+
+/** `photos.json` describes each photo of the directory. */
+export const evaluateLabelled: Evaluation = async (backend, directory) => {
+  const json = await readFile(path.join(directory, 'photos.json'), 'utf8');
+  const photos = new Map(
+    labelledPhotosSchema.parse(JSON.parse(json)).map((photo) => [photo.file, photo]),
+  );
+  const { rows, failureLines } = await scorePhotos(backend, directory, (garments, photoPath) =>
+    scoreLabelledPhoto(photos.get(path.basename(photoPath))!, garments),
+  );
+  return [...formatScores(rows.flat()), ...failureLines];
 };
 
 export const evaluateRejection: Evaluation = async (backend, directory) => {

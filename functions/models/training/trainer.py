@@ -1,8 +1,6 @@
-"""Command line, training loop and ONNX export, shared by the parser and the classifier."""
+"""The batch format, training loop and ONNX clean-up that the training scripts share."""
 
-import argparse
 import itertools
-import random
 import time
 from collections.abc import Callable, Sequence
 from pathlib import Path
@@ -16,22 +14,6 @@ from torch import Tensor, nn
 WARMUP_STEP_COUNT = 20
 MAX_GRADIENT_NORM = 5
 LOG_INTERVAL = 100
-
-
-def start_run(description: str) -> argparse.Namespace:
-    """Parse the command line, and seed and configure the libraries."""
-    parser = argparse.ArgumentParser(description=description)
-    parser.add_argument("data_directory", type=Path)
-    parser.add_argument("movenet_directory", type=Path, help="holds movenet-lightning.json")
-    parser.add_argument("output_path", type=Path)
-    parser.add_argument("--duration-seconds", type=float, required=True)
-    parser.add_argument("--thread-count", type=int, default=2)
-    arguments = parser.parse_args()
-    for set_seed in (random.seed, np.random.seed, torch.manual_seed):
-        set_seed(0)
-    torch.set_num_threads(arguments.thread_count)
-    torch.set_flush_denormal(True)
-    return arguments
 
 
 def create_batch(images: Sequence[Image]) -> Tensor:
@@ -80,18 +62,3 @@ def remove_empty_pad_inputs(model_path: Path) -> None:
         if node.op_type == "Pad" and node.input[-1] == "":
             del node.input[-1]
     onnx.save(model, model_path)
-
-
-def export_model(model: nn.Module, input_size: tuple[int, int], output_path: Path) -> None:
-    """Write model with a softmax output. input_size is (width, height)."""
-    width, height = input_size
-    torch.onnx.export(
-        nn.Sequential(model, nn.Softmax(dim=1)).eval(),
-        (torch.zeros(1, 3, height, width),),
-        output_path,
-        input_names=["image"],
-        output_names=["probabilities"],
-        opset_version=17,
-        dynamo=False,
-    )
-    remove_empty_pad_inputs(output_path)

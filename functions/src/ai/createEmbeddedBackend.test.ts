@@ -84,6 +84,41 @@ describe('extractGarments', () => {
     expect(garments[0].box.width).toBeGreaterThan(0.7);
   });
 
+  it('separates garments that touch', async () => {
+    const photo = await layOnFloor([
+      { input: await readGarment('blue-jeans', 620), left: 420, top: 180 },
+      { input: await readGarment('yellow-tee', 520), left: 150, top: 120 },
+    ]);
+
+    expect(await extractCategories(photo)).toEqual(['bottom', 'top']);
+  });
+
+  it.each([90, 180, 270])('turns trousers that lie at %i degrees upright', async (degrees) => {
+    const upright = await layOnFloor([
+      { input: await readGarment('blue-jeans', 800), left: 200, top: 50 },
+    ]);
+
+    const garments = await backend.extractGarments(
+      await sharp(upright).rotate(-degrees).toBuffer(),
+      signal,
+    );
+
+    expect(garments).toMatchObject([{ name: 'Blue jeans', rotationDegrees: degrees }]);
+  });
+
+  it('names a white shirt in a dim photo white', async () => {
+    const photo = await layOnFloor([
+      { input: await readGarment('white-shirt', 800), left: 200, top: 50 },
+    ]);
+
+    const [{ colour }] = await backend.extractGarments(
+      await sharp(photo).linear(0.85).toBuffer(),
+      signal,
+    );
+
+    expect(colour).toBe('White');
+  });
+
   it('keeps shoes of different colours apart', async () => {
     const photo = await layOnFloor([
       { input: await readGarment('white-trainers', 380), left: 130, top: 300 },

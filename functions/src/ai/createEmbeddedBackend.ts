@@ -1,5 +1,4 @@
 import type { ExtractedGarment } from './AiProvider';
-import { measureAppearance } from './appearance/measureAppearance';
 import { nameGarment } from '../../../common/garments/nameGarment';
 import { encodePng } from './embedded/cutouts';
 import { describeGarment } from './embedded/describeGarment';
@@ -11,21 +10,29 @@ import { readFace } from './face/readFace';
 import { filterBackground } from './film/filter/filterBackground';
 import { readPlace } from './film/readPlace';
 import type { InferenceBackend } from './InferenceBackend';
+import type { GarmentType } from './models/garmentClasses';
 import { bindAbortSignal, type VisionModels } from './models/visionModels';
+
+/** These types borrow another's silhouette, whose name would be wrong. */
+const NOUNS_BY_TYPE: Partial<Record<GarmentType, string>> = {
+  flat: 'flats',
+  gloves: 'gloves',
+  jewellery: 'jewellery',
+};
 
 async function convertToExtractedGarment({
   image,
-  category,
-  label,
-  worn,
-  highlightLightness,
-  ...source
+  type,
+  ...garment
 }: DetectedGarment): Promise<ExtractedGarment> {
-  const [png, appearance] = await Promise.all([
-    encodePng(image),
-    measureAppearance({ image, category, typeLabel: label, worn, highlightLightness }),
-  ]);
-  return { ...nameGarment(category, appearance), ...source, category, appearance, image: png };
+  const { name, colour } = nameGarment(garment.category, garment.appearance);
+  const noun = type && NOUNS_BY_TYPE[type];
+  return {
+    name: noun ? `${colour} ${noun}` : name,
+    colour,
+    ...garment,
+    image: await encodePng(image),
+  };
 }
 
 /** The backend that runs `models` in this process. No image leaves it. */

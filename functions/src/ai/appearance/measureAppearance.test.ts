@@ -5,6 +5,7 @@ import {
   SILHOUETTES_BY_CATEGORY,
 } from '../../../../common/sprite/schemas';
 import { createGarmentSample } from './garmentSample';
+import { PLAIN_TEE_TRAITS } from '../../../../tests/support/server/garmentTraits';
 import { measureAppearance } from './measureAppearance';
 import { measureFabric } from './measureFabric';
 import { nameColor } from '../../../../common/garments/nameColor';
@@ -28,11 +29,13 @@ function createImage(
 }
 
 /** The body panel spans columns 30 to 129. */
+function createTee(getColor: (x: number, y: number) => number[]) {
+  return createImage(160, 160, (x, y) => (y < 55 || (x >= 30 && x < 130) ? getColor(x, y) : null));
+}
+
+/** Without traits, the texture's measurements choose the pattern. */
 function measureTee(getColor: (x: number, y: number) => number[], highlightLightness?: number) {
-  const image = createImage(160, 160, (x, y) =>
-    y < 55 || (x >= 30 && x < 130) ? getColor(x, y) : null,
-  );
-  return measureAppearance({ image, category: 'top', typeLabel: 't-shirt', highlightLightness });
+  return measureAppearance({ image: createTee(getColor), category: 'top', highlightLightness });
 }
 
 /** The column and the row of each cell of `panel` that is not the base colour. */
@@ -92,9 +95,11 @@ describe('fabric', () => {
   });
 
   it('keeps a low graphic low and on its side', async () => {
-    const { pattern } = await measureTee((x, y) =>
-      Math.hypot(x - 60, y - 115) < 12 ? RED : WHITE,
-    );
+    const { pattern } = await measureAppearance({
+      image: createTee((x, y) => (Math.hypot(x - 60, y - 115) < 12 ? RED : WHITE)),
+      category: 'top',
+      traits: { ...PLAIN_TEE_TRAITS, pattern: 'graphic' },
+    });
 
     const { columns, rows } = listInkCells(pattern!.panel!);
 
@@ -145,6 +150,20 @@ describe('fabric', () => {
   });
 });
 
+describe('with traits', () => {
+  it('keeps light grey that the shade head calls grey', async () => {
+    const image = createImage(40, 60, () => [200, 200, 202]);
+
+    const { baseColor } = await measureAppearance({
+      image,
+      category: 'top',
+      traits: { ...PLAIN_TEE_TRAITS, shade: 'grey' },
+    });
+
+    expect(nameColor(baseColor)).toBe('Grey');
+  });
+});
+
 describe('unusual input', () => {
   const getNoise = (x: number, y: number) => [
     (x * x * 37 + y * 91) % 256,
@@ -168,12 +187,12 @@ describe('unusual input', () => {
     }
   });
 
-  it.each(CATEGORIES)('keeps category %s when typeLabel contradicts it', async (category) => {
-    const typeLabel = category === 'bottom' ? 'shirt' : 'pants';
+  it.each(CATEGORIES)('keeps category %s when the type contradicts it', async (category) => {
+    const type = category === 'bottom' ? 'shirt' : 'trousers';
     const { silhouette } = await measureAppearance({
       image: createImage(40, 60, () => RED),
       category,
-      typeLabel,
+      traits: { ...PLAIN_TEE_TRAITS, type },
     });
     expect(SILHOUETTES_BY_CATEGORY[category]).toContain(silhouette);
   });

@@ -4,7 +4,8 @@ import type { RgbaImage } from '../../../../common/rgbaImage';
 import { adaptAppearance } from '../../../../common/sprite/appearanceOptions';
 import { SILHOUETTES_BY_CATEGORY, type GarmentAppearance } from '../../../../common/sprite/schemas';
 import { isDenimColor } from '../../../../common/garments/denim';
-import { measureFlatShape } from './flatShape';
+import { hasPlainGround, type GarmentTraits } from '../models/garmentClasses';
+import { selectFlatShape } from './flatShape';
 import { createGarmentSample } from './garmentSample';
 import { measureFabric } from './measureFabric';
 import { restoreWhite } from './restoreWhite';
@@ -15,7 +16,9 @@ export interface AppearanceRequest {
   /** The upright cut-out; its alpha channel is the garment's mask. */
   image: RgbaImage;
   category: Category;
-  /** The classifier's or the person parser's label. It refines `category` and never overrides it. */
+  /** Present when the garment lies flat or hangs. */
+  traits?: GarmentTraits;
+  /** The person parser's label. It refines `category` and never overrides it. */
   typeLabel?: string;
   /** Present when the garment was cut out of a photo of its wearer. */
   worn?: WornMeasurements;
@@ -27,6 +30,7 @@ export interface AppearanceRequest {
 export async function measureAppearance({
   image,
   category,
+  traits,
   typeLabel,
   worn,
   highlightLightness,
@@ -37,16 +41,24 @@ export async function measureAppearance({
   }
   const shape = worn
     ? selectWornShape(sample, worn, category, typeLabel)
-    : measureFlatShape(sample, category, typeLabel);
-  const { silhouette } = shape;
-  const fabric = restoreWhite(
-    measureFabric(sample, { ...shape, category, isWorn: worn !== undefined }),
-    highlightLightness,
-  );
-  const isJeans =
-    silhouette === 'slimTrousers' && !fabric.pattern && isDenimColor(fabric.baseColor);
-  return adaptAppearance(
-    { ...shape, ...fabric, silhouette: isJeans ? 'jeans' : silhouette },
+    : traits
+      ? selectFlatShape(sample, traits)
+      : { silhouette: SILHOUETTES_BY_CATEGORY[category][0] };
+  const fabric = measureFabric(sample, {
+    ...shape,
     category,
-  );
+    isWorn: worn !== undefined,
+    patternKind: traits?.pattern,
+  });
+  const appearance = { ...shape, ...restoreWhite(fabric, highlightLightness) };
+  // Plain fabric that the shade head calls grey stays grey, however light it is.
+  if (traits?.shade === 'grey' && hasPlainGround(traits)) appearance.baseColor = fabric.baseColor;
+  if (
+    worn &&
+    shape.silhouette === 'slimTrousers' &&
+    !fabric.pattern &&
+    isDenimColor(appearance.baseColor)
+  )
+    appearance.silhouette = 'jeans';
+  return adaptAppearance(appearance, category);
 }

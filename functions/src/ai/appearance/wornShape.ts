@@ -1,9 +1,9 @@
 import type { Category } from '../../../../common/category';
 import type { HemLength, Silhouette } from '../../../../common/sprite/schemas';
-import { classifyValue } from '../image/statistics';
+import { getChroma } from '../image/oklab';
+import { classifyValue, getMean } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
-import { classifyLowShoes } from './smallItemShape';
 import type { WornMeasurements } from './wornMeasurements';
 
 /** A hem below the edge of the photo is taken to reach at least the knee. */
@@ -63,6 +63,14 @@ function selectTrouserShape(worn: WornMeasurements): GarmentShape {
     silhouette: hemWidth > 0.155 ? 'wideTrousers' : narrowSilhouette,
     hemLength: reachesShoes ? 'ankle' : classifyLegHem(worn),
   };
+}
+
+/** Trainers nearly always have white soles, laces or uppers. */
+function classifyLowShoes(sample: GarmentSample): Silhouette {
+  const whiteFraction = getMean(
+    sample.fabricPixels.map(({ color }) => Number(color[0] > 0.7 && getChroma(color) < 0.035)),
+  );
+  return whiteFraction > 0.04 ? 'sneaker' : 'loafer';
 }
 
 function selectShoeShape(sample: GarmentSample, worn: WornMeasurements): Silhouette {

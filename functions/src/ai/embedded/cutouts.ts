@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Box } from '../../../../common/aiJobs';
 import type { RgbaImage } from '../../../../common/rgbaImage';
-import { expandRectangle, scaleRectangle, type Size } from '../image/geometry';
+import { convertToBox, expandRectangle, scaleRectangle, type Size } from '../image/geometry';
 import {
   createMask,
   getBoundingRectangle,
@@ -72,12 +72,7 @@ export async function createCutout(
     readMask(openMask(createMask(regionSize, region)).extract(maskCrop)),
   ]);
   return {
-    box: {
-      x: crop.left / photo.width,
-      y: crop.top / photo.height,
-      width: crop.width / photo.width,
-      height: crop.height / photo.height,
-    },
+    box: convertToBox(crop, photo),
     image: joinAlpha(pixels, await createAlpha(mask, pixels)),
   };
 }

@@ -1,13 +1,9 @@
 import { range } from 'd3-array';
-import {
-  MAX_CANDIDATE_COUNT,
-  UPLOAD_PHOTO_SIZE_PX,
-  type Doubt,
-  type RotationDegrees,
-} from '../../../../common/aiJobs';
-import type { Category } from '../../../../common/category';
-import type { WornMeasurements } from '../appearance/wornMeasurements';
-import type { Mask } from '../image/masks';
+import { MAX_CANDIDATE_COUNT, UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
+import type { RgbaImage } from '../../../../common/rgbaImage';
+import type { ExtractedGarment } from '../AiProvider';
+import { measureAppearance } from '../appearance/measureAppearance';
+import type { Mask, Region } from '../image/masks';
 import {
   decodePhoto,
   limitSize,
@@ -15,31 +11,37 @@ import {
   readRgbImage,
   type RgbImage,
 } from '../image/rgbImage';
-import { CATEGORY_BY_LABEL, type GarmentLabel } from '../models/modelClasses';
+import type { GarmentType } from '../models/garmentClasses';
+import { CATEGORY_BY_LABEL } from '../models/modelClasses';
 import { predictForeground } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
 import { assessDoubt } from './assessDoubt';
-import { confirmForeground } from './confirmForeground';
-import { createCutout, type Cutout } from './cutouts';
+import { createCutout } from './cutouts';
 import { findFlatLayGarments, type FlatLayGarment } from './findFlatLayGarments';
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
 import { findWornGarments } from './findWornGarments';
+import { finishFlatLayCutout } from './finishFlatLayCutout';
 import { measureColor } from './measureColor';
-import { removeClipHanger } from './removeClipHanger';
 
 /** A subject that is more likely furniture or a plant does not decide the kind of photo. */
 const MAX_OTHER_PROBABILITY = 0.5;
 const HIGHLIGHT_QUANTILE = 0.97;
 const HIGHLIGHT_SAMPLE_STRIDE = 53;
 
-export interface DetectedGarment extends Cutout {
-  label: GarmentLabel;
-  category: Category;
-  rotationDegrees: RotationDegrees;
-  doubt?: Doubt;
-  /** Present when the photo shows the garment on a person. */
-  worn?: WornMeasurements;
-  /** OKLab lightness of the photo's brightest parts. */
+export interface DetectedGarment extends Omit<ExtractedGarment, 'name' | 'colour' | 'image'> {
+  image: RgbaImage;
+  /** Absent when the photo shows the garment on a person. */
+  type?: GarmentType;
+}
+
+/** A photo in the forms that cutting it needs. */
+export interface PreparedPhoto {
+  fullImage: RgbImage;
+  /** `fullImage` at the size on which masks are computed. */
+  image: RgbImage;
+  /** U2-Netp's foreground of `image`. */
+  saliency: Mask;
+  /** OKLab lightness of the brightest parts. */
   highlightLightness: number;
 }
 
@@ -48,17 +50,65 @@ export function measureHighlightLightness(image: RgbImage): number {
   return measureColor(image, samples, HIGHLIGHT_QUANTILE).l;
 }
 
-async function findUnwornGarments(
+export async function preparePhoto(
   models: VisionModels,
-  image: RgbImage,
-  foreground: Mask,
-): Promise<FlatLayGarment[]> {
-  const confirmedForeground = await confirmForeground(models, image, foreground);
-  const garments = await findFlatLayGarments(models, image, confirmedForeground);
-  return garments.map(({ label, region }) => ({
-    label,
-    region: CATEGORY_BY_LABEL[label] === 'bottom' ? removeClipHanger(image, region) : region,
+  fullImage: RgbImage,
+): Promise<PreparedPhoto> {
+  const image = await readRgbImage(limitSize(openRgbImage(fullImage), ANALYSIS_SIZE_PX));
+  const highlightLightness = measureHighlightLightness(image);
+  return { fullImage, image, highlightLightness, saliency: await predictForeground(models, image) };
+}
+
+/** Resolves to the region of the photo's main subject, if that is a person. */
+export async function findWearer(
+  models: VisionModels,
+  { image, saliency }: PreparedPhoto,
+): Promise<Region | undefined> {
+  const subjects = await findSubjects(models, image, saliency);
+  const mainSubject = subjects.find(
+    ({ probabilities }) => probabilities.other < MAX_OTHER_PROBABILITY,
+  );
+  return mainSubject && isPerson(mainSubject) ? mainSubject.region : undefined;
+}
+
+export async function cutOutWornGarments(
+  models: VisionModels,
+  { fullImage, image, highlightLightness }: PreparedPhoto,
+  wearer: Region,
+): Promise<DetectedGarment[]> {
+  const garments = (await findWornGarments(models, image, wearer)).map((garment) => ({
+    ...garment,
+    category: CATEGORY_BY_LABEL[garment.label],
   }));
+  return Promise.all(
+    garments.map(async (garment) => {
+      const { category, label, worn, region } = garment;
+      const cutout = await createCutout(fullImage, image, region);
+      return {
+        ...cutout,
+        category,
+        rotationDegrees: 0,
+        doubt: assessDoubt(image, garment, garments),
+        appearance: await measureAppearance({
+          image: cutout.image,
+          category,
+          typeLabel: label,
+          worn,
+          highlightLightness,
+        }),
+      };
+    }),
+  );
+}
+
+export async function cutOutFlatLayGarment(
+  { fullImage, image, highlightLightness }: PreparedPhoto,
+  garment: FlatLayGarment,
+): Promise<DetectedGarment> {
+  const { category, rotationDegrees, traits, region } = garment;
+  const { box, image: cutout } = await createCutout(fullImage, image, region);
+  const finishedCutout = await finishFlatLayCutout(cutout, garment, highlightLightness);
+  return { ...finishedCutout, box, category, rotationDegrees, type: traits.type };
 }
 
 /** Cuts out the garments that lie, hang or are worn in `photo`. Empty when it shows none. */
@@ -66,31 +116,14 @@ export async function detectGarments(
   models: VisionModels,
   photo: Buffer,
 ): Promise<DetectedGarment[]> {
-  const fullImage = await decodePhoto(photo, UPLOAD_PHOTO_SIZE_PX);
-  const image = await readRgbImage(limitSize(openRgbImage(fullImage), ANALYSIS_SIZE_PX));
-  const foreground = await predictForeground(models, image);
-  const subjects = await findSubjects(models, image, foreground);
-  const mainSubject = subjects.find(
-    ({ probabilities }) => probabilities.other < MAX_OTHER_PROBABILITY,
-  );
-  const garments =
-    mainSubject && isPerson(mainSubject)
-      ? await findWornGarments(models, image, mainSubject.region)
-      : await findUnwornGarments(models, image, foreground);
-  const highlightLightness = measureHighlightLightness(image);
-  const candidates = garments
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map((garment) => ({ ...garment, category: CATEGORY_BY_LABEL[garment.label] }));
+  const prepared = await preparePhoto(models, await decodePhoto(photo, UPLOAD_PHOTO_SIZE_PX));
+  const wearer = await findWearer(models, prepared);
+  if (wearer) return cutOutWornGarments(models, prepared, wearer);
+  const garments = await findFlatLayGarments(models, prepared.image, prepared.saliency);
   return Promise.all(
-    candidates.map(async (candidate) => {
-      const { region, ...garment } = candidate;
-      return {
-        ...garment,
-        highlightLightness,
-        rotationDegrees: 0,
-        doubt: assessDoubt(image, candidate, candidates),
-        ...(await createCutout(fullImage, image, region)),
-      };
-    }),
+    garments.slice(0, MAX_CANDIDATE_COUNT).map(async (garment) => ({
+      ...(await cutOutFlatLayGarment(prepared, garment)),
+      doubt: assessDoubt(prepared.image, garment, garments),
+    })),
   );
 }

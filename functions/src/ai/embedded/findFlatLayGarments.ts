@@ -1,175 +1,93 @@
-import type { Size } from '../image/geometry';
 import type { Mask, Region } from '../image/masks';
-import { openRgbImage, type RgbImage } from '../image/rgbImage';
-import {
-  CLASSIFIER_LABELS,
-  FLAT_LAY_LABELS,
-  selectBestLabel,
-  type FlatLayLabel,
-} from '../models/modelClasses';
-import { predictProbabilities, type Probabilities } from '../models/runModels';
+import type { RgbImage } from '../image/rgbImage';
+import { averagePredictions } from '../models/garmentClasses';
+import { classifyRotations } from '../models/rotations';
+import { predictCells } from '../models/runGarmentNetwork';
 import type { VisionModels } from '../models/visionModels';
+import { classifyGarment, type GarmentReading } from './classifyGarment';
 import { compareColors } from './colorHistogram';
-import { combineClassifiers } from './combineClassifiers';
-import {
-  classifyRegion,
-  findForegroundRegions,
-  findSubjects,
-  isPerson,
-  type Subject,
-} from './findSubjects';
+import { findForegroundRegions } from './findSubjects';
+import { groupCells } from './groupCells';
 import { refineForeground } from './refineForeground';
-import { removeHangerHook } from './removeHangerHook';
+import { removeHanger } from './removeHanger';
+import { traceGarments } from './traceGarments';
 
-// Probabilities of the class 'other'.
-const SUSPECTED_OTHER = 0.28;
-const LIKELY_OTHER = 0.55;
-// Probabilities of the best garment class.
-const LIKELY_GARMENT = 0.5;
-const CONFIDENT_GARMENT = 0.8;
-const MIN_PAIR_AREA_RATIO = 0.5;
-const MIN_PAIR_COLOR_OVERLAP = 0.5;
-/** A smaller foreground in a photo that as a whole shows a garment is only a detail of it. */
-const MAX_DETAIL_FRACTION = 0.05;
-const CENTER_MARGIN = 0.04;
-/** The photo is one view, and the subject's crop and its mirror image are two. */
-const PHOTO_VIEW_WEIGHT = 1 / 3;
-const SMALL_ITEM_LABELS: FlatLayLabel[] = ['hat', 'shoes', 'bag'];
-/** The classifier spreads a dress's probability over the tops and the skirt that it resembles. */
-const DRESS_WEIGHT = 1.6;
+/** Chosen on the validation photos; see docs/models.md. */
+const THRESHOLDS = {
+  /** Below this probability that the photo shows several garments, the decoder's groups are one. */
+  minSeveral: 0.08,
+  /** The probability of no clothing, averaged over the photo and a region, that rejects it. */
+  maxOther: 0.3,
+  /** Two shoes are a pair when they have this ratio of areas and this overlap of colours. */
+  minPairAreaRatio: 0.5,
+  minPairColorOverlap: 0.5,
+};
 
-export interface FlatLayGarment {
-  label: FlatLayLabel;
+export interface FlatLayGarment extends GarmentReading {
   region: Region;
 }
 
-export function selectLabel(probabilities: Probabilities): FlatLayLabel {
-  return selectBestLabel(
-    { ...probabilities, dress: probabilities.dress * DRESS_WEIGHT },
-    FLAT_LAY_LABELS,
-  );
-}
-
-function getConfidence(probabilities: Probabilities): number {
-  return probabilities[selectLabel(probabilities)];
-}
-
-/** A doubtful subject counts as clothing only when the photo as a whole looks like clothing. */
-function isGarment(subject: Subject, photoProbabilities: Probabilities): boolean {
-  const { probabilities } = subject;
-  if (isPerson(subject) || probabilities.other > LIKELY_OTHER) return false;
-  if (probabilities.other > SUSPECTED_OTHER) return photoProbabilities.other <= SUSPECTED_OTHER;
-  return photoProbabilities.other <= LIKELY_OTHER || getConfidence(probabilities) >= LIKELY_GARMENT;
-}
-
-/** Adds the whole photo as a view of its only subject. Empty when the views suggest no garment. */
-function confirmSoleGarment(subject: Subject, photoProbabilities: Probabilities): Subject[] {
-  const probabilities = { ...subject.probabilities };
-  for (const label of CLASSIFIER_LABELS) {
-    probabilities[label] += PHOTO_VIEW_WEIGHT * (photoProbabilities[label] - probabilities[label]);
-  }
-  const isDoubtful = getConfidence(subject.probabilities) < CONFIDENT_GARMENT;
-  return isDoubtful && probabilities.other > SUSPECTED_OTHER ? [] : [{ ...subject, probabilities }];
-}
-
-/** The whole photo is a view of its only subject, unless that is a mere detail. */
-function hasSoleSubject({ width, height }: Size, subjects: Subject[]): boolean {
-  return subjects.length === 1 && subjects[0].region.length >= MAX_DETAIL_FRACTION * width * height;
-}
-
-function createGarment(size: Size, { region, probabilities }: Subject): FlatLayGarment {
-  const label = selectLabel(probabilities);
-  if (SMALL_ITEM_LABELS.includes(label)) return { label, region };
-  return { label, region: removeHangerHook(size, region) };
-}
-
-function isSmallItem({ probabilities }: Subject): boolean {
-  return SMALL_ITEM_LABELS.includes(selectLabel(probabilities));
-}
-
-function isShoe({ probabilities }: Subject): boolean {
-  return selectLabel(probabilities) === 'shoes';
-}
-
-/** Two shoes of a pair, or two halves of an open jacket, have similar colours and areas. */
-function isSameItem(image: RgbImage, larger: Subject, smaller: Subject): boolean {
-  const subjects = [larger, smaller];
-  // One shoe of a pair, or half a jacket, is often misread as a small item with some confidence.
-  const minConfidence = subjects.some(isSmallItem) ? CONFIDENT_GARMENT : LIKELY_GARMENT;
-  const hasWholeGarment = subjects.some(
-    (subject) => !isShoe(subject) && getConfidence(subject.probabilities) >= minConfidence,
-  );
+function isPair(image: RgbImage, larger: FlatLayGarment, smaller: FlatLayGarment): boolean {
   return (
-    !hasWholeGarment &&
-    smaller.region.length >= MIN_PAIR_AREA_RATIO * larger.region.length &&
-    compareColors(image, larger.region, smaller.region) >= MIN_PAIR_COLOR_OVERLAP
+    larger.category === 'shoes' &&
+    smaller.category === 'shoes' &&
+    smaller.region.length >= THRESHOLDS.minPairAreaRatio * larger.region.length &&
+    compareColors(image, larger.region, smaller.region) >= THRESHOLDS.minPairColorOverlap
   );
 }
 
-/** A crop around two distant shoes shows mostly floor, so the clearer shoe may decide instead. */
-async function joinSubjects(
-  models: VisionModels,
-  image: RgbImage,
-  subjects: Subject[],
-): Promise<Subject> {
-  const region = subjects.flatMap((subject) => subject.region);
-  const [shoe] = subjects
-    .filter(isShoe)
-    .sort((first, second) => second.probabilities.shoes - first.probabilities.shoes);
-  const pair = await classifyRegion(models, image, region);
-  const isUnclear =
-    pair.probabilities.other > SUSPECTED_OTHER ||
-    getConfidence(pair.probabilities) < LIKELY_GARMENT;
-  return shoe && isUnclear ? { ...shoe, region } : pair;
+/** Joins each shoe of `garments` (largest first) with at most one other. */
+function mergePairs(image: RgbImage, garments: FlatLayGarment[]): FlatLayGarment[] {
+  if (garments.length < 2) return garments;
+  const [largest, ...others] = garments;
+  const match = others.find((other) => isPair(image, largest, other));
+  const item = { ...largest, region: largest.region.concat(match?.region ?? []) };
+  return [
+    item,
+    ...mergePairs(
+      image,
+      others.filter((other) => other !== match),
+    ),
+  ];
 }
 
-/** Joins each of `subjects` (largest first) with at most one other. */
-async function mergePairs(
+/** The decoder can miss a thin item, such as a belt, which then is whatever is salient. */
+export async function findGarmentRegions(
   models: VisionModels,
   image: RgbImage,
-  subjects: Subject[],
-): Promise<Subject[]> {
-  if (subjects.length < 2) return subjects;
-  const [largest, ...others] = subjects;
-  const match = others.find((other) => isSameItem(image, largest, other));
-  const item = match ? await joinSubjects(models, image, [largest, match]) : largest;
-  const remaining = others.filter((other) => other !== match);
-  return [item, ...(await mergePairs(models, image, remaining))];
-}
-
-/** Gives everything but a thin border even odds, so that colour alone decides what is foreground. */
-function createCenterPrior({ width, height }: Size): Mask {
-  const data = new Uint8Array(width * height);
-  const marginX = Math.round(width * CENTER_MARGIN);
-  const marginY = Math.round(height * CENTER_MARGIN);
-  for (let y = marginY; y < height - marginY; y++) {
-    data.fill(128, y * width + marginX, (y + 1) * width - marginX);
-  }
-  return { width, height, data };
+  saliency: Mask,
+  canBeSeveral: boolean,
+): Promise<Region[]> {
+  const grid = await predictCells(models, image);
+  const cellGroups = groupCells(grid);
+  const garmentCells = canBeSeveral ? cellGroups : [cellGroups.flat()];
+  const traced =
+    cellGroups.length > 0 ? await traceGarments(image, saliency, grid, garmentCells) : [];
+  const regions = traced.filter(({ length }) => length > 0);
+  if (regions.length > 0) return regions.sort((first, second) => second.length - first.length);
+  const salientRegion = findForegroundRegions(await refineForeground(image, saliency)).flat();
+  return salientRegion.length > 0 ? [salientRegion] : [];
 }
 
 /** Finds the garments that lie or hang in `image`, largest first. */
 export async function findFlatLayGarments(
-  visionModels: VisionModels,
+  models: VisionModels,
   image: RgbImage,
-  foreground: Mask,
+  saliency: Mask,
 ): Promise<FlatLayGarment[]> {
-  const models = combineClassifiers(visionModels);
-  const photoProbabilities = await predictProbabilities(models, [openRgbImage(image)]);
-  const subjects = await findSubjects(models, image, await refineForeground(image, foreground));
-  const isSole = hasSoleSubject(image, subjects);
-  const garments = (await mergePairs(models, image, subjects))
-    .filter((subject) => isGarment(subject, photoProbabilities))
-    .flatMap((subject) => (isSole ? confirmSoleGarment(subject, photoProbabilities) : subject))
-    .map((subject) => createGarment(image, subject));
-
-  const photoLabel = selectLabel(photoProbabilities);
-  const foregroundArea = subjects.reduce((area, { region }) => area + region.length, 0);
-  const isOnlyDetail =
-    foregroundArea < MAX_DETAIL_FRACTION * foreground.data.length &&
-    getConfidence(photoProbabilities) >= CONFIDENT_GARMENT &&
-    !garments.some(({ label }) => label === photoLabel);
-  if (!isOnlyDetail) return garments;
-  const regions = findForegroundRegions(await refineForeground(image, createCenterPrior(image)));
-  return regions.slice(0, 1).map((region) => ({ region, label: photoLabel }));
+  const { type: photoType } = averagePredictions(await classifyRotations(models, image));
+  const regions = await findGarmentRegions(
+    models,
+    image,
+    saliency,
+    photoType.several >= THRESHOLDS.minSeveral,
+  );
+  const garments: FlatLayGarment[] = [];
+  for (const region of regions) {
+    const reading = await classifyGarment(models, image, region, { isAlone: regions.length === 1 });
+    if ((reading.otherProbability + photoType.other + photoType.person) / 2 > THRESHOLDS.maxOther)
+      continue;
+    garments.push({ ...reading, region: await removeHanger(image, region, reading) });
+  }
+  return mergePairs(image, garments);
 }

@@ -7,7 +7,8 @@ import {
   type Region,
 } from '../image/masks';
 import { openRgbImage, type RgbImage } from '../image/rgbImage';
-import { predictProbabilities, type Probabilities } from '../models/runModels';
+import { averagePredictions, type Prediction } from '../models/garmentClasses';
+import { classifyView } from '../models/runGarmentNetwork';
 import type { VisionModels } from '../models/visionModels';
 
 /** Longest side of the image on which masks are computed. The models see at most 352 px. */
@@ -22,7 +23,7 @@ const PERSON_THRESHOLD = 0.5;
 /** A connected part of the foreground. */
 export interface Subject {
   region: Region;
-  probabilities: Probabilities;
+  probabilities: Prediction['type'];
 }
 
 export function isPerson({ probabilities }: Subject): boolean {
@@ -36,7 +37,11 @@ export async function classifyRegion(
 ): Promise<Subject> {
   const crop = expandRectangle(getBoundingRectangle(image, region), CROP_MARGIN, image);
   const view = openRgbImage(image).extract(crop);
-  return { region, probabilities: await predictProbabilities(models, [view, view.clone().flop()]) };
+  const mirrored = await classifyView(models, view.clone().flop());
+  return {
+    region,
+    probabilities: averagePredictions([mirrored, await classifyView(models, view)]).type,
+  };
 }
 
 /** Returns the components of `foreground` that are large enough to be subjects, largest first. */

@@ -1,6 +1,7 @@
 // The photos in which `segmentPeople` misses a recognisable face.
-import { openRgbImage, type RgbImage } from '../image/rgbImage';
-import { predictProbabilities, readScores, runParser } from '../models/runModels';
+import type { RgbImage } from '../image/rgbImage';
+import { classifyRotations, selectRotation } from '../models/rotations';
+import { readScores, runParser } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
 import { FACE_LABELS } from './segmentPeople';
 
@@ -9,23 +10,11 @@ const MIN_FACE_SCORE = 0.5 * 255;
 /** Skin-colored objects and pets rarely score above this share of the photo. */
 const MIN_CLOSE_UP_FRACTION = 0.15;
 
-async function predictPersonProbability(
-  models: VisionModels,
-  image: RgbImage,
-  angle: number,
-): Promise<number> {
-  const { person } = await predictProbabilities(models, [openRgbImage(image).rotate(angle)]);
-  return person;
-}
-
 /** As when a phone with a locked orientation is held sideways. */
 export async function hasRotatedPerson(models: VisionModels, image: RgbImage): Promise<boolean> {
-  const uprightProbability = await predictPersonProbability(models, image, 0);
-  const threshold = Math.max(uprightProbability, MIN_PERSON_PROBABILITY);
-  for (const angle of [90, 180, 270]) {
-    if ((await predictPersonProbability(models, image, angle)) > threshold) return true;
-  }
-  return false;
+  const predictions = await classifyRotations(models, image);
+  const isPerson = predictions.some(({ type }) => type.person > MIN_PERSON_PROBABILITY);
+  return isPerson && selectRotation(predictions) !== 0;
 }
 
 /** The face fills the frame, so the head has no outline. */

@@ -24,6 +24,15 @@ export function convertToRectangle(box: Box, { width, height }: Size): Rectangle
   };
 }
 
+export function convertToBox({ left, top, width, height }: Rectangle, size: Size): Box {
+  return {
+    x: left / size.width,
+    y: top / size.height,
+    width: width / size.width,
+    height: height / size.height,
+  };
+}
+
 /** Returns the intersection of two boxes over their union, from 0 (apart) to 1 (identical). */
 export function measureOverlap(first: Box, second: Box): number {
   const width =

@@ -27,6 +27,13 @@ export function createMask({ width, height }: Size, region: Region): Mask {
   return { width, height, data };
 }
 
+/** Returns the pixels that are more inside `mask` than outside. */
+export function listMaskPixels({ data }: Mask): Region {
+  const region: Region = [];
+  for (let index = 0; index < data.length; index++) if (data[index] > 127) region.push(index);
+  return region;
+}
+
 /** Returns the 4-connected components of the pixels that satisfy `isMember`, largest first. */
 export function findComponents(
   { width, height }: Size,

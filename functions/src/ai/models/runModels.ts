@@ -2,23 +2,15 @@ import type { Sharp } from 'sharp';
 import type { Rectangle, Size } from '../image/geometry';
 import { openMask, readMask, type Mask } from '../image/masks';
 import { openRgbImage, type RgbImage } from '../image/rgbImage';
-import {
-  CLASSIFIER_LABELS,
-  PARSER_LABELS,
-  type ClassifierLabel,
-  type ParserLabel,
-} from './modelClasses';
+import { PARSER_LABELS, type ParserLabel } from './modelClasses';
 import type { VisionModel, VisionModels } from './visionModels';
 
 const FOREGROUND_INPUT_SIZE: Size = { width: 320, height: 320 };
-const CLASSIFIER_INPUT_SIZE: Size = { width: 160, height: 160 };
 export const PARSER_INPUT_SIZE: Size = { width: 192, height: 352 };
 export const PARSER_OUTPUT_SIZE: Size = { width: 48, height: 88 };
 const IMAGENET_MEAN = [0.485, 0.456, 0.406];
 const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
 const LETTERBOX_COLOR = '#808080';
-
-export type Probabilities = Record<ClassifierLabel, number>;
 
 /** The parser's result for one crop: a letterboxed plane of probabilities per label. */
 export interface ParserOutput {
@@ -79,22 +71,6 @@ export async function predictForeground(models: VisionModels, image: RgbImage): 
       fit: 'fill',
     }),
   );
-}
-
-/** Resolves to the classifier's probabilities, averaged over `views` of one object. */
-export async function predictProbabilities(
-  models: VisionModels,
-  views: Sharp[],
-): Promise<Probabilities> {
-  const outputs: Float32Array[] = [];
-  for (const view of views) {
-    outputs.push(await runLetterboxed(models.classifier, view, CLASSIFIER_INPUT_SIZE));
-  }
-  const entries = CLASSIFIER_LABELS.map((label, labelIndex) => [
-    label,
-    outputs.reduce((sum, output) => sum + output[labelIndex], 0) / outputs.length,
-  ]);
-  return Object.fromEntries(entries) as Probabilities;
 }
 
 export async function runParser(

@@ -10,5 +10,5 @@ it('reads a model only on its first run', async () => {
 
   const run = models.classifier(new Float32Array(3), { width: 1, height: 1 });
 
-  await expect(run).rejects.toThrow('garment-classifier.onnx');
+  await expect(run).rejects.toThrow('garment-backbone.onnx');
 });

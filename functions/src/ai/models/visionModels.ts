@@ -5,6 +5,7 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Size } from '../image/geometry';
 import { createFaceDetector, type FaceDetector } from './faceDetector';
 import { shareRuns } from './shareRuns';
+import { createGarmentNetwork } from './garmentNetwork';
 
 const U2NETP_SHA256 = '309c8469258dda742793dce0ebea8e6dd393174f89934733ecc8b14c76f4ddd8';
 
@@ -16,8 +17,8 @@ export interface VisionModels {
   foreground: VisionModel;
   /** Names the garment in a crop, or reports a person or another object. */
   classifier: VisionModel;
-  /** Has the classes of `classifier`, and knows more bags, toys and household objects. */
-  objectClassifier: VisionModel;
+  /** Tells the garments of a photo from the background and from each other. */
+  instanceDecoder: VisionModel;
   /** Labels each pixel of a crop around a person. */
   parser: VisionModel;
   faceDetector: FaceDetector;
@@ -28,7 +29,7 @@ export interface VisionModels {
 }
 
 export interface VisionModelsOptions {
-  /** Holds `garment-classifier.onnx`, `object-classifier.onnx` and `person-parser.onnx`. */
+  /** The path of `functions/models`. */
   modelsDirectory: string;
   /** Threads per model run. */
   threadCount?: number;
@@ -78,8 +79,7 @@ export function createVisionModels({
       // A memory pattern would reserve this model's large working memory a second time.
       { intraOpNumThreads: threadCount, enableMemPattern: false },
     ),
-    classifier: createTrainedModel('garment-classifier.onnx'),
-    objectClassifier: createTrainedModel('object-classifier.onnx'),
+    ...createGarmentNetwork(modelsDirectory, threadCount),
     parser: createTrainedModel('person-parser.onnx'),
     faceDetector: createFaceDetector(threadCount),
     placeClassifier: createTrainedModel('place-classifier.onnx'),
@@ -98,7 +98,7 @@ export function bindAbortSignal(models: VisionModels, signal: AbortSignal): Visi
   return {
     foreground: bindModel(shareRuns(models.foreground, signal)),
     classifier: bindModel(models.classifier),
-    objectClassifier: bindModel(models.objectClassifier),
+    instanceDecoder: bindModel(models.instanceDecoder),
     parser: bindModel(models.parser),
     faceDetector: bindModel(models.faceDetector),
     placeClassifier: bindModel(models.placeClassifier),

@@ -1,0 +1,1 @@
+"""Trains the garment network: backbone, classification heads and instance decoder."""
