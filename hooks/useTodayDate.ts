@@ -4,7 +4,7 @@ import { getTodayDate } from '../utils/calendarDates';
 
 const POLL_INTERVAL_MS = 60_000;
 
-function subscribeToClock(listener: () => void): () => void {
+export function subscribeToClock(listener: () => void): () => void {
   const timer = setInterval(listener, POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', listener);
   return () => {

@@ -2,11 +2,24 @@ import type { z } from 'zod';
 import type { AppError } from '../common/errors';
 import type { Unsubscribe } from '../types/subscription';
 
+/** A document's position in a `QueryPage`: the values of `descendingFields`, then its ID. */
+export type QueryCursor = (string | number)[];
+
+interface QueryPage {
+  /** The order. Ties are broken by descending document ID. */
+  descendingFields: readonly string[];
+  startAfter?: QueryCursor;
+  /** Inclusive. */
+  endAt?: QueryCursor;
+}
+
 export interface CollectionQuery {
   path: string;
   filters?: { field: string; operator: '==' | 'array-contains' | '<' | '>='; value: unknown }[];
   /** Field whose largest value comes first. */
   descendingField?: string;
+  /** Replaces `descendingField`. */
+  page?: QueryPage;
   limit?: number;
 }
 

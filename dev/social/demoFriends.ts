@@ -8,6 +8,7 @@ export interface DemoFriend extends DevUser {
   isAccepted: boolean;
   /** The demo outfits of the shared film snaps, newest first. */
   outfitIds: string[];
+  lastSnapAgeMinutes: number;
 }
 
 function createDemoFriend(
@@ -15,6 +16,7 @@ function createDemoFriend(
   handle: string,
   traits: Partial<AvatarTraits>,
   outfitIds: string[],
+  lastSnapAgeMinutes = 20,
 ): DemoFriend {
   const name = displayName.toLowerCase();
   return {
@@ -28,6 +30,7 @@ function createDemoFriend(
     portrait: { ...DEFAULT_AVATAR_TRAITS, ...traits },
     isAccepted: true,
     outfitIds,
+    lastSnapAgeMinutes,
   };
 }
 
@@ -56,6 +59,7 @@ export const DEMO_FRIENDS: DemoFriend[] = [
       glasses: 'thick',
     },
     ['office-monday', 'park-picnic'],
+    130,
   ),
   createDemoFriend(
     'Poppy',
@@ -70,3 +74,10 @@ export const DEMO_FRIENDS: DemoFriend[] = [
     isAccepted: false,
   },
 ];
+
+/** The captions of the shared snaps, by demo outfit. */
+export const DEMO_CAPTIONS: Record<string, string | undefined> = {
+  'weekend-errands': 'New jacket, first outing',
+  'gig-night': 'Front row, no regrets',
+  'office-monday': 'Big meeting today. Wish me luck',
+};

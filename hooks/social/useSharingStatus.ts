@@ -14,6 +14,8 @@ export interface SharingStatus {
   visibility: Visibility;
   /** How far that choice is from the server. 'offline' and 'retrying' both mean queued. */
   phase: 'confirmed' | 'sending' | 'offline' | 'retrying';
+  /** True while only a new day or caption is queued. */
+  isEdit: boolean;
   /** From 0 to 1. */
   uploadProgress: number;
   /** Why the server refused to share the snap. */
@@ -41,6 +43,7 @@ export function useSharingStatus(snap: Pick<Snap, 'id' | 'visibility'>): Sharing
   return {
     visibility: change?.visibility ?? snap.visibility,
     phase: getPhase(),
+    isEdit: change?.isEdit ?? false,
     uploadProgress: attempt?.phase === 'sending' ? attempt.uploadProgress : 0,
     errorMessage: attempt?.phase === 'refused' ? ERROR_MESSAGES[attempt.errorCode] : null,
   };

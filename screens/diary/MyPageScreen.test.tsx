@@ -13,7 +13,6 @@ beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 3, 28, 12) }));
 it.each([
   ['Plan and Tokens: 0 plan, 100 permanent', 'Plan and Tokens', 'Close'],
   ['Friends', 'Friends', 'Back'],
-  ['My QR code', 'Friends', 'Back'],
   ['Trips', 'Trips', 'Back'],
   ['Stats', 'Stats', 'Back'],
   ['Settings', 'Settings', 'Back'],

@@ -18,6 +18,7 @@ import { listDiaryRows, type DiaryRow } from '../../utils/diary/snapLists';
 import { useThemedStyles } from '../../utils/theme';
 import { TabBanner } from '../components/TabBanner';
 import { UnreadableNotice } from '../components/UnreadableNotice';
+import { FriendCodeButton } from '../social/components/FriendCodeButton';
 import { ServerOnlySnapsLink } from '../social/components/ServerOnlySnapsLink';
 import { DiaryOverview, type DiaryLayout } from './components/DiaryOverview';
 import { DiaryPlaceholder } from './components/DiaryPlaceholder';
@@ -60,11 +61,7 @@ export const MyPageScreen: React.FC = () => {
       isPadded={false}
       header={
         <Header variant="large" title="My Page">
-          <IconButton
-            icon="qr-code-outline"
-            label="My QR code"
-            onPress={() => navigation.navigate('Friends')}
-          />
+          <FriendCodeButton />
           <IconButton
             icon="settings-outline"
             label="Settings"

@@ -42,7 +42,11 @@ const SnapForm: React.FC<{ snap: Snap }> = ({ snap }) => {
       }
     >
       <SnapThumbnail snap={snap} style={styles.thumbnail} />
-      <CaptionField caption={caption} onChange={(text) => changeDetails({ caption: text })} />
+      <CaptionField
+        caption={caption}
+        visibility={snap.visibility}
+        onChange={(text) => changeDetails({ caption: text })}
+      />
       <ListGroup>
         <ListRow
           icon="calendar-outline"

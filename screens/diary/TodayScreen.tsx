@@ -1,11 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import React, { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { getImageAccessibilityProps } from '../../components/imageAccessibility';
-import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import type { Theme } from '../../constants/theme';
 import { useStreak } from '../../hooks/diary/useStreak';
@@ -13,16 +11,16 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatCount } from '../../utils/format';
 import { useThemedStyles } from '../../utils/theme';
 import { TabBanner } from '../components/TabBanner';
+import { CombinedFeedList } from '../social/components/CombinedFeedList';
+import type { FeedListRef } from '../social/components/FeedList';
 import { StreakLabel } from './components/StreakLabel';
 import { TodayOverview } from './components/TodayOverview';
-
-const NO_ROWS: never[] = [];
 
 export const TodayScreen: React.FC = () => {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const streakDayCount = useStreak();
-  const listRef = useRef<FlashListRef<never>>(null);
+  const listRef = useRef<FeedListRef>(null);
   useScrollToTop(listRef);
 
   return (
@@ -51,21 +49,15 @@ export const TodayScreen: React.FC = () => {
       }
       banner={<TabBanner offlineMessage="Planning still works." />}
     >
-      <RecyclingList
-        ref={listRef}
-        data={NO_ROWS}
-        renderItem={null}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={TodayOverview}
-      />
+      <CombinedFeedList ref={listRef}>
+        <TodayOverview />
+      </CombinedFeedList>
     </Screen>
   );
 };
 
 const createStyles = ({ colors, radii, shadow, spacing }: Theme) =>
   StyleSheet.create({
-    content: { paddingBottom: spacing.xxl },
     streak: {
       minHeight: 36,
       paddingLeft: spacing.sm,

@@ -7,7 +7,11 @@ import {
 import { setLikeCallable } from '../../common/callables/snaps';
 import { AppError } from '../../common/errors';
 import { createTestDevice, type TestDevice } from '../../tests/support/app/createTestDevice';
-import { addPerson, buildSharedSnap } from '../../tests/support/app/fakeSocialServer';
+import {
+  addPerson,
+  buildSharedSnap,
+  shareFriendSnap,
+} from '../../tests/support/app/fakeSocialServer';
 import { launchApp, pressControl } from '../../tests/support/app/renderApp';
 
 let device: TestDevice;
@@ -34,6 +38,26 @@ it('starts with the newest snap and loads older pages', async () => {
   const [firstButton] = await screen.findAllByRole('button', { name: /^Like/ });
   expect(firstButton).toHaveAccessibleName('Like, 11 likes');
   expect(await screen.findByText('@zuri · 12 snaps')).toBeOnTheScreen();
+});
+
+it('leads with a newly shared snap of an earlier day, and marks it', async () => {
+  await openFeed(12);
+  await screen.findByText('@zuri · 12 snaps');
+  await pressControl('Back');
+  act(() =>
+    shareFriendSnap(device, 'zuri', 'backdated', '2027-01-11T09:00Z', {
+      date: '1969-12-01',
+      likeCount: 99,
+    }),
+  );
+  await screen.findByText('New snap');
+
+  await pressControl(/^Zuri/);
+
+  expect(await screen.findByText('New')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Like/ })[0]).toHaveAccessibleName(
+    'Like, 99 likes',
+  );
 });
 
 it('shows a like before the reply, and takes it back when the server refuses', async () => {
@@ -107,6 +131,7 @@ it('reports a snap with a reason', async () => {
   device.services.functions.handle(reportUserCallable, () => ({}));
   await openFeed();
 
+  await pressControl('Options for this snap by Zuri');
   await pressControl('Report this snap');
   await pressControl('Bullying or hate', 'radio');
   await pressControl('Send report');

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
-import { useFriendFeed, type FriendFeed } from '../../hooks/social/useFriendFeed';
+import { useFeed, type Feed } from '../../hooks/social/useFeed';
 import { useFriends } from '../../hooks/social/useFriends';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLastDefined } from '../../hooks/useLastDefined';
@@ -16,9 +16,9 @@ import { FriendFeedList } from './components/FriendFeedList';
 import { PersonLabel } from './components/PersonLabel';
 import { PersonMenu } from './components/PersonMenu';
 
-function formatSubtitle(handle: string, { documents, hasMore }: FriendFeed): string {
-  if (documents.length === 0) return `@${handle}`;
-  const countText = hasMore ? `${documents.length}+ snaps` : formatCount(documents.length, 'snap');
+function formatSubtitle(handle: string, { snaps, hasMore }: Feed): string {
+  if (snaps.length === 0) return `@${handle}`;
+  const countText = hasMore ? `${snaps.length}+ snaps` : formatCount(snaps.length, 'snap');
   return `@${handle} · ${countText}`;
 }
 
@@ -27,7 +27,7 @@ export const FriendFeedScreen: React.FC<ScreenProps<'FriendFeed'>> = ({ navigati
   const isOnline = useIsOnline();
   const currentFriend = useFriends().friends.find(({ uid }) => uid === friendId);
   const lastFriend = useLastDefined(currentFriend);
-  const feed = useFriendFeed(friendId);
+  const feed = useFeed(friendId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const goBack = (): void => navigation.goBack();
 
@@ -52,7 +52,7 @@ export const FriendFeedScreen: React.FC<ScreenProps<'FriendFeed'>> = ({ navigati
       )}
     </Header>
   );
-  const hasBanner = !isOnline && feed.documents.length > 0;
+  const hasBanner = !isOnline && feed.snaps.length > 0;
 
   return (
     <>

@@ -38,6 +38,14 @@ describe('adding a friend', () => {
   });
 });
 
+it('shows the QR code after one tap', async () => {
+  await openFriends(createTestDevice());
+
+  await pressControl('My QR code');
+
+  expect(await screen.findByRole('img', { name: 'Your friend QR code' })).toBeOnTheScreen();
+});
+
 describe('a pending request', () => {
   it('is declined', async () => {
     const device = createTestDevice();

@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/format';
 import { useTheme } from '../../utils/theme';
 import { AddFriendForm } from './components/AddFriendForm';
-import { FriendCodeCard } from './components/FriendCodeCard';
+import { FriendCodeButton } from './components/FriendCodeButton';
 import { FriendRequests } from './components/FriendRequests';
 import { FriendRow } from './components/FriendRow';
 import { ListPlaceholder } from './components/ListPlaceholder';
@@ -23,10 +23,8 @@ export const FriendsScreen: React.FC<ScreenProps<'Friends'>> = ({ navigation }) 
   const { status, friends, requesters, addressees, reload } = useFriends();
   const isLoaded = status === 'ready' || friends.length > 0;
 
-  // The user's own code needs no connection, so it stays in every state.
   const listHeader = (
     <View style={{ gap: spacing.md, paddingBottom: spacing.md }}>
-      <FriendCodeCard />
       {(isOnline || isLoaded) && <AddFriendForm />}
       <FriendRequests requesters={requesters} addressees={addressees} />
       {friends.length > 0 && (
@@ -38,7 +36,11 @@ export const FriendsScreen: React.FC<ScreenProps<'Friends'>> = ({ navigation }) 
   return (
     <Screen
       isPadded={false}
-      header={<Header title="Friends" onBack={() => navigation.goBack()} />}
+      header={
+        <Header title="Friends" onBack={() => navigation.goBack()}>
+          <FriendCodeButton />
+        </Header>
+      }
       banner={!isOnline && isLoaded && <OfflineBanner message="Your code still works." />}
     >
       <PersonList

@@ -9,15 +9,19 @@ import { useServerOnlySnaps } from '../../hooks/social/useServerOnlySnaps';
 import { useSnapSharing } from '../../hooks/social/useSnapSharing';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTodayDate } from '../../hooks/useTodayDate';
 import type { ScreenProps } from '../../types/navigation';
+import { formatDateTitle } from '../../utils/dateFormats';
 import { formatCount } from '../../utils/format';
 import { useTheme } from '../../utils/theme';
 import { SharedSnapList } from './components/SharedSnapList';
+import { SnapHeadingText } from './components/SnapHeadingText';
 import { WithdrawButton } from './components/WithdrawButton';
 
 export const ServerOnlySnapsScreen: React.FC<ScreenProps<'ServerOnlySnaps'>> = ({ navigation }) => {
   const { spacing } = useTheme();
   const isOnline = useIsOnline();
+  const todayDate = useTodayDate();
   const snaps = useServerOnlySnaps();
   const { setVisibility } = useSnapSharing();
   const [selectedSnapId, setSelectedSnapId] = useState<string | null>(null);
@@ -27,7 +31,11 @@ export const ServerOnlySnapsScreen: React.FC<ScreenProps<'ServerOnlySnaps'>> = (
   });
 
   const explanation = (
-    <AppText variant="footnote" color="textSecondary" style={{ marginBottom: spacing.md }}>
+    <AppText
+      variant="footnote"
+      color="textSecondary"
+      style={{ marginHorizontal: spacing.lg, marginVertical: spacing.sm }}
+    >
       These snaps aren’t on this phone, but your friends can still see them.
     </AppText>
   );
@@ -40,9 +48,16 @@ export const ServerOnlySnapsScreen: React.FC<ScreenProps<'ServerOnlySnaps'>> = (
     >
       <SharedSnapList
         snaps={snaps}
-        getSubtitle={({ likeCount }) => formatCount(likeCount, 'like')}
-        renderActions={({ id }) => (
-          <WithdrawButton snapId={id} onPress={() => setSelectedSnapId(id)} />
+        getLabel={({ date }) => `Snap from ${formatDateTitle(date, todayDate)}`}
+        renderHeading={({ id, date, likeCount, caption }) => (
+          <>
+            <SnapHeadingText
+              title={formatDateTitle(date, todayDate)}
+              detail={formatCount(likeCount, 'like')}
+              caption={caption}
+            />
+            <WithdrawButton snapId={id} onPress={() => setSelectedSnapId(id)} />
+          </>
         )}
         header={snaps.length > 0 ? explanation : undefined}
         emptyView={

@@ -1,11 +1,14 @@
 import {
   collection,
   doc,
+  documentId,
+  endAt,
   limit,
   onSnapshot,
   orderBy,
   query,
   runTransaction,
+  startAfter,
   where,
   type Firestore,
   type Query,
@@ -23,6 +26,13 @@ function buildQuery(firestore: Firestore, collectionQuery: CollectionQuery): Que
   );
   if (collectionQuery.descendingField) {
     constraints.push(orderBy(collectionQuery.descendingField, 'desc'));
+  }
+  const { page } = collectionQuery;
+  if (page) {
+    const fields = [...page.descendingFields, documentId()];
+    constraints.push(...fields.map((field) => orderBy(field, 'desc')));
+    if (page.startAfter) constraints.push(startAfter(...page.startAfter));
+    if (page.endAt) constraints.push(endAt(...page.endAt));
   }
   if (collectionQuery.limit) constraints.push(limit(collectionQuery.limit));
   return query(collection(firestore, collectionQuery.path), ...constraints);

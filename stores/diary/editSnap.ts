@@ -3,6 +3,7 @@ import { getMonth } from '../../utils/calendarDates';
 import { isSameWornOutfit, isWornOutfitEmpty } from '../../utils/diary/wornOutfits';
 import { createDayOutfitStore } from '../plannerStores';
 import { createSnapStore } from '../recordStores';
+import { updateSnap } from '../social/visibilityChanges';
 import type { UserSession } from '../UserSession';
 import { setCalendarMonth } from './calendarMonthStore';
 
@@ -24,13 +25,12 @@ export async function editSnap(
   snapId: string,
   { date, wornOutfit, caption }: SnapDetails,
 ): Promise<void> {
-  const snapStore = session.getStore(createSnapStore);
   const dayOutfitStore = session.getStore(createDayOutfitStore);
-  const snaps = await snapStore.readRecords();
+  const snaps = await session.getStore(createSnapStore).readRecords();
   const dayOutfit = (await dayOutfitStore.readRecords()).find(({ id }) => id === date);
   const { outfitId, outfitName, itemIds } = wornOutfit;
   const outfitFields = { outfitId, outfitName, itemIds };
-  await snapStore.updateRecord(snapId, {
+  await updateSnap(session, snapId, {
     date,
     ...outfitFields,
     caption: normalizeCaption(caption),

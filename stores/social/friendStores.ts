@@ -4,14 +4,17 @@ import {
   FRIENDSHIPS_PATH,
   getProfilePath,
   getUserCollectionPath,
+  REPORTS_PATH,
 } from '../../common/firestorePaths';
 import { profileSchema, type Profile } from '../../common/profile';
 import {
   blockedUserSchema,
   friendshipSchema,
   getOtherMemberId,
+  reportSchema,
   type BlockedUser,
   type Friendship,
+  type Report,
 } from '../../common/social';
 import type { Unsubscribe } from '../../types/subscription';
 import { isReceivedRequest } from '../../utils/social/groupFriendships';
@@ -36,6 +39,12 @@ export function createBlockedUserStore(session: UserSession): SessionQueryStore<
   const path = getUserCollectionPath(session.user.uid, 'blockedUsers');
   const query = { path, descendingField: 'createdAt' };
   return createSessionQueryStore(session, query, blockedUserSchema);
+}
+
+/** The reports that the user has filed. */
+export function createReportStore(session: UserSession): SessionQueryStore<Report> {
+  const filter = { field: 'reporterId', operator: '==', value: session.user.uid } as const;
+  return createSessionQueryStore(session, { path: REPORTS_PATH, filters: [filter] }, reportSchema);
 }
 
 /** A profile is undefined while it loads, and null when it cannot be read. */
@@ -90,4 +99,16 @@ export function createFeedVisitStore(
     schema: feedVisitSchema,
     getFilePaths: () => [],
   });
+}
+
+/** Records that the user has seen the snaps that `friendId` published up to `publishedAt`. */
+export async function markSnapsSeen(
+  session: UserSession,
+  friendId: string,
+  publishedAt: number,
+): Promise<void> {
+  const visitStore = session.getStore(createFeedVisitStore);
+  const visit = (await visitStore.readRecords()).find(({ id }) => id === friendId);
+  if (publishedAt > (visit?.publishedAt ?? 0))
+    await visitStore.saveRecord({ id: friendId, publishedAt });
 }

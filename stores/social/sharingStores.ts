@@ -16,6 +16,10 @@ const visibilityChangeSchema = z.object({
   revision: z.number().nullable(),
   /** True when the server has, or may have, a copy that friends can see. */
   isExposed: z.boolean(),
+  /** True for a new day or caption of a shared snap. It never shares a snap that has been withdrawn. */
+  isEdit: z.boolean().optional(),
+  /** True until the withdrawal that this publish replaced has been sent, to remove the old likes. */
+  needsWithdrawal: z.boolean().optional(),
 });
 export type VisibilityChange = z.infer<typeof visibilityChangeSchema>;
 

@@ -1,4 +1,4 @@
-import { setVisibilityCallable } from '../../common/callables/snaps';
+import { getSnapStateCallable, setVisibilityCallable } from '../../common/callables/snaps';
 import { AppError } from '../../common/errors';
 import { buildAvatar, buildSnap } from '../../tests/support/app/builders';
 import { createTestDevice, type TestDeviceOptions } from '../../tests/support/app/createTestDevice';
@@ -7,7 +7,7 @@ import { createAvatarStore, createSnapStore } from '../recordStores';
 import { createSharingAttemptStore } from './sharingStores';
 import { startSocialSync } from './startSocialSync';
 import { FIRST_RETRY_DELAY_MS } from './startVisibilityQueue';
-import { deleteSnap, setSnapVisibility } from './visibilityChanges';
+import { deleteSnap, setSnapVisibility, updateSnap } from './visibilityChanges';
 
 const PRIVATE_FIELDS = { visibility: 'private', remoteKey: null, likeCount: 0 };
 
@@ -175,8 +175,8 @@ describe('while offline', () => {
     expect(readSnap('shared')).toBeUndefined();
   });
 
-  it('sends only the last choice, which keeps the likes of a shared snap', async () => {
-    const { session, server, connectivity, functions, readSnap } = await setUp();
+  it('removes the likes of a snap that goes Private and back to Friends', async () => {
+    const { session, server, connectivity, readSnap } = await setUp();
     server.setSnap('shared', { likeCount: 3 });
     connectivity.setOnline(false);
     await setSnapVisibility(session, 'shared', 'private');
@@ -185,8 +185,60 @@ describe('while offline', () => {
     connectivity.setOnline(true);
     await runPendingWork();
 
-    expect(functions.listRequests(setVisibilityCallable)).toEqual([]);
-    expect(readSnap('shared')).toMatchObject({ visibility: 'friends', likeCount: 3 });
+    expect(readSnap('shared')).toMatchObject({ visibility: 'friends', likeCount: 0 });
+  });
+});
+
+describe('a new day or caption', () => {
+  const EDIT = { date: '2027-01-05', caption: 'New coat' };
+
+  it('reaches a shared snap after a restart, and keeps its likes', async () => {
+    const { session, server, connectivity, launchApp } = await setUp();
+    server.setSnap('shared', { likeCount: 3 });
+    connectivity.setOnline(false);
+    await updateSnap(session, 'shared', EDIT);
+    session.end();
+    await launchApp();
+
+    connectivity.setOnline(true);
+    await runPendingWork();
+
+    expect(server.findSnap('shared')).toMatchObject({ ...EDIT, isBackdated: true, likeCount: 3 });
+  });
+
+  it('is shared if it was typed during the upload', async () => {
+    const { session, server, blockUpload } = await setUp();
+    const finishUpload = blockUpload();
+    await setSnapVisibility(session, 'private', 'friends');
+    await runPendingWork();
+
+    await updateSnap(session, 'private', EDIT);
+    finishUpload();
+    await runPendingWork();
+
+    expect(server.findSnap('private')).toMatchObject(EDIT);
+  });
+
+  it('does not share a snap that another phone has withdrawn', async () => {
+    const { session, server, connectivity, readSnap } = await setUp();
+    connectivity.setOnline(false);
+    await updateSnap(session, 'shared', EDIT);
+    server.withdrawSnap('shared');
+
+    connectivity.setOnline(true);
+    await runPendingWork();
+
+    expect(server.findSnap('shared')).toBeNull();
+    expect(readSnap('shared')).toMatchObject({ ...EDIT, ...PRIVATE_FIELDS });
+  });
+
+  it('of a private snap stays on the phone', async () => {
+    const { session, functions } = await setUp();
+
+    await updateSnap(session, 'private', EDIT);
+    await runPendingWork();
+
+    expect(functions.listRequests(getSnapStateCallable)).toEqual([]);
   });
 });
 

@@ -46,7 +46,8 @@ async function queueChange(
 
   const changeId = session.services.createId();
   setSharingAttempt(session, snapId, undefined);
-  const change = { id: snapId, changeId, visibility, revision: null, isExposed };
+  const needsWithdrawal = previousChange?.visibility === 'private' && previousChange.isExposed;
+  const change = { id: snapId, changeId, visibility, revision: null, isExposed, needsWithdrawal };
   try {
     await changeStore.saveRecord(change);
   } catch (error) {
@@ -67,6 +68,40 @@ export function setSnapVisibility(
     await queueChange(session, snapId, visibility);
     await session.getStore(createSnapStore).updateRecord(snapId, { visibility });
   });
+}
+
+async function queueEdit(session: UserSession, snap: Snap): Promise<void> {
+  const changeStore = session.getStore(createVisibilityChangeStore);
+  await changeStore.readRecords();
+  const { id, visibility } = snap;
+  const edit = { id, visibility, revision: null, isExposed: true, isEdit: true };
+  // A queued publish sends the snap as it is then, but one that has started must start again.
+  const change = changeStore.findRecord(id) ?? edit;
+  if (change.visibility === 'private') return;
+  await changeStore.saveRecord({ ...change, changeId: session.services.createId() });
+}
+
+/** Updates the snap, and queues a changed day or caption for the friends who can see it. */
+export function updateSnap(
+  session: UserSession,
+  snapId: string,
+  fields: Partial<Snap> & Pick<Snap, 'date' | 'caption'>,
+): Promise<void> {
+  return session.enqueueTask('visibilityChanges', async () => {
+    const snapStore = session.getStore(createSnapStore);
+    const snap = (await snapStore.readRecords()).find(({ id }) => id === snapId);
+    if (snap && (snap.date !== fields.date || snap.caption !== fields.caption)) {
+      await queueEdit(session, snap);
+    }
+    await snapStore.updateRecord(snapId, fields);
+  });
+}
+
+/** Reads the snap after any `updateSnap` that is under way. */
+export function readSnap(session: UserSession, snapId: string): Promise<Snap | undefined> {
+  return session.enqueueTask('visibilityChanges', async () =>
+    (await session.getStore(createSnapStore).readRecords()).find(({ id }) => id === snapId),
+  );
 }
 
 /** Queues the withdrawal first, so that no interruption leaves only the server's copy. */

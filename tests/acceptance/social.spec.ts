@@ -5,6 +5,7 @@ import { chooseOption, pressButton } from './support/controlSteps';
 import { openSnapCamera, saveSnap } from './support/diarySteps';
 import { DISCONNECTED_MODES, expect, test as baseTest } from './support/fixtures';
 import {
+  captureFriendCode,
   openFriends,
   openTodaysSnap,
   takeNormalSnap,
@@ -74,7 +75,7 @@ test('check 10: scanning the code on a user’s screen and accepting makes frien
   await openApp();
   const zuriDevice = await openSecondDevice(await server.createUser({ displayName: 'Zuri' }));
   await openFriends(page);
-  const screenshot = { name: 'screen.png', mimeType: 'image/png', buffer: await page.screenshot() };
+  const screenshot = await captureFriendCode(page);
 
   await openFriends(zuriDevice.page);
   await pressButton(zuriDevice.page, 'Scan');

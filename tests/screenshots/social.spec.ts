@@ -11,6 +11,7 @@ import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
 import { openMyPage } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import {
+  captureFriendCode,
   openFriends,
   openTodaysSnap,
   takeNormalSnap,
@@ -61,14 +62,34 @@ function breakQuery(page: Page, pathEnd: string, behavior: 'stall' | 'reject') {
   );
 }
 
+test('social: the combined feed', async ({ page, server, openApp }) => {
+  const user = await openApp({ hasDemoData: true });
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByText('Add a friend, and the snaps').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-today-empty');
+
+  await addDemoFriends(server, user);
+  await page.getByRole('img', { name: 'Snap from Zuri' }).first().scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Like, 0 likes' }).first().click();
+  await captureScreen(page, 'social-today');
+  await page
+    .getByRole('button', { name: /^Options for this snap/ })
+    .first()
+    .click();
+  await captureScreen(page, 'social-snap-menu');
+});
+
 test('social: friends, feed and menu', async ({ page, server, openApp }) => {
   await addDemoFriends(server, await openApp({ hasDemoData: true }));
   await openFriends(page);
   await expect(page.getByText('New snap')).toHaveCount(2);
   await captureScreen(page, 'social-friends');
+  await pressButton(page, 'My QR code');
+  await captureScreen(page, 'social-code');
+  await pressButton(page, 'Close');
 
   await pressButton(page, /^Zuri/);
-  await expect(page.getByRole('img', { name: /^Snap from/ })).toHaveCount(3);
+  await waitForSharedPhoto(page);
   await page.getByRole('button', { name: 'Like, 0 likes' }).first().click();
   await captureScreen(page, 'social-feed');
 
@@ -179,7 +200,7 @@ test('social: the likers after the only like is removed', async ({ page, server,
 test('social: a scanned code that is refused', async ({ page, device, openApp }) => {
   await openApp();
   await openFriends(page);
-  const ownCode = { name: 'screen.png', mimeType: 'image/png', buffer: await page.screenshot() };
+  const ownCode = await captureFriendCode(page);
   await pressButton(page, 'Scan');
   await device.pickFiles(page.getByLabel('Sample photo: from a file'), ownCode);
   await expect(page.getByRole('button', { name: 'Scan again' })).toBeVisible();

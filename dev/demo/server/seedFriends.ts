@@ -14,7 +14,7 @@ import {
 } from '../../../functions/src/social/friends/friendRequests';
 import { publishSnap } from '../../../functions/src/social/snaps/snapVisibility';
 import { storeUpload } from '../../../functions/src/social/uploads/uploads';
-import { DEMO_FRIENDS, type DemoFriend } from '../../social/demoFriends';
+import { DEMO_CAPTIONS, DEMO_FRIENDS, type DemoFriend } from '../../social/demoFriends';
 import { MIA_ACCOUNT, type DevUser } from '../demoAccounts';
 import { DEMO_OUTFITS, getDemoSpriteConfig } from '../demoOutfits';
 import { createDevUser } from './createDevUser';
@@ -25,7 +25,9 @@ async function publishFilmSnaps(context: ServerContext, friend: DemoFriend): Pro
   for (const outfit of DEMO_OUTFITS.filter(({ id }) => friend.outfitIds.includes(id))) {
     const spriteConfig = { ...getDemoSpriteConfig(outfit), avatarTraits: friend.portrait };
     const ageHours = friend.outfitIds.indexOf(outfit.id) * HOURS_BETWEEN_SNAPS;
-    const time = dayjs(context.clock.getNowMs()).subtract(ageHours, 'hour');
+    const time = dayjs(context.clock.getNowMs())
+      .subtract(ageHours, 'hour')
+      .subtract(friend.lastSnapAgeMinutes, 'minute');
     const sceneIndex = DEMO_OUTFITS.indexOf(outfit) * 2 + DEMO_FRIENDS.indexOf(friend) + 1;
     const name = SCENE_NAMES[sceneIndex % SCENE_NAMES.length];
     const film = await renderDrawnFilm(
@@ -43,6 +45,7 @@ async function publishFilmSnaps(context: ServerContext, friend: DemoFriend): Pro
         aspectRatio: SCENE_WIDTH / SCENE_HEIGHT,
         durationMs: null,
         createdAt: time.valueOf(),
+        caption: DEMO_CAPTIONS[outfit.id],
       },
     });
   }

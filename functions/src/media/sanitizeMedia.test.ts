@@ -29,6 +29,14 @@ describe('a photo', () => {
     expect(await sharp(bytes).metadata()).toMatchObject({ width: 30, height: 40 });
   });
 
+  it('is reduced to the size of a feed card', async () => {
+    const create = { width: 1152, height: 1536, channels: 3, background: 'grey' } as const;
+
+    const { bytes } = await sanitizeMedia(await sharp({ create }).jpeg().toBuffer());
+
+    expect(await sharp(bytes).metadata()).toMatchObject({ width: 900, height: 1200 });
+  });
+
   it('is refused above 8 megapixels', async () => {
     const create = { width: 4001, height: 2000, channels: 3, background: 'grey' } as const;
     const photo = await sharp({ create }).jpeg().toBuffer();

@@ -95,6 +95,7 @@ export const SnapReviewForm: React.FC<SnapReviewFormProps> = ({
       {outfitCard}
       <CaptionField
         caption={choices.caption}
+        visibility={visibility}
         onChange={(caption) => onChange({ ...choices, caption })}
       />
       <View style={styles.visibility}>

@@ -2,7 +2,7 @@ import React from 'react';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
-import { useUnseenSnapTime } from '../../../hooks/social/useFriendFeed';
+import { useHasUnseenSnap } from '../../../hooks/social/useUnseenSnaps';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Person } from '../../../utils/social/groupFriendships';
 import { useThemedStyles } from '../../../utils/theme';
@@ -16,7 +16,7 @@ interface FriendRowProps {
 export const FriendRow: React.FC<FriendRowProps> = ({ friend }) => {
   const styles = useThemedStyles(createPersonRowStyles);
   const navigation = useAppNavigation();
-  const hasNewSnap = useUnseenSnapTime(friend.uid) !== null;
+  const hasNewSnap = useHasUnseenSnap(friend);
   return (
     <PressableScale
       onPress={() => navigation.navigate('FriendFeed', { friendId: friend.uid })}

@@ -39,7 +39,7 @@ export const LikeButton: React.FC<LikeButtonProps> = ({ ownerId, snapId, storedL
     <PressableScale
       aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`}
       onPress={handlePress}
-      style={[styles.button, isLiked && styles.likedButton]}
+      style={styles.button}
     >
       <Animated.View style={heartStyle}>
         <Icon
@@ -48,27 +48,21 @@ export const LikeButton: React.FC<LikeButtonProps> = ({ ownerId, snapId, storedL
           color={isLiked ? 'like' : 'textSecondary'}
         />
       </Animated.View>
-      <AppText
-        variant="label"
-        color={isLiked ? 'error' : 'textSecondary'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-      >
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {likeCount}
       </AppText>
     </PressableScale>
   );
 };
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     button: {
+      minWidth: MIN_TOUCH_TARGET,
       minHeight: MIN_TOUCH_TARGET,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 6,
-      paddingHorizontal: spacing.lg,
-      borderRadius: radii.pill,
-      backgroundColor: colors.surfaceMuted,
+      justifyContent: 'center',
+      gap: spacing.xs,
     },
-    likedButton: { backgroundColor: colors.errorTint },
   });

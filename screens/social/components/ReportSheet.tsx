@@ -42,7 +42,8 @@ export const ReportSheet: React.FC<ReportSheetProps> = ({ person, snapId, isVisi
     if (!selectedReason) return;
     await reportUser(person.uid, snapId, selectedReason);
     closeSheet();
-    showToast({ tone: 'success', message: 'Report sent. Thanks for telling us.' });
+    const outcome = snapId ? 'You won’t see that snap again.' : 'Thanks for telling us.';
+    showToast({ tone: 'success', message: `Report sent. ${outcome}` });
   }, 'inline');
 
   return (

@@ -14,10 +14,12 @@ const CONFIRMED_TEXTS = {
 const SENDING_TEXTS = {
   private: 'Making it private… Friends can still see this snap.',
   friends: 'Sharing with friends…',
+  edit: 'Sending your changes to friends…',
 };
 const QUEUED_TEXTS = {
   private: 'Friends can still see this snap until you reconnect.',
   friends: 'We’ll share this snap when you reconnect.',
+  edit: 'Friends will see your changes when you reconnect.',
 };
 
 interface SharingStatusMessageProps {
@@ -26,8 +28,9 @@ interface SharingStatusMessageProps {
 
 export const SharingStatusMessage: React.FC<SharingStatusMessageProps> = ({ status }) => {
   const { spacing } = useTheme();
-  const { visibility, phase, uploadProgress, errorMessage } = status;
-  useAnnouncement(phase === 'sending' ? SENDING_TEXTS[visibility] : undefined);
+  const { visibility, phase, isEdit, uploadProgress, errorMessage } = status;
+  const changeKind = isEdit ? 'edit' : visibility;
+  useAnnouncement(phase === 'sending' ? SENDING_TEXTS[changeKind] : undefined);
 
   if (errorMessage) return <InlineMessage title="Not shared." message={errorMessage} />;
   if (phase === 'offline' || phase === 'retrying') {
@@ -36,18 +39,18 @@ export const SharingStatusMessage: React.FC<SharingStatusMessageProps> = ({ stat
         tone="warning"
         icon="cloud-offline"
         title={phase === 'offline' ? 'You’re offline.' : 'We can’t reach Pixdrobe.'}
-        message={QUEUED_TEXTS[visibility]}
+        message={QUEUED_TEXTS[changeKind]}
       />
     );
   }
 
-  const isUploading = phase === 'sending' && visibility === 'friends';
-  const texts = phase === 'sending' ? SENDING_TEXTS : CONFIRMED_TEXTS;
+  const isUploading = phase === 'sending' && changeKind === 'friends';
+  const text = phase === 'sending' ? SENDING_TEXTS[changeKind] : CONFIRMED_TEXTS[visibility];
   return (
     <View style={{ gap: spacing.sm }}>
       {isUploading && <ProgressBar label="Sharing with friends" progress={uploadProgress} />}
       <AppText variant="footnote" color="textSecondary">
-        {texts[visibility]}
+        {text}
         {isUploading && ` ${Math.round(uploadProgress * 100)}%`}
       </AppText>
     </View>

@@ -5,7 +5,16 @@ import { openMyPage, openSnapCamera, saveSnap } from './diarySteps';
 export async function openFriends(page: Page): Promise<void> {
   await openMyPage(page);
   await pressButton(page, /^Friends/);
-  await expect(page.getByRole('img', { name: 'Your friend QR code' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Friends', exact: true })).toBeVisible();
+}
+
+/** Shows the user's QR code, and resolves to a picture of the screen for the fake camera. */
+export async function captureFriendCode(page: Page) {
+  await pressButton(page, 'My QR code');
+  await expect(page.getByRole('img', { name: 'Your friend QR code' })).toBeInViewport({ ratio: 1 });
+  const buffer = await page.screenshot();
+  await pressButton(page, 'Close');
+  return { name: 'screen.png', mimeType: 'image/png', buffer };
 }
 
 /** Takes and saves a Normal snap with its default visibility, and resolves on My Page. */

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { CallableDefinition } from '../../../common/callables/defineCallable';
 import { AppError } from '../../../common/errors';
 import type { AuthService, AuthUser, DeviceCredential } from '../../../services/AuthService';
-import type { CollectionQuery, Database } from '../../../services/Database';
+import type { CollectionQuery, Database, QueryCursor } from '../../../services/Database';
 import type { FunctionCaller } from '../../../services/FunctionCaller';
 
 type Fields = Record<string, any>;
@@ -13,6 +13,12 @@ const FILTER_OPERATORS = {
   '>=': (left: any, right: any) => left >= right,
   'array-contains': (left: any, right: any) => left.includes(right),
 };
+
+function compareCursors(first: QueryCursor, second: QueryCursor) {
+  const index = first.findIndex((value, valueIndex) => value !== second[valueIndex]);
+  if (index === -1) return 0;
+  return first[index] > second[index] ? -1 : 1;
+}
 
 /** Firestore documents in memory, without rules. Listeners get nothing while `isOnline` is false. */
 export function createFakeDatabase(isOnline: () => boolean) {
@@ -29,7 +35,7 @@ export function createFakeDatabase(isOnline: () => boolean) {
     return () => void listeners.delete(listener);
   }
 
-  function runQuery({ path, filters = [], descendingField, limit }: CollectionQuery) {
+  function runQuery({ path, filters = [], descendingField, page, limit }: CollectionQuery) {
     const matches = [...documents]
       .map(([documentPath, fields]) => ({
         documentPath,
@@ -47,7 +53,18 @@ export function createFakeDatabase(isOnline: () => boolean) {
         first.fields[descendingField] < second.fields[descendingField] ? 1 : -1,
       );
     }
-    return matches.slice(0, limit);
+    if (!page) return matches.slice(0, limit);
+
+    const { descendingFields, startAfter, endAt } = page;
+    return matches
+      .map((match) => ({
+        ...match,
+        cursor: [...descendingFields.map((field) => match.fields[field]), match.id],
+      }))
+      .filter(({ cursor }) => !startAfter || compareCursors(cursor, startAfter) > 0)
+      .filter(({ cursor }) => !endAt || compareCursors(cursor, endAt) <= 0)
+      .sort((first, second) => compareCursors(first.cursor, second.cursor))
+      .slice(0, limit);
   }
 
   /** Merges `fields` into the document, as the server would write them; null deletes it. */

@@ -1,5 +1,10 @@
-import { getSnapStateCallable, setVisibilityCallable } from '../../../common/callables/snaps';
+import {
+  editSharedSnapCallable,
+  getSnapStateCallable,
+  setVisibilityCallable,
+} from '../../../common/callables/snaps';
 import { AppError } from '../../../common/errors';
+import { getSnapTime, RECENT_SNAP_COUNT } from '../../../common/feedOrder';
 import type { Friendship, SharedSnap } from '../../../common/social';
 import { DEFAULT_AVATAR_TRAITS } from '../../../common/sprite/defaultAvatar';
 import { TEST_USER, type TestDevice } from './createTestDevice';
@@ -38,6 +43,34 @@ export function addPerson(device: TestDevice, displayName: string, status: Frien
   } satisfies Friendship);
 }
 
+/** Shares a snap as `ownerId` that was taken at the ISO time `time`, and updates their profile. */
+export function shareFriendSnap(
+  { services: { database } }: TestDevice,
+  ownerId: string,
+  snapId: string,
+  time: string,
+  fields: Partial<SharedSnap> = {},
+) {
+  const createdAt = Date.parse(time);
+  const mediaKey = `${ownerId}-${snapId}`;
+  const snap = buildSharedSnap({
+    date: time.slice(0, 10),
+    createdAt,
+    publishedAt: createdAt,
+    mediaKey,
+    ...fields,
+  });
+  const profilePath = `profiles/${ownerId}`;
+  const recentSnapTimes = [
+    ...(database.documents.get(profilePath)?.recentSnapTimes ?? []),
+    getSnapTime(snap),
+  ]
+    .sort((first, second) => second - first)
+    .slice(0, RECENT_SNAP_COUNT);
+  database.setDocument(`users/${ownerId}/snaps/${snapId}`, snap);
+  database.setDocument(profilePath, { recentSnapTimes });
+}
+
 /** Answers the visibility callables with the server's revision rule. */
 export function serveVisibility({ services: { database, functions } }: TestDevice) {
   const revisions = new Map<string, number>();
@@ -54,6 +87,11 @@ export function serveVisibility({ services: { database, functions } }: TestDevic
     revision: revisions.get(snapId) ?? 0,
     sharedSnap: findSnap(snapId),
   }));
+  functions.handle(editSharedSnapCallable, ({ snapId, description }) => {
+    if (findSnap(snapId))
+      database.setDocument(getPath(snapId), { caption: undefined, ...description });
+    return { sharedSnap: findSnap(snapId) };
+  });
   functions.handle(setVisibilityCallable, (request) => {
     const { snapId } = request;
     if (request.visibility === 'private') {
