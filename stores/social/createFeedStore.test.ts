@@ -77,6 +77,18 @@ it('shows the snaps of a restored friendship', async () => {
   expect(feed.getState()).toMatchObject({ status: 'ready', snaps: [{ id: 'snap' }] });
 });
 
+it('ignores a request for more while it loads', async () => {
+  const { device, feed, openFeed } = setUp();
+  await openFeed();
+  addPerson(device, 'Yuna', 'accepted');
+  const state = feed.getState();
+
+  feed.loadMore();
+
+  expect(state).toMatchObject({ status: 'loading', hasMore: true });
+  expect(feed.getState()).toBe(state);
+});
+
 it('lists every snap once and in order, whatever is shared or withdrawn between pages', async () => {
   const snap = fc.record({ ownerId: fc.constantFrom('zuri', 'theo', 'poppy'), hour: fc.nat(500) });
   const snapList = fc.uniqueArray(snap, {

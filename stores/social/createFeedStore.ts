@@ -159,7 +159,9 @@ export function createFeedStore(session: UserSession, friendId?: string): FeedSt
       };
     },
     loadMore() {
-      if (!store.getState().hasMore) return;
+      // A list asks again after every change of its rows, so a request while loading must change nothing.
+      const { hasMore, status } = store.getState();
+      if (!hasMore || status === 'loading') return;
       requestedCount = visibleCount + FEED_PAGE_SIZE;
       updateFeed();
     },

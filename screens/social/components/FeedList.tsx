@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import React, { useState } from 'react';
+import React, { useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -53,11 +53,13 @@ export const FeedList: React.FC<FeedListProps> = ({
   const isOnline = useIsOnline();
   const nowMs = useFeedClock();
   const [menuSnap, setMenuSnap] = useState<ListedSnap | null>(null);
-  const friendsByUid = new Map(friends.map((friend) => [friend.uid, friend]));
-  const snaps = feed.snaps.flatMap((snap) => {
-    const owner = friendsByUid.get(snap.ownerId);
-    return owner ? { ...snap, owner } : [];
-  });
+  const snaps = useMemo(() => {
+    const friendsByUid = new Map(friends.map((friend) => [friend.uid, friend]));
+    return feed.snaps.flatMap((snap) => {
+      const owner = friendsByUid.get(snap.ownerId);
+      return owner ? { ...snap, owner } : [];
+    });
+  }, [feed.snaps, friends]);
 
   const renderHeading = (snap: ListedSnap): React.ReactNode => (
     <>
