@@ -39,7 +39,7 @@ export const FriendScannerScreen: React.FC<ScreenProps<'FriendScanner'>> = ({ na
   return (
     <CameraLayout
       purpose="scan a friend’s code. You can also add them by ID"
-      hint="Their code is in My Page, under Friends"
+      hint="Their code is at the top of My Page"
       hasGrid={false}
       overlay={
         <View style={styles.overlay}>

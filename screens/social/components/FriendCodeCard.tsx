@@ -5,7 +5,6 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
-import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { MIN_TOUCH_TARGET, THEMES, type Theme } from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -16,14 +15,13 @@ import { Portrait } from './Portrait';
 
 /** Scanners need dark modules on a light background, also in the dark theme. */
 const CODE_COLORS = THEMES.light.colors;
-const MAX_CODE_SIZE = 132;
-const CODE_WINDOW_WIDTH_RATIO = 0.34;
+const MAX_CODE_SIZE = 200;
+const CODE_WINDOW_WIDTH_RATIO = 0.5;
 
 export const FriendCodeCard: React.FC = () => {
   const { spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { width } = useWindowDimensions();
-  const isStacked = useIsTextLarge();
   const { user, services } = useSession();
   const { profile } = useAccount();
   const link = createFriendLink(profile.handle);
@@ -32,7 +30,7 @@ export const FriendCodeCard: React.FC = () => {
   );
 
   return (
-    <Card color="primaryTint" padding={spacing.md} style={[styles.card, !isStacked && styles.row]}>
+    <Card color="primaryTint" padding={spacing.lg} style={styles.card}>
       <View accessible role="img" aria-label="Your friend QR code" style={styles.code}>
         <QrCode
           value={link}
@@ -41,8 +39,8 @@ export const FriendCodeCard: React.FC = () => {
           backgroundColor={CODE_COLORS.surface}
         />
       </View>
-      <View style={[styles.identity, !isStacked && styles.fill]}>
-        {!isStacked && <Portrait person={{ ...profile, uid: user.uid }} scale={2} />}
+      <View style={styles.identity}>
+        <Portrait person={{ ...profile, uid: user.uid }} />
         <AppText selectable variant="label" align="center" style={styles.handle}>
           @{profile.handle}
         </AppText>
@@ -60,8 +58,6 @@ export const FriendCodeCard: React.FC = () => {
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     card: { alignItems: 'center', gap: spacing.sm },
-    row: { flexDirection: 'row' },
-    fill: { flex: 1 },
     code: { padding: spacing.lg, borderRadius: radii.tile, backgroundColor: CODE_COLORS.surface },
     identity: { maxWidth: '100%', alignItems: 'center' },
     handle: { maxWidth: '100%', marginTop: spacing.xs },
