@@ -77,7 +77,7 @@ export const DEMO_FRIENDS: DemoFriend[] = [
 
 /** The captions of the shared snaps, by demo outfit. */
 export const DEMO_CAPTIONS: Record<string, string | undefined> = {
-  'weekend-errands': 'New jacket, first outing',
+  'weekend-errands': 'New hoodie, first outing',
   'gig-night': 'Front row, no regrets',
   'office-monday': 'Big meeting today. Wish me luck',
 };
