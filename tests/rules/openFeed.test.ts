@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import type { Firestore } from 'firebase/firestore';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
+import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { createFirestoreBlobStore } from '../../functions/src/media/createFirestoreBlobStore';
 import { blockUser, removeFriend } from '../../functions/src/social/friends/endFriendship';
 import { runModerationCommand } from '../../functions/src/social/moderation/runModerationCommand';
@@ -9,7 +11,12 @@ import { createFirestoreDatabase } from '../../services/firebase/createFirestore
 import { createFeedStore } from '../../stores/social/createFeedStore';
 import { createUserSession } from '../../stores/UserSession';
 import { createRulesEnvironment, isAllowed } from '../support/server/rulesEnvironment';
-import { createFriendOf, prepareSnap, SNAP_DESCRIPTION } from '../support/server/socialFixtures';
+import {
+  createFriendOf,
+  createFriendship,
+  prepareSnap,
+  SNAP_DESCRIPTION,
+} from '../support/server/socialFixtures';
 import { createTestAccount, createTestContext } from '../support/server/testContext';
 
 const { getClient, serverFirestore, cleanUp } = await createRulesEnvironment({});
@@ -79,6 +86,53 @@ it('closes the snaps of a suspended account to friends, but not to their owner',
   await runModerationCommand(context, ['suspend', ownerId]);
 
   expect([await listSnaps(ownerId), await listSnaps(friendId)]).toEqual([true, false]);
+});
+
+it('closes the snaps and media of an account whose deletion was interrupted', async () => {
+  const { uid } = await context.auth.createUser({});
+  const friendId = await createFriendOf(context, await createTestAccount(context, {}, uid));
+  const { mediaKey } = await shareCaptionedSnap(uid, 'scarf');
+  vi.spyOn(context.auth, 'deleteUser').mockRejectedValueOnce(new Error('Test outage'));
+
+  const deletion = deleteAccount(
+    context,
+    { getIdentityHashKey: () => 'test-key', revokeAppleTokens: vi.fn() },
+    { uid, requestId: 'request', signedInAt: context.clock.getNowMs() },
+  );
+
+  await expect(deletion).rejects.toThrow('Test outage');
+  expect(await isAllowed(getClient(friendId).collection(`users/${uid}/snaps`).get())).toBe(false);
+  await expect(authorizeDownload(context, friendId, mediaKey)).rejects.toMatchObject({
+    code: 'notFound',
+  });
+});
+
+it('shows the snaps of a restored friendship in an open feed', async () => {
+  const viewerId = await createTestAccount(context);
+  const ownerId = await createFriendOf(context, viewerId);
+  await shareCaptionedSnap(ownerId, 'scarf');
+  const feed = openFeed(viewerId);
+  await expect.poll(feed.listCaptions, POLL_OPTIONS).toEqual(['scarf']);
+  await removeFriend(context, ownerId, viewerId);
+  await expect.poll(feed.listCaptions, POLL_OPTIONS).toEqual([]);
+
+  await createFriendship(context, ownerId, viewerId);
+
+  await expect
+    .poll(feed.getState, POLL_OPTIONS)
+    .toMatchObject({ status: 'ready', snaps: [{ caption: 'scarf' }] });
+});
+
+it('shows a snap whose owner has a profile in format 1', async () => {
+  const { documents } = JSON.parse(readFileSync('tests/fixtures/format-1/firestore.json', 'utf8'));
+  const viewerId = await createTestAccount(context);
+  const ownerId = await createFriendOf(context, viewerId);
+  await serverFirestore.doc(`profiles/${ownerId}`).set(documents['profiles/mia']);
+  await serverFirestore.doc(`users/${ownerId}/snaps/photo`).set(documents['users/mia/snaps/photo']);
+
+  await expect
+    .poll(openFeed(viewerId).getState, POLL_OPTIONS)
+    .toMatchObject({ status: 'ready', snaps: [{ id: 'photo' }] });
 });
 
 it('pages through snaps of the same time, and keeps them all when a newer one arrives', async () => {

@@ -80,7 +80,9 @@ export async function authorizeDownload(
       getAccountReference(firestore, metadata.ownerId).get(),
     ]);
     const isShared = upload.data()?.expiresAt === null;
-    const isOpenToFriend = friendship.data()?.status === 'accepted' && !owner.data()?.isSuspended;
+    // A deleted account's friendships and uploads remain until its deletion has finished.
+    const isOwnerActive = owner.exists && !owner.data()?.isSuspended;
+    const isOpenToFriend = friendship.data()?.status === 'accepted' && isOwnerActive;
     const isReader = uid === metadata.ownerId || isOpenToFriend;
     if (isShared && isReader) return metadata;
   }
