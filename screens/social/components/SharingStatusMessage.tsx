@@ -32,7 +32,11 @@ export const SharingStatusMessage: React.FC<SharingStatusMessageProps> = ({ stat
   const changeKind = isEdit ? 'edit' : visibility;
   useAnnouncement(phase === 'sending' ? SENDING_TEXTS[changeKind] : undefined);
 
-  if (errorMessage) return <InlineMessage title="Not shared." message={errorMessage} />;
+  if (errorMessage) {
+    // After a refused edit the snap is still shared, with its previous day and caption.
+    const title = visibility === 'friends' ? 'Your changes weren’t sent.' : 'Not shared.';
+    return <InlineMessage title={title} message={errorMessage} />;
+  }
   if (phase === 'offline' || phase === 'retrying') {
     return (
       <InlineMessage
