@@ -77,3 +77,11 @@ it('deletes the snap and its files after a confirmation', async () => {
   await screen.findByRole('button', { name: 'Tuesday 27 April 2027, nothing logged' });
   await waitFor(() => expect(device.disk.files.size).toBe(0));
 });
+
+it('says who sees the caption', async () => {
+  await openMyPage({ snaps: [{ ...snap, caption: 'Rainy day' }] });
+
+  await openSnapOfDay('Tuesday 27 April 2027, 1 snap');
+
+  expect(await screen.findByText('Only you can see this caption.')).toBeOnTheScreen();
+});

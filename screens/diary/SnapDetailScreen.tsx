@@ -1,5 +1,5 @@
 import React, { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../types/navigation';
 import type { Snap } from '../../types/records';
 import { formatDateTitle } from '../../utils/dateFormats';
 import { getSnapMimeType, isOutfitRender, isTransparentSnap } from '../../utils/snapMedia';
+import { describeCaptionAudience } from '../../utils/social/describeCaptionAudience';
 import { SnapSharingPanel } from '../social/components/SnapSharingPanel';
 import { SnapMedia } from './components/SnapMedia';
 import { SnapOutfitCard } from './components/SnapOutfitCard';
@@ -103,7 +104,14 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
         tileColor={isTransparentSnap(snap) ? getTileColor(snap.outfitId ?? snap.id) : undefined}
         style={{ width: '100%', aspectRatio: getFrameAspectRatio(snap) }}
       />
-      {snap.caption ? <AppText variant="label">{snap.caption}</AppText> : null}
+      {snap.caption ? (
+        <View>
+          <AppText variant="label">{snap.caption}</AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {describeCaptionAudience(snap.caption, snap.visibility)}
+          </AppText>
+        </View>
+      ) : null}
       <SnapSharingPanel snap={snap}>
         <SnapOutfitCard wornOutfit={snap} />
       </SnapSharingPanel>

@@ -38,7 +38,7 @@ test('feed journey: two friends’ snaps merge, and are liked, edited, reported 
     await pressButton(page, 'Take snap');
     await page.getByRole('textbox', { name: 'Caption' }).fill('New cardigan');
     await chooseOption(page, 'Friends');
-    await expect(page.getByText('Your friends can see this caption.')).toBeVisible();
+    await expect(page.getByText('Your friends can see this caption.').last()).toBeVisible();
     await saveSnap(page);
 
     await expect(feedPage.getByText('New cardigan')).toBeVisible();
