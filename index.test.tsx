@@ -8,6 +8,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({ getInitialURL: async () => null, addEventListener: jest.fn() }));
 // jest-expo lacks the native classes that these packages extend at import.
 jest.mock('expo-media-library', () => ({}));

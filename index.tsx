@@ -51,8 +51,11 @@ const services: Services = {
 };
 
 // No stored record refers to the cache, so at launch its photos and videos are unused copies.
-services.archiveFiles.deleteCachedMedia().catch(services.reportError);
-reserveSpace(services.fileStore).catch(ignoreDiskFull).catch(services.reportError);
+// The reserve is staged in the cache, so it is written afterwards.
+services.archiveFiles
+  .deleteCachedMedia()
+  .then(() => reserveSpace(services.fileStore).catch(ignoreDiskFull))
+  .catch(services.reportError);
 
 const ReleaseRoot: React.FC = () => <App services={services} />;
 

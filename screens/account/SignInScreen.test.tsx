@@ -26,7 +26,7 @@ it('shows no error after a cancelled device sign-in', async () => {
 it('signs in through the provider’s own button', async () => {
   const { services } = await renderApp({ isSignedIn: false });
   const SystemButton = ({ onPress }: SignInButtonProps) => (
-    <Button title="System button" onPress={onPress} />
+    <Button title="Continue" aria-label="System button" onPress={onPress} />
   );
   Object.assign(services.deviceSignIn, { Button: SystemButton });
   await pressControl('I already have an account');
