@@ -18,6 +18,7 @@ it.each([
   ['blue-jeans', 'bottom', 'Blue jeans'],
   ['black-wide-trousers', 'bottom', 'Black wide-leg trousers'],
   ['beige-shorts', 'bottom', 'Beige shorts'],
+  ['cherry-bomber', 'outer', 'Red jacket'],
   ['camel-coat', 'outer', 'Tan coat'],
   ['olive-tea-dress', 'dress', 'Olive printed midi dress'],
   ['navy-dotted-dress', 'dress', 'Navy polka-dot midi dress'],
