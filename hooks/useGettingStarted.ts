@@ -10,7 +10,7 @@ export type GettingStartedStep = 'trial' | 'avatar' | 'items' | 'outfit';
 
 interface GettingStarted {
   doneByStep: Record<GettingStartedStep, boolean>;
-  dismiss: () => void;
+  dismissCard: () => void;
 }
 
 /** Null while its records load, and once every step is done or the user has closed it. */
@@ -29,5 +29,5 @@ export function useGettingStarted(): GettingStarted | null {
   const isReady = isLoaded && combineLoadStates([items, outfits, avatars]).status === 'ready';
   if (!isReady || isGettingStartedDismissed || Object.values(doneByStep).every(Boolean))
     return null;
-  return { doneByStep, dismiss: () => updatePreferences({ isGettingStartedDismissed: true }) };
+  return { doneByStep, dismissCard: () => updatePreferences({ isGettingStartedDismissed: true }) };
 }

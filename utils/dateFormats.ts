@@ -64,8 +64,8 @@ export function formatDateRange(startDate: string, endDate: string): string {
 }
 
 /** Formats '19:30' as "19:30" or "7:30 PM". */
-export function formatClockTime(time: string, uses24HourClock: boolean): string {
-  return uses24HourClock ? time : dayjs(`2000-01-01T${time}`).format('h:mm A');
+export function formatClockTime(time: string): string {
+  return formatRegionalTime(`2000-01-01T${time}`);
 }
 
 /** Returns "Today", "Yesterday", or `date` in the dayjs format `template`. */

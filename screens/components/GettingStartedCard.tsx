@@ -65,7 +65,7 @@ export const GettingStartedCard: React.FC<GettingStartedCardProps> = ({ style })
   const gettingStarted = useGettingStarted();
   if (!gettingStarted) return null;
 
-  const { doneByStep, dismiss } = gettingStarted;
+  const { doneByStep, dismissCard } = gettingStarted;
   const remainingTiles = STEP_TILES.filter(({ step }) => !doneByStep[step]);
   const openByStep: Record<GettingStartedStep, () => void> = {
     trial: () => navigation.navigate('Plan'),
@@ -118,7 +118,7 @@ export const GettingStartedCard: React.FC<GettingStartedCardProps> = ({ style })
           icon="close"
           label="Hide Getting started"
           color="textSecondary"
-          onPress={dismiss}
+          onPress={dismissCard}
         />
       </View>
       <View style={styles.steps}>{STEP_TILES.map(renderTile)}</View>

@@ -1,4 +1,5 @@
 import React, { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { findSwatch } from '../../../common/itemColors';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -74,7 +75,7 @@ export const FilterSheet: React.FC<FilterSheetProps> = ({ itemList, onClose }) =
             }))}
             value={query.color}
             onChange={(color) => updateQuery({ color: color === query.color ? null : color })}
-            style={{ flex: 1 }}
+            style={styles.swatches}
           />
         </ChipSection>
       )}
@@ -96,3 +97,5 @@ export const FilterSheet: React.FC<FilterSheetProps> = ({ itemList, onClose }) =
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({ swatches: { flex: 1 } });

@@ -4,7 +4,6 @@ import { InlineMessage } from '../../../components/InlineMessage';
 import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useDailyReminder } from '../../../hooks/diary/useDailyReminder';
-import { useServices } from '../../../hooks/useServices';
 import { formatClockTime } from '../../../utils/dateFormats';
 
 /** Half hours while people get dressed, and some later hours for logging the day. */
@@ -16,7 +15,6 @@ const TIMES = [
 /** The reminder's switch and, while it is on, its time. */
 export const DailyReminderRows: React.FC = () => {
   const { setting, permission, change } = useDailyReminder();
-  const { uses24HourClock } = useServices().region.getSettings();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { isEnabled, time } = setting;
   const allowAction =
@@ -46,14 +44,14 @@ export const DailyReminderRows: React.FC = () => {
         <ListRow
           icon="time-outline"
           title="Remind me at"
-          value={formatClockTime(time, uses24HourClock)}
+          value={formatClockTime(time)}
           onPress={() => setIsSheetVisible(true)}
         />
       )}
       <OptionSheet
         isVisible={isSheetVisible}
         title="Remind me at"
-        options={TIMES.map((value) => ({ value, label: formatClockTime(value, uses24HourClock) }))}
+        options={TIMES.map((value) => ({ value, label: formatClockTime(value) }))}
         value={time}
         onSelect={(value) => change.run({ time: value })}
         onClose={() => setIsSheetVisible(false)}
