@@ -12,11 +12,14 @@ function getDigitValue(digit: string): number {
   return offset % 10;
 }
 
-/** Rewrites the digits and separators of any script in ASCII: "٥٨٫٥" becomes "58.5". */
-export function normalizeDigits(text: string): string {
+/** Rewrites the digits and the decimal separator of any script in ASCII, and nothing else. */
+export function convertToAsciiDigits(text: string): string {
   return text
-    .normalize('NFKC')
-    .replace(IGNORED_CHARACTERS_PATTERN, '')
     .replace(ARABIC_DECIMAL_SEPARATOR, '.')
     .replace(DIGITS_PATTERN, (digit) => String(getDigitValue(digit)));
+}
+
+/** Rewrites the digits and separators of any script in ASCII: "٥٨٫٥" becomes "58.5". */
+export function normalizeDigits(text: string): string {
+  return convertToAsciiDigits(text.normalize('NFKC').replace(IGNORED_CHARACTERS_PATTERN, ''));
 }

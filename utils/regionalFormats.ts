@@ -1,5 +1,11 @@
 // Formats in the phone's region. Like the time zone, the region is global to the process.
 import dayjs from 'dayjs';
+import { convertToAsciiDigits, normalizeDigits } from './normalizeDigits';
+
+/** Its day of the month exceeds 12 in the Gregorian, Persian and Islamic calendars. */
+const SAMPLE_DATE = new Date(2000, 11, 20);
+const MONTHS_PER_YEAR = 12;
+const ARABIC_GROUPING_SEPARATOR_PATTERN = /\u066C/g;
 
 interface RegionalSettings {
   languageTag: string;
@@ -7,15 +13,17 @@ interface RegionalSettings {
   currencyCode: string | null;
 }
 
+/**
+ * On iOS, Hermes ignores a requested numbering system, as a `-u-nu-` extension and as an option.
+ * So `Intl` gets a plain locale, and its output is converted to the digits of the app's English.
+ */
 function createConventions({ languageTag, uses24HourClock, currencyCode }: RegionalSettings) {
-  // The app's text is English, so its digits are Latin in every region.
-  const locale = `${languageTag.split('-u-')[0]}-u-ca-gregory-nu-latn`;
-  const lastDayOfYear = new Intl.DateTimeFormat(locale, {
-    month: 'long',
-    day: 'numeric',
-  }).format(new Date(2000, 11, 31));
+  const [locale] = languageTag.split('-u-');
+  const dateFormat = new Intl.DateTimeFormat(locale, { month: 'long', day: 'numeric' });
+  const leadingNumber = Number.parseInt(normalizeDigits(dateFormat.format(SAMPLE_DATE)), 10);
   return {
-    isMonthFirst: !lastDayOfYear.startsWith('31'),
+    isMonthFirst: Number.isNaN(leadingNumber) || leadingNumber <= MONTHS_PER_YEAR,
+    decimalSeparator: new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.',
     timeTemplate: uses24HourClock ? 'HH:mm' : 'h:mm A',
     moneyFormat: new Intl.NumberFormat(
       locale,
@@ -60,5 +68,15 @@ export function formatRegionalTime(time: string | number): string {
 
 /** Formats 1200.5 as "£1,200.50" or "1.200,50 €". */
 export function formatMoney(amount: number): string {
-  return conventions.moneyFormat.format(amount);
+  const text = convertToAsciiDigits(conventions.moneyFormat.format(amount));
+  return text.replace(ARABIC_GROUPING_SEPARATOR_PATTERN, ',');
+}
+
+/**
+ * Formats `amount` for a text field: "1200", "1200.50" or "1200,50". It has no grouping separators,
+ * because a decimal keypad cannot type them.
+ */
+export function formatEditableAmount(amount: number): string {
+  if (Number.isInteger(amount)) return String(amount);
+  return amount.toFixed(2).replace('.', conventions.decimalSeparator);
 }

@@ -1,10 +1,7 @@
 import { normalizeDigits } from '../normalizeDigits';
+import { formatEditableAmount } from '../regionalFormats';
 
 const MAX_PRICE = 99_999_999;
-const PRICE_FORMAT = new Intl.NumberFormat('en-GB', {
-  minimumFractionDigits: 2,
-  maximumFractionDigits: 2,
-});
 
 /** A currency symbol, with an optional country prefix as in "US$", or a currency abbreviation. */
 const CURRENCY = String.raw`[a-z]{0,2}[$£¥₠-₿฿円元원]|usd|eur|euros?|gbp|chf|jpy|cad|aud|nzd|inr|sek|nok|dkk|pln|kr\.?|zł|kč|rs\.?`;
@@ -38,19 +35,15 @@ export function parsePrice(text: string): PriceParseResult {
   const ambiguousMatch = AMBIGUOUS_AMOUNT_PATTERN.exec(amount);
   if (ambiguousMatch && !GROUPING_COMMA_PATTERN.test(input)) {
     const [, head, tail] = ambiguousMatch;
-    return {
-      errorMessage: `Is that ${head}${tail} or ${head}.${tail.slice(0, 2)}? Type the one you mean.`,
-    };
+    const decimalAmount = formatEditableAmount(Number(`${head}.${tail.slice(0, 2)}`));
+    return { errorMessage: `Is that ${head}${tail} or ${decimalAmount}? Type the one you mean.` };
   }
 
   const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(amount)).find(Boolean);
-  if (!match || amount === '') return { errorMessage: 'Type a price like 58 or 58.50.' };
+  if (!match || amount === '') {
+    return { errorMessage: `Type a price like 58 or ${formatEditableAmount(58.5)}.` };
+  }
   const [, integerPart, fractionPart = '0'] = match;
   const price = Number(`0${integerPart.replace(/\D/g, '')}.${fractionPart}`);
   return price > MAX_PRICE ? { errorMessage: 'A price can be 99,999,999 at most.' } : { price };
-}
-
-/** Formats 1200.5 as "1,200.50", without a currency. `parsePrice` reads the result back. */
-export function formatAmount(price: number): string {
-  return PRICE_FORMAT.format(price);
 }

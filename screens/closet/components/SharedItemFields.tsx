@@ -2,8 +2,8 @@ import React from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { useUpdateItems } from '../../../hooks/closet/useItemActions';
 import { MAX_BRAND_LENGTH, MAX_SIZE_LENGTH, type Item } from '../../../types/records';
-import { formatAmount, parsePrice } from '../../../utils/closet/prices';
-import { formatMoney } from '../../../utils/regionalFormats';
+import { parsePrice } from '../../../utils/closet/prices';
+import { formatEditableAmount, formatMoney } from '../../../utils/regionalFormats';
 import { GuardedEditRow } from '../../components/GuardedEditRow';
 import { ColorField } from './ColorField';
 import { SeasonAndTagFields } from './SeasonAndTagFields';
@@ -57,7 +57,7 @@ export const SharedItemFields: React.FC<SharedItemFieldsProps> = ({ items }) => 
         />
         <GuardedEditRow
           label={items.length === 1 ? 'Price' : 'Price each'}
-          value={hasPrice ? formatAmount(price) : ''}
+          value={hasPrice ? formatEditableAmount(price) : ''}
           displayValue={hasPrice ? formatMoney(price) : undefined}
           placeholder={price === undefined ? MIXED_LABEL : 'Add what you paid'}
           inputMode="decimal"
