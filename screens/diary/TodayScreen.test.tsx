@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildItem, buildOutfit, buildSnap } from '../../tests/support/app/builders';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
 import { openToday, pressShutter, waitUntilSaved } from '../../tests/support/app/diarySteps';
 import { buildDayOutfit } from '../../tests/support/app/plannerBuilders';
-import { pressControl, renderApp } from '../../tests/support/app/renderApp';
+import { launchApp, pressControl, renderApp } from '../../tests/support/app/renderApp';
 
 const items = [
   buildItem({ id: 'tee' }),
@@ -28,16 +29,31 @@ it('logs the suggestion that is in view with one tap', async () => {
   ]);
 });
 
-it('logs yesterday in four taps from the Closet', async () => {
+it.each([
+  [1, 'Monday 26 April 2027'],
+  [0, 'Sunday 25 April 2027'],
+])('starts the week strip on the region’s firstWeekday %i', async (firstWeekday, expectedDay) => {
+  const device = createTestDevice();
+  device.services.region.settings.firstWeekday = firstWeekday;
+  await launchApp(device);
+
+  await pressControl('Today', 'tab');
+
+  const [firstDay] = await screen.findAllByRole('button', { name: /2027, nothing/ });
+  expect(firstDay).toHaveAccessibleName(`${expectedDay}, nothing logged`);
+});
+
+it('logs yesterday in four taps from the Closet, on the first day of the week', async () => {
+  jest.setSystemTime(new Date(2027, 3, 26, 7));
   const device = await renderApp({ outfits: [buildOutfit()] });
 
   await pressControl('Today', 'tab');
-  await pressControl('Tuesday 27 April 2027, nothing logged');
+  await pressControl('Sunday 25 April 2027, nothing logged');
   await pressControl(/^Gallery day/, 'radio');
   await pressControl('Wore it');
 
   await waitUntilSaved();
-  expect(device.listRecords('dayOutfits')).toMatchObject([{ id: '2027-04-27', status: 'worn' }]);
+  expect(device.listRecords('dayOutfits')).toMatchObject([{ id: '2027-04-25', status: 'worn' }]);
 });
 
 it('keeps the choice when the disk is full', async () => {

@@ -22,7 +22,7 @@ test('planner: Today, the day sheet and the reminder', async ({ page, openApp })
   await getDay(page, 2).click();
   await captureWithText(page, 'Remove', 'day-planned');
   await pressButton(page, 'Close');
-  await getDay(page, -2).click();
+  await getDay(page, -1).click();
   await captureWithText(page, 'You wore this', 'day-worn');
   await pressButton(page, 'Close');
 
