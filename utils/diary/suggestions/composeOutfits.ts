@@ -3,13 +3,14 @@ import type { Silhouette } from '../../../common/sprite/schemas';
 import type { Item } from '../../../types/records';
 import { suitsSeason } from '../../seasons';
 import { createGarmentProfile, type GarmentProfile } from './garmentProfile';
-import { measureClash, SEVERE_CLASH } from './measureClash';
+import { measureClash, measureMisreadingRisk, SEVERE_CLASH } from './measureClash';
 import { getDailyFraction, scoreItem, type SuggestionInput } from './scoreItem';
+import { isUnseasonalHat, scoreSeasonFit } from './scoreSeasonFit';
 
 /** Only this many items of a category are combined, so the time grows linearly with the closet. */
 const SHORTLIST_LENGTH = 20;
 /** The best bases that are completed with shoes and layers before one is chosen. */
-const FINALIST_COUNT = 6;
+const FINALIST_COUNT = 12;
 const REUSE_PENALTIES: Record<Category, number> = {
   top: 5,
   dress: 5,
@@ -19,8 +20,8 @@ const REUSE_PENALTIES: Record<Category, number> = {
   bag: 1,
   accessory: 2,
 };
-/** Prefers a coat to a jacket, and boots to trainers, in winter. */
-const WINTER_WARMTH_BONUS = 3;
+/** Prefers a base that an outer garment goes with, in a season that needs one. */
+const MISSING_OUTER_PENALTY = 2;
 const THIN_OUTERS: Silhouette[] = ['blazer', 'cardigan', 'gilet'];
 /** The share of outfits that get an accessory, if one goes with them. */
 const ACCESSORY_PROBABILITY = 0.5;
@@ -52,9 +53,7 @@ function createShortlists(input: SuggestionInput): Shortlists {
       .map((item) => ({ item, score: scoreItem(item, input) }));
     return findBest(scoredItems, SHORTLIST_LENGTH).map(({ item, score }) => {
       const profile = createGarmentProfile(item);
-      const isWinterWear =
-        isWinter && ['outer', 'shoes'].includes(category) && profile.warmth === 'warm';
-      return { ...profile, score: score + (isWinterWear ? WINTER_WARMTH_BONUS : 0) };
+      return { ...profile, score: score + scoreSeasonFit(profile, input.season) };
     });
   };
   const hasSeasonal = (category: Category): boolean =>
@@ -72,7 +71,9 @@ function createShortlists(input: SuggestionInput): Shortlists {
     shoes: listCandidates('shoes', hasSeasonal('shoes') ? seasonalItems : items),
     outer: isWinter && thickOuters.length > 0 ? thickOuters : outers,
     bag: listCandidates('bag'),
-    accessory: listCandidates('accessory'),
+    accessory: listCandidates('accessory').filter(
+      (accessory) => !isUnseasonalHat(accessory, input.season),
+    ),
   };
 }
 
@@ -81,7 +82,8 @@ function listBases({ top, bottom, dress }: Shortlists): Draft[] {
   const pairs = top.flatMap((upper) =>
     bottom.map((lower) => {
       const maxClash = measureClash(lower, [upper]);
-      const score = (upper.score + lower.score) / 2 - maxClash;
+      const risk = measureMisreadingRisk(lower, [upper]);
+      const score = (upper.score + lower.score) / 2 - maxClash - risk;
       return { garments: [upper, lower], score, maxClash };
     }),
   );
@@ -107,11 +109,13 @@ function addGarment(
   const options = candidates
     .map((garment) => {
       const clash = measureClash(garment, draft.garments);
+      const penalty = clash + measureMisreadingRisk(garment, draft.garments);
       // What goes with the outfit matters more here than what was neglected.
       return {
         garment,
         clash,
-        score: garment.score / 2 - getReusePenalty(garment, usedItems) - clash,
+        penalty,
+        score: garment.score / 2 - getReusePenalty(garment, usedItems) - penalty,
       };
     })
     .filter(({ clash }) => clash < clashLimit);
@@ -119,7 +123,7 @@ function addGarment(
   if (!best) return draft;
   return {
     garments: [...draft.garments, best.garment],
-    score: draft.score - best.clash,
+    score: draft.score - best.penalty,
     maxClash: Math.max(draft.maxClash, best.clash),
   };
 }
@@ -136,7 +140,11 @@ function completeDraft(
   const outerClashLimit = season === 'winter' ? Infinity : 1;
 
   let draft = addGarment(base, shortlists.shoes, usedItems, Infinity);
-  if (!isWarmEnough) draft = addGarment(draft, shortlists.outer, usedItems, outerClashLimit);
+  if (!isWarmEnough) {
+    const layeredDraft = addGarment(draft, shortlists.outer, usedItems, outerClashLimit);
+    const hasOuter = layeredDraft !== draft;
+    draft = hasOuter ? layeredDraft : { ...draft, score: draft.score - MISSING_OUTER_PENALTY };
+  }
   draft = addGarment(draft, shortlists.bag, usedItems, 1);
   const accessories = shortlists.accessory.filter(({ item }) => !usedItems.includes(item));
   return hasAccessory ? addGarment(draft, accessories, usedItems, 1) : draft;

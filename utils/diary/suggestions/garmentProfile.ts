@@ -1,7 +1,7 @@
 import type { ItemColorName } from '../../../common/itemColors';
 import { parseOklch, type Oklch } from '../../../common/scenes/oklch';
-import { supportsPattern } from '../../../common/sprite/appearanceOptions';
-import type { Pattern, Silhouette } from '../../../common/sprite/schemas';
+import { getDefaultLengths, supportsPattern } from '../../../common/sprite/appearanceOptions';
+import type { Pattern, Silhouette, SleeveLength } from '../../../common/sprite/schemas';
 import type { Item } from '../../../types/records';
 import { getPixelLook } from '../../dressUp/pixelLook';
 import { identifyType } from '../../identifyType';
@@ -16,6 +16,8 @@ export interface GarmentProfile {
   /** The main color and those of any pattern except a graphic, without the neutrals. */
   accentColors: Oklch[];
   pattern: 'none' | 'subtle' | 'bold';
+  /** Null for a category without sleeves. */
+  sleeveLength: SleeveLength | null;
   style: 'sporty' | 'casual' | 'smart';
   warmth: 'light' | 'medium' | 'warm';
 }
@@ -31,8 +33,14 @@ const NEUTRAL_COLOR_NAMES: (string | null)[] = [
   'Navy',
   'Olive',
 ] satisfies ItemColorName[];
-/** Blue below this Oklch chroma is denim or chambray, which goes with anything. */
-const MAX_DENIM_CHROMA = 0.075;
+const BLUE_COLOR_NAMES: (string | null)[] = ['Blue', 'Navy'] satisfies ItemColorName[];
+/** The Oklch hues of denim. A blue below them leans to teal, and one above them to violet. */
+const INDIGO_HUE_RANGE = { min: 240, max: 278 };
+/** Below this Oklch chroma, a blue is so grey that its hue does not show. */
+const MIN_VISIBLE_HUE_CHROMA = 0.045;
+/** Plain indigo below this Oklch chroma looks like denim or chambray, which go with anything. */
+const MAX_DENIM_CHROMA = 0.085;
+const DENIM_NAME_PATTERN = /\b(denim|chambray)\b/i;
 /** From this Oklch chroma, a color that is named like a neutral is vivid, as royal blue is. */
 const MIN_VIVID_CHROMA = 0.115;
 /** A color of a pattern below this Oklch chroma is a neutral. */
@@ -83,6 +91,24 @@ function getWarmth(silhouette: Silhouette): GarmentProfile['warmth'] {
   return WARM_SILHOUETTES.includes(silhouette) ? 'warm' : 'medium';
 }
 
+function isTealTinted({ c, h }: Oklch): boolean {
+  return c >= MIN_VISIBLE_HUE_CHROMA && h < INDIGO_HUE_RANGE.min;
+}
+
+function isDenimBlue(item: Item, silhouette: Silhouette, color: Oklch, isPlain: boolean): boolean {
+  if (!BLUE_COLOR_NAMES.includes(item.colour)) return false;
+  if (DENIM_NAME_PATTERN.test(item.name)) return true;
+  const isVioletTinted = color.c >= MIN_VISIBLE_HUE_CHROMA && color.h > INDIGO_HUE_RANGE.max;
+  if (isTealTinted(color) || isVioletTinted) return false;
+  return silhouette === 'jeans' || (isPlain && color.c < MAX_DENIM_CHROMA);
+}
+
+/** The name decides, except that "Navy" also covers petrol, which is no neutral. */
+function isNeutral({ colour }: Item, color: Oklch): boolean {
+  if (colour === null) return color.c < MIN_ACCENT_CHROMA;
+  return NEUTRAL_COLOR_NAMES.includes(colour) && !(colour === 'Navy' && isTealTinted(color));
+}
+
 export function createGarmentProfile(item: Item): GarmentProfile {
   const { appearance, hiddenPattern } = getPixelLook(item);
   const silhouette = identifyType(item) ?? appearance.silhouette;
@@ -91,13 +117,8 @@ export function createGarmentProfile(item: Item): GarmentProfile {
     ? (appearance.pattern ?? hiddenPattern)
     : undefined;
   const mainColor = parseOklch(appearance.baseColor);
-  const isDenim =
-    item.colour === 'Blue' &&
-    (silhouette === 'jeans' || (!pattern && mainColor.c < MAX_DENIM_CHROMA));
-  const isColorful =
-    item.colour === null
-      ? mainColor.c >= MIN_ACCENT_CHROMA
-      : !isDenim && !NEUTRAL_COLOR_NAMES.includes(item.colour);
+  const isDenim = isDenimBlue(item, silhouette, mainColor, !pattern);
+  const isColorful = !isDenim && !isNeutral(item, mainColor);
   const patternColors = pattern && pattern.kind !== 'graphic' ? pattern.colors.map(parseOklch) : [];
 
   return {
@@ -110,6 +131,7 @@ export function createGarmentProfile(item: Item): GarmentProfile {
       ...patternColors.filter(({ c }) => c >= MIN_ACCENT_CHROMA),
     ],
     pattern: getPatternStrength(pattern),
+    sleeveLength: appearance.sleeveLength ?? getDefaultLengths(silhouette).sleeveLength ?? null,
     style: getStyle(silhouette),
     warmth: getWarmth(silhouette),
   };

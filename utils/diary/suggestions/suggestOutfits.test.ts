@@ -2,9 +2,12 @@ import type { Category } from '../../../common/category';
 import { ITEM_COLORS, type ItemColorName } from '../../../common/itemColors';
 import type { Pattern, Silhouette } from '../../../common/sprite/schemas';
 import { buildItem, buildOutfit } from '../../../tests/support/app/builders';
-import type { Item } from '../../../types/records';
+import type { Item, Season } from '../../../types/records';
+import { listDates } from '../../calendarDates';
 import { countWears } from '../../closet/wearStatistics';
 import { describeNeglect } from './describeSuggestion';
+import { createGarmentProfile } from './garmentProfile';
+import { measureMisreadingRisk } from './measureClash';
 import type { SuggestionInput } from './scoreItem';
 import { suggestOutfits } from './suggestOutfits';
 
@@ -147,6 +150,60 @@ it('keeps smart pieces off trousers in a vivid color', () => {
   expect(listNames([whiteTee, trousers, trainers, ...smartPieces], { season: 'spring' })).toEqual([
     ['White tee', 'Green wideTrousers', 'White sneaker'],
   ]);
+});
+
+it('prefers one loud piece to a pattern with a color', () => {
+  const stripedKnit = buildGarment('top', 'White', 'knit', STRIPES);
+  const redTrousers = buildGarment('bottom', 'Red', 'wideTrousers');
+  const wearIndex = buildWearIndex({ 'Blue jeans': '2027-01-06' });
+
+  expect(listNames([stripedKnit, redTrousers, jeans], { wearIndex })[0]).toContain('Blue jeans');
+});
+
+describe('on every day of a week', () => {
+  const dates = listDates('2027-01-11', '2027-01-17');
+
+  function listLastNames(items: Item[], season: Season) {
+    return new Set(dates.flatMap((date) => listNames(items, { date, season })[0].slice(-1)));
+  }
+
+  it('leads with a coat in winter rather than a jacket, which may be a misread cardigan', () => {
+    const jacket = buildGarment('outer', 'Grey', 'jacket');
+
+    expect(listLastNames([greyKnit, jeans, jacket, coat], 'winter')).toEqual(new Set(['Tan coat']));
+  });
+
+  it('keeps a gilet off a tee', () => {
+    const gilet = buildGarment('outer', 'Black', 'gilet');
+
+    expect(listLastNames([whiteTee, jeans, gilet], 'spring')).toEqual(new Set(['Blue jeans']));
+  });
+
+  it('offers no cap in autumn', () => {
+    const cap = buildGarment('accessory', 'Grey', 'cap');
+
+    expect(listLastNames([greyKnit, jeans, cap], 'autumn')).toEqual(new Set(['Blue jeans']));
+  });
+
+  it('offers a cap in a season that its owner chose', () => {
+    const cap: Item = { ...buildGarment('accessory', 'Grey', 'cap'), seasons: ['autumn'] };
+
+    expect(listLastNames([greyKnit, jeans, cap], 'autumn')).toContain('Grey cap');
+  });
+});
+
+it.each([
+  ['jeans', jeans, 0],
+  ['black trousers', buildGarment('bottom', 'Black', 'slimTrousers'), 0],
+  [
+    'a mid-tone jacket, which may have a missed print',
+    buildGarment('outer', 'Brown', 'jacket'),
+    0.7,
+  ],
+])('rates the risk of stripes with %s', (_description, partner, expectedRisk) => {
+  const stripedKnit = createGarmentProfile(buildGarment('top', 'White', 'knit', STRIPES));
+
+  expect(measureMisreadingRisk(createGarmentProfile(partner), [stripedKnit])).toBe(expectedRisk);
 });
 
 it('leads with a neglected item, and says since when', () => {
