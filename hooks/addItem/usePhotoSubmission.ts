@@ -8,7 +8,6 @@ import {
 } from '../../stores/addItem/unsentPhotos';
 import type { Photo } from '../../types/media';
 import { useAiGate } from '../aiJobs/useAiGate';
-import { useAccount } from '../useAccount';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession } from '../useSession';
@@ -33,13 +32,13 @@ interface PhotoSubmission {
 export function usePhotoSubmission({ allowLeave, onStored }: SubmissionCallbacks): PhotoSubmission {
   const session = useSession();
   const navigation = useAppNavigation();
-  const { totalTokens } = useAccount();
   const checkAiAction = useAiGate();
 
   const sendToAi = async (photoCount: number): Promise<void> => {
-    // A batch starts with tokens for one photo. Without them, the gate quotes all the photos.
-    const tokenCost = TOKENS_PER_IMAGE * (totalTokens < TOKENS_PER_IMAGE ? photoCount : 1);
-    if (!(await checkAiAction('cutout', { tokenCost, heldTokens: 0 }))) return;
+    // A batch is quoted for all its photos, but starts with tokens for one.
+    const tokenCost = TOKENS_PER_IMAGE * photoCount;
+    const cost = { tokenCost, heldTokens: 0, minBalance: TOKENS_PER_IMAGE };
+    if (!(await checkAiAction('cutout', cost))) return;
     const photos = await readUnsentPhotos(session);
     const isSinglePhoto = photos.length === 1;
     await (isSinglePhoto ? sendUnsentPhoto(session, photos[0]) : queueUnsentPhotos(session));

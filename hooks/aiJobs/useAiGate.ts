@@ -1,8 +1,11 @@
+import { hasActivePlan } from '../../common/account';
 import type { AiJobKind } from '../../common/aiJobs';
 import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { createAccountStore, giveAiConsent } from '../../stores/accountStore';
 import { createAiGateStore, showAiPrompt, type AiPrompt } from '../../stores/aiJobs/aiGateStore';
+import { startTrial } from '../../stores/billing/startTrial';
 import { findAiBlocker } from '../../utils/aiJobs/findAiBlocker';
+import { canStartTrial } from '../../utils/billing/planTexts';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useSession, useSessionState } from '../useSession';
@@ -11,37 +14,41 @@ interface AiActionCost {
   tokenCost: number;
   /** Tokens of `tokenCost` that the server already holds for the action. */
   heldTokens: number;
+  /** The balance with which the action can start, if it needs less than it will cost in all. */
+  minBalance?: number;
 }
 
 type CheckAiAction = (kind: AiJobKind, cost?: AiActionCost) => Promise<boolean>;
 
+const SINGLE_IMAGE_COST: AiActionCost = { tokenCost: TOKENS_PER_IMAGE, heldTokens: 0 };
+
 /**
  * Returns the check that precedes every AI action: offline, plan, balance, consent. It explains the
- * first blocker to the user, and resolves to true when there is none or the user agrees to AI.
+ * first blocker to the user, and resolves to true when there is none, or when the user removes each
+ * by starting the free week or agreeing to AI.
  */
 export function useAiGate(): CheckAiAction {
   const session = useSession();
   const navigation = useAppNavigation();
 
-  return async (
-    kind,
-    { tokenCost, heldTokens } = { tokenCost: TOKENS_PER_IMAGE, heldTokens: 0 },
-  ) => {
+  const checkAiAction: CheckAiAction = async (kind, cost = SINGLE_IMAGE_COST) => {
+    const { tokenCost, heldTokens, minBalance = tokenCost - heldTokens } = cost;
     const { account } = session.getStore(createAccountStore).getState();
     if (!account) return false;
-    const blocker = findAiBlocker({
-      kind,
-      tokenCost: tokenCost - heldTokens,
-      account,
-      isOnline: session.services.connectivity.isOnline(),
-      nowMs: Date.now(),
-    });
+    const nowMs = Date.now();
+    const isOnline = session.services.connectivity.isOnline();
+    const blocker = findAiBlocker({ kind, tokenCost: minBalance, account, isOnline, nowMs });
     if (blocker === 'plan') {
       navigation.navigate('Plan', { reason: 'avatar' });
       return false;
     }
+    if (blocker === 'balance' && canStartTrial(account, hasActivePlan(account, nowMs))) {
+      const hasStarted = await showAiPrompt(session, { blocker: 'trial', tokenCost, heldTokens });
+      return hasStarted && checkAiAction(kind, cost);
+    }
     return blocker ? showAiPrompt(session, { blocker, tokenCost, heldTokens }) : true;
   };
+  return checkAiAction;
 }
 
 interface AiPromptControls {
@@ -49,6 +56,7 @@ interface AiPromptControls {
   isOpen: boolean;
   dismiss: () => void;
   agreeToAi: AsyncAction<[recipientName: string | null]>;
+  acceptTrial: AsyncAction<[]>;
 }
 
 /** The state of the gate's sheets. */
@@ -59,9 +67,14 @@ export function useAiPrompt(): AiPromptControls {
     await giveAiConsent(session, recipientName);
     closePrompt?.(true);
   }, 'inline');
+  const acceptTrial = useAsyncAction(async () => {
+    await startTrial(session);
+    closePrompt?.(true);
+  }, 'inline');
   const dismiss = (): void => {
+    acceptTrial.clearError();
     agreeToAi.clearError();
     closePrompt?.(false);
   };
-  return { prompt, isOpen: closePrompt !== null, dismiss, agreeToAi };
+  return { prompt, isOpen: closePrompt !== null, dismiss, agreeToAi, acceptTrial };
 }

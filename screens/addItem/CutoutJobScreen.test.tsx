@@ -78,7 +78,7 @@ it('retains the edited candidates during a visit to the Plan screen', async () =
   await enterText('Name', 'Sunday skirt');
   await pressControl('Done');
   await pressControl('Keep 2 items, 20 tokens');
-  await screen.findByRole('heading', { name: 'You need 10 more tokens' });
+  await screen.findByRole('heading', { name: 'Your first week is free' });
 
   await pressControl('See plans and packs');
   await screen.findByRole('button', { name: 'Start my free week' });

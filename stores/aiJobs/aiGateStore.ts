@@ -3,7 +3,8 @@ import type { AiBlocker } from '../../utils/aiJobs/findAiBlocker';
 import type { UserSession } from '../UserSession';
 
 export interface AiPrompt {
-  blocker: Exclude<AiBlocker, 'plan'>;
+  /** 'trial' is a low balance of an account that can still start its free week. */
+  blocker: Exclude<AiBlocker, 'plan'> | 'trial';
   tokenCost: number;
   /** Tokens of `tokenCost` that the server already holds for the action. */
   heldTokens: number;
@@ -12,22 +13,22 @@ export interface AiPrompt {
 interface AiGateState {
   /** The latest prompt. It stays set while its sheet closes. */
   prompt: AiPrompt | null;
-  /** Set while the prompt is open. `isAllowed` is true only after the user agreed to AI. */
-  closePrompt: ((isAllowed: boolean) => void) | null;
+  /** Set while the prompt is open. `isResolved` is true after the user removed the blocker. */
+  closePrompt: ((isResolved: boolean) => void) | null;
 }
 
 export function createAiGateStore(): StoreApi<AiGateState> {
   return createStore<AiGateState>(() => ({ prompt: null, closePrompt: null }));
 }
 
-/** Opens the sheet for `prompt` and resolves to whether the action may go on. */
+/** Opens the sheet for `prompt` and resolves to whether the user removed its blocker. */
 export function showAiPrompt(session: UserSession, prompt: AiPrompt): Promise<boolean> {
   const store = session.getStore(createAiGateStore);
   store.getState().closePrompt?.(false);
   return new Promise((resolve) => {
-    const closePrompt = (isAllowed: boolean): void => {
+    const closePrompt = (isResolved: boolean): void => {
       store.setState({ closePrompt: null });
-      resolve(isAllowed);
+      resolve(isResolved);
     };
     store.setState({ prompt, closePrompt });
   });

@@ -17,7 +17,7 @@ test('check 3: a low balance blocks Generate and offers the Plan screen', async 
 
   await pressButton(page, 'Generate, 10 tokens');
 
-  await expect(page.getByRole('heading', { name: 'You need 5 more tokens' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your first week is free' })).toBeVisible();
   await pressButton(page, 'See plans and packs');
   await expect(getButton(page, 'Start my free week')).toBeVisible();
   expect(await server.readBalance(user.uid)).toBe(5);

@@ -174,8 +174,16 @@ for (const [name, listKeysBehavior, expectedRole] of [
   });
 }
 
+test('AI gate: the free week', async ({ page, openApp }) => {
+  await openApp({ planTier: 'none' });
+  await openDressUp(page);
+  await pressButton(page, 'Generate, 10 tokens');
+  await waitForHeading(page, 'Your first week is free');
+  await captureScreen(page, 'ai-free-week');
+});
+
 test('AI gate: too few tokens', async ({ page, openApp }) => {
-  await openApp({ planTier: 'none', permanentTokens: 5 });
+  await openApp({ planTier: 'none', permanentTokens: 5, trialUsed: true });
   await openDressUp(page);
   await pressButton(page, 'Generate, 10 tokens');
   await waitForHeading(page, 'You need 5 more tokens');

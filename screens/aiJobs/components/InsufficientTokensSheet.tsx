@@ -18,9 +18,7 @@ interface InsufficientTokensSheetProps {
   onClose: () => void;
 }
 
-function getMessage(isTrialAvailable: boolean, isStorefrontOpen: boolean): string {
-  if (isTrialAvailable)
-    return 'Your free week comes with 100 tokens. We’ll keep everything right here.';
+function getMessage(isStorefrontOpen: boolean): string {
   return isStorefrontOpen
     ? 'Top up, and we’ll keep everything right here.'
     : 'The store isn’t available, but inviting a friend earns tokens. We’ll keep everything right here.';
@@ -34,11 +32,9 @@ export const InsufficientTokensSheet: React.FC<InsufficientTokensSheetProps> = (
   onClose,
 }) => {
   const styles = useThemedStyles(createStyles);
-  const { account, totalTokens } = useAccount();
+  const { totalTokens } = useAccount();
   const availableTokens = totalTokens + heldTokens;
   const missingTokens = Math.max(0, tokenCost - availableTokens);
-  const isTrialAvailable = !account.trialUsed && account.planTier === 'none';
-
   const isStorefrontOpen = useIsStorefrontOpen();
 
   const renderAmount = (label: string, tokenCount: number): React.ReactNode => (
@@ -53,7 +49,7 @@ export const InsufficientTokensSheet: React.FC<InsufficientTokensSheetProps> = (
       isVisible={isVisible}
       artwork={<Illustration name="state-insufficient-tokens" scale={2} />}
       title={`You need ${formatCount(missingTokens, 'more token')}`}
-      message={getMessage(isTrialAvailable, isStorefrontOpen)}
+      message={getMessage(isStorefrontOpen)}
       confirmLabel={isStorefrontOpen ? 'See plans and packs' : 'Get free tokens'}
       cancelLabel="Not now"
       onConfirm={onSeePlans}
