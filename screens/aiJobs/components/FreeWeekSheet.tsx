@@ -18,8 +18,8 @@ interface FreeWeekSheetProps {
 function describeCost(tokenCost: number): string {
   const cost = formatTokenCount(tokenCost);
   return tokenCost < TRIAL_TOKEN_COUNT
-    ? `This uses ${cost} of them, and your pixel avatar takes ${TOKENS_PER_IMAGE}.`
-    : `This needs about ${cost}, so it could use them all. Save ${TOKENS_PER_IMAGE} if you’d like a pixel avatar.`;
+    ? `This uses ${cost} of them. Save ${TOKENS_PER_IMAGE} for your pixel avatar.`
+    : `This needs about ${cost}, so it could use them all. Save ${TOKENS_PER_IMAGE} for your pixel avatar.`;
 }
 
 /** Takes the place of the low balance's sheet while the account can start its free week. */

@@ -20,8 +20,8 @@ const REUSE_PENALTIES: Record<Category, number> = {
   bag: 1,
   accessory: 2,
 };
-/** Prefers a base that an outer garment goes with, in a season that needs one. */
-const MISSING_OUTER_PENALTY = 2;
+/** Outside summer, for short sleeves with which no outer garment goes. */
+const BARE_ARMS_PENALTY = 2;
 const THIN_OUTERS: Silhouette[] = ['blazer', 'cardigan', 'gilet'];
 /** The share of outfits that get an accessory, if one goes with them. */
 const ACCESSORY_PROBABILITY = 0.5;
@@ -135,15 +135,16 @@ function completeDraft(
   { season, date }: SuggestionInput,
 ): Draft {
   const [upper] = base.garments;
-  const isWarmEnough = season === 'summer' || (season !== 'winter' && upper.warmth === 'warm');
+  const isWarmTop = upper.warmth === 'warm' || upper.silhouette === 'hoodie';
+  const isWarmEnough = season === 'summer' || (season !== 'winter' && isWarmTop);
   const hasAccessory = getDailyFraction(`accessory/${upper.item.id}`, date) < ACCESSORY_PROBABILITY;
   const outerClashLimit = season === 'winter' ? Infinity : 1;
 
   let draft = addGarment(base, shortlists.shoes, usedItems, Infinity);
-  if (!isWarmEnough) {
-    const layeredDraft = addGarment(draft, shortlists.outer, usedItems, outerClashLimit);
-    const hasOuter = layeredDraft !== draft;
-    draft = hasOuter ? layeredDraft : { ...draft, score: draft.score - MISSING_OUTER_PENALTY };
+  if (!isWarmEnough) draft = addGarment(draft, shortlists.outer, usedItems, outerClashLimit);
+  const hasOuter = draft.garments.some(({ item }) => item.category === 'outer');
+  if (!isWarmEnough && !hasOuter && upper.sleeveLength !== 'long') {
+    draft = { ...draft, score: draft.score - BARE_ARMS_PENALTY };
   }
   draft = addGarment(draft, shortlists.bag, usedItems, 1);
   const accessories = shortlists.accessory.filter(({ item }) => !usedItems.includes(item));

@@ -173,6 +173,14 @@ describe('on every day of a week', () => {
     expect(listLastNames([greyKnit, jeans, jacket, coat], 'winter')).toEqual(new Set(['Tan coat']));
   });
 
+  it('leads with long sleeves in spring when there is no outer garment', () => {
+    const items = [whiteTee, buildGarment('top', 'White', 'shirt'), jeans];
+
+    const topNames = dates.map((date) => listNames(items, { date, season: 'spring' })[0][0]);
+
+    expect(new Set(topNames)).toEqual(new Set(['White shirt']));
+  });
+
   it('keeps a gilet off a tee', () => {
     const gilet = buildGarment('outer', 'Black', 'gilet');
 
