@@ -4,6 +4,7 @@ import { TOKENS_PER_IMAGE } from '../../common/tokens';
 import { createAccountStore, giveAiConsent } from '../../stores/accountStore';
 import { createAiGateStore, showAiPrompt, type AiPrompt } from '../../stores/aiJobs/aiGateStore';
 import { startTrial } from '../../stores/billing/startTrial';
+import type { UserSession } from '../../stores/UserSession';
 import { findAiBlocker } from '../../utils/aiJobs/findAiBlocker';
 import { canStartTrial } from '../../utils/billing/planTexts';
 import { useAppNavigation } from '../useAppNavigation';
@@ -22,6 +23,29 @@ type CheckAiAction = (kind: AiJobKind, cost?: AiActionCost) => Promise<boolean>;
 
 const SINGLE_IMAGE_COST: AiActionCost = { tokenCost: TOKENS_PER_IMAGE, heldTokens: 0 };
 
+async function checkAiAction(
+  session: UserSession,
+  kind: AiJobKind,
+  cost: AiActionCost,
+  openPlans: () => void,
+): Promise<boolean> {
+  const { tokenCost, heldTokens, minBalance = tokenCost - heldTokens } = cost;
+  const { account } = session.getStore(createAccountStore).getState();
+  if (!account) return false;
+  const nowMs = Date.now();
+  const isOnline = session.services.connectivity.isOnline();
+  const blocker = findAiBlocker({ kind, tokenCost: minBalance, account, isOnline, nowMs });
+  if (blocker === 'plan') {
+    openPlans();
+    return false;
+  }
+  if (blocker === 'balance' && canStartTrial(account, hasActivePlan(account, nowMs))) {
+    const hasStarted = await showAiPrompt(session, { blocker: 'trial', tokenCost, heldTokens });
+    return hasStarted && checkAiAction(session, kind, cost, openPlans);
+  }
+  return blocker ? showAiPrompt(session, { blocker, tokenCost, heldTokens }) : true;
+}
+
 /**
  * Returns the check that precedes every AI action: offline, plan, balance, consent. It explains the
  * first blocker to the user, and resolves to true when there is none, or when the user removes each
@@ -31,24 +55,8 @@ export function useAiGate(): CheckAiAction {
   const session = useSession();
   const navigation = useAppNavigation();
 
-  const checkAiAction: CheckAiAction = async (kind, cost = SINGLE_IMAGE_COST) => {
-    const { tokenCost, heldTokens, minBalance = tokenCost - heldTokens } = cost;
-    const { account } = session.getStore(createAccountStore).getState();
-    if (!account) return false;
-    const nowMs = Date.now();
-    const isOnline = session.services.connectivity.isOnline();
-    const blocker = findAiBlocker({ kind, tokenCost: minBalance, account, isOnline, nowMs });
-    if (blocker === 'plan') {
-      navigation.navigate('Plan', { reason: 'avatar' });
-      return false;
-    }
-    if (blocker === 'balance' && canStartTrial(account, hasActivePlan(account, nowMs))) {
-      const hasStarted = await showAiPrompt(session, { blocker: 'trial', tokenCost, heldTokens });
-      return hasStarted && checkAiAction(kind, cost);
-    }
-    return blocker ? showAiPrompt(session, { blocker, tokenCost, heldTokens }) : true;
-  };
-  return checkAiAction;
+  const openPlans = (): void => navigation.navigate('Plan', { reason: 'avatar' });
+  return (kind, cost = SINGLE_IMAGE_COST) => checkAiAction(session, kind, cost, openPlans);
 }
 
 interface AiPromptControls {
