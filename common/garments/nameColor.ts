@@ -11,6 +11,12 @@ function getNeutralChromaLimit(lightness: number, hue: number): number {
   return isNavy ? 0.025 : 0.031;
 }
 
+/** Dull dark violet passes for navy, and pale violet blue for lilac. */
+function getBlueHueLimit(lightness: number, chroma: number): number {
+  if (lightness > 0.64) return 280;
+  return lightness < 0.42 && chroma < 0.06 ? 298 : 288;
+}
+
 function nameNeutral(lightness: number): ItemColorName {
   if (lightness < 0.43) return 'Black';
   return lightness < 0.88 ? 'Grey' : 'White';
@@ -28,7 +34,7 @@ function nameEarthTone(lightness: number, chroma: number, hue: number): ItemColo
   if (hue > 88 && lightness < 0.62) return 'Olive';
   if (hue < 50 && lightness > 0.7) return 'Pink';
   if (lightness < 0.59) return 'Brown';
-  if (lightness > 0.88) return 'Cream';
+  if (lightness > (chroma < 0.04 ? 0.83 : 0.88)) return 'Cream';
   return chroma > 0.07 && lightness < 0.78 ? 'Tan' : 'Beige';
 }
 
@@ -43,14 +49,14 @@ export function nameColor(hexColor: string): ItemColorName {
   if (hue < 35) return nameRed(lightness, chroma);
   if (hue < 105) return nameEarthTone(lightness, chroma, hue);
   if (hue < 132) {
-    if (lightness < 0.68) return 'Olive';
+    if (lightness < 0.68 && chroma < 0.135) return 'Olive';
     return hue < 116 ? (chroma > 0.06 ? 'Yellow' : 'Cream') : 'Green';
   }
   if (hue < 180) return 'Green';
   if (hue < 222) return 'Teal';
-  if (hue < (lightness < 0.42 && chroma < 0.06 ? 298 : 288))
+  if (hue < getBlueHueLimit(lightness, chroma))
     return lightness < 0.42 && chroma < 0.13 ? 'Navy' : 'Blue';
   if (hue < 335) return lightness < 0.64 ? 'Purple' : 'Lilac';
-  if (chroma < 0.05 && lightness < 0.6) return 'Purple';
+  if (chroma < (hue < 345 ? 0.07 : 0.05) && lightness < 0.6) return 'Purple';
   return lightness < 0.5 ? 'Burgundy' : 'Pink';
 }

@@ -18,6 +18,10 @@ describe('nameColor', () => {
     ['#f6d9de', 'Pink'],
     ['#c9a227', 'Yellow'],
     ['#c4c6c9', 'Grey'],
+    ['#799c1e', 'Green'],
+    ['#a3a6d4', 'Lilac'],
+    ['#704760', 'Purple'],
+    ['#dbd2bb', 'Cream'],
     ['#000000', 'Black'],
   ])('names %s, which is far from its swatch, %s', (hexColor, name) => {
     expect(nameColor(hexColor)).toBe(name);

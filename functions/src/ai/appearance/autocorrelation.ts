@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import { getMean } from '../image/statistics';
+import { THRESHOLDS } from './thresholds';
 
 /** Fabric detail: three channels per pixel, with a local mean of zero. */
 export interface DetailField {
@@ -23,8 +24,6 @@ export interface AxisRepeat {
 const PIXEL_STRIDE = 5;
 const MAX_PERIOD = 35;
 const CONTINUITY_LAGS = [4, 7, 9, 12];
-/** Garments are seldom photographed exactly upright. */
-const AXIS_SLOPES = [-0.16, -0.08, 0, 0.08, 0.16];
 
 export function computeAutocorrelation(field: DetailField, lagX: number, lagY: number): number {
   const { width, height, values, mask } = field;
@@ -54,15 +53,24 @@ export function measureAxisRepeat(field: DetailField, axis: 'x' | 'y'): AxisRepe
       ? computeAutocorrelation(field, lag, Math.round(lag * slope))
       : computeAutocorrelation(field, Math.round(lag * slope), lag);
   const continuity = Math.max(
-    ...AXIS_SLOPES.map((slope) => getMean(CONTINUITY_LAGS.map((lag) => correlateAt(lag, slope)))),
+    ...THRESHOLDS.texture.axisSlopes.map((slope) =>
+      getMean(CONTINUITY_LAGS.map((lag) => correlateAt(lag, slope))),
+    ),
   );
   const correlations = range(MAX_PERIOD + 1).map((lag) => correlateAt(lag, 0));
+  const { minPeakCorrelation, minPeakProminence, maxPeakDeficit } = THRESHOLDS.texture;
   for (let lag = 2; lag < MAX_PERIOD; lag++) {
     const correlation = correlations[lag];
     const prominence = correlation - Math.min(...correlations.slice(0, lag));
-    // The edges of wide bands give lower peaks before the true period.
-    const minCorrelation = Math.max(0.08, Math.max(...correlations.slice(lag)) - 0.25);
-    if (correlation > minCorrelation && prominence > 0.2 && correlation >= correlations[lag + 1]) {
+    const minCorrelation = Math.max(
+      minPeakCorrelation,
+      Math.max(...correlations.slice(lag)) - maxPeakDeficit,
+    );
+    if (
+      correlation > minCorrelation &&
+      prominence > minPeakProminence &&
+      correlation >= correlations[lag + 1]
+    ) {
       return { continuity, period: lag, prominence };
     }
   }

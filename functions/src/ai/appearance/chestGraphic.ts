@@ -14,20 +14,21 @@ import { getMean, getQuantile } from '../image/statistics';
 import { clusterColors, findNearestIndex, getCoreColor, mergeClusters } from './colorClusters';
 import type { PanelCells } from './fabricPanel';
 import type { GarmentSample, SamplePixel } from './garmentSample';
+import { THRESHOLDS } from './thresholds';
 
 const MAX_GRAPHIC_COLOR_COUNT = 9;
-const MAX_ENLARGEMENT = 1.5;
 /** Panel columns and rows that the arms and the collar hide. */
 const SIDE_MARGIN = 2;
 const COLLAR_ROW_COUNT = 4;
-/** The share of the torso's height in which a label or the lining shows. */
-const NECKLINE_DEPTH = 0.14;
-const MIN_CELL_COVERAGE = 0.3;
-const MIN_OPAQUE_COVERAGE = 0.6;
 
 /** Returns the eight-connected regions whose colour is not `base` under other illumination. */
-export function findContrastingRegions(sample: GarmentSample, base: Oklab): SamplePixel[][] {
-  const getDistance = ({ color }: SamplePixel): number => getShadingDistance(base, color);
+export function findContrastingRegions(
+  sample: GarmentSample,
+  base: Oklab,
+  sensitivity = 1,
+): SamplePixel[][] {
+  const getDistance = ({ color }: SamplePixel): number =>
+    sensitivity * getShadingDistance(base, color);
   const unvisited = new Set(sample.fabricPixels.filter((pixel) => getDistance(pixel) > 1));
   const regions: SamplePixel[][] = [];
   for (const seed of unvisited) {
@@ -43,29 +44,39 @@ export function findContrastingRegions(sample: GarmentSample, base: Oklab): Samp
     }
     regions.push(region);
   }
-  // Hysteresis: a region needs some pixels well beyond the threshold.
+  const { minPixelCount, quantile, minShadingDistance } = THRESHOLDS.graphic.region;
   return regions.filter(
-    (region) => region.length > 2 && getQuantile(region.map(getDistance), 0.8) > 1.35,
+    (region) =>
+      region.length >= minPixelCount &&
+      getQuantile(region.map(getDistance), quantile) > minShadingDistance,
   );
 }
 
 function isOnChest(region: SamplePixel[], torso: Rectangle): boolean {
-  const outlineFraction = getMean(region.map(({ edgeDistance }) => Number(edgeDistance < 5)));
+  const { chest, outlineWidth } = THRESHOLDS.graphic;
+  const outlineFraction = getMean(
+    region.map(({ edgeDistance }) => Number(edgeDistance < outlineWidth)),
+  );
   const centerX = (getMean(region.map(({ x }) => x)) - torso.left) / torso.width;
   const centerY = (getMean(region.map(({ y }) => y)) - torso.top) / torso.height;
   return (
-    outlineFraction < 0.04 && centerY > 0.19 && centerY < 0.82 && Math.abs(centerX - 0.5) < 0.42
+    outlineFraction < chest.maxOutlineFraction &&
+    centerY > chest.top &&
+    centerY < chest.bottom &&
+    Math.abs(centerX - 0.5) < chest.halfWidth
   );
 }
 
 /** Tall thin regions are zips, cords or gaps beside a sleeve; thin dark ones are folds. */
 function isConstructionDetail(region: SamplePixel[], base: Oklab, torso: Rectangle): boolean {
+  const { zip, fold } = THRESHOLDS.graphic;
   const { width, height } = getBounds(region);
-  if (height > torso.height * 0.12 && height > width * 3) return true;
+  if (height > torso.height * zip.minHeight && height > width * zip.minAspectRatio) return true;
   const thickness = region.length / Math.max(width, height);
   const meanColor = getMeanColor(region.map(({ color }) => color));
-  const isShadow = meanColor[0] < base[0] && getShadingDistance(base, meanColor) < 1.5;
-  return thickness < 3.5 && Math.max(width, height) > 7 && isShadow;
+  const isShadow =
+    meanColor[0] < base[0] && getShadingDistance(base, meanColor) < fold.maxShadingDistance;
+  return thickness < fold.maxThickness && Math.max(width, height) > fold.minLength && isShadow;
 }
 
 export function selectGraphicPixels(
@@ -76,33 +87,30 @@ export function selectGraphicPixels(
   const pixels = regions
     .filter((region) => isOnChest(region, torso) && !isConstructionDetail(region, base, torso))
     .flat();
-  // A tall, narrow or scattered set is a zip, buttons or drawstrings.
-  const { width, height } = getBounds(pixels, 0.05);
-  return width > height * 0.25 && pixels.length > width * height * 0.07 ? pixels : [];
+  const { outlierFraction, minAspectRatio, minDensity } = THRESHOLDS.graphic.spread;
+  const { width, height } = getBounds(pixels, outlierFraction);
+  return width > height * minAspectRatio && pixels.length > width * height * minDensity
+    ? pixels
+    : [];
 }
 
 /** Like `selectGraphicPixels`, for a garment that is known to carry a graphic anywhere on `torso`. */
-export function selectPrintedPixels(
-  regions: SamplePixel[][],
-  base: Oklab,
-  torso: Rectangle,
-): SamplePixel[] {
+export function selectPrintedPixels(regions: SamplePixel[][], torso: Rectangle): SamplePixel[] {
+  const { necklineDepth, outlineWidth, minInsideFraction } = THRESHOLDS.graphic;
   const isOnTorso = ({ x, y }: SamplePixel): boolean =>
-    x >= torso.left &&
-    x < torso.left + torso.width &&
-    y > torso.top + torso.height * NECKLINE_DEPTH;
-  const isInside = (pixel: SamplePixel): boolean => isOnTorso(pixel) && pixel.edgeDistance > 5;
+    x >= torso.left && x < torso.left + torso.width && y > torso.top + torso.height * necklineDepth;
+  const isInside = (pixel: SamplePixel): boolean =>
+    isOnTorso(pixel) && pixel.edgeDistance > outlineWidth;
   return regions
-    .filter((region) => getMean(region.map((pixel) => Number(isInside(pixel)))) > 0.6)
-    .filter((region) => !isConstructionDetail(region, base, torso))
+    .filter((region) => getMean(region.map((pixel) => Number(isInside(pixel)))) > minInsideFraction)
     .flat()
     .filter(isOnTorso);
 }
 
 /** Moves and enlarges a graphic only as far as it must to be legible between collar and arms. */
 function getPanelWindow(bounds: Rectangle, torso: Rectangle, panelSize: Size): Rectangle {
-  // A band across the garment runs under the arms.
-  if (bounds.width > torso.width * 0.9) return torso;
+  const { minBandWidth, maxEnlargement } = THRESHOLDS.graphicPanel;
+  if (bounds.width > torso.width * minBandWidth) return torso;
   const visible = {
     left: SIDE_MARGIN,
     top: COLLAR_ROW_COUNT,
@@ -110,7 +118,7 @@ function getPanelWindow(bounds: Rectangle, torso: Rectangle, panelSize: Size): R
     height: panelSize.height - COLLAR_ROW_COUNT - 1,
   };
   const scale = Math.min(
-    (MAX_ENLARGEMENT * panelSize.width) / torso.width,
+    (maxEnlargement * panelSize.width) / torso.width,
     visible.width / bounds.width,
     visible.height / bounds.height,
   );
@@ -134,16 +142,21 @@ function getPanelWindow(bounds: Rectangle, torso: Rectangle, panelSize: Size): R
 
 /** Returns the colour of each cell, or null for plain fabric. Partly covered cells blend. */
 function shadeCells(cells: PanelCells, base: Oklab): (Oklab | null)[][] {
-  // Thin strokes never fill a cell, so coverage is relative to the fuller cells.
+  const { fullCellQuantile, minCellCoverage, minOpaqueCoverage, inkRanks } =
+    THRESHOLDS.graphicPanel;
   const pixelCounts = cells.flat().map(({ length }) => length);
-  const fullCount = getQuantile(pixelCounts.filter(Boolean), 0.8);
+  const fullCount = getQuantile(pixelCounts.filter(Boolean), fullCellQuantile);
   return cells.map((row) =>
     row.map((cell) => {
       const coverage = cell.length / fullCount;
-      if (coverage < MIN_CELL_COVERAGE) return null;
+      if (coverage < minCellCoverage) return null;
       const colors = cell.map(({ color }) => color);
-      const inkColor = getRankedMeanColor(colors, (color) => getColorDistance(color, base), 0.3, 1);
-      return coverage < MIN_OPAQUE_COVERAGE ? getMeanColor([base, inkColor]) : inkColor;
+      const inkColor = getRankedMeanColor(
+        colors,
+        (color) => getColorDistance(color, base),
+        ...inkRanks,
+      );
+      return coverage < minOpaqueCoverage ? getMeanColor([base, inkColor]) : inkColor;
     }),
   );
 }
@@ -155,13 +168,14 @@ export function describeGraphic(
   torso: Rectangle,
   panelSize: Size,
 ): Pattern {
-  const window = getPanelWindow(getBounds(pixels, 0.01), torso, panelSize);
+  const { outlierFraction, hueWeight, minColorDistance } = THRESHOLDS.graphicPanel;
+  const window = getPanelWindow(getBounds(pixels, outlierFraction), torso, panelSize);
   const cells = splitIntoCells(pixels, window, panelSize.width, panelSize.height);
   const cellColors = shadeCells(cells, base);
   const inkColors = cellColors.flat().filter((color) => color !== null);
   const palette = mergeClusters(
-    clusterColors(inkColors, MAX_GRAPHIC_COLOR_COUNT, 3),
-    (first, second) => getColorDistance(first, second, 3) < 0.07,
+    clusterColors(inkColors, MAX_GRAPHIC_COLOR_COUNT, hueWeight),
+    (first, second) => getColorDistance(first, second, hueWeight) < minColorDistance,
   ).map((cluster) => getCoreColor(cluster, base));
   const getDigit = (color: Oklab | null): number =>
     color ? findNearestIndex(palette, color) + 1 : 0;

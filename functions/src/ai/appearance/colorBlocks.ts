@@ -5,20 +5,17 @@ import { findMajorityIndex, getLitColor, type ColorCluster } from './colorCluste
 import type { Fabric } from './fabric';
 import { stretchIntoCells } from './fabricPanel';
 import type { SamplePixel } from './garmentSample';
-
-const MIN_BLOCK_FRACTION = 0.16;
-const MIN_SLEEVE_FRACTION = 0.08;
+import { THRESHOLDS } from './thresholds';
 
 /** Returns the base fabric color and at most two others that are large and distinct enough to be panels. */
 export function selectPanelColors(
   [base, ...others]: ColorCluster[],
   isWorn: boolean,
 ): ColorCluster[] {
-  // A worn cut-out has deeper shadows and may include parts of adjacent garments.
-  const [minFraction, minDistance] = isWorn ? [0.2, 2.8] : [0.1, 1.6];
+  const { minFraction, minShadingDistance } = THRESHOLDS.blocks[isWorn ? 'worn' : 'flat'];
   const panels = others.filter(
     ({ fraction, center }) =>
-      fraction > minFraction && getShadingDistance(base.center, center) > minDistance,
+      fraction > minFraction && getShadingDistance(base.center, center) > minShadingDistance,
   );
   return [base, ...panels.slice(0, 2)];
 }
@@ -34,7 +31,8 @@ export function findSleeveColor(
   const sleevePixels = pixels.filter(({ x }) => x < torso.left || x > torso.left + torso.width);
   const centers = clusters.map(({ center }) => center);
   const sleeveIndex = findMajorityIndex(centers, sleevePixels);
-  const hasOwnColor = sleeveIndex > 0 && sleevePixels.length > pixels.length * MIN_SLEEVE_FRACTION;
+  const hasOwnColor =
+    sleeveIndex > 0 && sleevePixels.length > pixels.length * THRESHOLDS.blocks.minSleeveFraction;
   return hasOwnColor ? formatBlockColor(clusters[sleeveIndex]) : undefined;
 }
 
@@ -50,7 +48,7 @@ export function describeColorBlocks(
   const digits = stretchIntoCells(pixels, torso, panelSize).map((row) =>
     row.map((cell) => findMajorityIndex(centers, cell)),
   );
-  const hasBlocks = getMean(digits.flat().map(Math.sign)) >= MIN_BLOCK_FRACTION;
+  const hasBlocks = getMean(digits.flat().map(Math.sign)) >= THRESHOLDS.blocks.minPanelFraction;
   const panel = digits.map((row) => row.join(''));
   return {
     baseColor,

@@ -7,6 +7,7 @@ import {
   getRankedMeanColor,
   type Oklab,
 } from '../image/oklab';
+import { THRESHOLDS } from './thresholds';
 
 export interface ColorCluster {
   members: Oklab[];
@@ -70,14 +71,19 @@ export function mergeClusters(
 
 /** Fabric is measured where it is lit, but below the sheen of dark and the glare of bright cloth. */
 export function getLitColor({ members, center }: ColorCluster): Oklab {
-  const isMidTone = center[0] > 0.4 && center[0] < 0.8;
-  const [startFraction, endFraction] = isMidTone ? [0.55, 0.92] : [0.35, 0.75];
-  return getRankedMeanColor(members, ([lightness]) => lightness, startFraction, endFraction);
+  const { litRanks, midToneLitRanks, midToneLightness } = THRESHOLDS.color;
+  const isMidTone = center[0] > midToneLightness.min && center[0] < midToneLightness.max;
+  const ranks = isMidTone ? midToneLitRanks : litRanks;
+  return getRankedMeanColor(members, ([lightness]) => lightness, ...ranks);
 }
 
 /** The colour of thin shapes, whose blurred edges lie closer to `background` than their cores. */
 export function getCoreColor({ members }: ColorCluster, background: Oklab): Oklab {
-  return getRankedMeanColor(members, (color) => getColorDistance(color, background), 0.4, 0.97);
+  return getRankedMeanColor(
+    members,
+    (color) => getColorDistance(color, background),
+    ...THRESHOLDS.color.coreRanks,
+  );
 }
 
 export const findNearestIndex = (palette: Oklab[], color: Oklab): number =>

@@ -1,5 +1,6 @@
 import { getQuantile } from '../image/statistics';
 import type { GarmentSample, SamplePixel } from './garmentSample';
+import { THRESHOLDS } from './thresholds';
 
 /** Medians over the tiles of a garment, so that a pattern may bend with the fabric. */
 export interface EdgeOrientation {
@@ -47,6 +48,6 @@ export function measureEdgeOrientation(
   return {
     parallelism: getTileQuantile('parallelism'),
     verticality: getTileQuantile('verticality'),
-    crossContrast: getTileQuantile('crossContrast', 0.25),
+    crossContrast: getTileQuantile('crossContrast', THRESHOLDS.texture.crossContrastQuantile),
   };
 }

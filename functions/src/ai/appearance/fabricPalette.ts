@@ -8,14 +8,9 @@ import {
 } from '../image/oklab';
 import { getQuantile } from '../image/statistics';
 import { clusterColors, getCoreColor, mergeClusters, type ColorCluster } from './colorClusters';
+import { THRESHOLDS } from './thresholds';
 
 const MAX_PALETTE_SIZE = 6;
-/** Keeps small areas of different hues from averaging to grey. */
-const HUE_WEIGHT = 4;
-const MIN_EXTRA_COLOR_FRACTION = 0.015;
-const MIN_MOTIF_COLOR_DISTANCE = 0.1;
-/** Single pixels of a motif alternate with the ground, which mutes them. */
-const MOTIF_CHROMA_GAIN = 1.25;
 
 /** A cluster on the line between two others is the blur at their edges, not a fabric colour. */
 function isBlend(cluster: ColorCluster, clusters: ColorCluster[]): boolean {
@@ -24,18 +19,21 @@ function isBlend(cluster: ColorCluster, clusters: ColorCluster[]): boolean {
     others.some(
       (second) =>
         getColorDistance(first, cluster.center) + getColorDistance(cluster.center, second) <
-        1.06 * getColorDistance(first, second),
+        THRESHOLDS.palette.maxBlendDetour * getColorDistance(first, second),
     ),
   );
 }
 
 /** Returns up to three colours that cover most of the fabric, the most frequent first. */
 export function findMainColors(colors: Oklab[], contrast: number): Oklab[] {
+  const { mainClusterCount, maxMergeDistance, maxMergeContrastRatio, maxMergeChromaDistance } =
+    THRESHOLDS.palette;
   const merged = mergeClusters(
-    clusterColors(colors, 5),
+    clusterColors(colors, mainClusterCount),
     (first, second) =>
-      getColorDistance(first, second) < Math.min(0.16, contrast * 0.9) &&
-      Math.hypot(first[1] - second[1], first[2] - second[2]) < 0.03,
+      getColorDistance(first, second) <
+        Math.min(maxMergeDistance, contrast * maxMergeContrastRatio) &&
+      Math.hypot(first[1] - second[1], first[2] - second[2]) < maxMergeChromaDistance,
   );
   const clusters = merged.length > 1 ? merged : clusterColors(colors, 2);
   const meanColor = getMeanColor(colors);
@@ -53,9 +51,10 @@ function getBlendDistance(color: Oklab, palette: Oklab[]): number {
 
 /** Returns `mainColors`, followed by the rarer colours of `colors` that differ most from them. */
 export function extendPalette(mainColors: Oklab[], colors: Oklab[]): Oklab[] {
+  const { extraClusterCount, minExtraColorFraction, hueWeight } = THRESHOLDS.palette;
   const meanColor = getMeanColor(colors);
-  const candidates = clusterColors(colors, 12, HUE_WEIGHT)
-    .filter(({ fraction }) => fraction > MIN_EXTRA_COLOR_FRACTION)
+  const candidates = clusterColors(colors, extraClusterCount, hueWeight)
+    .filter(({ fraction }) => fraction > minExtraColorFraction)
     .map((cluster) => getCoreColor(cluster, meanColor));
   const palette = [...mainColors];
   while (palette.length < MAX_PALETTE_SIZE) {
@@ -74,26 +73,36 @@ export interface PrintPalette {
 
 /** Separates the motifs of a print from its `ground`, which includes the ground's shadows. */
 export function findPrintPalette(colors: Oklab[], ground: Oklab): PrintPalette {
+  const { faintMotifQuantile, strongestMotifQuantile, minMotifColorDistance, motifChromaGain } =
+    THRESHOLDS.print;
+  const { hueWeight } = THRESHOLDS.palette;
   const getDistance = (color: Oklab): number => getShadingDistance(ground, color);
   // A tone-on-tone print differs from its ground by less than a shadow does.
   const distances = colors.map(getDistance);
-  const faintDistance = Math.max(getQuantile(distances, 0.8), getQuantile(distances, 0.99) / 2);
+  const faintDistance = Math.max(
+    getQuantile(distances, faintMotifQuantile),
+    getQuantile(distances, strongestMotifQuantile) / 2,
+  );
   const minDistance = Math.min(1, faintDistance);
   const isMotif = (color: Oklab): boolean => getDistance(color) >= minDistance;
   const clusters = mergeClusters(
-    clusterColors(colors.filter(isMotif), MAX_PALETTE_SIZE + 1, HUE_WEIGHT),
-    (first, second) => getColorDistance(first, second, HUE_WEIGHT) < MIN_MOTIF_COLOR_DISTANCE,
+    clusterColors(colors.filter(isMotif), MAX_PALETTE_SIZE + 1, hueWeight),
+    (first, second) => getColorDistance(first, second, hueWeight) < minMotifColorDistance,
   );
   const motifColors = clusters.map(({ members }): Oklab => {
-    const [lightness, a, b] = getRankedMeanColor(members, getDistance, 0.4, 0.97);
-    return [lightness, a * MOTIF_CHROMA_GAIN, b * MOTIF_CHROMA_GAIN];
+    const [lightness, a, b] = getRankedMeanColor(
+      members,
+      getDistance,
+      ...THRESHOLDS.color.coreRanks,
+    );
+    return [lightness, a * motifChromaGain, b * motifChromaGain];
   });
   const centers = clusters.map(({ center }) => center);
   return {
     palette: [ground, ...motifColors],
     classifyColor: (color) =>
       isMotif(color)
-        ? 1 + minIndex(centers, (center) => getColorDistance(center, color, HUE_WEIGHT))
+        ? 1 + minIndex(centers, (center) => getColorDistance(center, color, hueWeight))
         : 0,
   };
 }

@@ -22,8 +22,6 @@ export interface AppearanceRequest {
   typeLabel?: string;
   /** Present when the garment was cut out of a photo of its wearer. */
   worn?: WornMeasurements;
-  /** OKLab lightness of the brightest parts of the photo that `image` was cut from. */
-  highlightLightness?: number;
 }
 
 /** Reads how a garment is drawn on the avatar. The silhouette always belongs to `category`. */
@@ -33,7 +31,6 @@ export async function measureAppearance({
   traits,
   typeLabel,
   worn,
-  highlightLightness,
 }: AppearanceRequest): Promise<GarmentAppearance> {
   const sample = await createGarmentSample(image);
   if (!sample) {
@@ -50,9 +47,8 @@ export async function measureAppearance({
     isWorn: worn !== undefined,
     patternKind: traits?.pattern,
   });
-  const appearance = { ...shape, ...restoreWhite(fabric, highlightLightness) };
-  // Plain fabric that the shade head calls grey stays grey, however light it is.
-  if (traits?.shade === 'grey' && hasPlainGround(traits)) appearance.baseColor = fabric.baseColor;
+  const isLikelyGrey = traits?.shade === 'grey' && hasPlainGround(traits);
+  const appearance = { ...shape, ...restoreWhite(fabric, isLikelyGrey) };
   if (
     worn &&
     shape.silhouette === 'slimTrousers' &&

@@ -15,9 +15,10 @@ import type { Fabric } from './fabric';
 import { getPanelSize } from './fabricPanel';
 import type { GarmentSample, SamplePixel } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
-import { classifyRepeat, type RepeatKind } from './repeatKind';
+import { classifyRepeat, hasHorizontalStripes, type RepeatKind } from './repeatKind';
 import { describeRepeat } from './repeatPattern';
 import { measureTexture, type TextureMetrics } from './textureMetrics';
+import { THRESHOLDS } from './thresholds';
 import { findTorso } from './torso';
 
 export interface FabricContext extends GarmentShape {
@@ -34,19 +35,13 @@ interface FabricSource {
   panelSize: Size;
 }
 
-const MIN_ACCENT_FRACTION = 0.07;
-/** Width of the fabric along the outline, as a fraction of the torso's width. */
-const MARGIN_WIDTH = 0.13;
-/** A large graphic covers this share inside the margin, and this multiple of its share of it. */
-const MIN_LARGE_GRAPHIC_COVERAGE = 0.25;
-const MIN_COVERAGE_RATIO = 3;
-
 /** Returns the colours of `pixels`, largest first, each including its shadows and highlights. */
 function findFabricClusters(pixels: SamplePixel[]): ColorCluster[] {
+  const { clusterCount, maxShadingDistance } = THRESHOLDS.color;
   const colors = pixels.map(({ color }) => color);
   return mergeClusters(
-    clusterColors(colors, 6),
-    (larger, smaller) => getShadingDistance(larger, smaller) < 1.1,
+    clusterColors(colors, clusterCount),
+    (larger, smaller) => getShadingDistance(larger, smaller) < maxShadingDistance,
   );
 }
 
@@ -57,15 +52,14 @@ function describeSmallItem([base, accent]: ColorCluster[], silhouette: Silhouett
   const baseColor = formatClusterColor(base);
   // A trainer's second colour is mostly its lining, so it keeps the default white sole.
   if (silhouette === 'sneaker') return { baseColor };
-  const hasAccent = accent !== undefined && accent.fraction > MIN_ACCENT_FRACTION;
+  const hasAccent = accent !== undefined && accent.fraction > THRESHOLDS.color.minAccentFraction;
   return { baseColor, accentColor: hasAccent ? formatClusterColor(accent) : baseColor };
 }
 
-/** The share of the garment that a graphic must cover. Fastenings and pockets are smaller. */
 function getMinGraphicFraction({ category, silhouette, isWorn }: FabricContext): number {
-  if (category === 'outer') return Infinity;
-  if (isWorn) return 0.08;
-  return category === 'dress' || silhouette === 'shirt' ? 0.05 : 0.003;
+  const { flatTop, worn } = THRESHOLDS.graphic.minFraction;
+  if (category === 'top' && silhouette !== 'shirt' && !isWorn) return flatTop;
+  return category !== 'outer' && isWorn ? worn : Infinity;
 }
 
 /** Describes a small graphic, or blocks of different fabrics, on a garment for the upper body. */
@@ -79,12 +73,14 @@ function describePlacedPattern(
   const regions = findContrastingRegions(sample, base);
   const graphicPixels = selectGraphicPixels(regions, base, torso);
   const blockClusters = selectPanelColors(clusters, context.isWorn);
-  if (blockClusters.length > 1 && graphicPixels.length < regions.flat().length * 0.5) {
+  if (
+    blockClusters.length > 1 &&
+    graphicPixels.length < regions.flat().length * THRESHOLDS.blocks.maxGraphicFraction
+  ) {
     return describeColorBlocks(pixels, blockClusters, torso, panelSize);
   }
   const baseColor = formatClusterColor(clusters[0]);
-  const minFraction = context.patternKind === 'solid' ? Infinity : getMinGraphicFraction(context);
-  return graphicPixels.length > pixels.length * minFraction
+  return graphicPixels.length > pixels.length * getMinGraphicFraction(context)
     ? { baseColor, pattern: describeGraphic(graphicPixels, base, torso, panelSize) }
     : { baseColor };
 }
@@ -97,8 +93,9 @@ function describeLargeGraphic(
   { sample, torso, panelSize }: FabricSource,
   isCertain: boolean,
 ): Fabric | null {
+  const { marginWidth, minLargeCoverage, minCoverageRatio, faint } = THRESHOLDS.graphic;
   const isMargin = ({ edgeDistance }: SamplePixel): boolean =>
-    edgeDistance < torso.width * MARGIN_WIDTH;
+    edgeDistance < torso.width * marginWidth;
   const marginPixels = sample.fabricPixels.filter(isMargin);
   if (marginPixels.length === 0) return null;
   const clusters = findFabricClusters(marginPixels);
@@ -108,9 +105,12 @@ function describeLargeGraphic(
   const innerCount = pixels.filter((pixel) => !isMargin(pixel)).length;
   const marginCoverage = (pixels.length - innerCount) / marginPixels.length;
   const innerCoverage = innerCount / (sample.fabricPixels.length - marginPixels.length);
-  const isLarge =
-    innerCoverage > Math.max(MIN_LARGE_GRAPHIC_COVERAGE, MIN_COVERAGE_RATIO * marginCoverage);
-  const graphicPixels = selectPrintedPixels(regions, ground.center, torso);
+  const isLarge = innerCoverage > Math.max(minLargeCoverage, minCoverageRatio * marginCoverage);
+  const boldPixels = selectPrintedPixels(regions, torso);
+  const isFaint = isCertain && boldPixels.length < sample.fabricPixels.length * faint.maxFraction;
+  const graphicPixels = isFaint
+    ? selectPrintedPixels(findContrastingRegions(sample, ground.center, faint.sensitivity), torso)
+    : boldPixels;
   if (!(isCertain || isLarge) || graphicPixels.length === 0) return null;
   return {
     baseColor: formatClusterColor(ground),
@@ -119,14 +119,18 @@ function describeLargeGraphic(
   };
 }
 
-function selectRepeatKind(texture: TextureMetrics, context: FabricContext): RepeatKind | null {
-  const { silhouette, isWorn, patternKind } = context;
+function selectRepeatKind(
+  texture: TextureMetrics,
+  { patternKind }: FabricContext,
+): RepeatKind | null {
+  if (!patternKind) return classifyRepeat(texture);
+  if (patternKind === 'graphic') return null;
+  if (hasHorizontalStripes(texture)) return 'horizontalStripes';
   if (patternKind === 'stripes') {
+    if (texture.contrast < THRESHOLDS.repeat.minStripeContrast) return null;
     return texture.verticality > 0 ? 'verticalStripes' : 'horizontalStripes';
   }
-  if (patternKind) return patternKind === 'checks' || patternKind === 'print' ? patternKind : null;
-  const canBePleated = silhouette === 'skirt' || silhouette === 'dress';
-  return classifyRepeat(texture, { canBePleated, isWorn });
+  return patternKind === 'solid' ? null : patternKind;
 }
 
 export function measureFabric(sample: GarmentSample, context: FabricContext): Fabric {

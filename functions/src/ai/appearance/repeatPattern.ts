@@ -1,4 +1,4 @@
-import { greatest, range } from 'd3-array';
+import { greatest, range, sort } from 'd3-array';
 import { clampValue } from '../../../../common/sprite/interpolation';
 import type { Pattern } from '../../../../common/sprite/schemas';
 import type { Rectangle, Size } from '../image/geometry';
@@ -8,6 +8,7 @@ import {
   getColorDistance,
   getMeanColor,
   getRankedMeanColor,
+  getShadingDistance,
   type Oklab,
 } from '../image/oklab';
 import { getMean } from '../image/statistics';
@@ -18,6 +19,7 @@ import { quantizeCells, stretchIntoCells } from './fabricPanel';
 import type { SamplePixel } from './garmentSample';
 import type { RepeatKind } from './repeatKind';
 import type { TextureMetrics } from './textureMetrics';
+import { THRESHOLDS } from './thresholds';
 
 export interface RepeatSource {
   pixels: SamplePixel[];
@@ -35,10 +37,6 @@ interface Repeat extends RepeatSource {
   coverage: number;
 }
 
-/** Stripes with a longer period, in sprite pixels, are copied instead of tiled. */
-const MAX_TILED_PERIOD = 6;
-const DEFAULT_CHECK_PERIOD = 5;
-
 function createFabric(palette: Oklab[], layout: Omit<Pattern, 'colors'>): Fabric {
   const [baseColor, ...colors] = palette.map(formatFabricColor);
   return { baseColor, pattern: { ...layout, colors } };
@@ -55,31 +53,51 @@ function convertToSpritePixels({ torso, panelSize }: Repeat, length: number): nu
 /** Wide or irregular stripes, read row by row from a strip too narrow for a tilt to blur them. */
 function describeBands({ pixels, colors, torso, panelSize, mainColors }: Repeat): Fabric {
   const palette = extendPalette(mainColors, colors);
-  const strip = { ...torso, left: torso.left + torso.width * 0.28, width: torso.width * 0.17 };
+  const { left, width } = THRESHOLDS.stripes.strip;
+  const strip = { ...torso, left: torso.left + torso.width * left, width: torso.width * width };
   const cells = stretchIntoCells(pixels, strip, { ...panelSize, width: 1 });
   const panel = quantizeCells(cells, palette.length, (color) => findNearestIndex(palette, color));
   return createFabric(palette, { kind: 'stripes', panel });
 }
 
+/** Returns the ground, the stripe that differs most from it, and a third colour that is no shadow. */
+function selectStripeColors(colors: Oklab[], mainColors: Oklab[]): Oklab[] {
+  const [ground, second, third] = mainColors;
+  const thirdCount = colors.filter((color) => findNearestIndex(mainColors, color) === 2).length;
+  const isStripe =
+    thirdCount > colors.length * THRESHOLDS.stripes.minThirdColorFraction &&
+    [ground, second].every((color) => getShadingDistance(color, third) > 1);
+  if (!isStripe) return [ground, second];
+  return [ground, ...sort([second, third], (color) => -getColorDistance(color, ground))];
+}
+
 function describeStripes(repeat: Repeat, isHorizontal: boolean): Fabric {
   const { texture, colors, mainColors, coverage } = repeat;
+  const limits = THRESHOLDS.stripes;
   const { period, prominence } = isHorizontal ? texture.vertical : texture.horizontal;
   const spritePeriod = convertToSpritePixels(repeat, period);
-  const isFine = texture.coarseness < 0.3 && spritePeriod < 2.5;
-  const isRegular = isFine || (prominence > 0.45 && spritePeriod <= MAX_TILED_PERIOD);
-  const isMulticolored = mainColors.length > 2 && coverage > 0.4 && spritePeriod > 2.5;
+  const isFine =
+    texture.coarseness < limits.maxFineCoarseness && spritePeriod < limits.maxFinePeriod;
+  const isRegular =
+    isFine || (prominence > limits.minRegularProminence && spritePeriod <= limits.maxTiledPeriod);
+  const isMulticolored =
+    mainColors.length > 2 &&
+    coverage > limits.minMulticolorCoverage &&
+    spritePeriod > limits.maxFinePeriod;
   if (isHorizontal && (!isRegular || isMulticolored)) return describeBands(repeat);
 
   // Stripes of equal width need an even period.
   const length =
-    coverage < 0.38
-      ? clampValue(Math.round(spritePeriod * 1.3), 3, MAX_TILED_PERIOD)
-      : clampValue(Math.ceil(spritePeriod / 1.8) * 2, 2, MAX_TILED_PERIOD);
+    coverage < limits.maxThinCoverage
+      ? clampValue(Math.round(spritePeriod * limits.periodGain.thin), 3, limits.maxTiledPeriod)
+      : clampValue(
+          Math.ceil((spritePeriod * limits.periodGain.even) / 2) * 2,
+          2,
+          limits.maxTiledPeriod,
+        );
   const stripeWidth = clampValue(Math.round(length * coverage), 1, length - 1);
   // Further colours take turns with the first stripe.
-  const [ground] = mainColors;
-  const stripeColor = greatest(mainColors, (color) => getColorDistance(color, ground)) ?? ground;
-  const palette = extendPalette([ground, stripeColor], colors).slice(0, 3);
+  const palette = selectStripeColors(colors, mainColors);
   const sequence = range(1, palette.length)
     .map((digit) => String(digit).repeat(stripeWidth).padStart(length, '0'))
     .join('');
@@ -89,14 +107,16 @@ function describeStripes(repeat: Repeat, isHorizontal: boolean): Fabric {
 
 /** A check has three levels of lightness: the ground, one band, and two crossing bands. */
 function findCheckLevels(colors: Oklab[]): Oklab[] {
+  const { minDarkGroundRatio, bandChromaRanks } = THRESHOLDS.checks;
   const levels = clusterColors(colors, 3).sort(
     (first, second) => second.center[0] - first.center[0],
   );
-  if (levels[levels.length - 1].fraction > levels[0].fraction * 1.6) levels.reverse();
+  if (levels[levels.length - 1].fraction > levels[0].fraction * minDarkGroundRatio)
+    levels.reverse();
   const meanColor = getMeanColor(colors);
   return levels.map((level, index) =>
     index === 1
-      ? getRankedMeanColor(level.members, getChroma, 0.4, 1)
+      ? getRankedMeanColor(level.members, getChroma, ...bandChromaRanks)
       : getCoreColor(level, meanColor),
   );
 }
@@ -104,6 +124,7 @@ function findCheckLevels(colors: Oklab[]): Oklab[] {
 /** Weaves a tile of the measured period. Further colours become thin lines, as in a tartan. */
 function describeChecks(repeat: Repeat): Fabric {
   const { colors, texture, coverage } = repeat;
+  const { period: limits, periodGain, bandWidthGain } = THRESHOLDS.checks;
   const levels = findCheckLevels(colors);
   const palette = extendPalette(levels, colors).slice(0, levels.length + 2);
   const lineDigits = range(levels.length, palette.length);
@@ -111,10 +132,11 @@ function describeChecks(repeat: Repeat): Fabric {
     [texture.horizontal, texture.vertical],
     (axis) => axis.prominence,
   )?.period;
-  const spritePeriod = period ? convertToSpritePixels(repeat, period) : DEFAULT_CHECK_PERIOD;
-  const length = clampValue(Math.round(spritePeriod * 1.4), lineDigits.length > 0 ? 5 : 2, 8);
+  const spritePeriod = period ? convertToSpritePixels(repeat, period) : limits.fallback;
+  const minLength = lineDigits.length > 0 ? limits.minWithLines : limits.min;
+  const length = clampValue(Math.round(spritePeriod * periodGain), minLength, limits.max);
   // Bands along both axes together cover `coverage` of the area.
-  const bandWidth = Math.max(1, Math.round(length * (1 - Math.sqrt(1 - coverage)) * 1.2));
+  const bandWidth = Math.max(1, Math.round(length * (1 - Math.sqrt(1 - coverage)) * bandWidthGain));
   const lineIndex = Math.floor((bandWidth + length) / 2);
   const getDigit = (x: number, y: number): number => {
     const bandCount = Number(x < bandWidth) + Number(y < bandWidth);
@@ -131,12 +153,14 @@ function describeChecks(repeat: Repeat): Fabric {
 
 /** Dots are one colour on a lattice that covers the garment. Sampling would scatter them. */
 function hasDots({ pixels, texture, torso, mainColors, coverage }: Repeat): boolean {
+  const { minProminence, maxParallelism, maxCoverage, minBandCoverageRatio } =
+    THRESHOLDS.print.dots;
   const prominence = Math.max(texture.horizontal.prominence, texture.vertical.prominence);
-  const isLattice = prominence > 0.45 && texture.parallelism < 0.3;
-  if (mainColors.length > 2 || coverage > 0.35 || !isLattice) return false;
+  const isLattice = prominence > minProminence && texture.parallelism < maxParallelism;
+  if (mainColors.length > 2 || coverage > maxCoverage || !isLattice) return false;
   return stretchIntoCells(pixels, torso, { width: 1, height: 3 }).every(([band]) => {
     const bandColors = band.map(({ color }) => color);
-    return measureCoverage(bandColors, mainColors) > coverage / 3;
+    return measureCoverage(bandColors, mainColors) > coverage * minBandCoverageRatio;
   });
 }
 

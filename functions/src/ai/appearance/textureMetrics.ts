@@ -9,6 +9,7 @@ import {
 } from './autocorrelation';
 import { measureEdgeOrientation, type EdgeOrientation } from './edgeOrientation';
 import type { GarmentSample, SamplePixel } from './garmentSample';
+import { THRESHOLDS } from './thresholds';
 
 export interface TextureMetrics extends EdgeOrientation {
   /** Edge contrast that most of the garment reaches. Local folds and graphics do not raise it. */
@@ -77,11 +78,11 @@ function getChromaResidual([lightness, a, b]: Oklab, mean: Oklab): number {
   return Math.sqrt(Math.min(shadeResidual, sheenResidual));
 }
 
-/** A high quantile within each tile finds its edges; a low one over tiles needs them everywhere. */
 function measureTiles(tiles: SamplePixel[][], getValue: (pixel: SamplePixel) => number): number {
   if (tiles.length < MIN_TILE_COUNT) return 0;
-  const tileValues = tiles.map((tile) => getQuantile(tile.map(getValue), 0.9));
-  return getQuantile(tileValues, 0.3);
+  const { pixelQuantile, tileQuantile } = THRESHOLDS.texture;
+  const tileValues = tiles.map((tile) => getQuantile(tile.map(getValue), pixelQuantile));
+  return getQuantile(tileValues, tileQuantile);
 }
 
 export function measureTexture(sample: GarmentSample): TextureMetrics {

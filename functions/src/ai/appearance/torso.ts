@@ -3,6 +3,7 @@ import type { Rectangle } from '../image/geometry';
 import type { Point } from '../image/points';
 import { getQuantile } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
+import { THRESHOLDS } from './thresholds';
 import { createWidthProfile } from './widthProfile';
 
 /**
@@ -10,17 +11,18 @@ import { createWidthProfile } from './widthProfile';
  * rows in the lower half, which sleeves seldom reach.
  */
 export function findTorso({ pixels, height }: GarmentSample): Rectangle {
-  const lowerPixels = pixels.filter(({ y }) => y >= (height - 1) * 0.55);
+  const { sleeveEnd, torsoSideQuantile } = THRESHOLDS.outline;
+  const lowerPixels = pixels.filter(({ y }) => y >= (height - 1) * sleeveEnd);
   const rows = groups(lowerPixels.length > 0 ? lowerPixels : pixels, ({ y }) => y);
   const getColumns = (getEnd: (row: Point[]) => Point): number[] =>
     rows.map(([, row]) => getEnd(row).x);
   const left = getQuantile(
     getColumns((row) => row[0]),
-    0.65,
+    1 - torsoSideQuantile,
   );
   const right = getQuantile(
     getColumns((row) => row[row.length - 1]),
-    0.35,
+    torsoSideQuantile,
   );
   const top = createWidthProfile(pixels).narrowTopHeight;
   return { left, top, width: Math.max(1, right - left + 1), height: height - top };

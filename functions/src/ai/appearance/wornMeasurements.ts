@@ -3,6 +3,7 @@ import { getBounds, type Point } from '../image/points';
 import { classifyValue, getQuantile } from '../image/statistics';
 import { PARSER_LABELS } from '../models/modelClasses';
 import type { ParserType } from '../models/parserTypes';
+import { THRESHOLDS } from './thresholds';
 
 export type Neckline = 'high' | 'round' | 'vNeck';
 
@@ -36,12 +37,8 @@ export interface WornMeasurements {
 }
 
 const MAX_GRID_SIZE = 256;
-/** Typical height of standing adults, in multiples of the distance from crown to chin. */
-const BODY_HEIGHT_IN_HEADS = 7.4;
-const NECKLINE_HALF_WIDTH = 0.07;
-const CHIN_POSITION = 1 / BODY_HEIGHT_IN_HEADS;
-/** Skin below it does not indicate the sleeve length, because it can be hands on the hips. */
-const ELBOW_POSITION = 0.37;
+const LIMITS = THRESHOLDS.wearer;
+const CHIN_POSITION = 1 / LIMITS.heightInHeads;
 
 /** Returns the points of each class on a grid of at most `MAX_GRID_SIZE`, in row-major order. */
 function collectClassPoints({ width, height, labels }: PersonParsing): Point[][] {
@@ -68,27 +65,28 @@ function estimateBodyRows(
   face: Point[],
   shoes: Point[],
 ): { crownY: number; bodyHeight: number } {
-  const { top, height } = getBounds(person, 0.001);
-  const hasFace = face.length > person.length * 0.003;
-  const hasFeet = shoes.length > person.length * 0.005;
+  const { top, height } = getBounds(person, LIMITS.outlierFraction.person);
+  const hasFace = face.length > person.length * LIMITS.minShare.face;
+  const hasFeet = shoes.length > person.length * LIMITS.minShare.shoes;
   if (hasFace) {
-    const headHeight = getRowQuantile(face, 0.97) - top;
-    const bodyHeight = hasFeet ? height : Math.max(height, headHeight * BODY_HEIGHT_IN_HEADS);
+    const headHeight = getRowQuantile(face, 1 - LIMITS.outlierFraction.chin) - top;
+    const bodyHeight = hasFeet ? height : Math.max(height, headHeight * LIMITS.heightInHeads);
     return { crownY: top, bodyHeight };
   }
   // Without a head, the photo is taken to start at the chin and, without feet, to end at the thigh.
-  const bodyHeight = height / ((hasFeet ? 1 : 0.65) - CHIN_POSITION);
+  const bodyHeight = height / ((hasFeet ? 1 : LIMITS.thighPosition) - CHIN_POSITION);
   return { crownY: top - bodyHeight * CHIN_POSITION, bodyHeight };
 }
 
 /** Both areas are of visible skin, as fractions of the square of the wearer's height. */
 function classifySleeves(shoulderSkinArea: number, upperArmSkinArea: number): SleeveLength {
-  if (upperArmSkinArea > 0.0055 && shoulderSkinArea > 0.0003) return 'none';
+  const { long, elbow, short } = LIMITS.maxUpperArmSkinArea;
+  if (upperArmSkinArea > short && shoulderSkinArea > LIMITS.shoulder.minSkinArea) return 'none';
   return classifyValue(
     upperArmSkinArea,
     [
-      ['long', 0.0018],
-      ['elbow', 0.0035],
+      ['long', long],
+      ['elbow', elbow],
     ],
     'short',
   );
@@ -97,20 +95,22 @@ function classifySleeves(shoulderSkinArea: number, upperArmSkinArea: number): Sl
 /** Reads the skin below `face`: none under a roll neck, and a deep, narrowing patch in a V. */
 function classifyNeckline(face: Point[], skin: Point[], bodyHeight: number): Neckline {
   if (face.length === 0) return 'round';
-  const { left, top, width, height } = getBounds(face, 0.02);
+  const { left, top, width, height } = getBounds(face, LIMITS.outlierFraction.face);
   const getSkinWidth = (start: number, end: number): number =>
     skin.filter(({ x, y }) => {
       const depth = (y - top - height) / bodyHeight;
       return (
-        Math.abs(x - left - width / 2) < NECKLINE_HALF_WIDTH * bodyHeight &&
+        Math.abs(x - left - width / 2) < LIMITS.neckline.halfWidth * bodyHeight &&
         depth >= start &&
         depth < end
       );
     }).length /
     ((end - start) * bodyHeight ** 2);
-  if (getSkinWidth(0, 0.04) < 0.008) return 'high';
-  const [upperWidth, lowerWidth] = [getSkinWidth(0.03, 0.06), getSkinWidth(0.07, 0.1)];
-  return lowerWidth > 0.012 && lowerWidth < upperWidth * 0.6 ? 'vNeck' : 'round';
+  const { neckDepths, upperDepths, lowerDepths, minNeckSkinWidth, minVSkinWidth, maxVWidthRatio } =
+    LIMITS.neckline;
+  if (getSkinWidth(...neckDepths) < minNeckSkinWidth) return 'high';
+  const [upperWidth, lowerWidth] = [getSkinWidth(...upperDepths), getSkinWidth(...lowerDepths)];
+  return lowerWidth > minVSkinWidth && lowerWidth < upperWidth * maxVWidthRatio ? 'vNeck' : 'round';
 }
 
 /** Measures the garment of parser class `label` against the body that wears it. */
@@ -136,30 +136,38 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
     person.map(({ x }) => x),
     0.5,
   );
-  const chinPosition = face.length > 0 ? getPosition(face, 0.97) : CHIN_POSITION;
+  const chinPosition =
+    face.length > 0 ? getPosition(face, 1 - LIMITS.outlierFraction.chin) : CHIN_POSITION;
   // Each side counts alone, because the hand that holds a phone covers one shoulder.
   const getShoulderSkinArea = (direction: number): number =>
     getArea(
-      skin.filter(({ x }) => (x - centerX) * direction > NECKLINE_HALF_WIDTH * bodyHeight),
-      chinPosition + 0.04,
-      chinPosition + 0.09,
+      skin.filter(({ x }) => (x - centerX) * direction > LIMITS.neckline.halfWidth * bodyHeight),
+      chinPosition + LIMITS.shoulder.depths[0],
+      chinPosition + LIMITS.shoulder.depths[1],
     );
-  const hemPosition = getPosition(garment, 0.985);
-  const isCropped = hemPosition < 0.85 && getPosition(person, 1) - hemPosition < 0.02;
+  const { outlierFraction, cropped, hemBand, upperArmPositions, skinStartQuantile, maxShoeGap } =
+    LIMITS;
+  const hemPosition = getPosition(garment, 1 - outlierFraction.hem);
+  const isCropped =
+    hemPosition < cropped.maxPosition && getPosition(person, 1) - hemPosition < cropped.maxGap;
   const area = getArea(garment);
   return {
-    topPosition: getPosition(garment, 0.05),
+    topPosition: getPosition(garment, outlierFraction.top),
     hemPosition,
     isCropped,
-    hemWidth: getArea(garment, hemPosition - 0.1, hemPosition - 0.03) / 0.07,
+    hemWidth:
+      getArea(garment, hemPosition - hemBand.top, hemPosition - hemBand.bottom) /
+      (hemBand.top - hemBand.bottom),
     area,
     sleeveLength: classifySleeves(
       Math.min(getShoulderSkinArea(-1), getShoulderSkinArea(1)),
-      getArea(skin, 0.25, ELBOW_POSITION),
+      getArea(skin, ...upperArmPositions),
     ),
-    skinRatio: area > 0 ? getArea(skin, getPosition(garment, 0.2), hemPosition) / area : 0,
-    reachesShoes: shoes.length > 0 && getPosition(shoes, 0.05) - hemPosition < 0.03,
-    width: getBounds(garment, 0.01).width / bodyHeight,
+    skinRatio:
+      area > 0 ? getArea(skin, getPosition(garment, skinStartQuantile), hemPosition) / area : 0,
+    reachesShoes:
+      shoes.length > 0 && getPosition(shoes, outlierFraction.top) - hemPosition < maxShoeGap,
+    width: getBounds(garment, outlierFraction.side).width / bodyHeight,
     neckline: classifyNeckline(face, skin, bodyHeight),
   };
 }

@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { MAX_CANDIDATE_COUNT, UPLOAD_PHOTO_SIZE_PX } from '../../../../common/aiJobs';
 import type { RgbaImage } from '../../../../common/rgbaImage';
 import type { ExtractedGarment } from '../AiProvider';
@@ -21,12 +20,9 @@ import { findFlatLayGarments, type FlatLayGarment } from './findFlatLayGarments'
 import { ANALYSIS_SIZE_PX, findSubjects, isPerson } from './findSubjects';
 import { findWornGarments } from './findWornGarments';
 import { finishFlatLayCutout } from './finishFlatLayCutout';
-import { measureColor } from './measureColor';
 
 /** A subject that is more likely furniture or a plant does not decide the kind of photo. */
 const MAX_OTHER_PROBABILITY = 0.5;
-const HIGHLIGHT_QUANTILE = 0.97;
-const HIGHLIGHT_SAMPLE_STRIDE = 53;
 
 export interface DetectedGarment extends Omit<ExtractedGarment, 'name' | 'colour' | 'image'> {
   image: RgbaImage;
@@ -41,13 +37,6 @@ export interface PreparedPhoto {
   image: RgbImage;
   /** U2-Netp's foreground of `image`. */
   saliency: Mask;
-  /** OKLab lightness of the brightest parts. */
-  highlightLightness: number;
-}
-
-export function measureHighlightLightness(image: RgbImage): number {
-  const samples = range(0, image.width * image.height, HIGHLIGHT_SAMPLE_STRIDE);
-  return measureColor(image, samples, HIGHLIGHT_QUANTILE).l;
 }
 
 export async function preparePhoto(
@@ -55,8 +44,7 @@ export async function preparePhoto(
   fullImage: RgbImage,
 ): Promise<PreparedPhoto> {
   const image = await readRgbImage(limitSize(openRgbImage(fullImage), ANALYSIS_SIZE_PX));
-  const highlightLightness = measureHighlightLightness(image);
-  return { fullImage, image, highlightLightness, saliency: await predictForeground(models, image) };
+  return { fullImage, image, saliency: await predictForeground(models, image) };
 }
 
 /** Resolves to the region of the photo's main subject, if that is a person. */
@@ -73,7 +61,7 @@ export async function findWearer(
 
 export async function cutOutWornGarments(
   models: VisionModels,
-  { fullImage, image, highlightLightness }: PreparedPhoto,
+  { fullImage, image }: PreparedPhoto,
   wearer: Region,
 ): Promise<DetectedGarment[]> {
   const garments = (await findWornGarments(models, image, wearer)).map((garment) => ({
@@ -94,7 +82,6 @@ export async function cutOutWornGarments(
           category,
           typeLabel: label,
           worn,
-          highlightLightness,
         }),
       };
     }),
@@ -102,12 +89,12 @@ export async function cutOutWornGarments(
 }
 
 export async function cutOutFlatLayGarment(
-  { fullImage, image, highlightLightness }: PreparedPhoto,
+  { fullImage, image }: PreparedPhoto,
   garment: FlatLayGarment,
 ): Promise<DetectedGarment> {
   const { category, rotationDegrees, traits, region } = garment;
   const { box, image: cutout } = await createCutout(fullImage, image, region);
-  const finishedCutout = await finishFlatLayCutout(cutout, garment, highlightLightness);
+  const finishedCutout = await finishFlatLayCutout(cutout, garment);
   return { ...finishedCutout, box, category, rotationDegrees, type: traits.type };
 }
 

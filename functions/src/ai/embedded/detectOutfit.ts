@@ -5,7 +5,6 @@ import { decodePhoto, limitSize, openRgbImage, readRgbImage } from '../image/rgb
 import { CATEGORY_BY_LABEL } from '../models/modelClasses';
 import type { VisionModels } from '../models/visionModels';
 import { createCutout } from './cutouts';
-import { measureHighlightLightness } from './detectGarments';
 import { ANALYSIS_SIZE_PX } from './findSubjects';
 import { findDressedPerson } from './findDressedPerson';
 import { findWornAccessories } from './findWornAccessories';
@@ -21,11 +20,10 @@ export async function detectOutfit(
   const person = await findDressedPerson(models, image);
   if (!person) return null;
 
-  const highlightLightness = measureHighlightLightness(image);
   const garments = listWornGarments(image, person).map(async ({ label, region, worn }) => {
     const category = CATEGORY_BY_LABEL[label];
     const cutout = await createCutout(fullImage, image, region);
-    const request = { image: cutout.image, category, typeLabel: label, worn, highlightLightness };
+    const request = { image: cutout.image, category, typeLabel: label, worn };
     return { category, appearance: await measureAppearance(request) };
   });
   return [...(await Promise.all(garments)), ...findWornAccessories(image, person)];

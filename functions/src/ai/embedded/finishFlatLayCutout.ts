@@ -29,17 +29,11 @@ async function rotateImage(
 export async function finishFlatLayCutout(
   cutout: RgbaImage,
   { category, traits, rotationDegrees }: GarmentReading,
-  highlightLightness?: number,
 ): Promise<FinishedCutout> {
   const colorGains =
     hasPlainGround(traits) && traits.shade === 'white' ? measureWhiteGains(cutout) : undefined;
   const image = colorGains ? applyGains(cutout, colorGains) : cutout;
   const uprightImage = await rotateImage(image, rotationDegrees);
-  const appearance = await measureAppearance({
-    image: uprightImage,
-    category,
-    traits,
-    highlightLightness,
-  });
+  const appearance = await measureAppearance({ image: uprightImage, category, traits });
   return { image, colorGains, appearance };
 }
