@@ -30,6 +30,16 @@ describe("a Samsung phone's JPEG", () => {
     ).resolves.toBeUndefined();
   });
 
+  it('is refused when its rows are missing before an end marker', async () => {
+    const bytes = await createSamsungJpeg(createImage(600, 400));
+    const truncatedBytes = Buffer.concat([
+      bytes.subarray(0, bytes.length * 0.8),
+      bytes.subarray(-2),
+    ]);
+
+    await expect(validatePhoto(truncatedBytes)).rejects.toMatchObject({ code: 'unsupportedImage' });
+  });
+
   it('is refused when truncated', async () => {
     const bytes = await createSamsungJpeg(createImage(600, 400));
 

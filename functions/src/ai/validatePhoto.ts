@@ -7,10 +7,18 @@ const SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_LENGTH = 12;
 /** Samsung phones end a scan's spectral range at 0, which a baseline decoder does not read. */
 const SCAN_HEADER_WARNING = 'Invalid SOS parameters for sequential JPEG';
+/** A scan header of three components, up to a spectral range that starts and ends at 0. */
+const EMPTY_RANGE_PATTERN = /(?<header>ffda000c03.{12})0000/g;
 
 /** A truncated file has a valid header; only decoding every row detects it. */
-function decodeRows(bytes: Buffer, failOn: 'warning' | 'error'): Promise<Buffer> {
-  return sharp(bytes, { failOn }).extractChannel(0).raw().toBuffer();
+function decodeRows(bytes: Buffer): Promise<Buffer> {
+  return sharp(bytes, { failOn: 'warning' }).extractChannel(0).raw().toBuffer();
+}
+
+/** Removes the cause of one warning. Tolerating all warnings would accept missing rows too. */
+function repairScanHeaders(bytes: Buffer): Buffer {
+  const hex = bytes.toString('hex').replace(EMPTY_RANGE_PATTERN, '$<header>003f');
+  return Buffer.from(hex, 'hex');
 }
 
 function throwUndecodable(cause: unknown): never {
@@ -32,10 +40,10 @@ export async function validatePhoto(bytes: Buffer): Promise<void> {
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new AppError('imageTooLarge', `size ${width}x${height} exceeds ${MAX_PHOTO_PIXELS} px`);
   }
-  await decodeRows(bytes, 'warning')
+  await decodeRows(bytes)
     .catch((error: Error) => {
       if (!error.message.includes(SCAN_HEADER_WARNING)) throw error;
-      return decodeRows(bytes, 'error');
+      return decodeRows(repairScanHeaders(bytes));
     })
     .catch(throwUndecodable);
 }
