@@ -19,7 +19,7 @@ export interface SimilarItem {
 
 const parseOklab = memoize((hexColor: string) => convertToOklab(parseRgb(hexColor)));
 
-function measureColorDistance(firstColor: string, secondColor: string): number {
+export function measureColorDistance(firstColor: string, secondColor: string): number {
   const first = parseOklab(firstColor);
   const second = parseOklab(secondColor);
   return Math.hypot(

@@ -150,6 +150,10 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
         <CandidateSheet
           {...getDraftList(openEntry)}
           draftKey={getDraftKey(openCell.draft)}
+          onMarkMissedPiece={() => {
+            closeSheet();
+            navigation.navigate('MarkItem', { jobId: openEntry.id });
+          }}
           onClose={closeSheet}
         />
       )}

@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { startAiJobCallable } from '../../common/callables/aiJobs';
+import { addCandidateCallable, startAiJobCallable } from '../../common/callables/aiJobs';
 import { listItemNames, openAddItem, pickPhotos } from '../../tests/support/app/addItemSteps';
-import { buildFailureSnapshot, buildItem } from '../../tests/support/app/builders';
-import { CUTOUT_APPEARANCE } from '../../tests/support/app/fakeCutoutServer';
-import { pressControl } from '../../tests/support/app/renderApp';
+import {
+  buildFailureSnapshot,
+  buildItem,
+  buildResultSnapshot,
+} from '../../tests/support/app/builders';
+import { createTestDevice } from '../../tests/support/app/createTestDevice';
+import { CUTOUT_APPEARANCE, SKIRT, TEE } from '../../tests/support/app/fakeCutoutServer';
+import { launchApp, pressControl } from '../../tests/support/app/renderApp';
 
 async function cutOutWholePhoto(buttonName: string) {
   await pressControl('Use the whole photo');
@@ -63,6 +68,36 @@ it('adds a missed piece and keeps the earlier choices', async () => {
 
   await screen.findByText('1 item added');
   expect(listItemNames(device)).toEqual(['Red skirt']);
+});
+
+it('adds a missed piece to a photo of a batch', async () => {
+  await pickPhotos(['tee', 'teapot']);
+  await pressControl(/^Edit Navy tee/);
+  await pressControl('Mark a piece we missed');
+
+  await cutOutWholePhoto('Cut out this item');
+
+  expect(await screen.findByRole('button', { name: 'Keep 2 items, 20 tokens' })).toBeOnTheScreen();
+});
+
+it('ticks a marked piece of an item whose background is removed', async () => {
+  const device = createTestDevice({
+    items: [buildItem({ isCutOut: false, imagePath: 'items/item-1.jpg' })],
+  });
+  device.services.functions.handle(startAiJobCallable, () =>
+    buildResultSnapshot({ kind: 'candidates', candidates: [TEE] }),
+  );
+  device.services.functions.handle(addCandidateCallable, () =>
+    buildResultSnapshot({ kind: 'candidates', candidates: [TEE, SKIRT] }),
+  );
+  await launchApp(device);
+  await pressControl(/^Yellow tee/);
+  await pressControl(/^Remove background/);
+  await pressControl('Mark a piece we missed');
+
+  await cutOutWholePhoto('Cut out this item');
+
+  expect(await screen.findByRole('checkbox', { name: 'Keep Red skirt' })).toBeChecked();
 });
 
 it('starts a doubtful candidate unticked and says why', async () => {

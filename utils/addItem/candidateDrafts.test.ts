@@ -35,7 +35,17 @@ describe('merging', () => {
     const twoDrafts = mergeDrafts(drafts, drafts[0], drafts[1]);
     const oneDraft = mergeDrafts(twoDrafts, twoDrafts[1], twoDrafts[0]);
 
-    expect(splitDraft(oneDraft, oneDraft[0])).toEqual(drafts);
+    expect(splitDraft(oneDraft, oneDraft[0], [TEE, SKIRT, SHOE])).toEqual(drafts);
+  });
+
+  it('does not keep a doubtful part once it is undone', () => {
+    const candidates = [TEE, { ...SKIRT, doubt: 'sliver' as const }];
+    const drafts = createDrafts(candidates);
+    const mergedDrafts = mergeDrafts(drafts, drafts[0], drafts[1]);
+
+    const parts = splitDraft(mergedDrafts, mergedDrafts[0], candidates);
+
+    expect(parts.map(({ isKept }) => isKept)).toEqual([true, false]);
   });
 
   it.each([

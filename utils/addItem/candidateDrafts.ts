@@ -6,8 +6,9 @@ import { getDefaultName, resolveName } from '../itemDetails';
 /** The largest gap between the halves of a dress, as a fraction of the photo's height. */
 const MAX_DRESS_GAP = 0.03;
 
-function createDraft(selection: CutoutSelection): CandidateDraft {
-  return { ...selection, isKept: true, parts: [] };
+/** A doubtful candidate is not kept. */
+function createDraft(selection: CutoutSelection, { doubt }: Candidate): CandidateDraft {
+  return { ...selection, isKept: doubt === undefined, parts: [] };
 }
 
 function createSelection(draft: CandidateDraft): CutoutSelection {
@@ -24,21 +25,17 @@ export function getDraftKey({ candidateIndexes }: CutoutSelection): number {
   return Math.min(...candidateIndexes);
 }
 
-/** Returns `editedDrafts`, and a new draft for each other candidate. A doubtful one is not kept. */
+/** Returns `editedDrafts`, and a new draft for each other candidate. */
 export function createDrafts(
   candidates: Candidate[],
   editedDrafts: CandidateDraft[] = [],
 ): CandidateDraft[] {
   const editedIndexes = editedDrafts.flatMap(({ candidateIndexes }) => candidateIndexes);
-  const newDrafts = candidates.map(({ name, category, colour, doubt }, index) => ({
-    ...createDraft({
-      candidateIndexes: [index],
-      name: resolveName({ name, category, colour }),
-      category,
-      colour,
-    }),
-    isKept: doubt === undefined,
-  }));
+  const newDrafts = candidates.map((candidate, index) => {
+    const { category, colour } = candidate;
+    const selection = { candidateIndexes: [index], name: resolveName(candidate), category, colour };
+    return createDraft(selection, candidate);
+  });
   return [...editedDrafts, ...newDrafts.filter((_draft, index) => !editedIndexes.includes(index))];
 }
 
@@ -92,9 +89,14 @@ export function mergeDrafts(
   return sortDrafts([...otherDrafts, mergedDraft]);
 }
 
-export function splitDraft(drafts: CandidateDraft[], merged: CandidateDraft): CandidateDraft[] {
+export function splitDraft(
+  drafts: CandidateDraft[],
+  merged: CandidateDraft,
+  candidates: Candidate[],
+): CandidateDraft[] {
   const otherDrafts = drafts.filter((draft) => getDraftKey(draft) !== getDraftKey(merged));
-  return sortDrafts([...otherDrafts, ...merged.parts.map(createDraft)]);
+  const parts = merged.parts.map((part) => createDraft(part, candidates[getDraftKey(part)]));
+  return sortDrafts([...otherDrafts, ...parts]);
 }
 
 function isDirectlyAbove(upper: Box, lower: Box): boolean {

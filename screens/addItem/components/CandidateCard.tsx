@@ -124,7 +124,7 @@ export const CandidateCard: React.FC<CandidateCardProps> = ({
           size="small"
           label="Undo merge"
           isDisabled={isDisabled}
-          onPress={() => onChange(splitDraft(drafts, draft))}
+          onPress={() => onChange(splitDraft(drafts, draft, candidates))}
         />
       )}
     </View>

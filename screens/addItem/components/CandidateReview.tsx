@@ -59,6 +59,11 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
   useEffect(() => haptics.playEffect('success'), [haptics]);
 
   const goBack = (): void => navigation.goBack();
+  const markMissedPiece = (): void => {
+    // Without stored drafts, an item's job would tick only its largest candidate, not the marked one.
+    setDrafts(drafts);
+    navigation.navigate('MarkItem', { jobId: job.id });
+  };
   const discardAndLeave = (): void => {
     review.discardCandidates();
     leaveGuard.cancelLeave();
@@ -127,7 +132,7 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
           icon="scan-outline"
           label="Mark a piece we missed"
           isDisabled={isBusy}
-          onPress={() => navigation.navigate('MarkItem', { jobId: job.id })}
+          onPress={markMissedPiece}
         />
       )}
       <CandidateSheet {...draftList} draftKey={editedKey} onClose={() => setEditedKey(null)} />

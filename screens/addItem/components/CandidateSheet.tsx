@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_CANDIDATE_COUNT } from '../../../common/aiJobs';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
@@ -15,6 +16,8 @@ import { ItemDetailsFields } from './ItemDetailsFields';
 interface CandidateSheetProps extends DraftList {
   /** The draft to edit. The sheet is closed while no draft has this key. */
   draftKey: number | null;
+  /** Offers to add a candidate of the same photo. */
+  onMarkMissedPiece?: () => void;
   onClose: () => void;
 }
 
@@ -24,6 +27,7 @@ export const CandidateSheet: React.FC<CandidateSheetProps> = ({
   drafts,
   onChange,
   draftKey,
+  onMarkMissedPiece,
   onClose,
 }) => {
   const draft = drafts.find((candidateDraft) => getDraftKey(candidateDraft) === draftKey);
@@ -65,6 +69,11 @@ export const CandidateSheet: React.FC<CandidateSheetProps> = ({
               onPress={() => mergeWith(otherDraft)}
             />
           ))}
+        </ListGroup>
+      )}
+      {onMarkMissedPiece && candidates.length < MAX_CANDIDATE_COUNT && (
+        <ListGroup title="More in this photo?" color="background">
+          <ListRow icon="scan-outline" title="Mark a piece we missed" onPress={onMarkMissedPiece} />
         </ListGroup>
       )}
     </Sheet>
