@@ -37,7 +37,9 @@ export const itemSchema = z.object({
   thumbnailPath: z.string(),
   /** The photo that the item was cut out of. Items from one photo share the file. */
   sourcePhotoPath: z.string().nullable(),
-  /** Where the image lies in that photo. A cut-out of format 1 has none. */
+  /** The image from before the first edit, if it had no known position in a source photo. */
+  uneditedImage: z.object({ imagePath: z.string(), isCutOut: z.boolean() }).optional(),
+  /** Where the image lies in `uneditedImage`, or else in the source photo. Format 1 has none. */
   cutoutSource: cutoutSourceSchema.optional(),
   /** Null until AI has read the item or its owner has set a pixel look. */
   appearance: garmentAppearanceSchema.nullable(),

@@ -10,7 +10,7 @@ export type ItemDetails = Pick<Item, 'name' | 'category' | 'colour'>;
 
 export type ItemImage = Pick<
   Item,
-  'imagePath' | 'thumbnailPath' | 'sourcePhotoPath' | 'cutoutSource' | 'isCutOut'
+  'imagePath' | 'thumbnailPath' | 'sourcePhotoPath' | 'uneditedImage' | 'cutoutSource' | 'isCutOut'
 >;
 
 /** Returns "Navy top", or "Top" without a colour. */

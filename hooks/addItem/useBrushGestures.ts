@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useEffect, useMemo } from 'react';
+import { Gesture, State, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Point, Trace, Viewport } from '../../utils/addItem/editor/strokes';
+import type { Point, Trace } from '../../utils/addItem/editor/strokes';
+import { clampViewport, type Viewport } from '../../utils/addItem/editor/viewport';
 import type { ImageSize } from '../../utils/fitImageSize';
 
+/** As a factor of the initial zoom. */
 const MAX_ZOOM = 6;
 
 interface BrushGestures {
@@ -16,33 +18,38 @@ interface BrushGestures {
 
 /**
  * One finger paints; two, or one without `canPaint`, pan and zoom. All of it runs on the UI thread,
- * and `onTrace` receives a stroke when its finger lifts.
+ * and `onTrace` receives a stroke when its finger lifts. A new `initialViewport` resets the zoom.
  */
 export function useBrushGestures(
   canvasSize: ImageSize,
+  initialViewport: Viewport,
   canPaint: boolean,
   onTrace: (trace: Trace) => void,
 ): BrushGestures {
-  const viewport = useSharedValue<Viewport>({ scale: 1, x: 0, y: 0 });
+  const viewport = useSharedValue(initialViewport);
   const livePoints = useSharedValue<Point[]>([]);
+  const maxScale = initialViewport.scale * MAX_ZOOM;
+
+  useEffect(() => viewport.set(initialViewport), [initialViewport, viewport]);
 
   return useMemo(() => {
     const getOffsetFromCenter = (x: number, y: number): Point => {
       'worklet';
       return { x: x - canvasSize.width / 2, y: y - canvasSize.height / 2 };
     };
-    const setViewport = ({ scale, x, y }: Viewport): void => {
+    const setViewport = (nextViewport: Viewport): void => {
       'worklet';
-      const maxX = (canvasSize.width * (scale - 1)) / 2;
-      const maxY = (canvasSize.height * (scale - 1)) / 2;
-      viewport.set({ scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) });
+      viewport.set(clampViewport(nextViewport, canvasSize));
     };
 
     const panGesture = Gesture.Pan()
       .withTestId('cutout-pan')
       .minDistance(1)
       .averageTouches(true)
-      .onBegin(({ x, y }) => livePoints.set(canPaint ? [getOffsetFromCenter(x, y)] : []))
+      // iOS reports two fingers that land together before it begins the gesture.
+      .onBegin(({ x, y, numberOfPointers }) =>
+        livePoints.set(canPaint && numberOfPointers <= 1 ? [getOffsetFromCenter(x, y)] : []),
+      )
       .onTouchesDown(({ numberOfTouches }) => {
         if (numberOfTouches > 1) livePoints.set([]);
       })
@@ -52,10 +59,12 @@ export function useBrushGestures(
         if (points.length > 0) livePoints.set([...points, getOffsetFromCenter(x, y)]);
         else setViewport({ scale: current.scale, x: current.x + changeX, y: current.y + changeY });
       })
-      .onFinalize(() => {
+      .onFinalize(({ state }) => {
         const points = livePoints.get();
         livePoints.set([]);
-        if (points.length > 0) scheduleOnRN(onTrace, { points, viewport: viewport.get() });
+        // A tap ends as failed. The system cancels a touch that becomes its back gesture.
+        if (points.length === 0 || state === State.CANCELLED) return;
+        scheduleOnRN(onTrace, { points, viewport: viewport.get() });
       });
     const pinchGesture = Gesture.Pinch()
       .withTestId('cutout-pinch')
@@ -63,7 +72,7 @@ export function useBrushGestures(
       .onChange(({ scaleChange, focalX, focalY }) => {
         const current = viewport.get();
         const focus = getOffsetFromCenter(focalX, focalY);
-        const scale = clamp(current.scale * scaleChange, 1, MAX_ZOOM);
+        const scale = clamp(current.scale * scaleChange, 1, maxScale);
         setViewport({
           scale,
           x: focus.x + ((current.x - focus.x) * scale) / current.scale,
@@ -72,5 +81,5 @@ export function useBrushGestures(
       });
 
     return { gesture: Gesture.Simultaneous(panGesture, pinchGesture), viewport, livePoints };
-  }, [canPaint, canvasSize, livePoints, onTrace, viewport]);
+  }, [canPaint, canvasSize, livePoints, maxScale, onTrace, viewport]);
 }

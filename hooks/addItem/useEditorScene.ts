@@ -11,7 +11,7 @@ import { useSession } from '../useSession';
 export interface EditorScene {
   area: EditorArea;
   imageUri: string;
-  /** What Restore paints from: the source photo, or else the item's own image. */
+  /** What Restore paints from: the source photo, or else the item's unedited image. */
   photoUri: string;
 }
 
@@ -25,11 +25,12 @@ export function useEditorScene(item: Item): EditorSceneState {
   const [state, setState] = useState<EditorSceneState>({});
 
   useEffect(() => {
-    const { imagePath, sourcePhotoPath, cutoutSource } = item;
+    const { imagePath, sourcePhotoPath, uneditedImage, cutoutSource } = item;
+    const photoPath = uneditedImage?.imagePath ?? sourcePhotoPath;
     const imageUri = files.getUri(imagePath);
     const { photoUri, source } =
-      sourcePhotoPath && cutoutSource
-        ? { photoUri: files.getUri(sourcePhotoPath), source: cutoutSource }
+      photoPath && cutoutSource
+        ? { photoUri: files.getUri(photoPath), source: cutoutSource }
         : { photoUri: imageUri, source: OWN_SOURCE };
     // Decoding gives the image's size, and fails for an image that the editor could not draw.
     services.imageProcessor

@@ -10,8 +10,8 @@ import { useToast } from '../useToast';
 
 interface ItemPhotoActionSet {
   replacePhoto: AsyncAction<[photoUri: string]>;
-  /** Opens the item's unfinished cut-out job, or starts one. */
-  removeBackground: () => void;
+  /** Opens the item's unfinished cut-out job, or starts one. Null if no image has a background. */
+  removeBackground: (() => void) | null;
   isStartingJob: boolean;
 }
 
@@ -30,9 +30,13 @@ export function useItemPhotoActions(item: Item, onReplaced: () => void): ItemPho
     showToast({ message: 'Photo replaced', tone: 'success' });
   }, 'inline');
 
+  // An item that was cut out by hand still has its plain photo.
+  const plainPhoto = [item, item.uneditedImage].find((image) => image && !image.isCutOut);
+  if (!plainPhoto) return { replacePhoto, removeBackground: null, isStartingJob: false };
+
   const removeBackground = (): void => {
     if (unfinishedJob) return navigation.navigate('CutoutJob', { jobId: unfinishedJob.id });
-    const photoUri = session.files.getUri(item.imagePath);
+    const photoUri = session.files.getUri(plainPhoto.imagePath);
     openJob.run({ context: { kind: 'cutout', itemId: item.id }, photoUri });
   };
 

@@ -15,7 +15,12 @@ import type { CollectionDefinition } from './RecordRepository';
 export const ITEM_COLLECTION: CollectionDefinition<Item> = {
   name: 'items',
   schema: itemSchema,
-  getFilePaths: (item) => [item.imagePath, item.thumbnailPath, item.sourcePhotoPath],
+  getFilePaths: (item) => [
+    item.imagePath,
+    item.thumbnailPath,
+    item.sourcePhotoPath,
+    item.uneditedImage?.imagePath ?? null,
+  ],
 };
 
 export const OUTFIT_COLLECTION: CollectionDefinition<Outfit> = {

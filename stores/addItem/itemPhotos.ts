@@ -16,9 +16,13 @@ export interface PendingPhoto {
   uri: string;
 }
 
-type ImageSource = Pick<ItemImage, 'sourcePhotoPath' | 'cutoutSource'>;
+type ImageSource = Pick<ItemImage, 'sourcePhotoPath' | 'uneditedImage' | 'cutoutSource'>;
 
-const NO_SOURCE: ImageSource = { sourcePhotoPath: null, cutoutSource: undefined };
+const NO_SOURCE: ImageSource = {
+  sourcePhotoPath: null,
+  uneditedImage: undefined,
+  cutoutSource: undefined,
+};
 
 interface PreparedImage {
   image: ItemImage;

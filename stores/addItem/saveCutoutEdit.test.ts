@@ -8,7 +8,7 @@ import { saveCutoutEdit } from './saveCutoutEdit';
 
 const PLAIN_ITEM = buildItem({ isCutOut: false, notes: 'Cold wash' });
 
-it('trims an erased photo, and keeps the photo as its source', async () => {
+it('trims an erased photo, and keeps the unedited photo', async () => {
   const device = createTestDevice({ items: [PLAIN_ITEM] });
 
   await saveCutoutEdit(device.startSession(), buildEditedCutout(device, PLAIN_ITEM));
@@ -24,7 +24,7 @@ it('trims an erased photo, and keeps the photo as its source', async () => {
       id: 'item-1',
       notes: 'Cold wash',
       isCutOut: true,
-      sourcePhotoPath: 'items/item-1.png',
+      uneditedImage: { imagePath: 'items/item-1.png', isCutOut: false },
       cutoutSource: { box: { x: 0, y: 0, width: 1, height: 0.5 }, rotationDegrees: 0 },
     },
   ]);
@@ -44,15 +44,22 @@ it('leaves a photo that was only turned a plain photo', async () => {
   ]);
 });
 
-it('keeps the photo of a format 1 cut-out, without inventing a box', async () => {
-  const item = buildItem({ sourcePhotoPath: 'items/source.jpg' });
-  const device = createTestDevice({ items: [item] });
+it('keeps the photo and the first image of a format 1 cut-out through two edits', async () => {
+  const device = createTestDevice({ items: [buildItem({ sourcePhotoPath: 'items/source.jpg' })] });
+  const session = device.startSession();
 
-  await saveCutoutEdit(device.startSession(), buildEditedCutout(device, item));
+  await saveCutoutEdit(session, buildEditedCutout(device, device.listRecords('items')[0]));
+  await saveCutoutEdit(session, buildEditedCutout(device, device.listRecords('items')[0]));
 
-  expect(device.listRecords('items')).toEqual([
-    { ...item, imagePath: expect.any(String), thumbnailPath: expect.any(String) },
+  expect(device.listRecords('items')).toMatchObject([
+    { sourcePhotoPath: 'items/source.jpg', uneditedImage: { imagePath: 'items/item-1.png' } },
   ]);
+  expect([...device.disk.files.keys()]).toEqual(
+    expect.arrayContaining([
+      expect.stringMatching(/source\.jpg$/),
+      expect.stringMatching(/item-1\.png$/),
+    ]),
+  );
 });
 
 it('does not save an image that is erased completely', async () => {
@@ -68,10 +75,14 @@ it('does not save an image that is erased completely', async () => {
 });
 
 it('forgets the source when the photo is replaced', async () => {
-  const item = buildItem({ sourcePhotoPath: 'items/source.jpg', cutoutSource: OWN_SOURCE });
+  const item = buildItem({
+    uneditedImage: { imagePath: 'items/first.jpg', isCutOut: false },
+    cutoutSource: OWN_SOURCE,
+  });
   const device = createTestDevice({ items: [item] });
 
   await replaceItemPhoto(device.startSession(), item.id, addFakePhoto(device.disk).uri);
 
   expect(device.listRecords('items')[0]).not.toHaveProperty('cutoutSource');
+  expect(device.listRecords('items')[0]).not.toHaveProperty('uneditedImage');
 });

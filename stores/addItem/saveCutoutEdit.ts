@@ -49,11 +49,12 @@ export async function saveCutoutEdit(
   );
   const isCutOut = item.isCutOut || edit.strokes.some(({ mode }) => mode === 'erase');
   const photo = await (isCutOut ? normalizeTransparentPhoto : normalizeOpaquePhoto)(services, uri);
-  // A cut-out of format 1 keeps its photo, in which its position stays unknown.
-  const isBoxUnknown = item.sourcePhotoPath !== null && !item.cutoutSource;
   await replaceItemImage(session, item.id, photo, {
-    sourcePhotoPath: item.sourcePhotoPath ?? item.imagePath,
-    cutoutSource: isBoxUnknown ? undefined : getEditedSource(area, edit, visibleBox),
+    sourcePhotoPath: item.sourcePhotoPath,
+    uneditedImage: item.cutoutSource
+      ? item.uneditedImage
+      : { imagePath: item.imagePath, isCutOut: item.isCutOut },
+    cutoutSource: getEditedSource(area, edit, visibleBox),
   });
   return 'saved';
 }

@@ -18,6 +18,7 @@ async function saveCutoutItem(
     imagePath: `items/${id}.png`,
     thumbnailPath: `items/${id}-thumbnail.png`,
     sourcePhotoPath: photoPath && photoPath.replace(/^jobs\//, 'items/'),
+    uneditedImage: undefined,
     cutoutSource: photoPath ? cutout.source : undefined,
     isCutOut: true,
   };

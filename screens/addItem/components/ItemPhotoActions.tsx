@@ -35,7 +35,7 @@ export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
   return (
     <>
       <ListGroup>
-        {!item.isCutOut && (
+        {removeBackground && (
           <ListRow
             icon="sparkles-outline"
             iconColor="aiText"

@@ -12,13 +12,18 @@ it('turns a box clockwise with its image', () => {
   expect(rotateBox(BOX, 90)).toEqual({ x: 0.5, y: 0.125, width: 0.25, height: 0.5 });
 });
 
-it('extends the area by a fifth of the cut-out, but not past the photo', () => {
-  const box = { x: 0, y: 0.25, width: 0.5, height: 0.5 };
+it('extends the area over the whole photo', () => {
+  const area = createEditorArea({ width: 600, height: 384 }, { box: BOX, rotationDegrees: 0 });
 
-  const area = createEditorArea({ width: 500, height: 500 }, { box, rotationDegrees: 0 });
+  expect(area.imageBox).toEqual(matchBox(BOX));
+  expect(area.sizePx).toEqual({ width: 1200, height: 1536 });
+});
 
-  expect(area.sizePx).toEqual({ width: 600, height: 700 });
-  expect(area.imageBox).toEqual(matchBox({ x: 0, y: 1 / 7, width: 5 / 6, height: 5 / 7 }));
+it('limits the area instead of reducing the resolution of the image', () => {
+  const area = createEditorArea({ width: 1024, height: 768 }, { box: BOX, rotationDegrees: 0 });
+
+  expect(area.sizePx).toEqual({ width: 1536, height: 1536 });
+  expect(area.imageBox).toEqual(matchBox({ x: 1 / 6, y: 0.25, width: 2 / 3, height: 0.5 }));
 });
 
 it.each([

@@ -4,16 +4,15 @@ import {
   type CutoutSource,
   type RotationDegrees,
 } from '../../../common/aiJobs';
+import { clampValue } from '../../../common/sprite/interpolation';
 import { fitImageSize, type ImageSize } from '../../fitImageSize';
 
-/** How far the editable area extends past each side of the cut-out, as a share of its size. */
-const AREA_MARGIN = 0.2;
 const UNIT_BOX: Box = { x: 0, y: 0, width: 1, height: 1 };
 
 /** The source of an image that has no known photo: the image itself. */
 export const OWN_SOURCE: CutoutSource = { box: UNIT_BOX, rotationDegrees: 0 };
 
-/** The editable area: the cut-out and a margin of its photo, turned as the cut-out is. */
+/** The editable area: the cut-out and the photo around it, turned as the cut-out is. */
 export interface EditorArea {
   source: CutoutSource;
   sizePx: ImageSize;
@@ -55,17 +54,28 @@ function getRelativeBox(box: Box, parent: Box): Box {
   );
 }
 
-function addMargin({ x, y, width, height }: Box): Box {
-  const left = Math.max(0, x - width * AREA_MARGIN);
-  const top = Math.max(0, y - height * AREA_MARGIN);
-  const right = Math.min(1, x + width * (1 + AREA_MARGIN));
-  const bottom = Math.min(1, y + height * (1 + AREA_MARGIN));
-  return { x: left, y: top, width: right - left, height: bottom - top };
+/**
+ * Returns the part of the photo around `box` that fits `UPLOAD_PHOTO_SIZE_PX` at the image's
+ * resolution. It is the whole photo, unless the image has a higher resolution than its photo.
+ */
+function getAreaBox(box: Box, imageSizePx: ImageSize): Box {
+  const width = clampValue((box.width * UPLOAD_PHOTO_SIZE_PX) / imageSizePx.width, box.width, 1);
+  const height = clampValue(
+    (box.height * UPLOAD_PHOTO_SIZE_PX) / imageSizePx.height,
+    box.height,
+    1,
+  );
+  return {
+    x: clampValue(box.x + (box.width - width) / 2, 0, 1 - width),
+    y: clampValue(box.y + (box.height - height) / 2, 0, 1 - height),
+    width,
+    height,
+  };
 }
 
 export function createEditorArea(imageSizePx: ImageSize, source: CutoutSource): EditorArea {
   const uprightBox = rotateBox(source.box, source.rotationDegrees);
-  const areaBox = addMargin(uprightBox);
+  const areaBox = getAreaBox(uprightBox, imageSizePx);
   const imageBox = getRelativeBox(uprightBox, areaBox);
   const sizePx = fitImageSize(
     { width: imageSizePx.width / imageBox.width, height: imageSizePx.height / imageBox.height },

@@ -1,6 +1,7 @@
 import type { RotationDegrees } from '../../../common/aiJobs';
 import type { ImageSize } from '../../fitImageSize';
 import { rotateBox, rotateSize } from './cutoutGeometry';
+import type { Viewport } from './viewport';
 
 export interface Point {
   x: number;
@@ -14,11 +15,6 @@ export interface Stroke {
   mode: BrushMode;
   points: Point[];
   width: number;
-}
-
-/** The zoom of the picture, and the position of its centre from the centre of the canvas. */
-export interface Viewport extends Point {
-  scale: number;
 }
 
 /** The points of a finger, from the centre of the canvas, and the viewport that they were drawn in. */

@@ -6,9 +6,10 @@ import { Badge } from '../../../../components/Badge';
 import { CheckeredPanel } from '../../../../components/CheckeredPanel';
 import { useBrushGestures } from '../../../../hooks/addItem/useBrushGestures';
 import type { EditorScene } from '../../../../hooks/addItem/useEditorScene';
-import { rotateSize } from '../../../../utils/addItem/editor/cutoutGeometry';
+import { rotateBox, rotateSize } from '../../../../utils/addItem/editor/cutoutGeometry';
 import type { CutoutEdit, CutoutEditAction } from '../../../../utils/addItem/editor/editHistory';
 import { createStroke, type BrushMode, type Trace } from '../../../../utils/addItem/editor/strokes';
+import { focusViewport } from '../../../../utils/addItem/editor/viewport';
 import type { ImageSize } from '../../../../utils/fitImageSize';
 import { CutoutPicture } from './CutoutPicture';
 import { LiveStroke } from './LiveStroke';
@@ -38,6 +39,10 @@ export const CutoutCanvas: React.FC<CutoutCanvasProps> = ({
     const scale = Math.min(canvasSize.width / width, canvasSize.height / height);
     return { width: width * scale, height: height * scale };
   }, [canvasSize, rotationDegrees, scene]);
+  const initialViewport = useMemo(
+    () => focusViewport(rotateBox(scene.area.imageBox, rotationDegrees), pictureSize, canvasSize),
+    [canvasSize, pictureSize, rotationDegrees, scene],
+  );
 
   const handleTrace = useCallback(
     (trace: Trace) => {
@@ -49,6 +54,7 @@ export const CutoutCanvas: React.FC<CutoutCanvasProps> = ({
   );
   const { gesture, viewport, livePoints } = useBrushGestures(
     canvasSize,
+    initialViewport,
     brushMode !== null,
     handleTrace,
   );

@@ -103,11 +103,14 @@ export const CutoutLayers: React.FC<SceneLayerProps & { edit: CutoutEdit }> = ({
   const [red, green, blue] = scene.area.source.colorGains ?? [1, 1, 1];
   return (
     <>
-      <MaskedLayer strokes={strokes} isInitiallyVisible={false} size={size}>
-        <GainsLayer gains={[red * brightness, green * brightness, blue * brightness]} size={size}>
-          <SourcePhotoLayer scene={scene} size={size} />
-        </GainsLayer>
-      </MaskedLayer>
+      {/* A phone redraws each mask and filter on the CPU, so an invisible layer is left out. */}
+      {strokes.some(({ mode }) => mode === 'restore') && (
+        <MaskedLayer strokes={strokes} isInitiallyVisible={false} size={size}>
+          <GainsLayer gains={[red * brightness, green * brightness, blue * brightness]} size={size}>
+            <SourcePhotoLayer scene={scene} size={size} />
+          </GainsLayer>
+        </MaskedLayer>
+      )}
       <MaskedLayer strokes={strokes} isInitiallyVisible size={size}>
         <GainsLayer gains={[brightness, brightness, brightness]} size={size}>
           <Image

@@ -29,6 +29,8 @@ export const CutoutPicture = React.memo(function CutoutPicture({
 }: CutoutPictureProps) {
   const { sizePx } = scene.area;
   const size = { width: sizePx.width / PixelRatio.get(), height: sizePx.height / PixelRatio.get() };
+  // Svg truncates its size to whole points, which would cut up to three pixels off two edges.
+  const svgSize = { width: Math.ceil(size.width), height: Math.ceil(size.height) };
   const turnedSize = rotateSize(size, edit.rotationDegrees);
   const layerStyle = [
     styles.layer,
@@ -39,14 +41,14 @@ export const CutoutPicture = React.memo(function CutoutPicture({
     <View style={[styles.center, turnedSize, { transform: [{ scale: width / turnedSize.width }] }]}>
       {isSourceVisible && (
         <View style={[layerStyle, styles.faint]}>
-          <Svg {...size}>
+          <Svg {...svgSize}>
             <SourcePhotoLayer scene={scene} size={size} />
           </Svg>
         </View>
       )}
       <View ref={pictureRef} collapsable={false} style={[styles.center, turnedSize]}>
         <View style={layerStyle}>
-          <Svg {...size}>
+          <Svg {...svgSize} testID="cutout-picture">
             <CutoutLayers scene={scene} edit={edit} size={size} />
           </Svg>
         </View>
