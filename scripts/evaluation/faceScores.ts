@@ -1,6 +1,11 @@
+import { nameColor } from '../../common/garments/nameColor';
 import { SKIN_COLORS } from '../../common/sprite/palettes';
 import type { AvatarTraits } from '../../common/sprite/schemas';
-import { HAIR_STYLE_PROFILES, isHeadCovering } from '../../functions/src/ai/face/hairStyleProfiles';
+import {
+  HAIR_STYLE_PROFILES,
+  isBraided,
+  isHeadCovering,
+} from '../../functions/src/ai/face/hairStyleProfiles';
 
 /** A row of `labels.tsv`, by column name. */
 export type FaceLabels = Record<string, string>;
@@ -21,7 +26,7 @@ const getProfile = ({
   isHeadCovering(hairStyle) ? undefined : HAIR_STYLE_PROFILES[hairStyle];
 const hasLength = (look: AvatarTraits, length: string): boolean =>
   getProfile(look)?.lengths[0] === length;
-const hasBraids = (look: AvatarTraits): boolean => getProfile(look)?.textures?.[0] === 'braids';
+const hasBraids = ({ hairStyle }: AvatarTraits): boolean => isBraided(hairStyle);
 
 function getGlassesClass({ glasses }: AvatarTraits): string {
   return glasses === 'none' || glasses === 'sun' ? glasses : 'clear';
@@ -48,6 +53,16 @@ export const FACE_MEASURES: Record<string, Measure> = {
   ),
   'hair length, first look': measureRows('hair_length', 'any', ([look], label) =>
     hasLength(look, label),
+  ),
+  'short hair not tied, first look': measureRows(
+    'hair_length',
+    ['short'],
+    ([look]) => !hasLength(look, 'tied'),
+  ),
+  'other hair not braided, any look': measureRows(
+    'hair_texture',
+    ['straight', 'wavy', 'curly', 'coily'],
+    (looks) => !looks.some(hasBraids),
   ),
   'braids or locs, any look': measureRows('hair_texture', ['braids'], (looks) =>
     looks.some(hasBraids),
@@ -80,6 +95,10 @@ export const FACE_MEASURES: Record<string, Measure> = {
   'headscarf found': measureRows('head_covering', ['headscarf'], ([look]) =>
     isHeadCovering(look.hairStyle),
   ),
+  'scarf colour, first look': ({ scarf_color: label }, [look]) =>
+    label && isHeadCovering(look.hairStyle)
+      ? nameColor(look.hairAccessoryColor).toLowerCase() === label
+      : undefined,
   'dark skin not lightened': measureRows(
     'skin_tone',
     ['4', '5'],

@@ -20,7 +20,6 @@ TRAIT_CLASSES = {
     "frame": ("rimless", "rectangular", "round", "thick"),
     "head_covering": ("none", "hat", "headscarf"),
     "scarf": ("draped", "wrap"),
-    "jawline": ("soft", "angular"),
     "grin": NO_YES,
     "lipstick": NO_YES,
     "wrinkles": NO_YES,

@@ -11,8 +11,6 @@ export interface HairStyleProfile {
   textures?: TraitClass<'hairTexture'>[];
   fronts?: TraitClass<'hairFront'>[];
   fringe?: TraitClass<'fringe'>;
-  /** The face outline that the style was drawn for. */
-  jawline?: TraitClass<'jawline'>;
   /** Ranks styles that match equally well. The default is 1. */
   weight?: number;
 }
@@ -26,19 +24,19 @@ export const HAIR_STYLE_PROFILES: Record<UncoveredHairStyle, HairStyleProfile> =
   baldTop: { lengths: ['receding', 'bald'], weight: 0.8 },
   thinning: { lengths: ['receding'], textures: SMOOTH },
   receding: { lengths: ['receding', 'buzz'], textures: SMOOTH, weight: 0.7 },
-  recedingPart: { lengths: ['receding', 'short'], textures: SMOOTH, fronts: ['side', 'back'], jawline: 'angular', weight: 0.6 },
+  recedingPart: { lengths: ['receding', 'short'], textures: SMOOTH, fronts: ['side', 'back'], weight: 0.6 },
   recedingCoils: { lengths: ['receding', 'buzz'], textures: CURLED, weight: 1.2 },
   buzz: { lengths: ['buzz'] },
-  crewCut: { lengths: ['short', 'buzz'], textures: SMOOTH, fronts: ['up', 'forward'], jawline: 'angular', weight: 0.95 },
-  fade: { lengths: ['short', 'buzz'], textures: SMOOTH, fronts: ['forward'], jawline: 'angular', weight: 0.8 },
-  short: { lengths: ['short'], textures: SMOOTH, fronts: ['forward'], jawline: 'angular', weight: 0.95 },
+  crewCut: { lengths: ['short', 'buzz'], textures: SMOOTH, fronts: ['up', 'forward'], weight: 0.95 },
+  fade: { lengths: ['short', 'buzz'], textures: SMOOTH, fronts: ['forward'], weight: 0.8 },
+  short: { lengths: ['short'], textures: SMOOTH, fronts: ['forward'], weight: 0.95 },
   parted: { lengths: ['short'], textures: SMOOTH, fronts: ['center'], weight: 0.85 },
-  sidePart: { lengths: ['short'], textures: SMOOTH, fronts: ['side'], jawline: 'angular' },
-  slickedBack: { lengths: ['short', 'tied'], textures: SMOOTH, fronts: ['back'], jawline: 'angular' },
-  quiff: { lengths: ['short'], textures: SMOOTH, fronts: ['up'], jawline: 'angular', weight: 1.15 },
+  sidePart: { lengths: ['short'], textures: SMOOTH, fronts: ['side'] },
+  slickedBack: { lengths: ['short', 'tied'], textures: SMOOTH, fronts: ['back'] },
+  quiff: { lengths: ['short'], textures: SMOOTH, fronts: ['up'], weight: 1.15 },
   spiky: { lengths: ['short'], textures: ['straight'], fronts: ['up'], weight: 0.8 },
-  pixie: { lengths: ['short'], textures: SMOOTH, fronts: ['side', 'forward', 'center'], jawline: 'soft' },
-  bouffant: { lengths: ['short', 'chin'], textures: [...SMOOTH, 'curly'], fronts: ['back', 'up'], jawline: 'soft' },
+  pixie: { lengths: ['short'], textures: SMOOTH, fronts: ['side', 'forward', 'center'], weight: 0.8 },
+  bouffant: { lengths: ['short', 'chin'], textures: [...SMOOTH, 'curly'], fronts: ['back', 'up'], weight: 0.7 },
   shortCoils: { lengths: ['short', 'buzz'], textures: ['coily'] },
   taperedAfro: { lengths: ['short'], textures: ['coily'], fronts: ['up'], weight: 0.95 },
   curlyCrop: { lengths: ['short'], textures: ['curly'] },
@@ -62,16 +60,20 @@ export const HAIR_STYLE_PROFILES: Record<UncoveredHairStyle, HairStyleProfile> =
   boxBraids: { lengths: ['long', 'shoulder'], textures: ['braids'] },
   braids: { lengths: ['long'], textures: ['braids'], weight: 0.8 },
   cornrows: { lengths: ['tied', 'shoulder', 'short'], textures: ['braids'] },
-  lowPonytail: { lengths: ['tied'], textures: SMOOTH, fringe: 'no', jawline: 'soft' },
-  bun: { lengths: ['tied'], jawline: 'soft', weight: 0.8 },
-  ponytail: { lengths: ['tied'], textures: SMOOTH, jawline: 'soft', weight: 0.8 },
+  lowPonytail: { lengths: ['tied'], textures: SMOOTH, fringe: 'no' },
+  bun: { lengths: ['tied'], weight: 0.8 },
+  ponytail: { lengths: ['tied'], textures: SMOOTH, weight: 0.8 },
   afroPuff: { lengths: ['tied'], textures: CURLED, weight: 1.2 },
-  pigtails: { lengths: ['tied'], textures: SMOOTH, jawline: 'soft', weight: 0.2 },
-  spaceBuns: { lengths: ['tied'], jawline: 'soft', weight: 0.2 },
+  pigtails: { lengths: ['tied'], textures: SMOOTH, weight: 0.2 },
+  spaceBuns: { lengths: ['tied'], weight: 0.2 },
 };
 
 export const UNCOVERED_HAIR_STYLES = Object.keys(HAIR_STYLE_PROFILES) as UncoveredHairStyle[];
 
 export function isHeadCovering(hairStyle: HairStyle): hairStyle is HeadCovering {
   return !(hairStyle in HAIR_STYLE_PROFILES);
+}
+
+export function isBraided(hairStyle: HairStyle): boolean {
+  return !isHeadCovering(hairStyle) && HAIR_STYLE_PROFILES[hairStyle].textures?.[0] === 'braids';
 }

@@ -18,13 +18,14 @@ interface Zone {
 const CROWN: Zone = { x: [0, 0.25], y: [-0.9, -0.7] };
 const HIGH_CROWN: Zone = { x: [0, 0.3], y: [-1.02, -0.8] };
 const TEMPLES: Zone = { x: [0.42, 0.54], y: [-0.62, -0.35] };
+const HIGH_TEMPLES: Zone = { x: [0.42, 0.58], y: [-0.75, -0.45] };
 const CHEEK_SIDES: Zone = { x: [0.48, 0.6], y: [-0.1, 0.45] };
 const NECK: Zone = { x: [0, 0.3], y: [0.68, 0.88] };
 const SKIN: Zone = { x: [0, 0.25], y: [-0.5, 0.1] };
 /** `ranks` is the range of lightness ranks that is averaged. Fabric shows its colour where it is lit. */
 const PARTS = {
   hair: { zones: [CROWN, TEMPLES], ranks: [0.2, 0.9] },
-  wrap: { zones: [HIGH_CROWN], ranks: [0.5, 1] },
+  wrap: { zones: [HIGH_CROWN, HIGH_TEMPLES], ranks: [0.5, 1] },
   draped: { zones: [CROWN, CHEEK_SIDES, NECK], ranks: [0.5, 1] },
 };
 const MAX_SKIN_DISTANCE = 0.09;
@@ -49,13 +50,17 @@ function sampleZone({ data }: RgbImage, { x, y }: Zone): Oklab[] {
 
 const getLightness = ([lightness]: Oklab): number => lightness;
 
+export function measureSkinColor(canvas: RgbImage): Oklab {
+  return getRankedMeanColor(sampleZone(canvas, SKIN), getLightness, 0.4, 0.9);
+}
+
 /**
  * Returns the commonest colour of `part` other than that of the skin, or null if the photo shows
  * none. Shadows of a colour count towards it.
  */
 export function measureHeadColor(canvas: RgbImage, part: keyof typeof PARTS): Oklab | null {
   const { zones, ranks } = PARTS[part];
-  const skinColor = getRankedMeanColor(sampleZone(canvas, SKIN), getLightness, 0.4, 0.9);
+  const skinColor = measureSkinColor(canvas);
   const samples = zones.flatMap((zone) => sampleZone(canvas, zone));
   const nonSkin = samples.filter((color) => getColorDistance(color, skinColor) > MAX_SKIN_DISTANCE);
   // Blond hair and beige fabric can have the skin's colour.

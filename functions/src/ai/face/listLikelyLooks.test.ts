@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { hairStyleSchema } from '../../../../common/sprite/schemas';
+import { SKIN_COLORS } from '../../../../common/sprite/palettes';
 import { nameColor } from '../../../../common/garments/nameColor';
 import { CANVAS_SIZE_PX } from './faceCanvas';
 import { HAIR_STYLE_PROFILES } from './hairStyleProfiles';
@@ -15,7 +16,6 @@ const PLAIN_FACE: PartialProbabilities = {
   hairTexture: { straight: 1 },
   fringe: { no: 1 },
   facialHair: { none: 1 },
-  jawline: { soft: 1 },
 };
 
 /** A class that is not given has probability 0. The whole canvas has the colour `rgb`. */
@@ -39,8 +39,9 @@ describe('hair', () => {
     ['shortCoils', { hairTexture: { coily: 1 } }],
     ['afroPuff', { hairLength: { tied: 1 }, hairTexture: { coily: 1 } }],
     ['longFringe', { hairLength: { long: 1 }, fringe: { yes: 1 } }],
-    ['sidePart', { hairFront: { side: 1 }, jawline: { angular: 1 } }],
-    ['pixie', { hairFront: { side: 1 } }],
+    ['sidePart', { hairFront: { side: 1 } }],
+    ['slickedBack', { hairFront: { back: 1 } }],
+    ['lowPonytail', { hairLength: { tied: 0.9, short: 0.1 } }],
   ])('draws %s first for %j', (hairStyle, given) => {
     expect(listStyles(given)[0]).toBe(hairStyle);
   });
@@ -52,6 +53,21 @@ describe('hair', () => {
     });
 
     expect(styles.slice(0, 2)).toEqual(['longStraight', 'shoulderStraight']);
+  });
+
+  it('offers short hair before a ponytail when both are plausible', () => {
+    const styles = listStyles({ hairLength: { tied: 0.7, short: 0.3 }, hairFront: { back: 1 } });
+
+    expect(styles.slice(0, 2)).toEqual(['slickedBack', 'lowPonytail']);
+  });
+
+  it('offers braids in the third look when they are only possible', () => {
+    const styles = listStyles({
+      hairLength: { long: 1 },
+      hairTexture: { straight: 0.5, wavy: 0.3, braids: 0.2 },
+    });
+
+    expect(styles.indexOf('boxBraids')).toBe(2);
   });
 
   it('has a profile for every style but the coverings', () => {
@@ -82,6 +98,18 @@ describe('a headscarf', () => {
     expect(nameColor(look.hairAccessoryColor)).toBe('Red');
   });
 
+  it.each([
+    ['White', [185, 194, 215]],
+    ['White', [190, 190, 188]],
+    ['Blue', [140, 185, 230]],
+    ['Beige', [215, 195, 170]],
+    ['Grey', [130, 130, 132]],
+  ])('is %s when it measures %j', (colorName, rgb) => {
+    const [look] = listLooks({ headCovering: { headscarf: 1 } }, rgb);
+
+    expect(nameColor(look.hairAccessoryColor)).toBe(colorName);
+  });
+
   it('is in every look when it is certain', () => {
     const given = { headCovering: { headscarf: 0.9 }, scarf: { draped: 0.3, wrap: 0.7 } };
 
@@ -94,12 +122,29 @@ describe('a headscarf', () => {
 });
 
 it.each([
-  [{ 1: 1 }, '#ffe3d0'],
-  [{ 5: 1 }, '#51352b'],
-])('draws the skin tone %j as %s in every look', (skinTone, skinColor) => {
-  expect(new Set(listLooks({ skinTone }).map((look) => look.skinColor))).toEqual(
+  [{ 1: 1 }, [235, 195, 175], '#ffe3d0'],
+  [{ 5: 1 }, [70, 45, 35], '#51352b'],
+])('draws the skin tone %j, measured %j, as %s in every look', (skinTone, rgb, skinColor) => {
+  expect(new Set(listLooks({ skinTone }, rgb).map((look) => look.skinColor))).toEqual(
     new Set([skinColor]),
   );
+});
+
+it.each([
+  ['Sienna', { 2: 0.7, 3: 0.3 }, [95, 65, 50]],
+  ['Honey', { 2: 0.7, 3: 0.3 }, [205, 160, 130]],
+  ['Peach', { 1: 1 }, [95, 65, 50]],
+])('draws %s skin for the tone %j, measured %j', (colorName, skinTone, rgb) => {
+  const [look] = listLooks({ skinTone }, rgb);
+
+  expect(SKIN_COLORS.find(({ color }) => color === look.skinColor)?.name).toBe(colorName);
+});
+
+it.each<PartialProbabilities>([
+  { hairLength: { long: 1 }, lipstick: { yes: 1 }, earrings: { yes: 1 } },
+  { facialHair: { beard: 1 }, wrinkles: { yes: 1 } },
+])('infers neither eyes nor face shape from %j', (given) => {
+  expect(listLooks(given)[0]).toMatchObject({ eyeShape: 'small', faceShape: 'oval' });
 });
 
 it('draws the kind of beard and of frame', () => {

@@ -6,9 +6,14 @@ import {
   LIPSTICK_COLORS,
 } from '../../../../common/sprite/palettes';
 import type { AvatarTraits } from '../../../../common/sprite/schemas';
-import { formatFabricColor } from '../image/oklab';
-import { getPaletteColor, selectHairColor, selectSkinColor } from './selectColors';
-import { measureHeadColor } from './headColors';
+import {
+  getPaletteColor,
+  selectHairColor,
+  selectScarfColor,
+  selectSkinColor,
+} from './selectColors';
+import { measureHeadColor, measureSkinColor } from './headColors';
+import { OFFERED_EYE_SHAPES } from './lookVariations';
 import { rankHairStyles } from './rankHairStyles';
 import type { FaceReading } from './readFace';
 import { getLikeliestClass, type TraitClass, type TraitProbabilities } from './traitProbabilities';
@@ -49,17 +54,15 @@ function selectGlasses({ glasses, frame }: TraitProbabilities): AvatarTraits['gl
 }
 
 /** Returns the traits that every look shares. */
-function selectFaceTraits(probabilities: TraitProbabilities): AvatarTraits {
+function selectFaceTraits({ probabilities, canvas }: FaceReading): AvatarTraits {
   const hasTrait = (name: 'grin' | 'lipstick' | 'wrinkles' | 'earrings'): boolean =>
     getLikeliestClass(probabilities[name]) === 'yes';
-  const isAngular = getLikeliestClass(probabilities.jawline) === 'angular';
   const glasses = selectGlasses(probabilities);
-  const softEyeShape = hasTrait('wrinkles') ? 'soft' : 'lashed';
   return {
     ...DEFAULT_AVATAR_TRAITS,
-    skinColor: selectSkinColor(probabilities.skinTone),
-    faceShape: isAngular ? 'angular' : 'round',
-    eyeShape: isAngular ? 'small' : softEyeShape,
+    skinColor: selectSkinColor(probabilities.skinTone, measureSkinColor(canvas)),
+    faceShape: 'oval',
+    eyeShape: OFFERED_EYE_SHAPES[0],
     eyeColor: getPaletteColor(EYE_COLORS, 'Dark brown'),
     facialHair: selectFacialHair(probabilities),
     glasses,
@@ -68,13 +71,13 @@ function selectFaceTraits(probabilities: TraitProbabilities): AvatarTraits {
     hasEarrings: hasTrait('earrings'),
     ...(hasTrait('grin') && { hasGrin: true }),
     ...(hasTrait('lipstick') && { lipstickColor: getPaletteColor(LIPSTICK_COLORS, 'Red') }),
-    ...(hasTrait('wrinkles') && { hasSmileLines: true, hasForeheadLines: isAngular }),
+    ...(hasTrait('wrinkles') && { hasSmileLines: true }),
   };
 }
 
 /** The second look of each three tries the second hair colour, if there is a plausible one. */
 function listUncoveredLooks({ probabilities, canvas }: FaceReading): AvatarTraits[] {
-  const faceTraits = selectFaceTraits(probabilities);
+  const faceTraits = selectFaceTraits({ probabilities, canvas });
   const measuredColor = measureHeadColor(canvas, 'hair');
   const [likeliestColor, secondColor = likeliestColor] = listPlausibleClasses(
     probabilities.hairColor,
@@ -91,7 +94,7 @@ function listUncoveredLooks({ probabilities, canvas }: FaceReading): AvatarTrait
 }
 
 function listCoveredLooks({ probabilities, canvas }: FaceReading): AvatarTraits[] {
-  const faceTraits = selectFaceTraits(probabilities);
+  const faceTraits = selectFaceTraits({ probabilities, canvas });
   const kinds = listPlausibleClasses(probabilities.scarf);
   const fabricColor = measureHeadColor(canvas, kinds[0]);
   // The hair is hidden, but its colour is that of the brows and a beard.
@@ -100,7 +103,7 @@ function listCoveredLooks({ probabilities, canvas }: FaceReading): AvatarTraits[
     ...faceTraits,
     hairStyle: COVERINGS[kind],
     hairColor: getPaletteColor(HAIR_COLORS, isGrey ? 'Salt and pepper' : 'Soft black'),
-    ...(fabricColor && { hairAccessoryColor: formatFabricColor(fabricColor) }),
+    ...(fabricColor && { hairAccessoryColor: selectScarfColor(fabricColor) }),
   }));
 }
 

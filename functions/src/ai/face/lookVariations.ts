@@ -18,6 +18,9 @@ interface TraitChange {
   cost: number;
 }
 
+/** The network does not read eyes, so each look of a result offers other ones, the plainest first. */
+export const OFFERED_EYE_SHAPES = ['small', 'lashed', 'soft'] as const;
+
 const LENGTH_RANKS: Record<TraitClass<'hairLength'>, number> = {
   bald: -1,
   receding: 0,
@@ -49,6 +52,16 @@ function getHairStyleCost(from: UncoveredHairStyle, to: UncoveredHairStyle): num
     COSTS.hairLengthRank * rankDistance +
     (isTextureChanged ? COSTS.hairTexture : 0)
   );
+}
+
+/** Gives `look` the eyes of `lookIndex` in a result, unless its own are fixed or not the plain ones. */
+export function varyEyes(
+  look: AvatarTraits,
+  lookIndex: number,
+  fixedNames: TraitName[],
+): AvatarTraits {
+  if (fixedNames.includes('eyeShape') || look.eyeShape !== OFFERED_EYE_SHAPES[0]) return look;
+  return { ...look, eyeShape: OFFERED_EYE_SHAPES[lookIndex] };
 }
 
 /**

@@ -1,6 +1,8 @@
 import { max, sort, sum } from 'd3-array';
+import { LOOK_COUNT } from '../../../../common/aiJobs';
 import {
   HAIR_STYLE_PROFILES,
+  isBraided,
   UNCOVERED_HAIR_STYLES,
   type HairStyleProfile,
   type UncoveredHairStyle,
@@ -14,6 +16,10 @@ const STAND_IN_MATCH = 0.6;
 /** Factors for each earlier style with the same length or texture. They hedge a wrong reading. */
 const REPEATED_LENGTH_FACTOR = 0.25;
 const REPEATED_TEXTURE_FACTOR = 0.6;
+/** Thin braids resemble loose hair, so the last look offers them from this probability. */
+const MIN_BRAIDS_PROBABILITY = 0.08;
+/** Tied hair resembles short hair from the front. From this probability, short hair comes first. */
+const MIN_SHORT_PROBABILITY = 0.15;
 
 interface Candidate {
   style: UncoveredHairStyle;
@@ -37,7 +43,6 @@ function matchProfile(probabilities: TraitProbabilities, profile: HairStyleProfi
     matchClasses(probabilities.hairTexture, profile.textures, 0) *
     matchClasses(probabilities.hairFront, profile.fronts, 0.4) *
     matchClasses(probabilities.fringe, profile.fringe, 0.05) *
-    matchClasses(probabilities.jawline, profile.jawline, 0.2) *
     (profile.weight ?? 1)
   );
 }
@@ -69,8 +74,7 @@ function discountCandidate(candidate: Candidate, chosen: Candidate): Candidate {
   return { ...candidate, score: candidate.score * lengthFactor * textureFactor };
 }
 
-/** Returns the `count` styles to offer, the likeliest first. */
-export function rankHairStyles(
+function listLikeliestStyles(
   probabilities: TraitProbabilities,
   count: number,
 ): UncoveredHairStyle[] {
@@ -83,6 +87,40 @@ export function rankHairStyles(
     candidates = candidates
       .filter(({ style }) => style !== chosen.style)
       .map((candidate) => discountCandidate(candidate, chosen));
+  }
+  return styles;
+}
+
+/** Moves or inserts `style` so that its index is at most `maxIndex`. */
+function promoteStyle(
+  styles: UncoveredHairStyle[],
+  style: UncoveredHairStyle,
+  maxIndex: number,
+): UncoveredHairStyle[] {
+  return [...new Set([...styles.slice(0, maxIndex), style, ...styles])];
+}
+
+/** Returns at least `count` styles to offer, the likeliest first. */
+export function rankHairStyles(
+  probabilities: TraitProbabilities,
+  count: number,
+): UncoveredHairStyle[] {
+  const { hairLength, hairTexture } = probabilities;
+  let styles = listLikeliestStyles(probabilities, count);
+  const isTied = HAIR_STYLE_PROFILES[styles[0]].lengths[0] === 'tied';
+  if (isTied && hairLength.short >= MIN_SHORT_PROBABILITY) {
+    const shortStyle = styles.find((style) => HAIR_STYLE_PROFILES[style].lengths[0] === 'short');
+    if (shortStyle) styles = promoteStyle(styles, shortStyle, 0);
+  }
+  if (hairTexture.braids >= MIN_BRAIDS_PROBABILITY) {
+    const onlyBraids = { straight: 0, wavy: 0, curly: 0, coily: 0, braids: 1 };
+    const braidedStyle = listLikeliestStyles(
+      { ...probabilities, hairTexture: onlyBraids },
+      count,
+    ).find(isBraided);
+    if (braidedStyle && !styles.slice(0, LOOK_COUNT).some(isBraided)) {
+      styles = promoteStyle(styles, braidedStyle, LOOK_COUNT - 1);
+    }
   }
   return styles;
 }

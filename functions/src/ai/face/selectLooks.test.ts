@@ -37,6 +37,22 @@ it('returns the next three after a retry', () => {
   expect(listStyles(looks)).toEqual(['locs', 'buzz', 'long']);
 });
 
+it.each([
+  [['small', 'lashed', 'soft'], 'small', []],
+  [['small', 'small', 'small'], 'small', ['eyeShape']],
+  [['hooded', 'hooded', 'hooded'], 'hooded', []],
+] as const)(
+  'offers the eyes %j for %s eyes with the corrections %j',
+  (expected, eyeShape, names) => {
+    const likelyLooks = LIKELY_LOOKS.map((look) => ({ ...look, eyeShape }));
+    const corrections = { names: [...names], traits: likelyLooks[0] };
+
+    const looks = selectLooks(likelyLooks, { ...REQUEST, corrections });
+
+    expect(looks.map((look) => look.eyeShape)).toEqual(expected);
+  },
+);
+
 it('skips a look that differs from the first only in its eyes', () => {
   const [first, ...others] = LIKELY_LOOKS;
 

@@ -4,7 +4,7 @@ import { renderSprite } from '../../../../common/sprite/renderSprite';
 import type { AvatarTraits } from '../../../../common/sprite/schemas';
 import { applyCorrections } from '../../../../common/traitCorrections';
 import type { AvatarRequest } from '../AiProvider';
-import { iterateVariations } from './lookVariations';
+import { iterateVariations, varyEyes } from './lookVariations';
 
 /** Two pixels differ when a channel differs by this much. */
 const MIN_CHANNEL_DIFFERENCE = 32;
@@ -39,13 +39,15 @@ export function selectLooks(
   const candidates = likelyLooks.map((look) =>
     corrections ? applyCorrections(look, corrections) : look,
   );
+  const fixedNames = corrections?.names ?? [];
   const shownSprites = rejectedTraits.map(renderPixels);
   const looks: AvatarTraits[] = [];
 
   function addDistinctLooks(source: Iterable<AvatarTraits>, minPixelCount: number): void {
     let candidateCount = 0;
-    for (const look of source) {
+    for (const candidate of source) {
       if (looks.length === LOOK_COUNT || candidateCount++ === MAX_CANDIDATE_COUNT) return;
+      const look = varyEyes(candidate, looks.length, fixedNames);
       const sprite = renderPixels(look);
       if (shownSprites.every((shown) => hasDifferingPixels(sprite, shown, minPixelCount))) {
         looks.push(look);
@@ -59,7 +61,7 @@ export function selectLooks(
   for (const minPixelCount of [OBVIOUS_PIXEL_COUNT, NOTICEABLE_PIXEL_COUNT]) {
     addDistinctLooks(candidates, minPixelCount);
     if (looks.length < LOOK_COUNT) {
-      addDistinctLooks(iterateVariations(candidates[0], corrections?.names ?? []), minPixelCount);
+      addDistinctLooks(iterateVariations(candidates[0], fixedNames), minPixelCount);
     }
   }
   if (looks.length < LOOK_COUNT) {

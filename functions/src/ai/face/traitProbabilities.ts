@@ -15,7 +15,6 @@ const TRAIT_CLASSES = {
   frame: ['rimless', 'rectangular', 'round', 'thick'],
   headCovering: ['none', 'hat', 'headscarf'],
   scarf: ['draped', 'wrap'],
-  jawline: ['soft', 'angular'],
   grin: NO_YES,
   lipstick: NO_YES,
   wrinkles: NO_YES,
