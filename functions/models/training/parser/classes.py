@@ -39,4 +39,5 @@ CCP_NAMES_BY_TYPE = {
     "sunglasses": "sunglasses",
 }
 TYPE_NAMES = list(CCP_NAMES_BY_TYPE)
+SLEEVE_NAMES = ["none", "short", "elbow", "long"]
 UNKNOWN_TYPE = 255

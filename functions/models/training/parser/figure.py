@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
-from PIL import Image, ImageOps
+from PIL import Image
 from scipy import ndimage
 
 from .classes import UNKNOWN_TYPE, Part
+from .upper_garments import correct_shirt_type, get_sleeve_index
 
 INPUT_SIZE = (192, 352)
 # The first and the last visible position on the body, from 0 at the crown to 1 at the soles.
@@ -17,10 +18,13 @@ FRAMINGS = {
     "footless": ((0, 0), (0.7, 0.95)),
     "half": ((0, 0), (0.42, 0.7)),
     "headless": ((0.08, 0.18), (0.55, 1)),
+    "legs": ((0.2, 0.4), (1, 1)),
     "head": ((0, 0), (0.16, 0.36)),
 }
 # Street-style models are slimmer than most people, and a phone held high shortens the body.
 WIDTH_FACTOR_RANGE = (0.95, 1.35)
+MAX_BODY_HEIGHT_PX = 500
+MAX_MARGIN = 0.08
 
 
 @dataclass
@@ -28,6 +32,7 @@ class Photo:
     image: Image.Image
     parts: Image.Image
     types: Image.Image
+    sleeve_index: int = UNKNOWN_TYPE
 
     def has_part(self, part: Part) -> bool:
         return self.parts.histogram()[part] > 0
@@ -60,18 +65,21 @@ class Figure:
         self.types[mask] = type_index
 
 
-def read_photos(directory: Path) -> list[Photo]:
-    """Read the output of prepare_worn.py, reduced to 640 px."""
-    return [
-        Photo(
-            ImageOps.contain(Image.open(path).convert("RGB"), (640, 640)),
-            *(
-                ImageOps.contain(Image.open(path.with_suffix(suffix)), (640, 640), Image.NEAREST)
-                for suffix in (".png", ".types.png")
-            ),
-        )
-        for path in sorted(directory.glob("*.jpg"))
-    ]
+def read_photo(path: Path) -> Photo:
+    """Read a labelled photo, cropped to its person and reduced to MAX_BODY_HEIGHT_PX."""
+    parts, types = (np.array(Image.open(path.with_suffix(end))) for end in (".png", ".types.png"))
+    correct_shirt_type(path.stem, parts, types)
+    image, part_image = Image.open(path).convert("RGB"), Image.fromarray(parts)
+    bounds = np.array(part_image.getbbox())
+    body_height = bounds[3] - bounds[1]
+    box = np.clip(bounds + MAX_MARGIN * body_height * np.array([-1, -1, 1, 1]), 0, image.size * 2)
+    size = ((box[2:] - box[:2]) * min(1, MAX_BODY_HEIGHT_PX / body_height)).astype(int).tolist()
+    return Photo(
+        image.resize(size, Image.BILINEAR, box.tolist()),
+        part_image.resize(size, Image.NEAREST, box.tolist()),
+        Image.fromarray(types).resize(size, Image.NEAREST, box.tolist()),
+        get_sleeve_index(path.stem, parts),
+    )
 
 
 def has_occurred(probability: float) -> bool:
@@ -85,7 +93,8 @@ def frame_figure(photo: Photo, framing: str) -> Figure:
     start, end = (random.uniform(*limits) for limits in FRAMINGS[framing])
     top, bottom = int(crown + start * body_height), int(crown + end * body_height)
     left, _, right, _ = photo.parts.crop((0, top, photo.parts.width, bottom)).getbbox()
-    margins = np.random.uniform(0, 0.08 * (bottom - top), 4) * (-1, -(start == 0), 1, end == 1)
+    directions = (-1, -(start == 0), 1, end == 1)
+    margins = np.random.uniform(0, MAX_MARGIN * (bottom - top), 4) * directions
     box = tuple(np.clip((left, top, right, bottom) + margins, 0, photo.image.size * 2).tolist())
 
     width_factor = random.uniform(*WIDTH_FACTOR_RANGE) if has_occurred(0.6) else 1

@@ -116,6 +116,26 @@ def remove_bag(figure: Figure) -> None:
         extend_parts(figure, ~target, target)
 
 
+def paste_bag(figure: Figure, source: Figure) -> None:
+    """Copy the bag of source to the same position on the body, at a random size and tint."""
+    bag = source.parts == Part.BAG
+    [box] = ndimage.find_objects(bag.astype(np.uint8)) or [None]
+    if box is None:
+        return
+    scale = random.uniform(0.7, 1.15) * figure.body_height / source.body_height
+    mask = ndimage.zoom(bag[box], scale, order=0)
+    pixels = ndimage.zoom(source.pixels[box], (scale, scale, 1), order=0)
+    top = int((source.positions[box[0].start, 0] - figure.positions[0, 0]) * figure.body_height)
+    left = int(box[1].start / source.parts.shape[1] * figure.parts.shape[1])
+    rows, columns = np.nonzero(mask)
+    height, width = figure.parts.shape
+    is_visible = (rows + top >= 0) & (rows + top < height) & (columns + left < width)
+    rows, columns = rows[is_visible], columns[is_visible]
+    target = (rows + top, columns + left)
+    figure.pixels[target] = pixels[rows, columns] * np.random.uniform(0.75, 1.25, 3)
+    figure.relabel(target, Part.BAG)
+
+
 def shorten_trousers(figure: Figure) -> None:
     """Cut trousers off near the knee, above bare legs in the colour of the face."""
     face = figure.parts == Part.FACE
@@ -148,7 +168,7 @@ def edit_garments(figure: Figure, fabric_photos: list[Image.Image]) -> None:
     replace_fabrics(figure, fabric_photos)
     if has_occurred(0.3):
         convert_jacket_to_jumper(figure, fabric_photos)
-    if has_occurred(0.22):
+    if has_occurred(0.15):
         convert_separates_to_dress(figure, fabric_photos)
     if has_occurred(0.22):
         add_tights(figure)

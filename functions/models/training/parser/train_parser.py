@@ -1,4 +1,4 @@
-"""Fine-tune person-parser.onnx on worn/train, edited to resemble mirror and indoor photos."""
+"""Fine-tune person-parser.onnx on worn/train and worn/tagged, edited to resemble indoor photos."""
 
 import argparse
 import itertools
@@ -22,19 +22,20 @@ BATCH_SIZE = 6
 WARMUP_STEP_COUNT = 30
 MAX_GRADIENT_NORM = 5
 TYPE_LOSS_WEIGHT = 0.25
+SLEEVE_LOSS_WEIGHT = 0.2
+SLEEVED_PARTS = torch.tensor([Part.TOP, Part.OUTER, Part.DRESS])
 LOG_INTERVAL = 100
 EXPORT_INTERVAL = 400
 
 
-def compute_part_loss(logits: Tensor, parts: Tensor) -> Tensor:
+def compute_part_loss(logits: Tensor, expected: Tensor) -> Tensor:
     """Return cross-entropy plus Dice loss, which gives small classes equal weight."""
     predicted = logits.softmax(dim=1)
-    expected = functional.one_hot(parts, len(Part)).permute(0, 3, 1, 2)
     intersection, predicted_area, expected_area = (
         values.sum((0, 2, 3)) for values in (predicted * expected, predicted, expected)
     )
     dice = (2 * intersection + 1) / (predicted_area + expected_area + 1)
-    return functional.cross_entropy(logits, parts) + 1 - dice[expected_area > 0].mean()
+    return functional.cross_entropy(logits, expected) + 1 - dice[expected_area > 0].mean()
 
 
 def compute_type_loss(logits: Tensor, types: Tensor) -> Tensor:
@@ -45,13 +46,30 @@ def compute_type_loss(logits: Tensor, types: Tensor) -> Tensor:
     return (losses * weights).sum() / weights.sum().clamp(min=1)
 
 
+def compute_sleeve_loss(logits: Tensor, sleeves: Tensor, part_fractions: Tensor) -> Tensor:
+    """Return the cross-entropy of each photo's logits, averaged over its upper garments."""
+    weights = part_fractions[:, SLEEVED_PARTS].sum(1, keepdim=True)
+    means = (logits * weights).sum((2, 3)) / weights.sum((2, 3)).clamp(min=1)
+    loss = functional.cross_entropy(
+        means, sleeves, ignore_index=UNKNOWN_TYPE, reduction="sum", label_smoothing=0.05
+    )
+    return loss / len(sleeves)
+
+
 def compute_loss(parser: Parser, sources: Sources) -> Tensor:
     batch = [create_sample(sources) for _ in range(BATCH_SIZE)]
     parts = torch.from_numpy(np.stack([sample.parts for sample in batch])).long()
     types = torch.from_numpy(np.stack([sample.types for sample in batch])).long()
-    part_logits, type_logits = parser(create_batch([sample.image for sample in batch]))
-    part_loss = compute_part_loss(part_logits.contiguous(), parts)
-    return part_loss + TYPE_LOSS_WEIGHT * compute_type_loss(type_logits.contiguous(), types)
+    sleeves = torch.tensor([sample.sleeve_index for sample in batch])
+    one_hot_parts = functional.one_hot(parts, len(Part)).permute(0, 3, 1, 2).float()
+    part_fractions = functional.avg_pool2d(one_hot_parts, 2).contiguous()
+    outputs = parser(create_batch([sample.image for sample in batch]))
+    part_logits, type_logits, sleeve_logits = (logits.contiguous() for logits in outputs)
+    return (
+        compute_part_loss(part_logits, part_fractions)
+        + TYPE_LOSS_WEIGHT * compute_type_loss(type_logits, types)
+        + SLEEVE_LOSS_WEIGHT * compute_sleeve_loss(sleeve_logits, sleeves, part_fractions)
+    )
 
 
 def export_parser(parser: Parser, output_path: Path) -> None:
@@ -66,9 +84,10 @@ def train_parser(
     parser.to(memory_format=torch.channels_last).train()
     optimizer = torch.optim.AdamW(
         [
-            {"params": parser.backbone.parameters(), "peak_lr": 2.2e-4},
-            {"params": parser.head.pyramid.parameters(), "peak_lr": 6e-4},
-            {"params": parser.head.type_output.parameters(), "peak_lr": 2e-3},
+            {"params": parser.backbone.parameters(), "peak_lr": 1.8e-4},
+            {"params": parser.head.pyramid.parameters(), "peak_lr": 5e-4},
+            {"params": parser.head.type_output.parameters(), "peak_lr": 1e-3},
+            {"params": parser.head.sleeve_output.parameters(), "peak_lr": 2e-3},
         ],
         fused=True,
     )

@@ -36,11 +36,7 @@ export const THRESHOLDS = {
     outlierFraction: { person: 0.001, face: 0.02, chin: 0.03, top: 0.05, hem: 0.015, side: 0.01 },
     /** Where a photo without head and feet is taken to end. */
     thighPosition: 0.65,
-    /** Skin below this range can be hands on the hips. */
-    upperArmPositions: [0.25, 0.37] as FractionRange,
-    maxUpperArmSkinArea: { long: 0.0018, elbow: 0.0035, short: 0.0055 },
     /** Depths count down from the chin. */
-    shoulder: { depths: [0.04, 0.09] as FractionRange, minSkinArea: 0.0003 },
     neckline: {
       halfWidth: 0.07,
       neckDepths: [0, 0.04] as FractionRange,

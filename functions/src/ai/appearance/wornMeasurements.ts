@@ -1,6 +1,6 @@
 import type { SleeveLength } from '../../../../common/sprite/schemas';
 import { getBounds, type Point } from '../image/points';
-import { classifyValue, getQuantile } from '../image/statistics';
+import { getQuantile } from '../image/statistics';
 import { PARSER_LABELS } from '../models/modelClasses';
 import type { ParserType } from '../models/parserTypes';
 import { THRESHOLDS } from './thresholds';
@@ -78,20 +78,6 @@ function estimateBodyRows(
   return { crownY: top - bodyHeight * CHIN_POSITION, bodyHeight };
 }
 
-/** Both areas are of visible skin, as fractions of the square of the wearer's height. */
-function classifySleeves(shoulderSkinArea: number, upperArmSkinArea: number): SleeveLength {
-  const { long, elbow, short } = LIMITS.maxUpperArmSkinArea;
-  if (upperArmSkinArea > short && shoulderSkinArea > LIMITS.shoulder.minSkinArea) return 'none';
-  return classifyValue(
-    upperArmSkinArea,
-    [
-      ['long', long],
-      ['elbow', elbow],
-    ],
-    'short',
-  );
-}
-
 /** Reads the skin below `face`: none under a roll neck, and a deep, narrowing patch in a V. */
 function classifyNeckline(face: Point[], skin: Point[], bodyHeight: number): Neckline {
   if (face.length === 0) return 'round';
@@ -114,7 +100,10 @@ function classifyNeckline(face: Point[], skin: Point[], bodyHeight: number): Nec
 }
 
 /** Measures the garment of parser class `label` against the body that wears it. */
-export function measureWornGarment(parsing: PersonParsing, label: string): WornMeasurements {
+export function measureWornGarment(
+  parsing: PersonParsing,
+  label: string,
+): Omit<WornMeasurements, 'type' | 'sleeveLength'> {
   const pointsByClass = collectClassPoints(parsing);
   const getPoints = (name: string): Point[] =>
     pointsByClass[PARSER_LABELS.findIndex((parserLabel) => parserLabel === name)] ?? [];
@@ -132,21 +121,7 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
       .length /
     bodyHeight ** 2;
 
-  const centerX = getQuantile(
-    person.map(({ x }) => x),
-    0.5,
-  );
-  const chinPosition =
-    face.length > 0 ? getPosition(face, 1 - LIMITS.outlierFraction.chin) : CHIN_POSITION;
-  // Each side counts alone, because the hand that holds a phone covers one shoulder.
-  const getShoulderSkinArea = (direction: number): number =>
-    getArea(
-      skin.filter(({ x }) => (x - centerX) * direction > LIMITS.neckline.halfWidth * bodyHeight),
-      chinPosition + LIMITS.shoulder.depths[0],
-      chinPosition + LIMITS.shoulder.depths[1],
-    );
-  const { outlierFraction, cropped, hemBand, upperArmPositions, skinStartQuantile, maxShoeGap } =
-    LIMITS;
+  const { outlierFraction, cropped, hemBand, skinStartQuantile, maxShoeGap } = LIMITS;
   const hemPosition = getPosition(garment, 1 - outlierFraction.hem);
   const isCropped =
     hemPosition < cropped.maxPosition && getPosition(person, 1) - hemPosition < cropped.maxGap;
@@ -159,10 +134,6 @@ export function measureWornGarment(parsing: PersonParsing, label: string): WornM
       getArea(garment, hemPosition - hemBand.top, hemPosition - hemBand.bottom) /
       (hemBand.top - hemBand.bottom),
     area,
-    sleeveLength: classifySleeves(
-      Math.min(getShoulderSkinArea(-1), getShoulderSkinArea(1)),
-      getArea(skin, ...upperArmPositions),
-    ),
     skinRatio:
       area > 0 ? getArea(skin, getPosition(garment, skinStartQuantile), hemPosition) / area : 0,
     reachesShoes:

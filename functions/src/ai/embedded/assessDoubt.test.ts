@@ -40,6 +40,20 @@ it('reports a small piece of a leg', () => {
   expect(assessDoubt(SIZE, leg, [createGarment('dress', 50, 90), leg])).toBe('sliver');
 });
 
+it('reports the corner of a worn bag', () => {
+  const bag = { ...createGarment('bag', 10, 15), worn: {} };
+
+  expect(assessDoubt(SIZE, bag, [createGarment('dress', 50, 90), bag])).toBe('sliver');
+});
+
+it('reports a worn jacket that shows only its two sides', () => {
+  const { region: side } = createGarment('outer', 8, 60);
+  const region = side.concat(side.map((index) => index + 42));
+  const jacket = { category: 'outer' as const, region, worn: {} };
+
+  expect(assessDoubt(SIZE, jacket, [jacket])).toBe('sliver');
+});
+
 it('accepts a belt, which is thin by nature', () => {
   const belt = createGarment('accessory', 4, 90);
 

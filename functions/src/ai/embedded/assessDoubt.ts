@@ -11,6 +11,8 @@ const MIN_VISIBLE_RATIO = 0.4;
 const MIN_THICKNESS_RATIO = 0.11;
 /** As a share of the largest garment's area. */
 const MIN_AREA_RATIO = 0.1;
+/** Of its bounding rectangle. A worn outer garment that fills less is only its two sides. */
+const MIN_OUTER_FILL_RATIO = 0.42;
 /** The probability of the garment's category. */
 const MIN_CONFIDENCE = 0.45;
 
@@ -28,14 +30,17 @@ export function assessDoubt(
   { category, region, worn, confidence = 1 }: AssessedGarment,
   garments: AssessedGarment[],
 ): Doubt | undefined {
-  // Shoes, bags and accessories are small or thin by nature.
+  const largestArea = max(garments, (other) => other.region.length) ?? 0;
+  const isSmall = region.length < MIN_AREA_RATIO * largestArea;
+  if (worn && category === 'bag' && isSmall) return 'sliver';
+  // Other bags, shoes and accessories are small or thin by nature.
   if (supportsPattern(category)) {
     const outerArea = garments.find((other) => other.category === 'outer')?.region.length ?? 0;
     if (worn && region.length < MIN_VISIBLE_RATIO * outerArea) return 'mostlyHidden';
     const { width, height } = getBoundingRectangle(imageSize, region);
-    const largestArea = max(garments, (other) => other.region.length) ?? 0;
     const isThin = region.length < MIN_THICKNESS_RATIO * Math.max(width, height) ** 2;
-    if (isThin || region.length < MIN_AREA_RATIO * largestArea) return 'sliver';
+    const isSparse = region.length < MIN_OUTER_FILL_RATIO * width * height;
+    if (isThin || isSmall || (worn && category === 'outer' && isSparse)) return 'sliver';
   }
   return confidence < MIN_CONFIDENCE ? 'uncertain' : undefined;
 }

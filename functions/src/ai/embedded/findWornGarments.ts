@@ -2,7 +2,7 @@ import { measureWornGarment, type WornMeasurements } from '../appearance/wornMea
 import type { Region } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
 import { PARSER_LABELS } from '../models/modelClasses';
-import { selectPartType } from '../models/parserTypes';
+import { selectPartType, selectSleeveLength } from '../models/parserTypes';
 import type { VisionModels } from '../models/visionModels';
 import { compareColors } from './colorHistogram';
 import { parsePerson, type ParsedPerson, type PersonParts } from './parsePerson';
@@ -64,12 +64,16 @@ export function listWornGarments(image: RgbImage, person: ParsedPerson): WornGar
   PARSER_LABELS.forEach((label, labelIndex) => {
     for (const index of parts[label]) labels[index] = labelIndex;
   });
+  const sleeveLength = selectSleeveLength(
+    person.measureScores(parts.top.concat(parts.outer, parts.dress)),
+  );
   return WORN_GARMENTS.flatMap(({ label, minFraction, minScore }) => {
     const region = parts[label];
     const scores = person.measureScores(region);
     if (region.length <= minFraction * person.area || scores.parts[label] < minScore) return [];
     const measurements = measureWornGarment({ width, height, labels }, label);
-    return [{ label, region, worn: { ...measurements, type: selectPartType(label, scores) } }];
+    const type = selectPartType(label, scores);
+    return [{ label, region, worn: { ...measurements, type, sleeveLength } }];
   });
 }
 

@@ -15,7 +15,12 @@ import { readScores, runParser, type ParserOutput } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
 import { resolveOutfit, type PartScores } from './resolveOutfit';
 
-const CROP_MARGIN = 0.05;
+const CROP_MARGIN = 0.03;
+/** The height of the upper and of the lower section, as a fraction of the crop's. */
+const SECTION_FRACTION = 0.62;
+const SECTION_WEIGHT = 0.5;
+/** A section's weight rises from 0 over this fraction of its height, starting at its cut edge. */
+const SECTION_FADE_FRACTION = 0.25;
 const FOREGROUND_WEIGHT = 0.5;
 /** Intersection over union of the salient region and the parser's foreground. */
 const MIN_OUTLINE_OVERLAP = 0.8;
@@ -36,6 +41,32 @@ export interface ParsedPerson {
 async function readPartScores(output: ParserOutput): Promise<PartScores> {
   const entries = PARSER_LABELS.map(async (label) => [label, await readScores(output, [label])]);
   return Object.fromEntries(await Promise.all(entries)) as PartScores;
+}
+
+/** Blends enlarged readings of the upper and lower body into `scores`, the result for `crop`. */
+async function blendSections(
+  scores: PartScores,
+  models: VisionModels,
+  image: RgbImage,
+  crop: Rectangle,
+): Promise<void> {
+  const { width } = crop;
+  const height = Math.round(crop.height * SECTION_FRACTION);
+  for (const firstRow of [0, crop.height - height]) {
+    const section = { ...crop, top: crop.top + firstRow, height };
+    const sectionScores = await readPartScores(await runParser(models, image, section));
+    for (const label of PARSER_LABELS) {
+      const plane = scores[label].subarray(firstRow * width);
+      const sectionPlane = sectionScores[label];
+      for (let row = 0; row < height; row++) {
+        const edgeDistance = (firstRow === 0 ? height - row : row) / height;
+        const weight = SECTION_WEIGHT * Math.min(1, edgeDistance / SECTION_FADE_FRACTION);
+        for (let index = row * width; index < (row + 1) * width; index++) {
+          plane[index] += Math.round(weight * (sectionPlane[index] - plane[index]));
+        }
+      }
+    }
+  }
 }
 
 /** Moves `background` towards the outline of `subject`, which is sharper than the parser's. */
@@ -105,6 +136,7 @@ export async function parsePerson(
   }
 
   const scores = await readPartScores(output);
+  await blendSections(scores, models, image, crop);
   if (hasReliableOutline) blendOutline(scores.background, image, crop, subject);
   resolveOutfit(scores);
   const labelIndices = selectLabels(scores);

@@ -1,6 +1,7 @@
 import type { ParserLabel } from '../models/modelClasses';
 
 const MIN_OUTER_TO_TOP_RATIO = 0.6;
+const MIN_PANTS_TO_DRESS_RATIO = 0.05;
 
 /** For each label, the probability (0 to 255) at each pixel of a crop. */
 export type PartScores = Record<ParserLabel, Uint8Array>;
@@ -29,8 +30,8 @@ function transferScores(scores: PartScores, source: ParserLabel, targets: Parser
 }
 
 /**
- * Changes `scores` to describe one possible outfit: a dress, or a top with either pants or a
- * skirt. An outer layer stays only when its total score is comparable to the top's.
+ * Changes `scores` to describe one possible outfit: a dress, at times over pants, or a top with
+ * either pants or a skirt. An outer layer stays only when its total score is comparable to the top's.
  */
 export function resolveOutfit(scores: PartScores): void {
   if (sumScores(scores, ['outer']) < MIN_OUTER_TO_TOP_RATIO * sumScores(scores, ['top'])) {
@@ -38,7 +39,11 @@ export function resolveOutfit(scores: PartScores): void {
   }
   const separates: ParserLabel[] = ['top', 'pants', 'skirt'];
   if (sumScores(scores, ['dress']) > sumScores(scores, separates)) {
-    for (const label of separates) transferScores(scores, label, ['dress']);
+    const hasPants =
+      sumScores(scores, ['pants']) > MIN_PANTS_TO_DRESS_RATIO * sumScores(scores, ['dress']);
+    if (!hasPants) transferScores(scores, 'pants', ['dress']);
+    transferScores(scores, 'top', ['dress']);
+    transferScores(scores, 'skirt', ['dress']);
     return;
   }
   transferScores(scores, 'dress', [...separates, 'outer']);

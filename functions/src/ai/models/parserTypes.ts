@@ -1,4 +1,5 @@
-import { sum } from 'd3-array';
+import { greatest, sum } from 'd3-array';
+import type { SleeveLength } from '../../../../common/sprite/schemas';
 import type { Rectangle, Size } from '../image/geometry';
 import type { Region } from '../image/masks';
 import { PARSER_LABELS, type ParserLabel } from './modelClasses';
@@ -18,12 +19,17 @@ export const TYPES_BY_PART = {
 const PARSER_TYPES = Object.values(TYPES_BY_PART).flat();
 export type ParserType = (typeof PARSER_TYPES)[number];
 
+/** In this order, their planes follow those of the types. */
+const SLEEVE_LENGTHS: SleeveLength[] = ['none', 'short', 'elbow', 'long'];
+
 const MIN_TYPE_SHARE = 0.55;
 
 /** Mean probabilities within a region, from 0 to 1. */
 export interface RegionScores {
   parts: Record<ParserLabel, number>;
   types: Record<ParserType, number>;
+  /** Mean log-probabilities, as in training, of the visible sleeves of any layer. */
+  sleeves: Record<SleeveLength, number>;
 }
 
 /** Averages `output`, the result for `crop` of an image of `imageSize`, over `region` of it. */
@@ -43,12 +49,16 @@ export function measureRegionScores(
       Math.floor(height / 2 + y * scale) * width + Math.floor(width / 2 + x * scale);
     cellWeights[cellIndex] += 1 / region.length;
   }
-  const readMeans = <Name extends string>(names: readonly Name[], firstPlaneIndex: number) => {
+  const readMeans = <Name extends string>(
+    names: readonly Name[],
+    firstPlaneIndex: number,
+    mapProbability = (probability: number): number => probability,
+  ) => {
     const entries = names.map((name, nameIndex) => {
-      const start = (firstPlaneIndex + nameIndex) * cellWeights.length;
+      const plane = planes.subarray((firstPlaneIndex + nameIndex) * cellWeights.length);
       return [
         name,
-        cellWeights.reduce((sum, weight, cell) => sum + weight * planes[start + cell], 0),
+        sum(cellWeights, (weight, cell) => weight && weight * mapProbability(plane[cell])),
       ];
     });
     return Object.fromEntries(entries) as Record<Name, number>;
@@ -56,6 +66,7 @@ export function measureRegionScores(
   return {
     parts: readMeans(PARSER_LABELS, 0),
     types: readMeans(PARSER_TYPES, PARSER_LABELS.length),
+    sleeves: readMeans(SLEEVE_LENGTHS, PARSER_LABELS.length + PARSER_TYPES.length, Math.log),
   };
 }
 
@@ -65,4 +76,8 @@ export function selectPartType(part: ParserLabel, { types }: RegionScores): Pars
   const partTypes = typesByPart[part] ?? [];
   const minScore = MIN_TYPE_SHARE * sum(partTypes, (type) => types[type]);
   return partTypes.find((type) => types[type] > minScore);
+}
+
+export function selectSleeveLength({ sleeves }: RegionScores): SleeveLength {
+  return greatest(SLEEVE_LENGTHS, (sleeveLength) => sleeves[sleeveLength])!;
 }
