@@ -8,7 +8,7 @@ import {
 import { decodePhoto } from '../image/rgbImage';
 import { createVisionModels } from '../models/visionModels';
 import { filterBackground } from './filter/filterBackground';
-import { hasUnmaskedFace } from './hasUnmaskedFace';
+import { findUnmaskedFace } from './findUnmaskedFace';
 import { readPlace } from './readPlace';
 import { segmentPeople } from './segmentPeople';
 
@@ -39,6 +39,16 @@ describe('readPlace', () => {
 
   it('refuses the scene of a close-up as too close', async () => {
     const { ownScene } = await readPlace(models, await readDemoPhoto('face.jpg'), filterBackground);
+
+    expect(ownScene).toEqual({ refusal: 'tooClose' });
+  });
+
+  it('refuses the scene of a face that fills the photo as too close', async () => {
+    const photo = await sharp(await readDemoPhoto('face.jpg'))
+      .extract({ left: 250, top: 200, width: 400, height: 450 })
+      .toBuffer();
+
+    const { ownScene } = await readPlace(models, photo, filterBackground);
 
     expect(ownScene).toEqual({ refusal: 'tooClose' });
   });
@@ -111,9 +121,12 @@ describe('segmentPeople', () => {
 it.each([
   [0, true],
   [255, false],
-])('hasUnmaskedFace, under a mask of %i, is %s for a small face', async (value, expectedResult) => {
-  const image = await decodePhoto(await addPortrait('no-garment.jpg', 100), 512);
-  const mask = { ...image, data: new Uint8Array(image.width * image.height).fill(value) };
+])(
+  'findUnmaskedFace, under a mask of %i, is %s for a small face',
+  async (value, expectedResult) => {
+    const image = await decodePhoto(await addPortrait('no-garment.jpg', 100), 512);
+    const mask = { ...image, data: new Uint8Array(image.width * image.height).fill(value) };
 
-  expect(await hasUnmaskedFace(models, image, mask)).toBe(expectedResult);
-});
+    expect((await findUnmaskedFace(models, image, mask)) !== null).toBe(expectedResult);
+  },
+);

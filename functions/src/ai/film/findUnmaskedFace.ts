@@ -56,19 +56,19 @@ async function confirmFace(models: VisionModels, image: RgbImage, face: Face): P
   );
 }
 
-/** Resolves to true when the face detector finds a face in `image` that `mask` leaves in view. */
-export async function hasUnmaskedFace(
+/** Resolves to a face in `image` that `mask` leaves in view, or to null if the detector finds none. */
+export async function findUnmaskedFace(
   models: VisionModels,
   image: RgbImage,
   mask: Mask,
-): Promise<boolean> {
+): Promise<Face | null> {
   const windows = listScanWindows(image, FACE_SCAN);
   for (const [index, window] of windows.entries()) {
     const maxSize = index === 0 ? Infinity : MAX_WINDOW_FRACTION * window.height;
     for (const face of await findFaces(models, image, window)) {
       if (face.size > maxSize || !isVisible(face, mask)) continue;
-      if (await confirmFace(models, image, face)) return true;
+      if (await confirmFace(models, image, face)) return face;
     }
   }
-  return false;
+  return null;
 }
