@@ -1,6 +1,6 @@
-// The tuned values of this directory, apart from the silhouette tables of flatShape.ts and wornShape.ts.
-// Colours and their distances are in OKLab, a shading distance
-// is that of `getShadingDistance`, and lengths are pixels of the sample unless a comment says otherwise.
+// The tuned values of this directory, apart from the hem scales of flatShape.ts. Colours and their
+// distances are in OKLab, a shading distance is that of `getShadingDistance`, and lengths are
+// pixels of the sample unless a comment says otherwise.
 
 /** The start and the end of a part of a sorted list or of a length, as fractions of the whole. */
 type FractionRange = [start: number, end: number];
@@ -53,6 +53,25 @@ export const THRESHOLDS = {
     /** Skin counts from this quantile of the garment's rows, below its neckline. */
     skinStartQuantile: 0.2,
     maxShoeGap: 0.03,
+  },
+  /** In the units of `wearer`. A hem or a top is its position below the crown. */
+  wornShape: {
+    /** The lowest position of each length. */
+    legHem: { mini: 0.65, knee: 0.75, midi: 0.85 },
+    top: { maxCropHem: 0.37, maxWaistHem: 0.46, minLooseHem: 0.55 },
+    outer: { maxGiletHem: 0.59, minCoatHem: { cropped: 0.54, whole: 0.61 } },
+    /** `maxShortHem` depends on the type that the parser reads. */
+    trousers: { maxShortHem: { shorts: 0.8, other: 0.72 }, minWideWidth: 0.155 },
+    shoes: {
+      maxKneeBootTop: 0.82,
+      maxBootTop: { closed: 0.905, open: 0.875 },
+      minOpenSkinRatio: 0.25,
+      white: { minLightness: 0.7, maxChroma: 0.035, minFraction: 0.04 },
+    },
+    /** A head is about 0.1 wide. The fill is the area over the squared width. */
+    hat: { minBrimmedWidth: 0.14, minBucketWidth: 0.125, maxBeretFill: 0.3 },
+    minFlaredWidth: 0.21,
+    minToteArea: 0.018,
   },
   white: {
     /** The lightest fabric that stays grey when the shade head calls it grey, and otherwise. */

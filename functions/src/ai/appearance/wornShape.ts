@@ -4,17 +4,21 @@ import { getChroma } from '../image/oklab';
 import { classifyValue, getMean } from '../image/statistics';
 import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
+import { THRESHOLDS } from './thresholds';
 import type { WornMeasurements } from './wornMeasurements';
+
+const { legHem, top, outer, trousers, shoes, hat, minFlaredWidth, minToteArea } =
+  THRESHOLDS.wornShape;
 
 /** A hem below the edge of the photo is taken to reach at least the knee. */
 function classifyLegHem({ hemPosition, isCropped }: WornMeasurements): HemLength {
-  if (isCropped && hemPosition < 0.75) return 'knee';
+  if (isCropped && hemPosition < legHem.knee) return 'knee';
   return classifyValue(
     hemPosition,
     [
-      ['mini', 0.65],
-      ['knee', 0.75],
-      ['midi', 0.85],
+      ['mini', legHem.mini],
+      ['knee', legHem.knee],
+      ['midi', legHem.midi],
     ],
     'ankle',
   );
@@ -28,24 +32,25 @@ function selectLongSleeveTop({ type, neckline }: WornMeasurements): Silhouette {
 
 function selectTopShape(worn: WornMeasurements): GarmentShape {
   const { type, sleeveLength, hemPosition, neckline, isCropped } = worn;
-  const hemLength = hemPosition < 0.46 ? 'waist' : 'hip';
+  const hemLength = hemPosition < top.maxWaistHem ? 'waist' : 'hip';
   if (sleeveLength === 'none') return { silhouette: 'sleevelessTop', hemLength };
   if (type === 'shirt') return { silhouette: 'shirt', sleeveLength, hemLength };
   if (sleeveLength === 'long') {
     return { silhouette: selectLongSleeveTop(worn), sleeveLength, hemLength };
   }
-  if (hemPosition < 0.37 && !isCropped) return { silhouette: 'cropTop', sleeveLength };
-  if (hemPosition > 0.55) return { silhouette: 'looseTee', sleeveLength };
+  if (hemPosition < top.maxCropHem && !isCropped) return { silhouette: 'cropTop', sleeveLength };
+  if (hemPosition > top.minLooseHem) return { silhouette: 'looseTee', sleeveLength };
   return { silhouette: neckline === 'vNeck' ? 'vNeckTee' : 'tee', sleeveLength, hemLength };
 }
 
 function selectOuterShape(worn: WornMeasurements): GarmentShape {
   const { type, hemPosition, isCropped } = worn;
-  if (worn.sleeveLength === 'none' && hemPosition < 0.59) return { silhouette: 'gilet' };
+  if (worn.sleeveLength === 'none' && hemPosition < outer.maxGiletHem)
+    return { silhouette: 'gilet' };
   // Bare forearms below an outer garment are mostly pushed-up sleeves.
   const sleeveLength = worn.sleeveLength === 'elbow' ? 'long' : worn.sleeveLength;
   if (type === 'cardigan') return { silhouette: 'cardigan', sleeveLength };
-  if (hemPosition > (isCropped ? 0.54 : 0.61)) {
+  if (hemPosition > (isCropped ? outer.minCoatHem.cropped : outer.minCoatHem.whole)) {
     return { silhouette: 'coat', sleeveLength, hemLength: classifyLegHem(worn) };
   }
   return { silhouette: type === 'blazer' ? 'blazer' : 'jacket', sleeveLength };
@@ -53,43 +58,46 @@ function selectOuterShape(worn: WornMeasurements): GarmentShape {
 
 function selectTrouserShape(worn: WornMeasurements): GarmentShape {
   const { type, hemPosition, hemWidth, isCropped, reachesShoes } = worn;
-  const endsAboveKnee = !isCropped && !reachesShoes && hemPosition < 0.72;
-  if (endsAboveKnee || (type === 'shorts' && hemPosition < 0.8)) {
+  const endsAboveKnee = !isCropped && !reachesShoes && hemPosition < trousers.maxShortHem.other;
+  if (endsAboveKnee || (type === 'shorts' && hemPosition < trousers.maxShortHem.shorts)) {
     return { silhouette: 'shorts', hemLength: classifyLegHem(worn) };
   }
   const narrowSilhouette = type === 'leggings' ? 'leggings' : 'slimTrousers';
   if (isCropped) return { silhouette: narrowSilhouette };
   return {
-    silhouette: hemWidth > 0.155 ? 'wideTrousers' : narrowSilhouette,
+    silhouette: hemWidth > trousers.minWideWidth ? 'wideTrousers' : narrowSilhouette,
     hemLength: reachesShoes ? 'ankle' : classifyLegHem(worn),
   };
 }
 
 /** Trainers nearly always have white soles, laces or uppers. */
 function classifyLowShoes(sample: GarmentSample): Silhouette {
+  const { minLightness, maxChroma, minFraction } = shoes.white;
   const whiteFraction = getMean(
-    sample.fabricPixels.map(({ color }) => Number(color[0] > 0.7 && getChroma(color) < 0.035)),
+    sample.fabricPixels.map(({ color }) =>
+      Number(color[0] > minLightness && getChroma(color) < maxChroma),
+    ),
   );
-  return whiteFraction > 0.04 ? 'sneaker' : 'loafer';
+  return whiteFraction > minFraction ? 'sneaker' : 'loafer';
 }
 
 function selectShoeShape(sample: GarmentSample, worn: WornMeasurements): Silhouette {
-  if (worn.topPosition < 0.82) return 'kneeBoot';
+  if (worn.topPosition < shoes.maxKneeBootTop) return 'kneeBoot';
   const { type, topPosition, skinRatio } = worn;
-  const isOpen = skinRatio > 0.25;
+  const isOpen = skinRatio > shoes.minOpenSkinRatio;
   // A sock in a slipper has the type of a boot, but not its height.
-  if (topPosition < (type === 'boots' || !isOpen ? 0.905 : 0.875)) return 'boot';
+  const maxBootTop = type === 'boots' || !isOpen ? shoes.maxBootTop.closed : shoes.maxBootTop.open;
+  if (topPosition < maxBootTop) return 'boot';
   if (type === 'heels') return 'heel';
   if (type === 'sneakers') return 'sneaker';
   if (type === 'sandals' && isOpen) return 'sandal';
   return type === 'flats' && isOpen ? 'maryJane' : classifyLowShoes(sample);
 }
 
-/** A head is about a tenth of its body's height wide. */
 function selectHatShape({ width, area }: WornMeasurements): Silhouette {
-  if (width > 0.14) return 'brimmedHat';
-  if (width > 0.125) return 'bucketHat';
-  const isFlat = area / width ** 2 < 0.3;
+  if (width > hat.minBrimmedWidth) return 'brimmedHat';
+  if (width > hat.minBucketWidth) return 'bucketHat';
+  const isFlat = area / width ** 2 < hat.maxBeretFill;
   return isFlat ? 'beret' : 'beanie';
 }
 
@@ -100,7 +108,7 @@ export function selectWornShape(
   category: Category,
   typeLabel?: string,
 ): GarmentShape {
-  const isFlared = worn.hemWidth > 0.21;
+  const isFlared = worn.hemWidth > minFlaredWidth;
   switch (category) {
     case 'top':
       return selectTopShape(worn);
@@ -118,7 +126,7 @@ export function selectWornShape(
     case 'shoes':
       return { silhouette: selectShoeShape(sample, worn) };
     case 'bag':
-      return { silhouette: worn.area > 0.018 ? 'tote' : 'handbag' };
+      return { silhouette: worn.area > minToteArea ? 'tote' : 'handbag' };
     case 'accessory':
       return { silhouette: selectHatShape(worn) };
   }
