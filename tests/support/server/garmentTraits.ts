@@ -7,4 +7,6 @@ export const PLAIN_TEE_TRAITS: GarmentTraits = {
   neckline: 'round',
   cut: 'straight',
   shade: 'tinted',
+  fit: 'regular',
+  knit: 'smooth',
 };

@@ -4,13 +4,7 @@ from pathlib import Path
 
 import torch
 from backbone import PretrainedConvolution, create_head_layer, read_layers
-from student_network import (
-    FEATURE_CHANNEL_COUNTS,
-    FeatureMaps,
-    StudentBackbone,
-    export_onnx,
-    read_onnx_layers,
-)
+from student_network import FEATURE_CHANNEL_COUNTS, FeatureMaps, StudentBackbone, export_onnx
 from torch import Tensor, nn
 from torch.nn import functional
 
@@ -19,11 +13,11 @@ from .scenes import SCENE_SIZE
 from .views import VIEW_SIZE
 
 EXPANSION_LAYER_INDEX = 51
-POOLED_LENGTH = 512
+POOLED_LENGTH = 960
 SPATIAL_LENGTH = 192
 TEXTURE_LENGTH = 192
 STATISTIC_COUNT = 2 * sum(FEATURE_CHANNEL_COUNTS[:-1])
-PROJECTION_LENGTH = 192
+PROJECTION_LENGTH = 256
 VECTOR_LENGTH = 8
 DECODER_WIDTH = 96
 CLASS_COUNTS = {name: len(classes) for name, classes in CLASSES_BY_ATTRIBUTE.items()} | {
@@ -51,10 +45,9 @@ def summarize_maps(feature_maps: FeatureMaps) -> tuple[Tensor, Tensor]:
 class Heads(nn.Module):
     """Classifies a view from its pooled features, their layout, and statistics of its texture."""
 
-    def __init__(self, initial_model_path: Path) -> None:
+    def __init__(self, movenet_directory: Path) -> None:
         super().__init__()
-        read_model = read_layers if initial_model_path.is_dir() else read_onnx_layers
-        kernel, bias = read_model(initial_model_path)[EXPANSION_LAYER_INDEX]
+        kernel, bias = read_layers(movenet_directory)[EXPANSION_LAYER_INDEX]
         expansion_layer = (kernel[..., :POOLED_LENGTH], bias[:POOLED_LENGTH])
         self.expansion = nn.Sequential(PretrainedConvolution(expansion_layer), nn.ReLU())
         self.spatial = nn.Sequential(
@@ -159,11 +152,20 @@ class InstanceDecoder(nn.Module):
 
 
 class GarmentNetwork(nn.Module):
-    def __init__(self, initial_model_path: Path) -> None:
+    def __init__(self, movenet_directory: Path) -> None:
         super().__init__()
-        self.backbone = StudentBackbone(initial_model_path)
-        self.heads = Heads(initial_model_path)
+        self.backbone = StudentBackbone(movenet_directory)
+        self.heads = Heads(movenet_directory)
         self.decoder = InstanceDecoder()
+
+    def forward(
+        self, views: Tensor, scenes: Tensor
+    ) -> tuple[tuple[dict[str, Tensor], Tensor], list[Tensor]]:
+        """Return what the losses need: the heads' outputs for views, and the maps of scenes."""
+        return self.classify_views(views), self.decoder.compute_maps(*self.backbone(scenes))
+
+    def classify_views(self, views: Tensor) -> tuple[dict[str, Tensor], Tensor]:
+        return self.heads.compute_logits(*summarize_maps(self.backbone(views)))
 
     @torch.no_grad()
     def export_models(self, output_directory: Path) -> None:

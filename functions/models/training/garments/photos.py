@@ -15,9 +15,11 @@ PATH_TEMPLATES = {
     "clothing": "clothing-dataset/images/{}.jpg",
     "abo": "VR_Project2_MohitNaik_IMT2022076/data/curated_images/{}.jpg",
     "abo-background": "VR_Project2_MohitNaik_IMT2022076/data/curated_images/{}.jpg",
+    "abo-glasses": "VR_Project2_MohitNaik_IMT2022076/data/curated_images/{}.jpg",
     "things": "things-mooney/stim/gray/{}_gray.jpg",
     "gso": "mujoco_scanned_objects/models/{}",
     "other": "data/other/{}.jpg",
+    "coco": "coco/{}.jpg",
     "worn": "data/worn/{}.jpg",
     "worn-bag": "data/worn/{}.jpg",
 }
@@ -30,7 +32,8 @@ class Photo:
 
     source: str
     name: str
-    split: str
+    # The person who took the photo, where the source names one.
+    contributor: str
     labels: dict[str, list[str]]
     has_mask: bool
     path: Path
@@ -78,7 +81,7 @@ def read_photos(arguments: argparse.Namespace, split: str) -> list[Photo]:
         Photo(
             row["source"],
             row["name"],
-            row["split"],
+            row["contributor"],
             {name: row[name].split("|") for name in CLASSES_BY_ATTRIBUTE if row[name]},
             row["has_mask"] == "1",
             arguments.source_directory / PATH_TEMPLATES[row["source"]].format(row["name"]),

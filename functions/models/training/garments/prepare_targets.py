@@ -27,7 +27,7 @@ def crop_fabric(image: Image.Image, ratio: float = FABRIC_CROP_RATIO) -> Image.I
 
 
 def load_subject(photo: Photo) -> Image.Image:
-    if photo.source in ("gso", "worn-bag") and photo.cutouts:
+    if photo.source in ("abo-glasses", "gso", "worn-bag") and photo.cutouts:
         cutout = photo.cutouts[0]
         return Image.alpha_composite(Image.new("RGBA", cutout.size, "white"), cutout).convert("RGB")
     return photo.load_image()

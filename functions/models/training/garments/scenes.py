@@ -86,7 +86,7 @@ class SceneSampler:
         self.masked_photos = [photo for photo in photos if photo.has_mask and photo.cutouts]
         self.photos_by_category: dict[str, list[Photo]] = {}
         for photo in photos:
-            if photo.cutouts and photo.labels["type"][0] not in ("jewellery", "necklace"):
+            if photo.cutouts and photo.labels["type"][0] not in ("jewellery", "necklace", "beads"):
                 repeat_count = PHOTOGRAPHED_REPEAT_COUNT if photo.has_mask else 1
                 category_photos = self.photos_by_category.setdefault(photo.category, [])
                 category_photos += [photo] * repeat_count

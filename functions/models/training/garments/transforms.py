@@ -34,6 +34,19 @@ def shuffle_channels(image: Image.Image) -> Image.Image:
     return Image.merge(image.mode, (*random.sample(bands[:3], 3), *bands[3:]))
 
 
+def stretch_randomly(image: Image.Image, deviation: float) -> Image.Image:
+    width = max(8, round(image.width * random.lognormvariate(0, deviation)))
+    return image.resize((width, image.height), Image.BILINEAR)
+
+
+def tint_image(image: Image.Image) -> Image.Image:
+    """Return a greyscale image with random hues that vary smoothly over it."""
+    hues = np.random.normal(128, random.uniform(4, 26), (3, 3, 2)) + np.random.normal(0, 10, 2)
+    planes = [Image.fromarray(plane) for plane in hues.clip(0, 255).astype(np.uint8).T]
+    chroma = [plane.resize(image.size, Image.BICUBIC) for plane in planes]
+    return Image.merge("YCbCr", [image.convert("L"), *chroma]).convert("RGB")
+
+
 def jitter_colors(image: Image.Image, is_greyscale: bool) -> Image.Image:
     saturation = 0 if is_greyscale else random.uniform(0.6, 1.4)
     gains = random.uniform(0.75, 1.15) * np.random.normal(1, 0.04, (3, 1))
@@ -68,7 +81,7 @@ def rotate_cutout(cutout: Image.Image, degrees: float) -> Image.Image:
 def sample_cutout(photo: Photo, fold_probability: float) -> Image.Image:
     """Return a cut-out of photo, at times mirrored, recoloured, paired or folded."""
     cutout, garment_type = random.choice(photo.cutouts), photo.labels["type"][0]
-    if photo.source == "abo":
+    if photo.source in ("abo", "abo-glasses"):
         product = "shoes" if photo.category == "shoes" else garment_type
         ratio = random.uniform(*HEIGHT_RATIOS_BY_PRODUCT.get(product, DEFAULT_HEIGHT_RATIOS))
         cutout = cutout.resize((cutout.width, max(8, round(cutout.height * ratio))), Image.BILINEAR)

@@ -13,15 +13,17 @@ from .views import View
 
 WEIGHTS_BY_HEAD = {
     "type": 0.8,
-    "pattern": 0.6,
-    "sleeves": 0.4,
-    "neckline": 0.4,
-    "cut": 0.4,
-    "shade": 0.6,
+    "pattern": 0.8,
+    "sleeves": 0.6,
+    "neckline": 0.8,
+    "cut": 0.8,
+    "shade": 0.9,
+    "fit": 0.8,
+    "knit": 0.8,
     "orientation": 0.8,
 }
-CATEGORY_WEIGHT = 0.6
-EMBEDDING_WEIGHT = 2.5
+CATEGORY_WEIGHT = 0.8
+EMBEDDING_WEIGHT = 3.5
 TEACHER_TYPE_SHARE = 0.15
 LABEL_SMOOTHING = 0.02
 CATEGORY_MATRIX = torch.tensor(

@@ -21,28 +21,45 @@ from .transforms import (
     rotate_cutout,
     sample_cutout,
     shuffle_channels,
+    stretch_randomly,
+    tint_image,
 )
 
 VIEW_SIZE = (160, 160)
 LETTERBOX_COLOR = (128, 128, 128)
 WEIGHTS_BY_CATEGORY = {
-    "top": 23,
-    "bottom": 12,
-    "outer": 12,
+    "top": 25,
+    "bottom": 14,
+    "outer": 11,
     "dress": 8,
-    "shoes": 10,
+    "shoes": 12,
     "bag": 6,
-    "accessory": 9,
-    "person": 10,
-    "other": 25,
+    "accessory": 8,
+    "person": 7,
+    "other": 30,
 }
 # Photos that people took count more than catalogue photos of the same type.
-WEIGHTS_BY_SOURCE = {"clothing": 2, "gso": 3, "other": 3.5, "things": 1.3, "worn-bag": 0.6}
+WEIGHTS_BY_SOURCE = {"clothing": 6, "gso": 2.5, "other": 2.5, "coco": 2.5, "things": 1.8}
+# The photos of one contributor share a floor, so each counts less the more there are.
+CONTRIBUTOR_EXPONENT = 0.15
+# Without oversampling, these classes are too rare ever to be the likeliest.
+RARE_LABELS = {"fit": {"loose", "cropped"}, "knit": {"textured"}}
+RARE_LABEL_WEIGHT = 3
 # The share of a person's height that a view shows, from the crown.
 PERSON_HEIGHT_RANGES = [(1, 1), (0.4, 0.8), (0.25, 0.4), (0.15, 0.28)]
-FABRIC_PROBABILITY = 0.14
-GREYSCALE_PROBABILITY = 0.1
-CUTOUT_PROBABILITIES_BY_SOURCE = {"abo": 0.85, "gso": 1, "worn-bag": 1, "clothing": 0.55}
+FABRIC_PROBABILITY = 0.1
+GREYSCALE_PROBABILITY = 0.06
+# The THINGS photos are greyscale, which must not be what marks them as no clothing.
+TINT_PROBABILITY = 0.8
+# The share of composites on a plain colour: the letterbox of an isolated view, or a shop's white.
+WEIGHTS_BY_BACKDROP = {LETTERBOX_COLOR: 35, (255, 255, 255): 10, None: 55}
+CUTOUT_PROBABILITIES_BY_SOURCE = {
+    "abo": 0.75,
+    "abo-glasses": 1,
+    "gso": 1,
+    "worn-bag": 1,
+    "clothing": 0.55,
+}
 
 
 @dataclass
@@ -58,11 +75,21 @@ class View:
     is_recolored: bool = False
 
 
+def has_rare_label(photo: Photo) -> bool:
+    return any(
+        classes.intersection(photo.labels.get(name, [])) for name, classes in RARE_LABELS.items()
+    )
+
+
 def compute_sampling_weights(photos: list[Photo]) -> list[float]:
-    """Give each category its weight, and each type a share that grows with the root of its size."""
+    """Give each category its weight, and each type a share that grows slower than its size."""
     type_counts = Counter(photo.labels["type"][0] for photo in photos)
+    contributor_counts = Counter(photo.contributor for photo in photos if photo.contributor)
     weights = [
-        WEIGHTS_BY_SOURCE.get(photo.source, 1) / type_counts[photo.labels["type"][0]] ** 0.5
+        WEIGHTS_BY_SOURCE.get(photo.source, 1)
+        * (RARE_LABEL_WEIGHT if has_rare_label(photo) else 1)
+        / type_counts[photo.labels["type"][0]] ** 0.4
+        / contributor_counts.get(photo.contributor, 1) ** CONTRIBUTOR_EXPONENT
         for photo in photos
     ]
     totals: dict[str, float] = dict.fromkeys(WEIGHTS_BY_CATEGORY, 0)
@@ -91,7 +118,10 @@ def crop_person(photo: Photo, backgrounds: BackgroundSampler) -> Image.Image:
 
 def crop_subject(photo: Photo) -> Image.Image:
     max_fraction = 0.28 if photo.category == "other" else 0.12
-    return crop_randomly(photo.load_image(is_reduced=True), max_fraction)
+    image = crop_randomly(photo.load_image(is_reduced=True), max_fraction)
+    if photo.source == "things" and has_occurred(TINT_PROBABILITY):
+        return tint_image(image)
+    return image
 
 
 def letterbox_image(image: Image.Image) -> Image.Image:
@@ -119,15 +149,16 @@ class ViewSampler:
         self.backgrounds = backgrounds
 
     def create_composite(self, photo: Photo) -> Image.Image:
-        """Return a cut-out on the letterbox colour, or on a background with a margin."""
+        """Return a cut-out on a plain colour, or on a background with a margin."""
         degrees = random.gauss(0, 7 if photo.category in CLOTH_CATEGORIES else 20)
         cutout = rotate_cutout(sample_cutout(photo, fold_probability=0.15), degrees)
         cutout = ImageOps.contain(cutout, VIEW_SIZE, Image.BILINEAR)
         margins = (np.random.uniform(0.02, random.choice([0.1, 0.1, 0.3]), 4) * 160).astype(int)
         size = tuple((cutout.size + margins[:2] + margins[2:]).tolist())
         position = tuple(margins[:2].tolist())
-        if has_occurred(0.35):
-            canvas = Image.new("RGB", size, LETTERBOX_COLOR)
+        [backdrop] = random.choices(list(WEIGHTS_BY_BACKDROP), WEIGHTS_BY_BACKDROP.values())
+        if backdrop:
+            canvas = Image.new("RGB", size, backdrop)
             canvas.paste(cutout, position, cutout)
         else:
             canvas = self.backgrounds.sample_background(size)
@@ -148,7 +179,7 @@ class ViewSampler:
             image = self.create_composite(photo)
         else:
             image = crop_subject(photo)
-        image = ImageOps.contain(image, VIEW_SIZE, Image.BILINEAR)
+        image = ImageOps.contain(stretch_randomly(image, 0.07), VIEW_SIZE, Image.BILINEAR)
         image = ImageOps.mirror(image) if has_occurred(0.5) else image
         image = shuffle_channels(image) if has_occurred(0.15) else image
         turn_count = random.choice([0, 0, 1, 2, 3])

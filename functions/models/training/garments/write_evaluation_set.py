@@ -20,6 +20,7 @@ from .transforms import rotate_cutout
 SCENE_SIZE = (600, 800)
 MAX_PHOTO_SIZE = (800, 800)
 ROTATED_PHOTO_COUNT = 60
+OBJECT_SOURCES = ("abo", "coco", "other")
 SCENE_COUNT = 40
 # The length of a sole top. It shrinks with the root of the number of garments.
 SCENE_ITEM_LENGTH = 700
@@ -90,10 +91,10 @@ def create_scene_sample(photos: list[Photo], backgrounds: BackgroundSampler) -> 
     return scene.image, {"group": "Several garments", "items": items}
 
 
-def create_object_sample(image: Image.Image, types: list[str]) -> Sample:
+def create_object_sample(image: Image.Image, types: list[str], source: str) -> Sample:
     if types == ["other"]:
-        return image, {"group": "No clothing", "items": []}
-    return image, {"group": "Shoes, bags and accessories", "items": [{"types": types}]}
+        return image, {"group": f"No clothing ({source})", "items": []}
+    return image, {"group": f"Shoes, bags and accessories ({source})", "items": [{"types": types}]}
 
 
 def list_samples(photos: list[Photo], dreambooth_paths: list[Path]) -> Iterator[Sample]:
@@ -105,15 +106,15 @@ def list_samples(photos: list[Photo], dreambooth_paths: list[Path]) -> Iterator[
     for _ in range(SCENE_COUNT):
         yield create_scene_sample(masked_photos, backgrounds)
     for photo in photos:
-        is_product = photo.source == "abo" and photo.category != "other"
         # Rings and earrings have no silhouette.
-        if photo.source == "other" or (is_product and photo.labels["type"] != ["jewellery"]):
-            yield create_object_sample(photo.load_image(), photo.labels["type"])
+        if photo.source in OBJECT_SOURCES and photo.labels["type"] != ["jewellery"]:
+            yield create_object_sample(photo.load_image(), photo.labels["type"], photo.source)
     for path in dreambooth_paths:
         image = Image.open(path)
         image.thumbnail(MAX_PHOTO_SIZE)
         types = TYPES_BY_SUBJECT.get(path.parent.name, TYPES_BY_CATEGORY["other"])
-        yield create_object_sample(ImageOps.exif_transpose(image).convert("RGB"), types)
+        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        yield create_object_sample(upright_image, types, "dreambooth")
 
 
 def main() -> None:

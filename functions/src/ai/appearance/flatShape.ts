@@ -5,17 +5,17 @@ import type { GarmentSample } from './garmentSample';
 import type { GarmentShape } from './garmentShape';
 import { createWidthProfile, type WidthProfile } from './widthProfile';
 
-/** A type's usual silhouette, and those that a neckline or a cut selects instead. */
+/** A type's usual silhouette, and those that other traits select instead: the first that matches. */
 type SilhouetteOptions = { usual: Silhouette } & Partial<
-  Record<GarmentTraits['neckline' | 'cut'], Silhouette>
+  Record<GarmentTraits['neckline' | 'cut' | 'fit' | 'knit'], Silhouette>
 >;
 
 export const SILHOUETTES_BY_TYPE: Record<GarmentType, SilhouetteOptions> = {
-  tee: { usual: 'tee', v: 'vNeckTee' },
+  tee: { usual: 'tee', cropped: 'cropTop', v: 'vNeckTee', loose: 'looseTee' },
   polo: { usual: 'polo' },
-  sleevelessTop: { usual: 'sleevelessTop' },
+  sleevelessTop: { usual: 'sleevelessTop', cropped: 'cropTop' },
   shirt: { usual: 'shirt' },
-  sweater: { usual: 'sweater', v: 'vNeckSweater', roll: 'turtleneck' },
+  sweater: { usual: 'sweater', v: 'vNeckSweater', textured: 'knit', roll: 'turtleneck' },
   hoodie: { usual: 'hoodie' },
   jeans: { usual: 'jeans', flared: 'wideTrousers' },
   trousers: { usual: 'slimTrousers', flared: 'wideTrousers' },
@@ -48,6 +48,7 @@ export const SILHOUETTES_BY_TYPE: Record<GarmentType, SilhouetteOptions> = {
   beanie: { usual: 'beanie' },
   brimmedHat: { usual: 'brimmedHat' },
   bucketHat: { usual: 'bucketHat' },
+  beret: { usual: 'beret' },
   scarf: { usual: 'scarf' },
   belt: { usual: 'belt' },
   glasses: { usual: 'roundGlasses' },
@@ -55,12 +56,22 @@ export const SILHOUETTES_BY_TYPE: Record<GarmentType, SilhouetteOptions> = {
   tie: { usual: 'tie' },
   bowTie: { usual: 'bowTie' },
   necklace: { usual: 'necklace' },
+  beads: { usual: 'beadNecklace' },
   // The avatar cannot wear these two, so they take the nearest silhouette.
   gloves: { usual: 'scarf' },
   jewellery: { usual: 'necklace' },
 };
 
-const TYPES_WITH_ANY_SLEEVES: GarmentType[] = ['polo', 'shirt', 'dress', 'jumpsuit'];
+const SILHOUETTES_WITH_ANY_SLEEVES: Silhouette[] = [
+  'cropTop',
+  'polo',
+  'shirt',
+  'dress',
+  'straightDress',
+  'jumpsuit',
+];
+/** These are drawn tucked in unless a hem is given. */
+const TUCKED_SILHOUETTES: Silhouette[] = ['tee', 'vNeckTee', 'sleevelessTop', 'shirt'];
 
 /** A photo has no scale, so a hem follows from a garment's height over the width of its waist. */
 interface HemScale {
@@ -96,16 +107,20 @@ function measureHem({ height, getWidth }: WidthProfile, scale: HemScale): HemLen
   return classifyValue(height / getWidth(...scale.waist), scale.upperLimits, scale.longest);
 }
 
+function selectSilhouette({ type, neckline, cut, fit, knit }: GarmentTraits): Silhouette {
+  const options = SILHOUETTES_BY_TYPE[type];
+  const labels: string[] = [neckline, cut, fit, knit];
+  return Object.entries(options).find(([label]) => labels.includes(label))?.[1] ?? options.usual;
+}
+
 /** Returns the cut of an upright garment that lies flat or hangs. */
 export function selectFlatShape(sample: GarmentSample, traits: GarmentTraits): GarmentShape {
-  const { type, neckline, cut, sleeves } = traits;
-  const options = SILHOUETTES_BY_TYPE[type];
-  const hemScale = HEM_SCALES[type];
-  const isTuckedByDefault = ['tee', 'sleevelessTop', 'shirt'].includes(type);
+  const silhouette = selectSilhouette(traits);
+  const hemScale = HEM_SCALES[traits.type];
   return {
-    silhouette: options[neckline] ?? options[cut] ?? options.usual,
-    ...(TYPES_WITH_ANY_SLEEVES.includes(type) && { sleeveLength: sleeves }),
-    ...(isTuckedByDefault && { hemLength: 'hip' }),
+    silhouette,
+    ...(SILHOUETTES_WITH_ANY_SLEEVES.includes(silhouette) && { sleeveLength: traits.sleeves }),
+    ...(TUCKED_SILHOUETTES.includes(silhouette) && { hemLength: 'hip' }),
     ...(hemScale && { hemLength: measureHem(createWidthProfile(sample.pixels), hemScale) }),
   };
 }

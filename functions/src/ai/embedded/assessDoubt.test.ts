@@ -65,3 +65,9 @@ it('reports an item whose category is unclear', () => {
 
   expect(assessDoubt(SIZE, bag, [bag])).toBe('uncertain');
 });
+
+it('reports an item that may be no clothing', () => {
+  const bag = { ...createGarment('bag', 40, 40), otherProbability: 0.35 };
+
+  expect(assessDoubt(SIZE, bag, [bag])).toBe('uncertain');
+});

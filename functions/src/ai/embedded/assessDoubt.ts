@@ -15,6 +15,8 @@ const MIN_AREA_RATIO = 0.1;
 const MIN_OUTER_FILL_RATIO = 0.42;
 /** The probability of the garment's category. */
 const MIN_CONFIDENCE = 0.45;
+/** The probability that the item is no clothing at all. */
+const MAX_OTHER_PROBABILITY = 0.25;
 
 interface AssessedGarment {
   category: Category;
@@ -22,12 +24,13 @@ interface AssessedGarment {
   /** Present when the photo shows the garment on a person. */
   worn?: unknown;
   confidence?: number;
+  otherProbability?: number;
 }
 
 /** Returns why `garment`, one of a photo's `garments`, may not be worth its price. */
 export function assessDoubt(
   imageSize: Size,
-  { category, region, worn, confidence = 1 }: AssessedGarment,
+  { category, region, worn, confidence = 1, otherProbability = 0 }: AssessedGarment,
   garments: AssessedGarment[],
 ): Doubt | undefined {
   const largestArea = max(garments, (other) => other.region.length) ?? 0;
@@ -42,5 +45,6 @@ export function assessDoubt(
     const isSparse = region.length < MIN_OUTER_FILL_RATIO * width * height;
     if (isThin || isSmall || (worn && category === 'outer' && isSparse)) return 'sliver';
   }
-  return confidence < MIN_CONFIDENCE ? 'uncertain' : undefined;
+  const isUncertain = confidence < MIN_CONFIDENCE || otherProbability > MAX_OTHER_PROBABILITY;
+  return isUncertain ? 'uncertain' : undefined;
 }

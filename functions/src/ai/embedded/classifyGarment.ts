@@ -22,8 +22,8 @@ const VIEW_MARGIN = 0.07;
 const BACKDROP_LEVEL = 128;
 /** The side of the close-up of fabric, as a fraction of the root of the garment's box. */
 const FABRIC_CROP_RATIO = 0.55;
-/** A round neck is the safe reading, so another must be this much more likely. */
-const ROUND_NECK_PRIOR = 3;
+/** A round neck and a regular fit are the safe readings, so another must be this much likelier. */
+const SAFE_READING_PRIOR = 3;
 
 export interface GarmentReading {
   category: Category;
@@ -102,11 +102,16 @@ export async function classifyGarment(
       ),
       sleeves: selectBestLabel(prediction.sleeves, CLASSES_BY_HEAD.sleeves),
       neckline: selectBestLabel(
-        { ...prediction.neckline, round: ROUND_NECK_PRIOR * prediction.neckline.round },
+        { ...prediction.neckline, round: SAFE_READING_PRIOR * prediction.neckline.round },
         CLASSES_BY_HEAD.neckline,
       ),
       cut: selectBestLabel(prediction.cut, CLASSES_BY_HEAD.cut),
       shade: selectBestLabel(contextPrediction.shade, CLASSES_BY_HEAD.shade),
+      fit: selectBestLabel(
+        { ...prediction.fit, regular: SAFE_READING_PRIOR * prediction.fit.regular },
+        CLASSES_BY_HEAD.fit,
+      ),
+      knit: selectBestLabel(prediction.knit, CLASSES_BY_HEAD.knit),
     },
   };
 }

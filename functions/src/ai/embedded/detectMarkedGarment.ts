@@ -6,7 +6,13 @@ import {
   expandRectangle,
   measureOverlap,
 } from '../image/geometry';
-import { createMask, getBoundingRectangle, getImageIndex, type Region } from '../image/masks';
+import {
+  createMask,
+  getBoundingRectangle,
+  getImageIndex,
+  joinRegions,
+  type Region,
+} from '../image/masks';
 import { decodePhoto, openRgbImage, readRgbImage, type RgbImage } from '../image/rgbImage';
 import type { VisionModels } from '../models/visionModels';
 import { classifyGarment } from './classifyGarment';
@@ -74,7 +80,7 @@ async function findMarkedRegion(
     };
   };
   const garmentRegions = await findGarmentRegions(models, image, saliency, true);
-  const salientRegion = findForegroundRegions(await refineForeground(image, saliency)).flat();
+  const salientRegion = joinRegions(findForegroundRegions(await refineForeground(image, saliency)));
   const options = [
     ...garmentRegions.map((region) => scoreRegion(region, DECODER_ADVANTAGE)),
     scoreRegion(salientRegion, 0),

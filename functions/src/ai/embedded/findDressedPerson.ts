@@ -1,5 +1,5 @@
 import { range, sum } from 'd3-array';
-import type { Region } from '../image/masks';
+import { joinRegions, type Region } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
 import type { ParserLabel } from '../models/modelClasses';
 import { predictForeground } from '../models/runModels';
@@ -41,7 +41,7 @@ export async function findDressedPerson(
     const person = await parsePerson(models, image, candidate);
     if (person.area < MIN_IMAGE_FRACTION * pixelCount) continue;
     // The classifier knows pets, toys and hooded people, but no headless ones.
-    const subject = await classifyRegion(models, image, Object.values(person.parts).flat());
+    const subject = await classifyRegion(models, image, joinRegions(Object.values(person.parts)));
     const isObject = subject.probabilities.other > MAX_OTHER_PROBABILITY;
     if (isPerson(subject) || (!isObject && isDressedPerson(person))) return person;
   }

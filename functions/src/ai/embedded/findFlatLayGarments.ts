@@ -1,4 +1,4 @@
-import type { Mask, Region } from '../image/masks';
+import { joinRegions, type Mask, type Region } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
 import { averagePredictions } from '../models/garmentClasses';
 import { classifyRotations } from '../models/rotations';
@@ -17,7 +17,7 @@ const THRESHOLDS = {
   /** Below this probability that the photo shows several garments, the decoder's groups are one. */
   minSeveral: 0.08,
   /** The probability of no clothing, averaged over the photo and a region, that rejects it. */
-  maxOther: 0.3,
+  maxOther: 0.45,
   /** Two shoes are a pair when they have this ratio of areas and this overlap of colours. */
   minPairAreaRatio: 0.5,
   minPairColorOverlap: 0.5,
@@ -65,7 +65,7 @@ export async function findGarmentRegions(
     cellGroups.length > 0 ? await traceGarments(image, saliency, grid, garmentCells) : [];
   const regions = traced.filter(({ length }) => length > 0);
   if (regions.length > 0) return regions.sort((first, second) => second.length - first.length);
-  const salientRegion = findForegroundRegions(await refineForeground(image, saliency)).flat();
+  const salientRegion = joinRegions(findForegroundRegions(await refineForeground(image, saliency)));
   return salientRegion.length > 0 ? [salientRegion] : [];
 }
 

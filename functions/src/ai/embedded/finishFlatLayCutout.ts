@@ -30,8 +30,9 @@ export async function finishFlatLayCutout(
   cutout: RgbaImage,
   { category, traits, rotationDegrees }: GarmentReading,
 ): Promise<FinishedCutout> {
-  const colorGains =
-    hasPlainGround(traits) && traits.shade === 'white' ? measureWhiteGains(cutout) : undefined;
+  // The shade head has no labelled bags, and reads their canvas as white.
+  const isWhite = category !== 'bag' && hasPlainGround(traits) && traits.shade === 'white';
+  const colorGains = isWhite ? measureWhiteGains(cutout) : undefined;
   const image = colorGains ? applyGains(cutout, colorGains) : cutout;
   const uprightImage = await rotateImage(image, rotationDegrees);
   const appearance = await measureAppearance({ image: uprightImage, category, traits });

@@ -6,6 +6,7 @@ import {
   findComponents,
   getBoundingRectangle,
   getImageIndex,
+  joinRegions,
   type Region,
 } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
@@ -106,7 +107,7 @@ async function findParsedRegion(
 ): Promise<Region> {
   const background = await readScores(output, ['background']);
   const components = findComponents(crop, (index) => background[index] < 128);
-  const cropIndices = dropFragments(components, MIN_PERSON_FRAGMENT_FRACTION).flat();
+  const cropIndices = joinRegions(dropFragments(components, MIN_PERSON_FRAGMENT_FRACTION));
   return cropIndices.map((index) => getImageIndex(image, crop, index));
 }
 
@@ -143,7 +144,7 @@ export async function parsePerson(
   const entries = PARSER_LABELS.map((label, labelIndex) => {
     if (label === 'background') return [label, []];
     const components = findComponents(crop, (index) => labelIndices[index] === labelIndex);
-    const cropIndices = dropFragments(components, MIN_FRAGMENT_FRACTION).flat();
+    const cropIndices = joinRegions(dropFragments(components, MIN_FRAGMENT_FRACTION));
     return [label, cropIndices.map((index) => getImageIndex(image, crop, index))];
   });
   const parts = Object.fromEntries(entries) as PersonParts;

@@ -10,7 +10,7 @@ import {
   type Region,
 } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
-import { smoothWithinEdges, type SmoothingOptions } from '../image/smoothWithinEdges';
+import { createSmoother, type Smoother, type SmoothingOptions } from '../image/createSmoother';
 import {
   computeColorEvidence,
   EVIDENCE_BITS_PER_CHANNEL,
@@ -60,7 +60,12 @@ function sampleColors(prior: Mask, estimate: Mask): ColorSamples {
 }
 
 /** Adds each pixel's colour evidence to the log odds of `prior`, and pools them between edges. */
-function classifyPixels(image: RgbImage, prior: Mask, samples: ColorSamples): Mask {
+function classifyPixels(
+  image: RgbImage,
+  prior: Mask,
+  samples: ColorSamples,
+  smoothValues: Smoother,
+): Mask {
   const evidenceByBin = computeColorEvidence(image, samples);
   const logOdds = new Float32Array(prior.data.length);
   for (let index = 0; index < logOdds.length; index++) {
@@ -68,7 +73,7 @@ function classifyPixels(image: RgbImage, prior: Mask, samples: ColorSamples): Ma
     const sum = LOG_ODDS_BY_PROBABILITY[prior.data[index]] + evidence;
     logOdds[index] = clampValue(sum, -MAX_LOG_ODDS, MAX_LOG_ODDS);
   }
-  smoothWithinEdges(logOdds, image, EDGE_AWARE_SMOOTHING);
+  smoothValues(logOdds);
   const data = new Uint8Array(logOdds.length);
   for (let index = 0; index < data.length; index++) data[index] = logOdds[index] > 0 ? 255 : 0;
   return { ...prior, data };
@@ -100,10 +105,11 @@ export async function refineForeground(image: RgbImage, foreground: Mask): Promi
   const samples = sampleColors(foreground, foreground);
   if (samples.foreground.length === 0) return createMask(foreground, []);
   const garment = getBoundingRectangle(image, samples.foreground);
+  const smoothValues = createSmoother(image, EDGE_AWARE_SMOOTHING);
   // The model's own interior background can hold parts of the garment that it missed.
-  let estimate = classifyPixels(image, foreground, { ...samples, interior: [] });
+  let estimate = classifyPixels(image, foreground, { ...samples, interior: [] }, smoothValues);
   for (let iteration = 1; iteration < ITERATION_COUNT; iteration++) {
-    estimate = classifyPixels(image, foreground, sampleColors(foreground, estimate));
+    estimate = classifyPixels(image, foreground, sampleColors(foreground, estimate), smoothValues);
   }
 
   const smoothMask = await readMask(openMask(estimate).blur(SMOOTHING_SIGMA));

@@ -1,4 +1,4 @@
-import { createMask } from '../image/masks';
+import { createMask, joinRegions } from '../image/masks';
 import { decodePhoto, openPhoto, readRgbImage } from '../image/rgbImage';
 import { predictForeground } from '../models/runModels';
 import type { VisionModels } from '../models/visionModels';
@@ -17,7 +17,7 @@ export async function removeBackground(models: VisionModels, image: Buffer): Pro
     smallImage,
     await predictForeground(models, smallImage),
   );
-  const mask = createMask(foreground, findForegroundRegions(foreground).flat());
+  const mask = createMask(foreground, joinRegions(findForegroundRegions(foreground)));
   if (!mask.data.includes(255)) mask.data.fill(255);
   return encodePng(joinAlpha(fullImage, await createAlpha(mask, fullImage)));
 }

@@ -4,13 +4,14 @@ import {
   createMask,
   dropFragments,
   findComponents,
+  joinRegions,
   openMask,
   readMask,
   type Mask,
   type Region,
 } from '../image/masks';
 import type { RgbImage } from '../image/rgbImage';
-import { smoothWithinEdges, type SmoothingOptions } from '../image/smoothWithinEdges';
+import { createSmoother, type SmoothingOptions } from '../image/createSmoother';
 import { normalizeValue } from '../image/statistics';
 import type { CellGrid } from '../models/runGarmentNetwork';
 import { refineForeground } from './refineForeground';
@@ -34,9 +35,10 @@ function assignPixels(image: RgbImage, garmentMasks: Mask[]): Uint8Array {
   const owners = new Uint8Array(image.width * image.height);
   if (garmentMasks.length === 1) return owners;
   const bestScores = new Float32Array(owners.length);
+  const smoothValues = createSmoother(image, OWNERSHIP_SMOOTHING);
   garmentMasks.forEach(({ data }, garmentIndex) => {
-    const scores = Float32Array.from(data);
-    smoothWithinEdges(scores, image, OWNERSHIP_SMOOTHING);
+    const scores = new Float32Array(data);
+    smoothValues(scores);
     for (let index = 0; index < scores.length; index++) {
       if (scores[index] <= bestScores[index]) continue;
       bestScores[index] = scores[index];
@@ -73,15 +75,17 @@ export async function traceGarments(
   const regions: Region[] = [];
   for (const [garmentIndex, garmentMask] of garmentMasks.entries()) {
     const weight = getSaliencyWeight(saliency, garmentMask);
-    const data = foreground.data.map((value, index) =>
-      owners[index] === garmentIndex ? interpolateLinear(value, saliency.data[index], weight) : 0,
-    );
+    const data = new Uint8Array(owners.length);
+    for (let index = 0; index < data.length; index++) {
+      if (owners[index] !== garmentIndex) continue;
+      data[index] = interpolateLinear(foreground.data[index], saliency.data[index], weight);
+    }
     const mask = await refineForeground(image, { ...foreground, data });
     const pieces = findComponents(
       image,
       (index) => mask.data[index] > 0 && owners[index] === garmentIndex,
     ).filter((piece) => piece.some((index) => garmentMask.data[index] > 127));
-    regions.push(dropFragments(pieces, MIN_PIECE_RATIO).flat());
+    regions.push(joinRegions(dropFragments(pieces, MIN_PIECE_RATIO)));
   }
   return regions;
 }

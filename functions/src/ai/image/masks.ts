@@ -66,6 +66,11 @@ export function findComponents(
   return components.sort((first, second) => second.length - first.length);
 }
 
+/** `Array.prototype.flat` takes many times as long for regions of this size. */
+export function joinRegions(regions: Region[]): Region {
+  return ([] as Region).concat(...regions);
+}
+
 /** Keeps the `components` (largest first) with at least `minFraction` of the largest one's area. */
 export function dropFragments(components: Region[], minFraction: number): Region[] {
   return components.filter(({ length }) => length >= minFraction * components[0].length);

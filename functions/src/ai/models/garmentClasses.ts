@@ -15,6 +15,7 @@ export const TYPES_BY_CATEGORY = {
     'beanie',
     'brimmedHat',
     'bucketHat',
+    'beret',
     'scarf',
     'belt',
     'glasses',
@@ -23,6 +24,7 @@ export const TYPES_BY_CATEGORY = {
     'tie',
     'bowTie',
     'necklace',
+    'beads',
     'jewellery',
   ],
 } as const satisfies Record<Category, readonly string[]>;
@@ -37,6 +39,10 @@ export const CLASSES_BY_HEAD = {
   cut: ['straight', 'flared'],
   /** Meaningful only for light fabric with little colour. */
   shade: ['white', 'grey', 'tinted'],
+  /** Meaningful only for tees and sleeveless tops. */
+  fit: ['regular', 'loose', 'cropped'],
+  /** Meaningful only for sweaters and cardigans. */
+  knit: ['smooth', 'textured'],
   /** The clockwise turn that stands the view upright. */
   rotationDegrees: [0, 90, 180, 270],
 } as const;
@@ -48,7 +54,7 @@ export type Prediction = { [Name in Head]: Record<ClassOf<Name>, number> };
 
 /** What the heads say about a garment's make. */
 export type GarmentTraits = { type: GarmentType } & {
-  [Name in 'pattern' | 'sleeves' | 'neckline' | 'cut' | 'shade']: ClassOf<Name>;
+  [Name in Exclude<Head, 'type' | 'rotationDegrees'>]: ClassOf<Name>;
 };
 
 /** Builds a prediction from `getProbability`, which receives each class with its head. */
