@@ -23,6 +23,8 @@ const REUSE_PENALTIES: Record<Category, number> = {
 /** Outside summer, for short sleeves with which no outer garment goes. */
 const BARE_ARMS_PENALTY = 2;
 const THIN_OUTERS: Silhouette[] = ['blazer', 'cardigan', 'gilet'];
+/** Outside winter, these need no outer garment. */
+const SWEATSHIRTS: Silhouette[] = ['hoodie', 'sweater', 'vNeckSweater'];
 /** The share of outfits that get an accessory, if one goes with them. */
 const ACCESSORY_PROBABILITY = 0.5;
 
@@ -135,7 +137,7 @@ function completeDraft(
   { season, date }: SuggestionInput,
 ): Draft {
   const [upper] = base.garments;
-  const isWarmTop = upper.warmth === 'warm' || upper.silhouette === 'hoodie';
+  const isWarmTop = upper.warmth === 'warm' || SWEATSHIRTS.includes(upper.silhouette);
   const isWarmEnough = season === 'summer' || (season !== 'winter' && isWarmTop);
   const hasAccessory = getDailyFraction(`accessory/${upper.item.id}`, date) < ACCESSORY_PROBABILITY;
   const outerClashLimit = season === 'winter' ? Infinity : 1;

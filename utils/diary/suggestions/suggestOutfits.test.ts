@@ -181,6 +181,13 @@ describe('on every day of a week', () => {
     expect(new Set(topNames)).toEqual(new Set(['White shirt']));
   });
 
+  it('puts no jacket, which may be a misread shirt, over a sweater in spring', () => {
+    const sweater = buildGarment('top', 'Grey', 'sweater');
+    const jacket = buildGarment('outer', 'Black', 'jacket');
+
+    expect(listLastNames([sweater, jeans, jacket], 'spring')).toEqual(new Set(['Blue jeans']));
+  });
+
   it('keeps a gilet off a tee', () => {
     const gilet = buildGarment('outer', 'Black', 'gilet');
 
