@@ -49,9 +49,10 @@ export function joinAlpha(image: RgbImage, alpha: Mask): RgbaImage {
   return { width: image.width, height: image.height, data };
 }
 
+/** A low compression level takes half the time of the default, for a file 6% larger. */
 export function encodePng({ data, width, height }: RgbaImage): Promise<Buffer> {
   return sharp(data, { raw: { width, height, channels: 4 } })
-    .png({ adaptiveFiltering: true })
+    .png({ adaptiveFiltering: true, compressionLevel: 3 })
     .toBuffer();
 }
 
