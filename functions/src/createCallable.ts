@@ -28,8 +28,8 @@ export function createHttpsError(errorCode: ErrorCode): HttpsError {
 /**
  * Creates the callable of `definition`, as a map from `definition.name` that a factory spreads.
  * `handler` receives the caller's uid and the parsed request.
- * An ID token outlives its account, so `handler` must read the account with `lockAccount` or
- * `readAccount`, which reject with 'accountNotFound'.
+ * An ID token outlives its account, so `handler` must read the account with
+ * `runAccountTransaction` or `readAccount`, which reject with 'accountNotFound'.
  */
 export function createCallable<RequestSchema extends z.ZodType, ResponseSchema extends z.ZodType>(
   definition: CallableDefinition<RequestSchema, ResponseSchema>,
