@@ -28,6 +28,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'tests/acceptance', testMatch: '*.spec.ts' },
+    // Opens the states of the screenshots project for their checks alone: see captureScreen.
+    { name: 'accessibility', testDir: 'tests/screenshots', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',
