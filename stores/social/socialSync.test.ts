@@ -1,62 +1,20 @@
 import { getSnapStateCallable, setVisibilityCallable } from '../../common/callables/snaps';
 import { AppError } from '../../common/errors';
-import { buildAvatar, buildSnap } from '../../tests/support/app/builders';
-import { createTestDevice, type TestDeviceOptions } from '../../tests/support/app/createTestDevice';
-import { serveVisibility } from '../../tests/support/app/fakeSocialServer';
-import { createAvatarStore, createSnapStore } from '../recordStores';
+import {
+  PRIVATE_FIELDS,
+  runPendingWork,
+  setUpSocialSync,
+} from '../../tests/support/app/socialSyncFixtures';
 import { createSharingAttemptStore } from './sharingStores';
-import { startSocialSync } from './startSocialSync';
 import { FIRST_RETRY_DELAY_MS } from './startVisibilityQueue';
 import { deleteSnap, setSnapVisibility, updateSnap } from './visibilityChanges';
-
-const PRIVATE_FIELDS = { visibility: 'private', remoteKey: null, likeCount: 0 };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
-
-/** Starts a session with the local snaps "private" and "shared", the second of them on the server. */
-async function setUp(options: TestDeviceOptions = {}) {
-  const snaps = [
-    buildSnap({ id: 'private', outfitName: 'Red knit', itemIds: ['knit'] }),
-    buildSnap({ id: 'shared', visibility: 'friends', remoteKey: 'media-0' }),
-  ];
-  const device = createTestDevice({ snaps, ...options });
-  const server = serveVisibility(device);
-  server.setSnap('shared');
-
-  async function launchApp() {
-    const session = device.startSession();
-    startSocialSync(session);
-    await runPendingWork();
-    return session;
-  }
-
-  /** Blocks the next upload, ignoring its signal, until the returned function is called. */
-  function blockUpload() {
-    let finishUpload = () => {};
-    device.services.mediaStore.put.mockImplementationOnce(
-      () => new Promise((resolve) => (finishUpload = () => resolve('slow-media'))),
-    );
-    return () => finishUpload();
-  }
-
-  const readSnap = (id: string) => device.listRecords('snaps').find((snap) => snap.id === id);
-  return {
-    ...device.services,
-    device,
-    server,
-    session: await launchApp(),
-    launchApp,
-    blockUpload,
-    readSnap,
-  };
-}
-
 describe('choosing Friends', () => {
   it('uploads a copy of the photo of at most 1,536 px', async () => {
-    const { session, imageProcessor, mediaStore } = await setUp();
+    const { session, imageProcessor, mediaStore } = await setUpSocialSync();
 
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
@@ -67,7 +25,7 @@ describe('choosing Friends', () => {
   });
 
   it('uploads and publishes the snap', async () => {
-    const { session, server, readSnap, device } = await setUp();
+    const { session, server, readSnap, device } = await setUpSocialSync();
 
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
@@ -78,7 +36,7 @@ describe('choosing Friends', () => {
   });
 
   it('sends neither the outfit nor the items', async () => {
-    const { session, functions } = await setUp();
+    const { session, functions } = await setUpSocialSync();
     const callFunction = jest.spyOn(functions, 'callFunction');
 
     await setSnapVisibility(session, 'private', 'friends');
@@ -91,7 +49,7 @@ describe('choosing Friends', () => {
   });
 
   it('is retried after the server was unreachable', async () => {
-    const { session, server, mediaStore } = await setUp();
+    const { session, server, mediaStore } = await setUpSocialSync();
     mediaStore.put.mockRejectedValueOnce(new AppError('serverUnreachable', 'No reply'));
     await setSnapVisibility(session, 'private', 'friends');
 
@@ -101,7 +59,7 @@ describe('choosing Friends', () => {
   });
 
   it('returns to Private with the cause when the file is refused', async () => {
-    const { session, mediaStore, readSnap } = await setUp();
+    const { session, mediaStore, readSnap } = await setUpSocialSync();
     mediaStore.put.mockRejectedValueOnce(new AppError('mediaTooLarge', 'Too large'));
 
     await setSnapVisibility(session, 'private', 'friends');
@@ -120,7 +78,7 @@ describe('a slow upload', () => {
     ['Private', (session: any) => setSnapVisibility(session, 'private', 'private')],
     ['deletion', (session: any) => deleteSnap(session, 'private')],
   ])('does not undo a later %s', async (_description, withdraw) => {
-    const { session, server, mediaStore, blockUpload } = await setUp();
+    const { session, server, mediaStore, blockUpload } = await setUpSocialSync();
     const finishUpload = blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
@@ -134,7 +92,7 @@ describe('a slow upload', () => {
   });
 
   it('does not delay the withdrawal of another snap', async () => {
-    const { session, server, blockUpload } = await setUp();
+    const { session, server, blockUpload } = await setUpSocialSync();
     blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
 
@@ -145,7 +103,7 @@ describe('a slow upload', () => {
   });
 
   it("does not undo another phone's withdrawal after a restart", async () => {
-    const { session, server, blockUpload, launchApp, readSnap } = await setUp();
+    const { session, server, blockUpload, launchApp, readSnap } = await setUpSocialSync();
     blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
@@ -161,7 +119,7 @@ describe('a slow upload', () => {
 
 describe('while offline', () => {
   it('queues a deletion across a restart and sends it on reconnection', async () => {
-    const { session, server, connectivity, launchApp, readSnap } = await setUp();
+    const { session, server, connectivity, launchApp, readSnap } = await setUpSocialSync();
     connectivity.setOnline(false);
     await deleteSnap(session, 'shared');
     session.end();
@@ -176,7 +134,7 @@ describe('while offline', () => {
   });
 
   it('removes the likes of a snap that goes Private and back to Friends', async () => {
-    const { session, server, connectivity, readSnap } = await setUp();
+    const { session, server, connectivity, readSnap } = await setUpSocialSync();
     server.setSnap('shared', { likeCount: 3 });
     connectivity.setOnline(false);
     await setSnapVisibility(session, 'shared', 'private');
@@ -193,7 +151,7 @@ describe('a new day or caption', () => {
   const EDIT = { date: '2027-01-05', caption: 'New coat' };
 
   it('reaches a shared snap after a restart, and keeps its likes', async () => {
-    const { session, server, connectivity, launchApp } = await setUp();
+    const { session, server, connectivity, launchApp } = await setUpSocialSync();
     server.setSnap('shared', { likeCount: 3 });
     connectivity.setOnline(false);
     await updateSnap(session, 'shared', EDIT);
@@ -207,7 +165,7 @@ describe('a new day or caption', () => {
   });
 
   it('is shared if it was typed during the upload', async () => {
-    const { session, server, blockUpload } = await setUp();
+    const { session, server, blockUpload } = await setUpSocialSync();
     const finishUpload = blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
@@ -220,7 +178,7 @@ describe('a new day or caption', () => {
   });
 
   it('does not share a snap that another phone has withdrawn', async () => {
-    const { session, server, connectivity, readSnap } = await setUp();
+    const { session, server, connectivity, readSnap } = await setUpSocialSync();
     connectivity.setOnline(false);
     await updateSnap(session, 'shared', EDIT);
     server.withdrawSnap('shared');
@@ -233,7 +191,7 @@ describe('a new day or caption', () => {
   });
 
   it('of a private snap stays on the phone', async () => {
-    const { session, functions } = await setUp();
+    const { session, functions } = await setUpSocialSync();
 
     await updateSnap(session, 'private', EDIT);
     await runPendingWork();
@@ -243,66 +201,10 @@ describe('a new day or caption', () => {
 });
 
 it('tells the server nothing about the deletion of a private snap', async () => {
-  const { session, functions } = await setUp();
+  const { session, functions } = await setUpSocialSync();
 
   await deleteSnap(session, 'private');
   await runPendingWork();
 
   expect(functions.listRequests(setVisibilityCallable)).toEqual([]);
-});
-
-describe("the server's state", () => {
-  it('updates the like count', async () => {
-    const { server, readSnap } = await setUp();
-
-    server.setSnap('shared', { likeCount: 2 });
-    await runPendingWork();
-
-    expect(readSnap('shared').likeCount).toBe(2);
-  });
-
-  it('makes a snap private that another phone withdrew', async () => {
-    const { server, readSnap } = await setUp();
-
-    server.withdrawSnap('shared');
-    await runPendingWork();
-
-    expect(readSnap('shared')).toMatchObject(PRIVATE_FIELDS);
-  });
-
-  it('applies to a snap that is restored later', async () => {
-    const { session, readSnap } = await setUp({ snaps: [] });
-
-    await session.getStore(createSnapStore).saveRecord(buildSnap({ id: 'shared' }));
-    await runPendingWork();
-
-    expect(readSnap('shared')).toMatchObject({ visibility: 'friends', remoteKey: 'media-0' });
-  });
-});
-
-describe('the portrait', () => {
-  it('receives the traits of a new avatar, and no body data, on reconnection', async () => {
-    const { session, connectivity, database } = await setUp();
-    const avatar = buildAvatar({ isCurrent: true });
-    connectivity.setOnline(false);
-    await session.getStore(createAvatarStore).saveRecord(avatar);
-
-    connectivity.setOnline(true);
-    await runPendingWork();
-
-    expect(database.documents.get('profiles/mia')).toEqual({
-      handle: 'mia',
-      displayName: 'Mia',
-      portrait: avatar.traits,
-    });
-  });
-
-  it('is left alone by a phone without an avatar', async () => {
-    const { database, launchApp } = await setUp();
-    database.setDocument('profiles/mia', { portrait: buildAvatar().traits });
-
-    await launchApp();
-
-    expect(database.documents.get('profiles/mia')?.portrait).toEqual(buildAvatar().traits);
-  });
 });
