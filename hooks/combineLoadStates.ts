@@ -1,6 +1,6 @@
 import type { RecordList } from './useRecords';
 
-export type LoadState = Pick<RecordList<unknown>, 'status' | 'unreadableCount' | 'reload'>;
+export type LoadState = Pick<RecordList<unknown>, 'status' | 'unreadableCount' | 'retryLoad'>;
 
 /** The result has failed if any of `loadStates` has, and is ready once all are. */
 export function combineLoadStates(loadStates: LoadState[]): LoadState {
@@ -10,6 +10,6 @@ export function combineLoadStates(loadStates: LoadState[]): LoadState {
   return {
     status: isReady ? 'ready' : pendingStatus,
     unreadableCount: loadStates.reduce((sum, { unreadableCount }) => sum + unreadableCount, 0),
-    reload: () => failedStates.forEach(({ reload }) => reload()),
+    retryLoad: () => failedStates.forEach(({ retryLoad }) => retryLoad()),
   };
 }

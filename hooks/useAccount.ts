@@ -28,8 +28,11 @@ export function useAccount(): AccountSummary {
   return summarizeAccount(account, profile);
 }
 
-export function useAccountStatus(): { status: AccountState['status']; reconnect: () => void } {
+export function useAccountStatus(): {
+  status: AccountState['status'];
+  retryLoad: () => void;
+} {
   const accountStore = useSession().getStore(createAccountStore);
   const { status } = useSessionState(createAccountStore);
-  return { status, reconnect: () => accountStore.reconnect() };
+  return { status, retryLoad: () => accountStore.retryLoad() };
 }

@@ -6,7 +6,7 @@ import { useToast } from './useToast';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Starts the action, unless it is already running. */
-  run: (...actionArguments: Arguments) => void;
+  runAction: (...actionArguments: Arguments) => void;
   isRunning: boolean;
   /** The user text of the last run's failure. */
   errorMessage: string | null;
@@ -34,7 +34,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     else haptics.playEffect('error');
   };
 
-  const run = (...actionArguments: Arguments): void => {
+  const runAction = (...actionArguments: Arguments): void => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -47,5 +47,5 @@ export function useAsyncAction<Arguments extends unknown[]>(
       });
   };
 
-  return { run, isRunning, errorMessage, clearError: () => setErrorMessage(null) };
+  return { runAction, isRunning, errorMessage, clearError: () => setErrorMessage(null) };
 }

@@ -16,7 +16,7 @@ export function useAuthSession(services: Services): AuthSessionState {
   useEffect(() => {
     let session: UserSession | null = null;
     const unsubscribe = watchSessionUser(services, (user) => {
-      session?.end();
+      session?.endSession();
       session = user && createUserSession(services, user);
       if (session) startBackgroundWork(session);
       else services.reminders.replaceReminders([]).catch(services.reportError);
@@ -24,7 +24,7 @@ export function useAuthSession(services: Services): AuthSessionState {
     });
     return () => {
       unsubscribe();
-      session?.end();
+      session?.endSession();
     };
   }, [services]);
 

@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 export interface LiveQuery<Data> {
   status: LoadStatus;
   documents: WithId<Data>[];
-  reload: () => void;
+  retryLoad: () => void;
 }
 
 const NO_DOCUMENTS: never[] = [];
@@ -32,16 +32,16 @@ export function useLiveQuery<Data>(
   const state = useStore(store);
   const queryKey = JSON.stringify(query);
 
-  const connectQuery = useEffectEvent(() => store.connect(query));
+  const connectQuery = useEffectEvent(() => store.connectQuery(query));
   useEffect(() => {
     connectQuery();
-    return () => store.disconnect();
+    return () => store.disconnectQuery();
   }, [store, queryKey]);
 
   // Until the effect has run, `state` describes the previous query.
   return {
     status: JSON.stringify(state.query) === queryKey ? state.status : 'loading',
     documents: state.query?.path === query.path ? state.documents : NO_DOCUMENTS,
-    reload: () => store.connect(query),
+    retryLoad: () => store.connectQuery(query),
   };
 }

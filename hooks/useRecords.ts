@@ -11,7 +11,7 @@ import type { Item, Outfit, Snap, Sticker } from '../types/records';
 import { useSession, useSessionState } from './useSession';
 
 export interface RecordList<Value> extends RecordState<Value> {
-  reload: () => void;
+  retryLoad: () => void;
 }
 
 export function useRecords<Value>(
@@ -19,7 +19,7 @@ export function useRecords<Value>(
 ): RecordList<Value> {
   const store = useSession().getStore(createStore);
   const state = useSessionState(createStore);
-  return useMemo(() => ({ ...state, reload: () => void store.reload() }), [state, store]);
+  return useMemo(() => ({ ...state, retryLoad: () => void store.reloadRecords() }), [state, store]);
 }
 
 export function useItems(): RecordList<Item> {

@@ -20,7 +20,7 @@ interface ServerFormOptions<Values extends TextValues> {
 
 export interface ServerForm<Values extends TextValues> {
   form: UseFormReturn<Values, unknown, Values>;
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
   formError: string | null;
 }
@@ -52,7 +52,7 @@ export function useServerForm<Values extends TextValues>(
 
   return {
     form,
-    submit: () => submission.run(),
+    submitForm: () => submission.runAction(),
     isSubmitting: submission.isRunning,
     formError: submission.errorMessage,
   };

@@ -27,11 +27,11 @@ const SignedInNavigator: React.FC = () => {
 };
 
 const VisitorNavigator: React.FC = () => {
-  const { session, dismiss } = useDeletedUserSession();
+  const { session, dismissSession } = useDeletedUserSession();
   if (!session) return <OnboardingNavigator />;
   return (
     <SessionContext value={session}>
-      <ClosedAccountNavigator onDismiss={dismiss} />
+      <ClosedAccountNavigator onDismiss={dismissSession} />
     </SessionContext>
   );
 };

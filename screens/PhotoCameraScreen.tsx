@@ -67,11 +67,11 @@ export const PhotoCameraScreen: React.FC<ScreenProps<'PhotoCamera'>> = ({ naviga
           <Shutter
             label="Take photo"
             isDisabled={!isCameraReady || capture.isRunning}
-            onPress={() => capture.run()}
+            onPress={() => capture.runAction()}
           />
         )}
         onClose={() => navigation.goBack()}
-        onPickPhotos={pick.run}
+        onPickPhotos={pick.runAction}
       >
         {maxPhotoCount > 1 && (
           <CapturedPhotoRow

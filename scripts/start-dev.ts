@@ -40,7 +40,7 @@ async function startDev(): Promise<void> {
     isReady && !stopController.signal.aborted
       ? await runMetro(appPort, isLan, stopController.signal)
       : 0;
-  process.exit((await emulators.stop()) || metroExitCode);
+  process.exit((await emulators.stopEmulators()) || metroExitCode);
 }
 
 void startDev();

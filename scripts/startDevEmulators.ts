@@ -11,7 +11,7 @@ export interface DevEmulators {
   /** Resolves to true once the emulators are seeded, or to false if they exit first. */
   readyPromise: Promise<boolean>;
   /** Saves the data and resolves to the CLI's exit code. */
-  stop: () => Promise<number>;
+  stopEmulators: () => Promise<number>;
 }
 
 /**
@@ -46,7 +46,7 @@ export async function startDevEmulators(appPort: number, host: string): Promise<
       once(process, 'SIGUSR2').then(() => true),
       exitPromise.then(() => false),
     ]),
-    async stop() {
+    async stopEmulators() {
       firebaseProcess.stdin.destroy();
       const [exitCode] = await exitPromise;
       return exitCode ?? 1;

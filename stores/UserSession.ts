@@ -25,7 +25,7 @@ export interface UserSession {
   hasEnded(): boolean;
   /** Registers `cleanUp`, such as an unsubscribe function, to run when the session ends. */
   onEnd(cleanUp: () => void): void;
-  end(): void;
+  endSession(): void;
 }
 
 /** Stops background work of an ended session from calling the server as the next user. */
@@ -66,7 +66,7 @@ export function createUserSession(services: Services, user: AuthUser): UserSessi
       if (isEnded) cleanUp();
       else cleanUps.push(cleanUp);
     },
-    end() {
+    endSession() {
       isEnded = true;
       for (const cleanUp of cleanUps.splice(0)) cleanUp();
     },

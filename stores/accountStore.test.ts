@@ -18,7 +18,7 @@ async function openAccountStore(device: TestDevice) {
 async function createDeviceWithCache() {
   const device = createTestDevice();
   const { session } = await openAccountStore(device);
-  session.end();
+  session.endSession();
   return device;
 }
 
@@ -50,7 +50,7 @@ it('restarts no listener after the session has ended', async () => {
   const { session } = await openAccountStore(device);
   watchDocument.mockClear();
 
-  session.end();
+  session.endSession();
   await jest.advanceTimersByTimeAsync(LISTENER_RESTART_DELAY_MS);
 
   expect(watchDocument).not.toHaveBeenCalled();

@@ -19,7 +19,7 @@ export interface AccountState {
 
 interface AccountStore extends StoreApi<AccountState> {
   /** Restarts the listeners now. After an error they also restart by themselves. */
-  reconnect(): void;
+  retryLoad(): void;
 }
 
 export const LISTENER_RESTART_DELAY_MS = 15_000;
@@ -84,7 +84,7 @@ export function createAccountStore(session: UserSession): AccountStore {
     ];
   }
 
-  function reconnect(): void {
+  function retryLoad(): void {
     if (store.getState().status === 'failed') store.setState({ status: 'loading' });
     restartListeners();
   }
@@ -96,7 +96,7 @@ export function createAccountStore(session: UserSession): AccountStore {
 
   void loadCache().catch(reportError).then(restartListeners);
   session.onEnd(stopListeners);
-  return { ...store, reconnect };
+  return { ...store, retryLoad };
 }
 
 /** Resolves to the name of the outside AI service that receives photos, or to null. */

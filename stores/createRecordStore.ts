@@ -32,7 +32,7 @@ export interface RecordState<Value> {
  * `serverFields` and `saveUrgentRecord`.
  */
 export interface RecordStore<Value> extends StoreApi<RecordState<Value>> {
-  reload(): Promise<void>;
+  reloadRecords(): Promise<void>;
   /** Resolves to the records once earlier loads and writes are done. Rejects if loading failed. */
   readRecords(): Promise<Value[]>;
   /** `readRecords` with the time of each record's last edit. */
@@ -208,7 +208,7 @@ export function createRecordStore<Value extends StoredRecord>(
   return {
     ...store,
     findRecord,
-    reload: () => enqueue(loadRecords),
+    reloadRecords: () => enqueue(loadRecords),
     readRecords: () => enqueueLoaded(() => Promise.resolve(store.getState().records)),
     readVersions: () =>
       enqueueLoaded(() =>

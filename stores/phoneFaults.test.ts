@@ -80,27 +80,27 @@ async function runRecovery(device: TestDevice, stepCount: number) {
   const interruptedLaunch = launchWithFault(device);
   interruptedLaunch.armFault({ kind: 'kill', stepCount });
   await waitUntilIdle();
-  interruptedLaunch.kill();
+  interruptedLaunch.killApp();
   const launch = launchWithFault(device);
   await waitUntilIdle();
-  launch.kill();
+  launch.killApp();
 }
 
 async function runScenario(
-  { prepare, run, photoContents, recoveryStepCount }: Scenario,
+  { prepareState, runOperation, photoContents, recoveryStepCount }: Scenario,
   fault: Fault | null,
 ) {
   const world = createWorld();
   const { device } = world;
   const launch = launchWithFault(device);
   const context = { device, session: launch.session, photoContents };
-  await prepare?.(context);
+  await prepareState?.(context);
   await waitUntilIdle();
   const stateBefore = readState(world);
 
   let isAcknowledged = false;
   launch.armFault(fault);
-  run(context).then(
+  runOperation(context).then(
     () => (isAcknowledged = true),
     () => undefined,
   );
@@ -112,7 +112,7 @@ async function runScenario(
   const faultOutcome = { isAcknowledged, sharedIds: world.listSharedIds() };
   device.disk.isFull = false;
   await waitUntilIdle();
-  launch.kill();
+  launch.killApp();
   await runRecovery(device, recoveryStepCount);
   return { stateBefore, state: readState(world), stepCount, faultOutcome };
 }

@@ -8,7 +8,7 @@ import type { LoadStatus } from './createRecordStore';
 import type { UserSession } from './UserSession';
 
 export interface QueryState<Data> {
-  /** The query that `status` describes; null before the first `connect`. */
+  /** The query that `status` describes; null before the first `connectQuery`. */
   query: CollectionQuery | null;
   /** Stays 'loading' while the device is offline. */
   status: LoadStatus;
@@ -18,13 +18,13 @@ export interface QueryState<Data> {
 
 export interface QueryStore<Data> extends StoreApi<QueryState<Data>> {
   /** Starts a listener for `query` in place of the previous one. An error ends it. */
-  connect(query: CollectionQuery): void;
-  disconnect(): void;
+  connectQuery(query: CollectionQuery): void;
+  disconnectQuery(): void;
 }
 
 export interface SessionQueryStore<Data> extends StoreApi<QueryState<Data>> {
   /** Restarts the listener after an error. */
-  reconnect(): void;
+  restartListener(): void;
 }
 
 /** The live result of a Firestore query. `createSessionQueryStore` and `useLiveQuery` set its lifetime. */
@@ -40,13 +40,13 @@ export function createQueryStore<Data>(
   }));
   let unsubscribe: Unsubscribe | undefined;
 
-  function disconnect(): void {
+  function disconnectQuery(): void {
     unsubscribe?.();
     unsubscribe = undefined;
   }
 
-  function connect(query: CollectionQuery): void {
-    disconnect();
+  function connectQuery(query: CollectionQuery): void {
+    disconnectQuery();
     store.setState((state) => ({
       query,
       status: 'loading',
@@ -61,7 +61,7 @@ export function createQueryStore<Data>(
     });
   }
 
-  return { ...store, connect, disconnect };
+  return { ...store, connectQuery, disconnectQuery };
 }
 
 /** Follows `query` until the session ends. A failed listener restarts when the connection changes. */
@@ -73,16 +73,16 @@ export function createSessionQueryStore<Data>(
   const { connectivity, reportError } = session.services;
   const store = createQueryStore(session.services, schema, reportError);
 
-  function reconnect(): void {
-    if (!session.hasEnded()) store.connect(query);
+  function restartListener(): void {
+    if (!session.hasEnded()) store.connectQuery(query);
   }
 
-  reconnect();
-  session.onEnd(() => store.disconnect());
+  restartListener();
+  session.onEnd(() => store.disconnectQuery());
   session.onEnd(
     connectivity.subscribe(() => {
-      if (store.getState().status === 'failed') reconnect();
+      if (store.getState().status === 'failed') restartListener();
     }),
   );
-  return { ...store, reconnect };
+  return { ...store, restartListener };
 }

@@ -8,7 +8,7 @@ beforeEach(() => jest.useFakeTimers());
 
 async function startWithUnfinishedPurchase() {
   const { services, startSession } = createTestDevice({ account: null });
-  services.functions.handle(verifyReceiptCallable, () => ({ outcome: 'granted' as const }));
+  services.functions.setHandler(verifyReceiptCallable, () => ({ outcome: 'granted' as const }));
   services.billing.deliverPurchase('tokens_100');
   const session = startSession();
   startBackgroundWork(session);

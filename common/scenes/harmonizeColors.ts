@@ -45,14 +45,18 @@ function mapLightness(color: Oklch, materialName: RecoloredMaterialName): number
 
 /** Replaces the hues that look unfinished or muddy in pixel art: grey, dark yellow and olive. */
 function avoidDullHue({ l, c, h }: Oklch, isWall: boolean): Pick<Oklch, 'l' | 'h'> {
-  const liftWall = (value: number): number => (isWall ? Math.max(value, value / 2 + 0.47) : value);
+  const raiseWallLightness = (value: number): number =>
+    isWall ? Math.max(value, value / 2 + 0.47) : value;
   if (c < MAX_GREY_CHROMA) {
     const isCool = c > 0.005 && isBetween(h, 170, 320);
-    return { l: liftWall(l), h: isCool || liftWall(l) < 0.76 ? HUES.slate : HUES.cream };
+    return {
+      l: raiseWallLightness(l),
+      h: isCool || raiseWallLightness(l) < 0.76 ? HUES.slate : HUES.cream,
+    };
   }
-  if (c > 0.09 && isBetween(h, 78, 118)) return { l: liftWall(Math.max(l, 0.83)), h };
+  if (c > 0.09 && isBetween(h, 78, 118)) return { l: raiseWallLightness(Math.max(l, 0.83)), h };
   if (isBetween(h, 60, 118)) {
-    return { l: liftWall(l), h: rotateHue(h, l > 0.85 ? HUES.straw : HUES.tan, 30) };
+    return { l: raiseWallLightness(l), h: rotateHue(h, l > 0.85 ? HUES.straw : HUES.tan, 30) };
   }
   return isWall && isBetween(h, 118, HUES.sage) ? { l: Math.max(l, 0.84), h: HUES.sage } : { l, h };
 }

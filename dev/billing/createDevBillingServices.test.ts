@@ -9,7 +9,7 @@ import { fakeStorefrontCallable } from './fakeStorefrontCallable';
 function createStorefrontFunctions() {
   const functions = createFakeFunctions(() => true);
   const purchases: { receipt: Receipt; isPending: boolean }[] = [];
-  functions.handle(fakeStorefrontCallable, (request) => {
+  functions.setHandler(fakeStorefrontCallable, (request) => {
     if (request.action === 'purchase') {
       const { productId, isPending } = request;
       const receipt = { store: 'appStore', productId, token: `t${purchases.length}` } as const;

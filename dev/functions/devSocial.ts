@@ -5,7 +5,7 @@ import { getPushInboxPath } from '../social/devPushInbox';
 export function createDevSocialDependencies({ firestore }: ServerContext): SocialDependencies {
   return {
     pushSender: {
-      async send(recipientId, message) {
+      async sendMessage(recipientId, message) {
         await firestore.collection(getPushInboxPath(recipientId)).add(message);
       },
     },

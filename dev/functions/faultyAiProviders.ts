@@ -3,9 +3,14 @@ import { AppError } from '../../common/errors';
 import type { AiProvider } from '../../functions/src/ai/AiProvider';
 
 function createUniformProvider(
-  generate: (request: unknown, signal: AbortSignal) => Promise<never>,
+  generateResult: (request: unknown, signal: AbortSignal) => Promise<never>,
 ): AiProvider {
-  return { cutout: generate, avatar: generate, dressUp: generate, film: generate };
+  return {
+    cutout: generateResult,
+    avatar: generateResult,
+    dressUp: generateResult,
+    film: generateResult,
+  };
 }
 
 export const failingAiProvider = createUniformProvider(() =>

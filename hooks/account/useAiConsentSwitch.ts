@@ -17,7 +17,7 @@ export function useAiConsentSwitch(): AiConsentSwitch {
   const isOn = hasAiConsent(useAccount().account);
   const withdraw = useAsyncAction(() => withdrawAiConsent(session));
   const toggleConsent = (): void => {
-    if (isOn) withdraw.run();
+    if (isOn) withdraw.runAction();
     else void showAiPrompt(session, { blocker: 'consent', tokenCost: 0, heldTokens: 0 });
   };
   return { isOn, isBusy: withdraw.isRunning, toggleConsent };

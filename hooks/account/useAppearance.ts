@@ -17,5 +17,5 @@ export function useAppColorScheme(appearanceStore: AppearanceStore): ColorScheme
 export function useAppearance(): [Appearance, (appearance: Appearance) => void] {
   const store = useAppStores().appearance;
   const save = useAsyncAction((appearance: Appearance) => store.saveAppearance(appearance));
-  return [useStore(store).appearance ?? 'system', save.run];
+  return [useStore(store).appearance ?? 'system', save.runAction];
 }

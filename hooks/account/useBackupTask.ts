@@ -4,8 +4,8 @@ import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
 
 export interface BackupTask<Result> {
-  start: () => void;
-  cancel: () => void;
+  startTask: () => void;
+  cancelTask: () => void;
   isRunning: boolean;
   /** From 0 to 1; null until the task first reports. */
   progress: number | null;
@@ -23,7 +23,7 @@ export function useBackupTask<Result>(
   const [progress, setProgress] = useState<number | null>(null);
   const [result, setResult] = useState<Result | null>(null);
 
-  const { run, isRunning, errorMessage } = useAsyncAction(async () => {
+  const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     try {
@@ -40,6 +40,6 @@ export function useBackupTask<Result>(
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const cancel = (): void => controllerRef.current?.abort();
-  return { start: run, cancel, isRunning, progress, result, errorMessage };
+  const cancelTask = (): void => controllerRef.current?.abort();
+  return { startTask: runAction, cancelTask, isRunning, progress, result, errorMessage };
 }

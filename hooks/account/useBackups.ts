@@ -47,7 +47,7 @@ export function useBackupExport(): BackupExport {
 }
 
 export interface AvatarQuestion extends AvatarConflict {
-  answer: (avatar: Avatar) => void;
+  selectAvatar: (avatar: Avatar) => void;
 }
 
 interface BackupRestore extends BackupTask<RestoreSummary> {
@@ -61,12 +61,12 @@ export function useBackupRestore(): BackupRestore {
   const { updatePreferences } = usePreferences();
   const [avatarQuestion, setAvatarQuestion] = useState<AvatarQuestion | null>(null);
 
-  const askForAvatar = (conflict: AvatarConflict, signal: AbortSignal): Promise<Avatar> =>
-    new Promise<Avatar>((answer, reject) => {
+  const requestAvatarChoice = (conflict: AvatarConflict, signal: AbortSignal): Promise<Avatar> =>
+    new Promise<Avatar>((resolve, reject) => {
       const rejectAsCancelled = (): void => reject(new Error('The task was cancelled'));
       if (signal.aborted) rejectAsCancelled();
       signal.addEventListener('abort', rejectAsCancelled);
-      setAvatarQuestion({ ...conflict, answer });
+      setAvatarQuestion({ ...conflict, selectAvatar: resolve });
     }).finally(() => setAvatarQuestion(null));
 
   const task = useBackupTask<RestoreSummary>(async (controls) => {
@@ -76,7 +76,7 @@ export function useBackupRestore(): BackupRestore {
     try {
       const summary = await restoreBackup(session, file.uri, {
         ...controls,
-        chooseAvatar: (conflict) => askForAvatar(conflict, controls.signal),
+        chooseAvatar: (conflict) => requestAvatarChoice(conflict, controls.signal),
       });
       updatePreferences({ backupPostponedAt: Date.now() });
       return summary;

@@ -7,7 +7,7 @@ export function useContactLink(): { contactEmail: string; openEmail: () => void 
   const { appInfo, sharing } = useServices();
   const { contactEmail } = appInfo;
   const showToast = useToast();
-  const { run } = useAsyncAction(async () => {
+  const { runAction } = useAsyncAction(async () => {
     try {
       await sharing.openUrl(`mailto:${contactEmail}`);
     } catch {
@@ -15,5 +15,5 @@ export function useContactLink(): { contactEmail: string; openEmail: () => void 
       showToast({ message: 'No mail app found. We copied the address.', tone: 'info' });
     }
   });
-  return { contactEmail, openEmail: run };
+  return { contactEmail, openEmail: runAction };
 }

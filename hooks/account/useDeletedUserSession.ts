@@ -5,7 +5,10 @@ import { createUserSession, type UserSession } from '../../stores/UserSession';
 import { useServices } from '../useServices';
 
 /** Opens, without background work, this phone's data of a user who was deleted elsewhere. */
-export function useDeletedUserSession(): { session: UserSession | null; dismiss: () => void } {
+export function useDeletedUserSession(): {
+  session: UserSession | null;
+  dismissSession: () => void;
+} {
   const services = useServices();
   const [session, setSession] = useState<UserSession | null>(null);
 
@@ -18,7 +21,7 @@ export function useDeletedUserSession(): { session: UserSession | null; dismiss:
       },
     );
   }, [services]);
-  useEffect(() => () => session?.end(), [session]);
+  useEffect(() => () => session?.endSession(), [session]);
 
-  return { session, dismiss: () => setSession(null) };
+  return { session, dismissSession: () => setSession(null) };
 }

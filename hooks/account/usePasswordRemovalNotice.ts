@@ -4,7 +4,7 @@ import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useIsOnline';
 import { useSession } from '../useSession';
 
-export function usePasswordRemovalNotice(): { isVisible: boolean; dismiss: () => void } {
+export function usePasswordRemovalNotice(): { isVisible: boolean; dismissNotice: () => void } {
   const session = useSession();
   const { reportError } = session.services;
   const { hadPassword } = useAccount().account;
@@ -17,7 +17,7 @@ export function usePasswordRemovalNotice(): { isVisible: boolean; dismiss: () =>
 
   return {
     isVisible,
-    dismiss() {
+    dismissNotice() {
       setIsVisible(false);
       dismissPasswordRemoval(session).catch(reportError);
     },

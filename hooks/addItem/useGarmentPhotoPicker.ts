@@ -18,7 +18,7 @@ export function useGarmentPhotoPicker(
     if (photos.length > 0) onChoose(photos);
   });
   return {
-    takePhotos: () => choose.run(() => photoSource.takePhotos('garments', maxPhotoCount)),
-    pickPhotos: () => choose.run(() => photoSource.pickPhotos(maxPhotoCount)),
+    takePhotos: () => choose.runAction(() => photoSource.takePhotos('garments', maxPhotoCount)),
+    pickPhotos: () => choose.runAction(() => photoSource.pickPhotos(maxPhotoCount)),
   };
 }

@@ -37,7 +37,7 @@ export function useItemPhotoActions(item: Item, onReplaced: () => void): ItemPho
   const removeBackground = (): void => {
     if (unfinishedJob) return navigation.navigate('CutoutJob', { jobId: unfinishedJob.id });
     const photoUri = session.files.getUri(plainPhoto.imagePath);
-    openJob.run({ context: { kind: 'cutout', itemId: item.id }, photoUri });
+    openJob.runAction({ context: { kind: 'cutout', itemId: item.id }, photoUri });
   };
 
   return { replacePhoto, removeBackground, isStartingJob: openJob.isRunning };

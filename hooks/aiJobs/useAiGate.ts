@@ -62,7 +62,7 @@ export function useAiGate(): CheckAiAction {
 interface AiPromptControls {
   prompt: AiPrompt | null;
   isOpen: boolean;
-  dismiss: () => void;
+  dismissPrompt: () => void;
   agreeToAi: AsyncAction<[recipientName: string | null]>;
   acceptTrial: AsyncAction<[]>;
 }
@@ -79,10 +79,10 @@ export function useAiPrompt(): AiPromptControls {
     await startTrial(session);
     closePrompt?.(true);
   }, 'inline');
-  const dismiss = (): void => {
+  const dismissPrompt = (): void => {
     acceptTrial.clearError();
     agreeToAi.clearError();
     closePrompt?.(false);
   };
-  return { prompt, isOpen: closePrompt !== null, dismiss, agreeToAi, acceptTrial };
+  return { prompt, isOpen: closePrompt !== null, dismissPrompt, agreeToAi, acceptTrial };
 }

@@ -26,5 +26,5 @@ export function useInviteCodeActions(): InviteCodeActions {
     ),
   );
   const rewardText = `${hasReachedInviteLimit ? 'Your friend gets' : 'You both get'} ${INVITE_TOKEN_COUNT} tokens`;
-  return { inviteCode, rewardText, copyCode: copy.run, shareCode: share.run };
+  return { inviteCode, rewardText, copyCode: copy.runAction, shareCode: share.runAction };
 }

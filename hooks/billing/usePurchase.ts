@@ -23,20 +23,23 @@ export function usePurchase(): PurchaseControls {
   const { openPurchases } = useSessionState(createPurchaseStore);
   const [lastProductId, setLastProductId] = useState<ProductId | null>(null);
 
-  const { run, isRunning, errorMessage } = useAsyncAction(async (product: StorefrontProduct) => {
-    setLastProductId(product.id);
-    const outcome = await buyProduct(session, product, showGrantToast);
-    if (outcome === 'ended') throw new AppError('invalidReceipt', `${product.id} has ended`);
-    if (outcome !== 'granted' && outcome !== 'alreadyGranted' && outcome !== 'deferred') return;
-    if (outcome !== 'granted' && isPlanProductId(product.id)) {
-      showToast({ message: 'Your plan is updated.', tone: 'success' });
-    } else {
-      showGrantToast(product.id);
-    }
-  }, 'inline');
+  const { runAction, isRunning, errorMessage } = useAsyncAction(
+    async (product: StorefrontProduct) => {
+      setLastProductId(product.id);
+      const outcome = await buyProduct(session, product, showGrantToast);
+      if (outcome === 'ended') throw new AppError('invalidReceipt', `${product.id} has ended`);
+      if (outcome !== 'granted' && outcome !== 'alreadyGranted' && outcome !== 'deferred') return;
+      if (outcome !== 'granted' && isPlanProductId(product.id)) {
+        showToast({ message: 'Your plan is updated.', tone: 'success' });
+      } else {
+        showGrantToast(product.id);
+      }
+    },
+    'inline',
+  );
 
   return {
-    buyProduct: run,
+    buyProduct: runAction,
     busyProductId: isRunning ? lastProductId : null,
     errorMessage,
     openPurchases,

@@ -13,13 +13,13 @@ interface TokenHistory {
   entries: WithId<LedgerEntry>[] | null;
   hasFailed: boolean;
   loadMore: () => void;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 export function useTokenHistory(): TokenHistory {
   const path = getUserCollectionPath(useSession().user.uid, 'ledger');
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const { status, documents, reload } = useLiveQuery(
+  const { status, documents, retryLoad } = useLiveQuery(
     { path, descendingField: 'createdAt', limit },
     ledgerEntrySchema,
   );
@@ -31,6 +31,6 @@ export function useTokenHistory(): TokenHistory {
     loadMore: () => {
       if (entries?.length === limit) setLimit(limit + PAGE_SIZE);
     },
-    retry: reload,
+    retryLoad: retryLoad,
   };
 }

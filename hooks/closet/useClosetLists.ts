@@ -27,8 +27,8 @@ export interface ClosetItemList extends ClosetList<Item> {
 
 /** A card draws on the items, the outfits and the wears, so a retry reloads each one that failed. */
 function useSharedReload(loadState: LoadState): LoadState {
-  const { reload } = combineLoadStates([useItems(), useOutfits(), useWearHistory().loadState]);
-  return { ...loadState, reload };
+  const { retryLoad } = combineLoadStates([useItems(), useOutfits(), useWearHistory().loadState]);
+  return { ...loadState, retryLoad };
 }
 
 export function useClosetItems(): ClosetItemList {
@@ -39,21 +39,21 @@ export function useClosetItems(): ClosetItemList {
   const queryState = useClosetQuery(records.length);
   const { query } = queryState;
   // In any other order, a new snap must not sort the items again.
-  const wearTallies = isWearOrder(query.sortOrder) ? wearIndex?.byItemId : null;
+  const wearSummaries = isWearOrder(query.sortOrder) ? wearIndex?.byItemId : null;
 
   const allRecords = useMemo(
     () =>
       sortRecords(
         records.filter((item) => !item.isArchived),
         query.sortOrder,
-        wearTallies,
+        wearSummaries,
       ),
-    [records, query.sortOrder, wearTallies],
+    [records, query.sortOrder, wearSummaries],
   );
-  const filterTallies = query.isNeverWornOnly ? wearIndex?.byItemId : null;
+  const filterSummaries = query.isNeverWornOnly ? wearIndex?.byItemId : null;
   const recordsInAllCategories = useMemo(
-    () => filterItems(allRecords, { ...query, category: null }, filterTallies),
-    [allRecords, query, filterTallies],
+    () => filterItems(allRecords, { ...query, category: null }, filterSummaries),
+    [allRecords, query, filterSummaries],
   );
   const matchingRecords = useMemo(
     () => filterItems(recordsInAllCategories, { ...EMPTY_FILTER, category: query.category }),
@@ -76,13 +76,13 @@ export function useClosetOutfits(): ClosetList<Outfit> {
   const loadState = useSharedReload(outfits);
   const { records } = outfits;
   const findItems = useItemLookup();
-  const wearTallies = useWearIndex()?.byOutfitId;
+  const wearSummaries = useWearIndex()?.byOutfitId;
   const queryState = useClosetQuery(records.length);
   const { query } = queryState;
 
   const allRecords = useMemo(
-    () => sortRecords(records, query.sortOrder, wearTallies),
-    [records, query.sortOrder, wearTallies],
+    () => sortRecords(records, query.sortOrder, wearSummaries),
+    [records, query.sortOrder, wearSummaries],
   );
   const matchingRecords = useMemo(
     () => filterOutfits(allRecords, query, findItems),

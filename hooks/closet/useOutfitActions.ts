@@ -10,7 +10,7 @@ import { useSaveEdit } from './useSaveEdit';
 interface OutfitActions {
   setBackdrop: (backdrop: Outfit['backdrop']) => void;
   linkItems: (itemIds: string[]) => void;
-  rename: (name: string) => void;
+  saveName: (name: string) => void;
   toggleFavorite: () => void;
   deleteOutfit: AsyncAction<[]>;
 }
@@ -24,7 +24,7 @@ export function useOutfitActions({ id, name }: Outfit, onDeleted: () => void): O
   return {
     setBackdrop: (backdrop) => saveEdit(() => outfitStore.updateRecord(id, { backdrop })),
     linkItems: (itemIds) => saveEdit(() => linkOutfitItems(session, id, itemIds)),
-    rename: (newName) => saveEdit(() => renameOutfit(session, id, newName)),
+    saveName: (newName) => saveEdit(() => renameOutfit(session, id, newName)),
     toggleFavorite: () =>
       saveEdit(() =>
         outfitStore.updateRecord(id, (outfit) => ({ isFavorite: !outfit.isFavorite })),

@@ -47,7 +47,7 @@ export function useDayOutfitActions(
     showToast({
       message: `Removed from ${formatWeekday(date)}`,
       tone: 'info',
-      action: { label: 'Undo', onPress: () => undo.run(restoreDayOutfit) },
+      action: { label: 'Undo', onPress: () => undo.runAction(restoreDayOutfit) },
     });
     onDone();
   }, 'inline');

@@ -25,7 +25,7 @@ export interface OutfitChoice {
 export function useOutfitChoices(date: string, dayLooks: DayLooks): OutfitChoice[] {
   const { records: outfits } = useOutfits();
   const resolveLook = useLookResolver();
-  const wearTallies = useWearIndex()?.byOutfitId;
+  const wearSummaries = useWearIndex()?.byOutfitId;
   const todayDate = useTodayDate();
   const suggestions = useSuggestions(date, dayLooks);
   const season = getSeason(date, useServices().region.getSettings().regionCode);
@@ -38,7 +38,7 @@ export function useOutfitChoices(date: string, dayLooks: DayLooks): OutfitChoice
           const isSuitable = look.items.every(
             (item) => !item.isArchived && suitsSeason(item, season),
           );
-          const lastWornDate = wearTallies?.get(outfit.id)?.lastWornDate;
+          const lastWornDate = wearSummaries?.get(outfit.id)?.lastWornDate;
           return { look, outfit, isSuitable, lastWornDate };
         })
         .sort(
@@ -53,7 +53,7 @@ export function useOutfitChoices(date: string, dayLooks: DayLooks): OutfitChoice
           name: outfit.name,
           note: formatLastWornAgo(lastWornDate, todayDate),
         })),
-    [outfits, resolveLook, season, wearTallies, todayDate],
+    [outfits, resolveLook, season, wearSummaries, todayDate],
   );
   const suggestedChoices = (date < todayDate ? [] : suggestions)
     .filter(({ outfit }) => outfit === null)

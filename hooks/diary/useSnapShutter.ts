@@ -69,8 +69,8 @@ export function useSnapShutter(
     isCapturing: capture.isRunning,
     isRecording,
     isTakingPhoto,
-    takePhoto: () => capture.run('photo'),
-    startRecording: () => capture.run('video'),
+    takePhoto: () => capture.runAction('photo'),
+    startRecording: () => capture.runAction('video'),
     stopRecording,
   };
 }

@@ -45,9 +45,9 @@ export function useStartFilm(): FilmStarter {
         isOutfitFromPhoto: outfit === null,
         timeOfDay: getTimeOfDay(new Date().getHours()),
       };
-      openJob.run({ photoUri, context });
+      openJob.runAction({ photoUri, context });
     },
   );
 
-  return { startFilm: start.run, isStarting: start.isRunning || openJob.isRunning };
+  return { startFilm: start.runAction, isStarting: start.isRunning || openJob.isRunning };
 }

@@ -7,7 +7,7 @@ import { useItemLookup } from '../useRecords';
 import { useAvatarLoadState } from './useAvatarLoadState';
 
 interface CombinationGeneration {
-  run: () => void;
+  startGeneration: () => void;
   isRunning: boolean;
   /** False without items, or while the avatar cannot be read. */
   isAvailable: boolean;
@@ -21,8 +21,8 @@ export function useGenerateCombination(outfit: Outfit): CombinationGeneration {
   const openJob = useOpenAiJob('navigate');
   const figure = { avatarTraits, bodyShape, ...getPosture(outfit) };
   return {
-    run: () =>
-      openJob.run({
+    startGeneration: () =>
+      openJob.runAction({
         context: { kind: 'dressUp', figure, itemIds, outfitId: outfit.id },
         photoUri: null,
       }),

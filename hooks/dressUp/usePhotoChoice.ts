@@ -49,7 +49,7 @@ export function usePhotoChoice(guide: PhotoGuide): PhotoChoice {
     snapId,
     isDecoding,
     chooseSnap,
-    takePhoto: () => choosePhoto.run('camera'),
-    pickPhoto: () => choosePhoto.run('gallery'),
+    takePhoto: () => choosePhoto.runAction('camera'),
+    pickPhoto: () => choosePhoto.runAction('gallery'),
   };
 }

@@ -8,7 +8,7 @@ interface BlockedPeople {
   status: LoadStatus;
   /** The most recently blocked first. */
   people: Person[];
-  reload: () => void;
+  retryLoad: () => void;
 }
 
 export function useBlockedPeople(): BlockedPeople {
@@ -18,5 +18,5 @@ export function useBlockedPeople(): BlockedPeople {
     () => documents.map(({ userId, handle }) => createPersonFromHandle(userId, handle)),
     [documents],
   );
-  return { status, people, reload: () => store.reconnect() };
+  return { status, people, retryLoad: () => store.restartListener() };
 }

@@ -5,7 +5,7 @@ import { useSession } from '../useSession';
 
 export interface Feed extends FeedState {
   loadMore: () => void;
-  reload: () => void;
+  retryLoad: () => void;
 }
 
 /** Follows the shared snaps of all friends, or of `friendId`, while the component is mounted. */
@@ -13,5 +13,5 @@ export function useFeed(friendId?: string): Feed {
   const session = useSession();
   const store = useMemo(() => createFeedStore(session, friendId), [session, friendId]);
   useEffect(() => store.connect(), [store]);
-  return { ...useStore(store), loadMore: store.loadMore, reload: store.reload };
+  return { ...useStore(store), loadMore: store.loadMore, retryLoad: store.retryLoad };
 }

@@ -8,7 +8,7 @@ interface FriendScanner {
   /** Sends one request per code, however often the camera reports it. */
   handleQrCode: (text: string) => void;
   /** Lets the codes that were refused be scanned again. */
-  reset: () => void;
+  resetScanner: () => void;
   isSending: boolean;
   isSent: boolean;
   errorMessage: string | null;
@@ -29,9 +29,9 @@ export function useFriendScanner(): FriendScanner {
 
   return {
     handleQrCode(text) {
-      if (!isSent && !scannedTextsRef.current.has(text)) request.run(text);
+      if (!isSent && !scannedTextsRef.current.has(text)) request.runAction(text);
     },
-    reset() {
+    resetScanner() {
       scannedTextsRef.current.clear();
       request.clearError();
     },

@@ -6,7 +6,7 @@ import { useSession, useSessionState } from '../useSession';
 
 interface Friends extends FriendGroups {
   status: LoadStatus;
-  reload: () => void;
+  retryLoad: () => void;
 }
 
 export function useFriends(): Friends {
@@ -19,7 +19,7 @@ export function useFriends(): Friends {
     return {
       ...groups,
       status: isAwaitingProfiles ? 'loading' : status,
-      reload: () => session.getStore(createFriendshipStore).reconnect(),
+      retryLoad: () => session.getStore(createFriendshipStore).restartListener(),
     };
   }, [status, documents, profilesByUid, session]);
 }

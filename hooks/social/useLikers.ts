@@ -10,7 +10,7 @@ interface Likers {
   status: LoadStatus;
   /** The most recent first. */
   people: Person[];
-  reload: () => void;
+  retryLoad: () => void;
 }
 
 /** The friends who like the user's own snap `snapId`. */
@@ -22,5 +22,5 @@ export function useLikers(snapId: string): Likers {
     const profile = profilesByUid[userId];
     return profile ? [{ ...profile, uid: userId }] : [];
   });
-  return { status: likes.status, people, reload: likes.reload };
+  return { status: likes.status, people, retryLoad: likes.retryLoad };
 }

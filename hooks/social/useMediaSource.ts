@@ -9,7 +9,7 @@ interface SharedMediaSource {
   hasFailed: boolean;
   /** For the image or player that could not load `source`. */
   markFailed: () => void;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 /** Authorises the download of `mediaKey`. Key the component by it. Reconnecting retries a failure. */
@@ -28,6 +28,6 @@ export function useMediaSource(mediaKey: string): SharedMediaSource {
     source: typeof state === 'object' ? state : null,
     hasFailed: state === 'failed' || state === 'offline',
     markFailed: () => setState('failed'),
-    retry: () => setState('loading'),
+    retryLoad: () => setState('loading'),
   };
 }

@@ -37,7 +37,7 @@ export function useEditorPhoto(initialSnapId: string | undefined): EditorPhoto {
   });
 
   const openSnap = (snapId: string): void =>
-    loading.run(async () => {
+    loading.runAction(async () => {
       const snaps = await session.getStore(createSnapStore).readRecords();
       const snap = snaps.find(({ id }) => id === snapId);
       if (!snap) throw new AppError('notFound', `snapId ${snapId} has no record`);
@@ -58,7 +58,7 @@ export function useEditorPhoto(initialSnapId: string | undefined): EditorPhoto {
     photo,
     snapDate,
     isLoading: loading.isRunning,
-    pickPhoto: () => loading.run(async () => (await gallery.pickPhotos(1)).at(0)),
+    pickPhoto: () => loading.runAction(async () => (await gallery.pickPhotos(1)).at(0)),
     openSnap,
   };
 }

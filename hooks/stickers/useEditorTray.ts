@@ -22,7 +22,7 @@ import { useStickerList } from './useStickerList';
 interface EditorTray {
   /** The user's stickers, newest first, then the ones that every user has. */
   entries: TrayEntry[];
-  savedState: Pick<LoadState, 'status' | 'reload'>;
+  savedState: Pick<LoadState, 'status' | 'retryLoad'>;
   addArt: (label: string, art: StickerArt, aspectRatio: number) => void;
   /** Encodes the sprite first, so that it scales and exports like a saved sticker. */
   addAvatar: (label: string, config: SpriteConfig) => void;
@@ -56,5 +56,5 @@ export function useEditorTray(date: string, dispatch: Dispatch<EditorAction>): E
     addArt(label, { kind: 'file', uri }, artwork.image.width / artwork.image.height);
   });
 
-  return { entries, savedState: stickerList, addArt, addAvatar: addAvatar.run };
+  return { entries, savedState: stickerList, addArt, addAvatar: addAvatar.runAction };
 }

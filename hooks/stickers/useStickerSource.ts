@@ -16,7 +16,7 @@ export type SourceOption = { id: string; name: string; sourceId: string | null }
   { spriteConfig: SpriteConfig; framing: SpriteFraming } | { item: Item }
 );
 
-export interface StickerSource extends Pick<LoadState, 'status' | 'reload'> {
+export interface StickerSource extends Pick<LoadState, 'status' | 'retryLoad'> {
   sourceType: SourceType;
   setSourceType: (sourceType: SourceType) => void;
   /** Applies to the avatar only. */
@@ -52,7 +52,7 @@ export function useStickerSource(params: StickerRouteParams['StickerMaker']): St
   const [selectedIds, setSelectedIds] = useState<Partial<Record<SourceType, string>>>({});
   const requestedId = params?.sourceId;
   const loadStates = { avatar: avatarLoadState, outfit: outfitList, item: itemList };
-  const { status, reload } = loadStates[sourceType];
+  const { status, retryLoad } = loadStates[sourceType];
 
   const options = useMemo((): SourceOption[] => {
     if (status !== 'ready') return [];
@@ -94,7 +94,7 @@ export function useStickerSource(params: StickerRouteParams['StickerMaker']): St
 
   return {
     status,
-    reload,
+    retryLoad,
     sourceType,
     setSourceType,
     framing,

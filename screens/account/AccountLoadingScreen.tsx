@@ -18,10 +18,10 @@ const SIGN_OUT_BUTTON_DELAY_MS = 3000;
 export const AccountLoadingScreen: React.FC = () => {
   const { colors } = useTheme();
   const { auth } = useServices();
-  const { status, reconnect } = useAccountStatus();
+  const { status, retryLoad } = useAccountStatus();
   const isOnline = useIsOnline();
   const signOut = useAsyncAction(() => auth.signOut());
-  const signOutButton = <Button variant="text" label="Sign out" onPress={signOut.run} />;
+  const signOutButton = <Button variant="text" label="Sign out" onPress={signOut.runAction} />;
   const [isLoadSlow, setIsLoadSlow] = useState(false);
 
   useEffect(() => {
@@ -51,7 +51,7 @@ export const AccountLoadingScreen: React.FC = () => {
             : 'Pixdrobe needs a connection the first time you sign in on a phone.'
         }
       >
-        <Button variant="secondary" icon="refresh" label="Try again" onPress={reconnect} />
+        <Button variant="secondary" icon="refresh" label="Try again" onPress={retryLoad} />
       </StateView>
     </Screen>
   );

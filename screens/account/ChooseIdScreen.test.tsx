@@ -12,7 +12,7 @@ import { enterText, pressControl, renderApp } from '../../tests/support/app/rend
 
 it('claims " @Mia " as mia', async () => {
   const { services } = await renderApp({ account: null });
-  services.functions.handle(claimHandleCallable, ({ handle }) => ({ handle }));
+  services.functions.setHandler(claimHandleCallable, ({ handle }) => ({ handle }));
 
   await enterText('Your ID', ' @Mia ');
   await pressControl('Open my closet');
@@ -24,7 +24,7 @@ it('claims " @Mia " as mia', async () => {
 
 it('says while typing that an ID is taken', async () => {
   const { services } = await renderApp({ account: null });
-  services.functions.handle(checkHandleCallable, () => ({ isAvailable: false }));
+  services.functions.setHandler(checkHandleCallable, () => ({ isAvailable: false }));
 
   await enterText('Your ID', 'mia');
 
@@ -33,7 +33,7 @@ it('says while typing that an ID is taken', async () => {
 
 it('deletes a user who has not claimed a handle', async () => {
   const { services } = await renderApp({ account: null });
-  services.functions.handle(deleteAccountCallable, () => ({}));
+  services.functions.setHandler(deleteAccountCallable, () => ({}));
   await pressControl('Delete my account');
 
   await enterText('Password', 'correct horse');
@@ -44,10 +44,10 @@ it('deletes a user who has not claimed a handle', async () => {
 
 it('shows in the sheet that the deletion did not reach the server', async () => {
   const { functions } = (await renderApp({ account: null })).services;
-  functions.handle(deleteAccountCallable, () => {
+  functions.setHandler(deleteAccountCallable, () => {
     throw new AppError('serverUnreachable', 'Test outage');
   });
-  functions.handle(checkAccountDeletionCallable, () => ({ isDeleted: false }));
+  functions.setHandler(checkAccountDeletionCallable, () => ({ isDeleted: false }));
   await pressControl('Delete my account');
 
   await enterText('Password', 'correct horse');
@@ -62,12 +62,12 @@ it.each([
   ['not a code!', /invite code didn’t work/],
 ])('completes the sign-up with the invite code "%s"', async (typedCode, message) => {
   const { functions, database } = (await renderApp({ account: null })).services;
-  functions.handle(claimHandleCallable, ({ handle }) => {
+  functions.setHandler(claimHandleCallable, ({ handle }) => {
     database.setDocument('users/mia', buildAccount());
     database.setDocument('profiles/mia', { handle, displayName: handle, portrait: null });
     return { handle };
   });
-  functions.handle(redeemInviteCallable, ({ inviteCode }) => {
+  functions.setHandler(redeemInviteCallable, ({ inviteCode }) => {
     if (inviteCode !== 'ABC234') throw new AppError('unknownInviteCode', inviteCode);
     return {};
   });

@@ -29,7 +29,7 @@ export const ChooseIdScreen: React.FC = () => {
   const { auth } = useSession().services;
   const signOut = useAsyncAction(() => auth.signOut());
   const claimHandle = useClaimHandle();
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, submitForm, isSubmitting, formError } = useServerForm({
     schema: formSchema,
     defaultValues: { handle: '', inviteCode: '' },
     sendValues: ({ handle, inviteCode }) => claimHandle(handle, inviteCode),
@@ -46,10 +46,10 @@ export const ChooseIdScreen: React.FC = () => {
       isScrollable
       header={
         <Header title="Step 2 of 2">
-          <Button variant="text" label="Sign out" onPress={signOut.run} />
+          <Button variant="text" label="Sign out" onPress={signOut.runAction} />
         </Header>
       }
-      footer={<Button label="Open my closet" onPress={submit} isBusy={isSubmitting} />}
+      footer={<Button label="Open my closet" onPress={submitForm} isBusy={isSubmitting} />}
     >
       <OnboardingHeading
         title="Pick your ID"
@@ -70,13 +70,13 @@ export const ChooseIdScreen: React.FC = () => {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <InviteCodeField
         control={form.control}
         name="inviteCode"
         isOptional
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {formError && <InlineMessage tone="error" message={formError} />}
       <DeleteAccountPrompt />

@@ -53,7 +53,7 @@ export const ClosedAccountScreen: React.FC<ClosedAccountScreenProps> = ({ onDism
         message="Your closet, snaps and face photo leave this phone for good."
         confirmLabel="Erase forever"
         isBusy={erasure.isRunning}
-        onConfirm={() => erasure.run()}
+        onConfirm={() => erasure.runAction()}
         onCancel={() => setIsConfirming(false)}
       />
     </Screen>

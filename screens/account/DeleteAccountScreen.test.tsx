@@ -8,7 +8,7 @@ import { enterText, pressControl } from '../../tests/support/app/renderApp';
 
 it('deletes nothing after a wrong password', async () => {
   const device = await openSettings(createFullDevice());
-  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.services.functions.setHandler(deleteAccountCallable, () => ({}));
   device.services.auth.reauthenticate.mockRejectedValue(new AppError('invalidCredentials', 'Test'));
   await pressControl('Delete all data');
   await pressControl('Delete my account');
@@ -23,7 +23,7 @@ it('deletes nothing after a wrong password', async () => {
 it('deletes an Apple user’s account with a code for revoking the tokens', async () => {
   const device = createFullDevice();
   device.services.auth.hasProvider.mockResolvedValue(true);
-  device.services.functions.handle(deleteAccountCallable, () => {
+  device.services.functions.setHandler(deleteAccountCallable, () => {
     device.services.database.setDocument('users/mia', null);
     return {};
   });
@@ -57,7 +57,7 @@ it('asks an Apple user for no password when Auth restores the user late', async 
 
 it('leaves no record or file on the device', async () => {
   const device = await openSettings(createFullDevice());
-  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.services.functions.setHandler(deleteAccountCallable, () => ({}));
   await pressControl('Delete all data');
   await pressControl('Delete my account');
 

@@ -41,7 +41,7 @@ export const DeletionStatusScreen: React.FC = () => {
           title="We’re not quite finished"
           message="Your account is closed. We’ll clear this phone as soon as we can reach Pixdrobe."
         >
-          <Button icon="refresh" label="Try again" onPress={resume.run} />
+          <Button icon="refresh" label="Try again" onPress={resume.runAction} />
         </StateView>
       )}
     </Screen>

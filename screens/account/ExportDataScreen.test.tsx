@@ -3,14 +3,14 @@ import { openSettings } from '../../tests/support/app/accountSteps';
 import { createFullDevice } from '../../tests/support/app/backups';
 import { pressControl } from '../../tests/support/app/renderApp';
 
-async function makeBackup() {
+async function createBackup() {
   await openSettings(createFullDevice());
   await pressControl(/^Export all data/);
   await pressControl('Make a backup');
 }
 
 it('asks before leaving a backup that has not been shared', async () => {
-  await makeBackup();
+  await createBackup();
 
   await pressControl('Done');
   await pressControl('Stay');
@@ -19,7 +19,7 @@ it('asks before leaving a backup that has not been shared', async () => {
 });
 
 it('leaves a shared backup without asking', async () => {
-  await makeBackup();
+  await createBackup();
   await pressControl('Save or share');
 
   await pressControl('Done');

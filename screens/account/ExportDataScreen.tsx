@@ -46,14 +46,14 @@ export const ExportDataScreen: React.FC = () => {
                 label={`Make part ${backup.part.number + 1}`}
                 onPress={() => {
                   setReplacedUri(backup.uri);
-                  task.start();
+                  task.startTask();
                 }}
               />
               {replacedUri !== backup.uri && (
                 <Button
                   variant="text"
                   label="Save this part again"
-                  onPress={() => share.run(backup.uri)}
+                  onPress={() => share.runAction(backup.uri)}
                 />
               )}
             </>
@@ -63,7 +63,7 @@ export const ExportDataScreen: React.FC = () => {
                 icon="share-outline"
                 label="Save or share"
                 isBusy={share.isRunning}
-                onPress={() => share.run(backup.uri)}
+                onPress={() => share.runAction(backup.uri)}
               />
               <Button variant="text" label="Done" onPress={() => navigation.goBack()} />
             </>

@@ -17,7 +17,7 @@ export const ResetPasswordScreen: React.FC<OnboardingScreenProps<'ResetPassword'
 }) => {
   const { auth } = useServices();
   const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, submitForm, isSubmitting, formError } = useServerForm({
     schema: resetPasswordFormSchema,
     defaultValues: { email: route.params.email },
     sendValues: async ({ email }) => {
@@ -51,10 +51,10 @@ export const ResetPasswordScreen: React.FC<OnboardingScreenProps<'ResetPassword'
         control={form.control}
         name="email"
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {formError && <InlineMessage tone="error" message={formError} />}
-      <Button label="Send the link" onPress={submit} isBusy={isSubmitting} />
+      <Button label="Send the link" onPress={submitForm} isBusy={isSubmitting} />
     </Screen>
   );
 };

@@ -29,7 +29,7 @@ export const RestoreBackupScreen: React.FC<ScreenProps<'RestoreBackup'>> = ({ na
                   icon="folder-open-outline"
                   label="Choose another part"
                   isBusy={task.isRunning}
-                  onPress={task.start}
+                  onPress={task.startTask}
                 />
                 <Button variant="text" label="Finish later" onPress={openCloset} />
               </>
@@ -62,7 +62,7 @@ export const RestoreBackupScreen: React.FC<ScreenProps<'RestoreBackup'>> = ({ na
           />
         </ListGroup>
       </BackupTaskFrame>
-      {avatarQuestion && <AvatarChoiceSheet question={avatarQuestion} onCancel={task.cancel} />}
+      {avatarQuestion && <AvatarChoiceSheet question={avatarQuestion} onCancel={task.cancelTask} />}
     </>
   );
 };

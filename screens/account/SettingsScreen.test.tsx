@@ -26,7 +26,7 @@ it('asks for AI consent when it is switched on', async () => {
 describe('the consent sheet', () => {
   async function openConsentSheet(getRecipientName: () => string | null) {
     const device = createTestDevice({ account: { aiConsentVersion: null } });
-    device.services.functions.handle(getAiRecipientCallable, () => ({
+    device.services.functions.setHandler(getAiRecipientCallable, () => ({
       recipientName: getRecipientName(),
     }));
     await openSettings(device);

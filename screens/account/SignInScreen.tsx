@@ -15,7 +15,7 @@ import { OnboardingHeading } from './components/OnboardingHeading';
 
 export const SignInScreen: React.FC<OnboardingScreenProps<'SignIn'>> = ({ navigation }) => {
   const { auth } = useServices();
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, submitForm, isSubmitting, formError } = useServerForm({
     schema: signInFormSchema,
     defaultValues: { email: '', password: '' },
     sendValues: ({ email, password }) => auth.signIn(email, password),
@@ -25,7 +25,7 @@ export const SignInScreen: React.FC<OnboardingScreenProps<'SignIn'>> = ({ naviga
   return (
     <Screen isScrollable header={<Header onBack={() => navigation.goBack()} />}>
       <OnboardingHeading title="Welcome back" subtitle="Your closet missed you." />
-      <CredentialFields form={form} onSubmit={submit} />
+      <CredentialFields form={form} onSubmit={submitForm} />
       <Button
         variant="text"
         label="Forgot your password?"
@@ -33,7 +33,7 @@ export const SignInScreen: React.FC<OnboardingScreenProps<'SignIn'>> = ({ naviga
         style={styles.forgotLink}
       />
       {formError && <InlineMessage tone="error" message={formError} />}
-      <Button label="Sign in" onPress={submit} isBusy={isSubmitting} />
+      <Button label="Sign in" onPress={submitForm} isBusy={isSubmitting} />
       <DeviceSignInButton />
       <AlternativePrompt
         question="New here?"

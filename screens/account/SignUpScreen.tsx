@@ -14,7 +14,7 @@ import { OnboardingHeading } from './components/OnboardingHeading';
 
 export const SignUpScreen: React.FC<OnboardingScreenProps<'SignUp'>> = ({ navigation }) => {
   const signUp = useSignUp();
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, submitForm, isSubmitting, formError } = useServerForm({
     schema: signUpFormSchema,
     defaultValues: { email: '', password: '' },
     sendValues: ({ email, password }) => signUp(email, password),
@@ -24,9 +24,9 @@ export const SignUpScreen: React.FC<OnboardingScreenProps<'SignUp'>> = ({ naviga
   return (
     <Screen isScrollable header={<Header title="Step 1 of 2" onBack={() => navigation.goBack()} />}>
       <OnboardingHeading title="Create your account" subtitle="Your closet is a minute away." />
-      <CredentialFields form={form} isNewPassword onSubmit={submit} />
+      <CredentialFields form={form} isNewPassword onSubmit={submitForm} />
       {formError && <InlineMessage tone="error" message={formError} />}
-      <Button label="Create account" onPress={submit} isBusy={isSubmitting} />
+      <Button label="Create account" onPress={submitForm} isBusy={isSubmitting} />
       <DeviceSignInButton />
       <AlternativePrompt
         question="Have an account?"

@@ -47,12 +47,12 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
   const photoUris = submit.isRunning && newUris.length > 0 ? newUris : [...storedUris, ...newUris];
   const photoCount = formatCount(photoUris.length, 'photo');
 
-  const submitPhotos = useEffectEvent(submit.run);
+  const submitPhotos = useEffectEvent(submit.runAction);
   useEffect(() => {
     if (newPhotos.length > 0) submitPhotos(newPhotos, 'aiIfSingle');
   }, [newPhotos]);
 
-  const addWithoutAi = (photos: Photo[]): void => submit.run(photos, 'withoutAi');
+  const addWithoutAi = (photos: Photo[]): void => submit.runAction(photos, 'withoutAi');
   const freePhotoPicker = useGarmentPhotoPicker(MAX_BATCH_PHOTO_COUNT, addWithoutAi);
 
   return (
@@ -73,7 +73,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
             icon="sparkles"
             label="Find my clothes"
             isBusy={submit.isRunning}
-            onPress={() => submit.run(newPhotos, 'ai')}
+            onPress={() => submit.runAction(newPhotos, 'ai')}
           />
         )
       }
@@ -126,7 +126,7 @@ export const AddItemScreen: React.FC<ScreenProps<'AddItem'>> = ({ navigation, ro
           title="Leave without adding?"
           message={`We can keep ${photoCount} right here until you come back.`}
           discardLabel={`Discard ${photoCount}`}
-          onDiscard={() => discard.run(leaveGuard.confirmLeave)}
+          onDiscard={() => discard.runAction(leaveGuard.confirmLeave)}
         />
       )}
     </Screen>

@@ -47,7 +47,7 @@ export const AddWithoutAiScreen: React.FC<ScreenProps<'AddWithoutAi'>> = ({
           <Button
             label={drafts.length > 1 ? `Add ${drafts.length} items` : 'Add to closet'}
             isBusy={save.isRunning}
-            onPress={() => save.run()}
+            onPress={() => save.runAction()}
           />
         </>
       }

@@ -34,7 +34,7 @@ it('keeps none of a batch offline, and is refunded on reconnection', async () =>
 
 it('retries all photos that the AI failed on with one tap', async () => {
   const { device, server } = await openAddItem(['tee', 'tee']);
-  device.services.functions.handle(startAiJobCallable, () => buildFailureSnapshot('aiFailed'));
+  device.services.functions.setHandler(startAiJobCallable, () => buildFailureSnapshot('aiFailed'));
   await pressControl(/Pick photos/);
   await confirmQuote();
   await screen.findByText(/2 photos didn’t work/);

@@ -52,7 +52,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
   const hasOnlyFailures = entries.length > 0 && entries.every(({ status }) => status === 'failed');
   const leaveGuard = useLeaveGuard(useIsFocused() && hasOnlyFailures);
   const discardAndLeave = (): void =>
-    actions.discard.run(() => {
+    actions.discard.runAction(() => {
       leaveGuard.cancelLeave();
       leaveGuard.allowLeave();
       if (navigation.isFocused()) navigation.goBack();
@@ -112,7 +112,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
       footer={
         draftCount > 0 &&
         (isKeeping ? (
-          <Button variant="ai" label="Saving" isBusy onPress={() => actions.keep.run()} />
+          <Button variant="ai" label="Saving" isBusy onPress={() => actions.keep.runAction()} />
         ) : (
           <KeepFooter
             keptCount={actions.keptCount}
@@ -120,8 +120,8 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
             queuedCount={actions.queuedCount}
             isBusy={actions.keep.isRunning || actions.keepNone.isRunning}
             isDisabled={isProcessing}
-            onKeep={() => actions.keep.run()}
-            onKeepNone={() => actions.keepNone.run()}
+            onKeep={() => actions.keep.runAction()}
+            onKeepNone={() => actions.keepNone.runAction()}
           />
         ))
       }
@@ -134,7 +134,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
         renderItem={({ item }) => renderCell(item)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<BatchStatus batch={batch} onRetry={actions.retryEntries.run} />}
+        ListHeaderComponent={<BatchStatus batch={batch} onRetry={actions.retryEntries.runAction} />}
         ListFooterComponent={
           <Button
             variant="text"
@@ -160,8 +160,8 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
       {(openEntry?.status === 'failed' || openEntry?.status === 'queued') && (
         <BatchPhotoSheet
           entry={openEntry}
-          onRetry={(entryId) => actions.retryEntries.run([entryId])}
-          onDelete={actions.deleteEntry.run}
+          onRetry={(entryId) => actions.retryEntries.runAction([entryId])}
+          onDelete={actions.deleteEntry.runAction}
           onClose={closeSheet}
         />
       )}

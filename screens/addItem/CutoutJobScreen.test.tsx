@@ -130,7 +130,7 @@ it('asks before discarding the photo of a failed cut-out', async () => {
 it('can be closed as soon as the signal is lost, and carries on when it returns', async () => {
   const { device, server } = await openAddItem(['tee']);
   const { connectivity, functions } = device.services;
-  functions.handle(startAiJobCallable, () => new Promise(() => undefined));
+  functions.setHandler(startAiJobCallable, () => new Promise(() => undefined));
   await pressControl(/Pick photos/);
   await screen.findByText('Sending your photo');
   server.installHandlers();

@@ -31,7 +31,7 @@ it('cuts out the box that is marked in a rejected photo', async () => {
 it('keeps the photo when the rejection arrives after the progress was shown', async () => {
   const { device } = await openAddItem(['teapot']);
   let sendReply = () => {};
-  device.services.functions.handle(startAiJobCallable, async () => {
+  device.services.functions.setHandler(startAiJobCallable, async () => {
     await new Promise<void>((resolve) => (sendReply = resolve));
     return buildFailureSnapshot('noClothingFound');
   });
@@ -84,10 +84,10 @@ it('ticks a marked piece of an item whose background is removed', async () => {
   const device = createTestDevice({
     items: [buildItem({ isCutOut: false, imagePath: 'items/item-1.jpg' })],
   });
-  device.services.functions.handle(startAiJobCallable, () =>
+  device.services.functions.setHandler(startAiJobCallable, () =>
     buildResultSnapshot({ kind: 'candidates', candidates: [TEE] }),
   );
-  device.services.functions.handle(addCandidateCallable, () =>
+  device.services.functions.setHandler(addCandidateCallable, () =>
     buildResultSnapshot({ kind: 'candidates', candidates: [TEE, SKIRT] }),
   );
   await launchApp(device);

@@ -25,7 +25,7 @@ it("explains the release entry's unavailable storefront", async () => {
 
 it('starts the free week while the storefront is unavailable', async () => {
   const { functions, database } = await openPlanScreen(createDeviceWithoutStorefront());
-  functions.handle(startTrialCallable, () => {
+  functions.setHandler(startTrialCallable, () => {
     const planRenewsAt = Date.now() + 7 * 24 * 60 * 60 * 1000;
     database.setDocument('users/mia', { planTier: 'trial', planRenewsAt, trialUsed: true });
     return {};
@@ -69,7 +69,7 @@ it('disables buying while offline', async () => {
 
 it('keeps a refused invite code beside its error', async () => {
   const { functions } = await openPlanScreen();
-  functions.handle(redeemInviteCallable, () => {
+  functions.setHandler(redeemInviteCallable, () => {
     throw new AppError('ownInviteCode', 'Own code');
   });
   await pressControl('Enter a friend’s code');
@@ -84,13 +84,13 @@ it('keeps a refused invite code beside its error', async () => {
 it('grants an unverified purchase at the next launch', async () => {
   const device = createTestDevice();
   const { functions, database } = await openPlanScreen(device);
-  functions.handle(verifyReceiptCallable, () => {
+  functions.setHandler(verifyReceiptCallable, () => {
     throw new AppError('serverUnreachable', 'Test outage');
   });
   await pressControl(PACK_BUTTON);
   await screen.findByText(/Your purchase is safe/);
   screen.unmount();
-  functions.handle(verifyReceiptCallable, () => {
+  functions.setHandler(verifyReceiptCallable, () => {
     database.setDocument('users/mia', { permanentTokens: 200 });
     return { outcome: 'granted' as const };
   });
@@ -103,7 +103,7 @@ it('grants an unverified purchase at the next launch', async () => {
 it('says that restored purchases were already granted', async () => {
   const { billing, functions } = await openPlanScreen();
   billing.restore.mockResolvedValue([{ store: 'appStore', productId: 'pro_monthly', token: 'a' }]);
-  functions.handle(verifyReceiptCallable, () => ({ outcome: 'alreadyGranted' as const }));
+  functions.setHandler(verifyReceiptCallable, () => ({ outcome: 'alreadyGranted' as const }));
 
   await pressControl(/^Restore purchases/);
 

@@ -48,7 +48,7 @@ export const PlanScreen: React.FC<ScreenProps<'Plan'>> = ({ navigation, route })
         <>
           <Button
             label="Start my free week"
-            onPress={trial.run}
+            onPress={trial.runAction}
             isBusy={trial.isRunning}
             isDisabled={!isOnline}
           />

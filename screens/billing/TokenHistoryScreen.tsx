@@ -17,7 +17,7 @@ import { LedgerSkeleton } from './components/LedgerSkeleton';
 
 export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navigation }) => {
   const styles = useThemedStyles(createStyles);
-  const { entries, hasFailed, loadMore, retry } = useTokenHistory();
+  const { entries, hasFailed, loadMore, retryLoad } = useTokenHistory();
   const isOnline = useIsOnline();
 
   const renderContent = (): React.ReactNode => {
@@ -29,7 +29,7 @@ export const TokenHistoryScreen: React.FC<ScreenProps<'TokenHistory'>> = ({ navi
           title="We couldn’t load your history"
           message="Your tokens are safe."
         >
-          <Button variant="secondary" icon="refresh" label="Try again" onPress={retry} />
+          <Button variant="secondary" icon="refresh" label="Try again" onPress={retryLoad} />
         </ScrollableState>
       );
     }

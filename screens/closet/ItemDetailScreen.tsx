@@ -29,14 +29,14 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
   const { itemId } = route.params;
   const items = useItems();
   const outfits = useOutfits();
-  const wearTallies = useWearIndex()?.byItemId;
+  const wearSummaries = useWearIndex()?.byItemId;
   const getFileUri = useFileUri();
   const setArchived = useSetArchived();
   const { record: item, deletion } = useDetailRecord(items.records, itemId);
   if (!item) return <MissingRecordPage recordName="item" loadState={items} />;
 
   const itemOutfits = listOutfitsWithItems(outfits.records, [itemId]);
-  const costPerWear = calculateCostPerWear(item.price, wearTallies?.get(itemId)?.wearCount ?? 0);
+  const costPerWear = calculateCostPerWear(item.price, wearSummaries?.get(itemId)?.wearCount ?? 0);
 
   return (
     <Screen
@@ -53,7 +53,7 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
             label="Restore to closet"
             icon="arrow-undo"
             isBusy={setArchived.isRunning}
-            onPress={() => setArchived.run([item], false)}
+            onPress={() => setArchived.runAction([item], false)}
           />
         ) : (
           <Button
@@ -82,13 +82,13 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
         />
         <WearFigures
           recordId={itemId}
-          wearTallies={wearTallies}
+          wearSummaries={wearSummaries}
           relatedCount={outfits.status === 'ready' ? itemOutfits.length : null}
           relatedName="outfit"
         />
       </Card>
       <ItemFields item={item} />
-      {item.price !== null && wearTallies && (
+      {item.price !== null && wearSummaries && (
         <ListGroup>
           <ListRow
             title="Cost per wear"
@@ -122,7 +122,7 @@ export const ItemDetailScreen: React.FC<ScreenProps<'ItemDetail'>> = ({ navigati
             icon="archive-outline"
             hasChevron={false}
             isBusy={setArchived.isRunning}
-            onPress={() => setArchived.run([item], true)}
+            onPress={() => setArchived.runAction([item], true)}
           />
         </ListGroup>
       )}

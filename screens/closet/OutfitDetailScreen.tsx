@@ -41,9 +41,9 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
   const navigation = useAppNavigation();
   const areItemsLoaded = useItems().status === 'ready';
   const items = useItemLookup()(outfit.itemIds);
-  const wearTallies = useWearIndex()?.byOutfitId;
+  const wearSummaries = useWearIndex()?.byOutfitId;
   const wearToday = useWearToday();
-  const { setBackdrop, linkItems, rename, toggleFavorite, deleteOutfit } = useOutfitActions(
+  const { setBackdrop, linkItems, saveName, toggleFavorite, deleteOutfit } = useOutfitActions(
     outfit,
     deletion.finishDeletion,
   );
@@ -107,13 +107,13 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
               tokenCost={TOKENS_PER_IMAGE}
               isBusy={generate.isRunning}
               isDisabled={!generate.isAvailable}
-              onPress={generate.run}
+              onPress={generate.startGeneration}
             />
           )}
           <Button
             label="Wear today"
             isBusy={wearToday.isRunning}
-            onPress={() => wearToday.run(outfit)}
+            onPress={() => wearToday.runAction(outfit)}
           />
         </ButtonRow>
       }
@@ -127,7 +127,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
       <Card padding={4}>
         <WearFigures
           recordId={outfit.id}
-          wearTallies={wearTallies}
+          wearSummaries={wearSummaries}
           relatedCount={areItemsLoaded ? items.length : null}
           relatedName="item"
         />
@@ -139,7 +139,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
           value={outfit.name}
           maxLength={MAX_NAME_LENGTH}
           getValidationError={getNameError}
-          onSave={rename}
+          onSave={saveName}
         />
         <View style={styles.items}>
           {items.length > 0 && <ItemTileGrid items={items} />}
@@ -170,7 +170,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
         cancelLabel="Keep it"
         isBusy={deleteOutfit.isRunning}
         error={deleteOutfit.errorMessage}
-        onConfirm={deleteOutfit.run}
+        onConfirm={deleteOutfit.runAction}
         onCancel={() => {
           deleteOutfit.clearError();
           deletion.cancelDeletion();

@@ -52,7 +52,7 @@ export const StatisticsScreen: React.FC<ScreenProps<'Statistics'>> = ({ navigati
     <Screen isPadded={false} header={<Header title="Stats" onBack={() => navigation.goBack()} />}>
       {loadState.status === 'loading' && <StatisticsSkeleton />}
       {loadState.status === 'failed' && (
-        <LoadFailureState subject="your stats" onRetry={loadState.reload} />
+        <LoadFailureState subject="your stats" onRetry={loadState.retryLoad} />
       )}
       <UnreadableNotice unreadableCount={loadState.unreadableCount} recordName="saved record" />
       {isReady && isEmpty && (

@@ -30,7 +30,7 @@ export const MissingRecordPage: React.FC<MissingRecordPageProps> = ({ recordName
         </DelayedReveal>
       )}
       {loadState.status === 'failed' && (
-        <LoadFailureState subject={`this ${recordName}`} onRetry={loadState.reload} />
+        <LoadFailureState subject={`this ${recordName}`} onRetry={loadState.retryLoad} />
       )}
       {loadState.status === 'ready' && (
         <ScrollableState

@@ -48,7 +48,7 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
             icon="share-outline"
             label="Share poster"
             isBusy={share.isRunning}
-            onPress={share.run}
+            onPress={share.runAction}
           />
           <Button
             variant="text"
@@ -56,7 +56,7 @@ export const MonthlyPosterScreen: React.FC<ScreenProps<'MonthlyPoster'>> = ({
             label="Save to Photos"
             isDisabled={isGalleryDenied}
             isBusy={save.isRunning}
-            onPress={save.run}
+            onPress={save.runAction}
           />
         </>
       }

@@ -115,7 +115,7 @@ export const SnapCameraScreen: React.FC<ScreenProps<'SnapCamera'>> = ({ navigati
         topContent={renderTopContent()}
         renderShutter={renderShutter}
         onClose={() => navigation.goBack()}
-        onPickPhotos={pick.run}
+        onPickPhotos={pick.runAction}
       >
         {isFilmMode && (
           <View style={styles.outfitCard}>

@@ -86,7 +86,7 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
             label="Edit snap"
             onPress={() => navigation.navigate('SnapEdit', { snapId })}
           />
-          <IconButton icon="share-outline" label="Share" onPress={() => share.run(snap)} />
+          <IconButton icon="share-outline" label="Share" onPress={() => share.runAction(snap)} />
           <IconButton
             icon="trash-outline"
             label="Delete"
@@ -141,7 +141,7 @@ export const SnapDetailScreen: React.FC<ScreenProps<'SnapDetail'>> = ({ navigati
         message={describeDeletion(snap, isOnline)}
         confirmLabel="Delete snap"
         cancelLabel="Keep it"
-        onConfirm={deletion.run}
+        onConfirm={deletion.runAction}
         onCancel={() => setIsDeleteSheetVisible(false)}
       />
     </Screen>

@@ -37,7 +37,7 @@ const SnapForm: React.FC<{ snap: Snap }> = ({ snap }) => {
       footer={
         <>
           {save.errorMessage && <InlineMessage message={save.errorMessage} />}
-          <Button label="Save" isBusy={save.isRunning} onPress={save.run} />
+          <Button label="Save" isBusy={save.isRunning} onPress={save.runAction} />
         </>
       }
     >

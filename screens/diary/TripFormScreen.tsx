@@ -52,7 +52,7 @@ export const TripFormScreen: React.FC<ScreenProps<'TripForm'>> = ({ navigation, 
           <Button
             label={trip ? 'Save' : 'Create trip'}
             isBusy={save.isRunning}
-            onPress={save.run}
+            onPress={save.runAction}
           />
         </>
       }

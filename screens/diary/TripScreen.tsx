@@ -107,7 +107,7 @@ export const TripScreen: React.FC<ScreenProps<'Trip'>> = ({ navigation, route })
         message="Its packing list goes. The outfits stay in your calendar."
         confirmLabel="Delete"
         cancelLabel="Keep it"
-        onConfirm={deleteTrip.run}
+        onConfirm={deleteTrip.runAction}
         onCancel={deletion.cancelDeletion}
       />
     </Screen>

@@ -15,7 +15,7 @@ import { UnreadableNotice } from '../components/UnreadableNotice';
 import { TripCard } from './components/TripCard';
 
 export const TripsScreen: React.FC<ScreenProps<'Trips'>> = ({ navigation }) => {
-  const { records: trips, status, unreadableCount, reload } = useTrips();
+  const { records: trips, status, unreadableCount, retryLoad } = useTrips();
   const todayDate = useTodayDate();
   const listEntries = usePackingLookup(useDayLooks());
 
@@ -30,7 +30,7 @@ export const TripsScreen: React.FC<ScreenProps<'Trips'>> = ({ navigation }) => {
       }
     >
       <UnreadableNotice unreadableCount={unreadableCount} recordName="trip" />
-      {status === 'failed' && <LoadFailureState subject="your trips" onRetry={reload} />}
+      {status === 'failed' && <LoadFailureState subject="your trips" onRetry={retryLoad} />}
       {status === 'ready' && trips.length === 0 && (
         <ScrollableState
           illustration="empty-outfits"

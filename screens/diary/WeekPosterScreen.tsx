@@ -31,7 +31,7 @@ export const WeekPosterScreen: React.FC<ScreenProps<'WeekPoster'>> = ({ navigati
   const { firstWeekday } = useServices().region.getSettings();
   const todayDate = useTodayDate();
   const dayLooks = useDayLooks();
-  const { status, reload } = useDiaryLoadState();
+  const { status, retryLoad } = useDiaryLoadState();
   const posterRef = useRef<View>(null);
   const { share } = useViewExport(posterRef, WEEK_POSTER_SIZE);
   const [chosenStartDate, setChosenStartDate] = useState<string | null>(null);
@@ -97,7 +97,7 @@ export const WeekPosterScreen: React.FC<ScreenProps<'WeekPoster'>> = ({ navigati
         label="Share"
         isBusy={share.isRunning}
         isDisabled={shownLooks.length === 0}
-        onPress={share.run}
+        onPress={share.runAction}
       />
     </ButtonRow>
   );
@@ -113,7 +113,7 @@ export const WeekPosterScreen: React.FC<ScreenProps<'WeekPoster'>> = ({ navigati
           <Skeleton radius="card" style={styles.fill} />
         </DelayedReveal>
       )}
-      {status === 'failed' && <LoadFailureState subject="your diary" onRetry={reload} />}
+      {status === 'failed' && <LoadFailureState subject="your diary" onRetry={retryLoad} />}
       {status === 'ready' && !hasPoster && (
         <ScrollableState
           illustration="empty-outfits"

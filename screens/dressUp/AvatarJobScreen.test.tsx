@@ -32,7 +32,7 @@ function buildAvatarSnapshot(skinTone: SkinTone = 'Ivory') {
 const waitForSkinTone = (name: SkinTone) => screen.findByRole('radio', { name, checked: true });
 const repeatSkinColor = (name: SkinTone) => Array(3).fill({ skinColor: SKIN_TONES[name] });
 
-async function touchUp(tab: string, option: string) {
+async function selectTouchUpOption(tab: string, option: string) {
   await pressControl(tab, 'radio');
   await pressControl(option, 'radio');
 }
@@ -55,7 +55,7 @@ it('shows the selected look and its touch-up again after a restart', async () =>
   const device = await openBuilder(buildAvatarSnapshot());
   await pressControl('Make my avatar, 10 tokens');
   await pressControl('Look 3', 'radio');
-  await touchUp('Glasses', 'Cat-eye');
+  await selectTouchUpOption('Glasses', 'Cat-eye');
   await waitFor(() =>
     expect(device.listRecords('aiJobs')[0].touchUps?.looks[2].glasses).toBe('catEye'),
   );
@@ -72,7 +72,7 @@ it('shows the selected look and its touch-up again after a restart', async () =>
 it('sends the touch-ups with a Retry', async () => {
   const { services } = await openBuilder(buildAvatarSnapshot(), buildAvatarSnapshot('Honey'));
   await pressControl('Make my avatar, 10 tokens');
-  await touchUp('Face', 'Goatee');
+  await selectTouchUpOption('Face', 'Goatee');
 
   await pressControl('Retry, 10 tokens');
 
@@ -155,7 +155,7 @@ it('can keep the touched-up result after its Retry fails', async () => {
   const device = await openBuilder(buildAvatarSnapshot(), buildFailureSnapshot('aiFailed'));
   await enterText('Weight', '58,5');
   await pressControl('Make my avatar, 10 tokens');
-  await touchUp('Hair', 'Braids');
+  await selectTouchUpOption('Hair', 'Braids');
 
   await pressControl('Retry, 10 tokens');
   await pressControl('Back to the last one');

@@ -14,7 +14,7 @@ import { AvatarEditor } from './components/AvatarEditor';
 /** The touch-up of a paid avatar. The default avatar has none, so its owner gets the builder. */
 export const AvatarScreen: React.FC<ScreenProps<'Avatar'>> = ({ navigation }) => {
   const { avatar } = useCurrentAvatar();
-  const { status, reload } = useAvatarLoadState();
+  const { status, retryLoad } = useAvatarLoadState();
 
   if (avatar) return <AvatarEditor key={avatar.id} avatar={avatar} />;
   if (status === 'ready') return <AvatarBuilderScreen />;
@@ -24,7 +24,7 @@ export const AvatarScreen: React.FC<ScreenProps<'Avatar'>> = ({ navigation }) =>
       header={<Header title="Your avatar" onBack={() => navigation.goBack()} />}
     >
       {status === 'failed' ? (
-        <LoadFailureState subject="your avatar" onRetry={reload} />
+        <LoadFailureState subject="your avatar" onRetry={retryLoad} />
       ) : (
         <DelayedReveal style={styles.skeletons}>
           <Skeleton radius="card" style={styles.skeleton} />

@@ -40,7 +40,7 @@ export const DressUpScreen: React.FC = () => {
   const { totalTokens } = useAccount();
   const itemList = useItems();
   const findItems = useItemLookup();
-  const { status, reload } = combineLoadStates([itemList, useAvatarLoadState()]);
+  const { status, retryLoad } = combineLoadStates([itemList, useAvatarLoadState()]);
   const [source, setSource] = useState<'items' | 'photo'>('items');
   const [replacingAction, setReplacingAction] = useState<ReplacingAction | null>(null);
   const slots = useOutfitSlots();
@@ -64,18 +64,18 @@ export const DressUpScreen: React.FC = () => {
   const handleSave = (): void => {
     if (itemIds.length === 0) showToast(EMPTY_SLOTS_TOAST);
     else if (draft.losesPicture) setReplacingAction('save');
-    else draft.save.run('edited');
+    else draft.save.runAction('edited');
   };
 
   const generateFromItems = (target: DraftTarget): void => {
     if (target === 'new') draft.detachOutfit();
     const outfitId = target === 'edited' ? draft.editedOutfit?.id : undefined;
-    openJob.run({ context: { kind: 'dressUp', figure, itemIds, outfitId }, photoUri: null });
+    openJob.runAction({ context: { kind: 'dressUp', figure, itemIds, outfitId }, photoUri: null });
   };
 
   const handleGenerate = (): void => {
     if (!isFromItems) {
-      openJob.run({
+      openJob.runAction({
         context: { kind: 'dressUp', figure, itemIds: [], snapId: photoChoice.snapId },
         photoUri: photoChoice.photoUri,
       });
@@ -133,7 +133,7 @@ export const DressUpScreen: React.FC = () => {
       <Screen {...screenProps} isPadded={false}>
         <LoadFailureState
           subject={itemList.status === 'failed' ? 'your closet' : 'your avatar'}
-          onRetry={reload}
+          onRetry={retryLoad}
         />
       </Screen>
     );
@@ -162,7 +162,7 @@ export const DressUpScreen: React.FC = () => {
           outfitName={draft.editedOutfit.name}
           onSelect={(target) => {
             setReplacingAction(null);
-            if (replacingAction === 'save') draft.save.run(target);
+            if (replacingAction === 'save') draft.save.runAction(target);
             else generateFromItems(target);
           }}
           onCancel={() => setReplacingAction(null)}

@@ -16,7 +16,7 @@ async function generateFromPhoto() {
       spriteConfig: { ...SPRITE_CONFIG, garments },
     }),
   );
-  device.services.functions.handle(startAiJobCallable, startJob);
+  device.services.functions.setHandler(startAiJobCallable, startJob);
   await stubTransparentPick(device);
   await pressControl('From photo', 'radio');
   await pressControl('Pick one');

@@ -12,7 +12,7 @@ it('unblocks a person from the list in Settings', async () => {
     handle: 'zuri',
     createdAt: 0,
   });
-  functions.handle(setBlockedCallable, ({ userId, isBlocked }) => {
+  functions.setHandler(setBlockedCallable, ({ userId, isBlocked }) => {
     if (!isBlocked) database.setDocument(`users/mia/blockedUsers/${userId}`, null);
     return {};
   });

@@ -16,7 +16,7 @@ import { PersonList } from './components/PersonList';
 export const BlockedPeopleScreen: React.FC<ScreenProps<'BlockedPeople'>> = ({ navigation }) => {
   const { spacing } = useTheme();
   const isOnline = useIsOnline();
-  const { status, people, reload } = useBlockedPeople();
+  const { status, people, retryLoad } = useBlockedPeople();
   const { setBlocked } = useFriendActions();
   const hasPeople = people.length > 0;
 
@@ -46,7 +46,7 @@ export const BlockedPeopleScreen: React.FC<ScreenProps<'BlockedPeople'>> = ({ na
           />
         )}
         emptyView={
-          <ListPlaceholder status={status} subject="Blocked people" onRetry={reload}>
+          <ListPlaceholder status={status} subject="Blocked people" onRetry={retryLoad}>
             <StateView
               illustration="empty-friends"
               title="Nobody is blocked"

@@ -62,7 +62,7 @@ it('leads with a newly shared snap of an earlier day, and marks it', async () =>
 
 it('shows a like before the reply, and takes it back when the server refuses', async () => {
   let rejectLike = (_error: Error) => {};
-  device.services.functions.handle(
+  device.services.functions.setHandler(
     setLikeCallable,
     () => new Promise((_resolve, reject) => (rejectLike = reject)),
   );
@@ -77,7 +77,7 @@ it('shows a like before the reply, and takes it back when the server refuses', a
 
 it('removes a stored like', async () => {
   const { database, functions } = device.services;
-  functions.handle(setLikeCallable, () => ({}));
+  functions.setHandler(setLikeCallable, () => ({}));
   const likedSnap = { ownerId: 'zuri', snapId: 'snap-1' };
   const like = { ...likedSnap, userId: 'mia', createdAt: 0 };
   database.setDocument('users/zuri/snaps/snap-1/likes/mia', like);
@@ -101,7 +101,7 @@ it('hides the snaps when the friendship ends', async () => {
 
 it('removes the friend after a confirmation', async () => {
   const { functions } = device.services;
-  functions.handle(removeFriendCallable, () => ({}));
+  functions.setHandler(removeFriendCallable, () => ({}));
   await openFeed();
 
   await pressControl('More');
@@ -113,7 +113,7 @@ it('removes the friend after a confirmation', async () => {
 });
 
 it('blocks the friend after a confirmation', async () => {
-  device.services.functions.handle(setBlockedCallable, () => ({}));
+  device.services.functions.setHandler(setBlockedCallable, () => ({}));
   await openFeed();
 
   await pressControl('More');
@@ -128,7 +128,7 @@ it('blocks the friend after a confirmation', async () => {
 });
 
 it('reports a snap with a reason', async () => {
-  device.services.functions.handle(reportUserCallable, () => ({}));
+  device.services.functions.setHandler(reportUserCallable, () => ({}));
   await openFeed();
 
   await pressControl('Options for this snap by Zuri');

@@ -9,7 +9,7 @@ import { CameraLayout } from '../components/camera/CameraLayout';
 
 export const FriendScannerScreen: React.FC<ScreenProps<'FriendScanner'>> = ({ navigation }) => {
   const isOnline = useIsOnline();
-  const { handleQrCode, reset, isSending, isSent, errorMessage } = useFriendScanner();
+  const { handleQrCode, resetScanner, isSending, isSent, errorMessage } = useFriendScanner();
 
   useEffect(() => {
     if (isSent) navigation.goBack();
@@ -29,7 +29,10 @@ export const FriendScannerScreen: React.FC<ScreenProps<'FriendScanner'>> = ({ na
     }
     if (errorMessage) {
       return (
-        <InlineMessage message={errorMessage} action={{ label: 'Scan again', onPress: reset }} />
+        <InlineMessage
+          message={errorMessage}
+          action={{ label: 'Scan again', onPress: resetScanner }}
+        />
       );
     }
     const message = isSending ? 'Sending your request…' : 'Point the camera at a friend’s code.';

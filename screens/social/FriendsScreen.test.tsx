@@ -13,7 +13,7 @@ import { listSentRequests, openFriends } from '../../tests/support/app/socialSte
 describe('adding a friend', () => {
   it('sends " @Zuri " as zuri and shows that the ID is unknown', async () => {
     const device = createTestDevice();
-    device.services.functions.handle(sendFriendRequestCallable, () => {
+    device.services.functions.setHandler(sendFriendRequestCallable, () => {
       throw new AppError('unknownHandle', 'Unknown handle');
     });
     await openFriends(device);
@@ -50,7 +50,7 @@ describe('a pending request', () => {
   it('is declined', async () => {
     const device = createTestDevice();
     const { functions } = device.services;
-    functions.handle(respondToFriendRequestCallable, () => ({}));
+    functions.setHandler(respondToFriendRequestCallable, () => ({}));
     addPerson(device, 'Yuna', 'pending');
     await openFriends(device);
 
@@ -64,7 +64,7 @@ describe('a pending request', () => {
   it('is cancelled by its sender', async () => {
     const device = createTestDevice();
     const { database, functions } = device.services;
-    functions.handle(removeFriendCallable, () => ({}));
+    functions.setHandler(removeFriendCallable, () => ({}));
     addPerson(device, 'Yuna', 'pending');
     const direction = { requesterId: 'mia', addresseeId: 'yuna', addresseeHandle: 'yuna' };
     database.setDocument('friendships/yuna', direction);

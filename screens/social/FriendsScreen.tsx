@@ -20,7 +20,7 @@ import { PersonList } from './components/PersonList';
 export const FriendsScreen: React.FC<ScreenProps<'Friends'>> = ({ navigation }) => {
   const { spacing } = useTheme();
   const isOnline = useIsOnline();
-  const { status, friends, requesters, addressees, reload } = useFriends();
+  const { status, friends, requesters, addressees, retryLoad } = useFriends();
   const isLoaded = status === 'ready' || friends.length > 0;
 
   const listHeader = (
@@ -48,7 +48,12 @@ export const FriendsScreen: React.FC<ScreenProps<'Friends'>> = ({ navigation }) 
         header={listHeader}
         renderRow={(friend) => <FriendRow friend={friend} />}
         emptyView={
-          <ListPlaceholder size="section" status={status} subject="Your friends" onRetry={reload}>
+          <ListPlaceholder
+            size="section"
+            status={status}
+            subject="Your friends"
+            onRetry={retryLoad}
+          >
             <StateView
               size="section"
               illustration="empty-friends"

@@ -75,7 +75,7 @@ export const ServerOnlySnapsScreen: React.FC<ScreenProps<'ServerOnlySnaps'>> = (
         message="Friends won’t see it any more, and its likes will be removed. This phone has no copy, so you can’t undo this."
         confirmLabel="Stop sharing"
         isBusy={withdrawal.isRunning}
-        onConfirm={() => withdrawal.run()}
+        onConfirm={() => withdrawal.runAction()}
         onCancel={() => setSelectedSnapId(null)}
       />
     </Screen>

@@ -17,7 +17,7 @@ it('lists the friends who like a snap that was shared before the previous launch
   const previousSession = device.startSession();
   const store = previousSession.getStore(createSharedSnapStore);
   await waitFor(() => expect(store.getState().status).toBe('ready'));
-  previousSession.end();
+  previousSession.endSession();
   server.setSnap('snap-1', { likeCount: 1 });
   const like = { ownerId: 'mia', snapId: 'snap-1', userId: 'zuri', createdAt: 0 };
   device.services.database.setDocument('users/mia/snaps/snap-1/likes/zuri', like);

@@ -9,14 +9,14 @@ import { ListPlaceholder } from './components/ListPlaceholder';
 import { PersonList } from './components/PersonList';
 
 export const SnapLikersScreen: React.FC<ScreenProps<'SnapLikers'>> = ({ navigation, route }) => {
-  const { status, people, reload } = useLikers(route.params.snapId);
+  const { status, people, retryLoad } = useLikers(route.params.snapId);
   return (
     <Screen isPadded={false} header={<Header title="Likes" onBack={() => navigation.goBack()} />}>
       <PersonList
         people={people}
         renderRow={(friend) => <FriendRow friend={friend} />}
         emptyView={
-          <ListPlaceholder status={status} subject="Your likes" onRetry={reload}>
+          <ListPlaceholder status={status} subject="Your likes" onRetry={retryLoad}>
             <StateView
               illustration="empty-friends"
               title="No likes yet"

@@ -85,14 +85,14 @@ export const StickerEditorScreen: React.FC<ScreenProps<'StickerEditor'>> = ({
           label="Save photo"
           isBusy={save.isRunning}
           isDisabled={isPermissionDenied || isLoading || share.isRunning}
-          onPress={() => save.run({ photo, placements })}
+          onPress={() => save.runAction({ photo, placements })}
         />
         <Button
           icon="share-outline"
           label="Share"
           isBusy={share.isRunning}
           isDisabled={isLoading || save.isRunning}
-          onPress={() => share.run({ photo, placements })}
+          onPress={() => share.runAction({ photo, placements })}
         />
       </ButtonRow>
     </>

@@ -48,13 +48,13 @@ export const StickerMakerScreen: React.FC<ScreenProps<'StickerMaker'>> = ({
             label="Share"
             isBusy={share.isRunning}
             isDisabled={!draft}
-            onPress={() => draft && share.run(draft)}
+            onPress={() => draft && share.runAction(draft)}
           />
           <Button
             label="Save sticker"
             isBusy={save.isRunning}
             isDisabled={!draft}
-            onPress={() => draft && save.run(draft)}
+            onPress={() => draft && save.runAction(draft)}
           />
         </ButtonRow>
       }

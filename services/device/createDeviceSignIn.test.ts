@@ -24,7 +24,7 @@ const CLIENT = { clientId: 'client', redirectUri: 'https://functions.test/relayS
 const openBrowser = jest.mocked(openAuthSessionAsync);
 
 /** Makes the browser return `reply`, with the request's `state` unless `reply` has its own. */
-function replyWith(reply: Record<string, string>) {
+function stubAuthResponse(reply: Record<string, string>) {
   openBrowser.mockImplementation(async (url, returnUrl) => {
     const state = new URL(url).searchParams.get('state')!;
     return { type: 'success', url: `${returnUrl}?${new URLSearchParams({ state, ...reply })}` };
@@ -37,12 +37,12 @@ function getRequestParameters() {
 
 function createGoogle() {
   const functions = createFakeFunctions(() => true);
-  functions.handle(exchangeGoogleCodeCallable, () => ({ idToken: 'google-token' }));
+  functions.setHandler(exchangeGoogleCodeCallable, () => ({ idToken: 'google-token' }));
   return { functions, signIn: createGoogleSignIn(CLIENT, functions) };
 }
 
 it('binds Apple’s ID token to a nonce of which only the hash is sent', async () => {
-  replyWith({ code: 'code', id_token: 'apple-token' });
+  stubAuthResponse({ code: 'code', id_token: 'apple-token' });
 
   const credential = await createAppleSignIn(CLIENT).requestCredential();
 
@@ -59,7 +59,7 @@ it('binds Apple’s ID token to a nonce of which only the hash is sent', async (
 });
 
 it('encodes a space in Apple’s URL as %20', async () => {
-  replyWith({ code: 'code', id_token: 'apple-token' });
+  stubAuthResponse({ code: 'code', id_token: 'apple-token' });
 
   await createAppleSignIn(CLIENT).requestCredential();
 
@@ -67,7 +67,7 @@ it('encodes a space in Apple’s URL as %20', async () => {
 });
 
 it('exchanges Google’s code with the verifier of its PKCE challenge', async () => {
-  replyWith({ code: 'code' });
+  stubAuthResponse({ code: 'code' });
   const { functions, signIn } = createGoogle();
 
   const credential = await signIn.requestCredential();
@@ -89,7 +89,7 @@ describe.each([
     { error: 'invalid_client' },
     {},
   ])('refuses the reply %p', async (reply) => {
-    replyWith(reply);
+    stubAuthResponse(reply);
 
     await expect(createSignIn().requestCredential()).rejects.toMatchObject({
       code: 'signInRefused',
@@ -97,7 +97,7 @@ describe.each([
   });
 
   it('resolves to null when the user declines', async () => {
-    replyWith({ error: cancellationError });
+    stubAuthResponse({ error: cancellationError });
 
     expect(await createSignIn().requestCredential()).toBeNull();
   });

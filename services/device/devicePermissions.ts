@@ -7,8 +7,8 @@ import type { PermissionName, Permissions, PermissionStatus } from '../Permissio
 import { createReminderChannel } from './deviceReminders';
 
 interface PermissionApi {
-  get: () => Promise<PermissionResponse>;
-  request: () => Promise<PermissionResponse>;
+  getPermission: () => Promise<PermissionResponse>;
+  requestPermission: () => Promise<PermissionResponse>;
 }
 
 const IS_WRITE_ONLY = true;
@@ -16,18 +16,22 @@ const IS_WRITE_ONLY = true;
 const READ_PERMISSIONS: MediaLibrary.GranularPermission[] = [];
 
 const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
-  camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+  camera: {
+    getPermission: Camera.getCameraPermissionsAsync,
+    requestPermission: Camera.requestCameraPermissionsAsync,
+  },
   microphone: {
-    get: Camera.getMicrophonePermissionsAsync,
-    request: Camera.requestMicrophonePermissionsAsync,
+    getPermission: Camera.getMicrophonePermissionsAsync,
+    requestPermission: Camera.requestMicrophonePermissionsAsync,
   },
   galleryWrite: {
-    get: () => MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
-    request: () => MediaLibrary.requestPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
+    getPermission: () => MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
+    requestPermission: () => MediaLibrary.requestPermissionsAsync(IS_WRITE_ONLY, READ_PERMISSIONS),
   },
   notifications: {
-    get: () => Notifications.getPermissionsAsync(),
-    request: () => createReminderChannel().then(() => Notifications.requestPermissionsAsync()),
+    getPermission: () => Notifications.getPermissionsAsync(),
+    requestPermission: () =>
+      createReminderChannel().then(() => Notifications.requestPermissionsAsync()),
   },
 };
 
@@ -36,7 +40,8 @@ function convertResponse({ status, canAskAgain }: PermissionResponse): Permissio
 }
 
 export const devicePermissions: Permissions = {
-  getStatus: async (name) => convertResponse(await PERMISSION_APIS[name].get()),
-  requestPermission: async (name) => convertResponse(await PERMISSION_APIS[name].request()),
+  getStatus: async (name) => convertResponse(await PERMISSION_APIS[name].getPermission()),
+  requestPermission: async (name) =>
+    convertResponse(await PERMISSION_APIS[name].requestPermission()),
   openSettings: () => Linking.openSettings(),
 };

@@ -65,7 +65,7 @@ describe('export', () => {
 
   it('leaves out the server’s data when the server is unreachable', async () => {
     const device = createFullDevice();
-    device.services.functions.handle(exportAccountDataCallable, () => {
+    device.services.functions.setHandler(exportAccountDataCallable, () => {
       throw new AppError('serverUnreachable', 'Test outage');
     });
 
@@ -164,7 +164,10 @@ describe('export', () => {
 
   it('stops waiting for the server when it is cancelled', async () => {
     const device = createFullDevice();
-    device.services.functions.handle(exportAccountDataCallable, () => new Promise(() => undefined));
+    device.services.functions.setHandler(
+      exportAccountDataCallable,
+      () => new Promise(() => undefined),
+    );
     const controller = new AbortController();
     const controls = { signal: controller.signal, onProgress: jest.fn() };
     const backup = writeBackupArchive(device.startSession(), controls);

@@ -164,7 +164,7 @@ describe('a snap that was hidden offline', () => {
 });
 
 describe('a backup of 5 GB', () => {
-  async function exportParts(afterFirstPart?: (device: TestDevice) => void) {
+  async function exportParts(onFirstPartExported?: (device: TestDevice) => void) {
     const device = createFullDevice({
       snaps: ['a', 'b', 'c', 'd', 'e'].map((id) => buildSnap({ id })),
     });
@@ -180,7 +180,7 @@ describe('a backup of 5 GB', () => {
     do {
       backup = await writeBackupArchive(session, createControls(), backup);
       parts.push(device.disk.externalFiles.get(backup.uri)!);
-      if (parts.length === 1) afterFirstPart?.(device);
+      if (parts.length === 1) onFirstPartExported?.(device);
     } while (backup.part.number < backup.part.count);
     return { device, parts };
   }

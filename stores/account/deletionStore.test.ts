@@ -18,13 +18,13 @@ async function launchStore(device: TestDevice) {
 }
 
 function failDeletion({ services }: TestDevice, code: ErrorCode) {
-  services.functions.handle(deleteAccountCallable, () => {
+  services.functions.setHandler(deleteAccountCallable, () => {
     throw new AppError(code, 'Test failure');
   });
 }
 
 function mockDeletionCheck({ services }: TestDevice, isDeleted: boolean) {
-  services.functions.handle(checkAccountDeletionCallable, () => ({ isDeleted }));
+  services.functions.setHandler(checkAccountDeletionCallable, () => ({ isDeleted }));
 }
 
 /** Leaves `phone` after a request whose outcome it could not learn. */
@@ -38,7 +38,7 @@ async function interruptDeletion(device: TestDevice) {
 it('erases the records, files and exports, and signs out', async () => {
   const device = createFullDevice();
   await exportBytes(device);
-  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.services.functions.setHandler(deleteAccountCallable, () => ({}));
 
   await (await launchStore(device)).deleteAccount('mia');
 
@@ -49,7 +49,7 @@ it('erases the records, files and exports, and signs out', async () => {
 
 it('deletes the account on a full disk', async () => {
   const device = createFullDevice();
-  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.services.functions.setHandler(deleteAccountCallable, () => ({}));
   device.disk.isFull = true;
 
   await (await launchStore(device)).deleteAccount('mia');
@@ -59,7 +59,7 @@ it('deletes the account on a full disk', async () => {
 
 it('erases the cached copies of photos', async () => {
   const device = createFullDevice();
-  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.services.functions.setHandler(deleteAccountCallable, () => ({}));
 
   await (await launchStore(device)).deleteAccount('mia');
 
@@ -70,7 +70,7 @@ it('leaves a second account on the phone untouched', async () => {
   const device = createFullDevice();
   device.disk.values.set('pixdrobe/v1/mia2/items/a', '"record"');
   device.disk.files.set('users/mia2/items/a.png', Buffer.from('png'));
-  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.services.functions.setHandler(deleteAccountCallable, () => ({}));
 
   await (await launchStore(device)).deleteAccount('mia');
 
@@ -147,7 +147,7 @@ it('does not sign out a user who signed in meanwhile', async () => {
 
 it('finishes an interrupted erasure without a connection', async () => {
   const device = createFullDevice();
-  device.services.functions.handle(deleteAccountCallable, () => ({}));
+  device.services.functions.setHandler(deleteAccountCallable, () => ({}));
   const store = await launchStore(device);
   device.disk.isUnreadable = true;
   await expect(store.deleteAccount('mia')).rejects.toMatchObject({ code: 'storageFailed' });

@@ -81,8 +81,10 @@ export async function restoreBackup(
     } finally {
       await deleteStagedFiles(session);
     }
-    const countByCollection = (count: (merge: CollectionMerge) => number): Record<string, number> =>
-      Object.fromEntries(plan.merges.map((merge) => [merge.collection.name, count(merge)]));
+    const countByCollection = (
+      countRecords: (merge: CollectionMerge) => number,
+    ): Record<string, number> =>
+      Object.fromEntries(plan.merges.map((merge) => [merge.collection.name, countRecords(merge)]));
     const { part } = archive.manifest;
     return {
       addedCounts: countByCollection(({ additions }) => additions.length),

@@ -75,7 +75,7 @@ async function writeZip(
         fileStore.readChunks(session.files.getUri(path), writeChunk),
       );
     }
-    await zipWriter.finish();
+    await zipWriter.finishArchive();
   } catch (error) {
     await fileWriter.abort();
     throw error;

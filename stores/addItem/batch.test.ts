@@ -18,7 +18,7 @@ import { keepBatchItems } from './keepBatchItems';
 import { runBatch } from './runBatch';
 import { queueUnsentPhotos, storeUnsentPhotos } from './unsentPhotos';
 
-const neverReply = () => new Promise<never>(() => undefined);
+const createPendingPromise = () => new Promise<never>(() => undefined);
 
 /** Every method resolves once the batch has nothing more to do. */
 function createBatchDevice(permanentTokens = 100) {
@@ -48,8 +48,8 @@ function createBatchDevice(permanentTokens = 100) {
       await queueUnsentPhotos(session);
       await jest.runAllTimersAsync();
     },
-    async restart() {
-      session.end();
+    async restartSession() {
+      session.endSession();
       device.disk.externalFiles.clear();
       session = device.startSession();
       runBatch(session);
@@ -82,7 +82,7 @@ describe('a batch', () => {
 
   it('runs two jobs at a time', async () => {
     const device = createBatchDevice();
-    device.services.functions.handle(startAiJobCallable, neverReply);
+    device.services.functions.setHandler(startAiJobCallable, createPendingPromise);
 
     await device.addPhotos('tee', 'tee', 'tee');
 
@@ -110,11 +110,11 @@ describe('a batch', () => {
   it('holds tokens once per photo across a restart that lost two requests', async () => {
     const device = createBatchDevice();
     await device.addPhotos('tee');
-    device.services.functions.handle(startAiJobCallable, neverReply);
+    device.services.functions.setHandler(startAiJobCallable, createPendingPromise);
     await device.addPhotos('tee', 'tee', 'tee');
     device.server.installHandlers();
 
-    await device.restart();
+    await device.restartSession();
 
     expect(device.listStatuses()).toEqual(['ready', 'ready', 'ready', 'ready']);
     expect(device.server.getBalance()).toBe(60);
@@ -122,7 +122,7 @@ describe('a batch', () => {
 
   it('stops resending a photo that the server keeps refusing', async () => {
     const device = createBatchDevice();
-    device.services.functions.handle(startAiJobCallable, () => {
+    device.services.functions.setHandler(startAiJobCallable, () => {
       throw new AppError('tooManyRunningJobs', 'runningJobCount is 3');
     });
 
@@ -134,7 +134,9 @@ describe('a batch', () => {
 
   it('sends a failed photo again on request', async () => {
     const device = createBatchDevice();
-    device.services.functions.handle(startAiJobCallable, () => buildFailureSnapshot('aiFailed'));
+    device.services.functions.setHandler(startAiJobCallable, () =>
+      buildFailureSnapshot('aiFailed'),
+    );
     await device.addPhotos('tee');
     device.server.installHandlers();
 
@@ -164,12 +166,12 @@ describe('a batch', () => {
     const jobs = device
       .listEntries()
       .map(({ id, drafts }) => ({ jobId: id, selections: listSelections(drafts) }));
-    device.services.functions.handle(settleCutoutJobCallable, neverReply);
+    device.services.functions.setHandler(settleCutoutJobCallable, createPendingPromise);
     void keepBatchItems(device.getSession(), jobs);
     await jest.runAllTimersAsync();
     device.server.installHandlers();
 
-    await device.restart();
+    await device.restartSession();
 
     expect(device.listRecords('items')).toHaveLength(4);
     expect(device.server.getBalance()).toBe(60);
@@ -216,9 +218,9 @@ describe('a batch', () => {
     device.services.connectivity.setOnline(false);
 
     await discardBatchCandidates(device.getSession(), jobIds);
-    device.getSession().end();
+    device.getSession().endSession();
     device.services.connectivity.setOnline(true);
-    await device.restart();
+    await device.restartSession();
 
     expect(device.server.getBalance()).toBe(20);
     expect(device.listEntries()).toEqual([]);
@@ -258,7 +260,7 @@ describe('a batch of 30 photos', () => {
 
   it('reads only the two running photos into memory', async () => {
     const device = createBatchDevice(300);
-    device.services.functions.handle(startAiJobCallable, neverReply);
+    device.services.functions.setHandler(startAiJobCallable, createPendingPromise);
     const readBase64 = jest.spyOn(device.services.fileStore, 'readBase64');
 
     await device.addPhotos(...photoContents);
@@ -268,7 +270,7 @@ describe('a batch of 30 photos', () => {
 
   it('keeps every photo that the daily limit refused, for one retry of all', async () => {
     const device = createBatchDevice(300);
-    device.services.functions.handle(startAiJobCallable, () => {
+    device.services.functions.setHandler(startAiJobCallable, () => {
       throw new AppError('tooManyRefundedDetections', '50 detections refunded in 24 hours');
     });
     await device.addPhotos(...photoContents);

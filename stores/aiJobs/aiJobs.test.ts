@@ -34,7 +34,7 @@ const dressUpRequest: AiJobRequest = {
   context: { kind: 'dressUp', figure: FIGURE, itemIds: [] },
   photoUri: null,
 };
-const neverReply = () => new Promise<never>(() => undefined);
+const createPendingPromise = () => new Promise<never>(() => undefined);
 
 function waitForPhase(device: TestDevice, phase: string) {
   return waitFor(() => expect(device.listRecords('aiJobs')).toMatchObject([{ phase }]));
@@ -46,7 +46,7 @@ describe('an AI job', () => {
   it('confirms the result to the server once it is stored', async () => {
     const device = createTestDevice();
     const { functions } = device.services;
-    functions.handle(startAiJobCallable, () => dressUpSnapshot);
+    functions.setHandler(startAiJobCallable, () => dressUpSnapshot);
 
     const jobId = await startAiJob(device.startSession(), dressUpRequest);
 
@@ -56,7 +56,7 @@ describe('an AI job', () => {
 
   it('is found again by a repeated request', async () => {
     const device = createTestDevice();
-    device.services.functions.handle(startAiJobCallable, neverReply);
+    device.services.functions.setHandler(startAiJobCallable, createPendingPromise);
     const session = device.startSession();
 
     const jobId = await startAiJob(session, dressUpRequest);
@@ -66,7 +66,7 @@ describe('an AI job', () => {
 
   it('fails without a refund when the server refuses it', async () => {
     const device = createTestDevice();
-    device.services.functions.handle(startAiJobCallable, () => {
+    device.services.functions.setHandler(startAiJobCallable, () => {
       throw new AppError('tooManyRunningJobs', 'runningJobCount 3');
     });
 
@@ -81,8 +81,8 @@ describe('an AI job', () => {
   it('is sent again under the same ID after its request was lost', async () => {
     const device = createTestDevice();
     const { functions } = device.services;
-    functions.handle(startAiJobCallable, () => {
-      functions.handle(startAiJobCallable, () => dressUpSnapshot);
+    functions.setHandler(startAiJobCallable, () => {
+      functions.setHandler(startAiJobCallable, () => dressUpSnapshot);
       throw new AppError('serverUnreachable', 'Connection reset');
     });
 
@@ -96,11 +96,11 @@ describe('an AI job', () => {
   it('is asked about, not sent again, once the server is known to have it', async () => {
     const device = createTestDevice();
     const { database, functions } = device.services;
-    functions.handle(startAiJobCallable, ({ jobId }) => {
+    functions.setHandler(startAiJobCallable, ({ jobId }) => {
       database.setDocument(getAiJobPath('mia', jobId), {});
       throw new AppError('serverUnreachable', 'Connection reset');
     });
-    functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
+    functions.setHandler(resumeAiJobCallable, () => dressUpSnapshot);
 
     await startAiJob(device.startSession(), dressUpRequest);
     await jest.runAllTimersAsync();
@@ -114,8 +114,8 @@ describe('an AI job', () => {
     const throwUnknownError = jest.fn((): never => {
       throw new AppError('unknown', 'Response does not match responseSchema');
     });
-    device.services.functions.handle(startAiJobCallable, throwUnknownError);
-    device.services.functions.handle(resumeAiJobCallable, throwUnknownError);
+    device.services.functions.setHandler(startAiJobCallable, throwUnknownError);
+    device.services.functions.setHandler(resumeAiJobCallable, throwUnknownError);
 
     await startAiJob(device.startSession(), dressUpRequest);
     await jest.advanceTimersByTimeAsync(2 * JOB_RETRY_DELAY_MS);
@@ -127,12 +127,12 @@ describe('an AI job', () => {
   it('gets its result after the app was killed, even if the repeat is refused', async () => {
     const device = createTestDevice();
     const { functions } = device.services;
-    functions.handle(startAiJobCallable, neverReply);
-    functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
+    functions.setHandler(startAiJobCallable, createPendingPromise);
+    functions.setHandler(resumeAiJobCallable, () => dressUpSnapshot);
     const killedSession = device.startSession();
     await startAiJob(killedSession, dressUpRequest);
-    killedSession.end();
-    functions.handle(startAiJobCallable, () => {
+    killedSession.endSession();
+    functions.setHandler(startAiJobCallable, () => {
       throw new AppError('rateLimited', 'Too many requests');
     });
 
@@ -145,9 +145,9 @@ describe('an AI job', () => {
     const device = createTestDevice();
     const { functions } = device.services;
     const session = device.startSession();
-    functions.handle(resumeAiJobCallable, () => dressUpSnapshot);
-    functions.handle(startAiJobCallable, () => {
-      session.end();
+    functions.setHandler(resumeAiJobCallable, () => dressUpSnapshot);
+    functions.setHandler(startAiJobCallable, () => {
+      session.endSession();
       throw new AppError('serverUnreachable', 'Connection reset');
     });
 
@@ -160,7 +160,7 @@ describe('an AI job', () => {
   it('leaves the result on the server until a full disk has space', async () => {
     const device = createTestDevice();
     const { functions } = device.services;
-    functions.handle(startAiJobCallable, () => {
+    functions.setHandler(startAiJobCallable, () => {
       device.disk.isFull = true;
       return dressUpSnapshot;
     });
@@ -178,7 +178,7 @@ describe('an AI job', () => {
   it('stores the appearance that the server read from an item’s image', async () => {
     const device = createTestDevice({ items: [buildItem({ id: 'tee', appearance: null })] });
     const spriteConfig = { ...FIGURE, garments: [{ category: 'top' as const, appearance }] };
-    device.services.functions.handle(startAiJobCallable, () =>
+    device.services.functions.setHandler(startAiJobCallable, () =>
       buildResultSnapshot({ kind: 'dressUp', render, spriteConfig }),
     );
 
@@ -207,7 +207,7 @@ describe('settling a cut-out job', () => {
 
   async function startCutoutJob() {
     const device = createTestDevice();
-    device.services.functions.handle(startAiJobCallable, () =>
+    device.services.functions.setHandler(startAiJobCallable, () =>
       buildResultSnapshot({ kind: 'candidates', candidates: [] }),
     );
     const session = device.startSession();
@@ -219,7 +219,7 @@ describe('settling a cut-out job', () => {
 
   it('replaces the job with the kept items', async () => {
     const { device, session, jobId } = await startCutoutJob();
-    device.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
+    device.services.functions.setHandler(settleCutoutJobCallable, () => cutoutSnapshot);
 
     await settleCutoutJob(session, jobId, [selection]);
 
@@ -229,7 +229,7 @@ describe('settling a cut-out job', () => {
 
   it('keeps the candidates when the tokens do not suffice', async () => {
     const { device, session, jobId } = await startCutoutJob();
-    device.services.functions.handle(settleCutoutJobCallable, () => {
+    device.services.functions.setHandler(settleCutoutJobCallable, () => {
       throw new AppError('insufficientTokens', 'tokenCost 10 exceeds totalTokens 0');
     });
 
@@ -241,7 +241,7 @@ describe('settling a cut-out job', () => {
 
   it('deletes a discarded job that the server does not know', async () => {
     const { device, session, jobId } = await startCutoutJob();
-    device.services.functions.handle(settleCutoutJobCallable, () => {
+    device.services.functions.setHandler(settleCutoutJobCallable, () => {
       throw new AppError('notFound', 'jobId is not a cut-out job');
     });
 
@@ -252,11 +252,11 @@ describe('settling a cut-out job', () => {
 
   it('saves the paid items at the launch after a kill', async () => {
     const { device, session, jobId } = await startCutoutJob();
-    device.services.functions.handle(settleCutoutJobCallable, neverReply);
+    device.services.functions.setHandler(settleCutoutJobCallable, createPendingPromise);
     void settleCutoutJob(session, jobId, [selection]);
     await waitForPhase(device, 'settling');
-    session.end();
-    device.services.functions.handle(settleCutoutJobCallable, () => cutoutSnapshot);
+    session.endSession();
+    device.services.functions.setHandler(settleCutoutJobCallable, () => cutoutSnapshot);
 
     await resumeAiJobs(device.startSession());
 

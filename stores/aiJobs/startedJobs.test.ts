@@ -22,7 +22,7 @@ const request: AiJobRequest = {
 async function finishJob(appearance: Item['appearance']) {
   const device = createTestDevice({ items: [buildItem({ id: 'tee', appearance })] });
   const spriteConfig = { ...FIGURE, garments: [{ category: 'top' as const, appearance: RED_TEE }] };
-  device.services.functions.handle(startAiJobCallable, () =>
+  device.services.functions.setHandler(startAiJobCallable, () =>
     buildResultSnapshot({ kind: 'dressUp', render: encodeBase64('render'), spriteConfig }),
   );
   const session = device.startSession();

@@ -24,14 +24,14 @@ afterEach(() => jest.useRealTimers());
 function createBuyer() {
   const device = createTestDevice();
   const { functions, billing } = device.services;
-  const answerWith = (outcome: ReceiptOutcome) =>
-    functions.handle(verifyReceiptCallable, () => ({ outcome }));
+  const stubReceiptOutcome = (outcome: ReceiptOutcome) =>
+    functions.setHandler(verifyReceiptCallable, () => ({ outcome }));
   const failWith = (code: ErrorCode) =>
-    functions.handle(verifyReceiptCallable, () => Promise.reject(new AppError(code, code)));
-  functions.handle(preparePurchaseCallable, () => ({ accountToken: 'uuid' }));
-  answerWith('granted');
+    functions.setHandler(verifyReceiptCallable, () => Promise.reject(new AppError(code, code)));
+  functions.setHandler(preparePurchaseCallable, () => ({ accountToken: 'uuid' }));
+  stubReceiptOutcome('granted');
   const session = device.startSession();
-  return { device, billing, session, answerWith, failWith, onGranted: jest.fn() };
+  return { device, billing, session, stubReceiptOutcome, failWith, onGranted: jest.fn() };
 }
 
 it('binds a purchase to the account and finishes it after the grant', async () => {
@@ -45,7 +45,7 @@ it('binds a purchase to the account and finishes it after the grant', async () =
 
 it('takes no payment that the server could not verify', async () => {
   const { device, billing, session, onGranted } = createBuyer();
-  device.services.functions.handle(preparePurchaseCallable, () =>
+  device.services.functions.setHandler(preparePurchaseCallable, () =>
     Promise.reject(new AppError('storeUnavailable', 'No settings')),
   );
 
@@ -58,7 +58,7 @@ it('takes no payment that the server could not verify', async () => {
 it('grants at the next launch when the app dies between payment and verification', async () => {
   const { device, billing, session, onGranted } = createBuyer();
   billing.purchase.mockImplementationOnce(async (productId, options) => {
-    session.end();
+    session.endSession();
     return billing.purchase(productId, options);
   });
   await buyProduct(session, PACK, onGranted);
@@ -72,12 +72,12 @@ it('grants at the next launch when the app dies between payment and verification
 });
 
 it('retries a paid purchase until a store outage ends', async () => {
-  const { session, answerWith, failWith, onGranted } = createBuyer();
+  const { session, stubReceiptOutcome, failWith, onGranted } = createBuyer();
   failWith('storeUnavailable');
   expect(await buyProduct(session, PACK, onGranted)).toBe('unverified');
   await jest.advanceTimersByTimeAsync(20_000);
 
-  answerWith('granted');
+  stubReceiptOutcome('granted');
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(onGranted).toHaveBeenCalledTimes(1);
@@ -97,8 +97,8 @@ it("leaves another account's purchase unfinished without retrying it", async () 
 });
 
 it('leaves a pending purchase unfinished', async () => {
-  const { billing, session, answerWith, onGranted } = createBuyer();
-  answerWith('pending');
+  const { billing, session, stubReceiptOutcome, onGranted } = createBuyer();
+  stubReceiptOutcome('pending');
 
   await buyProduct(session, PACK, onGranted);
 
@@ -110,8 +110,8 @@ it.each([
   ['alreadyGranted', 'upToDate'],
   ['ended', 'nothingFound'],
 ] as const)('reports a restored receipt with outcome %s as %s', async (outcome, expected) => {
-  const { billing, session, answerWith } = createBuyer();
-  answerWith(outcome);
+  const { billing, session, stubReceiptOutcome } = createBuyer();
+  stubReceiptOutcome(outcome);
   billing.deliverPurchase('pro_monthly');
 
   expect(await restorePurchases(session)).toBe(expected);

@@ -11,8 +11,8 @@ it('keeps a code without a reply, and redeems it once after a restart', async ()
   await saveSignUpInvite(firstSession, ' abc 234 ');
   void redeemSignUpInvite(firstSession, onOutcome);
   await waitFor(() => expect(onOutcome).toHaveBeenCalled());
-  firstSession.end();
-  services.functions.handle(redeemInviteCallable, () => ({}));
+  firstSession.endSession();
+  services.functions.setHandler(redeemInviteCallable, () => ({}));
 
   await redeemSignUpInvite(createUserSession(services, TEST_USER), onOutcome);
   await redeemSignUpInvite(createUserSession(services, TEST_USER), onOutcome);

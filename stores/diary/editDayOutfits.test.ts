@@ -12,7 +12,7 @@ const wearItems = (...itemIds: string[]) => ({ ...NO_WORN_OUTFIT, itemIds });
 function readWearCounts(device: TestDevice) {
   const wears = listWears(device.listRecords('snaps'), device.listRecords('dayOutfits'));
   return Object.fromEntries(
-    [...countWears(wears).byItemId].map(([id, tally]) => [id, tally.wearCount]),
+    [...countWears(wears).byItemId].map(([id, summary]) => [id, summary.wearCount]),
   );
 }
 

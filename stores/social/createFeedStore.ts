@@ -26,7 +26,7 @@ interface FeedStore extends StoreApi<FeedState> {
   connect(): Unsubscribe;
   loadMore: () => void;
   /** Retries what has failed. */
-  reload: () => void;
+  retryLoad: () => void;
 }
 
 /** The snaps of one friend that are not loaded yet. */
@@ -86,7 +86,7 @@ export function createFeedStore(session: UserSession, friendId?: string): FeedSt
   function removePagers(isRemoved: (uid: string, pager: SnapPager) => boolean): void {
     for (const [uid, pager] of pagersByUid) {
       if (!isRemoved(uid, pager)) continue;
-      pager.stop();
+      pager.stopListeners();
       pagersByUid.delete(uid);
     }
   }
@@ -135,10 +135,10 @@ export function createFeedStore(session: UserSession, friendId?: string): FeedSt
     });
   }
 
-  function reload(): void {
+  function retryLoad(): void {
     removePagers((_uid, pager) => pager.getStatus() === 'failed');
     for (const listStore of [friendshipStore, reportStore]) {
-      if (listStore.getState().status === 'failed') listStore.reconnect();
+      if (listStore.getState().status === 'failed') listStore.restartListener();
     }
     updateFeed();
   }
@@ -150,7 +150,7 @@ export function createFeedStore(session: UserSession, friendId?: string): FeedSt
         friendshipStore.subscribe(updateFeed),
         profileStore.subscribe(updateFeed),
         reportStore.subscribe(updateFeed),
-        connectivity.subscribe(reload),
+        connectivity.subscribe(retryLoad),
       ];
       updateFeed();
       return () => {
@@ -165,6 +165,6 @@ export function createFeedStore(session: UserSession, friendId?: string): FeedSt
       requestedCount = visibleCount + FEED_PAGE_SIZE;
       updateFeed();
     },
-    reload,
+    retryLoad,
   };
 }

@@ -21,7 +21,7 @@ export interface SnapPager {
   /** The loaded snaps, in feed order. */
   listSnaps(): FeedSnap[];
   loadPage(snapCount: number): void;
-  stop(): void;
+  stopListeners(): void;
 }
 
 function encodeCursor(cursor: FeedCursor | undefined): QueryCursor | undefined {
@@ -38,7 +38,7 @@ export function createSnapPager(
   let pages: Page[] = [];
   let hasFailed = false;
 
-  function stop(): void {
+  function stopListeners(): void {
     for (const page of pages) page.unsubscribe?.();
     pages = [];
   }
@@ -62,7 +62,7 @@ export function createSnapPager(
       },
       onError() {
         hasFailed = true;
-        stop();
+        stopListeners();
         onChange();
       },
     });
@@ -85,6 +85,6 @@ export function createSnapPager(
       pages.push(page);
       watchPage(page, snapCount);
     },
-    stop,
+    stopListeners,
   };
 }

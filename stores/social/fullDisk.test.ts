@@ -15,7 +15,7 @@ it('does not publish, after a restart, a snap that was hidden again on a full di
   await setSnapVisibility(session, 'snap-1', 'friends');
   device.disk.isFull = true;
   await setSnapVisibility(session, 'snap-1', 'private');
-  session.end();
+  session.endSession();
   device.disk.isFull = false;
 
   startSocialSync(device.startSession());
@@ -35,7 +35,7 @@ it('withdraws, after a restart, a snap that was hidden offline on a full disk', 
   });
   const session = device.startSession();
   await setSnapVisibility(session, 'snap-1', 'private');
-  session.end();
+  session.endSession();
 
   startSocialSync(device.startSession());
   await jest.advanceTimersByTimeAsync(1000);

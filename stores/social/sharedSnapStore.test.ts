@@ -25,7 +25,7 @@ async function setUp() {
     return { session, store, listSnapIds };
   }
 
-  (await launchApp()).session.end();
+  (await launchApp()).session.endSession();
   return { device, server, launchApp };
 }
 

@@ -107,7 +107,7 @@ describe('a slow upload', () => {
     blockUpload();
     await setSnapVisibility(session, 'private', 'friends');
     await runPendingWork();
-    session.end();
+    session.endSession();
 
     server.withdrawSnap('private');
     await launchApp();
@@ -122,7 +122,7 @@ describe('while offline', () => {
     const { session, server, connectivity, launchApp, readSnap } = await setUpSocialSync();
     connectivity.setOnline(false);
     await deleteSnap(session, 'shared');
-    session.end();
+    session.endSession();
     await launchApp();
     expect(server.findSnap('shared')).not.toBeNull();
 
@@ -155,7 +155,7 @@ describe('a new day or caption', () => {
     server.setSnap('shared', { likeCount: 3 });
     connectivity.setOnline(false);
     await updateSnap(session, 'shared', EDIT);
-    session.end();
+    session.endSession();
     await launchApp();
 
     connectivity.setOnline(true);

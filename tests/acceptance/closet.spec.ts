@@ -24,7 +24,7 @@ test('an edited item is found by its new name after a restart', async ({
   await editField(page, 'Price', '1.200,50');
   await expect(page.getByRole('button', { name: 'Edit Price: 1,200.50' })).toBeVisible();
 
-  await device.restart();
+  await device.restartApp();
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByRole('searchbox').fill('PREFERE');
 

@@ -42,7 +42,7 @@ test('cut-out repair journey: a rejected photo, a box, keep, erase, rotate, rest
   await pressButton(page, 'Rotate');
   await pressButton(page, 'Turn right');
   await saveCutoutEdit(page);
-  await device.restart();
+  await device.restartApp();
 
   const erased = await measureImage(card);
   expect(erased.aspectRatio).toBeCloseTo(1 / kept.aspectRatio, 1);
@@ -59,7 +59,7 @@ test('cut-out repair journey: a rejected photo, a box, keep, erase, rotate, rest
     [0.55, 0.4],
   ]);
   await saveCutoutEdit(page);
-  await device.restart();
+  await device.restartApp();
 
   expect((await measureImage(card)).meanAlpha).toBeGreaterThan(erased.meanAlpha + 3);
   expect(await server.readBalance(user.uid)).toBe(90);

@@ -104,7 +104,7 @@ test('diary journey: photo, film, calendar, detail, poster and an offline restar
 
   await test.step('after an offline restart the day opens both snaps', async () => {
     await device.setOffline(true);
-    await device.restart();
+    await device.restartApp();
     await expect(page.getByRole('heading', { name: 'Closet' })).toBeVisible();
     await openMyPage(page);
     await page

@@ -30,7 +30,7 @@ test('film journey: outfit from the photo, another scene, a restart, saved Priva
     await pressButton(page, 'Back');
     await pressButton(page, 'Keep it for later');
     await expect(page.getByRole('heading', { name: 'My Page' })).toBeVisible();
-    await device.restart();
+    await device.restartApp();
     await openMyPage(page);
     await pressButton(page, 'View');
     await expect(getOption('Your scene')).toBeChecked();

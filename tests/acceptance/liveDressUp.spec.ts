@@ -7,7 +7,7 @@ test('live dress-up journey', async ({ page, device, openApp, server }) => {
   const user = await openApp({ hasDemoData: true, aiMode: 'real', planTokens: 100 });
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await device.setOffline(true);
-  await device.restart();
+  await device.restartApp();
   await page.getByRole('tab', { name: 'Dress-Up' }).click();
   const stage = page.getByRole('img', { name: /^Sketch of your avatar/ });
 

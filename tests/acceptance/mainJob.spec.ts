@@ -45,7 +45,7 @@ test('main job: from sign-up to an outfit of photographed clothes', async ({
   await pressButton(page, 'Save');
   await expect(getClosetCard(page, 'First look')).toBeVisible();
 
-  await device.restart();
+  await device.restartApp();
 
   await chooseOption(page, 'Outfits');
   await getClosetCard(page, 'First look').click();

@@ -6,7 +6,7 @@ test('stalled launch: the Closet opens and a snap is saved', async ({ page, devi
   await openApp();
   await device.setNetworkMode('stalled');
 
-  await device.restart();
+  await device.restartApp();
 
   await expect(page.getByText('Add your first item')).toBeVisible();
   await openSnapCamera(page);

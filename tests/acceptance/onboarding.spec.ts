@@ -31,7 +31,7 @@ test('a taken ID is refused', async ({ page, server }) => {
 test('an interrupted onboarding resumes at the ID', async ({ page, device }) => {
   await signUp(page);
 
-  await device.restart();
+  await device.restartApp();
 
   await expect(page.getByRole('heading', { name: 'Pick your ID' })).toBeVisible();
 });
@@ -68,7 +68,7 @@ test('a password reset link sets a password that signs in', async ({ page, serve
 test('the session persists across a restart', async ({ page, server, device }) => {
   await device.signIn(await server.createUser());
 
-  await device.restart();
+  await device.restartApp();
 
   await expect(page.getByRole('tab', { name: 'Closet', selected: true })).toBeVisible();
 });
@@ -82,7 +82,7 @@ for (const networkMode of DISCONNECTED_MODES) {
     await device.signIn(await server.createUser());
 
     await device.setNetworkMode(networkMode);
-    await device.restart();
+    await device.restartApp();
 
     await expect(page.getByRole('tab', { name: 'Closet', selected: true })).toBeVisible();
   });

@@ -29,7 +29,7 @@ test('planner journey: wear a suggestion, plan tomorrow and confirm the plan lat
 
   await test.step('two days later the plan is still no wear', async () => {
     await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
-    await device.restart();
+    await device.restartApp();
     await chooseOption(page, 'Outfits');
     await expect(page.getByRole('button', { name: /^Denim shirt look.*Not worn/ })).toBeVisible();
   });
@@ -78,7 +78,7 @@ test('trip journey: two outfits and an extra give one packing list', async ({
     await pressButton(page, 'Add to list');
     await page.getByRole('checkbox', { name: 'Rail pass, Extra' }).click();
     await expect(page.getByText('1 of 4', { exact: true })).toBeVisible();
-    await device.restart();
+    await device.restartApp();
     await openMyPage(page);
     await pressButton(page, 'Trips');
     await expect(page.getByRole('button', { name: /^Kyoto.*1 of 4 packed/ })).toBeVisible();

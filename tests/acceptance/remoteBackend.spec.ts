@@ -17,7 +17,7 @@ test.beforeEach(async () => {
   aiService = await startAiServiceServer();
 });
 
-test.afterEach(() => aiService.close());
+test.afterEach(() => aiService.closeServer());
 
 test('remote backend journey: an item is cut out by the outside AI service', async ({
   page,

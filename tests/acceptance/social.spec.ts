@@ -116,7 +116,7 @@ for (const networkMode of DISCONNECTED_MODES) {
     await chooseOption(page, 'Private');
     await pressButton(page, 'Make private');
     await expect(page.getByText('Friends can still see this snap')).toBeVisible();
-    await device.restart();
+    await device.restartApp();
     await waitForSharedPhoto(friendPage);
 
     await device.setNetworkMode('online');

@@ -201,7 +201,7 @@ it('removes the result of a job that finishes after the deletion', async () => {
   const job = await startPendingJob(context, uid);
   await deleteUser(context, uid);
   await expect(job.resolveProvider()).rejects.toMatchObject({ code: 'accountNotFound' });
-  context.clock.advance(AI_FUNCTION_TIMEOUT_MS);
+  context.clock.advanceTime(AI_FUNCTION_TIMEOUT_MS);
 
   await resumeAccountDeletions(context);
 

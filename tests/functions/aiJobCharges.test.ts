@@ -108,9 +108,9 @@ describe('a failed job', () => {
 
   it('expires a plan share whose period ended meanwhile', async () => {
     const uid = await createTestAccount(context, { planTier: 'trial', planTokens: 10 });
-    context.clock.advance(TRIAL_DURATION_MS - 1);
+    context.clock.advanceTime(TRIAL_DURATION_MS - 1);
     const job = await startPendingJob(context, uid);
-    context.clock.advance(1);
+    context.clock.advanceTime(1);
 
     await job.rejectProvider();
 

@@ -18,14 +18,14 @@ beforeEach(async () => {
 });
 
 async function cleanUpAfter(durationMs: number) {
-  clock.advance(durationMs);
+  clock.advanceTime(durationMs);
   await cleanUpAiJobs(context);
 }
 
 it('deletes the cut-outs of a refunded job whose deletion failed', async () => {
   const id = createJobId(uid);
   await runJob(context, id, CUTOUT_INPUT);
-  vi.spyOn(context.blobStore, 'delete').mockRejectedValueOnce(new Error('Test outage'));
+  vi.spyOn(context.blobStore, 'deleteBlob').mockRejectedValueOnce(new Error('Test outage'));
   await expect(settleCutoutJob(context, id, [])).rejects.toThrow('Test outage');
 
   await cleanUpAfter(AI_FUNCTION_TIMEOUT_MS);

@@ -27,14 +27,14 @@ function createFundedAccount() {
 /** Starts a job whose own clock stops, as when its function instance is frozen or has crashed. */
 function startFrozenJob(uid: string) {
   const clock = createFakeClock();
-  clock.advance(context.clock.getNowMs() - clock.getNowMs());
+  clock.advanceTime(context.clock.getNowMs() - clock.getNowMs());
   return startPendingJob({ ...context, clock }, uid);
 }
 
 describe('the 90 s deadline', () => {
   it('lets an 80 s job succeed', async () => {
     const job = await startPendingJob(context, await createFundedAccount());
-    context.clock.advance(80_000);
+    context.clock.advanceTime(80_000);
     await refundOverdueAiJobs(context);
 
     expect(await job.resolveProvider()).toMatchObject({ status: 'done', refundedTokens: 0 });
@@ -43,7 +43,7 @@ describe('the 90 s deadline', () => {
   it('fails a job whose provider never settles', async () => {
     const job = await startPendingJob(context, await createFundedAccount());
 
-    context.clock.advance(91_000);
+    context.clock.advanceTime(91_000);
 
     expect(await job.snapshot).toMatchObject({ status: 'failed', errorCode: 'aiTimeout' });
   });
@@ -52,7 +52,7 @@ describe('the 90 s deadline', () => {
     const uid = await createFundedAccount();
     const job = await startPendingJob(context, uid);
 
-    context.clock.advance(91_000);
+    context.clock.advanceTime(91_000);
     await Promise.all([job.snapshot, refundOverdueAiJobs(context), resumeAiJob(context, job.id)]);
 
     expect(await readLedgerRows(context, uid)).toEqual(SINGLE_REFUND_ROWS);
@@ -61,7 +61,7 @@ describe('the 90 s deadline', () => {
   it("is enforced on schedule when the job's function has stopped", async () => {
     const uid = await createFundedAccount();
     await startFrozenJob(uid);
-    context.clock.advance(91_000);
+    context.clock.advanceTime(91_000);
 
     await refundOverdueAiJobs(context);
 
@@ -71,7 +71,7 @@ describe('the 90 s deadline', () => {
   it('discards a result that arrives after the refund', async () => {
     const uid = await createFundedAccount();
     const job = await startFrozenJob(uid);
-    context.clock.advance(91_000);
+    context.clock.advanceTime(91_000);
     await refundOverdueAiJobs(context);
 
     expect(await job.resolveProvider()).toMatchObject({ status: 'failed', result: null });
@@ -89,7 +89,7 @@ describe('resumeAiJob', () => {
   it('returns an unconfirmed result a year later', async () => {
     const id = createJobId(await createFundedAccount());
     const snapshot = await runJob(context, id);
-    context.clock.advance(365 * 24 * 60 * 60 * 1000);
+    context.clock.advanceTime(365 * 24 * 60 * 60 * 1000);
     await refundOverdueAiJobs(context);
 
     expect(await resumeAiJob(context, id)).toEqual(snapshot);
@@ -97,7 +97,7 @@ describe('resumeAiJob', () => {
 
   it('refunds an overdue job', async () => {
     const job = await startFrozenJob(await createFundedAccount());
-    context.clock.advance(91_000);
+    context.clock.advanceTime(91_000);
 
     const snapshot = await resumeAiJob(context, job.id);
 
@@ -129,7 +129,7 @@ it('stores no body data with a result', async () => {
 
   await runJob(context, id);
 
-  const storedResult = JSON.parse(String(await context.blobStore.read(getResultKey(id))));
+  const storedResult = JSON.parse(String(await context.blobStore.readBlob(getResultKey(id))));
   expect(storedResult.spriteConfig).not.toHaveProperty('bodyShape');
 });
 

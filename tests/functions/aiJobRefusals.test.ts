@@ -81,14 +81,14 @@ describe('the plan', () => {
 
   it('allows no avatar after its period', async () => {
     const uid = await createTestAccount(context, { planTier: 'pro', permanentTokens: 100 });
-    context.clock.advance(5 * TRIAL_DURATION_MS);
+    context.clock.advanceTime(5 * TRIAL_DURATION_MS);
 
     await expectRefusal(uid, AVATAR_INPUT, 'planRequired');
   });
 
   it('pays for no job after its period', async () => {
     const uid = await createTestAccount(context, { planTier: 'trial', planTokens: 100 });
-    context.clock.advance(TRIAL_DURATION_MS);
+    context.clock.advanceTime(TRIAL_DURATION_MS);
 
     await expectRefusal(uid, DRESS_UP_INPUT, 'insufficientTokens');
   });
@@ -104,7 +104,7 @@ describe('the plan', () => {
         planTokens: 70,
         permanentTokens: 30,
       });
-      context.clock.advance(5 * TRIAL_DURATION_MS);
+      context.clock.advanceTime(5 * TRIAL_DURATION_MS);
 
       await runJob(context, createJobId(uid));
 
@@ -169,7 +169,7 @@ describe('the limit of refunded detections', () => {
 
   it('allows a detection 24 hours later', async () => {
     const uid = await createAccountWithRefunds(50);
-    context.clock.advance(24 * 60 * 60 * 1000);
+    context.clock.advanceTime(24 * 60 * 60 * 1000);
 
     const { status } = await runJob(context, createJobId(uid), CUTOUT_INPUT);
 

@@ -66,7 +66,7 @@ it("restores a deleted account's subscription, with tokens from the next period"
     planTokens: 0,
   });
 
-  storefront.context.clock.advance(FAKE_PERIOD_MS);
+  storefront.context.clock.advanceTime(FAKE_PERIOD_MS);
   await storefront.renewSubscription(receipt);
   await storefront.checkPlans();
   expect(await readLedgerRows(storefront.context, otherUid)).toEqual([['planGrant', 'plan', 300]]);

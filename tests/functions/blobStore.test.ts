@@ -7,7 +7,7 @@ const KIBIBYTE = 1024;
 
 async function putBlob(bytes: Buffer, attributes: { ownerId?: string } = {}) {
   const key = createUniqueId();
-  await blobStore.put(key, bytes, {
+  await blobStore.putBlob(key, bytes, {
     ownerId: 'mia',
     contentType: 'video/mp4',
     ...attributes,
@@ -22,7 +22,7 @@ it.each([0, 1, 512 * KIBIBYTE, 512 * KIBIBYTE + 1, 12 * KIBIBYTE * KIBIBYTE])(
 
     const key = await putBlob(bytes);
 
-    expect((await blobStore.read(key))?.equals(bytes)).toBe(true);
+    expect((await blobStore.readBlob(key))?.equals(bytes)).toBe(true);
   },
 );
 
@@ -42,31 +42,31 @@ it('reads a range that spans two chunks', async () => {
   bytes.write('abcdef', start);
   const key = await putBlob(bytes);
 
-  expect((await blobStore.read(key, { start, end: start + 5 }))?.toString()).toBe('abcdef');
+  expect((await blobStore.readBlob(key, { start, end: start + 5 }))?.toString()).toBe('abcdef');
 });
 
 it('clips a range to the size', async () => {
   const key = await putBlob(Buffer.from('abcdef'));
 
-  expect((await blobStore.read(key, { start: 4, end: 9_000_000 }))?.toString()).toBe('ef');
+  expect((await blobStore.readBlob(key, { start: 4, end: 9_000_000 }))?.toString()).toBe('ef');
 });
 
 it.each(['unknown', 'a/chunks/0', '', '__name__'])('has no blob with the key "%s"', async (key) => {
-  expect(await blobStore.read(key)).toBeNull();
+  expect(await blobStore.readBlob(key)).toBeNull();
 });
 
 it('refuses to overwrite a blob', async () => {
   const key = await putBlob(Buffer.from('first'));
   const attributes = { ownerId: 'noor', contentType: 'text/plain' };
 
-  await expect(blobStore.put(key, Buffer.from('second'), attributes)).rejects.toThrow();
-  expect((await blobStore.read(key))?.toString()).toBe('first');
+  await expect(blobStore.putBlob(key, Buffer.from('second'), attributes)).rejects.toThrow();
+  expect((await blobStore.readBlob(key))?.toString()).toBe('first');
 });
 
 it('deletes every chunk of a blob', async () => {
   const key = await putBlob(Buffer.alloc(1200 * KIBIBYTE));
 
-  await blobStore.delete(key);
+  await blobStore.deleteBlob(key);
 
   expect(await blobStore.getMetadata(key)).toBeNull();
   expect(await firestore.collection(`media/${key}/chunks`).listDocuments()).toEqual([]);
@@ -78,6 +78,6 @@ it("deletes one owner's blobs only", async () => {
 
   await blobStore.deleteByOwner('kai');
 
-  expect(await blobStore.read(deletedKey)).toBeNull();
-  expect(await blobStore.read(retainedKey)).toEqual(Buffer.from('b'));
+  expect(await blobStore.readBlob(deletedKey)).toBeNull();
+  expect(await blobStore.readBlob(retainedKey)).toEqual(Buffer.from('b'));
 });

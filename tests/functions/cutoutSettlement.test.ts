@@ -141,7 +141,7 @@ it('retains the candidates when an unsettled job is confirmed', async () => {
 
 it('fails a settlement after 24 hours', async () => {
   const id = await detectGarments();
-  context.clock.advance(SELECTION_TIMEOUT_MS);
+  context.clock.advanceTime(SELECTION_TIMEOUT_MS);
 
   const snapshot = await settleJob(id, [[0]]);
 
@@ -150,7 +150,7 @@ it('fails a settlement after 24 hours', async () => {
 
 it('refunds and deletes an expired selection on schedule', async () => {
   const id = await detectGarments(40);
-  context.clock.advance(SELECTION_TIMEOUT_MS);
+  context.clock.advanceTime(SELECTION_TIMEOUT_MS);
 
   await refundOverdueAiJobs(context);
 

@@ -18,10 +18,10 @@ function simulateEvent(event: StorefrontEvent) {
   return simulateStorefrontEvent({ context: storefront.context, loadVerifier, uid }, event);
 }
 
-async function buyInOrder(...productIds: Parameters<typeof storefront.buyProduct>[1][]) {
+async function buyProductsSerially(...productIds: Parameters<typeof storefront.buyProduct>[1][]) {
   for (const productId of productIds) {
     await storefront.buyProduct(uid, productId);
-    storefront.context.clock.advance(1000);
+    storefront.context.clock.advanceTime(1000);
   }
 }
 
@@ -29,7 +29,7 @@ it.each([
   ['tokens_100', { planTier: 'none', permanentTokens: 300 }],
   ['pro_monthly', { planTier: 'none', planTokens: 0, permanentTokens: 300 }],
 ] as const)('refunds only the latest purchase, %s', async (productId, expectedFields) => {
-  await buyInOrder('tokens_300', productId);
+  await buyProductsSerially('tokens_300', productId);
 
   await simulateEvent('refund');
 
@@ -47,7 +47,7 @@ it.each(['tokens_100', 'pro_monthly'] as const)('approves a pending %s', async (
 it.each(['lapse', 'refund'] as const)(
   'sells Pro again after the %s of an upgrade',
   async (event) => {
-    await buyInOrder('pro_monthly', 'pro_plus_monthly');
+    await buyProductsSerially('pro_monthly', 'pro_plus_monthly');
     await simulateEvent(event);
 
     await storefront.buyProduct(uid, 'pro_monthly');

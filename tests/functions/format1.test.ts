@@ -105,7 +105,7 @@ describe('an account in format 1', () => {
       signedInAt: context.clock.getNowMs(),
     });
     // The deletion's marker stays until the running job has timed out.
-    context.clock.advance(DAY_MS);
+    context.clock.advanceTime(DAY_MS);
     await resumeAccountDeletions(context);
 
     expect(await findDocumentsContaining(context.firestore, 'mia')).toEqual([]);
@@ -139,7 +139,7 @@ describe('billing documents in format 1', () => {
 
   it('renew the plan', async () => {
     const { context, renewSubscription, checkPlans } = await loadFixture();
-    context.clock.advance(30 * DAY_MS);
+    context.clock.advanceTime(30 * DAY_MS);
     await renewSubscription(receipts.plan);
 
     await checkPlans();
@@ -149,7 +149,7 @@ describe('billing documents in format 1', () => {
 
   it('end a trial that is due', async () => {
     const { context, checkPlans } = await loadFixture();
-    context.clock.advance(7 * DAY_MS);
+    context.clock.advanceTime(7 * DAY_MS);
 
     await checkPlans();
 
@@ -159,7 +159,7 @@ describe('billing documents in format 1', () => {
   it('revoke a refunded pack', async () => {
     const { context, updatePurchase, checkRefunds } = await loadFixture();
     await updatePurchase(receipts.pack, { status: 'revoked' });
-    context.clock.advance(DAY_MS);
+    context.clock.advanceTime(DAY_MS);
 
     await checkRefunds();
 
@@ -206,7 +206,7 @@ describe('AI jobs in format 1', () => {
 
   it('refund the two pending jobs once they are overdue', async () => {
     const { context } = await loadFixture();
-    context.clock.advance(DAY_MS);
+    context.clock.advanceTime(DAY_MS);
 
     await refundOverdueAiJobs(context);
 
@@ -221,7 +221,7 @@ describe('social documents in format 1', () => {
     const { contentType } = await authorizeDownload(context, 'noor', SHARED_MEDIA_KEY);
 
     expect(contentType).toBe('image/jpeg');
-    expect(await context.blobStore.read(SHARED_MEDIA_KEY)).toEqual(
+    expect(await context.blobStore.readBlob(SHARED_MEDIA_KEY)).toEqual(
       documents[`media/${SHARED_MEDIA_KEY}/chunks/0`].bytes,
     );
   });
@@ -268,7 +268,7 @@ describe('social documents in format 1', () => {
 
     await withdrawSnap(context, 'mia', 'photo');
 
-    expect(await context.blobStore.read(SHARED_MEDIA_KEY)).toBeNull();
+    expect(await context.blobStore.readBlob(SHARED_MEDIA_KEY)).toBeNull();
   });
 
   it('keep the revision of a withdrawn snap', async () => {
@@ -282,7 +282,7 @@ describe('social documents in format 1', () => {
 
   it('lose only the abandoned upload to the cleanup', async () => {
     const { context } = await loadFixture();
-    context.clock.advance(DAY_MS);
+    context.clock.advanceTime(DAY_MS);
 
     await deleteAbandonedUploads(context);
 

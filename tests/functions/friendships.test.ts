@@ -155,7 +155,7 @@ describe.each([
 
   it('starts again with the next window', async () => {
     await setRequestCount(maxRequestCount);
-    context.clock.advance(windowMs);
+    context.clock.advanceTime(windowMs);
 
     await sendRequest();
 

@@ -27,7 +27,7 @@ async function holdTokens() {
 
 async function setPurchaseStatus(receipt: Receipt, status: 'revoked' | 'purchased') {
   await storefront.updatePurchase(receipt, { status });
-  context.clock.advance(DAY_MS);
+  context.clock.advanceTime(DAY_MS);
   await storefront.checkRefunds();
   await storefront.checkPlans();
 }
@@ -35,10 +35,10 @@ async function setPurchaseStatus(receipt: Receipt, status: 'revoked' | 'purchase
 describe('an undecided cut-out', () => {
   async function holdRefundedTokens() {
     const receipt = await storefront.buyProduct(uid, 'tokens_100');
-    context.clock.advance(DAY_MS - 1);
+    context.clock.advanceTime(DAY_MS - 1);
     const id = await holdTokens();
     await storefront.updatePurchase(receipt, { status: 'revoked' });
-    context.clock.advance(1);
+    context.clock.advanceTime(1);
     await storefront.checkRefunds();
     return id;
   }
@@ -61,7 +61,7 @@ describe('an undecided cut-out', () => {
   it('returns its tokens after the store’s trial extended the free week', async () => {
     await startTrial(context, uid);
     const id = await holdTokens();
-    context.clock.advance(1000);
+    context.clock.advanceTime(1000);
     await storefront.buyProduct(uid, 'pro_monthly', { hasFreeTrial: true });
 
     await settleCutoutJob(context, id, []);

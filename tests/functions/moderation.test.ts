@@ -105,7 +105,7 @@ describe('the operator', () => {
 
     await runCommand('download', ownerId, 'snap', outputPath);
 
-    expect(await readFile(outputPath)).toEqual(await context.blobStore.read(mediaKey));
+    expect(await readFile(outputPath)).toEqual(await context.blobStore.readBlob(mediaKey));
   });
 
   it('is told that a mistyped snap is not shared', async () => {

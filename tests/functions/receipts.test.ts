@@ -82,7 +82,7 @@ describe.each([
     vi.spyOn(storefront.verifier, 'acknowledgePurchase').mockRejectedValueOnce(new Error('Outage'));
     const receipt = await storefront.buyProduct(uid, productId);
 
-    storefront.context.clock.advance(DAY_MS);
+    storefront.context.clock.advanceTime(DAY_MS);
     await storefront.checkPlans();
     await storefront.checkRefunds();
 
@@ -104,7 +104,7 @@ it('grants nothing for a forged receipt', async () => {
 
 it('grants nothing for an expired subscription', async () => {
   const receipt = await storefront.createPurchase(uid, 'pro_monthly');
-  storefront.context.clock.advance(FAKE_PERIOD_MS);
+  storefront.context.clock.advanceTime(FAKE_PERIOD_MS);
 
   expect(await storefront.verifyReceipt(uid, receipt)).toBe('ended');
   expect(await readAccount(storefront.context, uid)).toMatchObject({
@@ -116,7 +116,7 @@ it('grants nothing for an expired subscription', async () => {
 it("does not reset a newer balance for an older period's state", async () => {
   const receipt = await storefront.createPurchase(uid, 'pro_monthly');
   const olderPeriod = await storefront.verifier.verifyReceipt(receipt);
-  storefront.context.clock.advance(DAY_MS);
+  storefront.context.clock.advanceTime(DAY_MS);
   await storefront.renewSubscription(receipt);
   await storefront.verifyReceipt(uid, receipt);
   await spendUserTokens(100);
@@ -130,7 +130,7 @@ it("does not reset a newer balance for an older period's state", async () => {
 describe('a refund by the store', () => {
   async function refundPurchase(receipt: Receipt) {
     await storefront.updatePurchase(receipt, { status: 'revoked' });
-    storefront.context.clock.advance(DAY_MS);
+    storefront.context.clock.advanceTime(DAY_MS);
     await storefront.checkRefunds();
   }
 
@@ -138,7 +138,7 @@ describe('a refund by the store', () => {
     await storefront.buyProduct(uid, 'tokens_300');
     await refundPurchase(await storefront.buyProduct(uid, 'tokens_100'));
 
-    storefront.context.clock.advance(DAY_MS);
+    storefront.context.clock.advanceTime(DAY_MS);
     await storefront.checkRefunds();
 
     expect(await readBalance(storefront.context, uid)).toMatchObject({ permanentTokens: 300 });
@@ -179,7 +179,7 @@ describe('a refund by the store', () => {
     vi.spyOn(storefront.verifier, 'isRefunded').mockRejectedValueOnce(outage);
     await refundPurchase(await storefront.buyProduct(uid, 'tokens_100'));
 
-    storefront.context.clock.advance(DAY_MS);
+    storefront.context.clock.advanceTime(DAY_MS);
     await storefront.checkRefunds();
 
     expect(await readBalance(storefront.context, uid)).toMatchObject({ permanentTokens: 0 });

@@ -76,7 +76,7 @@ describe('a cut-out job on the remote backend', () => {
     const job = runCutoutJob(aiProvider);
     await expect.poll(server.countStalledRequests, POLL_OPTIONS).toBe(1);
 
-    context.clock.advance(90_000);
+    context.clock.advanceTime(90_000);
 
     const { snapshot, balance } = await job;
     expect(snapshot).toMatchObject({ status: 'failed', errorCode: 'aiTimeout' });

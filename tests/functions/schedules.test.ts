@@ -15,7 +15,7 @@ it('reconcileBilling ends a plan that was not renewed', async () => {
   const { context, buyProduct, updatePurchase } = createTestStorefront();
   const uid = await createTestAccount(context);
   await updatePurchase(await buyProduct(uid, 'pro_monthly'), { renewalProductId: null });
-  context.clock.advance(40 * DAY_MS);
+  context.clock.advanceTime(40 * DAY_MS);
 
   await createDeployedFunctions(context).runSchedule('reconcileBilling');
 
@@ -26,7 +26,7 @@ it('reconcileBilling takes back a refunded pack', async () => {
   const { context, buyProduct, updatePurchase } = createTestStorefront();
   const uid = await createTestAccount(context);
   await updatePurchase(await buyProduct(uid, 'tokens_100'), { status: 'revoked' });
-  context.clock.advance(2 * DAY_MS);
+  context.clock.advanceTime(2 * DAY_MS);
 
   await createDeployedFunctions(context).runSchedule('reconcileBilling');
 
@@ -37,7 +37,7 @@ it('refundOverdueAiJobs refunds a job whose function has stopped', async () => {
   const context = createTestContext();
   const uid = await createTestAccount(context, { permanentTokens: 10 });
   await startPendingJob({ ...context, clock: createFakeClock() }, uid);
-  context.clock.advance(DAY_MS);
+  context.clock.advanceTime(DAY_MS);
 
   await createDeployedFunctions(context).runSchedule('refundOverdueAiJobs');
 
@@ -48,7 +48,7 @@ it('cleanUpAiJobs deletes a result that was never confirmed', async () => {
   const context = createTestContext();
   const uid = await createTestAccount(context, { permanentTokens: 10 });
   await runJob(context, createJobId(uid));
-  context.clock.advance(90 * DAY_MS);
+  context.clock.advanceTime(90 * DAY_MS);
 
   await createDeployedFunctions(context).runSchedule('cleanUpAiJobs');
 

@@ -24,7 +24,7 @@ function isExpectedFailure(error: unknown) {
 /** Runs the operations `names` at once under `fault`, and lists what is wrong after the recovery. */
 async function runWithFault(names: string[], fault: Fault | null) {
   faults.setFault(fault);
-  const outcomes = await Promise.allSettled(names.map((name) => operations[name].run()));
+  const outcomes = await Promise.allSettled(names.map((name) => operations[name].runOperation()));
   const callCount = faults.getCallCount();
   faults.setFault(null);
   const documents = await recoverAndReset();

@@ -109,7 +109,7 @@ describe('an upload', () => {
   it('is deleted on schedule only when it is abandoned', async () => {
     const published = await shareSnap(context, owner);
     const abandoned = await prepareSnap(context, owner, 'abandoned');
-    context.clock.advance(UPLOAD_LIFETIME_MS);
+    context.clock.advanceTime(UPLOAD_LIFETIME_MS);
     const recent = await prepareSnap(context, owner, 'recent');
 
     await deleteAbandonedUploads(context);
@@ -121,7 +121,7 @@ describe('an upload', () => {
 
 it("does not serve the owner's other blobs, such as unpaid AI results", async () => {
   const attributes = { ownerId: owner, contentType: 'application/json' };
-  await context.blobStore.put(`result-${owner}`, Buffer.from('{}'), attributes);
+  await context.blobStore.putBlob(`result-${owner}`, Buffer.from('{}'), attributes);
 
   await expect(authorizeDownload(context, owner, `result-${owner}`)).rejects.toMatchObject({
     code: 'notFound',

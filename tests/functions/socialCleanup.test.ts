@@ -88,7 +88,7 @@ it('deletes the revision of an unknown snap, and keeps that of one that was shar
   await shareSnap(context, owner);
   await withdrawSnap(context, owner, 'snap');
   await withdrawSnap(context, owner, 'snap');
-  clock.advance(UNSHARED_REVISION_LIFETIME_MS);
+  clock.advanceTime(UNSHARED_REVISION_LIFETIME_MS);
 
   await cleanUpSocialData(context);
 

@@ -28,7 +28,7 @@ async function expectAccount(fields: object, accountUid = uid) {
 }
 
 async function checkPlansAfter(durationMs: number) {
-  storefront.context.clock.advance(durationMs);
+  storefront.context.clock.advanceTime(durationMs);
   await storefront.checkPlans();
 }
 
@@ -36,7 +36,7 @@ async function checkPlansAfter(durationMs: number) {
 async function prepareRenewal(accountUid = uid) {
   const receipt = await storefront.buyProduct(accountUid, 'pro_monthly');
   await updateDevAccount(storefront.context, accountUid, { planTokens: 120, permanentTokens: 50 });
-  storefront.context.clock.advance(FAKE_PERIOD_MS);
+  storefront.context.clock.advanceTime(FAKE_PERIOD_MS);
   await storefront.renewSubscription(receipt);
   return receipt;
 }
@@ -63,7 +63,7 @@ describe('the trial', () => {
 
   it('grants no second 100 tokens from a receipt after startTrial', async () => {
     await startTrial(storefront.context, uid);
-    storefront.context.clock.advance(DAY_MS);
+    storefront.context.clock.advanceTime(DAY_MS);
 
     await storefront.buyProduct(uid, 'pro_monthly', { hasFreeTrial: true });
 
@@ -73,7 +73,7 @@ describe('the trial', () => {
 
   it('converts on the first paid period', async () => {
     const receipt = await storefront.buyProduct(uid, 'pro_monthly', { hasFreeTrial: true });
-    storefront.context.clock.advance(TRIAL_DURATION_MS);
+    storefront.context.clock.advanceTime(TRIAL_DURATION_MS);
     await storefront.renewSubscription(receipt);
 
     await storefront.checkPlans();
@@ -83,7 +83,7 @@ describe('the trial', () => {
 
   it('is not available after a paid plan', async () => {
     await storefront.buyProduct(uid, 'pro_monthly');
-    storefront.context.clock.advance(FAKE_PERIOD_MS);
+    storefront.context.clock.advanceTime(FAKE_PERIOD_MS);
 
     await expect(startTrial(storefront.context, uid)).rejects.toMatchObject({
       code: 'trialAlreadyUsed',
@@ -112,7 +112,7 @@ describe('a renewal', () => {
 
   it('that the store charges early waits for the end of the period', async () => {
     const receipt = await storefront.buyProduct(uid, 'pro_monthly');
-    storefront.context.clock.advance(FAKE_PERIOD_MS - DAY_MS);
+    storefront.context.clock.advanceTime(FAKE_PERIOD_MS - DAY_MS);
     await storefront.renewSubscription(receipt);
 
     expect(await storefront.verifyReceipt(uid, receipt)).toBe('deferred');
@@ -145,7 +145,7 @@ describe('a renewal', () => {
     const receipt = await storefront.buyProduct(uid, 'pro_monthly');
     await storefront.updatePurchase(receipt, { renewalProductId: null });
     await checkPlansAfter(FAKE_PERIOD_MS - 1);
-    storefront.context.clock.advance(1);
+    storefront.context.clock.advanceTime(1);
     await storefront.renewSubscription(receipt);
     await runAccountTransaction(storefront.context, uid, (account) =>
       spendTokens(account, 10, 'job'),
@@ -246,7 +246,7 @@ describe('a plan change', () => {
     const receipt = await storefront.buyProduct(uid, 'pro_monthly');
     await expectAccount({ planTier: 'proPlus', planTokens: 3000, renewalTier: 'pro' });
 
-    storefront.context.clock.advance(FAKE_PERIOD_MS);
+    storefront.context.clock.advanceTime(FAKE_PERIOD_MS);
     await storefront.renewSubscription(receipt, 'pro_monthly');
     await storefront.checkPlans();
     await expectAccount({ planTier: 'pro', planTokens: 300 });

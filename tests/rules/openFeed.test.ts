@@ -45,7 +45,7 @@ function openFeed(uid: string) {
   const session = createUserSession(services as never, { uid } as never);
   const feed = createFeedStore(session);
   session.onEnd(feed.connect());
-  onTestFinished(() => session.end());
+  onTestFinished(() => session.endSession());
   return { ...feed, listCaptions: () => feed.getState().snaps.map(({ caption }) => caption) };
 }
 

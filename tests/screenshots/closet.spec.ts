@@ -156,7 +156,7 @@ test('closet: offline, with an unreadable item', async ({ page, device, openApp 
     (key) => window.devEnvironment!.services.keyValueStore.writeValue(key, '{'),
     `${getUserKeyPrefix(uid)}items/corrupt`,
   );
-  await device.restart();
+  await device.restartApp();
   await expect(page.getByText('1 item can’t be read.')).toBeVisible();
   await device.setOffline(true);
   await captureScreen(page, 'closet-offline');
@@ -215,7 +215,7 @@ test('statistics: no snaps', async ({ page, device, openApp }) => {
     },
     `${getUserKeyPrefix(uid)}snaps/`,
   );
-  await device.restart();
+  await device.restartApp();
   await openStatistics(page);
   await captureScreen(page, 'statistics-no-snaps');
 

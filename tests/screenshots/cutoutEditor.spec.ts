@@ -10,7 +10,7 @@ import { expect, test } from '../acceptance/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 
 /** Playwright has no multi-touch API, so this sends the touches through the DevTools protocol. */
-async function pinchOpen(page: Page) {
+async function performPinchZoom(page: Page) {
   const session = await page.context().newCDPSession(page);
   for (let radius = 30; radius <= 120; radius += 10) {
     await session.send('Input.dispatchTouchEvent', {
@@ -47,7 +47,7 @@ test('cut-out editor', async ({ page, device, openApp }) => {
 
   await saveCutoutEdit(page);
   await openCutoutEditor(page);
-  await pinchOpen(page);
+  await performPinchZoom(page);
   await expect(getButton(page, 'Undo')).toBeDisabled();
   await paintStroke(page, [
     [0.3, 0.5],

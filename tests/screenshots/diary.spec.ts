@@ -203,7 +203,7 @@ test('diary: a film while offline, and in progress', async ({ page, openApp, dev
   await captureWithHeading(page, 'You’re offline', 'film-offline');
 
   await device.setOffline(false);
-  await device.restart();
+  await device.restartApp();
   await openSnapCamera(page);
   await chooseOption(page, 'AI Film');
   await pressButton(page, 'Take film, 10 tokens');
@@ -261,7 +261,7 @@ test('diary: damaged snaps, the longest outfit name and a denied gallery', async
     },
     [`${getUserKeyPrefix(uid)}snaps/`, JSON.stringify(snapWithoutFiles)],
   );
-  await device.restart();
+  await device.restartApp();
   await openMyPage(page);
   await expect(page.getByText('1 snap can’t be read.')).toBeVisible();
   await captureScreen(page, 'diary-unreadable');

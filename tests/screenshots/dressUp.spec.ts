@@ -133,7 +133,7 @@ test('dress-up: a search without matches', async ({ page, device, openApp }) => 
     },
     `${getUserKeyPrefix(uid)}items/`,
   );
-  await device.restart();
+  await device.restartApp();
   await openDressUp(page);
   await pressButton(page, 'Search Tops');
   await page.getByRole('dialog').getByLabel('Search your closet').fill('tuxedo');

@@ -115,7 +115,7 @@ describe('the Filter sheet’s choices', () => {
     buildItem({ id: 'shorts', seasons: ['summer'], tags: ['Sport'], secondColor: 'Teal' }),
     buildItem({ id: 'jeans', seasons: [] }),
   ];
-  const wearTallies = new Map([['coat', { wearCount: 1, lastWornDate: '2027-01-09' }]]);
+  const wearSummaries = new Map([['coat', { wearCount: 1, lastWornDate: '2027-01-09' }]]);
 
   it.each<[Partial<typeof EMPTY_FILTER>, string[]]>([
     [{ seasons: ['winter'] }, ['coat', 'jeans']],
@@ -125,7 +125,7 @@ describe('the Filter sheet’s choices', () => {
     [{ isFavoriteOnly: true }, ['coat']],
     [{ isNeverWornOnly: true }, ['shorts', 'jeans']],
   ])('applies %j', (filter, expectedIds) => {
-    expect(listIds(filterItems(items, { ...EMPTY_FILTER, ...filter }, wearTallies))).toEqual(
+    expect(listIds(filterItems(items, { ...EMPTY_FILTER, ...filter }, wearSummaries))).toEqual(
       expectedIds,
     );
   });
@@ -158,7 +158,7 @@ describe('sortRecords', () => {
     buildItem({ id: 'tee-2', name: 'tee 2', createdAt: 3 }),
     buildItem({ id: 'anorak', name: 'anorak', createdAt: 4 }),
   ];
-  const wearTallies = new Map([
+  const wearSummaries = new Map([
     ['tee-10', { wearCount: 2, lastWornDate: '2027-01-09' }],
     ['scarf', { wearCount: 5, lastWornDate: '2027-01-01' }],
   ]);
@@ -169,7 +169,7 @@ describe('sortRecords', () => {
     ['mostWorn', ['scarf', 'tee-10', 'anorak', 'tee-2']],
     ['leastWorn', ['anorak', 'tee-2', 'tee-10', 'scarf']],
   ] as const)('orders by %s', (sortOrder, expectedIds) => {
-    expect(listIds(sortRecords(items, sortOrder, wearTallies))).toEqual(expectedIds);
+    expect(listIds(sortRecords(items, sortOrder, wearSummaries))).toEqual(expectedIds);
   });
 
   it('orders records of the same millisecond by ID', () => {

@@ -6,7 +6,7 @@ import { isGenerated } from '../outfitKinds';
 import { getItemSeasons, suitsSeason } from '../seasons';
 import { createSearchIndex, createSearchMatcher } from './searchIndex';
 import { createSortKey } from './searchText';
-import type { WearTallies } from './wearStatistics';
+import type { WearSummaries } from './wearStatistics';
 
 export type SortOrder = 'newest' | 'name' | 'mostWorn' | 'leastWorn';
 
@@ -76,11 +76,11 @@ const getItemIndex = cacheByRecord((item: Item) => {
   return createSearchIndex(texts.join(' '));
 });
 
-/** Without `wearTallies`, `isNeverWornOnly` has no effect. */
+/** Without `wearSummaries`, `isNeverWornOnly` has no effect. */
 export function filterItems(
   items: Item[],
   filter: ClosetFilter,
-  wearTallies?: WearTallies | null,
+  wearSummaries?: WearSummaries | null,
 ): Item[] {
   const { category, color, seasons, tags } = filter;
   const matchesSearch = createSearchMatcher(filter.searchText ?? '');
@@ -89,7 +89,7 @@ export function filterItems(
       (category === null || item.category === category) &&
       (color === null || item.colour === color || item.secondColor === color) &&
       (!filter.isFavoriteOnly || item.isFavorite) &&
-      (!filter.isNeverWornOnly || !wearTallies?.has(item.id)) &&
+      (!filter.isNeverWornOnly || !wearSummaries?.has(item.id)) &&
       (tags.length === 0 || tags.some((tag) => item.tags?.includes(tag))) &&
       (seasons.length === 0 || seasons.some((season) => suitsSeason(item, season))) &&
       (!matchesSearch || matchesSearch(getItemIndex(item))),
@@ -122,12 +122,12 @@ function compareKeys<Key extends string | number>(first: Key, second: Key): numb
 export function sortRecords<Value extends Item | Outfit>(
   records: Value[],
   sortOrder: SortOrder,
-  wearTallies?: WearTallies | null,
+  wearSummaries?: WearSummaries | null,
 ): Value[] {
   const getKey = (record: Value): string | number => {
     if (sortOrder === 'newest') return 0;
     if (sortOrder === 'name') return getSortKey(record);
-    const wearCount = wearTallies?.get(record.id)?.wearCount ?? 0;
+    const wearCount = wearSummaries?.get(record.id)?.wearCount ?? 0;
     return sortOrder === 'mostWorn' ? -wearCount : wearCount;
   };
   return records

@@ -2,7 +2,7 @@ import type { Item, Outfit } from '../../types/records';
 import { addDays } from '../calendarDates';
 import { sortRecords } from './closetQuery';
 import { countColors, type ColorCount } from './itemColors';
-import { countWears, type Wear, type WearTallies } from './wearStatistics';
+import { countWears, type Wear, type WearSummaries } from './wearStatistics';
 
 export interface WearRanking<Value> {
   record: Value;
@@ -54,17 +54,17 @@ export function calculatePercentage(count: number, totalCount: number): number {
 }
 
 /** Lists the unarchived `items` that have no wear, oldest first. */
-function listNeverWornItems(items: Item[], wearTallies: WearTallies): Item[] {
-  const neverWornItems = items.filter((item) => !item.isArchived && !wearTallies.has(item.id));
+function listNeverWornItems(items: Item[], wearSummaries: WearSummaries): Item[] {
+  const neverWornItems = items.filter((item) => !item.isArchived && !wearSummaries.has(item.id));
   return sortRecords(neverWornItems, 'newest').reverse();
 }
 
 function rankByWears<Value extends Item | Outfit>(
   records: Value[],
-  wearTallies: WearTallies,
+  wearSummaries: WearSummaries,
 ): WearRanking<Value>[] {
-  return sortRecords(records, 'mostWorn', wearTallies)
-    .map((record) => ({ record, wearCount: wearTallies.get(record.id)?.wearCount ?? 0 }))
+  return sortRecords(records, 'mostWorn', wearSummaries)
+    .map((record) => ({ record, wearCount: wearSummaries.get(record.id)?.wearCount ?? 0 }))
     .filter(({ wearCount }) => wearCount > 0);
 }
 

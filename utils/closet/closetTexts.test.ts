@@ -9,8 +9,8 @@ it.each([
   ['2027-01-03', 'Worn 3 times', '3 Jan'],
   ['2026-12-24', 'Worn 3 times', 'Dec 2026'],
 ])('describes a last wear on %s as "%s" and "%s"', (lastWornDate, cardText, figureText) => {
-  const wearTally = { wearCount: 3, lastWornDate };
+  const wearSummary = { wearCount: 3, lastWornDate };
 
-  expect(formatRecentWear(wearTally, SUNDAY)).toBe(cardText);
-  expect(formatLastWorn(wearTally, SUNDAY)).toBe(figureText);
+  expect(formatRecentWear(wearSummary, SUNDAY)).toBe(cardText);
+  expect(formatLastWorn(wearSummary, SUNDAY)).toBe(figureText);
 });

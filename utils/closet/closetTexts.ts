@@ -3,24 +3,24 @@ import type { Item } from '../../types/records';
 import { addDays } from '../calendarDates';
 import { formatDateRange, formatRelativeDate, formatWeekday } from '../dateFormats';
 import { formatCount } from '../format';
-import type { WearTally } from './wearStatistics';
+import type { WearSummary } from './wearStatistics';
 
 /** Within this many days a weekday's name identifies one date. */
 const RECENT_DAY_COUNT = 6;
 
-export function formatWearCount(wearTally: WearTally | undefined): string {
-  if (!wearTally) return 'Not worn yet';
-  const { wearCount } = wearTally;
+export function formatWearCount(wearSummary: WearSummary | undefined): string {
+  if (!wearSummary) return 'Not worn yet';
+  const { wearCount } = wearSummary;
   if (wearCount <= 2) return wearCount === 1 ? 'Worn once' : 'Worn twice';
   return `Worn ${formatCount(wearCount, 'time')}`;
 }
 
 /** Names the day of a wear in the last week, and otherwise gives the wear count. */
-export function formatRecentWear(wearTally: WearTally | undefined, todayDate: string): string {
-  if (!wearTally || wearTally.lastWornDate < addDays(todayDate, -RECENT_DAY_COUNT)) {
-    return formatWearCount(wearTally);
+export function formatRecentWear(wearSummary: WearSummary | undefined, todayDate: string): string {
+  if (!wearSummary || wearSummary.lastWornDate < addDays(todayDate, -RECENT_DAY_COUNT)) {
+    return formatWearCount(wearSummary);
   }
-  const day = formatRelativeDate(wearTally.lastWornDate, todayDate, '[On] dddd');
+  const day = formatRelativeDate(wearSummary.lastWornDate, todayDate, '[On] dddd');
   return `Worn ${day[0].toLowerCase()}${day.slice(1)}`;
 }
 
@@ -31,11 +31,11 @@ export function formatNextPlan(date: string, todayDate: string): string {
 }
 
 /** Returns "Never", "Today", "Yesterday", "3 Jan" or, in another year, "Dec 2026". */
-export function formatLastWorn(wearTally: WearTally | undefined, todayDate: string): string {
-  if (!wearTally) return 'Never';
-  const isCurrentYear = dayjs(wearTally.lastWornDate).isSame(todayDate, 'year');
+export function formatLastWorn(wearSummary: WearSummary | undefined, todayDate: string): string {
+  if (!wearSummary) return 'Never';
+  const isCurrentYear = dayjs(wearSummary.lastWornDate).isSame(todayDate, 'year');
   return formatRelativeDate(
-    wearTally.lastWornDate,
+    wearSummary.lastWornDate,
     todayDate,
     isCurrentYear ? 'D MMM' : 'MMM YYYY',
   );

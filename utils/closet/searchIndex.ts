@@ -82,7 +82,7 @@ export function createSearchIndex(text: string): string {
 }
 
 /** Returns the substrings of which a search index must contain one to match `term`. */
-function listNeedles(term: string): string[] {
+function listSearchSubstrings(term: string): string[] {
   if (COLOR_WORDS.has(term)) return [` ${term} `];
   // Chinese, Japanese and Thai do not separate their words.
   const isInfix = term.length >= MIN_INFIX_LENGTH || !ASCII_PATTERN.test(term);
@@ -92,8 +92,10 @@ function listNeedles(term: string): string[] {
 
 /** Returns a test of whether a search index has every word of `searchText`; null if it has none. */
 export function createSearchMatcher(searchText: string): ((searchIndex: string) => boolean) | null {
-  const needleLists = splitWords(searchText).map(listNeedles);
-  if (needleLists.length === 0) return null;
+  const substringLists = splitWords(searchText).map(listSearchSubstrings);
+  if (substringLists.length === 0) return null;
   return (searchIndex) =>
-    needleLists.every((needles) => needles.some((needle) => searchIndex.includes(needle)));
+    substringLists.every((substrings) =>
+      substrings.some((substring) => searchIndex.includes(substring)),
+    );
 }

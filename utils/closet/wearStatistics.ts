@@ -1,7 +1,7 @@
 import type { DayOutfit } from '../../types/plannerRecords';
 import type { Snap } from '../../types/records';
 
-export interface WearTally {
+export interface WearSummary {
   /** The number of days on which the item or outfit was worn. */
   wearCount: number;
   /** The latest of those days, as yyyy-mm-dd. */
@@ -9,11 +9,11 @@ export interface WearTally {
 }
 
 /** An ID that no wear mentions has no entry. */
-export type WearTallies = ReadonlyMap<string, WearTally>;
+export type WearSummaries = ReadonlyMap<string, WearSummary>;
 
 export interface WearIndex {
-  byItemId: WearTallies;
-  byOutfitId: WearTallies;
+  byItemId: WearSummaries;
+  byOutfitId: WearSummaries;
 }
 
 export type Wear = Pick<Snap, 'date' | 'itemIds' | 'outfitId'>;
@@ -26,18 +26,18 @@ export function listWears(snaps: readonly Wear[], dayOutfits: readonly DayOutfit
   return [...snaps, ...confirmedWears];
 }
 
-/** `date` must not precede any date that was added to `tallies` before. */
-function addWear(tallies: Map<string, WearTally>, id: string, date: string): void {
-  const tally = tallies.get(id);
-  if (tally?.lastWornDate !== date) {
-    tallies.set(id, { wearCount: (tally?.wearCount ?? 0) + 1, lastWornDate: date });
+/** `date` must not precede any date that was added to `summaries` before. */
+function addWear(summaries: Map<string, WearSummary>, id: string, date: string): void {
+  const summary = summaries.get(id);
+  if (summary?.lastWornDate !== date) {
+    summaries.set(id, { wearCount: (summary?.wearCount ?? 0) + 1, lastWornDate: date });
   }
 }
 
-/** Tallies every item and outfit in `wears`. Wears of the same day count once. */
+/** Counts the wears of every item and outfit in `wears`. Wears of the same day count once. */
 export function countWears(wears: readonly Wear[]): WearIndex {
-  const byItemId = new Map<string, WearTally>();
-  const byOutfitId = new Map<string, WearTally>();
+  const byItemId = new Map<string, WearSummary>();
+  const byOutfitId = new Map<string, WearSummary>();
   const oldestFirst = [...wears].sort((first, second) => (first.date < second.date ? -1 : 1));
   for (const { date, itemIds, outfitId } of oldestFirst) {
     itemIds.forEach((itemId) => addWear(byItemId, itemId, date));

@@ -89,10 +89,10 @@ function chooseBaseCandidates(input: ShuffleInput): Item[][] {
     ? seasonalLayouts
     : listLayouts(listRequiredCandidates);
   const completeLayouts = layouts.filter(isComplete);
-  const quietLayouts = completeLayouts.filter(
+  const lowContrastLayouts = completeLayouts.filter(
     (layout) => lockedHighContrastCount + layout.filter(hasOnlyHighContrastItems).length <= 1,
   );
-  const preferredLayouts = quietLayouts.length > 0 ? quietLayouts : completeLayouts;
+  const preferredLayouts = lowContrastLayouts.length > 0 ? lowContrastLayouts : completeLayouts;
   const upperItem = sampleItem(
     preferredLayouts.flatMap(([upperItems]) => upperItems),
     input,

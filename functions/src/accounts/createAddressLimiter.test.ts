@@ -20,7 +20,7 @@ it('admits another address meanwhile', () => {
 it('admits the address again in the next minute', () => {
   const { clock, admitRequest } = createExhaustedLimiter();
 
-  clock.advance(60_000);
+  clock.advanceTime(60_000);
 
   expect(admitRequest('first')).toBe(true);
 });

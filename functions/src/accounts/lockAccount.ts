@@ -47,10 +47,10 @@ async function lockAccount(
 export function runAccountTransaction<Result>(
   context: ServerContext,
   uid: string,
-  update: (account: LockedAccount) => Result | Promise<Result>,
+  updateAccount: (account: LockedAccount) => Result | Promise<Result>,
 ): Promise<Result> {
   return context.firestore.runTransaction(async (transaction) =>
-    update(await lockAccount(context, transaction, uid)),
+    updateAccount(await lockAccount(context, transaction, uid)),
   );
 }
 

@@ -23,7 +23,7 @@ async function extractCategories(photo: Buffer) {
   return garments.map(({ category }) => category).sort();
 }
 
-async function layOnFloor(overlays: OverlayOptions[]) {
+async function createFlatLayPhoto(overlays: OverlayOptions[]) {
   return sharp(await readPhoto('no-garment'))
     .composite(overlays)
     .jpeg()
@@ -73,7 +73,7 @@ describe('extractGarments', () => {
 
   it('returns two separated shoes as one item', async () => {
     const shoe = await readGarment('white-trainers', 380);
-    const photo = await layOnFloor([
+    const photo = await createFlatLayPhoto([
       { input: shoe, left: 130, top: 300 },
       { input: await sharp(shoe).flop().toBuffer(), left: 690, top: 300 },
     ]);
@@ -85,7 +85,7 @@ describe('extractGarments', () => {
   });
 
   it('separates garments that touch', async () => {
-    const photo = await layOnFloor([
+    const photo = await createFlatLayPhoto([
       { input: await readGarment('blue-jeans', 620), left: 420, top: 180 },
       { input: await readGarment('yellow-tee', 520), left: 150, top: 120 },
     ]);
@@ -94,7 +94,7 @@ describe('extractGarments', () => {
   });
 
   it.each([90, 180, 270])('turns trousers that lie at %i degrees upright', async (degrees) => {
-    const upright = await layOnFloor([
+    const upright = await createFlatLayPhoto([
       { input: await readGarment('blue-jeans', 800), left: 200, top: 50 },
     ]);
 
@@ -107,7 +107,7 @@ describe('extractGarments', () => {
   });
 
   it('names a white shirt in a dim photo white', async () => {
-    const photo = await layOnFloor([
+    const photo = await createFlatLayPhoto([
       { input: await readGarment('white-shirt', 800), left: 200, top: 50 },
     ]);
 
@@ -120,7 +120,7 @@ describe('extractGarments', () => {
   });
 
   it('keeps shoes of different colours apart', async () => {
-    const photo = await layOnFloor([
+    const photo = await createFlatLayPhoto([
       { input: await readGarment('white-trainers', 380), left: 130, top: 300 },
       { input: await readGarment('black-loafers', 380), left: 690, top: 300 },
     ]);

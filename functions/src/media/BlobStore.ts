@@ -20,12 +20,12 @@ export interface ByteRange {
  */
 export interface BlobStore {
   /** Rejects when `key` is malformed or exists. */
-  put(key: string, bytes: Buffer, attributes: BlobAttributes): Promise<void>;
+  putBlob(key: string, bytes: Buffer, attributes: BlobAttributes): Promise<void>;
   /** Resolves to null when no blob has `key`. */
   getMetadata(key: string): Promise<BlobMetadata | null>;
   /** Resolves to null when no blob has `key`. `range` is clipped to the blob's size. */
-  read(key: string, range?: ByteRange): Promise<Buffer | null>;
+  readBlob(key: string, range?: ByteRange): Promise<Buffer | null>;
   /** Does nothing when no blob has `key`. */
-  delete(key: string): Promise<void>;
+  deleteBlob(key: string): Promise<void>;
   deleteByOwner(ownerId: string): Promise<void>;
 }

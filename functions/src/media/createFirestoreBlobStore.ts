@@ -90,10 +90,10 @@ export function createFirestoreBlobStore(firestore: Firestore): BlobStore {
   }
 
   return {
-    put: putBlob,
+    putBlob: putBlob,
     getMetadata,
-    read: readBlob,
-    async delete(key) {
+    readBlob: readBlob,
+    async deleteBlob(key) {
       const header = await readHeader(key);
       if (header) await deleteDocuments(key, header);
     },

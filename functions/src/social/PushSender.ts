@@ -1,5 +1,5 @@
 import type { PushMessage } from '../../../common/social';
 
 export interface PushSender {
-  send(recipientId: string, message: PushMessage): Promise<void>;
+  sendMessage(recipientId: string, message: PushMessage): Promise<void>;
 }

@@ -50,7 +50,7 @@ export function createSocialFunctions(
       const sender = (await getProfileReference(context.firestore, senderId).get()).data();
       if (!sender) return;
       const senderName = maskOffensiveWords(sender.displayName);
-      await pushSender.send(recipientId, { senderName, subject });
+      await pushSender.sendMessage(recipientId, { senderName, subject });
     } catch (error) {
       logError(`Push message ${subject.kind} failed`, error);
     }

@@ -11,7 +11,7 @@ interface AvatarChoiceSheetProps {
 }
 
 export const AvatarChoiceSheet: React.FC<AvatarChoiceSheetProps> = ({ question, onCancel }) => {
-  const { phoneAvatar, archiveAvatar, answer } = question;
+  const { phoneAvatar, archiveAvatar, selectAvatar } = question;
   const [chosenAvatar, setChosenAvatar] = useState(phoneAvatar);
   const options = [
     { label: 'On this phone', avatar: phoneAvatar },
@@ -27,7 +27,7 @@ export const AvatarChoiceSheet: React.FC<AvatarChoiceSheetProps> = ({ question, 
           : 'It replaces this phone’s avatar. Saved outfits stay as they are.'
       }
       confirmLabel="Use this avatar"
-      onConfirm={() => answer(chosenAvatar)}
+      onConfirm={() => selectAvatar(chosenAvatar)}
       onCancel={onCancel}
     >
       <View role="radiogroup" aria-label="Avatar" style={styles.options}>

@@ -77,14 +77,19 @@ export function BackupTaskFrame<Result>({
             </AppText>
           </StateView>
         ),
-        actions: <Button variant="text" label="Cancel" onPress={task.cancel} />,
+        actions: <Button variant="text" label="Cancel" onPress={task.cancelTask} />,
       };
     }
     if (task.result) return renderResult(task.result);
     return {
       content: children,
       actions: (
-        <Button icon={startIcon} label={startLabel} isBusy={task.isRunning} onPress={task.start} />
+        <Button
+          icon={startIcon}
+          label={startLabel}
+          isBusy={task.isRunning}
+          onPress={task.startTask}
+        />
       ),
     };
   }

@@ -22,7 +22,7 @@ interface DeletionSheetProps {
 }
 
 const PasswordDeletionSheet: React.FC<DeletionSheetProps> = ({ onCancel, ...sheetProps }) => {
-  const { form, submit, isSubmitting, formError } = usePasswordDeletion();
+  const { form, submitForm, isSubmitting, formError } = usePasswordDeletion();
   const handleCancel = (): void => {
     form.reset();
     onCancel();
@@ -34,7 +34,7 @@ const PasswordDeletionSheet: React.FC<DeletionSheetProps> = ({ onCancel, ...shee
       message="This can’t be undone. Enter your password to confirm it’s you."
       isBusy={isSubmitting}
       error={formError}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onCancel={handleCancel}
     >
       <FormTextField
@@ -59,7 +59,7 @@ const DeviceSignInDeletionSheet: React.FC<DeletionSheetProps> = (sheetProps) => 
       message={`This can’t be undone. ${name} will ask you to confirm it’s you.`}
       isBusy={deletion.isRunning}
       error={deletion.errorMessage}
-      onConfirm={deletion.run}
+      onConfirm={deletion.runAction}
     />
   );
 };

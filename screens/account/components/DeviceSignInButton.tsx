@@ -30,7 +30,7 @@ export const DeviceSignInButton: React.FC = () => {
         <ProviderButton
           colorScheme={colorScheme}
           height={BUTTON_HEIGHT}
-          onPress={() => signIn.run()}
+          onPress={() => signIn.runAction()}
         />
       ) : (
         <Button
@@ -38,7 +38,7 @@ export const DeviceSignInButton: React.FC = () => {
           icon={icon}
           label={`Continue with ${name}`}
           isBusy={signIn.isRunning}
-          onPress={signIn.run}
+          onPress={signIn.runAction}
         />
       )}
     </>

@@ -10,7 +10,7 @@ interface DisplayNameSheetProps {
 
 /** A name that was typed but not saved is still there when the sheet opens again. */
 export const DisplayNameSheet: React.FC<DisplayNameSheetProps> = ({ isVisible, onClose }) => {
-  const { form, submit, isSubmitting, formError } = useDisplayNameForm(onClose);
+  const { form, submitForm, isSubmitting, formError } = useDisplayNameForm(onClose);
   return (
     <ConfirmationSheet
       isVisible={isVisible}
@@ -18,7 +18,7 @@ export const DisplayNameSheet: React.FC<DisplayNameSheetProps> = ({ isVisible, o
       confirmLabel="Save"
       isBusy={isSubmitting}
       error={formError}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onCancel={onClose}
     >
       <FormTextField
@@ -29,7 +29,7 @@ export const DisplayNameSheet: React.FC<DisplayNameSheetProps> = ({ isVisible, o
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </ConfirmationSheet>
   );

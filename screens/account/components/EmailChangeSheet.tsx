@@ -16,7 +16,10 @@ export const EmailChangeSheet: React.FC<EmailChangeSheetProps> = ({
   onRequested,
   onClose,
 }) => {
-  const { form, submit, isSubmitting, formError } = useEmailChangeForm(currentEmail, onRequested);
+  const { form, submitForm, isSubmitting, formError } = useEmailChangeForm(
+    currentEmail,
+    onRequested,
+  );
   return (
     <ConfirmationSheet
       isVisible={isVisible}
@@ -25,10 +28,10 @@ export const EmailChangeSheet: React.FC<EmailChangeSheetProps> = ({
       confirmLabel="Send the link"
       isBusy={isSubmitting}
       error={formError}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onCancel={onClose}
     >
-      <CredentialFields form={form} emailLabel="New email" onSubmit={submit} />
+      <CredentialFields form={form} emailLabel="New email" onSubmit={submitForm} />
     </ConfirmationSheet>
   );
 };

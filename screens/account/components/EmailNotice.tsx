@@ -27,7 +27,7 @@ export const EmailNotice: React.FC<EmailNoticeProps> = ({ email, status, request
         icon="mail-unread-outline"
         title="Verify your email."
         message="If it’s mistyped, change it above."
-        action={{ label: 'Send link', onPress: verificationLink.run }}
+        action={{ label: 'Send link', onPress: verificationLink.runAction }}
       />
     );
   }
@@ -37,7 +37,7 @@ export const EmailNotice: React.FC<EmailNoticeProps> = ({ email, status, request
         tone="info"
         icon="key-outline"
         message="Your account has no password now."
-        action={{ label: 'Set one', onPress: passwordLink.run }}
+        action={{ label: 'Set one', onPress: passwordLink.runAction }}
       />
     );
   }

@@ -9,7 +9,7 @@ import { PROVIDER_LABELS } from '../../../utils/account/providerLabels';
 export const PasswordRemovalSheet: React.FC = () => {
   const { user, services } = useSession();
   const { name } = PROVIDER_LABELS[services.deviceSignIn.provider];
-  const { isVisible, dismiss } = usePasswordRemovalNotice();
+  const { isVisible, dismissNotice } = usePasswordRemovalNotice();
   const passwordLink = useEmailLink('newPassword', user.email ?? '');
   return (
     <ConfirmationSheet
@@ -20,10 +20,10 @@ export const PasswordRemovalSheet: React.FC = () => {
       confirmLabel="Email me a password link"
       cancelLabel="Not now"
       onConfirm={() => {
-        dismiss();
-        passwordLink.run();
+        dismissNotice();
+        passwordLink.runAction();
       }}
-      onCancel={dismiss}
+      onCancel={dismissNotice}
     />
   );
 };

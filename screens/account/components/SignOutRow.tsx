@@ -27,7 +27,7 @@ export const SignOutRow: React.FC = () => {
         confirmLabel={unsentChangeCount > 0 ? 'Sign out anyway' : 'Yes, sign out'}
         isBusy={signOut.isRunning}
         error={signOut.errorMessage}
-        onConfirm={signOut.run}
+        onConfirm={signOut.runAction}
         onCancel={() => setIsSheetOpen(false)}
       >
         {unsentChangeCount > 0 && (

@@ -90,7 +90,7 @@ export const CandidateReview: React.FC<CandidateReviewProps> = ({ finishedJob })
             heldTokens={TOKENS_PER_IMAGE}
             keepLabel={targetItem && 'Use this cut-out'}
             isBusy={isBusy}
-            onKeep={() => keep.run()}
+            onKeep={() => keep.runAction()}
             onKeepNone={discardAndLeave}
           />
         </>

@@ -71,7 +71,7 @@ export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
         confirmLabel="Use this photo"
         isBusy={replacePhoto.isRunning}
         error={replacePhoto.errorMessage}
-        onConfirm={() => newPhotoUri && replacePhoto.run(newPhotoUri)}
+        onConfirm={() => newPhotoUri && replacePhoto.runAction(newPhotoUri)}
         onCancel={cancelReplacement}
       />
     </>

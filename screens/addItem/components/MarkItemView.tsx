@@ -46,7 +46,7 @@ export const MarkItemView: React.FC<MarkItemViewProps> = ({
             tokenCost={job.phase === 'failed' ? TOKENS_PER_IMAGE : undefined}
             isBusy={cutout.isRunning}
             isDisabled={!box}
-            onPress={() => box && cutout.run(box)}
+            onPress={() => box && cutout.runAction(box)}
           />
         </>
       }

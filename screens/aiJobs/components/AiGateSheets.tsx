@@ -9,44 +9,44 @@ import { InsufficientTokensSheet } from './InsufficientTokensSheet';
 /** Explains why the AI gate blocked an action. */
 export const AiGateSheets: React.FC = () => {
   const navigation = useAppNavigation();
-  const { prompt, isOpen, dismiss, agreeToAi, acceptTrial } = useAiPrompt();
+  const { prompt, isOpen, dismissPrompt, agreeToAi, acceptTrial } = useAiPrompt();
   const openBlocker = isOpen ? prompt?.blocker : null;
 
   const handleSeePlans = (): void => {
-    dismiss();
+    dismissPrompt();
     navigation.navigate('Plan', { reason: 'tokens' });
   };
 
   const handleOpenPrivacyPolicy = (): void => {
-    dismiss();
+    dismissPrompt();
     navigation.navigate('Legal', { page: 'privacy' });
   };
 
   return (
     <>
-      <AiOfflineSheet isVisible={openBlocker === 'offline'} onClose={dismiss} />
+      <AiOfflineSheet isVisible={openBlocker === 'offline'} onClose={dismissPrompt} />
       <FreeWeekSheet
         isVisible={openBlocker === 'trial'}
         tokenCost={prompt ? prompt.tokenCost - prompt.heldTokens : 0}
         isBusy={acceptTrial.isRunning}
         error={acceptTrial.errorMessage}
-        onStart={acceptTrial.run}
+        onStart={acceptTrial.runAction}
         onSeePlans={handleSeePlans}
-        onClose={dismiss}
+        onClose={dismissPrompt}
       />
       <InsufficientTokensSheet
         isVisible={openBlocker === 'balance'}
         tokenCost={prompt?.tokenCost ?? 0}
         heldTokens={prompt?.heldTokens ?? 0}
         onSeePlans={handleSeePlans}
-        onClose={dismiss}
+        onClose={dismissPrompt}
       />
       <AiConsentSheet
         isVisible={openBlocker === 'consent'}
         isBusy={agreeToAi.isRunning}
         error={agreeToAi.errorMessage}
-        onAgree={agreeToAi.run}
-        onCancel={dismiss}
+        onAgree={agreeToAi.runAction}
+        onCancel={dismissPrompt}
         onOpenPrivacyPolicy={handleOpenPrivacyPolicy}
       />
     </>

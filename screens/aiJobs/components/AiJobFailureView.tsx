@@ -62,7 +62,7 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
       label="Try again"
       tokenCost={TOKENS_PER_IMAGE}
       isBusy={repeatJob.isRunning}
-      onPress={() => repeatJob.run({ context, photoUri })}
+      onPress={() => repeatJob.runAction({ context, photoUri })}
     />
   );
 

@@ -23,7 +23,7 @@ function grantTrial({ services }: TestDevice) {
 it('starts the free week, asks for consent and sends the first photo', async () => {
   const account = { permanentTokens: 0, aiConsentVersion: null };
   const { device } = await pickPhotos(['outfit'], { account });
-  device.services.functions.handle(startTrialCallable, () => grantTrial(device));
+  device.services.functions.setHandler(startTrialCallable, () => grantTrial(device));
 
   await pressControl(START_LABEL);
   await pressControl('Agree');
@@ -33,7 +33,7 @@ it('starts the free week, asks for consent and sends the first photo', async () 
 
 it('waits for an account update that arrives after the reply', async () => {
   const { device } = await pickPhotos(['outfit'], { account: { permanentTokens: 0 } });
-  device.services.functions.handle(startTrialCallable, () => ({}));
+  device.services.functions.setHandler(startTrialCallable, () => ({}));
   await pressControl(START_LABEL);
   await screen.findByRole('button', { name: START_LABEL, busy: true });
 
@@ -45,7 +45,7 @@ it('waits for an account update that arrives after the reply', async () => {
 it('starts a batch that costs more than the free week grants', async () => {
   const { device } = await pickPhotos(Array(11).fill('tee'), { account: { permanentTokens: 0 } });
   const { functions } = device.services;
-  functions.handle(startTrialCallable, () => grantTrial(device));
+  functions.setHandler(startTrialCallable, () => grantTrial(device));
   await screen.findByText(/This needs about 110, so it could use them all/);
 
   await pressControl(START_LABEL);
@@ -55,7 +55,7 @@ it('starts a batch that costs more than the free week grants', async () => {
 
 it('shows a refusal and sends nothing', async () => {
   const { device } = await pickPhotos(['tee'], { account: { permanentTokens: 0 } });
-  device.services.functions.handle(startTrialCallable, () => {
+  device.services.functions.setHandler(startTrialCallable, () => {
     throw new AppError('trialAlreadyUsed', 'Test refusal');
   });
 

@@ -12,16 +12,16 @@ import { useAccount } from '../../../hooks/useAccount';
 import { InviteCodeField } from './InviteCodeField';
 
 const InviteForm: React.FC<{ onRedeemed: () => void }> = ({ onRedeemed }) => {
-  const { form, submit, isSubmitting, formError } = useInviteForm(onRedeemed);
+  const { form, submitForm, isSubmitting, formError } = useInviteForm(onRedeemed);
   return (
     <>
       <InviteCodeField
         control={form.control}
         name="inviteCode"
         error={formError}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label="Use this code" onPress={submit} isBusy={isSubmitting} />
+      <Button label="Use this code" onPress={submitForm} isBusy={isSubmitting} />
     </>
   );
 };

@@ -33,7 +33,7 @@ export const PlanLinks: React.FC<{ isStorefrontAvailable: boolean }> = ({
               isStorefrontAvailable ? undefined : 'Change or cancel it in your store account.'
             }
             isBusy={manageSubscription.isRunning}
-            onPress={isStorefrontAvailable ? manageSubscription.run : undefined}
+            onPress={isStorefrontAvailable ? manageSubscription.runAction : undefined}
           />
         )}
         {isStorefrontAvailable && (
@@ -42,7 +42,7 @@ export const PlanLinks: React.FC<{ isStorefrontAvailable: boolean }> = ({
             title="Restore purchases"
             hasChevron={false}
             isBusy={restore.isRunning}
-            onPress={restore.run}
+            onPress={restore.runAction}
           />
         )}
       </ListGroup>

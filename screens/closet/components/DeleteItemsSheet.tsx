@@ -54,7 +54,7 @@ export const DeleteItemsSheet: React.FC<DeleteItemsSheetProps> = ({
       cancelLabel={isSingleItem ? 'Keep it' : 'Keep them'}
       isBusy={deleteItems.isRunning}
       error={deleteItems.errorMessage}
-      onConfirm={() => deleteItems.run(items)}
+      onConfirm={() => deleteItems.runAction(items)}
       onCancel={onCancel}
     >
       {affectedOutfits.length > 0 && (

@@ -56,7 +56,7 @@ export const ItemListPage: React.FC<ItemListPageProps> = ({
     >
       {loadState.status === 'loading' && <GridSkeleton />}
       {loadState.status === 'failed' && (
-        <LoadFailureState subject="your closet" onRetry={loadState.reload} />
+        <LoadFailureState subject="your closet" onRetry={loadState.retryLoad} />
       )}
       {loadState.status === 'ready' && !hasItems && emptyState}
       {hasItems && (

@@ -30,7 +30,7 @@ export const ItemsSegment: React.FC<ItemsSegmentProps> = ({ itemList, selection 
 
   if (loadState.status === 'loading') return <GridSkeleton hasChips />;
   if (loadState.status === 'failed') {
-    return <LoadFailureState subject="your closet" onRetry={loadState.reload} />;
+    return <LoadFailureState subject="your closet" onRetry={loadState.retryLoad} />;
   }
 
   const isBrowsing = matchingRecords.length === allRecords.length;

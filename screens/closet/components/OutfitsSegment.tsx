@@ -38,7 +38,7 @@ export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) =>
   if (loadState.status === 'loading')
     return <GridSkeleton tileAspectRatio={OUTFIT_TILE_ASPECT_RATIO} />;
   if (loadState.status === 'failed') {
-    return <LoadFailureState subject="your outfits" onRetry={loadState.reload} />;
+    return <LoadFailureState subject="your outfits" onRetry={loadState.retryLoad} />;
   }
 
   const notice = (
@@ -65,10 +65,12 @@ export const OutfitsSegment: React.FC<OutfitsSegmentProps> = ({ outfitList }) =>
 
   const getSubtitle = (outfit: Outfit): string => {
     if (!wearIndex) return 'Outfit';
-    const wearTally = wearIndex.byOutfitId.get(outfit.id);
-    if (isWearOrder(query.sortOrder)) return formatWearCount(wearTally);
+    const wearSummary = wearIndex.byOutfitId.get(outfit.id);
+    if (isWearOrder(query.sortOrder)) return formatWearCount(wearSummary);
     const planDate = nextPlanDates.get(outfit.id);
-    return planDate ? formatNextPlan(planDate, todayDate) : formatRecentWear(wearTally, todayDate);
+    return planDate
+      ? formatNextPlan(planDate, todayDate)
+      : formatRecentWear(wearSummary, todayDate);
   };
 
   return (

@@ -42,7 +42,7 @@ export const SelectionActions: React.FC<SelectionActionsProps> = ({
           size="small"
           isBusy={setArchived.isRunning}
           isDisabled={isEmpty}
-          onPress={() => setArchived.run(selectedItems, !isArchive)}
+          onPress={() => setArchived.runAction(selectedItems, !isArchive)}
         />
         <Button
           label="Delete"

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { COMPACT_FONT_SCALE_LIMIT, type Theme } from '../../../constants/theme';
 import { useTodayDate } from '../../../hooks/useTodayDate';
 import { formatLastWorn } from '../../../utils/closet/closetTexts';
-import type { WearTallies } from '../../../utils/closet/wearStatistics';
+import type { WearSummaries } from '../../../utils/closet/wearStatistics';
 import { useThemedStyles } from '../../../utils/theme';
 
 const UNKNOWN_VALUE = '–';
@@ -13,7 +13,7 @@ interface WearFiguresProps {
   /** The ID of the item or outfit. */
   recordId: string;
   /** Undefined while the snaps are unavailable. */
-  wearTallies: WearTallies | undefined;
+  wearSummaries: WearSummaries | undefined;
   /** The third figure: the count of related records, or null while they are unavailable. */
   relatedCount: number | null;
   relatedName: 'outfit' | 'item';
@@ -21,18 +21,18 @@ interface WearFiguresProps {
 
 export const WearFigures: React.FC<WearFiguresProps> = ({
   recordId,
-  wearTallies,
+  wearSummaries,
   relatedCount,
   relatedName,
 }) => {
   const styles = useThemedStyles(createStyles);
   const todayDate = useTodayDate();
-  const wearTally = wearTallies?.get(recordId);
-  const wearCount = wearTally?.wearCount ?? 0;
+  const wearSummary = wearSummaries?.get(recordId);
+  const wearCount = wearSummary?.wearCount ?? 0;
   const figures = [
-    { value: wearTallies && wearCount, label: wearCount === 1 ? 'time worn' : 'times worn' },
+    { value: wearSummaries && wearCount, label: wearCount === 1 ? 'time worn' : 'times worn' },
     {
-      value: wearTallies && formatLastWorn(wearTally, todayDate),
+      value: wearSummaries && formatLastWorn(wearSummary, todayDate),
       label: 'last worn',
       isWide: true,
     },

@@ -20,7 +20,7 @@ export const DailyReminderRows: React.FC = () => {
   const allowAction =
     permission.status === 'denied'
       ? { label: 'Open Settings', onPress: permission.openSettings }
-      : { label: 'Allow', onPress: () => change.run({ isEnabled: true }) };
+      : { label: 'Allow', onPress: () => change.runAction({ isEnabled: true }) };
 
   return (
     <>
@@ -30,7 +30,7 @@ export const DailyReminderRows: React.FC = () => {
         subtitle="Skipped once your day is logged"
         switchValue={isEnabled}
         isBusy={change.isRunning}
-        onPress={() => change.run({ isEnabled: !isEnabled })}
+        onPress={() => change.runAction({ isEnabled: !isEnabled })}
       />
       {isEnabled && permission.status !== null && permission.status !== 'granted' && (
         <InlineMessage
@@ -53,7 +53,7 @@ export const DailyReminderRows: React.FC = () => {
         title="Remind me at"
         options={TIMES.map((value) => ({ value, label: formatClockTime(value) }))}
         value={time}
-        onSelect={(value) => change.run({ time: value })}
+        onSelect={(value) => change.runAction({ time: value })}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -86,7 +86,7 @@ export const DaySheet: React.FC<DaySheetProps> = ({ date, dayLooks, onClose }) =
         label={getSaveLabel(date, todayDate)}
         isDisabled={!choice}
         isBusy={save.isRunning}
-        onPress={() => choice && save.run(choice)}
+        onPress={() => choice && save.runAction(choice)}
       />
     );
 
@@ -126,7 +126,7 @@ export const DaySheet: React.FC<DaySheetProps> = ({ date, dayLooks, onClose }) =
                 variant="text"
                 label="Remove"
                 isBusy={remove.isRunning}
-                onPress={remove.run}
+                onPress={remove.runAction}
               />
             )}
           </LookSummary>

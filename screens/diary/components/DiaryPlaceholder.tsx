@@ -10,7 +10,7 @@ import { LoadFailureState } from '../../components/LoadFailureState';
 export const DiaryPlaceholder: React.FC<{ loadState: LoadState }> = ({ loadState }) => {
   const { spacing } = useTheme();
   if (loadState.status === 'failed') {
-    return <LoadFailureState subject="your diary" onRetry={loadState.reload} />;
+    return <LoadFailureState subject="your diary" onRetry={loadState.retryLoad} />;
   }
   return (
     <DelayedReveal label="Loading your diary">

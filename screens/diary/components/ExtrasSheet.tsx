@@ -24,7 +24,7 @@ export const ExtrasSheet: React.FC<ExtrasSheetProps> = ({ isVisible, trip, onClo
     setChosenItemIds(null);
     onClose();
   });
-  const handleSubmit = (): void => save.run(itemIds, text);
+  const handleSubmit = (): void => save.runAction(itemIds, text);
 
   return (
     <Sheet

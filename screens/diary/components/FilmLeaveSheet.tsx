@@ -41,14 +41,14 @@ export const FilmLeaveSheet: React.FC<FilmLeaveSheetProps> = ({
       message={`This film cost ${TOKENS_PER_IMAGE} tokens, and discarding it won’t bring them back.`}
       confirmLabel="Discard film"
       cancelLabel="Back to my film"
-      onConfirm={discard.run}
+      onConfirm={discard.runAction}
       onCancel={leaveGuard.cancelLeave}
     >
       <Button
         variant="secondary"
         label="Keep it for later"
         isDisabled={discard.isRunning}
-        onPress={keep.run}
+        onPress={keep.runAction}
       />
     </ConfirmationSheet>
   );

@@ -37,8 +37,8 @@ export const FilmPreview: React.FC<FilmPreviewProps> = ({ scene, spriteConfig })
   );
   // The ground below the avatar is cropped before its head is.
   const groundHeight = layout.sceneWidth / FILM_ASPECT_RATIO - layout.figureTop - FIGURE_HEIGHT;
-  const spareHeight = Math.max(frame.height - FIGURE_HEIGHT * spriteScale * scale, 0);
-  const bottom = Math.min(Math.round(spareHeight / 2 - groundHeight * spriteScale * scale), 0);
+  const remainingHeight = Math.max(frame.height - FIGURE_HEIGHT * spriteScale * scale, 0);
+  const bottom = Math.min(Math.round(remainingHeight / 2 - groundHeight * spriteScale * scale), 0);
 
   return (
     <>

@@ -40,7 +40,9 @@ export const PlanOutfitSheet: React.FC<PlanOutfitSheetProps> = ({ outfit, onClos
           <Button
             label={getSaveLabel(date, todayDate)}
             isBusy={save.isRunning}
-            onPress={() => save.run({ wornOutfit: createWornOutfit(outfit), isComposed: false })}
+            onPress={() =>
+              save.runAction({ wornOutfit: createWornOutfit(outfit), isComposed: false })
+            }
           />
         </>
       }

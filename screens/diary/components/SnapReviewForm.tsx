@@ -73,7 +73,11 @@ export const SnapReviewForm: React.FC<SnapReviewFormProps> = ({
       footer={
         <>
           {save.errorMessage && <InlineMessage message={save.errorMessage} />}
-          <Button label="Save snap" isBusy={save.isRunning} onPress={() => save.run(choices)} />
+          <Button
+            label="Save snap"
+            isBusy={save.isRunning}
+            onPress={() => save.runAction(choices)}
+          />
         </>
       }
     >

@@ -91,7 +91,7 @@ export const SuggestionCarousel: React.FC<SuggestionCarouselProps> = ({ todayDat
             label="Wear this"
             accessibilityLabel={`Wear this: ${getLookName(currentCard.look)}`}
             isBusy={logToday.isRunning}
-            onPress={() => logToday.run(currentCard.look.wornOutfit)}
+            onPress={() => logToday.runAction(currentCard.look.wornOutfit)}
           />
         </ButtonRow>
       </View>

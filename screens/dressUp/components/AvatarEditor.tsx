@@ -59,7 +59,12 @@ export const AvatarEditor: React.FC<AvatarEditorProps> = ({ avatar }) => {
             label="Make a new avatar"
             onPress={() => navigation.navigate('AvatarBuilder')}
           />
-          <Button label="Save" isBusy={save.isRunning} isDisabled={!isChanged} onPress={save.run} />
+          <Button
+            label="Save"
+            isBusy={save.isRunning}
+            isDisabled={!isChanged}
+            onPress={save.runAction}
+          />
         </ButtonRow>
       }
     >

@@ -67,7 +67,7 @@ export const AvatarForm: React.FC<AvatarFormProps> = ({ header }) => {
       showToast({ message: `Check your ${fieldName} first.`, tone: 'error' });
       return;
     }
-    openJob.run({ context: { kind: 'avatar', bodyShape, rejectedTraits }, photoUri });
+    openJob.runAction({ context: { kind: 'avatar', bodyShape, rejectedTraits }, photoUri });
   };
 
   return (

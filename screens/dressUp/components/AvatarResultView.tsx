@@ -59,13 +59,13 @@ export const AvatarResultView: React.FC<AvatarResultViewProps> = ({ finishedJob 
             tokenCost={TOKENS_PER_IMAGE}
             isBusy={retry.isRunning}
             isDisabled={keep.isRunning}
-            onPress={retry.run}
+            onPress={retry.runAction}
           />
           <Button
             label="Keep"
             isBusy={keep.isRunning}
             isDisabled={retry.isRunning}
-            onPress={keep.run}
+            onPress={keep.runAction}
             style={styles.keepButton}
           />
         </ButtonRow>

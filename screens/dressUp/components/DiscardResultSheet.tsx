@@ -31,7 +31,7 @@ export const DiscardResultSheet: React.FC<DiscardResultSheetProps> = ({
       cancelLabel="Go back"
       isBusy={discard.isRunning}
       error={discard.errorMessage}
-      onConfirm={discard.run}
+      onConfirm={discard.runAction}
       onCancel={guard.cancelLeave}
     />
   );

@@ -42,7 +42,7 @@ export const GarmentCorrections: React.FC<GarmentCorrectionsProps> = ({
         role="button"
         icon="arrow-undo"
         label={`Put back ${describeGarment(garment).toLowerCase()}`}
-        onPress={() => save.run(index, { ...garment, isRemoved: false })}
+        onPress={() => save.runAction(index, { ...garment, isRemoved: false })}
       />
     ) : (
       <Chip
@@ -75,7 +75,7 @@ export const GarmentCorrections: React.FC<GarmentCorrectionsProps> = ({
           garments={garments}
           index={openIndex}
           photoUri={photoUri}
-          onFinish={(garment) => save.run(openIndex, garment)}
+          onFinish={(garment) => save.runAction(openIndex, garment)}
         />
       )}
     </View>

@@ -34,7 +34,7 @@ export const GeneratedOutfitPanel: React.FC<GeneratedOutfitPanelProps> = ({
           tone="info"
           icon="sparkles"
           message="Your avatar has changed."
-          action={{ label: 'Redraw for free', onPress: redraw.run }}
+          action={{ label: 'Redraw for free', onPress: redraw.runAction }}
         />
       )}
       <BackdropPicker value={backdrop} onChange={onBackdropChange} />

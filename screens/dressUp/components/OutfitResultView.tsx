@@ -28,7 +28,7 @@ import { DiscardResultSheet } from './DiscardResultSheet';
 import { GarmentCorrections } from './GarmentCorrections';
 import { ShareOptions } from './ShareOptions';
 
-const PIECE_SIZE = 30;
+const ITEM_THUMBNAIL_SIZE = 30;
 const RESULT_LABEL = 'Your avatar in its new outfit';
 
 interface OutfitResultViewProps {
@@ -75,12 +75,12 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
             variant="secondary"
             icon="happy-outline"
             label="Make sticker"
-            onPress={() => save.run('stickerMaker')}
+            onPress={() => save.runAction('stickerMaker')}
           />
           <Button
             label="Save"
             isBusy={save.isRunning}
-            onPress={() => save.run('closet')}
+            onPress={() => save.runAction('closet')}
             style={styles.saveButton}
           />
         </ButtonRow>
@@ -111,7 +111,7 @@ export const OutfitResultView: React.FC<OutfitResultViewProps> = ({ finishedJob 
                 label={item.name}
                 category={item.category}
                 imageUri={getFileUri(item.thumbnailPath)}
-                size={PIECE_SIZE}
+                size={ITEM_THUMBNAIL_SIZE}
               />
             ))}
           </View>

@@ -86,7 +86,7 @@ export const PhotoCardSheet: React.FC<PhotoCardSheetProps> = ({
           label="Share card"
           isBusy={share.isRunning}
           isDisabled={photoStatus !== 'displayed'}
-          onPress={share.run}
+          onPress={share.runAction}
         />
       }
     >

@@ -57,7 +57,7 @@ export const PixelLookEditor: React.FC<PixelLookEditorProps> = ({ item, header }
           label="Save"
           isBusy={save.isRunning}
           isDisabled={!isChanged && item.appearance !== null}
-          onPress={save.run}
+          onPress={save.runAction}
         />
       }
     >

@@ -30,7 +30,7 @@ export const ShareOptions: React.FC<ShareOptionsProps> = ({ config, backdrop, ph
           label="Picture"
           accessibilityLabel="Share as picture"
           isBusy={sharePicture.isRunning}
-          onPress={sharePicture.run}
+          onPress={sharePicture.runAction}
         />
         <Button
           {...buttonProps}
@@ -38,7 +38,7 @@ export const ShareOptions: React.FC<ShareOptionsProps> = ({ config, backdrop, ph
           label="Animation"
           accessibilityLabel="Share as animation"
           isBusy={shareAnimation.isRunning}
-          onPress={shareAnimation.run}
+          onPress={shareAnimation.runAction}
         />
       </View>
       {photoUri && (

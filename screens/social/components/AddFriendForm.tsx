@@ -18,7 +18,7 @@ export const AddFriendForm: React.FC = () => {
   const isStacked = useIsTextLarge();
   const navigation = useAppNavigation();
   const { sendRequest } = useFriendActions();
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, submitForm, isSubmitting, formError } = useServerForm({
     schema: sendFriendRequestCallable.requestSchema,
     defaultValues: { handle: '' },
     sendValues: async ({ handle }): Promise<void> => {
@@ -55,11 +55,11 @@ export const AddFriendForm: React.FC = () => {
           returnKeyType="send"
           value={value}
           onChangeText={onChange}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
           style={!isStacked && styles.field}
         />
         {hasText ? (
-          <Button icon="person-add" label="Add" isBusy={isSubmitting} onPress={submit} />
+          <Button icon="person-add" label="Add" isBusy={isSubmitting} onPress={submitForm} />
         ) : (
           <Button icon="scan" label="Scan" onPress={() => navigation.navigate('FriendScanner')} />
         )}

@@ -95,7 +95,7 @@ export const FeedList: React.FC<FeedListProps> = ({
     if (snaps.length === 0 || !isOnline) return undefined;
     if (feed.status === 'failed') {
       return (
-        <Button variant="text" label="Some snaps didn’t load. Try again" onPress={feed.reload} />
+        <Button variant="text" label="Some snaps didn’t load. Try again" onPress={feed.retryLoad} />
       );
     }
     if (!feed.hasMore) return undefined;
@@ -123,7 +123,7 @@ export const FeedList: React.FC<FeedListProps> = ({
             status={feed.status}
             subject="Friends’ snaps"
             skeletonHeight={width / FILM_ASPECT_RATIO}
-            onRetry={feed.reload}
+            onRetry={feed.retryLoad}
           >
             {emptyView}
           </ListPlaceholder>

@@ -44,7 +44,11 @@ export const FriendCodeCard: React.FC = () => {
         <AppText selectable variant="label" align="center" style={styles.handle}>
           @{profile.handle}
         </AppText>
-        <PressableScale aria-label="Share my ID" onPress={() => share.run()} style={styles.share}>
+        <PressableScale
+          aria-label="Share my ID"
+          onPress={() => share.runAction()}
+          style={styles.share}
+        >
           <Icon name="share-outline" size={18} color="primaryText" />
           <AppText variant="label" color="primaryText" style={styles.shareLabel}>
             Share my ID

@@ -33,7 +33,7 @@ export const FriendLinkSheet: React.FC = () => {
       confirmLabel="Send request"
       isBusy={request.isRunning}
       error={request.errorMessage}
-      onConfirm={() => request.run()}
+      onConfirm={() => request.runAction()}
       onCancel={() => setHandle(null)}
     />
   );

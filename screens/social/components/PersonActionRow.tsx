@@ -38,7 +38,7 @@ export const PersonActionRow: React.FC<PersonActionRowProps> = ({
         label={actionLabel}
         accessibilityLabel={accessibilityLabel}
         isBusy={action.isRunning}
-        onPress={() => action.run()}
+        onPress={() => action.runAction()}
       />
     </View>
   );

@@ -92,7 +92,7 @@ export const PersonMenu: React.FC<PersonMenuProps> = ({
         confirmLabel={texts.verb}
         isBusy={removal.isRunning}
         error={removal.errorMessage}
-        onConfirm={() => removal.run()}
+        onConfirm={() => removal.runAction()}
         onCancel={() => setChoice(null)}
       />
       <ReportSheet

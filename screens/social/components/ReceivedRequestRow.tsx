@@ -42,7 +42,7 @@ export const ReceivedRequestRow: React.FC<ReceivedRequestRowProps> = ({
           label="Decline"
           accessibilityLabel={`Decline ${requester.displayName}`}
           isBusy={response.isRunning && !isAccepting}
-          onPress={() => response.run(false)}
+          onPress={() => response.runAction(false)}
         />
         <Button
           size="small"
@@ -50,7 +50,7 @@ export const ReceivedRequestRow: React.FC<ReceivedRequestRowProps> = ({
           label="Accept"
           accessibilityLabel={`Accept ${requester.displayName}`}
           isBusy={response.isRunning && isAccepting}
-          onPress={() => response.run(true)}
+          onPress={() => response.runAction(true)}
         />
       </View>
     </View>

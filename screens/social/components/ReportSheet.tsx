@@ -56,7 +56,7 @@ export const ReportSheet: React.FC<ReportSheetProps> = ({ person, snapId, isVisi
       isConfirmDisabled={selectedReason === null}
       isBusy={report.isRunning}
       error={report.errorMessage}
-      onConfirm={() => report.run()}
+      onConfirm={() => report.runAction()}
       onCancel={() => {
         report.clearError();
         closeSheet();

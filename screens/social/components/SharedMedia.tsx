@@ -27,7 +27,7 @@ interface SharedMediaProps {
 export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScreen }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { source, hasFailed, markFailed, retry } = useMediaSource(snap.mediaKey);
+  const { source, hasFailed, markFailed, retryLoad } = useMediaSource(snap.mediaKey);
   const [isPhotoLoaded, setIsPhotoLoaded] = useState(false);
   const tileColor = colors[getTileColor(snap.mediaKey)];
   const aspectRatio = Math.min(Math.max(snap.aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
@@ -37,7 +37,7 @@ export const SharedMedia: React.FC<SharedMediaProps> = ({ snap, label, isOnScree
       <View style={[styles.frame, { aspectRatio }]}>
         <Icon name="cloud-offline-outline" size={32} color="textSecondary" />
         <AppText color="textSecondary">This snap didn’t load.</AppText>
-        <Button size="small" variant="text" label="Try again" onPress={retry} />
+        <Button size="small" variant="text" label="Try again" onPress={retryLoad} />
       </View>
     );
   }

@@ -33,11 +33,11 @@ export const SnapSharingPanel: React.FC<SnapSharingPanelProps> = ({ snap, childr
   const handleChange = (visibility: Visibility): void => {
     if (visibility === status.visibility) return;
     if (visibility === 'private' && isShared) setIsConfirming(true);
-    else change.run(visibility);
+    else change.runAction(visibility);
   };
   const handleConfirm = (): void => {
     setIsConfirming(false);
-    change.run('private');
+    change.runAction('private');
   };
   const likesText =
     snap.likeCount > 0 ? `, and its ${formatCount(snap.likeCount, 'like')} will be removed` : '';

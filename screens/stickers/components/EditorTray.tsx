@@ -98,7 +98,7 @@ export const EditorTray: React.FC<EditorTrayProps> = ({ date, state, dispatch })
       {savedState.status === 'failed' && (
         <InlineMessage
           message="We couldn’t open your stickers."
-          action={{ label: 'Try again', onPress: savedState.reload }}
+          action={{ label: 'Try again', onPress: savedState.retryLoad }}
         />
       )}
       <View style={[styles.grid, { height: visibleRowCount * TRAY_ROW_HEIGHT }]}>

@@ -11,9 +11,9 @@ interface ImportStickerSheetProps {
 
 export const ImportStickerSheet: React.FC<ImportStickerSheetProps> = ({ isVisible, onClose }) => {
   const stickerImport = useStickerImport();
-  const importFrom = (location: ImportLocation): void => {
+  const startImport = (location: ImportLocation): void => {
     onClose();
-    stickerImport.run(location);
+    stickerImport.runAction(location);
   };
   return (
     <Sheet isVisible={isVisible} hasTitleBar label="Add a sticker" onClose={onClose}>
@@ -22,13 +22,13 @@ export const ImportStickerSheet: React.FC<ImportStickerSheetProps> = ({ isVisibl
           icon="images-outline"
           title="From Photos"
           subtitle="Saved from a chat or AirDrop"
-          onPress={() => importFrom('gallery')}
+          onPress={() => startImport('gallery')}
         />
         <ListRow
           icon="folder-open-outline"
           title="From Files"
           subtitle="A PNG from Quick Share"
-          onPress={() => importFrom('files')}
+          onPress={() => startImport('files')}
         />
       </ListGroup>
     </Sheet>

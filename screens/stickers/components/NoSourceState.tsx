@@ -20,7 +20,7 @@ export const NoSourceState: React.FC<NoSourceStateProps> = ({ source }) => {
         title={`We couldn’t open your ${SOURCE_NAMES[source.sourceType]}`}
         message="Nothing has been deleted."
       >
-        <Button label="Try again" icon="refresh" variant="secondary" onPress={source.reload} />
+        <Button label="Try again" icon="refresh" variant="secondary" onPress={source.retryLoad} />
       </StateView>
     );
   }

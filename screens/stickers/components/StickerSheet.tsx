@@ -41,7 +41,7 @@ export const StickerSheet: React.FC<StickerSheetProps> = ({ sticker, onClose }) 
           icon="share-outline"
           label="Share"
           isBusy={sharing.isRunning}
-          onPress={() => sharing.run()}
+          onPress={() => sharing.runAction()}
         />
         <Button variant="textDestructive" label="Delete" onPress={() => setIsConfirming(true)} />
       </Sheet>
@@ -54,7 +54,7 @@ export const StickerSheet: React.FC<StickerSheetProps> = ({ sticker, onClose }) 
         cancelLabel="Keep it"
         isBusy={deletion.isRunning}
         error={deletion.errorMessage}
-        onConfirm={() => deletion.run()}
+        onConfirm={() => deletion.runAction()}
         onCancel={() => setIsConfirming(false)}
       >
         {renderPreview(112)}

@@ -15,7 +15,7 @@ import { StickerSheet } from './StickerSheet';
 /** The Closet's Stickers segment. */
 export const StickerTray: React.FC = () => {
   const navigation = useAppNavigation();
-  const { status, records: stickers, unreadableCount, reload } = useStickerList();
+  const { status, records: stickers, unreadableCount, retryLoad } = useStickerList();
   const [openStickerId, setOpenStickerId] = useState<string | null>(null);
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
   const openSticker = stickers.find(({ id }) => id === openStickerId);
@@ -24,7 +24,7 @@ export const StickerTray: React.FC = () => {
   const openImportSheet = (): void => setIsImportSheetOpen(true);
 
   if (status === 'loading') return <StickerGridSkeleton />;
-  if (status === 'failed') return <LoadFailureState subject="your stickers" onRetry={reload} />;
+  if (status === 'failed') return <LoadFailureState subject="your stickers" onRetry={retryLoad} />;
   return (
     <>
       <UnreadableNotice unreadableCount={unreadableCount} recordName="sticker" />

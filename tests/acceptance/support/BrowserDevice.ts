@@ -19,7 +19,7 @@ export class BrowserDevice {
   }
 
   /** Kills the app, whatever it is doing, and launches it again. */
-  restart(): Promise<void> {
+  restartApp(): Promise<void> {
     return this.launchApp();
   }
 

@@ -79,7 +79,11 @@ export const AI_SERVICE_FAILURES: AiServiceFailure[] = [
   }),
   failChat('a lasting 503', 'aiFailed', ...Array(4).fill(createErrorReply(503))),
   failChat('a closed connection', 'aiFailed', 'disconnect'),
-  { name: 'an unreachable host', expectedCode: 'aiFailed', applyTo: (server) => server.close() },
+  {
+    name: 'an unreachable host',
+    expectedCode: 'aiFailed',
+    applyTo: (server) => server.closeServer(),
+  },
   failEdit('a moderation block', 'moderationRefused', () =>
     createErrorReply(400, { code: 'moderation_blocked' }),
   ),

@@ -24,7 +24,7 @@ export interface AiServiceServer {
   enqueueReplies(endpoint: Endpoint, ...replies: AiServiceReply[]): void;
   /** Returns the number of stalled requests that the client has not aborted. */
   countStalledRequests(): number;
-  close(): Promise<void>;
+  closeServer(): Promise<void>;
 }
 
 function createEnvironment(port: number): Record<string, string> {
@@ -81,7 +81,7 @@ export async function startAiServiceServer({ port = 0 } = {}): Promise<AiService
     violations,
     enqueueReplies: (endpoint, ...replies) => replyQueues[endpoint].push(...replies),
     countStalledRequests: () => [...stalledResponses].filter(({ closed }) => !closed).length,
-    close: () =>
+    closeServer: () =>
       new Promise((resolve) => {
         server.close(() => resolve());
         server.closeAllConnections();

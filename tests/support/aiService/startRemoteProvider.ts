@@ -17,7 +17,7 @@ export async function startRemoteProvider() {
   const server = await startAiServiceServer();
   onTestFinished(async () => {
     const violations = [...server.violations];
-    await server.close();
+    await server.closeServer();
     expect(violations).toEqual([]);
   });
   const { environment } = server;

@@ -8,7 +8,7 @@ export async function openEmptyBuilder(...snapshots: AiJobSnapshot[]) {
   const device = await renderApp({
     account: { planTier: 'pro', planRenewsAt: Number.MAX_SAFE_INTEGER },
   });
-  device.services.functions.handle(startAiJobCallable, () => snapshots.shift()!);
+  device.services.functions.setHandler(startAiJobCallable, () => snapshots.shift()!);
   await pressControl('Dress-Up', 'tab');
   await pressControl('Make it you');
   return device;

@@ -43,7 +43,7 @@ export function createFullDevice(options: TestDeviceOptions = {}) {
     trips: [buildTrip()],
     ...options,
   });
-  device.services.functions.handle(exportAccountDataCallable, () => ({
+  device.services.functions.setHandler(exportAccountDataCallable, () => ({
     account: { planTier: 'proPlus', permanentTokens: 5000 },
   }));
   return device;

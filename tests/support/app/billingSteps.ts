@@ -4,8 +4,10 @@ import { createTestDevice } from './createTestDevice';
 import { launchApp, pressControl } from './renderApp';
 
 export async function openPlanScreen(device = createTestDevice()) {
-  device.services.functions.handle(preparePurchaseCallable, () => ({ accountToken: 'uuid' }));
-  device.services.functions.handle(verifyReceiptCallable, () => ({ outcome: 'granted' as const }));
+  device.services.functions.setHandler(preparePurchaseCallable, () => ({ accountToken: 'uuid' }));
+  device.services.functions.setHandler(verifyReceiptCallable, () => ({
+    outcome: 'granted' as const,
+  }));
   await launchApp(device);
   await pressControl(/^Balance/);
   return device.services;

@@ -44,7 +44,7 @@ export interface TestDeviceOptions {
 const openSessions: UserSession[] = [];
 
 afterEach(() => {
-  for (const session of openSessions.splice(0)) session.end();
+  for (const session of openSessions.splice(0)) session.endSession();
 });
 
 /** Fake services with `TEST_USER`'s data. They outlive a session, as a phone outlives a launch. */
@@ -64,8 +64,8 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
     reportError: jest.fn(),
   } satisfies Services;
   services.connectivity.subscribe(services.database.notifyListeners);
-  services.functions.handle(getAiRecipientCallable, () => ({ recipientName: null }));
-  services.functions.handle(confirmAiJobCallable, () => ({}));
+  services.functions.setHandler(getAiRecipientCallable, () => ({ recipientName: null }));
+  services.functions.setHandler(confirmAiJobCallable, () => ({}));
 
   /** Stores `records`, and each of their files with its own path as content. */
   function addRecords<Value extends StoredRecord>(

@@ -44,7 +44,7 @@ export async function launchWithFilmServer(
   options: TestDeviceOptions = {},
 ) {
   const device = await launchSnapCamera({ outfits: [buildOutfit()], ...options });
-  device.services.functions.handle(startAiJobCallable, () =>
+  device.services.functions.setHandler(startAiJobCallable, () =>
     buildResultSnapshot({
       kind: 'film',
       render: encodeBase64('render'),

@@ -10,7 +10,7 @@ export const DRESS_UP_ITEMS = [
 ];
 
 export function stubDressUpResult({ services }: TestDevice, spriteConfig = SPRITE_CONFIG) {
-  services.functions.handle(startAiJobCallable, () =>
+  services.functions.setHandler(startAiJobCallable, () =>
     buildResultSnapshot({ kind: 'dressUp', render: encodeBase64('render'), spriteConfig }),
   );
 }

@@ -54,7 +54,7 @@ export function installCutoutServer({ services: { database, functions } }: TestD
   }
 
   function installHandlers() {
-    functions.handle(startAiJobCallable, ({ jobId, input }) => {
+    functions.setHandler(startAiJobCallable, ({ jobId, input }) => {
       if (snapshotsByJobId.has(jobId)) return snapshotsByJobId.get(jobId)!;
       const content = 'photo' in input ? Buffer.from(input.photo, 'base64').toString() : '';
       const candidates =
@@ -64,18 +64,18 @@ export function installCutoutServer({ services: { database, functions } }: TestD
       snapshotsByJobId.set(jobId, buildResultSnapshot({ kind: 'candidates', candidates }));
       return snapshotsByJobId.get(jobId)!;
     });
-    functions.handle(addCandidateCallable, ({ jobId, box }) => {
+    functions.setHandler(addCandidateCallable, ({ jobId, box }) => {
       const { candidates } = snapshotsByJobId.get(jobId)!.result as { candidates: Candidate[] };
       return buildResultSnapshot({
         kind: 'candidates',
         candidates: [...candidates, { ...SKIRT, box }],
       });
     });
-    functions.handle(
+    functions.setHandler(
       resumeAiJobCallable,
       ({ jobId }) => snapshotsByJobId.get(jobId) ?? buildFailureSnapshot('jobNotReceived'),
     );
-    functions.handle(settleCutoutJobCallable, ({ jobId, selections }) => {
+    functions.setHandler(settleCutoutJobCallable, ({ jobId, selections }) => {
       if (!settledJobIds.has(jobId)) spendTokens(selections.length * 10 - 10);
       settledJobIds.add(jobId);
       const cutouts = selections.map((_, selectionIndex) => ({

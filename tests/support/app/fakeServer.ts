@@ -93,7 +93,7 @@ export function createFakeDatabase(isOnline: () => boolean) {
   return { ...database, documents, setDocument, notifyListeners };
 }
 
-/** Callables that a test scripts with `handle`. Requests and responses pass their real schemas. */
+/** Callables that a test scripts with `setHandler`. Requests and responses pass their real schemas. */
 export function createFakeFunctions(isOnline: () => boolean) {
   const handlers = new Map<string, (request: any) => unknown>();
   const calls: { name: string; request: any }[] = [];
@@ -112,7 +112,7 @@ export function createFakeFunctions(isOnline: () => boolean) {
 
   return {
     ...caller,
-    handle<Request extends z.ZodType, Response extends z.ZodType>(
+    setHandler<Request extends z.ZodType, Response extends z.ZodType>(
       definition: CallableDefinition<Request, Response>,
       handler: (request: z.output<Request>) => z.input<Response> | Promise<z.input<Response>>,
     ) {

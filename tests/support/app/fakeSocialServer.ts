@@ -83,16 +83,16 @@ export function serveVisibility({ services: { database, functions } }: TestDevic
     database.setDocument(getPath(snapId), null);
   }
 
-  functions.handle(getSnapStateCallable, ({ snapId }) => ({
+  functions.setHandler(getSnapStateCallable, ({ snapId }) => ({
     revision: revisions.get(snapId) ?? 0,
     sharedSnap: findSnap(snapId),
   }));
-  functions.handle(editSharedSnapCallable, ({ snapId, description }) => {
+  functions.setHandler(editSharedSnapCallable, ({ snapId, description }) => {
     if (findSnap(snapId))
       database.setDocument(getPath(snapId), { caption: undefined, ...description });
     return { sharedSnap: findSnap(snapId) };
   });
-  functions.handle(setVisibilityCallable, (request) => {
+  functions.setHandler(setVisibilityCallable, (request) => {
     const { snapId } = request;
     if (request.visibility === 'private') {
       withdrawSnap(snapId);

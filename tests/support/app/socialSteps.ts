@@ -6,7 +6,7 @@ export const ZURI_LINK = 'pixdrobe://add-friend/zuri';
 
 export function createRequestingDevice() {
   const device = createTestDevice();
-  device.services.functions.handle(sendFriendRequestCallable, () => ({
+  device.services.functions.setHandler(sendFriendRequestCallable, () => ({
     status: 'pending' as const,
   }));
   return device;

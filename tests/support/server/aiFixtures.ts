@@ -56,14 +56,14 @@ export async function createGarment({
 }
 
 /** Creates a provider that awaits `beforeResult`, then finds three garments or renders "render". */
-export function createStubProvider(beforeResult: () => unknown = () => undefined): AiProvider {
+export function createStubProvider(onBeforeResult: () => unknown = () => undefined): AiProvider {
   async function generateRender() {
-    await beforeResult();
+    await onBeforeResult();
     return { render: Buffer.from('render'), spriteConfig: { ...FIGURE, garments: [] } };
   }
   return {
     async cutout(_photo, _signal, markedBox) {
-      await beforeResult();
+      await onBeforeResult();
       if (markedBox) return [await createGarment({ color: 'yellow', box: markedBox })];
       return Promise.all(['red', 'green', 'blue'].map((color) => createGarment({ color })));
     },

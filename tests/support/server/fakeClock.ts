@@ -4,7 +4,7 @@ const START_TIME_MS = Date.UTC(2030, 0, 1);
 
 export interface FakeClock extends Clock {
   /** Moves the time forward and aborts the timeout signals that become due. */
-  advance(durationMs: number): void;
+  advanceTime(durationMs: number): void;
 }
 
 export function createFakeClock(): FakeClock {
@@ -17,7 +17,7 @@ export function createFakeClock(): FakeClock {
       timeouts.push({ abortAt: nowMs + timeoutMs, controller });
       return controller.signal;
     },
-    advance(durationMs) {
+    advanceTime(durationMs) {
       nowMs += durationMs;
       for (const { abortAt, controller } of timeouts) {
         if (abortAt <= nowMs) controller.abort();

@@ -12,7 +12,7 @@ const DATA_DESCRIPTOR_FLAG = 0b100;
 interface ZipWriter {
   /** `writeContent` passes the entry's bytes to its argument, in order. */
   addEntry(name: string, writeContent: (writeChunk: WriteChunk) => Promise<void>): Promise<void>;
-  finish(): Promise<void>;
+  finishArchive(): Promise<void>;
 }
 
 /** Streams a ZIP to `writeOutput`. Photos and videos do not compress, so entries are stored. */
@@ -49,7 +49,7 @@ export function createZipWriter(writeOutput: WriteChunk): ZipWriter {
       entry.ondata?.(null, new Uint8Array(0), true);
       await flushOutputs();
     },
-    finish() {
+    finishArchive() {
       zip.end();
       return flushOutputs();
     },

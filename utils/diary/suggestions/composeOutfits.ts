@@ -10,7 +10,7 @@ import { isUnseasonalHat, scoreSeasonFit } from './scoreSeasonFit';
 /** Only this many items of a category are combined, so the time grows linearly with the closet. */
 const SHORTLIST_LENGTH = 20;
 /** The best bases that are completed with shoes and layers before one is chosen. */
-const FINALIST_COUNT = 12;
+const TOP_BASE_COUNT = 12;
 const REUSE_PENALTIES: Record<Category, number> = {
   top: 5,
   dress: 5,
@@ -178,12 +178,12 @@ export function composeOutfits(
         base.score,
       ),
     }));
-    const drafts = findBest(rescoredBases, FINALIST_COUNT).map((base) =>
+    const drafts = findBest(rescoredBases, TOP_BASE_COUNT).map((base) =>
       completeDraft(base, shortlists, usedItems, input),
     );
     const wearableDrafts = drafts.filter(({ maxClash }) => maxClash < SEVERE_CLASH);
-    const isLastResort = wearableDrafts.length === 0 && usedItems.length === 0;
-    const best = findBest(isLastResort ? drafts : wearableDrafts, 1).at(0);
+    const isFallback = wearableDrafts.length === 0 && usedItems.length === 0;
+    const best = findBest(isFallback ? drafts : wearableDrafts, 1).at(0);
     if (!best) break;
     outfits.push(best.garments);
     usedItems.push(...best.garments.map(({ item }) => item));

@@ -17,7 +17,10 @@ const MIN_MONTH_DAY_COUNT = 45;
 const MIN_YEAR_DAY_COUNT = 330;
 
 /** Null for a wear within the last week. */
-export function describeNeglect(lastWornDate: string | undefined, date: string): string | null {
+export function describeUnwornPeriod(
+  lastWornDate: string | undefined,
+  date: string,
+): string | null {
   if (!lastWornDate) return 'Not worn yet';
   const dayCount = countUnwornDays(lastWornDate, date);
   if (dayCount < DAYS_PER_WEEK) return null;
@@ -50,7 +53,7 @@ export function listReasons(garments: GarmentProfile[], input: SuggestionInput):
     .sort((first, second) =>
       (getLastWornDate(first) ?? '').localeCompare(getLastWornDate(second) ?? ''),
     );
-  const neglect = describeNeglect(getLastWornDate(neglectedGarment), date);
+  const neglect = describeUnwornPeriod(getLastWornDate(neglectedGarment), date);
   const accents = garments.filter(({ accentColors }) => accentColors.length > 0);
   const patterns = garments.filter(({ pattern }) => pattern !== 'none');
   const [accent] = accents;

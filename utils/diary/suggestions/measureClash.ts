@@ -43,13 +43,13 @@ const measureAccentClash: ClashRule = (first, second) => {
   return Math.min(...hueDistances) > MAX_TONAL_HUE_DISTANCE ? SEVERE_CLASH : 0;
 };
 
-const isLoud = ({ isColorful, pattern }: GarmentProfile): boolean =>
+const isColorfulOrPatterned = ({ isColorful, pattern }: GarmentProfile): boolean =>
   isColorful || pattern === 'bold';
 
-/** One loud piece among quiet ones stays wearable even if its colors were measured wrongly. */
-const measureLoudness: ClashRule = (first, second) => {
-  if (!isLoud(first)) return 0;
-  if (isLoud(second)) return MODERATE_CLASH;
+/** One colorful or patterned item among plain ones stays wearable even if its colors were measured wrongly. */
+const measureSalienceClash: ClashRule = (first, second) => {
+  if (!isColorfulOrPatterned(first)) return 0;
+  if (isColorfulOrPatterned(second)) return MODERATE_CLASH;
   // A graphic's colors are not among the accents, and may be any.
   return second.pattern === 'subtle' ? SLIGHT_CLASH : 0;
 };
@@ -116,7 +116,7 @@ const measureCollarClash: ClashRule = (first, second) =>
 const CLASH_RULES = [
   measurePatternClash,
   measureAccentClash,
-  measureLoudness,
+  measureSalienceClash,
   measureFlatness,
   measureStyleClash,
   measureSportswearClash,

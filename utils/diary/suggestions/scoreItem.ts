@@ -17,7 +17,7 @@ export interface SuggestionInput {
 
 /** An item's neglect stops growing after this many days. */
 const MAX_UNWORN_DAY_COUNT = 60;
-const MAX_NEGLECT_SCORE = 2;
+const MAX_UNWORN_SCORE = 2;
 /** Lets an ignored suggestion give way to another on the next day. */
 const MAX_DAILY_SCORE = 1.5;
 /** Nobody notices the same shoes or coat twice in a week. */
@@ -56,7 +56,7 @@ export function scoreItem(item: Item, input: SuggestionInput): number {
   const { wearIndex, date } = input;
   const unwornDayCount = countUnwornDays(wearIndex.byItemId.get(item.id)?.lastWornDate, date);
   return (
-    MAX_NEGLECT_SCORE * Math.min(1, unwornDayCount / MAX_UNWORN_DAY_COUNT) +
+    MAX_UNWORN_SCORE * Math.min(1, unwornDayCount / MAX_UNWORN_DAY_COUNT) +
     MAX_DAILY_SCORE * getDailyFraction(item.id, date) -
     (isRepeat(item, input) ? REPEAT_PENALTIES[item.category] : 0)
   );

@@ -5,7 +5,7 @@ import { buildItem, buildOutfit } from '../../../tests/support/app/builders';
 import type { Item, Season } from '../../../types/records';
 import { listDates } from '../../calendarDates';
 import { countWears } from '../../closet/wearStatistics';
-import { describeNeglect } from './describeSuggestion';
+import { describeUnwornPeriod } from './describeSuggestion';
 import { createGarmentProfile } from './garmentProfile';
 import { measureMisreadingRisk } from './measureClash';
 import type { SuggestionInput } from './scoreItem';
@@ -142,12 +142,12 @@ it('keeps a sports jacket off a skirt', () => {
 
 it('keeps smart pieces off trousers in a vivid color', () => {
   const trousers = buildGarment('bottom', 'Green', 'wideTrousers');
-  const smartPieces = [
+  const formalItems = [
     buildGarment('shoes', 'Black', 'loafer'),
     buildGarment('outer', 'Black', 'blazer'),
   ];
 
-  expect(listNames([whiteTee, trousers, trainers, ...smartPieces], { season: 'spring' })).toEqual([
+  expect(listNames([whiteTee, trousers, trainers, ...formalItems], { season: 'spring' })).toEqual([
     ['White tee', 'Green wideTrousers', 'White sneaker'],
   ]);
 });
@@ -285,5 +285,5 @@ it.each([
   ['2026-12-20', 'Not worn for 3 weeks'],
   ['2026-01-20', 'Not worn since January 2026'],
 ])('describes a last wear on %s as %s', (lastWornDate, title) => {
-  expect(describeNeglect(lastWornDate, '2027-01-14')).toBe(title);
+  expect(describeUnwornPeriod(lastWornDate, '2027-01-14')).toBe(title);
 });

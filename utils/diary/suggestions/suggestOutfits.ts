@@ -4,7 +4,7 @@ import { suitsSeason } from '../../seasons';
 import type { Look } from '../dayLooks';
 import { createWornOutfit, NO_WORN_OUTFIT } from '../wornOutfits';
 import { composeOutfits } from './composeOutfits';
-import { describeNeglect, listReasons, type Reason } from './describeSuggestion';
+import { describeUnwornPeriod, listReasons, type Reason } from './describeSuggestion';
 import { getDailyFraction, isRepeat, type SuggestionInput } from './scoreItem';
 
 export const SUGGESTION_COUNT = 3;
@@ -38,7 +38,7 @@ function suggestSavedOutfit(input: SuggestionInput): Suggestion | undefined {
   return input.outfits
     .flatMap((outfit) => {
       const items = outfit.itemIds.flatMap((id) => itemsById.get(id) ?? []);
-      const title = describeNeglect(wearIndex.byOutfitId.get(outfit.id)?.lastWornDate, date);
+      const title = describeUnwornPeriod(wearIndex.byOutfitId.get(outfit.id)?.lastWornDate, date);
       if (!title || !isComplete(items) || !items.every(isAvailable)) return [];
       const reason = { title, detail: `Your outfit ${outfit.name}` };
       return { suggestion: { items, outfit, reason }, order: getDailyFraction(outfit.id, date) };

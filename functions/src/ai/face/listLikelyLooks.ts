@@ -16,7 +16,11 @@ import { measureHeadColor, measureSkinColor } from './headColors';
 import { OFFERED_EYE_SHAPES } from './lookVariations';
 import { rankHairStyles } from './rankHairStyles';
 import type { FaceReading } from './readFace';
-import { getLikeliestClass, type TraitClass, type TraitProbabilities } from './traitProbabilities';
+import {
+  getMostProbableClass,
+  type TraitClass,
+  type TraitProbabilities,
+} from './traitProbabilities';
 
 /** Enough for a result and four retries. */
 const HAIR_STYLE_COUNT = 15;
@@ -33,7 +37,7 @@ const BEARDS: Record<TraitClass<'beard'>, AvatarTraits['facialHair']> = {
 const COVERINGS = { draped: 'headscarf', wrap: 'turban' } as const;
 
 function listPlausibleClasses<Class extends string>(probabilities: Record<Class, number>): Class[] {
-  const likeliest = getLikeliestClass(probabilities);
+  const likeliest = getMostProbableClass(probabilities);
   const alternatives = (Object.keys(probabilities) as Class[]).filter(
     (name) => name !== likeliest && probabilities[name] >= MIN_ALTERNATIVE_PROBABILITY,
   );
@@ -43,20 +47,20 @@ function listPlausibleClasses<Class extends string>(probabilities: Record<Class,
 function selectFacialHair({ facialHair, beard }: TraitProbabilities): AvatarTraits['facialHair'] {
   const { none, ...kinds } = facialHair;
   if (none >= 0.5) return 'none';
-  const kind = getLikeliestClass(kinds);
-  if (kind === 'beard') return BEARDS[getLikeliestClass(beard)];
+  const kind = getMostProbableClass(kinds);
+  if (kind === 'beard') return BEARDS[getMostProbableClass(beard)];
   return kind === 'moustache' ? 'fullMoustache' : kind;
 }
 
 function selectGlasses({ glasses, frame }: TraitProbabilities): AvatarTraits['glasses'] {
-  const kind = getLikeliestClass(glasses);
-  return kind === 'clear' ? getLikeliestClass(frame) : kind;
+  const kind = getMostProbableClass(glasses);
+  return kind === 'clear' ? getMostProbableClass(frame) : kind;
 }
 
 /** Returns the traits that every look shares. */
 function selectFaceTraits({ probabilities, canvas }: FaceReading): AvatarTraits {
   const hasTrait = (name: 'grin' | 'lipstick' | 'wrinkles' | 'earrings'): boolean =>
-    getLikeliestClass(probabilities[name]) === 'yes';
+    getMostProbableClass(probabilities[name]) === 'yes';
   const glasses = selectGlasses(probabilities);
   return {
     ...DEFAULT_AVATAR_TRAITS,
@@ -98,7 +102,7 @@ function listCoveredLooks({ probabilities, canvas }: FaceReading): AvatarTraits[
   const kinds = listPlausibleClasses(probabilities.scarf);
   const fabricColor = measureHeadColor(canvas, kinds[0]);
   // The hair is hidden, but its colour is that of the brows and a beard.
-  const isGrey = getLikeliestClass(probabilities.hairColor) === 'grey';
+  const isGrey = getMostProbableClass(probabilities.hairColor) === 'grey';
   return kinds.map((kind) => ({
     ...faceTraits,
     hairStyle: COVERINGS[kind],

@@ -74,7 +74,7 @@ function discountCandidate(candidate: Candidate, chosen: Candidate): Candidate {
   return { ...candidate, score: candidate.score * lengthFactor * textureFactor };
 }
 
-function listLikeliestStyles(
+function listMostProbableStyles(
   probabilities: TraitProbabilities,
   count: number,
 ): UncoveredHairStyle[] {
@@ -106,7 +106,7 @@ export function rankHairStyles(
   count: number,
 ): UncoveredHairStyle[] {
   const { hairLength, hairTexture } = probabilities;
-  let styles = listLikeliestStyles(probabilities, count);
+  let styles = listMostProbableStyles(probabilities, count);
   const isTied = HAIR_STYLE_PROFILES[styles[0]].lengths[0] === 'tied';
   if (isTied && hairLength.short >= MIN_SHORT_PROBABILITY) {
     const shortStyle = styles.find((style) => HAIR_STYLE_PROFILES[style].lengths[0] === 'short');
@@ -114,7 +114,7 @@ export function rankHairStyles(
   }
   if (hairTexture.braids >= MIN_BRAIDS_PROBABILITY) {
     const onlyBraids = { straight: 0, wavy: 0, curly: 0, coily: 0, braids: 1 };
-    const braidedStyle = listLikeliestStyles(
+    const braidedStyle = listMostProbableStyles(
       { ...probabilities, hairTexture: onlyBraids },
       count,
     ).find(isBraided);

@@ -10,7 +10,7 @@ import { iterateVariations, varyEyes } from './lookVariations';
 const MIN_CHANNEL_DIFFERENCE = 32;
 /** Differing pixels between two sprites: enough to notice, and enough to notice at a glance. */
 const NOTICEABLE_PIXEL_COUNT = 24;
-const OBVIOUS_PIXEL_COUNT = 190;
+const DISTINCT_PIXEL_COUNT = 190;
 /** Bounds the time for a request that has rejected nearly everything. */
 const MAX_CANDIDATE_COUNT = 600;
 
@@ -58,7 +58,7 @@ export function selectLooks(
 
   // A new photo's likeliest look may differ from an earlier result by as little as its glasses.
   if (!corrections) addDistinctLooks(candidates.slice(0, 1), NOTICEABLE_PIXEL_COUNT);
-  for (const minPixelCount of [OBVIOUS_PIXEL_COUNT, NOTICEABLE_PIXEL_COUNT]) {
+  for (const minPixelCount of [DISTINCT_PIXEL_COUNT, NOTICEABLE_PIXEL_COUNT]) {
     addDistinctLooks(candidates, minPixelCount);
     if (looks.length < LOOK_COUNT) {
       addDistinctLooks(iterateVariations(candidates[0], fixedNames), minPixelCount);

@@ -36,7 +36,7 @@ export function parseTraitOutput(output: Float32Array): TraitProbabilities {
   return Object.fromEntries(entries) as TraitProbabilities;
 }
 
-export function getLikeliestClass<Class extends string>(
+export function getMostProbableClass<Class extends string>(
   probabilities: Record<Class, number>,
 ): Class {
   const classes = Object.keys(probabilities) as Class[];

@@ -4,7 +4,7 @@ import type { Rectangle, Size } from '../image/geometry';
 import { cropBackground } from './cropBackground';
 import { fillBackground } from './filter/fillBackground';
 import { filterBackground } from './filter/filterBackground';
-import { isLively } from './isLively';
+import { isDetailedAndColorful } from './isDetailedAndColorful';
 import { convertToRgbaImage, type LabImage } from './labImage';
 import { maskPeople } from './maskPeople';
 import { measureSceneColors } from './measureSceneColors';
@@ -28,7 +28,7 @@ function paintOver(area: Rectangle, color: number[]): Painter {
 }
 
 function createMaskedPhoto(
-  paint: Painter,
+  getPixelColor: Painter,
   people = [PERSON],
   faces: Rectangle[] = [],
   size: Size = PORTRAIT,
@@ -42,7 +42,7 @@ function createMaskedPhoto(
       areas.some((area) => containsPixel(area, x, y)) ? 255 : 0,
     );
   return maskPeople({
-    image: { ...size, data: Uint8Array.from(points.flatMap(([x, y]) => paint(x, y))) },
+    image: { ...size, data: Uint8Array.from(points.flatMap(([x, y]) => getPixelColor(x, y))) },
     personMask: createMask([...people, ...faces]),
     faceMask: createMask(faces),
   });
@@ -125,6 +125,8 @@ it.each<[string, Painter, boolean]>([
       ][((x >> 4) + (y >> 4)) % 3],
     true,
   ],
-])('isLively judges %s', async (_name, paint, expectedResult) => {
-  expect(isLively(await cropBackground(createMaskedPhoto(paint)))).toBe(expectedResult);
+])('isDetailedAndColorful judges %s', async (_name, paint, expectedResult) => {
+  expect(isDetailedAndColorful(await cropBackground(createMaskedPhoto(paint)))).toBe(
+    expectedResult,
+  );
 });

@@ -45,7 +45,7 @@ function findSurfaceColor(colors: Oklab[]): Oklab | undefined {
 }
 
 /** Weak oranges are wood, stone or lamp light, which make a muddy accent. */
-function isMuddy(color: Oklab): boolean {
+function isLowChromaOrange(color: Oklab): boolean {
   const { c, h } = convertToOklch(color);
   return h >= 40 && h <= 112 && c <= 0.11;
 }
@@ -62,7 +62,8 @@ function findAccentColors(colors: Oklab[], surfaces: Oklab[]): Oklab[] {
   );
   const clusters = findClusters(vividColors, ACCENT_CLUSTER_COUNT).filter(
     ({ center, fraction }) =>
-      fraction * vividColors.length > MIN_ACCENT_FRACTION * colors.length && !isMuddy(center),
+      fraction * vividColors.length > MIN_ACCENT_FRACTION * colors.length &&
+      !isLowChromaOrange(center),
   );
   return sort(
     clusters,

@@ -3,7 +3,7 @@ import { isIndoorScene } from '../../../../common/scenes/sceneConfig';
 import { clampValue } from '../../../../common/sprite/interpolation';
 import type { VisionModels } from '../models/visionModels';
 import type { Background } from './cropBackground';
-import { isLively } from './isLively';
+import { isDetailedAndColorful } from './isDetailedAndColorful';
 import { convertToRgbaImage, type LabImage } from './labImage';
 import { measureSceneColors } from './measureSceneColors';
 import type { PlaceReading } from './PlaceReading';
@@ -33,7 +33,7 @@ export async function readPlace(
   const ownScene = {
     image: convertToRgbaImage(image),
     standingX: clampValue(feetColumn, ...STANDING_X_RANGE),
-    isPreferred: !isIndoorScene(sceneNames[0]) && isLively(result),
+    isPreferred: !isIndoorScene(sceneNames[0]) && isDetailedAndColorful(result),
   };
   return { ...drawnScenes, ownScene };
 }

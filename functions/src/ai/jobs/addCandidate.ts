@@ -65,7 +65,7 @@ export async function addCandidate(
   const outcome = await runJobTask(context, loadAiProvider, id, openedJob, task, attemptIndex);
   if (!outcome.output) throw new AppError(outcome.errorCode, `attemptIndex ${attemptIndex} failed`);
 
-  const deleteOutput = (): Promise<void> => blobStore.delete(getResultKey(id, attemptIndex));
+  const deleteOutput = (): Promise<void> => blobStore.deleteBlob(getResultKey(id, attemptIndex));
   const job = await recordAddition(context, id, { attemptIndex, box }).catch(
     async (error: unknown) => {
       if (getErrorCode(error) === 'accountNotFound') await deleteOutput();

@@ -39,7 +39,7 @@ export async function writeJobOutput(
   const storedOutput = jobOutputSchema.parse(output);
   const bytes = Buffer.from(JSON.stringify(storedOutput));
   const attributes = { ownerId: id.uid, contentType: 'application/json' };
-  await blobStore.put(getResultKey(id, attemptIndex), bytes, attributes);
+  await blobStore.putBlob(getResultKey(id, attemptIndex), bytes, attributes);
   return storedOutput;
 }
 
@@ -51,7 +51,7 @@ export async function readJobOutput(
 ): Promise<JobOutput | null> {
   const attemptIndexes = [undefined, ...additions.map(({ attemptIndex }) => attemptIndex)];
   const blobs = await Promise.all(
-    attemptIndexes.map((index) => blobStore.read(getResultKey(id, index))),
+    attemptIndexes.map((index) => blobStore.readBlob(getResultKey(id, index))),
   );
   if (!blobs.every((bytes) => bytes !== null)) return null;
   const outputs = blobs.map((bytes) => jobOutputSchema.parse(JSON.parse(bytes.toString())));
@@ -65,5 +65,5 @@ export async function deleteJobOutput(
   { additionAttemptCount = 0 }: JobRecord,
 ): Promise<void> {
   const attemptIndexes = [undefined, ...Array(additionAttemptCount).keys()];
-  await Promise.all(attemptIndexes.map((index) => blobStore.delete(getResultKey(id, index))));
+  await Promise.all(attemptIndexes.map((index) => blobStore.deleteBlob(getResultKey(id, index))));
 }

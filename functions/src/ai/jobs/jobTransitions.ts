@@ -60,7 +60,7 @@ export async function transitionJob(
     return job;
   } catch (error) {
     if (getErrorCode(error) === 'accountNotFound') {
-      await Promise.all([blobStore.delete(getResultKey(id)), jobReference.delete()]);
+      await Promise.all([blobStore.deleteBlob(getResultKey(id)), jobReference.delete()]);
     }
     throw error;
   }

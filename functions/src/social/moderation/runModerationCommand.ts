@@ -10,7 +10,7 @@ import { setSuspended } from './suspension';
 interface Command {
   parameterNames: string[];
   /** Resolves to the lines to print, if any. */
-  run: (context: ServerContext, ...parameters: string[]) => Promise<string[] | void>;
+  runCommand: (context: ServerContext, ...parameters: string[]) => Promise<string[] | void>;
 }
 
 async function findSnap(
@@ -61,28 +61,34 @@ async function listOpenReports(context: ServerContext): Promise<string[]> {
 }
 
 const COMMANDS: Record<string, Command> = {
-  list: { parameterNames: [], run: listOpenReports },
+  list: { parameterNames: [], runCommand: listOpenReports },
   download: {
     parameterNames: ['uid', 'snapId', 'outputPath'],
-    async run(context, uid, snapId, outputPath) {
+    async runCommand(context, uid, snapId, outputPath) {
       const { mediaKey } = await requireSnap(context, uid, snapId);
-      const bytes = await context.blobStore.read(mediaKey);
+      const bytes = await context.blobStore.readBlob(mediaKey);
       if (!bytes) throw new Error(`mediaKey ${mediaKey} has no blob`);
       await writeFile(outputPath, bytes, { flag: 'wx' });
     },
   },
   remove: {
     parameterNames: ['uid', 'snapId'],
-    async run(context, uid, snapId) {
+    async runCommand(context, uid, snapId) {
       await requireSnap(context, uid, snapId);
       await withdrawSnap(context, uid, snapId);
     },
   },
-  suspend: { parameterNames: ['uid'], run: (context, uid) => setSuspended(context, uid, true) },
-  reinstate: { parameterNames: ['uid'], run: (context, uid) => setSuspended(context, uid, false) },
+  suspend: {
+    parameterNames: ['uid'],
+    runCommand: (context, uid) => setSuspended(context, uid, true),
+  },
+  reinstate: {
+    parameterNames: ['uid'],
+    runCommand: (context, uid) => setSuspended(context, uid, false),
+  },
   close: {
     parameterNames: ['reportId'],
-    async run({ firestore }, reportId) {
+    async runCommand({ firestore }, reportId) {
       await getReportCollection(firestore).doc(reportId).update({ isClosed: true });
     },
   },
@@ -101,5 +107,5 @@ export async function runModerationCommand(
     );
     throw new Error(`Expected one of: ${usages.join(', ')}`);
   }
-  return (await command.run(context, ...parameters)) ?? [];
+  return (await command.runCommand(context, ...parameters)) ?? [];
 }

@@ -11,11 +11,11 @@ import { updateRecentSnapTimes } from '../snaps/recentSnapTimes';
 export function runUnlessSuspended<Result>(
   context: ServerContext,
   uid: string,
-  update: (account: LockedAccount) => Promise<Result>,
+  updateAccount: (account: LockedAccount) => Promise<Result>,
 ): Promise<Result> {
   return runAccountTransaction(context, uid, (account) => {
     assertNotSuspended(account);
-    return update(account);
+    return updateAccount(account);
   });
 }
 

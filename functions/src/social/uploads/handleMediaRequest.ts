@@ -44,7 +44,7 @@ async function sendMedia(
   }
   // A malformed Range header, or one with several ranges, gets the whole file.
   const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
-  const bytes = await context.blobStore.read(mediaKey, range);
+  const bytes = await context.blobStore.readBlob(mediaKey, range);
   if (!bytes) throw new AppError('notFound', `mediaKey ${mediaKey} was deleted during the read`);
   if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);
   response.set({ 'Content-Type': contentType, 'Accept-Ranges': 'bytes' }).send(bytes);

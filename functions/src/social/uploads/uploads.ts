@@ -30,12 +30,12 @@ export async function storeUpload(
     const upload = { ownerId: uid, mediaType, expiresAt: nowMs + UPLOAD_LIFETIME_MS };
     transaction.set(getUserCollection(firestore, uid, 'uploads').doc(mediaKey), upload);
   });
-  await blobStore.put(mediaKey, sanitizedBytes, { ownerId: uid, contentType });
+  await blobStore.putBlob(mediaKey, sanitizedBytes, { ownerId: uid, contentType });
   try {
     await readAccount(context, uid);
   } catch (error) {
     // An account that was deleted during the write may have lost the record.
-    await blobStore.delete(mediaKey);
+    await blobStore.deleteBlob(mediaKey);
     throw error;
   }
   return mediaKey;
@@ -55,7 +55,7 @@ export async function discardUpload(
     return true;
   });
   if (!isUnused) return;
-  await blobStore.delete(mediaKey);
+  await blobStore.deleteBlob(mediaKey);
   await reference.delete();
 }
 

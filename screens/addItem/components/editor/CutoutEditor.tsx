@@ -80,7 +80,9 @@ export const CutoutEditor: React.FC<CutoutEditorProps> = ({ initialItem }) => {
           label="Done"
           isBusy={save.isRunning}
           isDisabled={!scene}
-          onPress={() => (scene && hasChanges(edit) ? save.run(scene.area, edit) : closeEditor())}
+          onPress={() =>
+            scene && hasChanges(edit) ? save.runAction(scene.area, edit) : closeEditor()
+          }
         />
       }
     >

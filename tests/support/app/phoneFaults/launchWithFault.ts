@@ -30,14 +30,14 @@ export function launchWithFault(device: TestDevice) {
   let stepCount = 0;
   let isKilled = false;
 
-  function kill() {
+  function killApp() {
     isKilled = true;
-    session.end();
+    session.endSession();
   }
 
   async function countStep() {
     if (fault?.stepCount === stepCount++) {
-      if (fault.kind === 'kill') kill();
+      if (fault.kind === 'kill') killApp();
       else device.disk.isFull = true;
     }
     if (isKilled) await new Promise(() => undefined);
@@ -61,7 +61,7 @@ export function launchWithFault(device: TestDevice) {
 
   return {
     session,
-    kill,
+    killApp,
     getStepCount: () => stepCount,
     /** Counts steps from now on, up to `newFault` if there is one. */
     armFault(newFault: Fault | null) {

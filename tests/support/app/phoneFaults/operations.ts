@@ -58,8 +58,8 @@ export interface OperationContext {
 export interface Operation {
   name: string;
   /** Runs before the fault is armed. */
-  prepare?: (context: OperationContext) => Promise<unknown>;
-  run: (context: OperationContext) => Promise<unknown>;
+  prepareState?: (context: OperationContext) => Promise<unknown>;
+  runOperation: (context: OperationContext) => Promise<unknown>;
   /** The operation must succeed on a full disk. */
   needsNoSpace?: boolean;
   /** On a full disk other records keep the deleted ID, which their readers skip. */
@@ -107,7 +107,7 @@ async function keepBatch({ session }: OperationContext) {
 
 /** Starts the job `JOB_ID`, which the server answers with a picture. */
 function startPictureJob({ device, session }: OperationContext, kind: 'avatar' | 'dressUp') {
-  device.services.functions.handle(startAiJobCallable, () =>
+  device.services.functions.setHandler(startAiJobCallable, () =>
     buildResultSnapshot({ ...DRESS_UP_RESULT, kind }),
   );
   const context =
@@ -138,7 +138,7 @@ const COLLECTION_OPERATIONS = BACKUP_COLLECTIONS.filter(
 ).map(({ name, createStore }): Operation => ({
   name: `delete the ${name}`,
   needsNoSpace: true,
-  async run({ session }) {
+  async runOperation({ session }) {
     const store = session.getStore(createStore);
     await store.deleteRecords((await store.readVersions()).map(({ record }) => record.id));
   },
@@ -146,34 +146,43 @@ const COLLECTION_OPERATIONS = BACKUP_COLLECTIONS.filter(
 
 export const OPERATIONS: Operation[] = [
   ...COLLECTION_OPERATIONS,
-  { name: 'choose photos', run: storePhotos },
+  { name: 'choose photos', runOperation: storePhotos },
   {
     name: 'discard unsent photos',
     needsNoSpace: true,
-    prepare: storePhotos,
-    run: ({ session }) => discardUnsentPhotos(session),
+    prepareState: storePhotos,
+    runOperation: ({ session }) => discardUnsentPhotos(session),
   },
   {
     name: 'send one photo',
-    prepare: storePhotos,
-    run: async ({ session }) => sendUnsentPhoto(session, (await readUnsentPhotos(session))[0]),
+    prepareState: storePhotos,
+    runOperation: async ({ session }) =>
+      sendUnsentPhoto(session, (await readUnsentPhotos(session))[0]),
   },
   {
     name: 'add without AI',
-    prepare: storePhotos,
-    async run({ session }) {
+    prepareState: storePhotos,
+    async runOperation({ session }) {
       const [{ id, photoPath }] = await readUnsentPhotos(session);
       const details = { name: 'Plain', category: 'top', colour: null } as const;
       await addPhotoItem(session, { id, uri: session.files.getUri(photoPath!) }, details);
     },
   },
-  { name: 'send a batch', prepare: storePhotos, run: ({ session }) => queueUnsentPhotos(session) },
-  { name: 'keep a batch', prepare: sendBatch, run: keepBatch, commitStepCount: 1 },
-  { name: 'discard a batch', prepare: sendBatch, run: ({ session }) => discardBatch(session) },
+  {
+    name: 'send a batch',
+    prepareState: storePhotos,
+    runOperation: ({ session }) => queueUnsentPhotos(session),
+  },
+  { name: 'keep a batch', prepareState: sendBatch, runOperation: keepBatch, commitStepCount: 1 },
+  {
+    name: 'discard a batch',
+    prepareState: sendBatch,
+    runOperation: ({ session }) => discardBatch(session),
+  },
   {
     name: 'retry failed photos',
-    prepare: sendBatch,
-    run: async ({ session }) =>
+    prepareState: sendBatch,
+    runOperation: async ({ session }) =>
       retryFailedEntries(
         session,
         (await readBatchJobs(session)).map(({ id }) => id),
@@ -181,47 +190,53 @@ export const OPERATIONS: Operation[] = [
   },
   {
     name: 'edit an item',
-    run: ({ session }) => updateItems(session, ['tee'], { notes: 'Cold wash' }),
+    runOperation: ({ session }) => updateItems(session, ['tee'], { notes: 'Cold wash' }),
   },
   {
     name: 'archive items',
-    run: ({ session }) => setItemsArchived(session, ['tee', 'jeans'], true),
+    runOperation: ({ session }) => setItemsArchived(session, ['tee', 'jeans'], true),
   },
   {
     name: 'replace an item’s photo',
-    run: ({ device, session }) => replaceItemPhoto(session, 'tee', addFakePhoto(device.disk).uri),
+    runOperation: ({ device, session }) =>
+      replaceItemPhoto(session, 'tee', addFakePhoto(device.disk).uri),
   },
   {
     name: 'save an edited cut-out',
-    run: ({ device, session }) =>
+    runOperation: ({ device, session }) =>
       saveCutoutEdit(session, buildEditedCutout(device, buildItem({ id: 'tee' }))),
   },
   {
     name: 'delete an item of an outfit',
     leavesReferences: true,
     needsNoSpace: true,
-    run: ({ session }) => deleteItems(session, ['tee']),
+    runOperation: ({ session }) => deleteItems(session, ['tee']),
   },
-  { name: 'generate an outfit', run: (context) => startPictureJob(context, 'dressUp') },
+  { name: 'generate an outfit', runOperation: (context) => startPictureJob(context, 'dressUp') },
   {
     name: 'save a generated outfit',
-    prepare: (context) => startPictureJob(context, 'dressUp'),
-    run: ({ session }) =>
+    prepareState: (context) => startPictureJob(context, 'dressUp'),
+    runOperation: ({ session }) =>
       saveOutfit(session, findJob(session), DRESS_UP_RESULT, { name: 'Sunday', itemIds: [] }),
   },
-  { name: 'save a combination', run: ({ session }) => saveCombination(session, ['jeans']) },
+  {
+    name: 'save a combination',
+    runOperation: ({ session }) => saveCombination(session, ['jeans']),
+  },
   {
     name: 'replace an outfit with a combination',
-    run: ({ session }) => replaceWithCombination(session, 'outfit-1', ['jeans'], DEFAULT_POSTURE),
+    runOperation: ({ session }) =>
+      replaceWithCombination(session, 'outfit-1', ['jeans'], DEFAULT_POSTURE),
   },
   {
     name: 'redraw an outfit',
-    run: ({ session }) => redrawOutfit(session, buildOutfit(), { ...SPRITE_CONFIG, pose: 'wave' }),
+    runOperation: ({ session }) =>
+      redrawOutfit(session, buildOutfit(), { ...SPRITE_CONFIG, pose: 'wave' }),
   },
   {
     name: 'keep an avatar',
-    prepare: (context) => startPictureJob(context, 'avatar'),
-    run: ({ session }) =>
+    prepareState: (context) => startPictureJob(context, 'avatar'),
+    runOperation: ({ session }) =>
       keepAvatar(
         session,
         findJob(session),
@@ -231,55 +246,69 @@ export const OPERATIONS: Operation[] = [
   },
   {
     name: 'save a snap',
-    run: ({ device, session }) =>
+    runOperation: ({ device, session }) =>
       saveCaptureSnap(session, SNAP_DRAFT, { mediaType: 'photo', ...addFakePhoto(device.disk) }),
   },
   {
     name: 'save a film',
-    run: ({ session }) => saveFilmSnap(session, SNAP_DRAFT, () => Buffer.from('film')),
+    runOperation: ({ session }) => saveFilmSnap(session, SNAP_DRAFT, () => Buffer.from('film')),
   },
   {
     name: 'edit a snap',
-    run: ({ session }) =>
+    runOperation: ({ session }) =>
       editSnap(session, 'private', { date: '2027-01-09', wornOutfit: SNAP_DRAFT }),
   },
   {
     name: 'log a day',
-    run: ({ session }) => saveDayOutfit(session, '2027-01-09', { ...SNAP_DRAFT, itemIds: ['tee'] }),
+    runOperation: ({ session }) =>
+      saveDayOutfit(session, '2027-01-09', { ...SNAP_DRAFT, itemIds: ['tee'] }),
   },
-  { name: 'tick a packing entry', run: ({ session }) => togglePacked(session, 'trip-1', 'tee') },
-  { name: 'rename an outfit', run: ({ session }) => renameOutfit(session, 'outfit-1', 'Museum') },
+  {
+    name: 'tick a packing entry',
+    runOperation: ({ session }) => togglePacked(session, 'trip-1', 'tee'),
+  },
+  {
+    name: 'rename an outfit',
+    runOperation: ({ session }) => renameOutfit(session, 'outfit-1', 'Museum'),
+  },
   {
     name: 'share a snap',
-    run: ({ session }) => setSnapVisibility(session, 'private', 'friends'),
+    runOperation: ({ session }) => setSnapVisibility(session, 'private', 'friends'),
     commitStepCount: 1,
   },
   {
     name: 'hide a snap',
     needsNoSpace: true,
-    run: ({ session }) => setSnapVisibility(session, 'shared', 'private'),
+    runOperation: ({ session }) => setSnapVisibility(session, 'shared', 'private'),
     commitStepCount: 1,
   },
   {
     name: 'delete a shared snap',
     needsNoSpace: true,
-    run: ({ session }) => deleteSnap(session, 'shared'),
+    runOperation: ({ session }) => deleteSnap(session, 'shared'),
   },
   {
     name: 'delete a private snap',
     needsNoSpace: true,
-    run: ({ session }) => deleteSnap(session, 'private'),
+    runOperation: ({ session }) => deleteSnap(session, 'private'),
   },
   {
     name: 'save a received sticker',
-    run: ({ device, session }) => saveReceivedSticker(session, addFakePhoto(device.disk).uri),
+    runOperation: ({ device, session }) =>
+      saveReceivedSticker(session, addFakePhoto(device.disk).uri),
   },
-  { name: 'save a trip', run: ({ session }) => saveTrip(session, 'new-trip', buildTrip()) },
-  { name: 'export a backup', run: ({ session }) => writeBackupArchive(session, createControls()) },
+  {
+    name: 'save a trip',
+    runOperation: ({ session }) => saveTrip(session, 'new-trip', buildTrip()),
+  },
+  {
+    name: 'export a backup',
+    runOperation: ({ session }) => writeBackupArchive(session, createControls()),
+  },
   {
     name: 'restore a backup',
-    prepare: pickBackup,
-    run: ({ session }) =>
+    prepareState: pickBackup,
+    runOperation: ({ session }) =>
       restoreBackup(session, PICKED_URI, {
         ...createControls(),
         chooseAvatar: async ({ archiveAvatar }) => archiveAvatar,

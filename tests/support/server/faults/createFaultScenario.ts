@@ -29,8 +29,8 @@ import { createTestAccount } from '../testContext';
 import type { Documents } from './listViolations';
 
 export interface Operation {
-  run: () => Promise<unknown>;
-  /** Holds after the recovery if `run` resolved, whatever else ran. */
+  runOperation: () => Promise<unknown>;
+  /** Holds after the recovery if `runOperation` resolved, whatever else ran. */
   isApplied?: (documents: Documents) => boolean;
 }
 
@@ -54,7 +54,7 @@ export async function createFaultScenario() {
   const grantedReceipt = await storefront.buyProduct(mia, 'tokens_100');
   const packReceipt = await storefront.createPurchase(mia, 'tokens_300');
   const planReceipt = await storefront.createPurchase(mia, 'pro_monthly');
-  clock.advance(DAY_MS);
+  clock.advanceTime(DAY_MS);
   const [cutoutId, pictureId] = [createJobId(mia), createJobId(mia)];
   await runJob(context, cutoutId, CUTOUT_INPUT);
   const { inviteCode } = await readAccount(context, zuri);
@@ -70,49 +70,49 @@ export async function createFaultScenario() {
 
   const operations: Record<string, Operation> = {
     createAccount: {
-      run: () => createAccount(context, 'noor', 'noor'),
+      runOperation: () => createAccount(context, 'noor', 'noor'),
       isApplied: hasDocument('users/noor'),
     },
     startTrial: {
-      run: () => startTrial(context, mia),
+      runOperation: () => startTrial(context, mia),
       isApplied: hasLedgerEntry('trialGrant', 100),
     },
     redeemInvite: {
-      run: () => redeemInvite(context, mia, inviteCode),
+      runOperation: () => redeemInvite(context, mia, inviteCode),
       isApplied: hasLedgerEntry('invite', 30),
     },
     buyPack: {
-      run: () => storefront.verifyReceipt(mia, packReceipt),
+      runOperation: () => storefront.verifyReceipt(mia, packReceipt),
       isApplied: hasLedgerEntry('pack', 300),
     },
     buyPlan: {
-      run: () => storefront.verifyReceipt(mia, planReceipt),
+      runOperation: () => storefront.verifyReceipt(mia, planReceipt),
       isApplied: hasLedgerEntry('planGrant', 300),
     },
     refundPack: {
-      async run() {
+      async runOperation() {
         await storefront.updatePurchase(grantedReceipt, { status: 'revoked' });
         await storefront.checkRefunds();
       },
       isApplied: (documents) => [...documents.values()].some((grant) => grant.revokedAt),
     },
-    generatePicture: { run: () => runJob(context, pictureId) },
-    resumePicture: { run: () => resumeAiJob(context, pictureId) },
+    generatePicture: { runOperation: () => runJob(context, pictureId) },
+    resumePicture: { runOperation: () => resumeAiJob(context, pictureId) },
     keepCutouts: {
-      run: () =>
+      runOperation: () =>
         settleCutoutJob(context, cutoutId, [{ candidateIndexes: [0] }, { candidateIndexes: [1] }]),
     },
-    discardCutouts: { run: () => settleCutoutJob(context, cutoutId, []) },
+    discardCutouts: { runOperation: () => settleCutoutJob(context, cutoutId, []) },
     shareSnap: {
-      run: () => shareSnap(context, mia, 'new'),
+      runOperation: () => shareSnap(context, mia, 'new'),
       isApplied: hasDocument('users/mia/snaps/new'),
     },
     withdrawSnap: {
-      run: () => withdrawSnap(context, mia, 'liked'),
+      runOperation: () => withdrawSnap(context, mia, 'liked'),
       isApplied: lacksDocument('users/mia/snaps/liked'),
     },
     editSnap: {
-      run: () =>
+      runOperation: () =>
         editSharedSnap(context, mia, 'liked', {
           ...SNAP_DESCRIPTION,
           isBackdated: true,
@@ -120,24 +120,24 @@ export async function createFaultScenario() {
         }),
     },
     reportSnap: {
-      run: () =>
+      runOperation: () =>
         reportUser(context, { reporterId: zuri, reportedId: mia, snapId: 'liked', reason: 'spam' }),
     },
     suspendAccount: {
-      run: () => setSuspended(context, mia, true),
+      runOperation: () => setSuspended(context, mia, true),
       isApplied: (documents) => documents.get('users/mia')?.isSuspended === true,
     },
-    likeSnap: { run: () => likeSnap(zuri, mia, 'unliked') },
+    likeSnap: { runOperation: () => likeSnap(zuri, mia, 'unliked') },
     removeFriend: {
-      run: () => removeFriend(context, zuri, mia),
+      runOperation: () => removeFriend(context, zuri, mia),
       isApplied: lacksDocument('friendships/mia_zuri'),
     },
     blockUser: {
-      run: () => blockUser(context, mia, zuri),
+      runOperation: () => blockUser(context, mia, zuri),
       isApplied: lacksDocument('friendships/mia_zuri'),
     },
     deleteAccount: {
-      run: () =>
+      runOperation: () =>
         deleteAccount(context, deletionDependencies, {
           uid: zuri,
           requestId: 'request',
@@ -161,10 +161,10 @@ export async function createFaultScenario() {
     operations,
     /** Runs the schedules, and resolves to every document. It then restores the initial state. */
     async recoverAndReset(): Promise<Documents> {
-      clock.advance(DAY_MS);
+      clock.advanceTime(DAY_MS);
       await storefront.checkRefunds();
       await refundOverdueAiJobs(context);
-      clock.advance(AI_FUNCTION_TIMEOUT_MS);
+      clock.advanceTime(AI_FUNCTION_TIMEOUT_MS);
       await resumeAccountDeletions(context);
       await Promise.all([cleanUpAiJobs(context), cleanUpSocialData(context)]);
       const documents = await readDocuments();
@@ -176,7 +176,7 @@ export async function createFaultScenario() {
       for (const [path, data] of initialDocuments) batch.set(firestore.doc(path), data);
       await batch.commit();
       if (!documents.has('users/zuri')) await auth.createUser({ uid: zuri });
-      clock.advance(initialTimeMs - clock.getNowMs());
+      clock.advanceTime(initialTimeMs - clock.getNowMs());
       return documents;
     },
   };

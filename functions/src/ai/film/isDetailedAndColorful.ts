@@ -9,7 +9,7 @@ const MIN_CHROMA = 0.03;
 const MIN_COLORFUL_FRACTION = 0.2;
 
 /** True for a background with enough detail and color to make a good picture through the filter. */
-export function isLively({ image, mask }: Background): boolean {
+export function isDetailedAndColorful({ image, mask }: Background): boolean {
   const details = measureDetail(image);
   const [, a, b] = image.planes;
   let [pixelCount, detailedCount, colorfulCount] = [0, 0, 0];
