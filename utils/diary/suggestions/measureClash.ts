@@ -89,7 +89,8 @@ const measureSportswearClash: ClashRule = (first, second) =>
 const measureLeisureClash: ClashRule = (first, second) => {
   const isTrousers = first.item.category === 'bottom' && !SKIRTS.includes(first.silhouette);
   const isLeisureWear = isTrousers && (first.isColorful || first.pattern !== 'none');
-  return isLeisureWear && second.style === 'smart' ? MODERATE_CLASH : 0;
+  const isTailored = second.style === 'smart' || second.silhouette === 'coat';
+  return isLeisureWear && isTailored ? MODERATE_CLASH : 0;
 };
 
 const measureWarmthClash: ClashRule = (first, second) =>

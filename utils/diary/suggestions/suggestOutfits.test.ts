@@ -152,6 +152,17 @@ it('keeps smart pieces off trousers in a vivid color', () => {
   ]);
 });
 
+it('pairs trousers in a vivid color with a puffer rather than a tailored coat', () => {
+  const joggers = buildGarment('bottom', 'Pink', 'slimTrousers');
+  const puffer = buildGarment('outer', 'Black', 'puffer');
+
+  for (const date of listDates('2027-01-11', '2027-01-17')) {
+    const [names] = listNames([greyKnit, joggers, coat, puffer], { date });
+
+    expect(names).toContain('Black puffer');
+  }
+});
+
 it('prefers one loud piece to a pattern with a color', () => {
   const stripedKnit = buildGarment('top', 'White', 'knit', STRIPES);
   const redTrousers = buildGarment('bottom', 'Red', 'wideTrousers');
