@@ -118,3 +118,7 @@ def create_head_layer(
         bias=False,
     )
     return nn.Sequential(convolution, nn.BatchNorm2d(output_channel_count), nn.ReLU(inplace=True))
+
+
+def upsample_features(features: Tensor, factor: int = 2) -> Tensor:
+    return functional.interpolate(features, scale_factor=factor, mode="bilinear")

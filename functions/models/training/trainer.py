@@ -1,9 +1,11 @@
 """The batch format, training loop and ONNX clean-up that the training scripts share."""
 
 import itertools
+import random
 import time
 from collections.abc import Callable, Sequence
 from pathlib import Path
+from typing import NamedTuple
 
 import numpy as np
 import onnx
@@ -11,13 +13,30 @@ import torch
 from muon import Muon
 from PIL.Image import Image
 from torch import Tensor, nn
+from torch.optim import Optimizer
 
-WARMUP_STEP_COUNT = 50
 MAX_GRADIENT_NORM = 5
 WEIGHT_DECAY = 0.02
 # The learning rate of Muon over that of AdamW.
 MUON_RATE_RATIO = 2
 LOG_INTERVAL = 100
+CHECKPOINT_INTERVAL_SECONDS = 300
+
+
+class Schedule(NamedTuple):
+    """Learning rates rise for warmup_step_count steps and decay to 0 at duration_seconds."""
+
+    duration_seconds: float
+    warmup_step_count: int = 50
+    decay_exponent: float = 0.9
+
+
+def configure_process() -> None:
+    """Seed every random number generator, and limit torch to one thread."""
+    for set_seed in (random.seed, np.random.seed, torch.manual_seed):
+        set_seed(0)
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
 
 
 def create_batch(images: Sequence[Image]) -> Tensor:
@@ -30,56 +49,61 @@ def is_pointwise_kernel(parameter: Tensor) -> bool:
     return parameter.shape[2:] == (1, 1)
 
 
-class Optimizers:
-    """Muon for the 1x1 kernels of pretrained_layers, and AdamW for all other parameters."""
+def create_optimizers(
+    pretrained_layers: nn.Module,
+    pretrained_learning_rate: float,
+    learning_rates_by_head: dict[nn.Module, float],
+) -> list[Optimizer]:
+    """Return Muon for the 1x1 kernels of pretrained_layers, and AdamW for all other parameters."""
+    pretrained = [value for value in pretrained_layers.parameters() if value.requires_grad]
+    groups = [
+        (filter(is_pointwise_kernel, pretrained), MUON_RATE_RATIO * pretrained_learning_rate),
+        (itertools.filterfalse(is_pointwise_kernel, pretrained), pretrained_learning_rate),
+        *((head.parameters(), rate) for head, rate in learning_rates_by_head.items()),
+    ]
+    kernel_group, *other_groups = [{"params": group, "peak_lr": rate} for group, rate in groups]
+    return [
+        Muon([kernel_group], WEIGHT_DECAY),
+        torch.optim.AdamW(other_groups, weight_decay=WEIGHT_DECAY, fused=True),
+    ]
 
-    def __init__(
-        self,
-        pretrained_layers: nn.Module,
-        pretrained_learning_rate: float,
-        learning_rates_by_head: dict[nn.Module, float],
-    ) -> None:
-        pretrained = [value for value in pretrained_layers.parameters() if value.requires_grad]
-        groups = [
-            (filter(is_pointwise_kernel, pretrained), MUON_RATE_RATIO * pretrained_learning_rate),
-            (itertools.filterfalse(is_pointwise_kernel, pretrained), pretrained_learning_rate),
-            *((head.parameters(), rate) for head, rate in learning_rates_by_head.items()),
-        ]
-        kernel_group, *other_groups = [{"params": group, "peak_lr": rate} for group, rate in groups]
-        self.parts = [
-            Muon([kernel_group], WEIGHT_DECAY),
-            torch.optim.AdamW(other_groups, weight_decay=WEIGHT_DECAY, fused=True),
-        ]
 
-    def apply_loss(self, model: nn.Module, loss: Tensor, learning_rate_factor: float) -> None:
-        model.zero_grad()
-        loss.backward()
-        nn.utils.clip_grad_norm_(model.parameters(), MAX_GRADIENT_NORM)
-        for optimizer in self.parts:
-            for group in optimizer.param_groups:
-                group["lr"] = group["peak_lr"] * learning_rate_factor
-            optimizer.step()
+def apply_loss(
+    model: nn.Module, optimizers: list[Optimizer], loss: Tensor, learning_rate_factor: float
+) -> None:
+    """Take one step, at learning_rate_factor times the peak_lr of each parameter group."""
+    model.zero_grad()
+    loss.backward()
+    nn.utils.clip_grad_norm_(model.parameters(), MAX_GRADIENT_NORM)
+    for optimizer in optimizers:
+        for group in optimizer.param_groups:
+            group["lr"] = group["peak_lr"] * learning_rate_factor
+        optimizer.step()
 
 
 def train_model(
     model: nn.Module,
+    optimizers: list[Optimizer],
+    schedule: Schedule,
     compute_loss: Callable[[], Tensor],
-    duration_seconds: float,
-    backbone_learning_rate: float,
-    head_learning_rate: float,
+    export_model: Callable[[], None],
 ) -> None:
-    """Train model.backbone and model.head. The learning rates decay to 0 at duration_seconds."""
+    """Train model. export_model runs every CHECKPOINT_INTERVAL_SECONDS and after the last step."""
     model.to(memory_format=torch.channels_last).train()
-    optimizers = Optimizers(model.backbone, backbone_learning_rate, {model.head: head_learning_rate})
-    start_time = time.monotonic()
+    start_time = checkpoint_time = time.monotonic()
     for step in itertools.count(1):
-        progress = (time.monotonic() - start_time) / duration_seconds
+        progress = (time.monotonic() - start_time) / schedule.duration_seconds
         if progress >= 1:
-            return
+            break
+        warmup = min(1, step / schedule.warmup_step_count)
         loss = compute_loss()
-        optimizers.apply_loss(model, loss, min(1, step / WARMUP_STEP_COUNT) * (1 - progress) ** 0.9)
+        apply_loss(model, optimizers, loss, warmup * (1 - progress) ** schedule.decay_exponent)
         if step % LOG_INTERVAL == 0:
             print(f"step {step}, progress {progress:.0%}, loss {loss.item():.3f}", flush=True)
+        if time.monotonic() - checkpoint_time > CHECKPOINT_INTERVAL_SECONDS:
+            export_model()
+            checkpoint_time = time.monotonic()
+    export_model()
 
 
 def remove_empty_pad_inputs(model_path: Path) -> None:

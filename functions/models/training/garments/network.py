@@ -3,7 +3,7 @@
 from pathlib import Path
 
 import torch
-from backbone import PretrainedConvolution, create_head_layer, read_layers
+from backbone import PretrainedConvolution, create_head_layer, read_layers, upsample_features
 from student_network import FEATURE_CHANNEL_COUNTS, FeatureMaps, StudentBackbone, export_onnx
 from torch import Tensor, nn
 from torch.nn import functional
@@ -109,10 +109,6 @@ def create_coordinates(stride: int) -> Tensor:
     return torch.stack(torch.meshgrid(*axes, indexing="xy"))[None]
 
 
-def upsample(features: Tensor, factor: int = 2) -> Tensor:
-    return functional.interpolate(features, scale_factor=factor, mode="bilinear")
-
-
 class InstanceDecoder(nn.Module):
     """Predicts CHANNEL_COUNTS_BY_MAP at stride 4. The vectors of one garment are close together."""
 
@@ -135,11 +131,12 @@ class InstanceDecoder(nn.Module):
     def compute_maps(self, *feature_maps: Tensor) -> list[Tensor]:
         lateral = FeatureMaps(*(layer(maps) for layer, maps in zip(self.laterals, feature_maps)))
         features = self.stage32(lateral.stride32 + self.position(create_coordinates(32)))
-        features = lateral.stride16 + upsample(features) + self.position(create_coordinates(16))
+        positions = self.position(create_coordinates(16))
+        features = lateral.stride16 + upsample_features(features) + positions
         coarse = self.stage16(features)
-        features = self.stage8(lateral.stride8 + upsample(coarse))
-        features = self.stage4(lateral.stride4 + upsample(features))
-        output = self.fine_output(features) + upsample(self.coarse_output(coarse), 4)
+        features = self.stage8(lateral.stride8 + upsample_features(coarse))
+        features = self.stage4(lateral.stride4 + upsample_features(features))
+        output = self.fine_output(features) + upsample_features(self.coarse_output(coarse), 4)
         *logits, vector = output.split(list(CHANNEL_COUNTS_BY_MAP.values()), 1)
         # The first two components are offsets from the cell's position.
         positions = vector[:, :2] + 1.5 * create_coordinates(4)

@@ -12,7 +12,7 @@ import numpy as np
 import torch
 from torch import Tensor, distributed, nn
 from torch.nn.parallel import DistributedDataParallel
-from trainer import Optimizers
+from trainer import apply_loss, create_optimizers
 
 from .batches import Batch, BatchSampler
 from .network import GarmentNetwork
@@ -38,12 +38,12 @@ class Trainer:
         self.average = copy.deepcopy(network).eval()
         self.parallel_network = DistributedDataParallel(network, broadcast_buffers=False)
         heads = [layer for layer in network.heads.children() if layer != network.heads.expansion]
-        self.optimizers = Optimizers(
+        self.optimizers = create_optimizers(
             nn.ModuleList([network.backbone, network.heads.expansion]),
             BACKBONE_LEARNING_RATE,
             {nn.ModuleList(heads): HEADS_LEARNING_RATE, network.decoder: DECODER_LEARNING_RATE},
         )
-        self.stateful_parts = [network, self.average, *self.optimizers.parts]
+        self.stateful_parts = [network, self.average, *self.optimizers]
         self.step_count = 0
         self.progress = 0.0
 
@@ -57,7 +57,7 @@ class Trainer:
         self.step_count += 1
         warmup = min(1, self.step_count / WARMUP_STEP_COUNT)
         decay = min(1, (1 - self.progress) / DECAY_SHARE)
-        self.optimizers.apply_loss(self.network, sum(losses.values()), warmup * decay)
+        apply_loss(self.network, self.optimizers, sum(losses.values()), warmup * decay)
         states = (self.average.state_dict().values(), self.network.state_dict().values())
         for average, value in zip(*states):
             if average.is_floating_point():

@@ -55,12 +55,12 @@ class Figure:
     def create_mask(self, *parts: Part) -> np.ndarray:
         return np.isin(self.parts, parts)
 
-    def paint(self, mask: np.ndarray, pixels: np.ndarray) -> None:
+    def blend_pixels(self, mask: np.ndarray, pixels: np.ndarray) -> None:
         """Blend pixels in where mask is set, with a soft edge."""
         opacity = ndimage.uniform_filter(mask.astype(np.float32), 3)[..., None]
         self.pixels += opacity * (pixels - self.pixels)
 
-    def relabel(self, mask: np.ndarray, part: Part, type_index: int = UNKNOWN_TYPE) -> None:
+    def set_labels(self, mask: np.ndarray, part: Part, type_index: int = UNKNOWN_TYPE) -> None:
         self.parts[mask] = part
         self.types[mask] = type_index
 

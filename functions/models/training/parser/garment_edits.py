@@ -34,7 +34,7 @@ def paint_fabric(figure: Figure, mask: np.ndarray, fabric: np.ndarray, blur: int
         part_mask = mask & (figure.parts == part)
         shading[part_mask] = luminance[part_mask] / np.median(luminance[part_mask])
     shading = ndimage.uniform_filter(shading.clip(0.55, 1.35), blur)
-    figure.paint(mask, fabric * shading[..., None])
+    figure.blend_pixels(mask, fabric * shading[..., None])
 
 
 def replace_fabrics(figure: Figure, fabric_photos: list[Image.Image]) -> None:
@@ -44,7 +44,7 @@ def replace_fabrics(figure: Figure, fabric_photos: list[Image.Image]) -> None:
             blur = 1 if part == Part.OUTER else random.choice([1, 3, 5])
             paint_fabric(figure, mask, create_fabric(figure, fabric_photos), blur)
             is_jeans = mask & (figure.types == TYPE_NAMES.index("jeans"))
-            figure.relabel(is_jeans, part, TYPE_NAMES.index("trousers"))
+            figure.set_labels(is_jeans, part, TYPE_NAMES.index("trousers"))
 
 
 def convert_jacket_to_jumper(figure: Figure, fabric_photos: list[Image.Image]) -> None:
@@ -59,7 +59,7 @@ def convert_jacket_to_jumper(figure: Figure, fabric_photos: list[Image.Image]) -
     is_covered = figure.create_mask(Part.ACCESSORY, Part.PANTS, Part.SKIRT) & is_inside
     mask = outer | (figure.parts == Part.TOP) | is_covered
     paint_fabric(figure, mask, create_fabric(figure, fabric_photos), blur=13)
-    figure.relabel(mask, Part.TOP, TYPE_NAMES.index("sweater"))
+    figure.set_labels(mask, Part.TOP, TYPE_NAMES.index("sweater"))
 
 
 def convert_separates_to_dress(figure: Figure, fabric_photos: list[Image.Image]) -> None:
@@ -67,7 +67,7 @@ def convert_separates_to_dress(figure: Figure, fabric_photos: list[Image.Image])
         mask = figure.create_mask(Part.TOP, Part.OUTER, Part.SKIRT, Part.DRESS)
         blur = 13 if Part.OUTER in figure.parts else 5
         paint_fabric(figure, mask, create_fabric(figure, fabric_photos), blur)
-        figure.relabel(mask, Part.DRESS, TYPE_NAMES.index("dress"))
+        figure.set_labels(mask, Part.DRESS, TYPE_NAMES.index("dress"))
 
 
 def add_tights(figure: Figure) -> None:
@@ -79,7 +79,7 @@ def add_tights(figure: Figure) -> None:
     legs = (figure.parts == Part.SKIN) & (figure.positions > max(0.56, hem_position - 0.04))
     if hem_position < 0.82 and legs.any():
         paint_fabric(figure, legs, np.random.normal(random.uniform(15, 60), 5, 3))
-        figure.relabel(legs, Part.LEGWEAR)
+        figure.set_labels(legs, Part.LEGWEAR)
 
 
 def extend_parts(figure: Figure, source: np.ndarray, target: np.ndarray) -> None:
@@ -105,7 +105,7 @@ def widen_trousers(figure: Figure) -> None:
     target = widened & (figure.parts == Part.BACKGROUND) & (figure.positions > HIP_POSITION)
     extend_parts(figure, trousers, target)
     is_leggings = figure.types == TYPE_NAMES.index("leggings")
-    figure.relabel(is_leggings, Part.PANTS, TYPE_NAMES.index("trousers"))
+    figure.set_labels(is_leggings, Part.PANTS, TYPE_NAMES.index("trousers"))
 
 
 def remove_bag(figure: Figure) -> None:
@@ -133,7 +133,7 @@ def paste_bag(figure: Figure, source: Figure) -> None:
     rows, columns = rows[is_visible], columns[is_visible]
     target = (rows + top, columns + left)
     figure.pixels[target] = pixels[rows, columns] * np.random.uniform(0.75, 1.25, 3)
-    figure.relabel(target, Part.BAG)
+    figure.set_labels(target, Part.BAG)
 
 
 def shorten_trousers(figure: Figure) -> None:
@@ -145,9 +145,9 @@ def shorten_trousers(figure: Figure) -> None:
         return
     bare_legs = lower_legs & ndimage.minimum_filter1d(trousers, 3, axis=1)
     paint_fabric(figure, bare_legs, np.percentile(figure.pixels[face], 65, axis=0), blur=7)
-    figure.relabel(trousers, Part.PANTS, TYPE_NAMES.index("shorts"))
-    figure.relabel(lower_legs, Part.BACKGROUND)
-    figure.relabel(bare_legs, Part.SKIN)
+    figure.set_labels(trousers, Part.PANTS, TYPE_NAMES.index("shorts"))
+    figure.set_labels(lower_legs, Part.BACKGROUND)
+    figure.set_labels(bare_legs, Part.SKIN)
 
 
 def vary_skin_and_hair(figure: Figure) -> None:
@@ -155,13 +155,14 @@ def vary_skin_and_hair(figure: Figure) -> None:
     skin = figure.create_mask(Part.SKIN, Part.FACE)
     grey = figure.pixels.mean(axis=2, keepdims=True)
     if has_occurred(0.3):
-        figure.paint(skin, figure.pixels * random.uniform(0.4, 0.9) * np.array([1, 0.92, 0.86]))
+        darkened = figure.pixels * random.uniform(0.4, 0.9) * np.array([1, 0.92, 0.86])
+        figure.blend_pixels(skin, darkened)
     elif has_occurred(0.5):
         pale = grey + random.uniform(0.1, 0.6) * (figure.pixels - grey)
         tint = np.array([1, 1, 1]) + random.uniform(0, 0.08) * np.array([0.3, 0, 1])
-        figure.paint(skin, (pale * random.uniform(0.7, 1) + random.uniform(10, 60)) * tint)
+        figure.blend_pixels(skin, (pale * random.uniform(0.7, 1) + random.uniform(10, 60)) * tint)
     if has_occurred(0.15):
-        figure.paint(figure.parts == Part.HAIR, grey + random.uniform(20, 130))
+        figure.blend_pixels(figure.parts == Part.HAIR, grey + random.uniform(20, 130))
 
 
 def edit_garments(figure: Figure, fabric_photos: list[Image.Image]) -> None:

@@ -4,7 +4,7 @@ from pathlib import Path
 
 import onnx
 import torch
-from backbone import BLOCK_COUNT, Layer, PretrainedConvolution, create_head_layer
+from backbone import BLOCK_COUNT, Layer, PretrainedConvolution, create_head_layer, upsample_features
 from onnx.numpy_helper import to_array
 from student_network import LAYERS_PER_STAGE, FeatureMaps, StudentBackbone, read_onnx_layers
 from torch import Tensor, nn
@@ -18,10 +18,6 @@ PYRAMID_LAYER_NAMES = (
     "project32 context project16 merge16 project8 merge8 project4 filter4 mix4 fine coarse".split()
 )
 TYPE_WEIGHT_PREFIX = "parser.head.type_output."
-
-
-def upsample_features(features: Tensor, factor: int = 2) -> Tensor:
-    return functional.interpolate(features, scale_factor=factor, mode="bilinear")
 
 
 def read_type_weights(model_path: Path) -> dict[str, Tensor]:

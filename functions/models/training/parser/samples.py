@@ -97,14 +97,16 @@ def create_sample(sources: Sources) -> Photo:
     is_mirrored = has_occurred(0.5)
     angle = random.gauss(0, 3) if has_occurred(0.4) else 0
 
-    def place_layer(layer: Image.Image, method: int, fill: int | tuple[int, ...]) -> Image.Image:
+    def transform_layer(
+        layer: Image.Image, method: int, fill: int | tuple[int, ...]
+    ) -> Image.Image:
         layer = ImageOps.mirror(layer) if is_mirrored else layer
         return ImageOps.pad(layer.rotate(angle, method, fillcolor=fill), INPUT_SIZE, method, fill)
 
-    types = place_layer(photo.types, Image.NEAREST, UNKNOWN_TYPE)
+    types = transform_layer(photo.types, Image.NEAREST, UNKNOWN_TYPE)
     return Photo(
-        place_layer(photo.image, Image.BILINEAR, LETTERBOX_COLOR),
-        place_layer(photo.parts, Image.NEAREST, 0).resize(PART_TARGET_SIZE, Image.NEAREST),
+        transform_layer(photo.image, Image.BILINEAR, LETTERBOX_COLOR),
+        transform_layer(photo.parts, Image.NEAREST, 0).resize(PART_TARGET_SIZE, Image.NEAREST),
         types.resize(TYPE_TARGET_SIZE, Image.NEAREST),
         photo.sleeve_index,
     )

@@ -43,7 +43,7 @@ def replace_background(figure: Figure, scenes: list[Image.Image]) -> None:
     background = figure.parts == Part.BACKGROUND
     room = np.asarray(create_room(figure.parts.shape[::-1], scenes), np.float32)
     shadow = np.roll(ndimage.uniform_filter(~background * 1.0, 11), random.randint(-14, 14), 1)
-    figure.paint(background, room * (1 - random.uniform(0, 0.5) * shadow[..., None]))
+    figure.blend_pixels(background, room * (1 - random.uniform(0, 0.5) * shadow[..., None]))
 
 
 def add_phone(figure: Figure) -> None:
@@ -64,11 +64,11 @@ def add_phone(figure: Figure) -> None:
     skin_color = np.median(figure.pixels[face], axis=0)
 
     case_color = np.random.normal(random.choice([25, 40, 120, 210]), random.uniform(0, 40), 3)
-    figure.paint(phone, case_color.clip(0, 255))
-    figure.paint(np.hypot(across + 0.45, along + 1.45) < 0.35, np.full(3, 20))
-    figure.relabel(phone, Part.ACCESSORY, TYPE_NAMES.index("otherAccessory"))
-    figure.paint(hand, skin_color * (1 + 0.12 * np.sin(7 * along))[..., None])
-    figure.relabel(hand, Part.SKIN)
+    figure.blend_pixels(phone, case_color.clip(0, 255))
+    figure.blend_pixels(np.hypot(across + 0.45, along + 1.45) < 0.35, np.full(3, 20))
+    figure.set_labels(phone, Part.ACCESSORY, TYPE_NAMES.index("otherAccessory"))
+    figure.blend_pixels(hand, skin_color * (1 + 0.12 * np.sin(7 * along))[..., None])
+    figure.set_labels(hand, Part.SKIN)
 
 
 def vary_light(pixels: np.ndarray, is_indoors: bool) -> np.ndarray:
