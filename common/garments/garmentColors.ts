@@ -78,16 +78,16 @@ export function nameSecondColor(garment: WornGarment, colour: string | null): It
   return color ? nameColor(color) : null;
 }
 
-/** Recolours what `previousColour` names to `colour`. An unknown or absent name changes nothing. */
+/** Recolours what `previousColor` names to `colour`. An unknown or absent name changes nothing. */
 export function replaceNamedColor(
   garment: WornGarment,
-  previousColour: string | null,
+  previousColor: string | null,
   colour: string | null,
 ): GarmentAppearance {
   const { category, appearance } = garment;
   const swatch = findSwatch(colour);
   if (!swatch) return appearance;
-  return supportsPattern(category) && isNamedByPattern(appearance, previousColour)
+  return supportsPattern(category) && isNamedByPattern(appearance, previousColor)
     ? setSecondColor(garment, swatch)
     : setBaseColor(appearance, swatch);
 }

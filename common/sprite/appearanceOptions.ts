@@ -1,5 +1,7 @@
 import type { Category } from '../category';
-import { BOTTOM_PRESETS, HEM_ROWS, UPPER_PRESETS } from './garmentPresets';
+import { BOTTOM_PRESETS } from './presets/bottomPresets';
+import { HEM_ROWS } from './presets/garmentLengths';
+import { UPPER_PRESETS } from './presets/upperPresets';
 import {
   hemLengthSchema,
   SILHOUETTES_BY_CATEGORY,

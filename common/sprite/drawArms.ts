@@ -6,9 +6,9 @@ import { Tone } from './colorRamps';
 import type { DrawContext } from './drawContext';
 import { drawGrid } from './drawGrid';
 import type { UpperGarment } from './fittedGarments';
-import { SLEEVE_ARC_LENGTHS } from './garmentPresets';
 import { sampleMaterial, type Material } from './materials';
 import type { Side } from './poses';
+import { SLEEVE_ARC_LENGTHS } from './presets/garmentLengths';
 import type { OutlineOptions } from './surface';
 
 interface ArmShape {

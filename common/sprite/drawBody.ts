@@ -4,10 +4,10 @@ import { mirrorColumn } from './cells';
 import { Tone } from './colorRamps';
 import type { DrawContext } from './drawContext';
 import { drawGrid } from './drawGrid';
-import type { LegFit } from './garmentPresets';
 import { clampValue, interpolateLinear } from './interpolation';
 import type { Material } from './materials';
 import { SIDES, type Side } from './poses';
+import type { LegFit } from './presets/presetTypes';
 
 const NECK_TOP_Y = 36;
 const NECK_HALF_WIDTH = 3;

@@ -5,8 +5,8 @@ import { getLegSpan, type Span } from './drawBody';
 import type { DrawContext } from './drawContext';
 import { drawGrid } from './drawGrid';
 import type { BottomGarment } from './fittedGarments';
-import type { LegFit, SkirtPreset } from './garmentPresets';
 import { SIDES } from './poses';
+import type { LegFit, SkirtPreset } from './presets/presetTypes';
 import type { Surface } from './surface';
 
 const BIB_HALF_WIDTH = 6;

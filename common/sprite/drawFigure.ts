@@ -15,9 +15,9 @@ import { drawGrid } from './drawGrid';
 import { drawBackHair, drawHead } from './drawHead';
 import { drawCollar, drawLining, drawNeckline, drawTorso } from './drawTorso';
 import type { UpperGarment } from './fittedGarments';
-import { SLEEVE_ARC_LENGTHS } from './garmentPresets';
 import { EXPRESSION_PRESETS } from './headPresets';
 import { SIDES } from './poses';
+import { SLEEVE_ARC_LENGTHS } from './presets/garmentLengths';
 
 /** Returns the garments whose sleeves show, innermost first. */
 function listSleevedGarments({ undershirt, top, outer }: DrawContext): UpperGarment[] {

@@ -1,16 +1,16 @@
 import { CENTER_X, CHEST_Y, SHOULDER_Y, type Body } from './body';
-import {
-  BOTTOM_PRESETS,
-  HEM_ROWS,
-  UNZIPPED_FRONT,
-  UPPER_PRESETS,
-  type BottomPreset,
-  type BottomSilhouette,
-  type UpperPreset,
-  type UpperSilhouette,
-} from './garmentPresets';
 import type { Material, MaterialTable } from './materials';
 import type { AppearanceOf } from './outfit';
+import { BOTTOM_PRESETS } from './presets/bottomPresets';
+import { HEM_ROWS } from './presets/garmentLengths';
+import { UNZIPPED_FRONT } from './presets/outerPresets';
+import type {
+  BottomPreset,
+  BottomSilhouette,
+  UpperPreset,
+  UpperSilhouette,
+} from './presets/presetTypes';
+import { UPPER_PRESETS } from './presets/upperPresets';
 import type { GarmentAppearance, Silhouette, WornGarment } from './schemas';
 import type { PixelRectangle } from './spriteCrops';
 

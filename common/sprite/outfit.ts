@@ -1,6 +1,6 @@
 import { adaptAppearance } from './appearanceOptions';
-import type { BottomSilhouette, UpperSilhouette } from './garmentPresets';
 import { getLayer } from './layers';
+import type { BottomSilhouette, UpperSilhouette } from './presets/presetTypes';
 import type { GarmentAppearance, SILHOUETTES_BY_CATEGORY, WornGarment } from './schemas';
 
 type SilhouettesByCategory = typeof SILHOUETTES_BY_CATEGORY;

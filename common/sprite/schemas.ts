@@ -182,7 +182,6 @@ export const textureSchema = z.enum([
   'printCoarseSparse',
   'printCoarseDense',
 ]);
-export type Texture = z.infer<typeof textureSchema>;
 
 /** In `rows`, `panel` and a texture, digit 0 selects `baseColor` and digit n selects `colors[n - 1]`. */
 export const patternSchema = z.object({

@@ -60,11 +60,11 @@ export function applyPixelLook(item: Item, look: PixelLook): Item {
     return followSuggestedName(item, { ...item, ...look });
   }
   const isNamedByOldPattern = isNamedByPattern(previous.appearance, item.colour);
-  const keepsColour = !hasNewBaseColor && !isNamedByOldPattern;
-  const renamedColour = isNamedByOldPattern
+  const keepsColor = !hasNewBaseColor && !isNamedByOldPattern;
+  const renamedColor = isNamedByOldPattern
     ? nameMainColor(look.appearance)
     : nameColor(look.appearance.baseColor);
-  const colour = keepsColour ? item.colour : renamedColour;
+  const colour = keepsColor ? item.colour : renamedColor;
   const secondColor = nameSecondColor(garment, colour);
   return followSuggestedName(item, { ...item, ...look, colour, secondColor });
 }
