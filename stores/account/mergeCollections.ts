@@ -138,8 +138,9 @@ export function mergeCollections(
 ): Promise<CollectionMerge[]> {
   return Promise.all(
     allSides.map(async (sides) => {
-      if (sides.collection.name === AVATAR_COLLECTION.name)
+      if (sides.collection.name === AVATAR_COLLECTION.name) {
         return mergeAvatars(sides, chooseAvatar);
+      }
       return sides.collection.isPendingWork
         ? mergePendingWork(sides, allSides)
         : mergeByEditTime(sides);

@@ -61,8 +61,9 @@ export async function readDeviceContents(session: UserSession): Promise<DeviceCo
   const protectedDirectoryNames = new Set<string>();
   await readValues(session, (key, json) => {
     if (key === SIGN_IN_MARKER_KEY) return;
-    for (const quotedPath of json.match(QUOTED_PATH_PATTERN) ?? [])
+    for (const quotedPath of json.match(QUOTED_PATH_PATTERN) ?? []) {
       namedPaths.add(quotedPath.slice(1, -1));
+    }
     const collection = BACKUP_COLLECTIONS.find(({ name }) => name === getDirectoryName(key));
     const version = collection && parseVersion(collection.schema, json);
     if (version) {

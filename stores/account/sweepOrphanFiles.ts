@@ -13,8 +13,9 @@ export async function sweepOrphanFiles(session: UserSession): Promise<void> {
   await session.enqueueTask('userFiles', async () => {
     await deleteStagedFiles(session);
     for (const path of (await readDeviceContents(session)).orphanPaths) {
-      if (!session.hasEnded() && !session.files.hasWritten(path))
+      if (!session.hasEnded() && !session.files.hasWritten(path)) {
         await session.files.deleteFile(path);
+      }
     }
   });
 }

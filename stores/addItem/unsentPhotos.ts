@@ -91,10 +91,10 @@ async function readBatchMembers(
 /** A batch of which only failures are left is over: each failed job then stands alone. */
 async function closeFailedBatch(session: UserSession): Promise<void> {
   const { photos, jobs } = await readBatchMembers(session);
-  const isOver =
+  const hasOnlyFailures =
     photos.every(({ errorCode }) => errorCode === 'unsupportedImage') &&
     jobs.every((job) => job.phase === 'failed' && !isAwaitingRequeue(job));
-  if (!isOver) return;
+  if (!hasOnlyFailures) return;
   await deleteUnreadablePhotos(session);
   await session.getStore(createAiJobStore).updateRecords(
     jobs.map(({ id }) => id),

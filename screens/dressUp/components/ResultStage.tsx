@@ -10,7 +10,7 @@ import { FittedStage } from './FittedStage';
 
 const FADE_DURATION_MS = 250;
 /** In art pixels. */
-const HOP_HEIGHT = 2;
+const BOUNCE_HEIGHT = 2;
 const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_DURATION_MS };
 const BLINK_TWICE = {
   animationName: { '50%': { opacity: 0 } },
@@ -41,7 +41,7 @@ export const ResultStage: React.FC<ResultStageProps> = ({ variant, label, config
 
   const renderSprite = (scale: number): React.ReactNode => {
     const hop = {
-      animationName: { '50%': { transform: [{ translateY: -HOP_HEIGHT * scale }] } },
+      animationName: { '50%': { transform: [{ translateY: -BOUNCE_HEIGHT * scale }] } },
       animationDuration: 300,
       animationDelay: FADE_DURATION_MS,
     };

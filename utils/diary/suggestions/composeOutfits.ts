@@ -112,7 +112,7 @@ function addGarment(
     .map((garment) => {
       const clash = measureClash(garment, draft.garments);
       const penalty = clash + measureMisreadingRisk(garment, draft.garments);
-      // What goes with the outfit matters more here than what was neglected.
+      // What goes with the outfit matters more here than the time since the last wear.
       return {
         garment,
         clash,
@@ -154,16 +154,16 @@ function completeDraft(
 }
 
 /**
- * Composes up to `count` different outfits that avoid `takenItems`. Only the first may have a
+ * Composes up to `count` different outfits that avoid `excludedItems`. Only the first may have a
  * severe clash, and only when the closet has nothing better.
  */
 export function composeOutfits(
   input: SuggestionInput,
   count: number,
-  takenItems: Item[],
+  excludedItems: Item[],
 ): GarmentProfile[][] {
   const shortlists = createShortlists(input);
-  const usedItems = [...takenItems];
+  const usedItems = [...excludedItems];
   const outfits: GarmentProfile[][] = [];
   const bases = listBases(shortlists);
 

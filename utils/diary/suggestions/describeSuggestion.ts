@@ -48,19 +48,19 @@ export function listReasons(garments: GarmentProfile[], input: SuggestionInput):
   const { wearIndex, date, season } = input;
   const getLastWornDate = ({ item }: GarmentProfile): string | undefined =>
     wearIndex.byItemId.get(item.id)?.lastWornDate;
-  const [neglectedGarment] = garments
+  const [leastRecentGarment] = garments
     .filter(({ item }) => ['top', 'bottom', 'dress', 'outer'].includes(item.category))
     .sort((first, second) =>
       (getLastWornDate(first) ?? '').localeCompare(getLastWornDate(second) ?? ''),
     );
-  const neglect = describeUnwornPeriod(getLastWornDate(neglectedGarment), date);
+  const unwornText = describeUnwornPeriod(getLastWornDate(leastRecentGarment), date);
   const accents = garments.filter(({ accentColors }) => accentColors.length > 0);
   const patterns = garments.filter(({ pattern }) => pattern !== 'none');
   const [accent] = accents;
   const hasOneAccent = accents.length === 1 && accent.isColorful && accent.item.colour !== null;
 
   const subjectsByTitle: [string | null | false, GarmentProfile][] = [
-    [neglect, neglectedGarment],
+    [unwornText, leastRecentGarment],
     [hasOneAccent && `A pop of ${accent.item.colour?.toLowerCase()}`, accent],
     [
       patterns.length === 1 && patterns[0].pattern === 'bold' && 'One pattern, the rest plain',

@@ -46,7 +46,7 @@ const measureAccentClash: ClashRule = (first, second) => {
 const isColorfulOrPatterned = ({ isColorful, pattern }: GarmentProfile): boolean =>
   isColorful || pattern === 'bold';
 
-/** One colorful or patterned item among plain ones stays wearable even if its colors were measured wrongly. */
+/** One vivid item among plain ones stays wearable even if its colors were measured wrongly. */
 const measureSalienceClash: ClashRule = (first, second) => {
   if (!isColorfulOrPatterned(first)) return 0;
   if (isColorfulOrPatterned(second)) return MODERATE_CLASH;

@@ -15,7 +15,7 @@ export interface SuggestionInput {
   season: Season;
 }
 
-/** An item's neglect stops growing after this many days. */
+/** An unworn item's score stops growing after this many days. */
 const MAX_UNWORN_DAY_COUNT = 60;
 const MAX_UNWORN_SCORE = 2;
 /** Lets an ignored suggestion give way to another on the next day. */
@@ -51,7 +51,7 @@ export function isRepeat(
   return isRecent && REPEAT_PENALTIES[item.category] > 0;
 }
 
-/** Higher for a neglected item, and lower for one that was worn or is planned this week. */
+/** Higher for a long-unworn item, and lower for one that was worn or is planned this week. */
 export function scoreItem(item: Item, input: SuggestionInput): number {
   const { wearIndex, date } = input;
   const unwornDayCount = countUnwornDays(wearIndex.byItemId.get(item.id)?.lastWornDate, date);

@@ -232,7 +232,7 @@ it.each([
   expect(measureMisreadingRisk(createGarmentProfile(partner), [stripedKnit])).toBe(expectedRisk);
 });
 
-it('leads with a neglected item, and says since when', () => {
+it('leads with a long-unworn item, and says since when', () => {
   const wearIndex = buildWearIndex({
     'Red knit': '2026-10-03',
     'Grey knit': '2027-01-06',

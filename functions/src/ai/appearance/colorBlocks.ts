@@ -1,7 +1,7 @@
 import type { Rectangle, Size } from '../image/geometry';
-import { formatFabricColor, getShadingDistance } from '../image/oklab';
+import { getShadingDistance } from '../image/oklab';
 import { getMean } from '../image/statistics';
-import { findMajorityIndex, getLitColor, type ColorCluster } from './colorClusters';
+import { findMajorityIndex, formatClusterColor, type ColorCluster } from './colorClusters';
 import type { Fabric } from './fabric';
 import { stretchIntoCells } from './fabricPanel';
 import type { SamplePixel } from './garmentSample';
@@ -20,8 +20,6 @@ export function selectPanelColors(
   return [base, ...panels.slice(0, 2)];
 }
 
-const formatBlockColor = (cluster: ColorCluster): string => formatFabricColor(getLitColor(cluster));
-
 /** Returns the colour of the pixels beside `torso`, unless it is that of the first cluster. */
 export function findSleeveColor(
   pixels: SamplePixel[],
@@ -33,7 +31,7 @@ export function findSleeveColor(
   const sleeveIndex = findMajorityIndex(centers, sleevePixels);
   const hasOwnColor =
     sleeveIndex > 0 && sleevePixels.length > pixels.length * THRESHOLDS.blocks.minSleeveFraction;
-  return hasOwnColor ? formatBlockColor(clusters[sleeveIndex]) : undefined;
+  return hasOwnColor ? formatClusterColor(clusters[sleeveIndex]) : undefined;
 }
 
 /** Maps blocks of the colours of `clusters` from `torso` onto a panel. */
@@ -44,7 +42,7 @@ export function describeColorBlocks(
   panelSize: Size,
 ): Fabric {
   const centers = clusters.map(({ center }) => center);
-  const [baseColor, ...colors] = clusters.map(formatBlockColor);
+  const [baseColor, ...colors] = clusters.map(formatClusterColor);
   const digits = stretchIntoCells(pixels, torso, panelSize).map((row) =>
     row.map((cell) => findMajorityIndex(centers, cell)),
   );

@@ -1,6 +1,7 @@
 import { maxIndex, minIndex } from 'd3-array';
 import { kmeans } from 'ml-kmeans';
 import {
+  formatFabricColor,
   CHROMA_WEIGHT,
   getColorDistance,
   getMeanColor,
@@ -70,11 +71,15 @@ export function mergeClusters(
 }
 
 /** Fabric is measured where it is lit, but below the sheen of dark and the glare of bright cloth. */
-export function getLitColor({ members, center }: ColorCluster): Oklab {
+function getLitColor({ members, center }: ColorCluster): Oklab {
   const { litRanks, midToneLitRanks, midToneLightness } = THRESHOLDS.color;
   const isMidTone = center[0] > midToneLightness.min && center[0] < midToneLightness.max;
   const ranks = isMidTone ? midToneLitRanks : litRanks;
   return getRankedMeanColor(members, ([lightness]) => lightness, ...ranks);
+}
+
+export function formatClusterColor(cluster: ColorCluster): string {
+  return formatFabricColor(getLitColor(cluster));
 }
 
 /** The colour of thin shapes, whose blurred edges lie closer to `background` than their cores. */

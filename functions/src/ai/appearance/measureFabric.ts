@@ -2,7 +2,7 @@ import type { Category } from '../../../../common/category';
 import { hasSleeves, supportsPattern } from '../../../../common/sprite/appearanceOptions';
 import type { Pattern, Silhouette } from '../../../../common/sprite/schemas';
 import type { Rectangle, Size } from '../image/geometry';
-import { formatFabricColor, getShadingDistance } from '../image/oklab';
+import { getShadingDistance } from '../image/oklab';
 import {
   describeGraphic,
   findContrastingRegions,
@@ -10,7 +10,12 @@ import {
   selectPrintedPixels,
 } from './chestGraphic';
 import { describeColorBlocks, findSleeveColor, selectPanelColors } from './colorBlocks';
-import { clusterColors, getLitColor, mergeClusters, type ColorCluster } from './colorClusters';
+import {
+  clusterColors,
+  formatClusterColor,
+  mergeClusters,
+  type ColorCluster,
+} from './colorClusters';
 import type { Fabric } from './fabric';
 import { getPanelSize } from './fabricPanel';
 import type { GarmentSample, SamplePixel } from './garmentSample';
@@ -44,9 +49,6 @@ function findFabricClusters(pixels: SamplePixel[]): ColorCluster[] {
     (larger, smaller) => getShadingDistance(larger, smaller) < maxShadingDistance,
   );
 }
-
-const formatClusterColor = (cluster: ColorCluster): string =>
-  formatFabricColor(getLitColor(cluster));
 
 function describeSmallItem([base, accent]: ColorCluster[], silhouette: Silhouette): Fabric {
   const baseColor = formatClusterColor(base);

@@ -37,11 +37,11 @@ const BEARDS: Record<TraitClass<'beard'>, AvatarTraits['facialHair']> = {
 const COVERINGS = { draped: 'headscarf', wrap: 'turban' } as const;
 
 function listPlausibleClasses<Class extends string>(probabilities: Record<Class, number>): Class[] {
-  const likeliest = getMostProbableClass(probabilities);
+  const mostProbable = getMostProbableClass(probabilities);
   const alternatives = (Object.keys(probabilities) as Class[]).filter(
-    (name) => name !== likeliest && probabilities[name] >= MIN_ALTERNATIVE_PROBABILITY,
+    (name) => name !== mostProbable && probabilities[name] >= MIN_ALTERNATIVE_PROBABILITY,
   );
-  return [likeliest, ...alternatives];
+  return [mostProbable, ...alternatives];
 }
 
 function selectFacialHair({ facialHair, beard }: TraitProbabilities): AvatarTraits['facialHair'] {
@@ -83,11 +83,9 @@ function selectFaceTraits({ probabilities, canvas }: FaceReading): AvatarTraits 
 function listUncoveredLooks({ probabilities, canvas }: FaceReading): AvatarTraits[] {
   const faceTraits = selectFaceTraits({ probabilities, canvas });
   const measuredColor = measureHeadColor(canvas, 'hair');
-  const [likeliestColor, secondColor = likeliestColor] = listPlausibleClasses(
-    probabilities.hairColor,
-  );
+  const [firstColor, secondColor = firstColor] = listPlausibleClasses(probabilities.hairColor);
   return rankHairStyles(probabilities, HAIR_STYLE_COUNT).map((hairStyle, index) => {
-    const colorClass = index % 3 === 1 ? secondColor : likeliestColor;
+    const colorClass = index % 3 === 1 ? secondColor : firstColor;
     return {
       ...faceTraits,
       hairStyle,

@@ -116,7 +116,8 @@ export function* iterateVariations(
     listChanges('eyebrowShape', eyebrowShape.unwrap().options, () => COSTS.eyebrowShape),
   ].reduce(combineChanges);
   for (const faceChange of faceChanges) {
-    for (const hairChange of hairChanges)
+    for (const hairChange of hairChanges) {
       yield { ...look, ...hairChange.change, ...faceChange.change };
+    }
   }
 }

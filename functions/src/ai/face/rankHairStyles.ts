@@ -12,7 +12,7 @@ import type { TraitClass, TraitProbabilities } from './traitProbabilities';
 /** The match of a property that a profile leaves open. */
 const OPEN_MATCH = 0.8;
 /** The match of a style's further lengths, relative to its own. */
-const STAND_IN_MATCH = 0.6;
+const SECONDARY_LENGTH_MATCH = 0.6;
 /** Factors for each earlier style with the same length or texture. They hedge a wrong reading. */
 const REPEATED_LENGTH_FACTOR = 0.25;
 const REPEATED_TEXTURE_FACTOR = 0.6;
@@ -58,7 +58,8 @@ function listCandidates(
   const matches = styles.map((style) => {
     const profile = HAIR_STYLE_PROFILES[style];
     return (
-      matchProfile(probabilities, profile) * (profile.lengths[0] === length ? 1 : STAND_IN_MATCH)
+      matchProfile(probabilities, profile) *
+      (profile.lengths[0] === length ? 1 : SECONDARY_LENGTH_MATCH)
     );
   });
   const scale = probabilities.hairLength[length] / (max(matches) ?? 1);
