@@ -1,10 +1,11 @@
 import { test, type Page } from '@playwright/test';
 import { checkAccessibility } from './checkAccessibility';
-import { LARGE_VIEWPORT, SMALL_VIEWPORT } from './viewports';
 import { waitUntilRendered } from './waitUntilRendered';
 import { writeContactSheet } from './writeContactSheet';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LARGE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_FONT_SCALE = 2;
 
 async function captureLargeText(page: Page, name: string): Promise<Buffer> {
@@ -33,11 +34,12 @@ async function writeScreenshots(page: Page, name: string): Promise<void> {
   await page.setViewportSize(LARGE_VIEWPORT);
   await page.emulateMedia({ colorScheme: 'light' });
   screenshots.push(await captureLargeText(page, name));
+  await waitUntilRendered(page);
   await writeContactSheet(screenshots, `screenshots/${name}.sheet.png`);
 }
 
 /** Checks the accessibility of the current state. The `screenshots` project also writes its images. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  if (test.info().project.name === 'screenshots') await writeScreenshots(page, name);
   await checkAccessibility(page, name);
+  if (test.info().project.name === 'screenshots') await writeScreenshots(page, name);
 }
