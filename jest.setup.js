@@ -1,8 +1,9 @@
 // React's development build captures a stack per element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
+// React Native's preset makes this a jest.fn, which records each of React's calls per component.
+performance.now = Date.now;
 
 require('react-native-gesture-handler/jestSetup');
-require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock(
