@@ -26,7 +26,9 @@ async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
  */
 export async function checkAccessibility(page: Page, name: string): Promise<void> {
   const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
-  const [currentScheme, otherScheme] = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
+  const [currentScheme, otherScheme] = isDark
+    ? (['dark', 'light'] as const)
+    : (['light', 'dark'] as const);
 
   await waitUntilRendered(page);
   const violations = await listSeriousViolations(createAxe(page).withTags(WCAG_TAGS));
