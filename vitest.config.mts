@@ -13,7 +13,9 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{common,functions/src,dev/functions,scripts,benchmarks}/**/*.test.ts'],
+          include: [
+            '{common,functions/src,dev/functions,scripts,benchmarks,tests/formats}/**/*.test.ts',
+          ],
         },
       },
       {

@@ -24,7 +24,7 @@ interface AccountStore extends StoreApi<AccountState> {
 
 export const LISTENER_RESTART_DELAY_MS = 15_000;
 
-const accountCacheSchema = z.object({ account: accountSchema, profile: profileSchema });
+export const accountCacheSchema = z.object({ account: accountSchema, profile: profileSchema });
 
 /** Follows the user's two server documents and caches them, so that an offline launch works. */
 export function createAccountStore(session: UserSession): AccountStore {

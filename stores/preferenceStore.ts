@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getUserKeyPrefix } from '../services/storage/RecordRepository';
 import type { UserSession } from './UserSession';
 
-const preferencesSchema = z.object({
+export const preferencesSchema = z.object({
   isClosetDense: z.boolean().default(false),
   isGettingStartedDismissed: z.boolean().default(false),
   /** When the last part of a backup last reached the share sheet. */

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../types/subscription';
 
 const LAST_USER_KEY = 'pixdrobe/v1/lastUser';
 
-const lastUserSchema = z.object({ uid: z.string(), email: z.string().nullable() });
+export const lastUserSchema = z.object({ uid: z.string(), email: z.string().nullable() });
 
 async function readLastUser({ keyValueStore }: Services): Promise<AuthUser | null> {
   const [json] = await keyValueStore.readValues([LAST_USER_KEY]);

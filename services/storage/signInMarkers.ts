@@ -7,7 +7,7 @@ import { getUserKeyPrefix, USERS_KEY_PREFIX } from './RecordRepository';
 
 /** Relative to the user's key prefix. Its value holds a credential. */
 export const SIGN_IN_MARKER_KEY = 'cache/signIn';
-const markerSchema = z.object({
+export const signInMarkerSchema = z.object({
   uid: z.string(),
   email: z.string().nullable(),
   refreshToken: z.string().nullish(),
@@ -57,7 +57,7 @@ export async function findDeletedUser({
   for (const key of keys.filter((candidate) => candidate.endsWith(`/${SIGN_IN_MARKER_KEY}`))) {
     const [json] = await keyValueStore.readValues([key]);
     if (!json) continue;
-    const { refreshToken, ...user } = markerSchema.parse(JSON.parse(json));
+    const { refreshToken, ...user } = signInMarkerSchema.parse(JSON.parse(json));
     if (refreshToken && (await refreshTokens.isUserDeleted(refreshToken))) return user;
     // A sign-in during the request has written a new marker.
     if (!refreshTokens.getCurrentToken()) await keyValueStore.deleteKeys([key]);

@@ -96,7 +96,7 @@ describe.each<[string, string, () => Uint8Array]>([
   [
     'a newer format',
     'backupNewerFormat',
-    () => editArchive(backup, { 'manifest.json': { format: 'pixdrobe-backup', version: 2 } }),
+    () => editArchive(backup, { 'manifest.json': { format: 'pixdrobe-backup', version: 3 } }),
   ],
   ['an encrypted entry', 'backupEncrypted', () => setHeaderField(backup, 8, 1)],
   ['an entry above the root', 'backupUnsafePath', () => editArchive(backup, { 'a/../../b': {} })],

@@ -4,9 +4,9 @@ import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
 
 /** The parts of the backup `id` that this phone has restored. */
-const restoredPartsSchema = z.object({ id: z.string(), partNumbers: z.array(z.number()) });
+export const restoredPartsSchema = z.object({ id: z.string(), partNumbers: z.array(z.number()) });
 
-function createRestoredPartStore(
+export function createRestoredPartStore(
   session: UserSession,
 ): RecordStore<z.infer<typeof restoredPartsSchema>> {
   return createRecordStore(session, {

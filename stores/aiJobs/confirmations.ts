@@ -6,11 +6,13 @@ import { createRecordStore, type RecordStore } from '../createRecordStore';
 import type { UserSession } from '../UserSession';
 import { createAiJobStore } from './aiJobStores';
 
+export const unconfirmedJobSchema = z.object({ id: z.string() });
+
 /** The IDs of jobs whose result the server still keeps. */
 export function createUnconfirmedJobStore(session: UserSession): RecordStore<StoredRecord> {
   return createRecordStore(session, {
     name: 'unconfirmedJobs',
-    schema: z.object({ id: z.string() }),
+    schema: unconfirmedJobSchema,
     getFilePaths: () => [],
   });
 }

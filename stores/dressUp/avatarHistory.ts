@@ -16,7 +16,7 @@ const HISTORY_ID = 'latest';
 /** Leaves most of the request's limit on `rejectedTraits` to Retry. */
 const MAX_HISTORY_LENGTH = 7 * LOOK_COUNT;
 
-const avatarHistorySchema = z.object({
+export const avatarHistorySchema = z.object({
   id: z.string(),
   bodyShape: bodyShapeSchema,
   /** Oldest first. */

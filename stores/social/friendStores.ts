@@ -89,7 +89,7 @@ export function createProfileStore(session: UserSession): StoreApi<ProfilesByUid
 }
 
 /** `id` is a friend's uid, and `publishedAt` that of the latest snap that the user has seen. */
-const feedVisitSchema = z.object({ id: z.string(), publishedAt: z.number() });
+export const feedVisitSchema = z.object({ id: z.string(), publishedAt: z.number() });
 
 export function createFeedVisitStore(
   session: UserSession,

@@ -12,12 +12,12 @@ import type { UserSession } from '../UserSession';
 /** A publish commits within its transaction's limit of 270 s after its `publishedAt`. */
 export const PUBLISH_OVERLAP_MS = 10 * 60 * 1000;
 
-const cacheSchema = z.object({
+export const sharedSnapCacheSchema = z.object({
   /** The latest `publishedAt` that the query has delivered. */
   cursor: z.number(),
   documents: z.array(sharedSnapSchema.extend({ id: z.string() })),
 });
-type SharedSnapCache = z.infer<typeof cacheSchema>;
+type SharedSnapCache = z.infer<typeof sharedSnapCacheSchema>;
 
 const EMPTY_CACHE: SharedSnapCache = { cursor: 0, documents: [] };
 
@@ -51,7 +51,7 @@ export function createSharedSnapStore(session: UserSession): SharedSnapStore {
   async function loadCache(): Promise<void> {
     const [json] = await keyValueStore.readValues([cacheKey]);
     if (!json) return;
-    const cache = cacheSchema.parse(JSON.parse(json));
+    const cache = sharedSnapCacheSchema.parse(JSON.parse(json));
     cachedJson = json;
     store.setState({ ...cache, queryStartMs: cache.cursor - PUBLISH_OVERLAP_MS });
   }

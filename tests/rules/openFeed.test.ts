@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import type { Firestore } from 'firebase/firestore';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
@@ -10,6 +9,7 @@ import { authorizeDownload } from '../../functions/src/social/uploads/uploads';
 import { createFirestoreDatabase } from '../../services/firebase/createFirestoreDatabase';
 import { createFeedStore } from '../../stores/social/createFeedStore';
 import { createUserSession } from '../../stores/UserSession';
+import { FORMATS, readFirestoreFixture } from '../support/formats/formatFixtures';
 import { createRulesEnvironment, isAllowed } from '../support/server/rulesEnvironment';
 import {
   createFriendOf,
@@ -123,8 +123,8 @@ it('shows the snaps of a restored friendship in an open feed', async () => {
     .toMatchObject({ status: 'ready', snaps: [{ caption: 'scarf' }] });
 });
 
-it('shows a snap whose owner has a profile in format 1', async () => {
-  const { documents } = JSON.parse(readFileSync('tests/fixtures/format-1/firestore.json', 'utf8'));
+it.each(FORMATS)('shows a snap whose owner has a profile in format %i', async (format) => {
+  const { documents } = readFirestoreFixture(format);
   const viewerId = await createTestAccount(context);
   const ownerId = await createFriendOf(context, viewerId);
   await serverFirestore.doc(`profiles/${ownerId}`).set(documents['profiles/mia']);

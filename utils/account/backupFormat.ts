@@ -4,7 +4,7 @@ import { AppError } from '../../common/errors';
 
 export const BACKUP_FORMAT_NAME = 'pixdrobe-backup';
 /** Increment when the layout changes, or when a record can hold a value that older releases reject. */
-export const BACKUP_FORMAT_VERSION = 1;
+export const BACKUP_FORMAT_VERSION = 2;
 /** Applies to one ZIP file and to the sum of its entries. `ERROR_MESSAGES.backupTooLarge` states it. */
 const MAX_BACKUP_BYTE_COUNT = 4_000_000_000;
 /** An export starts a new part past this size. The last part also takes what was added meanwhile. */

@@ -6,7 +6,7 @@ import type { PaidTier } from '../../../common/products';
 import type { GrantReference, PurchaseReference } from './ReceiptVerifier';
 
 /** The document `billingAccounts/{uid}`. A field is absent until its first use. */
-interface BillingAccountRecord {
+export interface BillingAccountRecord {
   /** A random UUID that the storefronts attach to this account's purchases. */
   accountToken?: string;
   /** Null after the inviter's account was deleted. */

@@ -35,7 +35,7 @@ export interface FriendshipCleanup {
 }
 
 /** The documents of each subcollection of `users/{uid}`. */
-interface UserCollections {
+export interface UserCollections {
   blockedUsers: BlockedUser;
   rateLimits: QuotaUsage;
   /**

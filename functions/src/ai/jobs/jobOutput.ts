@@ -20,7 +20,7 @@ const detectionSchema = z.object({
 export type Detection = z.infer<typeof detectionSchema>;
 
 /** The content of each blob of a job. */
-const jobOutputSchema = z.discriminatedUnion('kind', [
+export const jobOutputSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('cutout'), detections: z.array(detectionSchema) }),
   serverRenderSchema,
 ]);
