@@ -131,9 +131,9 @@ export type Candidate = z.infer<typeof candidateSchema>;
 export const cutoutSchema = z.object({
   /** Position of the cut-out's selection in the `selections` of `settleCutoutJob`. */
   selectionIndex: z.number().int(),
-  /** Full-size upright PNG with transparency. */
+  /** Full-size upright WebP with transparency. */
   image: imageSchema,
-  /** PNG with transparency for grids. */
+  /** WebP with transparency for grids. */
   thumbnail: imageSchema,
   appearance: garmentAppearanceSchema,
   source: cutoutSourceSchema,

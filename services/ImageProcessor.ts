@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import type { Box } from '../common/aiJobs';
 import type { Photo } from '../types/media';
 
-export type ImageFormat = 'jpeg' | 'png';
+export type ImageFormat = 'jpeg' | 'png' | 'webp';
 
 export interface ResizeOptions {
   /** Longest side of the result. A smaller image keeps its size. */
@@ -20,7 +20,7 @@ export interface CaptureOptions {
 export interface ImageProcessor {
   /**
    * Re-encodes any image that the phone can decode into a temporary file: upright and without
-   * metadata. 'png' keeps transparency. Rejects with 'unsupportedImage'.
+   * metadata. 'png' and 'webp' keep transparency. Rejects with 'unsupportedImage'.
    */
   resizeImage(uri: string, options: ResizeOptions): Promise<Photo>;
   /** Writes the part `boxPx` of an image, in whole pixels, to a temporary PNG. */

@@ -3,7 +3,7 @@ import type { Photo } from '../../types/media';
 import type { ImageSize } from '../../utils/fitImageSize';
 import { createBlobUri } from './blobs';
 
-const JPEG_QUALITY = 0.88;
+const LOSSY_QUALITY = 0.88;
 
 /** The browser applies the EXIF orientation to the element's size and pixels. */
 export async function loadImage(uri: string): Promise<HTMLImageElement> {
@@ -45,8 +45,8 @@ export async function encodePhoto(
   format: ImageFormat,
 ): Promise<Photo> {
   const mimeType = `image/${format}`;
-  const { canvas } = drawOnCanvas(source, size, format === 'png' ? 'transparent' : 'white');
+  const { canvas } = drawOnCanvas(source, size, format === 'jpeg' ? 'white' : 'transparent');
   // toBlob waits for an idle period, which can take seconds on a busy machine.
-  const response = await fetch(canvas.toDataURL(mimeType, JPEG_QUALITY));
+  const response = await fetch(canvas.toDataURL(mimeType, LOSSY_QUALITY));
   return { uri: createBlobUri(await response.blob(), `pixdrobe.${format}`), ...size, mimeType };
 }

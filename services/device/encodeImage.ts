@@ -9,10 +9,11 @@ import { runStorageOperation } from './runStorageOperation';
 
 type ImageSource = string | InstanceType<typeof SharedRef<'image'>>;
 
-const JPEG_QUALITY = 0.88;
+const LOSSY_QUALITY = 0.88;
 const SAVE_FORMATS: Record<ImageFormat, SaveFormat> = {
   jpeg: SaveFormat.JPEG,
   png: SaveFormat.PNG,
+  webp: SaveFormat.WEBP,
 };
 
 /** The caller releases the result: the garbage collector is too late for bitmaps of 200 MB. */
@@ -63,7 +64,7 @@ export async function encodeImage(
     const { uri, width, height } = await runStorageOperation('encodeImage', () =>
       (resizedImage ?? sourceImage).saveAsync({
         format: SAVE_FORMATS[format],
-        compress: JPEG_QUALITY,
+        compress: LOSSY_QUALITY,
       }),
     );
     return { uri, width, height, mimeType: `image/${format}` };

@@ -12,6 +12,7 @@ import { addPhotoItem, replaceItemPhoto } from './itemPhotos';
 const details = { name: 'Tee', category: 'top', colour: null } as const;
 const hiddenPattern = { kind: 'stripes' as const, colors: ['#000000'] };
 const pngFile = expect.stringMatching(/\.png$/);
+const webpFile = expect.stringMatching(/\.webp$/);
 const jpegFile = expect.stringMatching(/\.jpg$/);
 
 async function addPngPhoto(device: TestDevice, alpha: number) {
@@ -33,7 +34,7 @@ describe('a picked PNG', () => {
     );
 
     expect(device.listRecords('items')).toMatchObject([
-      { imagePath: pngFile, thumbnailPath: pngFile, isCutOut: true },
+      { imagePath: webpFile, thumbnailPath: webpFile, isCutOut: true },
     ]);
   });
 
@@ -126,8 +127,8 @@ describe('removing an item’s background', () => {
     expect(device.listRecords('items')).toEqual([
       {
         ...item,
-        imagePath: `items/${jobId}-0.png`,
-        thumbnailPath: `items/${jobId}-0-thumbnail.png`,
+        imagePath: `items/${jobId}-0.webp`,
+        thumbnailPath: `items/${jobId}-0-thumbnail.webp`,
         sourcePhotoPath: jpegFile,
         cutoutSource: { box: expect.any(Object), rotationDegrees: 0 },
         isCutOut: true,

@@ -1,3 +1,5 @@
+import { UPLOAD_PHOTO_SIZE_PX } from '../../common/aiJobs';
+import type { Photo } from '../../types/media';
 import { isJobForItem } from '../../utils/aiJobs/jobStates';
 import { createItem, type ItemDetails, type ItemImage } from '../../utils/itemDetails';
 import { createAiJobStore } from '../aiJobs/aiJobStores';
@@ -32,20 +34,22 @@ interface PreparedImage {
 /** Each call uses new paths, so that no image cache shows a replaced photo. */
 async function prepareImage(
   session: UserSession,
-  { uri, format, extension }: NormalizedPhoto,
+  photo: NormalizedPhoto,
   source: ImageSource,
 ): Promise<PreparedImage> {
   const { files, services } = session;
-  const thumbnail = await services.imageProcessor.resizeImage(uri, {
-    maxSizePx: THUMBNAIL_SIZE_PX,
-    format,
-  });
+  const isCutOut = photo.format === 'png';
+  const [format, extension] = isCutOut ? (['webp', 'webp'] as const) : (['jpeg', 'jpg'] as const);
+  const encodePhoto = (maxSizePx: number): Promise<Photo> =>
+    services.imageProcessor.resizeImage(photo.uri, { maxSizePx, format });
+  const { uri } = isCutOut ? await encodePhoto(UPLOAD_PHOTO_SIZE_PX) : photo;
+  const thumbnail = await encodePhoto(THUMBNAIL_SIZE_PX);
   const fileId = services.createId();
   const image: ItemImage = {
     imagePath: `items/${fileId}.${extension}`,
     thumbnailPath: `items/${fileId}-thumbnail.${extension}`,
     ...source,
-    isCutOut: format === 'png',
+    isCutOut,
   };
   const writeFiles = async (): Promise<void> => {
     await files.copyFile(uri, image.imagePath);

@@ -15,14 +15,15 @@ async function saveCutoutItem(
   const items = await itemStore.readRecords();
   const id = `${jobId}-${cutout.selectionIndex}`;
   const image: ItemImage = {
-    imagePath: `items/${id}.png`,
-    thumbnailPath: `items/${id}-thumbnail.png`,
+    imagePath: `items/${id}.webp`,
+    thumbnailPath: `items/${id}-thumbnail.webp`,
     sourcePhotoPath: photoPath && photoPath.replace(/^jobs\//, 'items/'),
     uneditedImage: undefined,
     cutoutSource: photoPath ? cutout.source : undefined,
     isCutOut: true,
   };
-  if (items.some((item) => item.id === id || item.imagePath === image.imagePath)) return;
+  // The extension is ignored, because an interrupted save of format 1 has stored a PNG.
+  if (items.some((item) => item.id === id || item.imagePath.startsWith(`items/${id}.`))) return;
 
   const writeFiles = async (): Promise<void> => {
     await files.writeBase64(image.imagePath, cutout.image);

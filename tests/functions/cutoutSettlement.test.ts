@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { SELECTION_TIMEOUT_MS } from '../../common/aiJobs';
 import { updateDevAccount } from '../../dev/functions/updateDevAccount';
+import { createCutouts, createDetection } from '../../functions/src/ai/jobs/cutoutImages';
 import { confirmAiJob } from '../../functions/src/ai/jobs/confirmAiJob';
 import type { JobId } from '../../functions/src/ai/jobs/jobDocuments';
 import { refundOverdueAiJobs } from '../../functions/src/ai/jobs/refundOverdueAiJobs';
@@ -27,6 +28,12 @@ async function detectGarments(permanentTokens = 40) {
 function settleJob(id: JobId, indexGroups: number[][]) {
   const selections = indexGroups.map((candidateIndexes) => ({ candidateIndexes }));
   return settleCutoutJob(context, id, selections);
+}
+
+async function encodeCutout(color: string) {
+  const detection = await createDetection(await createGarment({ color }));
+  const [{ image }] = await createCutouts([detection], [{ candidateIndexes: [0] }]);
+  return image;
 }
 
 async function readTokenCount({ uid }: JobId) {
@@ -56,11 +63,11 @@ it('returns the selected cut-outs in the order of the selections', async () => {
     cutouts: [
       {
         selectionIndex: 0,
-        image: (await createGarment({ color: 'blue' })).image.toString('base64'),
+        image: await encodeCutout('blue'),
       },
       {
         selectionIndex: 1,
-        image: (await createGarment({ color: 'red' })).image.toString('base64'),
+        image: await encodeCutout('red'),
       },
     ],
   });

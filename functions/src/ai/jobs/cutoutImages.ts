@@ -1,4 +1,4 @@
-import sharp, { type OverlayOptions, type Sharp } from 'sharp';
+import sharp, { type OverlayOptions, type Sharp, type WebpOptions } from 'sharp';
 import { UPLOAD_PHOTO_SIZE_PX, type Box, type Cutout } from '../../../../common/aiJobs';
 import type { ExtractedGarment } from '../AiProvider';
 import type { Selection } from './jobDocuments';
@@ -7,6 +7,8 @@ import { mergeAppearances } from './mergeAppearances';
 
 const PREVIEW_SIZE_PX = 640;
 const THUMBNAIL_SIZE_PX = 400;
+/** The alpha channel stays lossless. `smartSubsample` keeps thin coloured stripes saturated. */
+const WEBP_OPTIONS: WebpOptions = { quality: 92, smartSubsample: true, effort: 2 };
 
 function shrinkImage(image: Buffer, sizePx: number): Sharp {
   return sharp(image).resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true });
@@ -41,10 +43,8 @@ function decodeImage(detection: Detection): Buffer {
   return Buffer.from(detection.image, 'base64');
 }
 
-async function rotateImage(png: Buffer, degrees: number): Promise<Buffer> {
-  return degrees === 0
-    ? png
-    : sharp(png).rotate(degrees).png({ adaptiveFiltering: true }).toBuffer();
+async function encodeWebp(image: Sharp, rotationDegrees: number): Promise<string> {
+  return (await image.rotate(rotationDegrees).webp(WEBP_OPTIONS).toBuffer()).toString('base64');
 }
 
 function getBoxArea({ candidate: { box } }: Detection): number {
@@ -86,7 +86,7 @@ async function compositeParts(parts: Detection[], bounds: Box): Promise<Buffer> 
   const height = Math.max(...layers.map(({ bottom }) => bottom));
   return sharp({ create: { width, height, channels: 4, background: 'transparent' } })
     .composite(layers.map(({ overlay }) => overlay))
-    .png()
+    .png({ compressionLevel: 0 })
     .toBuffer();
 }
 
@@ -102,15 +102,11 @@ export function createCutouts(detections: Detection[], selections: Selection[]):
       const box = isMerged
         ? getBoundingBox(parts.map((part) => part.candidate.box))
         : candidate.box;
-      const image = await rotateImage(
-        isMerged ? await compositeParts(parts, box) : decodeImage(parts[0]),
-        rotationDegrees,
-      );
-      const thumbnail = await shrinkImage(image, THUMBNAIL_SIZE_PX).png().toBuffer();
+      const png = isMerged ? await compositeParts(parts, box) : decodeImage(parts[0]);
       return {
         selectionIndex,
-        image: image.toString('base64'),
-        thumbnail: thumbnail.toString('base64'),
+        image: await encodeWebp(sharp(png), rotationDegrees),
+        thumbnail: await encodeWebp(shrinkImage(png, THUMBNAIL_SIZE_PX), rotationDegrees),
         appearance: mergeAppearances(
           parts.map((part) => ({ category: part.candidate.category, appearance: part.appearance })),
         ),
