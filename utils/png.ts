@@ -4,9 +4,6 @@ import type { RgbaImage } from '../common/rgbaImage';
 /** UPNG's color count for an encoding without quantization. */
 const LOSSLESS_COLOR_COUNT = 0;
 
-/** UPNG compresses a true-color image with fewer pixels five times, once with each row filter. */
-export const MIN_SINGLE_PASS_PIXEL_COUNT = 125_001;
-
 /** UPNG reads whole buffers, and `bytes` can be a view of a larger one. */
 function copyToBuffer(bytes: Uint8Array): ArrayBuffer {
   return new Uint8Array(bytes).buffer;

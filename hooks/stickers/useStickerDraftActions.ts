@@ -1,10 +1,9 @@
-import {
-  saveSticker,
-  shareStickerDraft,
-  type StickerDraft,
-} from '../../stores/stickers/stickerFiles';
+import { saveSticker, type StickerDraft } from '../../stores/stickers/stickerFiles';
+import { writeTemporaryImage } from '../../stores/temporaryImages';
+import { encodeSticker } from '../../utils/stickers/stickerArtwork';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useHiddenCapture, type CaptureRequest } from '../useHiddenCapture';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 
@@ -12,9 +11,11 @@ interface StickerDraftActions {
   /** Closes the screen once the sticker is stored. */
   save: AsyncAction<[StickerDraft]>;
   share: AsyncAction<[StickerDraft]>;
+  /** Non-null while a `StickerCapture` must be mounted. */
+  captureRequest: CaptureRequest<StickerDraft> | null;
 }
 
-/** Encoding blocks the JavaScript thread, so the button's busy state must be drawn before it. */
+/** Encoding pixel art blocks the JavaScript thread, so the busy state must be drawn before it. */
 function waitForNextFrame(): Promise<unknown> {
   return new Promise((resolve) => requestAnimationFrame(resolve));
 }
@@ -23,17 +24,31 @@ export function useStickerDraftActions(): StickerDraftActions {
   const session = useSession();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const { request, captureContent } = useHiddenCapture<StickerDraft>();
+
+  /** Resolves to the URI of a temporary file. */
+  const writeDraftPng = async (draft: StickerDraft): Promise<string> => {
+    const { artwork, outlineColor } = draft;
+    if (!artwork.photo) {
+      await waitForNextFrame();
+      return writeTemporaryImage(session, 'sticker', 'png', encodeSticker(artwork, outlineColor));
+    }
+    const { uri } = await captureContent(draft, {
+      widthPx: artwork.image.width * artwork.outputScale,
+      heightPx: artwork.image.height * artwork.outputScale,
+      format: 'png',
+    });
+    return uri;
+  };
 
   const save = useAsyncAction(async (draft: StickerDraft) => {
-    await waitForNextFrame();
-    await saveSticker(session, draft);
+    await saveSticker(session, draft, await writeDraftPng(draft));
     session.services.haptics.playEffect('success');
     showToast({ message: 'Saved to Stickers in your closet', tone: 'success' });
     if (navigation.isFocused()) navigation.goBack();
   });
   const share = useAsyncAction(async (draft: StickerDraft) => {
-    await waitForNextFrame();
-    await shareStickerDraft(session, draft);
+    await session.services.sharing.shareFile(await writeDraftPng(draft), 'image/png');
   });
-  return { save, share };
+  return { save, share, captureRequest: request };
 }

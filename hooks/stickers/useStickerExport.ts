@@ -1,9 +1,8 @@
-import { useRef, useState, type RefObject } from 'react';
-import type { View } from 'react-native';
-import { AppError } from '../../common/errors';
+import { useState } from 'react';
 import type { Photo } from '../../types/media';
 import type { Placement } from '../../utils/stickers/placementGeometry';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useHiddenCapture, type CaptureRequest } from '../useHiddenCapture';
 import { usePermission, type Permission } from '../usePermission';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
@@ -13,12 +12,7 @@ interface Composition {
   placements: Placement[];
 }
 
-/** A composition to render for capture. Every image reports to one of the callbacks. */
-export interface ExportRequest extends Composition {
-  viewRef: RefObject<View | null>;
-  onImageDisplay: (imageId: string) => void;
-  onImageError: (imageId: string) => void;
-}
+export type ExportRequest = CaptureRequest<Composition>;
 
 interface StickerExport {
   save: AsyncAction<[Composition]>;
@@ -30,42 +24,16 @@ interface StickerExport {
 }
 
 export function useStickerExport(): StickerExport {
-  const { gallery, haptics, imageProcessor, sharing } = useServices();
+  const { gallery, haptics, sharing } = useServices();
   const permission = usePermission('galleryWrite');
   const showToast = useToast();
-  const viewRef = useRef<View>(null);
-  const [request, setRequest] = useState<ExportRequest | null>(null);
+  const { request, captureContent } = useHiddenCapture<Composition>();
   const [lastExported, setLastExported] = useState<Composition | null>(null);
 
-  /** Resolves once the photo and every sticker are displayed. */
-  const mountExportView = (composition: Composition): Promise<void> =>
-    new Promise((resolve, reject) => {
-      const displayedIds = new Set<string>();
-      setRequest({
-        ...composition,
-        viewRef,
-        onImageDisplay(imageId) {
-          displayedIds.add(imageId);
-          if (displayedIds.size > composition.placements.length) resolve();
-        },
-        onImageError: (imageId) =>
-          reject(new AppError('unsupportedImage', `imageId ${imageId} failed to load`)),
-      });
-    });
-
-  const captureComposition = async (composition: Composition): Promise<Photo> => {
+  const captureComposition = (composition: Composition): Promise<Photo> => {
     const { width, height, mimeType } = composition.photo;
     const format = mimeType === 'image/png' ? 'png' : 'jpeg';
-    try {
-      await mountExportView(composition);
-      return await imageProcessor.captureView(viewRef, {
-        widthPx: width,
-        heightPx: height,
-        format,
-      });
-    } finally {
-      setRequest(null);
-    }
+    return captureContent(composition, { widthPx: width, heightPx: height, format });
   };
 
   const save = useAsyncAction(async (composition: Composition) => {

@@ -1,10 +1,25 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { AppError } from '../../common/errors';
 import { buildItem, buildOutfit } from '../../tests/support/app/builders';
 import { addFakePhoto } from '../../tests/support/app/fakeDevice';
 import { pressControl, renderApp } from '../../tests/support/app/renderApp';
 import { openTray } from '../../tests/support/app/stickerSteps';
+import { readFirstPixelAlpha } from '../../utils/aiJobs/readFirstPixelAlpha';
+
+const HIDDEN = { includeHiddenElements: true };
+
+it('shares a draft as a PNG with a transparent corner', async () => {
+  const { services } = await openTray();
+  await pressControl('Make a sticker');
+
+  await pressControl('Share');
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
+  const [uri, mimeType] = services.sharing.shareFile.mock.calls[0];
+  const png = await services.fileStore.readBytes(uri);
+  expect([mimeType, readFirstPixelAlpha(png)]).toEqual(['image/png', 0]);
+});
 
 it('saves a face sticker into the empty tray', async () => {
   const device = await openTray();
@@ -69,6 +84,8 @@ it('starts with the item whose screen opened it', async () => {
   await pressControl('Make sticker');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save sticker' })).toBeEnabled());
   await pressControl('Save sticker');
+  const capture = await screen.findByTestId('hidden-capture', HIDDEN);
+  fireEvent(within(capture).getByTestId('sticker-photo', HIDDEN), 'display');
 
   await screen.findByText('Saved to Stickers in your closet');
   expect(device.listRecords('stickers')).toMatchObject([{ sourceId: 'item-1' }]);

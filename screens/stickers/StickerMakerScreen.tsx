@@ -16,6 +16,7 @@ import { OUTLINE_COLORS } from '../../utils/stickers/stickerOptions';
 import { MakerPreview } from './components/MakerPreview';
 import { NoSourceState } from './components/NoSourceState';
 import { SourceStrip } from './components/SourceStrip';
+import { StickerCapture } from './components/StickerCapture';
 
 const SOURCE_TYPE_OPTIONS: SegmentOption<SourceType>[] = [
   { value: 'avatar', label: 'Avatar' },
@@ -31,7 +32,7 @@ export const StickerMakerScreen: React.FC<ScreenProps<'StickerMaker'>> = ({
   const { sourceType, selectedOption, status } = source;
   const { artwork, errorMessage } = useStickerArtwork(selectedOption);
   const [outlineColor, setOutlineColor] = useState(OUTLINE_COLORS[0].value);
-  const { save, share } = useStickerDraftActions();
+  const { save, share, captureRequest } = useStickerDraftActions();
   const sourceId = selectedOption?.sourceId ?? null;
   const draft = artwork && { sourceType, sourceId, artwork, outlineColor };
   const hasNoSource = status !== 'loading' && !selectedOption;
@@ -47,13 +48,13 @@ export const StickerMakerScreen: React.FC<ScreenProps<'StickerMaker'>> = ({
             icon="share-outline"
             label="Share"
             isBusy={share.isRunning}
-            isDisabled={!draft}
+            isDisabled={!draft || save.isRunning}
             onPress={() => draft && share.runAction(draft)}
           />
           <Button
             label="Save sticker"
             isBusy={save.isRunning}
-            isDisabled={!draft}
+            isDisabled={!draft || share.isRunning}
             onPress={() => draft && save.runAction(draft)}
           />
         </ButtonRow>
@@ -91,6 +92,7 @@ export const StickerMakerScreen: React.FC<ScreenProps<'StickerMaker'>> = ({
           </Card>
         </>
       )}
+      {captureRequest && <StickerCapture {...captureRequest} />}
     </Screen>
   );
 };

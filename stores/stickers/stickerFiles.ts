@@ -1,15 +1,12 @@
 import type { Item, Sticker } from '../../types/records';
 import { decodePng } from '../../utils/png';
-import {
-  createPhotoArtwork,
-  encodeSticker,
-  type StickerArtwork,
-} from '../../utils/stickers/stickerArtwork';
+import { createPhotoArtwork, type StickerArtwork } from '../../utils/stickers/stickerArtwork';
 import { createStickerStore } from '../recordStores';
 import { shareImage } from '../temporaryImages';
 import type { UserSession } from '../UserSession';
 
-const ITEM_SIZE_PX = 512;
+/** An item's outline is traced at this size, the only pixels that JavaScript reads. */
+export const SAMPLE_SIZE_PX = 168;
 const RECEIVED_SIZE_PX = 1024;
 
 export interface StickerDraft extends Pick<Sticker, 'sourceType' | 'sourceId'> {
@@ -21,32 +18,34 @@ export async function loadItemArtwork(
   { files, services }: UserSession,
   { imagePath }: Pick<Item, 'imagePath'>,
 ): Promise<StickerArtwork> {
-  const { uri } = await services.imageProcessor.resizeImage(files.getUri(imagePath), {
-    maxSizePx: ITEM_SIZE_PX,
+  const uri = files.getUri(imagePath);
+  const sample = await services.imageProcessor.resizeImage(uri, {
+    maxSizePx: SAMPLE_SIZE_PX,
     format: 'png',
   });
-  return createPhotoArtwork(decodePng(await services.fileStore.readBytes(uri)), uri);
+  return createPhotoArtwork(decodePng(await services.fileStore.readBytes(sample.uri)), uri);
 }
 
 function storeSticker(
   session: UserSession,
   fields: Pick<Sticker, 'sourceType' | 'sourceId' | 'aspectRatio'>,
-  writePng: (pngPath: string) => Promise<void>,
+  pngUri: string,
 ): Promise<void> {
   const id = session.services.createId();
   const sticker = { ...fields, id, pngPath: `stickers/${id}.png`, createdAt: Date.now() };
-  return session.getStore(createStickerStore).saveRecord(sticker, () => writePng(sticker.pngPath));
+  return session
+    .getStore(createStickerStore)
+    .saveRecord(sticker, () => session.files.copyFile(pngUri, sticker.pngPath));
 }
 
 /** The sticker gets a file of its own, so it outlives its source. */
 export function saveSticker(
   session: UserSession,
-  { sourceType, sourceId, artwork, outlineColor }: StickerDraft,
+  { sourceType, sourceId, artwork }: StickerDraft,
+  pngUri: string,
 ): Promise<void> {
   const aspectRatio = artwork.image.width / artwork.image.height;
-  return storeSticker(session, { sourceType, sourceId, aspectRatio }, (pngPath) =>
-    session.files.writeBytes(pngPath, encodeSticker(artwork, outlineColor)),
-  );
+  return storeSticker(session, { sourceType, sourceId, aspectRatio }, pngUri);
 }
 
 /** Stores the image at `uri` as a PNG without metadata. Rejects with 'unsupportedImage'. */
@@ -58,12 +57,8 @@ export async function saveReceivedSticker(session: UserSession, uri: string): Pr
   await storeSticker(
     session,
     { sourceType: 'received', sourceId: null, aspectRatio: image.width / image.height },
-    (pngPath) => session.files.copyFile(image.uri, pngPath),
+    image.uri,
   );
-}
-
-export function shareStickerDraft(session: UserSession, draft: StickerDraft): Promise<void> {
-  return shareImage(session, 'sticker', 'png', encodeSticker(draft.artwork, draft.outlineColor));
 }
 
 export async function shareSticker(session: UserSession, { pngPath }: Sticker): Promise<void> {

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { chooseOption, getButton, pressButton } from './support/controlSteps';
 import { expect, test } from './support/fixtures';
+import { decodeDownload } from './support/stickerSteps';
 
 test('live dress-up journey', async ({ page, device, openApp, server }) => {
   const user = await openApp({ hasDemoData: true, aiMode: 'real', planTokens: 100 });
@@ -53,5 +54,12 @@ test('live dress-up journey', async ({ page, device, openApp, server }) => {
       pages: 12,
       loop: 0,
     });
+  });
+
+  await test.step('the picture is opaque at 1080 × 1440 px', async () => {
+    const picture = await decodeDownload(page, getButton(page, 'Share as picture'));
+    expect([picture.width, picture.height, picture.getPixel(1079, 1439)[3]]).toEqual([
+      1080, 1440, 255,
+    ]);
   });
 });

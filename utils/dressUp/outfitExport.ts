@@ -4,12 +4,10 @@ import { SCENE_WIDTH, STANDING_POINT } from '../../common/scenes/sceneConfig';
 import { renderMotionFrame } from '../../common/sprite/renderMotionFrame';
 import { renderSprite } from '../../common/sprite/renderSprite';
 import { SPRITE_HEIGHT, SPRITE_WIDTH, type SpriteConfig } from '../../common/sprite/schemas';
-import { enlargeImage } from '../enlargeImage';
 import { encodeGif } from '../gif';
-import { encodePng } from '../png';
 
 /** Output pixels per art pixel. */
-const PICTURE_SCALE = 9;
+export const PICTURE_SCALE = 9;
 const ANIMATION_SCALE = 6;
 
 /** The sprite's top-left corner on a backdrop, in art pixels. */
@@ -100,10 +98,9 @@ function composeFrame(
   return { ...background, data };
 }
 
-/** Returns a PNG of the avatar in front of `backdrop`, 1080 × 1440 px. */
-export function encodeOutfitPicture(config: SpriteConfig, backdrop: Backdrop): Uint8Array {
-  const frame = composeFrame(renderShadowedBackdrop(backdrop), renderSprite(config));
-  return encodePng(enlargeImage(frame, PICTURE_SCALE));
+/** Returns the avatar in front of `backdrop`, in art pixels. */
+export function renderOutfitPicture(config: SpriteConfig, backdrop: Backdrop): RgbaImage {
+  return composeFrame(renderShadowedBackdrop(backdrop), renderSprite(config));
 }
 
 /** Returns a looping GIF, 720 × 960 px, in which the avatar blinks, hops and waves. */

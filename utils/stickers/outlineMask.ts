@@ -2,14 +2,9 @@ import { AppError } from '../../common/errors';
 import type { RgbaImage } from '../../common/rgbaImage';
 import type { PixelRectangle } from '../../common/sprite/spriteCrops';
 
-/** The lowest alpha of a pixel that belongs to the subject. */
-export const SOLID_ALPHA = 128;
+/** The lowest alpha of a pixel of the subject. A thin strap covers only part of a pixel. */
+export const SOLID_ALPHA = 64;
 const OPAQUE_ALPHA = 255;
-
-export interface OutlineOptions {
-  radiusPx: number;
-  isAntialiased: boolean;
-}
 
 /** Returns the bounding box of the subject. Throws 'unsupportedImage' if `image` has none. */
 export function findSubjectBounds({ width, height, data }: RgbaImage): PixelRectangle {
@@ -50,21 +45,8 @@ function fillHoles(mask: Uint8Array, width: number): void {
   mask.set(filledMask);
 }
 
-/** Returns the alphas of a disc's quadrant, indexed by vertical and then horizontal distance. */
-function createQuadrantKernel({ radiusPx, isAntialiased }: OutlineOptions): Uint8Array[] {
-  const length = radiusPx + 1;
-  return Array.from({ length }, (_row, y) =>
-    Uint8Array.from({ length }, (_column, x) => {
-      const coverage = Math.min(1, radiusPx + 0.5 - Math.hypot(x, y));
-      if (coverage <= 0) return 0;
-      return isAntialiased ? Math.round(coverage * OPAQUE_ALPHA) : OPAQUE_ALPHA;
-    }),
-  );
-}
-
-function dilateMask(subjectMask: Uint8Array, width: number, options: OutlineOptions): Uint8Array {
-  const { radiusPx } = options;
-  const kernel = createQuadrantKernel(options);
+function dilateMask(subjectMask: Uint8Array, width: number, radiusPx: number): Uint8Array {
+  const maxSquaredDistance = (radiusPx + 0.5) ** 2;
   const mask = subjectMask.slice();
   for (let index = 0; index < mask.length; index++) {
     if (!subjectMask[index]) continue;
@@ -75,11 +57,8 @@ function dilateMask(subjectMask: Uint8Array, width: number, options: OutlineOpti
     const bottom = subjectMask[index + width] ? 0 : radiusPx;
     if (left === right && top === bottom) continue;
     for (let y = top; y <= bottom; y++) {
-      const alphas = kernel[Math.abs(y)];
       for (let x = left; x <= right; x++) {
-        const targetIndex = index + y * width + x;
-        const alpha = alphas[x < 0 ? -x : x];
-        if (mask[targetIndex] < alpha) mask[targetIndex] = alpha;
+        if (x * x + y * y < maxSquaredDistance) mask[index + y * width + x] = OPAQUE_ALPHA;
       }
     }
   }
@@ -90,13 +69,13 @@ function dilateMask(subjectMask: Uint8Array, width: number, options: OutlineOpti
  * Returns one alpha per pixel for the die-cut shape: the subject, dilated by `radiusPx`, without
  * holes. `image` needs a margin wider than `radiusPx` around its subject.
  */
-export function createOutlineMask(image: RgbaImage, options: OutlineOptions): Uint8Array {
+export function createOutlineMask(image: RgbaImage, radiusPx: number): Uint8Array {
   const { width, height, data } = image;
   const subjectMask = new Uint8Array(width * height);
   for (let index = 0; index < subjectMask.length; index++) {
     if (data[index * 4 + 3] >= SOLID_ALPHA) subjectMask[index] = OPAQUE_ALPHA;
   }
-  const mask = dilateMask(subjectMask, width, options);
+  const mask = dilateMask(subjectMask, width, radiusPx);
   fillHoles(mask, width);
   return mask;
 }

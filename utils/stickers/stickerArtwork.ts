@@ -7,19 +7,17 @@ import { resolvePixels } from '../../common/sprite/resolvePixels';
 import type { SpriteConfig } from '../../common/sprite/schemas';
 import { cropImage, type PixelRectangle } from '../../common/sprite/spriteCrops';
 import { enlargeImage } from '../enlargeImage';
-import { encodePng, MIN_SINGLE_PASS_PIXEL_COUNT } from '../png';
-import {
-  createOutlineMask,
-  findSubjectBounds,
-  SOLID_ALPHA,
-  type OutlineOptions,
-} from './outlineMask';
+import { encodePng } from '../png';
+import { createOutlineMask, findSubjectBounds } from './outlineMask';
+import { traceOutlinePath } from './traceOutlinePath';
 
 export type SpriteFraming = 'figure' | 'face';
 
-const SPRITE_OUTLINE: OutlineOptions = { radiusPx: 2, isAntialiased: false };
+const SPRITE_OUTLINE_RADIUS_PX = 2;
 /** Output pixels per sprite pixel. */
 const SPRITE_OUTPUT_SCALES: Record<SpriteFraming, number> = { figure: 8, face: 12 };
+/** Output pixels per pixel of a photo's sample. */
+const PHOTO_OUTPUT_SCALE = 3;
 /** The outline's radius, as a fraction of the longest side of a photo's subject. */
 const PHOTO_OUTLINE_FRACTION = 0.026;
 /** Sprite rows above the head, which leave room for the tallest hair. */
@@ -27,29 +25,17 @@ const FACE_OFFSET_Y = 8;
 
 /** A sticker before its outline has a color. */
 export interface StickerArtwork {
-  /** The subject, trimmed and then padded for the outline. */
+  /** The subject, trimmed and then padded for the outline. Of a photo, it is a small sample. */
   image: RgbaImage;
   outlineMask: Uint8Array;
   /** Output pixels per pixel of `image`. */
   outputScale: number;
-  /** The untrimmed photo and its position relative to `image`; null for pixel art. */
-  photo: { uri: string; rectangle: PixelRectangle } | null;
+  /** The untrimmed photo, with its position and outline in pixels of `image`; null for pixel art. */
+  photo: { uri: string; rectangle: PixelRectangle; outlinePath: string } | null;
 }
 
 function padRectangle({ x, y, width, height }: PixelRectangle, margin: number): PixelRectangle {
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
-}
-
-/** Adds margin to the long sides of a narrow crop, which then encodes about five times as fast. */
-function widenNarrowCrop(crop: PixelRectangle): PixelRectangle {
-  const longestSide = Math.max(crop.width, crop.height);
-  const minSide = Math.ceil(MIN_SINGLE_PASS_PIXEL_COUNT / longestSide);
-  if (minSide > longestSide) return crop;
-  const width = Math.max(crop.width, minSide);
-  const height = Math.max(crop.height, minSide);
-  const x = crop.x - Math.floor((width - crop.width) / 2);
-  const y = crop.y - Math.floor((height - crop.height) / 2);
-  return { x, y, width, height };
 }
 
 /** Renders the head and hair alone; a crop of the whole sprite would cut through the shoulders. */
@@ -62,66 +48,52 @@ function renderFace(config: SpriteConfig): RgbaImage {
 
 export function createSpriteArtwork(config: SpriteConfig, framing: SpriteFraming): StickerArtwork {
   const sprite = framing === 'face' ? renderFace(config) : renderSprite(config);
-  const crop = padRectangle(findSubjectBounds(sprite), SPRITE_OUTLINE.radiusPx + 1);
+  const crop = padRectangle(findSubjectBounds(sprite), SPRITE_OUTLINE_RADIUS_PX + 1);
   const image = cropImage(sprite, crop);
   return {
     image,
-    outlineMask: createOutlineMask(image, SPRITE_OUTLINE),
+    outlineMask: createOutlineMask(image, SPRITE_OUTLINE_RADIUS_PX),
     outputScale: SPRITE_OUTPUT_SCALES[framing],
     photo: null,
   };
 }
 
-/** `photoImage` holds the pixels of the file at `uri`. */
-export function createPhotoArtwork(photoImage: RgbaImage, uri: string): StickerArtwork {
-  const bounds = findSubjectBounds(photoImage);
+/** `sample` is a reduction of the photo at `uri`, and decides only the outline's shape. */
+export function createPhotoArtwork(sample: RgbaImage, uri: string): StickerArtwork {
+  const bounds = findSubjectBounds(sample);
   const radiusPx = Math.ceil(Math.max(bounds.width, bounds.height) * PHOTO_OUTLINE_FRACTION);
-  const crop = widenNarrowCrop(padRectangle(bounds, radiusPx + 1));
-  const image = cropImage(photoImage, crop);
-  const rectangle = { x: -crop.x, y: -crop.y, width: photoImage.width, height: photoImage.height };
+  const crop = padRectangle(bounds, radiusPx + 1);
+  const image = cropImage(sample, crop);
+  const rectangle = { x: -crop.x, y: -crop.y, width: sample.width, height: sample.height };
+  // The mask's stepped edge stays a pixel inside the outline's smooth one.
+  const outlineMask = createOutlineMask(image, radiusPx - 1);
+  const outlinePath = traceOutlinePath(image, outlineMask, radiusPx);
   return {
     image,
-    outlineMask: createOutlineMask(image, { radiusPx, isAntialiased: true }),
-    outputScale: 1,
-    photo: { uri, rectangle },
+    outlineMask,
+    outputScale: PHOTO_OUTPUT_SCALE,
+    photo: { uri, rectangle, outlinePath },
   };
 }
 
-/** Draws the subject over its outline, at the size of `image`. */
+/** Draws pixel art over its outline, at the size of `image`. */
 export function composeSticker(
   { image, outlineMask }: StickerArtwork,
   outlineColor: string,
 ): RgbaImage {
-  const [red, green, blue] = parseRgb(outlineColor);
+  const rgb = parseRgb(outlineColor);
   const data = image.data.slice();
   for (let index = 0; index < outlineMask.length; index++) {
     const offset = index * 4;
-    const alpha = data[offset + 3];
-    if (alpha === 255) continue;
+    if (data[offset + 3] === 255) continue;
     // Transparent pixels take the outline's color too, so that scaling adds no dark fringe.
-    data[offset] = red + ((data[offset] - red) * alpha) / 255;
-    data[offset + 1] = green + ((data[offset + 1] - green) * alpha) / 255;
-    data[offset + 2] = blue + ((data[offset + 2] - blue) * alpha) / 255;
+    data.set(rgb, offset);
     data[offset + 3] = outlineMask[index];
   }
   return { ...image, data };
 }
 
-/** Returns the die-cut shape as SVG path data, in the pixels of `image`. */
-export function traceOutlinePath({ image, outlineMask }: StickerArtwork): string {
-  const { width } = image;
-  let path = '';
-  for (let index = 0; index < outlineMask.length; index++) {
-    const runStart = index;
-    // A run ends within its row, because the border pixels are all transparent.
-    while (outlineMask[index] >= SOLID_ALPHA) index++;
-    if (index === runStart) continue;
-    const runLength = index - runStart;
-    path += `M${runStart % width} ${Math.floor(runStart / width)}h${runLength}v1h-${runLength}z`;
-  }
-  return path;
-}
-
+/** Encodes pixel art. A photo sticker is captured from its view instead. */
 export function encodeSticker(artwork: StickerArtwork, outlineColor: string): Uint8Array {
   return encodePng(enlargeImage(composeSticker(artwork, outlineColor), artwork.outputScale));
 }

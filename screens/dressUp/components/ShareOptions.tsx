@@ -5,6 +5,7 @@ import type { SpriteConfig } from '../../../common/sprite/schemas';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useOutfitSharing } from '../../../hooks/dressUp/useOutfitSharing';
+import { OutfitPictureCapture } from './OutfitPictureCapture';
 import { PhotoCardSheet } from './PhotoCardSheet';
 
 interface ShareOptionsProps {
@@ -16,7 +17,7 @@ interface ShareOptionsProps {
 
 /** The ways to send a generated outfit. */
 export const ShareOptions: React.FC<ShareOptionsProps> = ({ config, backdrop, photoUri }) => {
-  const { sharePicture, shareAnimation } = useOutfitSharing(config, backdrop);
+  const { sharePicture, shareAnimation, captureRequest } = useOutfitSharing(config, backdrop);
   const [isCardOpen, setIsCardOpen] = useState(false);
   const buttonProps = { size: 'small', variant: 'outline', style: styles.button } as const;
 
@@ -49,6 +50,7 @@ export const ShareOptions: React.FC<ShareOptionsProps> = ({ config, backdrop, ph
           onPress={() => setIsCardOpen(true)}
         />
       )}
+      {captureRequest && <OutfitPictureCapture {...captureRequest} />}
       {photoUri && isCardOpen && (
         <PhotoCardSheet
           photoUri={photoUri}

@@ -5,11 +5,7 @@ import { convertToPixelPaths } from '../../../common/sprite/pixelPaths';
 import { AppImage } from '../../../components/AppImage';
 import { getImageAccessibilityProps } from '../../../components/imageAccessibility';
 import { PixelPathsView } from '../../../components/PixelPathsView';
-import {
-  composeSticker,
-  traceOutlinePath,
-  type StickerArtwork,
-} from '../../../utils/stickers/stickerArtwork';
+import { composeSticker, type StickerArtwork } from '../../../utils/stickers/stickerArtwork';
 
 const MAX_SPRITE_SCALE = 5;
 
@@ -18,7 +14,9 @@ interface ArtworkViewProps {
   outlineColor: string;
   /** Points per pixel of the artwork. */
   scale: number;
-  label: string;
+  label?: string;
+  onPhotoDisplay?: () => void;
+  onPhotoError?: () => void;
 }
 
 const SpriteArtworkView: React.FC<ArtworkViewProps> = ({ artwork, outlineColor, scale, label }) => {
@@ -38,7 +36,7 @@ const SpriteArtworkView: React.FC<ArtworkViewProps> = ({ artwork, outlineColor, 
   );
 };
 
-/** Draws the outline and the photo as layers, so that a new color needs no pixel work. */
+/** Draws the outline and the photo as layers, so that JavaScript does no pixel work. */
 const PhotoArtworkView: React.FC<ArtworkViewProps & NonNullable<StickerArtwork['photo']>> = ({
   artwork,
   outlineColor,
@@ -46,8 +44,10 @@ const PhotoArtworkView: React.FC<ArtworkViewProps & NonNullable<StickerArtwork['
   label,
   uri,
   rectangle,
+  outlinePath,
+  onPhotoDisplay,
+  onPhotoError,
 }) => {
-  const outlinePath = useMemo(() => traceOutlinePath(artwork), [artwork]);
   const { width, height } = artwork.image;
   const size = { width: width * scale, height: height * scale };
   const photoLayout = {
@@ -61,7 +61,17 @@ const PhotoArtworkView: React.FC<ArtworkViewProps & NonNullable<StickerArtwork['
       <Svg {...size} viewBox={`0 0 ${width} ${height}`}>
         <Path d={outlinePath} fill={outlineColor} />
       </Svg>
-      <AppImage key={uri} source={{ uri }} cachePolicy="none" style={[styles.photo, photoLayout]} />
+      <AppImage
+        key={uri}
+        source={{ uri }}
+        testID="sticker-photo"
+        contentFit="fill"
+        cachePolicy="none"
+        loading="eager"
+        onDisplay={onPhotoDisplay}
+        onError={onPhotoError}
+        style={[styles.photo, photoLayout]}
+      />
     </View>
   );
 };

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useRef } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { ExportRequest } from '../../../hooks/stickers/useStickerExport';
 import { getPlacementSize, getViewTransform } from '../../../utils/stickers/placementGeometry';
@@ -10,20 +10,24 @@ import { StickerArtView } from './StickerArtView';
  * because Android captures a view at the screen's density. Mount it behind an opaque screen.
  */
 export const ExportView: React.FC<ExportRequest> = ({
-  photo,
-  placements,
+  content: { photo, placements },
   viewRef,
-  onImageDisplay,
-  onImageError,
+  onReady,
+  onError,
 }) => {
+  const displayedIds = useRef(new Set<string>());
+  const handleImageDisplay = (imageId: string): void => {
+    displayedIds.current.add(imageId);
+    if (displayedIds.current.size > placements.length) onReady();
+  };
   const canvas = { width: photo.width / PixelRatio.get(), height: photo.height / PixelRatio.get() };
   return (
     <View aria-hidden style={styles.container}>
       <View ref={viewRef} testID="export-view" collapsable={false} style={[styles.canvas, canvas]}>
         <CanvasPhoto
           uri={photo.uri}
-          onDisplay={() => onImageDisplay('photo')}
-          onError={() => onImageError('photo')}
+          onDisplay={() => handleImageDisplay('photo')}
+          onError={onError}
         />
         {placements.map((placement) => {
           const size = getPlacementSize(placement, canvas);
@@ -34,8 +38,8 @@ export const ExportView: React.FC<ExportRequest> = ({
                 art={placement.art}
                 size={size}
                 isFlipped={placement.isFlipped}
-                onDisplay={() => onImageDisplay(placement.id)}
-                onError={() => onImageError(placement.id)}
+                onDisplay={() => handleImageDisplay(placement.id)}
+                onError={onError}
               />
             </View>
           );

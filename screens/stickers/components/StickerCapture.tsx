@@ -1,0 +1,24 @@
+import React from 'react';
+import { PixelRatio } from 'react-native';
+import { HiddenCaptureView } from '../../../components/HiddenCaptureView';
+import type { CaptureRequest } from '../../../hooks/useHiddenCapture';
+import type { StickerDraft } from '../../../stores/stickers/stickerFiles';
+import { ArtworkView } from './ArtworkView';
+
+/** A photo sticker at the size of its file. */
+export const StickerCapture: React.FC<CaptureRequest<StickerDraft>> = ({
+  content: { artwork, outlineColor },
+  viewRef,
+  onReady,
+  onError,
+}) => (
+  <HiddenCaptureView viewRef={viewRef}>
+    <ArtworkView
+      artwork={artwork}
+      outlineColor={outlineColor}
+      scale={artwork.outputScale / PixelRatio.get()}
+      onPhotoDisplay={onReady}
+      onPhotoError={onError}
+    />
+  </HiddenCaptureView>
+);
