@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
@@ -21,6 +21,7 @@ interface ConfirmationSheetProps {
   /** Shows a spinner and blocks dismissal. */
   isBusy?: boolean;
   isConfirmDisabled?: boolean;
+  /** Hidden from the time the sheet closes until it is cleared or the user confirms again. */
   error?: string | null;
   children?: React.ReactNode;
 }
@@ -41,6 +42,15 @@ export const ConfirmationSheet: React.FC<ConfirmationSheetProps> = ({
   children,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const [isErrorStale, setIsErrorStale] = useState(false);
+  if (error && !isVisible && !isErrorStale) setIsErrorStale(true);
+  if (!error && isErrorStale) setIsErrorStale(false);
+
+  const handleConfirm = (): void => {
+    setIsErrorStale(false);
+    onConfirm();
+  };
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -49,13 +59,13 @@ export const ConfirmationSheet: React.FC<ConfirmationSheetProps> = ({
       isDismissible={!isBusy}
       footer={
         <>
-          {error ? <InlineMessage message={error} style={styles.error} /> : null}
+          {error && !isErrorStale ? <InlineMessage message={error} style={styles.error} /> : null}
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
             isBusy={isBusy}
             isDisabled={isConfirmDisabled}
-            onPress={onConfirm}
+            onPress={handleConfirm}
           />
           <Button label={cancelLabel} variant="text" isDisabled={isBusy} onPress={onCancel} />
         </>

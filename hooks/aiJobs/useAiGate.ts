@@ -79,10 +79,6 @@ export function useAiPrompt(): AiPromptControls {
     await startTrial(session);
     closePrompt?.(true);
   }, 'inline');
-  const dismissPrompt = (): void => {
-    acceptTrial.clearError();
-    agreeToAi.clearError();
-    closePrompt?.(false);
-  };
+  const dismissPrompt = (): void => closePrompt?.(false);
   return { prompt, isOpen: closePrompt !== null, dismissPrompt, agreeToAi, acceptTrial };
 }

@@ -29,6 +29,7 @@ export function useAiRecipient(isActive: boolean): AiRecipientState {
       });
     return () => {
       isCurrent = false;
+      setState({ status: 'loading' });
     };
     // isOnline repeats the request after a reconnection.
   }, [session, isActive, isOnline]);

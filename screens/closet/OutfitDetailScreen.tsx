@@ -171,10 +171,7 @@ const OutfitPage: React.FC<OutfitPageProps> = ({ outfit, deletion }) => {
         isBusy={deleteOutfit.isRunning}
         error={deleteOutfit.errorMessage}
         onConfirm={deleteOutfit.runAction}
-        onCancel={() => {
-          deleteOutfit.clearError();
-          deletion.cancelDeletion();
-        }}
+        onCancel={deletion.cancelDeletion}
       />
     </Screen>
   );

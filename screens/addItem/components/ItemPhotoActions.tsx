@@ -27,11 +27,6 @@ export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
     setNewPhotoUri(null),
   );
 
-  const cancelReplacement = (): void => {
-    replacePhoto.clearError();
-    setNewPhotoUri(null);
-  };
-
   return (
     <>
       <ListGroup>
@@ -72,7 +67,7 @@ export const ItemPhotoActions: React.FC<ItemPhotoActionsProps> = ({ item }) => {
         isBusy={replacePhoto.isRunning}
         error={replacePhoto.errorMessage}
         onConfirm={() => newPhotoUri && replacePhoto.runAction(newPhotoUri)}
-        onCancel={cancelReplacement}
+        onCancel={() => setNewPhotoUri(null)}
       />
     </>
   );

@@ -32,7 +32,10 @@ export const ExtrasSheet: React.FC<ExtrasSheetProps> = ({ isVisible, trip, onClo
       layout="list"
       label="Add extras"
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={() => {
+        save.clearError();
+        onClose();
+      }}
       footer={
         <>
           {save.errorMessage && <InlineMessage message={save.errorMessage} />}
