@@ -3,6 +3,7 @@ import { boxSchema } from '../common/aiJobs';
 import { categorySchema } from '../common/category';
 import { errorCodeSchema } from '../common/errors';
 import { filmSceneNameSchema } from '../common/film/filmPlace';
+import { backdropSchema } from '../common/scenes/backdrops';
 import { timeOfDaySchema } from '../common/scenes/sceneConfig';
 import {
   avatarTraitsSchema,
@@ -73,6 +74,15 @@ export type CandidateDraft = z.infer<typeof candidateDraftSchema>;
 /** A garment that was read from a photo, as the user corrected it. */
 const correctedGarmentSchema = wornGarmentSchema.extend({ isRemoved: z.boolean().optional() });
 export type CorrectedGarment = z.infer<typeof correctedGarmentSchema>;
+
+/** What the user has chosen on a Dress-Up's result screen. */
+const outfitChoicesSchema = z.object({
+  name: z.string().max(MAX_NAME_LENGTH),
+  itemIds: z.array(z.string()),
+  backdrop: backdropSchema.optional(),
+});
+export type OutfitChoices = z.infer<typeof outfitChoicesSchema>;
+
 /** What the user has decided on a film's review screen. */
 const filmChoicesSchema = z.object({
   date: z.iso.date(),
@@ -139,6 +149,8 @@ export const aiJobRecordSchema = z.object({
   drafts: z.array(candidateDraftSchema).optional(),
   /** Set once the user has changed a garment of a Dress-Up from a photo. */
   correctedGarments: z.array(correctedGarmentSchema).optional(),
+  /** The choices that the user has changed on a Dress-Up's result screen. */
+  outfitChoices: outfitChoicesSchema.partial().optional(),
   /** Set once the user has changed anything on a film's review screen. */
   filmChoices: filmChoicesSchema.optional(),
   /** Set once the user has selected or changed a look. */

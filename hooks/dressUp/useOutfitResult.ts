@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import type { AiJobResultOf } from '../../common/aiJobs';
-import { DEFAULT_BACKDROP, type Backdrop } from '../../common/scenes/backdrops';
+import { DEFAULT_BACKDROP } from '../../common/scenes/backdrops';
 import type { SpriteConfig } from '../../common/sprite/schemas';
 import {
   findTargetOutfit,
   getJobItemIds,
   saveOutfit,
-  type OutfitChoices,
+  saveOutfitChoices,
 } from '../../stores/dressUp/saveOutfit';
-import type { AiJobRecord } from '../../types/aiJobRecords';
+import type { AiJobRecord, OutfitChoices } from '../../types/aiJobRecords';
 import type { Item } from '../../types/records';
 import { applyGarmentCorrections } from '../../utils/dressUp/garmentCorrections';
 import { suggestOutfitName } from '../../utils/dressUp/suggestOutfitName';
@@ -18,7 +18,7 @@ import { useSession } from '../useSession';
 interface OutfitResult {
   /** The picture, with the user's corrections. */
   spriteConfig: SpriteConfig;
-  choices: OutfitChoices & { backdrop: Backdrop };
+  choices: Required<OutfitChoices>;
   updateChoices: (changes: Partial<OutfitChoices>) => void;
   items: Item[];
   /** The name that is saved while `choices.name` is blank. */
@@ -31,7 +31,7 @@ interface OutfitResult {
 export function useOutfitResult(job: AiJobRecord, result: AiJobResultOf<'dressUp'>): OutfitResult {
   const session = useSession();
   const { records: outfits } = useOutfits();
-  const [changes, setChanges] = useState<Partial<OutfitChoices>>({});
+  const [changes, setChanges] = useState(job.outfitChoices ?? {});
   const itemIds = changes.itemIds ?? getJobItemIds(job);
   const items = useItemLookup()(itemIds);
   const targetOutfit = findTargetOutfit(job, outfits);
@@ -43,10 +43,16 @@ export function useOutfitResult(job: AiJobRecord, result: AiJobResultOf<'dressUp
     backdrop: changes.backdrop ?? targetOutfit?.backdrop ?? DEFAULT_BACKDROP,
   };
 
+  const updateChoices = (newChanges: Partial<OutfitChoices>): void => {
+    const allChanges = { ...changes, ...newChanges };
+    setChanges(allChanges);
+    saveOutfitChoices(session, job.id, allChanges);
+  };
+
   return {
     spriteConfig: applyGarmentCorrections(job, result),
     choices,
-    updateChoices: (newChanges) => setChanges({ ...changes, ...newChanges }),
+    updateChoices,
     items,
     suggestedName,
     saveOutfit: () =>

@@ -6,7 +6,7 @@ import {
   openDressUp,
   stubDressUpResult,
 } from '../../tests/support/app/dressUpSteps';
-import { enterText, pressControl } from '../../tests/support/app/renderApp';
+import { enterText, launchApp, pressControl } from '../../tests/support/app/renderApp';
 import { stubTransparentPick } from '../../tests/support/app/stubTransparentPick';
 import { getTodayDate } from '../../utils/calendarDates';
 
@@ -28,6 +28,28 @@ it('saves the result under the typed name', async () => {
   expect(device.listRecords('outfits')).toMatchObject([
     { name: 'Gallery day', itemIds: ['tee', 'jeans'] },
   ]);
+});
+
+it('keeps the name and backdrop of an unsaved result after a restart', async () => {
+  const device = await generateOutfit();
+  await enterText('Outfit name', 'Gallery day');
+  await pressControl('Bedroom', 'radio');
+  await waitFor(() =>
+    expect(device.listRecords('aiJobs')).toMatchObject([
+      { outfitChoices: { backdrop: 'bedroom' } },
+    ]),
+  );
+  screen.unmount();
+
+  await launchApp(device);
+  await pressControl('View');
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(device.listRecords('outfits')).toMatchObject([
+      { name: 'Gallery day', backdrop: 'bedroom' },
+    ]),
+  );
 });
 
 it('saves a transparent outfit photo as a PNG', async () => {

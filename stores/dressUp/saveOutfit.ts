@@ -1,16 +1,26 @@
 import type { AiJobResultOf } from '../../common/aiJobs';
 import type { SpriteConfig } from '../../common/sprite/schemas';
-import type { AiJobRecord } from '../../types/aiJobRecords';
+import type { AiJobRecord, OutfitChoices } from '../../types/aiJobRecords';
 import type { GeneratedOutfit, Outfit } from '../../types/records';
 import { applyGarmentCorrections } from '../../utils/dressUp/garmentCorrections';
 import { hasSameItems, isGenerated } from '../../utils/outfitKinds';
 import { renderOutfitPng } from '../../utils/renderOutfitPng';
-import { deleteAiJob } from '../aiJobs/aiJobStores';
+import { createAiJobStore, deleteAiJob } from '../aiJobs/aiJobStores';
 import { createItemStore, createOutfitStore, createSnapStore } from '../recordStores';
+import { runInBackground } from '../aiJobs/followAiJob';
 import type { UserSession } from '../UserSession';
 
-/** What the user chose on the result screen. */
-export type OutfitChoices = Pick<GeneratedOutfit, 'name' | 'itemIds' | 'backdrop'>;
+/** Stores the choices with the job, so that they survive a restart. */
+export function saveOutfitChoices(
+  session: UserSession,
+  jobId: string,
+  outfitChoices: Partial<OutfitChoices>,
+): void {
+  runInBackground(
+    session,
+    session.getStore(createAiJobStore).updateRecord(jobId, { outfitChoices }),
+  );
+}
 
 export function getJobItemIds({ context }: AiJobRecord): string[] {
   return context.kind === 'dressUp' ? context.itemIds : [];
