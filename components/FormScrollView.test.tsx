@@ -29,6 +29,14 @@ it('lets the keyboard cover the bottom inset of the footer', () => {
   });
 });
 
+it('lets the keyboard cover a tab bar under the footer', () => {
+  render(<FormScrollView bottomInset={0} windowBottomDistance={83} footer={<Text>Save</Text>} />);
+
+  expect(screen.UNSAFE_getAllByType(KeyboardStickyView).at(-1)?.props.offset).toEqual({
+    opened: 83,
+  });
+});
+
 it('scrolls to the focused input again once the keyboard is shown', () => {
   render(<FormScrollView bottomInset={0} />);
   const assureFocusedInputVisible = jest.fn();

@@ -16,8 +16,10 @@ interface FormScrollViewProps extends Pick<
 > {
   /** Fixed under the content. The keyboard lifts it over the content, so it must be opaque. */
   footer?: React.ReactNode;
-  /** The height at the bottom of the window that the keyboard may cover. */
+  /** The height at the bottom of this view that the keyboard may cover. */
   bottomInset: number;
+  /** The distance from this view to the bottom of the window, such as a tab bar's height. */
+  windowBottomDistance?: number;
 }
 
 /**
@@ -27,12 +29,14 @@ interface FormScrollViewProps extends Pick<
 export const FormScrollView: React.FC<FormScrollViewProps> = ({
   footer,
   bottomInset,
+  windowBottomDistance = 0,
   contentContainerStyle,
   children,
   ...scrollViewProps
 }) => {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const coveredHeight = bottomInset + windowBottomDistance;
 
   // The library measures the input before the keyboard opens, and a sheet moves afterwards.
   useEffect(() => {
@@ -49,7 +53,7 @@ export const FormScrollView: React.FC<FormScrollViewProps> = ({
         ref={scrollViewRef}
         // This mode appends a spacer of the keyboard's height, by which a sheet grows.
         mode="layout"
-        extraKeyboardSpace={-bottomInset}
+        extraKeyboardSpace={-coveredHeight}
         bottomOffset={Math.max(0, footerHeight - bottomInset) + CARET_BOTTOM_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
@@ -57,7 +61,7 @@ export const FormScrollView: React.FC<FormScrollViewProps> = ({
         <View style={[styles.grow, contentContainerStyle]}>{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
-        offset={{ opened: bottomInset }}
+        offset={{ opened: coveredHeight }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         {footer}

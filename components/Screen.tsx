@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken, Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../utils/theme';
 import { FormScrollView } from './FormScrollView';
+import { TAB_BAR_HEIGHT } from './TabBar';
 
 interface ScreenProps {
   header?: React.ReactNode;
@@ -15,10 +16,7 @@ interface ScreenProps {
   /** Draws the footer as a bar with a surface color and a top border. */
   hasFooterBar?: boolean;
   isScrollable?: boolean;
-  /**
-   * The tab bar covers the bottom inset, and its centre button overlaps the screen. With
-   * `isScrollable`, the keyboard lifts `footer` too high by the height of the tab bar.
-   */
+  /** The tab bar covers the bottom inset, and its centre button overlaps the screen. */
   isTabScreen?: boolean;
   /** False removes the content's margin and gap, for lists and full-width content. */
   isPadded?: boolean;
@@ -83,6 +81,7 @@ export const Screen: React.FC<ScreenProps> = ({
         <FormScrollView
           footer={footerView}
           bottomInset={bottomInset}
+          windowBottomDistance={isTabScreen ? TAB_BAR_HEIGHT + insets.bottom : 0}
           style={styles.fill}
           contentContainerStyle={contentStyles}
         >

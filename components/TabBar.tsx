@@ -8,7 +8,7 @@ import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
-const BAR_HEIGHT = 49;
+export const TAB_BAR_HEIGHT = 49;
 const CENTER_BUTTON_SIZE = 56;
 const CENTER_BUTTON_RISE = 12;
 // iOS has no trait for the roles `tab` and `tablist`, and Android rejects `tabbar`.
@@ -109,7 +109,13 @@ const createStyles = ({ colors, radii, shadow, spacing }: Theme) =>
       backgroundColor: colors.surface,
     },
     half: { flex: 1, flexDirection: 'row' },
-    tab: { flex: 1, minHeight: BAR_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 1 },
+    tab: {
+      flex: 1,
+      minHeight: TAB_BAR_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 1,
+    },
     badge: { position: 'absolute', top: -3, left: spacing.lg },
     centerButton: {
       position: 'absolute',
