@@ -2,12 +2,23 @@ import React from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { IllustrationName } from '../constants/illustrations';
-import { MIN_TOUCH_TARGET, SELECTION_TRANSITION, type Theme } from '../constants/theme';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  MIN_TOUCH_TARGET,
+  SELECTION_TRANSITION,
+  type Theme,
+} from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Illustration } from './Illustration';
 import { PressableScale } from './PressableScale';
+
+const STRETCHED_LABEL_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
+};
 
 interface ChipProps {
   label: string;
@@ -17,6 +28,8 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   illustration?: IllustrationName;
   icon?: IconName;
+  /** Shares the width of a row that neither scrolls nor wraps, with the text limit of a bar. */
+  isStretched?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +40,7 @@ export const Chip: React.FC<ChipProps> = ({
   role = 'radio',
   illustration,
   icon,
+  isStretched = false,
   style,
 }) => {
   const styles = useThemedStyles(createStyles);
@@ -38,12 +52,24 @@ export const Chip: React.FC<ChipProps> = ({
       aria-checked={role === 'button' ? undefined : isSelected}
       haptic="selection"
       onPress={onPress}
-      style={[styles.target, style]}
+      style={[styles.target, isStretched && styles.stretchedTarget, style]}
     >
-      <Animated.View style={[styles.chip, SELECTION_TRANSITION, isSelected && styles.selected]}>
+      <Animated.View
+        style={[
+          styles.chip,
+          SELECTION_TRANSITION,
+          isStretched && styles.stretchedChip,
+          isSelected && styles.selected,
+        ]}
+      >
         {illustration && <Illustration name={illustration} />}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="footnoteStrong" color={color} style={styles.label}>
+        <AppText
+          variant="footnoteStrong"
+          color={color}
+          style={styles.label}
+          {...(isStretched && STRETCHED_LABEL_PROPS)}
+        >
           {label}
         </AppText>
       </Animated.View>
@@ -66,6 +92,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    stretchedTarget: { flexGrow: 1, flexShrink: 1 },
+    stretchedChip: { paddingHorizontal: spacing.xs },
     selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
     label: { flexShrink: 1 },
   });

@@ -1,6 +1,6 @@
 import React from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import type { Theme } from '../constants/theme';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_TARGET, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../utils/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,16 +17,23 @@ interface ToastProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Only the action receives touches: the rest lets them through. */
 export const Toast: React.FC<ToastProps> = ({ message, tone = 'success', action, style }) => {
   const styles = useThemedStyles(createStyles);
   const { icon, foreground } = MESSAGE_TONES[tone];
   useAnnouncement(message);
   return (
     <FadeInView style={[styles.toast, style]}>
-      <Icon name={icon} size={22} color={foreground} />
-      <AppText role={tone === 'error' ? 'alert' : 'status'} variant="label" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon name={icon} size={22} color={foreground} />
+        <AppText
+          role={tone === 'error' ? 'alert' : 'status'}
+          variant="label"
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </View>
       {action && <Button variant="text" {...action} style={styles.action} />}
     </FadeInView>
   );
@@ -35,7 +42,8 @@ export const Toast: React.FC<ToastProps> = ({ message, tone = 'success', action,
 const createStyles = ({ colors, floatingShadow, radii, spacing }: Theme) =>
   StyleSheet.create({
     toast: {
-      minHeight: 52,
+      pointerEvents: 'box-none',
+      minHeight: MIN_TOUCH_TARGET,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
@@ -46,6 +54,13 @@ const createStyles = ({ colors, floatingShadow, radii, spacing }: Theme) =>
       backgroundColor: colors.surface,
       ...floatingShadow,
     },
-    message: { flex: 1, paddingVertical: spacing.md },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      pointerEvents: 'none',
+    },
+    message: { flex: 1, paddingVertical: spacing.xs },
     action: { maxWidth: '45%', marginRight: -spacing.sm },
   });

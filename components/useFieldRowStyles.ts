@@ -32,5 +32,5 @@ const createStyles = ({ spacing }: Theme) =>
     wrappingRow: { flexWrap: 'wrap' },
     label: { minWidth: 76 },
     fullWidthLabel: { width: '100%', marginTop: spacing.sm, marginBottom: -spacing.sm },
-    value: { flex: 1, paddingVertical: spacing.sm },
+    value: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   });

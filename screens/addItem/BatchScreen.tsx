@@ -50,6 +50,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
   const isReviewable = draftCount > 0 && !isProcessing && !isKeeping;
   const photoCount = formatCount(entries.length, 'photo');
   const hasOnlyFailures = entries.length > 0 && entries.every(({ status }) => status === 'failed');
+  const hasReadablePhoto = entries.some(({ errorCode }) => errorCode !== 'unsupportedImage');
   const leaveGuard = useLeaveGuard(useIsFocused() && hasOnlyFailures);
   const discardAndLeave = (): void =>
     actions.discard.runAction(() => {
@@ -168,7 +169,7 @@ export const BatchScreen: React.FC<ScreenProps<'Batch'>> = ({ navigation }) => {
       <KeepForLaterSheet
         guard={leaveGuard}
         title="Finished with this batch?"
-        message={`We couldn’t cut out ${photoCount}. You can still add without AI, now or later.`}
+        message={`We couldn’t cut out ${photoCount}.${hasReadablePhoto ? ' You can still add without AI, now or later.' : ''}`}
         discardLabel={`Discard ${photoCount}`}
         onDiscard={discardAndLeave}
       />

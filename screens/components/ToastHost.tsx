@@ -8,13 +8,12 @@ import { ToastContext, type ToastMessage } from '../../hooks/useToast';
 import { useThemedStyles } from '../../utils/theme';
 
 const TOAST_DURATION_MS = 4000;
-const HEADER_HEIGHT = 52;
 
 interface ToastHostProps {
   children: React.ReactNode;
 }
 
-/** Shows the latest toast under the header, where neither the keyboard nor a sheet covers it. */
+/** Shows the latest toast over the header, clear of the content, the keyboard and sheets. */
 export const ToastHost: React.FC<ToastHostProps> = ({ children }) => {
   const { haptics } = useServices();
   const styles = useThemedStyles(createStyles);
@@ -45,7 +44,7 @@ export const ToastHost: React.FC<ToastHostProps> = ({ children }) => {
             message={toast.message}
             tone={toast.tone}
             action={action}
-            style={[styles.toast, { top: insets.top + HEADER_HEIGHT }, !action && styles.inert]}
+            style={[styles.toast, { top: insets.top }]}
           />
         )}
       </View>
@@ -56,6 +55,5 @@ export const ToastHost: React.FC<ToastHostProps> = ({ children }) => {
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     host: { flex: 1 },
-    toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
-    inert: { pointerEvents: 'none' },
+    toast: { position: 'absolute', left: spacing.sm, right: spacing.sm, marginTop: spacing.xs },
   });

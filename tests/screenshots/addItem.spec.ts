@@ -1,3 +1,4 @@
+import { getUserKeyPrefix } from '../../services/storage/RecordRepository';
 import {
   CORRUPT_PHOTO,
   getClosetCard,
@@ -20,7 +21,7 @@ test('add item: one photo', async ({ page, device, openApp }) => {
   await captureScreen(page, 'add-item');
 
   await device.pickFiles(page.getByRole('button', { name: 'Pick photos' }), FOUR_GARMENTS);
-  await expect(page.getByRole('heading', { name: 'OK to use AI?' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Agree' })).toBeEnabled();
   await captureScreen(page, 'add-item-consent');
   await pressButton(page, 'Cancel');
   await captureScreen(page, 'add-item-unsent-photo');
@@ -96,6 +97,15 @@ test('add item: batch', async ({ page, device, openApp, server }) => {
   await expect(page.getByText('5 of 5 photos done', { exact: true })).toBeVisible();
   await captureScreen(page, 'add-item-batch-review');
 
+  await page
+    .getByRole('button', { name: /^Edit / })
+    .first()
+    .click();
+  await page.getByText('More in this photo?').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'add-item-batch-missed-piece');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
   await pressButton(page, /^Photo 3/);
   await captureScreen(page, 'add-item-batch-failure');
   await pressButton(page, 'Close');
@@ -127,6 +137,12 @@ test('add item: unreadable photos, then empty batch', async ({ page, device, ope
     CORRUPT_PHOTO,
   ]);
   await pressButton(page, 'Find my clothes');
+  await expect(page.getByText('2 of 2 photos done', { exact: true })).toBeVisible();
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('heading', { name: 'Finished with this batch?' })).toBeVisible();
+  await captureScreen(page, 'add-item-batch-leftover');
+
+  await page.getByTestId('sheet-scrim').click({ position: { x: 1, y: 1 } });
   for (const photoNumber of [1, 2]) {
     await pressButton(page, `Photo ${photoNumber}: That photo won’t open`);
     await pressButton(page, 'Remove photo');
@@ -168,6 +184,38 @@ test('add item: marking an item', async ({ page, device, openApp }) => {
     .first()
     .click();
   await captureScreen(page, 'add-item-enlarged');
+});
+
+test('add item: an interrupted pick', async ({ page, device, server }) => {
+  await device.launchApp();
+  await page.evaluate(() => {
+    const photo = { uri: 'picked.jpg', width: 3, height: 4, mimeType: 'image/jpeg' };
+    window.devEnvironment!.services.gallery.takeInterruptedPick = () => Promise.resolve([photo]);
+  });
+  await page.evaluate((login) => window.devEnvironment!.signIn(login), await server.createUser());
+  await expect(page.getByRole('heading', { name: 'You picked 1 photo' })).toBeVisible();
+  await captureScreen(page, 'add-item-interrupted-pick');
+});
+
+test('add item: a job restored from a backup', async ({ page, device, openApp }) => {
+  const { uid } = await openApp({ aiMode: 'fail' });
+  await pickPhotosForAi(device, [ONE_GARMENT]);
+  await expect(page.getByText('Your 10 tokens are back')).toBeVisible();
+  // A restore stores an unfinished job as failed, without an error code or a refund.
+  await page.evaluate(
+    async (keyPrefix) => {
+      const { keyValueStore } = window.devEnvironment!.services;
+      const [key] = await keyValueStore.listKeys(keyPrefix);
+      const [json] = await keyValueStore.readValues([key]);
+      const job = { ...(JSON.parse(json!) as object), errorCode: null, refundedTokens: 0 };
+      await keyValueStore.writeValue(key, JSON.stringify(job));
+    },
+    `${getUserKeyPrefix(uid)}aiJobs/`,
+  );
+  await device.restartApp();
+  await pressButton(page, 'View');
+  await expect(page.getByText(/when the backup was made/)).toBeVisible();
+  await captureScreen(page, 'add-item-restored-job');
 });
 
 test('add item: offline', async ({ page, device, openApp }) => {

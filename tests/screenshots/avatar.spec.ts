@@ -36,7 +36,7 @@ test('avatar: builder and result', async ({ page, device, openApp }) => {
   await captureScreen(page, 'avatar-result');
 
   await chooseOption(page, 'Look 2');
-  for (const tab of ['Hair', 'Eyes']) {
+  for (const tab of ['Hair', 'Eyes', 'Glasses']) {
     await chooseOption(page, tab);
     await captureScreen(page, `avatar-result-${tab.toLowerCase()}`);
   }

@@ -8,6 +8,7 @@ import { breakCollection } from './support/breakCollection';
 import { captureScreen } from './support/captureScreen';
 
 const LONGEST_NAME = 'Cherry satin bomber from Granny Winifred';
+const UNBROKEN_NAME = 'CherrySatinBomberFromGrannyWinifredMoore';
 
 async function openStatistics(page: Page) {
   await page.getByRole('tab', { name: 'My Page' }).click();
@@ -86,7 +87,7 @@ test('closet: empty archive', async ({ page, openApp }) => {
 test('closet: longest names', async ({ page, openApp }) => {
   await openApp({ hasDemoData: true });
   await pressButton(page, /^Striped tee/);
-  await editField(page, 'Name', LONGEST_NAME);
+  await editField(page, 'Name', UNBROKEN_NAME);
   await editField(page, 'Price', '99999999');
   await editField(page, 'Notes', 'Cold wash, inside out. '.repeat(9).slice(0, MAX_NOTES_LENGTH));
   await captureScreen(page, 'closet-item-longest');

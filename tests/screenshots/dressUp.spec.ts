@@ -114,6 +114,11 @@ test('dress-up: saved outfits', async ({ page, openApp }) => {
   await saveDownload(page, 'Share as animation', 'export-animation.gif');
   await pressButton(page, 'Edit');
   await pressButton(page, 'Shuffle');
+  await pressButton(page, 'Generate, 10 tokens');
+  await waitForHeading(page, 'Keep the old picture?');
+  await captureScreen(page, 'dress-up-regenerate-picture');
+
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Save without generating');
   await waitForHeading(page, 'Keep the old picture?');
   await captureScreen(page, 'dress-up-replace-picture');

@@ -91,8 +91,15 @@ export const BoxMarker: React.FC<BoxMarkerProps> = ({ photoUri, aspectRatio, box
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    container: { flex: 1, alignItems: 'center', gap: spacing.xs },
-    area: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+    container: { flex: 1, alignItems: 'center', gap: spacing.sm },
+    area: {
+      flex: 1,
+      alignSelf: 'stretch',
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.tile,
+      backgroundColor: colors.surfaceMuted,
+    },
     photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile, pointerEvents: 'none' },
     hint: { alignSelf: 'center', marginTop: spacing.md },
     box: {

@@ -5,8 +5,11 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
+import { Illustration } from '../../../components/Illustration';
 import { RefundBadge } from '../../../components/RefundBadge';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import { useIsWindowShort } from '../../../components/useIsWindowShort';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -26,6 +29,8 @@ interface NoClothingViewProps {
 export const NoClothingView: React.FC<NoClothingViewProps> = ({ title, job, isForNewItems }) => {
   const navigation = useAppNavigation();
   const leaveGuard = useLeaveGuard(useIsFocused() && isForNewItems);
+  const isTextLarge = useIsTextLarge();
+  const isWindowShort = useIsWindowShort();
   useAnnouncement('No clothing found. Show us where it is.');
 
   const changePhoto = (): void => {
@@ -44,11 +49,20 @@ export const NoClothingView: React.FC<NoClothingViewProps> = ({ title, job, isFo
       }
       otherActions={
         isForNewItems && (
-          <Button
-            variant="text"
-            label="Add without AI"
-            onPress={() => navigation.navigate('AddWithoutAi', { photoIds: [job.id] })}
-          />
+          <View style={styles.otherActions}>
+            <Button
+              variant="secondary"
+              label="Add without AI"
+              onPress={() => navigation.navigate('AddWithoutAi', { photoIds: [job.id] })}
+              style={styles.freeButton}
+            />
+            <IconButton
+              variant="tint"
+              icon="images-outline"
+              label="Try another photo"
+              onPress={changePhoto}
+            />
+          </View>
         )
       }
     >
@@ -60,17 +74,14 @@ export const NoClothingView: React.FC<NoClothingViewProps> = ({ title, job, isFo
           <AppText color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             Show us where it is.
           </AppText>
+          {job.refundedTokens > 0 && (
+            <View>
+              <RefundBadge tokenCount={job.refundedTokens} />
+            </View>
+          )}
         </View>
-        {isForNewItems && (
-          <IconButton
-            variant="tint"
-            icon="images-outline"
-            label="Try another photo"
-            onPress={changePhoto}
-          />
-        )}
+        {!isTextLarge && !isWindowShort && <Illustration name="state-no-clothing-found" />}
       </View>
-      {job.refundedTokens > 0 && <RefundBadge tokenCount={job.refundedTokens} />}
       <DiscardPhotoSheet guard={leaveGuard} />
     </MarkItemView>
   );
@@ -78,5 +89,7 @@ export const NoClothingView: React.FC<NoClothingViewProps> = ({ title, job, isFo
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start', gap: 4 },
+  otherActions: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 4 },
+  freeButton: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export const PhotoDraftList: React.FC<PhotoDraftListProps> = ({ drafts, onChange
         <View style={styles.fill}>
           <AppText variant="label">{draft.name.trim() || getDefaultName(draft)}</AppText>
           <AppText variant="footnote" color="primaryText">
-            {CATEGORY_DETAILS[draft.category].label} · Edit
+            {draft.name.trim() ? `${CATEGORY_DETAILS[draft.category].label} · Edit` : 'Add a name'}
           </AppText>
         </View>
       </PressableScale>

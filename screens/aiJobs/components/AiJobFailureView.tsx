@@ -84,7 +84,7 @@ export const AiJobFailureView: React.FC<AiJobFailureViewProps> = ({
       <StateView
         isAlert
         illustration={errorCode === 'noClothingFound' ? 'state-no-clothing-found' : 'state-failed'}
-        title={photoFailureTitle ?? 'That didn’t work'}
+        title={isRestored ? 'Not finished yet' : (photoFailureTitle ?? 'That didn’t work')}
         message={isRestored ? RESTORED_MESSAGE : ERROR_MESSAGES[errorCode]}
       >
         {job.refundedTokens > 0 ? (

@@ -20,7 +20,7 @@ interface WornOutfitRowProps {
   children?: React.ReactNode;
 }
 
-/** Shows the outfit's render, or else its first item, beside two lines of text. */
+/** Shows the outfit's render, else its first item, else a T-shirt, beside two lines of text. */
 export const WornOutfitRow: React.FC<WornOutfitRowProps> = ({
   wornOutfit,
   title,
@@ -36,18 +36,18 @@ export const WornOutfitRow: React.FC<WornOutfitRowProps> = ({
   return (
     <View style={styles.row}>
       {thumbnail ??
-        (firstItem && !outfit?.renderPath ? (
-          <ItemTile
-            size={TILE_SIZE}
-            category={firstItem.category}
-            imageUri={getFileUri(firstItem.thumbnailPath)}
-          />
-        ) : (
+        (outfit?.renderPath ? (
           <OutfitTile
             size={TILE_SIZE}
             padding={2}
-            tileColor={outfit && getTileColor(outfit.id)}
-            imageUri={outfit?.renderPath && getFileUri(outfit.renderPath)}
+            tileColor={getTileColor(outfit.id)}
+            imageUri={getFileUri(outfit.renderPath)}
+          />
+        ) : (
+          <ItemTile
+            size={TILE_SIZE}
+            category={firstItem?.category ?? 'top'}
+            imageUri={firstItem && getFileUri(firstItem.thumbnailPath)}
           />
         ))}
       <View style={styles.texts}>

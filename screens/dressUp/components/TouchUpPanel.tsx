@@ -6,7 +6,6 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useIsWindowShort } from '../../../components/useIsWindowShort';
 import type { Theme } from '../../../constants/theme';
@@ -38,11 +37,17 @@ export const TouchUpPanel: React.FC<TouchUpPanelProps> = ({ traits, originalTrai
           <Badge tone="success" label="Free" />
         </View>
       )}
-      <ChipRow label="Touch up" parentPadding={0} style={styles.tabs}>
+      <View role="radiogroup" aria-label="Touch up" style={styles.tabs}>
         {TOUCH_UP_TABS.map((name) => (
-          <Chip key={name} label={name} isSelected={name === tab} onPress={() => setTab(name)} />
+          <Chip
+            key={name}
+            isStretched
+            label={name}
+            isSelected={name === tab}
+            onPress={() => setTab(name)}
+          />
         ))}
-      </ChipRow>
+      </View>
       <View style={styles.options}>
         <TouchUpOptions
           key={tab}
@@ -67,7 +72,12 @@ const createStyles = ({ radii, spacing }: Theme) =>
       paddingTop: spacing.md,
       paddingHorizontal: spacing.lg,
     },
-    tabs: { marginTop: spacing.xs },
+    tabs: {
+      flexDirection: 'row',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.md,
+      marginTop: spacing.xs,
+    },
     options: {
       flex: 1,
       overflow: 'hidden',
