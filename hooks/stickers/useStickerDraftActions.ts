@@ -7,12 +7,14 @@ import { useHiddenCapture, type CaptureRequest } from '../useHiddenCapture';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 
+export type StickerCaptureRequest = CaptureRequest<StickerDraft>;
+
 interface StickerDraftActions {
   /** Closes the screen once the sticker is stored. */
   save: AsyncAction<[StickerDraft]>;
   share: AsyncAction<[StickerDraft]>;
   /** Non-null while a `StickerCapture` must be mounted. */
-  captureRequest: CaptureRequest<StickerDraft> | null;
+  captureRequest: StickerCaptureRequest | null;
 }
 
 /** Encoding pixel art blocks the JavaScript thread, so the busy state must be drawn before it. */

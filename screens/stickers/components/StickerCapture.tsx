@@ -1,12 +1,11 @@
 import React from 'react';
 import { PixelRatio } from 'react-native';
 import { HiddenCaptureView } from '../../../components/HiddenCaptureView';
-import type { CaptureRequest } from '../../../hooks/useHiddenCapture';
-import type { StickerDraft } from '../../../stores/stickers/stickerFiles';
+import type { StickerCaptureRequest } from '../../../hooks/stickers/useStickerDraftActions';
 import { ArtworkView } from './ArtworkView';
 
 /** A photo sticker at the size of its file. */
-export const StickerCapture: React.FC<CaptureRequest<StickerDraft>> = ({
+export const StickerCapture: React.FC<StickerCaptureRequest> = ({
   content: { artwork, outlineColor },
   viewRef,
   onReady,
