@@ -37,7 +37,7 @@ export interface GarmentReading {
 
 interface ClassificationOptions {
   /** False when the region's surroundings show other garments, which would mislead the heads. */
-  isAlone: boolean;
+  isOnlyGarment: boolean;
   /** The category, if the user has chosen it. */
   category?: Category;
 }
@@ -64,7 +64,7 @@ export async function classifyGarment(
   const isolatedImage = isolateRegion(image, region);
   const isolated = await classifyRotations(models, await createView(isolatedImage));
   const inContext = await classifyRotations(models, await createView(image));
-  const predictions = options.isAlone ? [...isolated, ...inContext] : isolated;
+  const predictions = options.isOnlyGarment ? [...isolated, ...inContext] : isolated;
   const rotationDegrees = selectRotation(predictions);
   // The heads are surest of an upright garment, so those views count as much as all views together.
   const upright = predictions.filter((_, index) => (index % 4) * 90 === rotationDegrees);
@@ -82,7 +82,7 @@ export async function classifyGarment(
   );
   const left = bounds.left + Math.floor((bounds.width - side) / 2);
   const top = bounds.top + Math.floor((bounds.height - side) / 2);
-  const fabricView = openRgbImage(options.isAlone ? image : isolatedImage).extract({
+  const fabricView = openRgbImage(options.isOnlyGarment ? image : isolatedImage).extract({
     left,
     top,
     width: side,

@@ -23,7 +23,7 @@ export async function describeGarment(
   const opaquePixels = listMaskPixels(alpha);
   const region = opaquePixels.length > 0 ? opaquePixels : [...alpha.data.keys()];
   const reading = await classifyGarment(models, image, region, {
-    isAlone: true,
+    isOnlyGarment: true,
     category: garment.category,
   });
   return (await finishFlatLayCutout(joinAlpha(image, alpha), reading)).appearance;

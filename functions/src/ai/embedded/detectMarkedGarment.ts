@@ -38,7 +38,7 @@ const BOX_TOLERANCE = 0.03;
 /** A region whose bounds overlap the box less is a detail, and the item keeps its background. */
 const MIN_REGION_OVERLAP = 0.15;
 /** How much more overlap the salient region needs to replace a garment that the decoder found. */
-const DECODER_ADVANTAGE = 0.15;
+const DECODER_SCORE_BONUS = 0.15;
 
 async function findMarkedWornGarment(
   models: VisionModels,
@@ -82,7 +82,7 @@ async function findMarkedRegion(
   const garmentRegions = await findGarmentRegions(models, image, saliency, true);
   const salientRegion = joinRegions(findForegroundRegions(await refineForeground(image, saliency)));
   const options = [
-    ...garmentRegions.map((region) => scoreRegion(region, DECODER_ADVANTAGE)),
+    ...garmentRegions.map((region) => scoreRegion(region, DECODER_SCORE_BONUS)),
     scoreRegion(salientRegion, 0),
   ].filter(({ region, overlap }) => region.length > 0 && overlap >= MIN_REGION_OVERLAP);
   return greatest(options, ({ score }) => score)?.region ?? boxRegion;
@@ -106,7 +106,7 @@ export async function detectMarkedGarment(
   );
   const markedInCrop = { ...marked, left: marked.left - crop.left, top: marked.top - crop.top };
   const region = await findMarkedRegion(models, prepared, convertToBox(markedInCrop, crop));
-  const reading = await classifyGarment(models, prepared.image, region, { isAlone: true });
+  const reading = await classifyGarment(models, prepared.image, region, { isOnlyGarment: true });
   const garment = await cutOutFlatLayGarment(prepared, {
     ...reading,
     region: await removeHanger(prepared.image, region, reading),

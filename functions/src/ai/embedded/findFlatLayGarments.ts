@@ -84,7 +84,9 @@ export async function findFlatLayGarments(
   );
   const garments: FlatLayGarment[] = [];
   for (const region of regions) {
-    const reading = await classifyGarment(models, image, region, { isAlone: regions.length === 1 });
+    const reading = await classifyGarment(models, image, region, {
+      isOnlyGarment: regions.length === 1,
+    });
     if ((reading.otherProbability + photoType.other + photoType.person) / 2 > THRESHOLDS.maxOther)
       continue;
     garments.push({ ...reading, region: await removeHanger(image, region, reading) });
