@@ -92,7 +92,7 @@ const createStyles = ({ radii, spacing }: Theme) =>
       borderRadius: radii.tile,
     },
     wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
     boxText: { paddingVertical: spacing.sm },
     wideText: { minWidth: '60%' },
     action: { maxWidth: '45%' },

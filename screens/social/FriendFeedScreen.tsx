@@ -6,12 +6,14 @@ import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
+import type { Theme } from '../../constants/theme';
 import { useFeed, type Feed } from '../../hooks/social/useFeed';
 import { useFriends } from '../../hooks/social/useFriends';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/format';
+import { useThemedStyles } from '../../utils/theme';
 import { FriendFeedList } from './components/FriendFeedList';
 import { PersonLabel } from './components/PersonLabel';
 import { PersonMenu } from './components/PersonMenu';
@@ -24,6 +26,7 @@ function formatSubtitle(handle: string, { snaps, hasMore }: Feed): string {
 
 export const FriendFeedScreen: React.FC<ScreenProps<'FriendFeed'>> = ({ navigation, route }) => {
   const { friendId } = route.params;
+  const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
   const currentFriend = useFriends().friends.find(({ uid }) => uid === friendId);
   const lastFriend = useLastDefined(currentFriend);
@@ -88,6 +91,7 @@ export const FriendFeedScreen: React.FC<ScreenProps<'FriendFeed'>> = ({ navigati
   );
 };
 
-const styles = StyleSheet.create({
-  title: { flexDirection: 'row', paddingVertical: 2 },
-});
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    title: { flexDirection: 'row', paddingVertical: spacing.sm },
+  });

@@ -11,6 +11,8 @@ import { useStreak } from '../../../hooks/diary/useStreak';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentAvatar } from '../../../hooks/useCurrentAvatar';
+import { useSnaps } from '../../../hooks/useRecords';
+import { useTodayDate } from '../../../hooks/useTodayDate';
 import { getLookName, type DayLook } from '../../../utils/diary/dayLooks';
 import { formatCount, formatTokenCount } from '../../../utils/format';
 import { DEFAULT_POSTURE } from '../../../utils/outfitKinds';
@@ -29,9 +31,10 @@ const StrongText: React.FC<{ children: string }> = ({ children }) => (
   </AppText>
 );
 
-function describeToday(look: DayLook | undefined, hasStreak: boolean): string {
-  if (!look) return hasStreak ? 'No outfit yet today' : 'Log a day to start a streak';
-  return `${look.status === 'worn' ? 'Wearing' : 'Planned:'} ${getLookName(look)}`;
+function describeToday(look: DayLook | undefined, hasSnap: boolean, hasStreak: boolean): string {
+  if (look) return `${look.status === 'worn' ? 'Wearing' : 'Planned:'} ${getLookName(look)}`;
+  if (hasSnap) return 'Snapped today';
+  return hasStreak ? 'No outfit yet today' : 'Log a day to start a streak';
 }
 
 /** `look` is today's. */
@@ -41,6 +44,8 @@ export const ProfileCard: React.FC<{ look: DayLook | undefined }> = ({ look }) =
   const { profile, balance } = useAccount();
   const { avatarTraits, bodyShape, isLoading } = useCurrentAvatar();
   const streakDayCount = useStreak();
+  const todayDate = useTodayDate();
+  const hasSnapToday = useSnaps().records.some(({ date }) => date === todayDate);
   const planTokens = formatTokenCount(balance.planTokens);
   const permanentTokens = formatTokenCount(balance.permanentTokens);
   const baseConfig = { avatarTraits, bodyShape, ...DEFAULT_POSTURE, garments: [] };
@@ -87,7 +92,7 @@ export const ProfileCard: React.FC<{ look: DayLook | undefined }> = ({ look }) =
             {streakDayCount > 0 && (
               <StrongText>{`${formatCount(streakDayCount, 'day')} · `}</StrongText>
             )}
-            {describeToday(look, streakDayCount > 0)}
+            {describeToday(look, hasSnapToday, streakDayCount > 0)}
           </StreakLabel>
           <PressableScale
             aria-label={`Plan and Tokens: ${planTokens} plan, ${permanentTokens} permanent`}
