@@ -1,3 +1,4 @@
+import type { Backdrop } from '../../common/scenes/backdrops';
 import { DEFAULT_AVATAR_TRAITS, DEFAULT_BODY_SHAPE } from '../../common/sprite/defaultAvatar';
 import type { Expression, Pose, SpriteConfig } from '../../common/sprite/schemas';
 import { getDemoGarment } from './demoGarments';
@@ -8,6 +9,7 @@ export interface DemoOutfit {
   itemIds: string[];
   pose: Pose;
   expression: Expression;
+  backdrop?: Backdrop;
   isFavorite?: boolean;
 }
 
@@ -42,6 +44,7 @@ export const DEMO_OUTFITS: DemoOutfit[] = [
     itemIds: ['olive-tea-dress', 'brown-boots', 'tan-leather-bag'],
     pose: 'heart',
     expression: 'laugh',
+    backdrop: 'townhouse',
   },
   {
     id: 'office-monday',
@@ -56,6 +59,7 @@ export const DEMO_OUTFITS: DemoOutfit[] = [
     itemIds: ['yellow-tee', 'beige-shorts', 'white-trainers', 'blue-cap'],
     pose: 'cheer',
     expression: 'laugh',
+    backdrop: 'green-park',
   },
   {
     id: 'autumn-library',

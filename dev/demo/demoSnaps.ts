@@ -5,6 +5,7 @@ export interface DemoSnap {
   ageInDays: number;
   hour: number;
   outfit: DemoOutfit;
+  caption?: string;
   /** A pixel film of the outfit; otherwise a photo of its garments laid flat. */
   isFilm: boolean;
   mediaPath: string;
@@ -19,6 +20,13 @@ const AGES_IN_DAYS = [
 const OUTFIT_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 0, 2, 6, 1, 0];
 const PHOTO_INTERVAL = 5;
 const FILM_HOURS = [13, 11, 18, 15, 21, 12, 18];
+/** The captions of the newest snaps. */
+const CAPTIONS = [
+  'Matisse, then cake',
+  'Market before the rain',
+  'Ears still ringing',
+  'Pancakes won',
+];
 
 export const DEMO_SNAPS: DemoSnap[] = AGES_IN_DAYS.map((ageInDays, index) => {
   const id = `demo-snap-${index + 1}`;
@@ -29,6 +37,7 @@ export const DEMO_SNAPS: DemoSnap[] = AGES_IN_DAYS.map((ageInDays, index) => {
     ageInDays,
     hour: isFilm ? FILM_HOURS[index % FILM_HOURS.length] : 9,
     outfit: DEMO_OUTFITS[OUTFIT_INDEXES[index % OUTFIT_INDEXES.length]],
+    caption: CAPTIONS.at(index),
     isFilm,
     mediaPath: `snaps/${id}.${extension}`,
     thumbnailPath: `snaps/${id}-thumbnail.${extension}`,

@@ -28,7 +28,8 @@ const DETAILS_BY_ID: Partial<Record<string, Partial<Item>>> = {
   'cherry-bomber': { tags: ['Going out', 'Weekend'], isFavorite: true, size: 'M' },
   'lilac-hoodie': { tags: ['Cosy'] },
   'red-cable-knit': { tags: ['Cosy'], isFavorite: true },
-  'white-shirt': { tags: ['Work'] },
+  'white-shirt': { tags: ['Work'], brand: 'Linden & Co' },
+  'olive-tea-dress': { seasons: ['spring', 'summer'] },
 };
 
 export async function seedItems(services: Services, uid: string): Promise<void> {

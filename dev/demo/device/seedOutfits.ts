@@ -21,6 +21,7 @@ export async function seedOutfits(services: Services, uid: string): Promise<void
         sourcePhotoPath: null,
         renderPath,
         spriteConfig: getDemoSpriteConfig(outfit),
+        backdrop: outfit.backdrop,
         isFavorite: outfit.isFavorite ?? false,
         createdAt: dayjs()
           .subtract(30 + 2 * index, 'day')

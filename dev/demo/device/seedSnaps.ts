@@ -12,7 +12,8 @@ export async function seedSnaps(services: Services, uid: string): Promise<void> 
   const userFiles = createUserFiles(services.fileStore, uid);
 
   await Promise.all(
-    DEMO_SNAPS.map(async ({ id, ageInDays, hour, outfit, isFilm, mediaPath, thumbnailPath }) => {
+    DEMO_SNAPS.map(async (snap) => {
+      const { id, ageInDays, hour, outfit, caption, isFilm, mediaPath, thumbnailPath } = snap;
       for (const path of [mediaPath, thumbnailPath]) {
         await userFiles.copyFile(await loadDemoAsset(`generated/${path}`), path);
       }
@@ -26,6 +27,7 @@ export async function seedSnaps(services: Services, uid: string): Promise<void> 
         thumbnailPath,
         aspectRatio: 3 / 4,
         durationMs: null,
+        caption,
         outfitId: outfit.id,
         outfitName: outfit.name,
         itemIds: outfit.itemIds,
