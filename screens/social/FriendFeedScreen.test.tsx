@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   removeFriendCallable,
   reportUserCallable,
@@ -13,6 +13,10 @@ import {
   shareFriendSnap,
 } from '../../tests/support/app/fakeSocialServer';
 import { launchApp, pressControl } from '../../tests/support/app/renderApp';
+
+const flashListMeasurements = jest.requireMock(
+  '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+);
 
 let device: TestDevice;
 
@@ -38,6 +42,20 @@ it('starts with the newest snap and loads older pages', async () => {
   const [firstButton] = await screen.findAllByRole('button', { name: /^Like/ });
   expect(firstButton).toHaveAccessibleName('Like, 11 likes');
   expect(await screen.findByText('@zuri · 12 snaps')).toBeOnTheScreen();
+});
+
+it('downloads the snaps of the next screen, and not the rest of the page', async () => {
+  // The list is 900 points high, so two cards are in view.
+  const measureCard = jest
+    .spyOn(flashListMeasurements, 'measureItemLayout')
+    .mockReturnValue({ x: 0, y: 0, width: 400, height: 500 });
+  const getUrl = jest.spyOn(device.services.mediaStore, 'getUrl');
+
+  await openFeed(10);
+
+  await waitFor(() => expect(getUrl).toHaveBeenCalledWith('key-6'));
+  expect(getUrl).not.toHaveBeenCalledWith('key-0');
+  measureCard.mockRestore();
 });
 
 it('leads with a newly shared snap of an earlier day, and marks it', async () => {

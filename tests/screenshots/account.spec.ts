@@ -95,6 +95,25 @@ test('account: export and restore', async ({ page, device, openApp, openSecondDe
   await captureHeading(newDevice.page, 'Your closet is back', 'restore-done');
 });
 
+test('account: an export in two parts', async ({ page, openApp }) => {
+  await openApp({ hasDemoData: true });
+  await openSettings(page);
+  await page.evaluate(() => {
+    const { fileStore } = window.devEnvironment!.services;
+    const { listFiles } = fileStore;
+    fileStore.listFiles = async (directory) => {
+      const files = await listFiles(directory);
+      return files.map((file) => ({ ...file, byteCount: Math.round(3e9 / files.length) }));
+    };
+  });
+  await pressButton(page, /^Export all data/);
+  await pressButton(page, 'Make a backup');
+  await captureHeading(page, 'Part 1 of 2 is ready', 'export-part');
+  await saveBackup(page);
+  await expect(page.getByRole('button', { name: 'Make part 2' })).toBeVisible();
+  await captureScreen(page, 'account-export-part-saved');
+});
+
 test('account: two avatars, then a deletion on another phone', async ({
   page,
   device,
@@ -109,7 +128,7 @@ test('account: two avatars, then a deletion on another phone', async ({
   const editEntry = (name: string, edit: (value: any) => unknown) =>
     (entries[name] = strToU8(JSON.stringify(edit(JSON.parse(strFromU8(entries[name]))))));
   editEntry('records/avatars.json', ([avatar]) => [
-    { ...avatar, id: 'other', traits: DEFAULT_AVATAR_TRAITS },
+    { ...avatar, id: 'other', traits: { ...DEFAULT_AVATAR_TRAITS, hairStyle: 'longCurls' } },
   ]);
   editEntry('manifest.json', (manifest) => ({ ...manifest, part: { ...manifest.part, count: 3 } }));
   await pressButton(page, 'Done');
@@ -152,6 +171,29 @@ test('account: deletion', async ({ page, openApp }) => {
   await page.unroute('**/checkAccountDeletion');
   await pressButton(page, 'Try again');
   await captureHeading(page, 'Your data is deleted', 'delete-done');
+});
+
+test('account: deletion while the sign-in provider loads', async ({ page, openApp }) => {
+  await openApp();
+  await openSettings(page);
+  await page.evaluate(() => {
+    window.devEnvironment!.services.auth.hasProvider = () => new Promise(() => undefined);
+  });
+  await pressButton(page, 'Delete all data');
+  await pressButton(page, 'Delete my account');
+  await expect(page.getByText('Checking how you sign in…')).toBeVisible();
+  await captureScreen(page, 'account-delete-checking');
+});
+
+test('account: consent that names an outside service', async ({ page, openApp }) => {
+  await openApp({ aiConsentVersion: null });
+  await page.route('**/getAiRecipient', (route) =>
+    route.fulfill({ json: { result: { recipientName: 'Example Vision' } } }),
+  );
+  await openSettings(page);
+  await page.getByRole('switch', { name: /^Allow AI features/ }).click();
+  await expect(page.getByText('passes your photos to Example Vision')).toBeVisible();
+  await captureScreen(page, 'account-consent-service');
 });
 
 test('account: a restore in progress', async ({ page, device, openApp }) => {

@@ -38,6 +38,15 @@ test('billing: the free week without a store', async ({ page, openApp }) => {
   await captureWithText(page, 'The store isn’t available', 'billing-trial-no-store');
 });
 
+test('billing: too few tokens without a store', async ({ page, device, openApp }) => {
+  await openApp({ planTier: 'none', permanentTokens: 5, trialUsed: true });
+  await setStorefrontMode(page, 'unavailable');
+  await device.restart();
+  await page.getByRole('tab', { name: 'Dress-Up' }).click();
+  await pressButton(page, 'Generate, 10 tokens');
+  await captureWithText(page, 'inviting a friend earns tokens', 'billing-insufficient-no-store');
+});
+
 test('billing: an upgrade that ends plan tokens', async ({ page, openApp }) => {
   await openApp();
   await openPlanScreen(page);

@@ -1,7 +1,7 @@
 import { MIA_ACCOUNT } from '../../dev/demo/demoAccounts';
 import { seedServer } from '../../dev/demo/server/seedServer';
 import { chooseOption, pressButton } from '../acceptance/support/controlSteps';
-import { openMyPage } from '../acceptance/support/diarySteps';
+import { openMyPage, openToday } from '../acceptance/support/diarySteps';
 import { expect, test } from '../acceptance/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 
@@ -20,7 +20,12 @@ test('the demo account, as the README shows it', async ({ page, device, server }
   await pressButton(page, 'Shuffle');
   await captureScreen(page, 'demo-dress-up');
 
+  await openToday(page);
+  await expect(page.getByText('New hoodie, first outing')).toBeVisible();
+  await captureScreen(page, 'demo-today');
+
   await openMyPage(page);
+  await captureScreen(page, 'demo-calendar');
   await chooseOption(page, 'List');
   await captureScreen(page, 'demo-diary');
 

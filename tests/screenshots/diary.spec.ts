@@ -163,6 +163,27 @@ test('diary: Wear today, and a denied camera', async ({ page, openApp }) => {
   await captureWithHeading(page, 'The camera is off', 'camera-denied');
 });
 
+test('diary: a dismissed camera prompt and a denied microphone', async ({
+  page,
+  openApp,
+  device,
+}) => {
+  await openApp({ permissions: { camera: 'requestable', microphone: 'denied' } });
+  await page.evaluate(() => {
+    const { permissions } = window.devEnvironment!.services;
+    permissions.requestPermission = permissions.getStatus;
+  });
+  await openToday(page);
+  await pressButton(page, 'Open camera');
+  await expect(page.getByRole('button', { name: 'Allow camera' })).toBeVisible();
+  await captureScreen(page, 'diary-camera-requestable');
+
+  await device.setPermissions({ camera: 'granted' });
+  await pressButton(page, 'Allow camera');
+  await expect(page.getByRole('button', { name: 'Turn on sound in Settings' })).toBeVisible();
+  await captureScreen(page, 'diary-camera-silent');
+});
+
 test('diary: a new user’s failed camera, empty pickers and failed film', async ({
   page,
   openApp,
