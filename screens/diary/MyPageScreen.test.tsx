@@ -40,6 +40,12 @@ it('shows a failed read as an error, and recovers on a retry', async () => {
   expect(await screen.findByRole('button', { name: /, 1 snap$/ })).toBeOnTheScreen();
 });
 
+it('counts today’s snap that names no outfit', async () => {
+  await openMyPage({ snaps: [buildSnap({ date: '2027-04-28' })] });
+
+  expect(await screen.findByText(/Snapped today/)).toBeOnTheScreen();
+});
+
 it('mentions an unreadable snap', async () => {
   const device = createTestDevice();
   device.disk.values.set(`${getUserKeyPrefix(TEST_USER.uid)}snaps/corrupt`, '{');

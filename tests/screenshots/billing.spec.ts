@@ -41,7 +41,7 @@ test('billing: the free week without a store', async ({ page, openApp }) => {
 test('billing: too few tokens without a store', async ({ page, device, openApp }) => {
   await openApp({ planTier: 'none', permanentTokens: 5, trialUsed: true });
   await setStorefrontMode(page, 'unavailable');
-  await device.restart();
+  await device.restartApp();
   await page.getByRole('tab', { name: 'Dress-Up' }).click();
   await pressButton(page, 'Generate, 10 tokens');
   await captureWithText(page, 'inviting a friend earns tokens', 'billing-insufficient-no-store');

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { ChipRow } from '../../../components/ChipRow';
 import { PressableScale } from '../../../components/PressableScale';
+import { useIsWindowShort } from '../../../components/useIsWindowShort';
 import type { Snap } from '../../../types/records';
 import { formatSnapTime } from '../../../utils/dateFormats';
 import { describeMediaKind } from '../../../utils/snapMedia';
@@ -16,6 +17,7 @@ interface DaySnapRowProps {
 
 export const DaySnapRow: React.FC<DaySnapRowProps> = ({ snaps, onOpen }) => {
   const { radii, spacing } = useTheme();
+  const thumbnailStyle = useIsWindowShort() ? styles.shortThumbnail : styles.thumbnail;
   return (
     <ChipRow label="Snaps" parentPadding={spacing.xl}>
       {snaps.map((snap) => (
@@ -24,7 +26,7 @@ export const DaySnapRow: React.FC<DaySnapRowProps> = ({ snaps, onOpen }) => {
           aria-label={`Open snap, ${describeMediaKind(snap)}, ${formatSnapTime(snap)}`}
           onPress={() => onOpen(snap)}
         >
-          <SnapThumbnail snap={snap} style={[styles.thumbnail, { borderRadius: radii.tile }]}>
+          <SnapThumbnail snap={snap} style={[thumbnailStyle, { borderRadius: radii.tile }]}>
             <Badge
               tone="overlay"
               icon={snap.mediaType === 'video' ? 'play' : undefined}
@@ -40,5 +42,6 @@ export const DaySnapRow: React.FC<DaySnapRowProps> = ({ snaps, onOpen }) => {
 
 const styles = StyleSheet.create({
   thumbnail: { width: 156, height: 208 },
+  shortThumbnail: { width: 114, height: 152 },
   time: { position: 'absolute', left: 6, bottom: 6 },
 });
