@@ -1,4 +1,4 @@
-import { greatest, sum } from 'd3-array';
+import { greatest, range, sum } from 'd3-array';
 import type { SleeveLength } from '../../../../common/sprite/schemas';
 import type { Rectangle, Size } from '../image/geometry';
 import type { Region } from '../image/masks';
@@ -49,6 +49,7 @@ export function measureRegionScores(
       Math.floor(height / 2 + y * scale) * width + Math.floor(width / 2 + x * scale);
     cellWeights[cellIndex] += 1 / region.length;
   }
+  const coveredCells = range(cellWeights.length).filter((cell) => cellWeights[cell] > 0);
   const readMeans = <Name extends string>(
     names: readonly Name[],
     firstPlaneIndex: number,
@@ -56,10 +57,7 @@ export function measureRegionScores(
   ) => {
     const entries = names.map((name, nameIndex) => {
       const plane = planes.subarray((firstPlaneIndex + nameIndex) * cellWeights.length);
-      return [
-        name,
-        sum(cellWeights, (weight, cell) => weight && weight * mapProbability(plane[cell])),
-      ];
+      return [name, sum(coveredCells, (cell) => cellWeights[cell] * mapProbability(plane[cell]))];
     });
     return Object.fromEntries(entries) as Record<Name, number>;
   };
