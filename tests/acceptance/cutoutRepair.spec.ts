@@ -9,9 +9,10 @@ const DETECTION_TIMEOUT_MS = 130_000;
 
 async function measureImage(card: Locator) {
   const image = sharp(await readCardImage(card));
-  const { width, height } = await image.metadata();
+  const { width, height, hasAlpha } = await image.metadata();
   const { channels } = await image.stats();
-  return { aspectRatio: width / height, meanAlpha: channels[3].mean };
+  // A WebP file has no alpha channel when every pixel is opaque.
+  return { aspectRatio: width / height, meanAlpha: hasAlpha ? channels[3].mean : 255 };
 }
 
 test('cut-out repair journey: a rejected photo, a box, keep, erase, rotate, restart', async ({
