@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAvatar, buildSnap, FIGURE } from '../../tests/support/app/builders';
 import { OUTFIT, TEE } from '../../tests/support/app/closetRecords';
 import { enterText, pressControl, renderApp } from '../../tests/support/app/renderApp';
@@ -53,18 +53,31 @@ it('shows a new name, a favourite and a wear on the outfit’s card', async () =
   ).toBeOnTheScreen();
 });
 
-it.each([
-  ['picture', 'image/png'],
-  ['animation', 'image/gif'],
-])('shares the %s as %s', async (kind, mimeType) => {
+it('shares the picture as a PNG once its view is laid out', async () => {
   const { services } = await renderApp({ outfits: [OUTFIT] });
   await pressControl('Outfits', 'radio');
   await pressControl(/^Gallery day/);
 
-  await pressControl(`Share as ${kind}`);
+  await pressControl('Share as picture');
+  fireEvent(await screen.findByTestId('hidden-capture', { includeHiddenElements: true }), 'layout');
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalledTimes(1));
+  expect(services.imageProcessor.captureView).toHaveBeenCalledWith(expect.anything(), {
+    widthPx: 1080,
+    heightPx: 1440,
+    format: 'png',
+  });
+});
+
+it('shares the animation as a GIF', async () => {
+  const { services } = await renderApp({ outfits: [OUTFIT] });
+  await pressControl('Outfits', 'radio');
+  await pressControl(/^Gallery day/);
+
+  await pressControl('Share as animation');
 
   await waitFor(() =>
-    expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.any(String), mimeType),
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.any(String), 'image/gif'),
   );
 });
 
